@@ -1,0 +1,67 @@
+import js from '@eslint/js'
+import expo from 'eslint-config-expo/flat.js'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import globals from 'globals'
+import ts from 'typescript-eslint'
+
+const tests = ['**/*.test.{ts,tsx}', '**/test/**']
+
+/** Imports run one way: route → service → model, screen → hook → client, and everything → domain. */
+const forbidImports = (files, group, message) => ({
+  files,
+  ignores: tests,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+})
+const noBackend = '@tandem/backend/**'
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'data', 'test-results', 'playwright-report', '**/*env.d.ts']),
+  js.configs.recommended,
+  { files: ['mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
+  ts.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      // A zod schema and its type share a name.
+      '@typescript-eslint/no-redeclare': 'off',
+      'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+    },
+  },
+  { files: ['mobile/*.js', 'mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: tests, languageOptions: { globals: globals.jest } },
+  forbidImports(
+    ['packages/domain/**'],
+    ['@tandem/**', 'node:*', 'react*', 'axios', 'sequelize'],
+    'The domain is pure: no I/O, and nothing of the layers above it.',
+  ),
+  forbidImports(['packages/client/**'], [noBackend, 'node:*', 'react*'], 'The client runs anywhere, without React.'),
+  forbidImports(
+    ['backend/src/routes/**', 'backend/src/realtime/**'],
+    ['**/models/**', 'sequelize'],
+    'Reach the database through a service.',
+  ),
+  forbidImports(
+    ['backend/src/services/**'],
+    ['**/routes/v1/**', '**/realtime/**', '**/cli/**', 'express', 'socket.io'],
+    'A service does not know how it was called.',
+  ),
+  forbidImports(
+    ['backend/src/models/**', 'backend/src/lib/**'],
+    ['**/services/**', '**/routes/v1/**', '**/realtime/**'],
+    'Models and lib are the bottom layer.',
+  ),
+  forbidImports(
+    ['backend/src/migrations/**'],
+    ['**/models/**', '**/services/**'],
+    'A migration never changes, so it cannot use code that does.',
+  ),
+  forbidImports(['mobile/**'], [noBackend, 'axios', 'socket.io-client'], 'Reach the server through @tandem/client.'),
+  forbidImports(
+    ['mobile/src/**/*Screen.tsx', 'mobile/src/**/components/**'],
+    [noBackend, 'axios', 'socket.io-client', '@tandem/client/api', '@tandem/client/realtime', '@/services/server'],
+    'A screen reaches the server through a hook.',
+  ),
+)

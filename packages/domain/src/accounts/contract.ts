@@ -1,0 +1,78 @@
+import { z } from 'zod'
+import { route } from '../api/declare'
+import { PageRequest, pageOf } from '../common/paging'
+import { requiredText } from '../common/text'
+import { Done, Id, Nothing } from '../common/values'
+import { ProfileFields } from '../profiles/profile'
+import { Account, Email, NewPassword, Password, SignedIn, University } from './account'
+
+export const SignUp = ProfileFields.extend({
+  universityId: Id,
+  email: Email,
+  password: NewPassword,
+  bio: ProfileFields.shape.bio.default(''),
+})
+export type SignUp = z.infer<typeof SignUp>
+
+export const SignIn = z.object({ email: Email, password: Password })
+export type SignIn = z.infer<typeof SignIn>
+
+export const PasswordReset = z.object({ email: Email, code: requiredText('The code', 40), password: NewPassword })
+export type PasswordReset = z.infer<typeof PasswordReset>
+
+export const accountRoutes = {
+  listUniversities: route({
+    summary: 'The partner universities, by name',
+    method: 'get',
+    path: '/universities',
+    access: 'anyone',
+    topics: [],
+    input: PageRequest,
+    output: pageOf(University),
+  }),
+  signUp: route({
+    summary: 'Create a learner account, pending approval',
+    method: 'post',
+    path: '/accounts',
+    access: 'anyone',
+    topics: [],
+    input: SignUp,
+    output: SignedIn,
+  }),
+  signIn: route({
+    summary: 'Start a session',
+    method: 'post',
+    path: '/sessions',
+    access: 'anyone',
+    topics: [],
+    input: SignIn,
+    output: SignedIn,
+  }),
+  resetPassword: route({
+    summary: 'Set a new password with a one-time code, which ends all other sessions',
+    method: 'post',
+    path: '/password-resets',
+    access: 'anyone',
+    topics: [],
+    input: PasswordReset,
+    output: SignedIn,
+  }),
+  signOut: route({
+    summary: 'End this session',
+    method: 'delete',
+    path: '/sessions/current',
+    access: 'signedIn',
+    topics: [],
+    input: Nothing,
+    output: Done,
+  }),
+  getMe: route({
+    summary: 'The signed-in account',
+    method: 'get',
+    path: '/me',
+    access: 'signedIn',
+    topics: ['me'],
+    input: Nothing,
+    output: Account,
+  }),
+}

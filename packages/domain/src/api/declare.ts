@@ -1,0 +1,40 @@
+import type { z } from 'zod'
+import type { Access } from './access'
+
+/** A family of data. When the server says that one changed, the app reloads the reads that list it. */
+// prettier-ignore
+export const topics = [
+  'me', 'learners', 'tandems', 'conversations', 'notifications', 'matching', 'support', 'savedReplies',
+  'placement', 'calls', 'reports', 'sheets', 'events', 'notebook',
+] as const
+export type Topic = (typeof topics)[number]
+
+export interface Operation {
+  summary: string
+  access: Access
+  input: z.ZodType
+  output: z.ZodType
+}
+
+export interface Route extends Operation {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete'
+  /** Below /api/v1. A `:name` is filled from the input; the rest of the input is the query of a GET or DELETE, else the body. */
+  path: string
+  input: z.ZodObject
+  /** What a GET depends on, or what any other method changes. */
+  topics: readonly Topic[]
+}
+
+export const route = <const Declared extends Route>(declared: Declared) => declared
+
+/** An event that the client emits; `output` is its ack. */
+export const clientEvent = <const Declared extends Operation>(declared: Declared) => declared
+
+export interface ServerEvent {
+  summary: string
+  payload: z.ZodType
+}
+
+export const serverEvent = <const Declared extends ServerEvent>(declared: Declared) => declared
+
+export const hasBody = ({ method }: Route) => method !== 'get' && method !== 'delete'

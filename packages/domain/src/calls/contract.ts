@@ -1,0 +1,5 @@
+export const callRoutes = {}
+
+export const callClientEvents = {}
+
+export const callServerEvents = {}

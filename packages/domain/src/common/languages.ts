@@ -1,0 +1,16 @@
+import iso6391 from 'iso-639-1'
+import { z } from 'zod'
+
+export const languageCodes: readonly string[] = iso6391.getAllCodes()
+
+export const Language = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .refine((code) => iso6391.validate(code), 'Use a two-letter ISO 639-1 language code, such as "fr".')
+
+/** "French" */
+export const languageName = (code: string): string => iso6391.getName(code)
+
+/** "Français" */
+export const languageOwnName = (code: string): string => iso6391.getNativeName(code)

@@ -1,0 +1,27 @@
+import { z } from 'zod'
+
+export const Id = z.uuid('This is not a valid id.').toLowerCase()
+
+/** An ISO 8601 moment in UTC, such as 2027-03-28T16:00:00.000Z. */
+export const Instant = z.iso.datetime()
+
+export const Done = z.object({ done: z.literal(true) })
+export type Done = z.infer<typeof Done>
+
+export const Nothing = z.object({})
+
+export const MINUTE_MS = 60_000
+export const HOUR_MS = 60 * MINUTE_MS
+export const DAY_MS = 24 * HOUR_MS
+
+/** The most records that one request may act on. */
+export const BULK_LIMIT = 500
+export const IdList = z
+  .array(Id)
+  .min(1, 'Choose at least one.')
+  .max(BULK_LIMIT, `Choose at most ${BULK_LIMIT} at a time.`)
+
+/** A list in which repeats count once. */
+export function setOf<Item extends z.ZodType>(item: Item) {
+  return z.array(item).overwrite((items) => [...new Set(items)])
+}

@@ -1,0 +1,84 @@
+import { z } from 'zod'
+import { clientEvent, route, serverEvent } from '../api/declare'
+import { PageRequest, pageOf } from '../common/paging'
+import { Done, Id } from '../common/values'
+import { AttachmentRequest, Conversation, CorrectionRequest, Message, MessageBody, Seq, Side } from './message'
+
+const QuerySeq = z.coerce.number<number>().pipe(Seq)
+
+export const MessageRange = z.object({
+  conversationId: Id,
+  afterSeq: QuerySeq.optional().describe('The first messages after this one. Without it, the latest.'),
+  beforeSeq: QuerySeq.optional(),
+  limit: PageRequest.shape.limit,
+})
+export type MessageRange = z.infer<typeof MessageRange>
+
+export const ReadMark = z.object({ conversationId: Id, side: Side, readSeq: Seq, unread: z.number().optional() })
+export type ReadMark = z.infer<typeof ReadMark>
+
+export const conversationRoutes = {
+  listConversations: route({
+    summary: "The learner's support thread and, while active, their tandem chats; latest first",
+    method: 'get',
+    path: '/conversations',
+    access: 'anyLearner',
+    topics: ['conversations'],
+    input: PageRequest,
+    output: pageOf(Conversation),
+  }),
+  listMessages: route({
+    summary: 'A stretch of a conversation, oldest first, with its present state',
+    method: 'get',
+    path: '/conversations/:conversationId/messages',
+    access: 'signedIn',
+    topics: [],
+    input: MessageRange,
+    output: z.object({ conversation: Conversation, messages: z.array(Message) }),
+  }),
+}
+
+export const conversationClientEvents = {
+  'message:send': clientEvent({
+    summary: 'Send to a tandem partner. Acknowledged once on disk; a repeated clientId gets the stored message back.',
+    access: 'activeLearner',
+    input: z.object({ tandemId: Id, clientId: Id, body: MessageBody, correction: CorrectionRequest.optional() }),
+    output: Message,
+  }),
+  'support:send': clientEvent({
+    summary: 'Send in a support thread, as with message:send. A coordinator names the learner.',
+    access: 'signedIn',
+    input: z.object({
+      learnerId: Id.optional(),
+      clientId: Id,
+      body: MessageBody,
+      attachment: AttachmentRequest.optional(),
+    }),
+    output: Message,
+  }),
+  'conversation:read': clientEvent({
+    summary: 'Mark everything up to seq as read. A mark never moves back.',
+    access: 'signedIn',
+    input: z.object({ conversationId: Id, seq: Seq }),
+    output: ReadMark,
+  }),
+  'conversation:typing': clientEvent({
+    summary: 'Say that the user is typing',
+    access: 'signedIn',
+    input: z.object({ conversationId: Id }),
+    output: Done,
+  }),
+}
+
+export const conversationServerEvents = {
+  'message:new': serverEvent({ summary: 'A tandem message, to every socket but the sending one', payload: Message }),
+  'support:new': serverEvent({ summary: 'A support message, to every socket but the sending one', payload: Message }),
+  'conversation:read': serverEvent({
+    summary: 'A side has read on; its own sockets also get `unread`',
+    payload: ReadMark,
+  }),
+  'conversation:typing': serverEvent({
+    summary: 'Someone is typing',
+    payload: z.object({ conversationId: Id, side: Side, userId: Id, displayName: z.string() }),
+  }),
+}

@@ -1,0 +1,104 @@
+import { z } from 'zod'
+import { Account, Status } from '../accounts/account'
+import { route } from '../api/declare'
+import { Language } from '../common/languages'
+import { PageRequest, pageOf, QueryFlag } from '../common/paging'
+import { optionalText } from '../common/text'
+import { Done, Id, IdList, Instant, Nothing } from '../common/values'
+import { Profile } from '../profiles/profile'
+import { Decision, needsReason } from './decisions'
+
+/** A learner as their own university's coordinators see them. */
+export const Learner = Account.omit({ role: true, university: true }).extend({ profile: Profile })
+export type Learner = z.infer<typeof Learner>
+
+export const LearnerFilter = PageRequest.extend({
+  search: optionalText('The search', 100).optional(),
+  status: Status.exclude(['deleted']).optional(),
+  language: Language.optional().describe('A language that the learner is learning.'),
+  unmatched: QueryFlag.optional().describe('Only learners with an open seat.'),
+})
+export type LearnerFilter = z.infer<typeof LearnerFilter>
+
+export const LearnerDecision = z
+  .object({ learnerIds: IdList, decision: Decision, reason: optionalText('The reason', 500).default('') })
+  .refine(({ decision, reason }) => reason !== '' || !needsReason(decision), {
+    path: ['reason'],
+    message: 'Give a reason. The learner will read it.',
+  })
+export type LearnerDecision = z.infer<typeof LearnerDecision>
+
+const OneLearner = z.object({ learnerId: Id })
+const Changed = z.object({ changed: z.number().describe('How many it applied to.') })
+
+export const learnerRoutes = {
+  getLearnerCounts: route({
+    summary: "Counts of the university's learners",
+    method: 'get',
+    path: '/learner-counts',
+    access: 'coordinator',
+    topics: ['learners'],
+    input: Nothing,
+    output: z.object({
+      pending: z.number(),
+      active: z.number(),
+      rejected: z.number(),
+      suspended: z.number(),
+      unmatched: z.number(),
+    }),
+  }),
+  listLearners: route({
+    summary: "The university's learners, by name",
+    method: 'get',
+    path: '/learners',
+    access: 'coordinator',
+    topics: ['learners'],
+    input: LearnerFilter,
+    output: pageOf(Learner),
+  }),
+  getLearner: route({
+    summary: 'One learner',
+    method: 'get',
+    path: '/learners/:learnerId',
+    access: 'coordinator',
+    topics: ['learners'],
+    input: OneLearner,
+    output: Learner,
+  }),
+  decideOnLearners: route({
+    summary: 'Approve, reject, suspend or reinstate learners; those it does not apply to are skipped',
+    method: 'post',
+    path: '/learners/decisions',
+    access: 'coordinator',
+    topics: ['learners', 'matching', 'tandems', 'support'],
+    input: LearnerDecision,
+    output: Changed,
+  }),
+  setLearnersLooking: route({
+    summary: 'Pause or resume the search for a partner, in one language or all',
+    method: 'post',
+    path: '/learners/looking',
+    access: 'coordinator',
+    topics: ['learners', 'matching', 'support'],
+    input: z.object({ learnerIds: IdList, looking: z.boolean(), language: Language.optional() }),
+    output: Done,
+  }),
+  issueResetCode: route({
+    summary: "Issue a one-time password reset code, to send to the learner's own address",
+    method: 'post',
+    path: '/learners/:learnerId/reset-code',
+    access: 'coordinator',
+    topics: [],
+    input: OneLearner,
+    output: z.object({ code: z.string(), email: z.string(), expiresAt: Instant }),
+  }),
+  removeApplication: route({
+    summary: 'Remove a rejected application, which frees its address',
+    method: 'delete',
+    path: '/learners/:learnerId',
+    access: 'coordinator',
+    topics: ['learners', 'support'],
+    input: OneLearner,
+    output: Done,
+  }),
+}

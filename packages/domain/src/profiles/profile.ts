@@ -1,0 +1,50 @@
+import { z } from 'zod'
+import { Language, languageName } from '../common/languages'
+import { optionalText, requiredText } from '../common/text'
+import { Id, Instant, setOf } from '../common/values'
+import { Availability, Interest, Level, LevelSource, Mode, Skill } from './traits'
+
+export const LANGUAGE_LIMIT = 5
+export const BIO_LIMIT = 300
+
+export const DisplayName = requiredText('Your name', 60).overwrite((name) => name.replace(/\s+/g, ' '))
+
+const languageList = (emptyMessage: string) =>
+  setOf(Language).min(1, emptyMessage).max(LANGUAGE_LIMIT, `Choose at most ${LANGUAGE_LIMIT} languages.`)
+
+/** What a learner fills in at sign-up, and can edit later. */
+export const ProfileFields = z.object({
+  displayName: DisplayName,
+  nativeLanguages: languageList('Choose the language you speak best.'),
+  targetLanguages: languageList('Choose a language to learn.'),
+  goals: setOf(Skill).min(1, 'Choose at least one skill.'),
+  interests: setOf(Interest),
+  availability: Availability.refine((slots) => slots.includes(1), 'Choose at least one time when you are free.'),
+  mode: Mode,
+  bio: optionalText('Your bio', BIO_LIMIT),
+})
+export type ProfileFields = z.infer<typeof ProfileFields>
+
+/** The message for a language chosen as both native and target, if there is one. */
+export function languageClash(fields: Pick<ProfileFields, 'nativeLanguages' | 'targetLanguages'>): string | undefined {
+  const clash = fields.targetLanguages.find((language) => fields.nativeLanguages.includes(language))
+  return clash && `${languageName(clash)} cannot be both a native language and one that you are learning.`
+}
+
+export const Target = z.object({
+  language: Language,
+  level: Level,
+  levelSource: LevelSource.nullable().describe('Null until the learner has set a level; it counts as A0 until then.'),
+  testScore: z.number().nullable(),
+  testedAt: Instant.nullable(),
+  looking: z.boolean(),
+  waitingSince: Instant.nullable().describe('Set while the seat is open: active, looking and without a tandem.'),
+  tandemId: Id.nullable().describe('The active tandem in this language.'),
+  askToLookAgain: z.boolean().describe('A tandem ended, and the learner has not said whether to look again.'),
+})
+export type Target = z.infer<typeof Target>
+
+export const Profile = ProfileFields.omit({ displayName: true, targetLanguages: true }).extend({
+  targets: z.array(Target),
+})
+export type Profile = z.infer<typeof Profile>

@@ -1,0 +1,49 @@
+import { execSync } from 'node:child_process'
+import { createHash } from 'node:crypto'
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { readFile, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { promisify } from 'node:util'
+import { brotliCompress, constants, gzip } from 'node:zlib'
+
+const OUTPUT = 'dist/web'
+const STAMP = 'dist/web.sha256'
+const NOT_SOURCE = /^(\.|node_modules$|dist$|test$|expo-env)|\.test\.tsx?$/
+
+function filesIn(folder: string, skip?: RegExp): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter((entry) => !skip?.test(entry.name))
+    .flatMap((entry) => (entry.isDirectory() ? filesIn(join(folder, entry.name), skip) : join(folder, entry.name)))
+}
+
+function fingerprint(brotliQuality: number): string {
+  const hash = createHash('sha256').update(String(brotliQuality))
+  const sources = ['package-lock.json', ...filesIn('mobile', NOT_SOURCE), ...filesIn('packages', NOT_SOURCE)]
+  for (const file of sources.sort()) hash.update(file).update(readFileSync(file))
+  return hash.digest('hex')
+}
+
+async function precompress(file: string, brotliQuality: number) {
+  const content = await readFile(file)
+  const params = { [constants.BROTLI_PARAM_QUALITY]: brotliQuality }
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }))
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }))
+}
+
+/** Exports the web app into dist/web, unless it was built from these very sources. */
+export async function buildWeb(): Promise<void> {
+  const brotliQuality = Number(process.env.BROTLI_QUALITY ?? constants.BROTLI_MAX_QUALITY)
+  const stamp = fingerprint(brotliQuality)
+  if (existsSync(OUTPUT) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === stamp) return
+
+  console.error('Building the web app. This takes about a minute.')
+  writeFileSync(STAMP, '')
+  execSync(`npx expo export --platform web --output-dir ../${OUTPUT}`, {
+    cwd: 'mobile',
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  })
+  const compressible = filesIn(OUTPUT).filter((file) => /\.(js|css|ttf|svg|ico)$/.test(file))
+  await Promise.all(compressible.map((file) => precompress(file, brotliQuality)))
+  writeFileSync(STAMP, stamp)
+}
