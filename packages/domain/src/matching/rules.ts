@@ -1,0 +1,39 @@
+import { z } from 'zod'
+import { sharedHours } from '../profiles/shared-time'
+import type { Mode } from '../profiles/traits'
+import type { Seat } from './seat'
+
+/** Whether `speaker` is a native speaker of the language that `seat` is for. */
+export const canTeach = (speaker: Seat, seat: Seat): boolean => speaker.nativeLanguages.includes(seat.language)
+
+/** The ways of meeting that both allow, or null when there is none. */
+export function tandemMode(a: Seat, b: Seat): Mode | null {
+  const sameUniversity = a.universityId === b.universityId
+  const inPerson = sameUniversity && a.mode !== 'online' && b.mode !== 'online'
+  const connected = sameUniversity || (a.atPartnerUniversity && b.atPartnerUniversity)
+  const online = connected && a.mode !== 'in_person' && b.mode !== 'in_person'
+  if (inPerson) return online ? 'both' : 'in_person'
+  return online ? 'online' : null
+}
+
+export const ForbiddenReason = z.enum(['same_learner', 'languages', 'mode', 'blocked'])
+export type ForbiddenReason = z.infer<typeof ForbiddenReason>
+
+/** The first rule that the pair breaks, if any. These rules also bind a coordinator who pairs by hand. */
+export function whyForbidden(a: Seat, b: Seat, isBlocked = false): ForbiddenReason | null {
+  if (a.learnerId === b.learnerId) return 'same_learner'
+  if (!canTeach(a, b) || !canTeach(b, a)) return 'languages'
+  if (!tandemMode(a, b)) return 'mode'
+  return isBlocked ? 'blocked' : null
+}
+
+export const PairWarning = z.enum(['no_shared_time', 'both_beginners'])
+export type PairWarning = z.infer<typeof PairWarning>
+
+/** What a coordinator should know before confirming a pair that the rules allow. */
+export function warningsOf(a: Seat, b: Seat): PairWarning[] {
+  const warnings: PairWarning[] = []
+  if (sharedHours(a, b) === 0) warnings.push('no_shared_time')
+  if (a.levelRank === 0 && b.levelRank === 0) warnings.push('both_beginners')
+  return warnings
+}

@@ -1,0 +1,69 @@
+import { type FreeTime, freeTimeOf } from '../profiles/shared-time'
+import { type Availability, interests, type Level, levels, type Mode } from '../profiles/traits'
+
+export interface MatchUniversity {
+  id: string
+  timeZone: string
+  isPartner: boolean
+}
+
+/** What matching needs to know of a learner, whatever the language. */
+export interface MatchLearner {
+  id: string
+  nativeLanguages: readonly string[]
+  /** Without repeats. */
+  interests: readonly string[]
+  availability: Availability
+  mode: Mode
+}
+
+export interface MatchTarget {
+  language: string
+  level: Level
+}
+
+/** One learner's one target language, packed so that scoring a pair takes a few machine operations. */
+export interface Seat extends FreeTime {
+  /** A0 is 0 and C2 is 6. */
+  readonly levelRank: number
+  readonly interestCount: number
+  /** Bit i is set for the app's interest i. */
+  readonly interestBits: number
+  /** Tags outside the app's list, which a cohort file may hold. */
+  readonly otherInterests: readonly string[]
+  readonly learnerId: string
+  readonly language: string
+  readonly nativeLanguages: readonly string[]
+  readonly mode: Mode
+  readonly universityId: string
+  readonly atPartnerUniversity: boolean
+}
+
+const bitOfInterest = new Map<string, number>(interests.map((interest, index) => [interest, 1 << index]))
+const NO_TAGS: readonly string[] = []
+
+/** `at` is the day of the run, which fixes the university's offset from UTC. */
+export function seatOf(learner: MatchLearner, target: MatchTarget, university: MatchUniversity, at: Date): Seat {
+  const { freeSlots, utcOffset } = freeTimeOf(learner.availability, university.timeZone, at)
+  let interestBits = 0
+  let otherInterests = NO_TAGS
+  for (const tag of learner.interests) {
+    const bit = bitOfInterest.get(tag)
+    if (bit) interestBits |= bit
+    else otherInterests = [...otherInterests, tag]
+  }
+  return {
+    freeSlots,
+    utcOffset,
+    levelRank: levels.indexOf(target.level),
+    interestCount: learner.interests.length,
+    interestBits,
+    otherInterests,
+    learnerId: learner.id,
+    language: target.language,
+    nativeLanguages: learner.nativeLanguages,
+    mode: learner.mode,
+    universityId: university.id,
+    atPartnerUniversity: university.isPartner,
+  }
+}
