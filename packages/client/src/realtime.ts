@@ -74,10 +74,15 @@ export function connectRealtime(options: RealtimeOptions): Realtime {
     },
     async send(name, input) {
       if (!socket.connected) throw unreachable()
+      const connectionId = socket.id
       const ack = await socket
         .timeout(ackTimeoutMs)
         .emitWithAck(name, input)
-        .catch(() => Promise.reject(unreachable()))
+        .catch(() => {
+          // A link that swallows an ack is most likely dead, and the heartbeat would take far longer to notice.
+          if (socket.connected && socket.id === connectionId) socket.disconnect().connect()
+          throw unreachable()
+        })
       if ('error' in ack) throw Refusal.fromBody(ack)
       return ack
     },

@@ -1,0 +1,159 @@
+import type { Account } from '@tandem/domain/accounts/account'
+import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
+import type { ReadMark } from '@tandem/domain/conversations/contract'
+import { CorrectionRequest, MessageBody, type Conversation, type Message } from '@tandem/domain/conversations/message'
+import type { Api } from '../api'
+import type { Realtime } from '../realtime'
+import type { DeviceStorage } from '../storage'
+import { createCache } from './cache'
+import { createDelivery } from './delivery'
+import { createDrafts } from './drafts'
+import { createList } from './list'
+import { createOutbox } from './outbox'
+import { createReplica } from './replica'
+import { createConversationsStore, type ConversationRef, type OutgoingMessage } from './state'
+import { ignore } from './stored'
+import { withMessage, withReadMark } from './summary'
+import { endOf, withNewer } from './timeline'
+import { createTimelines } from './timelines'
+import { createTyping } from './typing'
+
+export interface ConversationsOptions {
+  account: Pick<Account, 'id' | 'role'>
+  api: Api
+  realtime: Realtime
+  storage: DeviceStorage
+  /** A random UUID. */
+  newId: () => string
+  retryMs?: number
+}
+
+export type Conversations = ReturnType<typeof createConversations>
+
+const deviceFull = () =>
+  new Refusal('too_large', 'This device has no room to save your message. Free some space, then send it again.')
+
+/** One account's tandem chats and support threads on one device. Screens read `store` and `drafts.store`. */
+export function createConversations({ account, api, realtime, storage, newId, retryMs = 2000 }: ConversationsOptions) {
+  const isLearner = account.role === 'learner'
+  const store = createConversationsStore()
+  const cache = createCache(storage)
+  const drafts = createDrafts(storage)
+  const outbox = createOutbox(storage, store)
+  const replica = createReplica(store, cache, isLearner)
+  const typing = createTyping(store, realtime)
+  const delivery = createDelivery({ store, outbox, realtime, role: account.role, retryMs, onStored: receive })
+  const fetching = { api, cache, replica, retryMs, isConnected: () => realtime.connected, onFetched: reconcile }
+  const timelines = createTimelines(fetching)
+  const list = isLearner ? createList({ ...fetching, store, timelines }) : undefined
+
+  function settle(messages: Message[]) {
+    const unsent = new Set(store.getState().outbox.map(({ clientId }) => clientId))
+    for (const { senderId, clientId } of messages) {
+      if (senderId === account.id && unsent.has(clientId)) void outbox.remove(clientId)
+    }
+  }
+
+  function receive(message: Message) {
+    const id = message.conversationId
+    const known = replica.get(id).conversation
+    replica.update(id, ({ conversation, timeline }) => ({
+      conversation: conversation && withMessage(conversation, message),
+      timeline: timeline && withNewer(timeline, [message]),
+    }))
+    typing.hide(id, message.senderId)
+    settle([message])
+    timelines.trim(id)
+    timelines.catchUp(id)
+    if (!known || message.seq > known.lastSeq + 1) list?.refresh()
+  }
+
+  function receiveMark(mark: ReadMark) {
+    replica.update(mark.conversationId, ({ conversation }) => ({
+      conversation: conversation && withReadMark(conversation, mark),
+    }))
+  }
+
+  const sendMark = (conversationId: string, seq: number) =>
+    void realtime.send('conversation:read', { conversationId, seq }).catch(ignore)
+
+  /** A read mark needs no queue: whenever the server turns out to be behind the device, it is told again. */
+  function reconcile(snapshot: Conversation, messages: Message[] = []) {
+    const readSeq = replica.get(snapshot.id).conversation?.readSeq ?? 0
+    if (readSeq > snapshot.readSeq) sendMark(snapshot.id, readSeq)
+    settle(messages)
+  }
+
+  function refresh() {
+    list?.refresh()
+    timelines.refreshAll()
+  }
+
+  const ready = Promise.all([outbox.reload(), drafts.restore(), list?.restore()]).then(ignore)
+
+  function resume() {
+    void ready.then(delivery.restart).then(refresh)
+  }
+
+  const stops = [
+    realtime.on('message:new', receive),
+    realtime.on('support:new', receive),
+    realtime.on('conversation:read', receiveMark),
+    realtime.on('conversation:typing', ({ conversationId, ...typist }) => {
+      if (typist.userId !== account.id) typing.show(conversationId, typist)
+    }),
+    realtime.on('data:changed', ({ topics }) => topics.includes('conversations') && list?.refresh()),
+    realtime.onConnectionChange((connected) => connected && resume()),
+    delivery.stop,
+    timelines.stop,
+    typing.stop,
+    replica.close,
+    () => list?.stop(),
+  ]
+  if (realtime.connected) resume()
+
+  return {
+    accountId: account.id,
+    store,
+    drafts,
+    /** Resolves once the outbox, the drafts and the list have been read from the device. */
+    ready,
+    open: timelines.open,
+    reload: timelines.refresh,
+    loadOlder: timelines.loadOlder,
+    announceTyping: typing.announce,
+    discard: outbox.remove,
+    /** For when the app comes to the front: another tab may have queued or discarded something. */
+    wake: () => void ready.then(delivery.restart),
+    /** For when the app leaves the front, and may not run again. */
+    save: replica.save,
+    close: () => stops.forEach((stop) => stop()),
+
+    /** Resolves once the message is on the device's disk. Rejects with a Refusal, and then nothing was queued. */
+    async send(to: ConversationRef, { body, correction, attachment }: OutgoingMessage): Promise<void> {
+      const entry = {
+        to,
+        clientId: newId(),
+        writtenAt: new Date().toISOString(),
+        body: parseOrRefuse(MessageBody, body),
+        correction: correction && { ...correction, ...parseOrRefuse(CorrectionRequest, correction) },
+        attachment,
+      }
+      await outbox.add(entry).catch(async () => {
+        // Saved history can be fetched again, so it gives way to what cannot.
+        await cache.keepOnly([])
+        await outbox.add(entry).catch(() => Promise.reject(deviceFull()))
+      })
+      typing.rearm()
+      delivery.flush()
+    },
+
+    /** Marks as read all that the device can show of the conversation. */
+    markRead(id: string) {
+      const { conversation, timeline } = replica.get(id)
+      if (!conversation?.unread || !timeline || endOf(timeline) <= conversation.readSeq) return
+      receiveMark({ conversationId: id, side: conversation.side, readSeq: endOf(timeline) })
+      sendMark(id, endOf(timeline))
+    },
+  }
+}

@@ -1,0 +1,96 @@
+import type { Role } from '@tandem/domain/accounts/account'
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { Message } from '@tandem/domain/conversations/message'
+import type { Realtime } from '../realtime'
+import type { Outbox } from './outbox'
+import type { ConversationsStore, UnsentMessage } from './state'
+
+interface DeliveryOptions {
+  store: ConversationsStore
+  outbox: Outbox
+  realtime: Realtime
+  role: Role
+  retryMs: number
+  onStored: (message: Message) => void
+}
+
+// An expired session is no verdict on the message: it goes after the next sign-in.
+const isFinal = (error: unknown): error is Refusal =>
+  error instanceof Refusal && !error.isTemporary && error.code !== 'unauthenticated'
+
+/**
+ * Empties the outbox. Each conversation sends one message at a time and waits for its ack, which is what keeps the
+ * order through lost acks, rate limits and a second tab sending the same queue.
+ */
+export function createDelivery({ store, outbox, realtime, role, retryMs, onStored }: DeliveryOptions) {
+  const draining = new Set<string>()
+  const pauses = new Map<string, ReturnType<typeof setTimeout>>()
+  let stopped = false
+
+  function transmit({ to, clientId, body, correction, attachment }: UnsentMessage) {
+    return to.kind === 'tandem'
+      ? realtime.send('message:send', {
+          tandemId: to.id,
+          clientId,
+          body,
+          correction: correction && { ofSeq: correction.ofSeq, note: correction.note },
+        })
+      : realtime.send('support:send', {
+          learnerId: role === 'coordinator' ? to.id : undefined,
+          clientId,
+          body,
+          attachment: attachment && { kind: attachment.kind, id: attachment.id },
+        })
+  }
+
+  function pause(conversationId: string, ms: number) {
+    const resume = () => {
+      pauses.delete(conversationId)
+      flush()
+    }
+    if (!stopped) pauses.set(conversationId, setTimeout(resume, ms))
+  }
+
+  async function sendNext(conversationId: string) {
+    const entry = await outbox.next(conversationId)
+    if (!entry || stopped) return
+    try {
+      onStored(await transmit(entry))
+      await outbox.remove(entry.clientId)
+    } catch (error) {
+      if (isFinal(error)) await outbox.fail(entry, error.message)
+      else pause(conversationId, (error instanceof Refusal && error.details.retryAfterMs) || retryMs)
+    }
+  }
+
+  function flush() {
+    if (stopped || !realtime.connected) return
+    for (const { to, failure } of store.getState().outbox) {
+      if (failure || draining.has(to.id) || pauses.has(to.id)) continue
+      draining.add(to.id)
+      void sendNext(to.id).finally(() => {
+        draining.delete(to.id)
+        flush()
+      })
+    }
+  }
+
+  function clearPauses() {
+    pauses.forEach((timer) => clearTimeout(timer))
+    pauses.clear()
+  }
+
+  return {
+    flush,
+    /** For a new connection: waits no longer, and includes what other tabs queued. */
+    async restart() {
+      await outbox.reload()
+      clearPauses()
+      flush()
+    },
+    stop() {
+      stopped = true
+      clearPauses()
+    },
+  }
+}

@@ -1,0 +1,64 @@
+import type { Refusal } from '@tandem/domain/common/refusal'
+import type { Conversation, ConversationKind, Message, MessageExtras, Side } from '@tandem/domain/conversations/message'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+/** A tandem's chat by the tandem's id, or a support thread by the learner's. */
+export interface ConversationRef {
+  kind: ConversationKind
+  id: string
+}
+
+export type OutgoingMessage = { body: string } & Pick<MessageExtras, 'correction' | 'attachment'>
+
+/** A message that the server has not acknowledged. */
+export interface UnsentMessage extends OutgoingMessage {
+  to: ConversationRef
+  clientId: string
+  /** Its place in this device's outbox. A counter, because clocks can be set back. */
+  position: number
+  writtenAt: string
+  /** Why the server refused it for good. */
+  failure?: string
+}
+
+export interface Timeline {
+  /** A stretch with no gaps, oldest first. */
+  messages: Message[]
+  /** Messages that arrived beyond a gap, and wait for it to be filled. */
+  early: Message[]
+  /** False until the device's copy or the server's has been read. */
+  loaded: boolean
+  /** Why the latest messages could not be fetched. */
+  error?: Refusal
+  older: 'idle' | 'loading' | 'failed'
+}
+
+export interface Typist {
+  userId: string
+  displayName: string
+  side: Side
+}
+
+export interface ConversationsState {
+  /** A learner's conversations, or the threads that a coordinator opened lately. */
+  conversations: Record<string, Conversation>
+  timelines: Record<string, Timeline>
+  /** In the order of sending. */
+  outbox: UnsentMessage[]
+  typists: Record<string, Typist[]>
+}
+
+export type ConversationsStore = StoreApi<ConversationsState>
+
+export function createConversationsStore(): ConversationsStore {
+  return createStore<ConversationsState>(() => ({ conversations: {}, timelines: {}, outbox: [], typists: {} }))
+}
+
+export function without<Value>(record: Record<string, Value>, key: string): Record<string, Value> {
+  const { [key]: _removed, ...rest } = record
+  return rest
+}
+
+export function countUnread({ conversations }: ConversationsState, kind: ConversationKind): number {
+  return Object.values(conversations).reduce((sum, each) => sum + (each.kind === kind ? each.unread : 0), 0)
+}

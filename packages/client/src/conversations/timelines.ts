@@ -1,0 +1,130 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { Conversation, Message } from '@tandem/domain/conversations/message'
+import { unreachable, type Api } from '../api'
+import { CACHE_LIMITS, type Cache } from './cache'
+import { fetchLatest, PAGE_SIZE } from './history'
+import { createRefresher } from './refresher'
+import type { Replica } from './replica'
+import type { Timeline } from './state'
+import { withSnapshot } from './summary'
+import { emptyTimeline, endOf, hasOlder, withOlder, withStretch } from './timeline'
+
+/** How many conversations stay in memory, and current, while no screen shows them. */
+export const KEPT_TIMELINES = 10
+
+interface TimelinesOptions {
+  api: Api
+  cache: Cache
+  replica: Replica
+  retryMs: number
+  isConnected: () => boolean
+  onFetched: (snapshot: Conversation, messages: Message[]) => void
+}
+
+export type Timelines = ReturnType<typeof createTimelines>
+
+/** Loads the conversations that are open or were lately, and keeps them level with the server. */
+export function createTimelines({ api, cache, replica, retryMs, isConnected, onFetched }: TimelinesOptions) {
+  /** How many screens show each; least recently opened first. */
+  const viewers = new Map<string, number>()
+  const refresher = createRefresher(refresh, retryMs)
+
+  function change(id: string, next: (timeline: Timeline) => Timeline) {
+    replica.update(id, ({ timeline }) => ({ timeline: timeline && next(timeline) }))
+  }
+
+  function apply(id: string, snapshot: Conversation, messages: Message[]) {
+    if (!viewers.has(id)) return
+    replica.update(id, ({ conversation, timeline = emptyTimeline }) => ({
+      conversation: withSnapshot(conversation, snapshot),
+      timeline: { ...withStretch(timeline, messages), loaded: true, error: undefined },
+    }))
+  }
+
+  async function refresh(id: string): Promise<boolean> {
+    if (!viewers.has(id)) return true
+    if (!replica.get(id).timeline?.loaded) {
+      const saved = await cache.readTimeline(id)
+      if (saved) apply(id, saved.conversation, saved.messages)
+    }
+    try {
+      const lastHeld = replica.get(id).timeline?.messages.at(-1)
+      const { conversation, messages, diverged } = await fetchLatest(api, id, lastHeld)
+      if (diverged) replica.forget(id)
+      apply(id, conversation, messages)
+      onFetched(conversation, messages)
+      return !isBehind(id)
+    } catch (caught) {
+      const error = caught instanceof Refusal ? caught : unreachable()
+      const isClosedToUser = error.code === 'forbidden' || error.code === 'not_found'
+      if (isClosedToUser) replica.forget(id, viewers.has(id) ? { ...emptyTimeline, error } : undefined)
+      else change(id, (timeline) => ({ ...timeline, error }))
+      // With no connection, its return brings the next attempt.
+      return !error.isTemporary || !isConnected()
+    }
+  }
+
+  function isBehind(id: string) {
+    const { conversation, timeline } = replica.get(id)
+    return timeline !== undefined && (!timeline.loaded || endOf(timeline) < (conversation?.lastSeq ?? 0))
+  }
+
+  /** Keeps a conversation that nobody is looking at to its cached length, or to its unread messages. */
+  function trim(id: string) {
+    const { conversation, timeline } = replica.get(id)
+    if (viewers.get(id) !== 0 || !conversation || !timeline) return
+    const kept = CACHE_LIMITS.messages + Math.min(conversation.lastSeq - conversation.readSeq, 1000)
+    if (timeline.messages.length > kept) change(id, (each) => ({ ...each, messages: each.messages.slice(-kept) }))
+  }
+
+  function hold(id: string, addedViewers: number) {
+    const count = (viewers.get(id) ?? 0) + addedViewers
+    viewers.delete(id)
+    viewers.set(id, count)
+    replica.update(id, ({ timeline }) => ({ timeline: timeline ?? emptyTimeline }))
+    const unwatched = [...viewers.keys()].filter((each) => viewers.get(each) === 0)
+    for (const each of unwatched.slice(0, -KEPT_TIMELINES)) {
+      viewers.delete(each)
+      replica.unload(each)
+    }
+  }
+
+  return {
+    trim,
+    refresh: refresher.request,
+    refreshAll: () => [...viewers.keys()].forEach((id) => refresher.request(id)),
+    stop: refresher.stop,
+
+    catchUp(id: string) {
+      if (isBehind(id)) refresher.request(id)
+    },
+
+    /** Has the conversation ready for reading offline. */
+    keep(id: string) {
+      if (!viewers.has(id)) hold(id, 0)
+    },
+
+    /** Returns the function that closes it again. */
+    open(id: string) {
+      hold(id, 1)
+      refresher.request(id)
+      return () => {
+        hold(id, -1)
+        trim(id)
+      }
+    },
+
+    async loadOlder(id: string) {
+      const { timeline } = replica.get(id)
+      if (!timeline || !hasOlder(timeline) || timeline.older === 'loading') return
+      change(id, (each) => ({ ...each, older: 'loading' }))
+      try {
+        const beforeSeq = timeline.messages[0]!.seq
+        const { messages } = await api.listMessages({ conversationId: id, beforeSeq, limit: PAGE_SIZE })
+        change(id, (each) => ({ ...withOlder(each, messages), older: 'idle' }))
+      } catch {
+        change(id, (each) => ({ ...each, older: 'failed' }))
+      }
+    },
+  }
+}

@@ -1,0 +1,46 @@
+import { diffArrays } from 'diff'
+
+export interface DiffPart {
+  text: string
+  change: 'kept' | 'removed' | 'added'
+}
+
+// Thai, Lao, Tibetan, Burmese, Khmer, kana and Han: with no spaces to go by, each character counts as a word.
+const UNSPACED = String.raw`\u0e00-\u0fff\u1000-\u109f\u1780-\u17ff\u3005-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f\u{20000}-\u{3ffff}`
+const WORD = String.raw`(?:(?![${UNSPACED}])[\p{L}\p{N}]\p{M}*)+`
+const FLAG = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}`
+const CHARACTER = String.raw`\S(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200d\S)*`
+const TOKEN = new RegExp(String.raw`${WORD}|\s+|${FLAG}|${CHARACTER}`, 'gu')
+
+/** Beyond this many changed words the text was rewritten, and a finer comparison would be slow and unreadable. */
+const MOST_EDITS = 300
+
+const tokenize = (text: string) => text.normalize('NFC').match(TOKEN) ?? []
+
+/** What a correction removed and added, word by word. Neighbouring changes join into one phrase. */
+export function diffCorrection(original: string, corrected: string): DiffPart[] {
+  const changes = diffArrays(tokenize(original), tokenize(corrected), { maxEditLength: MOST_EDITS }) ?? [
+    { value: [original.normalize('NFC')], removed: true, added: false },
+    { value: [corrected.normalize('NFC')], removed: false, added: true },
+  ]
+  const parts: DiffPart[] = []
+  let phrase = { removed: '', added: '' }
+
+  function endPhrase() {
+    if (phrase.removed) parts.push({ text: phrase.removed, change: 'removed' })
+    if (phrase.added) parts.push({ text: phrase.added, change: 'added' })
+    phrase = { removed: '', added: '' }
+  }
+
+  changes.forEach(({ value, removed, added }, index) => {
+    const text = value.join('')
+    const bridges = !removed && !added && text === ' ' && index > 0 && index < changes.length - 1
+    if (removed || bridges) phrase.removed += text
+    if (added || bridges) phrase.added += text
+    if (removed || added || bridges) return
+    endPhrase()
+    parts.push({ text, change: 'kept' })
+  })
+  endPhrase()
+  return parts
+}
