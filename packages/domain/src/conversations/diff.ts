@@ -26,9 +26,14 @@ export function diffCorrection(original: string, corrected: string): DiffPart[] 
   const parts: DiffPart[] = []
   let phrase = { removed: '', added: '' }
 
-  function endPhrase() {
-    if (phrase.removed) parts.push({ text: phrase.removed, change: 'removed' })
-    if (phrase.added) parts.push({ text: phrase.added, change: 'added' })
+  function endPhrase(followedBy = '') {
+    const sharesLastSpace = phrase.removed.endsWith(' ') && phrase.added.endsWith(' ')
+    const end = sharesLastSpace ? -1 : undefined
+    parts.push(
+      { text: phrase.removed.slice(0, end), change: 'removed' },
+      { text: phrase.added.slice(0, end), change: 'added' },
+      { text: (sharesLastSpace ? ' ' : '') + followedBy, change: 'kept' },
+    )
     phrase = { removed: '', added: '' }
   }
 
@@ -37,10 +42,8 @@ export function diffCorrection(original: string, corrected: string): DiffPart[] 
     const bridges = !removed && !added && text === ' ' && index > 0 && index < changes.length - 1
     if (removed || bridges) phrase.removed += text
     if (added || bridges) phrase.added += text
-    if (removed || added || bridges) return
-    endPhrase()
-    parts.push({ text, change: 'kept' })
+    if (!removed && !added && !bridges) endPhrase(text)
   })
   endPhrase()
-  return parts
+  return parts.filter(({ text }) => text !== '')
 }
