@@ -6,12 +6,21 @@ import type { Seat } from './seat'
 /** Whether `speaker` is a native speaker of the language that `seat` is for. */
 export const canTeach = (speaker: Seat, seat: Seat): boolean => speaker.nativeLanguages.includes(seat.language)
 
+/** Two learners can meet in person when they have the same campus. */
+export const campusOf = (seat: Seat): string | null => (seat.mode === 'online' ? null : seat.universityId)
+
+const ALL_PARTNERS = Symbol('all partner universities')
+
+/** Two learners can meet online when they have the same circle. */
+export function onlineCircleOf(seat: Seat): string | symbol | null {
+  if (seat.mode === 'in_person') return null
+  return seat.atPartnerUniversity ? ALL_PARTNERS : seat.universityId
+}
+
 /** The ways of meeting that both allow, or null when there is none. */
 export function tandemMode(a: Seat, b: Seat): Mode | null {
-  const sameUniversity = a.universityId === b.universityId
-  const inPerson = sameUniversity && a.mode !== 'online' && b.mode !== 'online'
-  const connected = sameUniversity || (a.atPartnerUniversity && b.atPartnerUniversity)
-  const online = connected && a.mode !== 'in_person' && b.mode !== 'in_person'
+  const inPerson = campusOf(a) !== null && campusOf(a) === campusOf(b)
+  const online = onlineCircleOf(a) !== null && onlineCircleOf(a) === onlineCircleOf(b)
   if (inPerson) return online ? 'both' : 'in_person'
   return online ? 'online' : null
 }

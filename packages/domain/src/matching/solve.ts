@@ -1,0 +1,60 @@
+import { bestMatching } from '../graph/best-matching'
+import { type Cohort, type MatchedPair, seatsOf } from './cohort'
+import { scoreOf } from './score'
+import type { Seat } from './seat'
+import { seatGraph } from './seat-graph'
+
+/** Hears an estimate of the work done, which rises from 0 and ends at 1. */
+export type ProgressListener = (fraction: number) => void
+
+type SeatPair = [Seat, Seat]
+
+/** The number of rounds is not known ahead, but each is shorter than the last. */
+const progressAfter = (rounds: number) => 1 - 0.7 ** rounds
+
+function bestPairs(seats: readonly Seat[], { excludedPairs }: Cohort, onProgress?: ProgressListener): SeatPair[] {
+  const pairs = bestMatching(seatGraph(seats, excludedPairs), (rounds) => onProgress?.(progressAfter(rounds)))
+  return pairs.map(([u, v]) => [seats[u]!, seats[v]!])
+}
+
+const toMatchedPair = ([a, b]: SeatPair): MatchedPair => ({
+  learnerAId: a.learnerId,
+  languageA: a.language,
+  learnerBId: b.learnerId,
+  languageB: b.language,
+  score: scoreOf(a, b),
+})
+
+/** The most pairs that the rules allow in the whole cohort and, among those, the highest total score. */
+export function matchCohort(cohort: Cohort, onProgress?: ProgressListener): MatchedPair[] {
+  const pairs = bestPairs(seatsOf(cohort), cohort, onProgress)
+  onProgress?.(1)
+  return pairs.map(toMatchedPair)
+}
+
+/** The share of a university's run that goes into solving the whole network. */
+const NETWORK_SHARE = 0.8
+
+/**
+ * One university's run: the pairs of the network's best matching that include its learners, and then the best pairs
+ * for its leftover seats among all the seats still unproposed. Learner A of each pair is one of its own.
+ */
+export function matchUniversity(cohort: Cohort, universityId: string, onProgress?: ProgressListener): MatchedPair[] {
+  const isOwn = (seat: Seat) => seat.universityId === universityId
+  const seats = seatsOf(cohort)
+  const network = bestPairs(seats, cohort, (done) => onProgress?.(done * NETWORK_SHARE))
+  const kept = network.filter((pair) => pair.some(isOwn))
+
+  const proposed = new Set(kept.flat())
+  const unproposed = seats.filter((seat) => !proposed.has(seat))
+  const graph = seatGraph(unproposed, cohort.excludedPairs)
+  const isOwnVertex = (vertex: number) => isOwn(unproposed[vertex]!)
+  const bicliques = graph.bicliques.flatMap(({ left, right }) => [
+    { left: left.filter(isOwnVertex), right },
+    { left: left.filter((vertex) => !isOwnVertex(vertex)), right: right.filter(isOwnVertex) },
+  ])
+  const extra = bestMatching({ ...graph, bicliques }).map(([u, v]): SeatPair => [unproposed[u]!, unproposed[v]!])
+
+  onProgress?.(1)
+  return [...kept, ...extra].map(([a, b]) => toMatchedPair(isOwn(a) ? [a, b] : [b, a]))
+}
