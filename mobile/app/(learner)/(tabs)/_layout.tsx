@@ -1,0 +1,1 @@
+export { LearnerTabs as default } from '@/features/navigation/LearnerTabs'

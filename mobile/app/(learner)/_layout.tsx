@@ -1,0 +1,4 @@
+export { LearnerLayout as default } from '@/features/navigation/stacks'
+
+// A screen opened from a link has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' }

@@ -1,0 +1,1 @@
+export { CoordinatorLayout as default } from '@/features/navigation/CoordinatorLayout'

@@ -1,0 +1,13 @@
+const UNTRANSPILED = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@shopify|nativewind|marked|github-slugger|uuid'
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/node_modules/react-native-reanimated/plugin/'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+})
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 }

@@ -1,0 +1,37 @@
+import createIconSet from '@expo/vector-icons/createIconSet'
+import solidFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/FontAwesome6_Solid.ttf'
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/FontAwesome6Free.json'
+import type { Tone } from '@tandem/theme/colors'
+import { View } from 'react-native'
+import { useDense, usePalette } from '@/hooks/useLook'
+import { inkOf, type InkTone } from './Text'
+
+export type IconName = keyof typeof glyphs
+
+// The ready-made FontAwesome6 set would also bundle the regular and brand fonts.
+const Glyph = createIconSet(glyphs, 'FontAwesome6Solid', solidFont)
+export const iconFont = Glyph.font
+
+interface IconProps {
+  name: IconName
+  size?: number
+  tone?: InkTone
+  color?: string
+}
+
+/** Decoration: whatever holds it carries the name. */
+export function Icon({ name, size = 16, tone = 'muted', color }: IconProps) {
+  const palette = usePalette()
+  return <Glyph name={name} size={size} color={color ?? inkOf(palette, tone)} aria-hidden />
+}
+
+export function IconTile({ name, tone = 'info', size }: { name: IconName; tone?: Tone; size?: number }) {
+  const usualSize = useDense() ? 36 : 44
+  const side = size ?? usualSize
+  const backgroundColor = usePalette()[tone].soft
+  return (
+    <View className="items-center justify-center" style={{ width: side, height: side, borderRadius: side * 0.32, backgroundColor }}>
+      <Icon name={name} size={side * 0.42} tone={tone} />
+    </View>
+  )
+}

@@ -1,0 +1,112 @@
+import { languageCodes, languageName, languageOwnName } from '@tandem/domain/common/languages'
+import { fold } from '@tandem/domain/common/text'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, View } from 'react-native'
+import { useWide } from '@/hooks/useLook'
+import { Chip } from './Chips'
+import { Field, type FieldProps } from './Field'
+import { Sheet } from './Sheet'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+import { SearchField } from './TextField'
+
+const OFTEN_CHOSEN = ['en', 'es', 'fr', 'de', 'zh', 'it', 'ar', 'pt', 'ja', 'ko', 'ru']
+const byName = [...languageCodes].sort((a, b) => (languageName(a) < languageName(b) ? -1 : 1))
+const languages = [...new Set([...OFTEN_CHOSEN, ...byName])].map((code) => ({
+  code,
+  names: fold(`${languageName(code)} ${languageOwnName(code)}`),
+}))
+
+interface LanguageListProps {
+  exclude?: readonly string[]
+  onPick: (language: string) => void
+}
+
+function LanguageList({ exclude = [], onPick }: LanguageListProps) {
+  const { t } = useTranslation()
+  const [search, setSearch] = useState('')
+  const wanted = fold(search)
+  const found = languages.filter(({ code, names }) => !exclude.includes(code) && names.includes(wanted))
+  return (
+    <>
+      <View className="px-5 pb-2 pt-1">
+        <SearchField label={t('common.languages.search')} value={search} onChangeText={setSearch} autoFocus={useWide()} onSubmitEditing={() => wanted && found[0] && onPick(found[0].code)} />
+      </View>
+      <FlatList
+        data={found}
+        keyExtractor={({ code }) => code}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={14}
+        ListEmptyComponent={<Text tone="muted" className="p-5">{t('common.languages.none')}</Text>}
+        renderItem={({ item: { code } }) => (
+          <Tappable aria-label={languageName(code)} onPress={() => onPick(code)} className="min-h-12 flex-row items-center justify-between gap-3 px-5 web:hover:bg-sunken">
+            <Text variant="strong">{languageName(code)}</Text>
+            <Text variant="small" tone="muted" numberOfLines={1} className="shrink">{languageOwnName(code)}</Text>
+          </Tappable>
+        )}
+      />
+    </>
+  )
+}
+
+function LanguageOpener({ label, text, adds, exclude, onPick }: LanguageListProps & { label: string; text: string; adds?: boolean }) {
+  const { t } = useTranslation()
+  const [open, setOpen] = useState(false)
+  function pick(language: string) {
+    setOpen(false)
+    onPick(language)
+  }
+  return (
+    <>
+      <Chip label={text} aria-label={t('common.languages.opener', { label, value: text })} icon={adds ? 'plus' : 'language'} trailingIcon={adds ? undefined : 'chevron-down'} onPress={() => setOpen(true)} />
+      <Sheet visible={open} title={label} scroll={false} onClose={() => setOpen(false)}>
+        <LanguageList exclude={exclude} onPick={pick} />
+      </Sheet>
+    </>
+  )
+}
+
+interface PickerProps extends FieldProps {
+  label: string
+  hideLabel?: boolean
+  exclude?: readonly string[]
+}
+
+/** One language. With `onClear` it is a filter, which reads "Any language" while empty. */
+export function LanguagePicker(props: PickerProps & { value: string | undefined; onChange: (language: string) => void; onClear?: () => void }) {
+  const { label, hideLabel, hint, error, exclude, value, onChange, onClear } = props
+  const { t } = useTranslation()
+  const text = value ? languageName(value) : t(onClear ? 'common.languages.any' : 'common.languages.choose')
+  return (
+    <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
+      <View className="flex-row">
+        {value && onClear ? <ChosenLanguage language={value} onRemove={onClear} /> : <LanguageOpener label={label} text={text} exclude={exclude} onPick={onChange} />}
+      </View>
+    </Field>
+  )
+}
+
+function ChosenLanguage({ language, onRemove }: { language: string; onRemove: () => void }) {
+  const { t } = useTranslation()
+  const name = languageName(language)
+  return <Chip selected label={name} aria-label={t('common.remove', { name })} trailingIcon="xmark" onPress={onRemove} />
+}
+
+/** Several languages, up to `max`. */
+export function LanguagesPicker(props: PickerProps & { value: readonly string[]; onChange: (languages: string[]) => void; max: number }) {
+  const { label, hideLabel, hint, error, exclude = [], value, onChange, max } = props
+  const { t } = useTranslation()
+  return (
+    <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
+      <View className="flex-row flex-wrap gap-2">
+        {value.map((language) => (
+          <ChosenLanguage key={language} language={language} onRemove={() => onChange(value.filter((one) => one !== language))} />
+        ))}
+        {value.length < max && (
+          <LanguageOpener adds label={label} text={t('common.languages.add')} exclude={[...exclude, ...value]} onPick={(language) => onChange([...value, language])} />
+        )}
+      </View>
+    </Field>
+  )
+}

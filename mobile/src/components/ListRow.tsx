@@ -1,0 +1,46 @@
+import type { Tone } from '@tandem/theme/colors'
+import type { PropsWithChildren, ReactNode } from 'react'
+import { View } from 'react-native'
+import { useDense } from '@/hooks/useLook'
+import { Icon, IconTile, type IconName } from './Icon'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+interface ListRowProps extends PropsWithChildren {
+  title: string
+  subtitle?: string
+  icon?: IconName
+  tone?: Tone
+  /** In place of the icon, such as an Avatar. */
+  leading?: ReactNode
+  /** In place of the chevron. It must not be a control if the row has `onPress`. */
+  trailing?: ReactNode
+  selected?: boolean
+  onPress?: () => void
+  'aria-label'?: string
+}
+
+/** Children go under the subtitle. */
+export function ListRow({ title, subtitle, icon, tone, leading, trailing, selected, onPress, children, ...aria }: ListRowProps) {
+  const dense = useDense()
+  const classes = `flex-row items-center gap-3 px-4 ${dense ? 'min-h-12 py-2' : 'min-h-16 py-3'} ${selected ? 'bg-info-soft' : 'bg-transparent'}`
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" numberOfLines={2} className="text-left">{title}</Text>
+        {!!subtitle && <Text variant="small" tone="muted" numberOfLines={2} className="text-left">{subtitle}</Text>}
+        {children}
+      </View>
+      {trailing ? <View>{trailing}</View> : onPress && !dense && <Icon name="chevron-right" size={14} />}
+    </>
+  )
+  if (!onPress) return <View className={classes}>{content}</View>
+  return (
+    <Tappable onPress={onPress} aria-current={selected} className={`${classes} web:hover:bg-sunken`} {...aria}>
+      {content}
+    </Tappable>
+  )
+}
+
+export const Divider = () => <View className="h-px bg-line" />

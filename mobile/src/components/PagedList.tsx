@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, View } from 'react-native'
+import { useDense } from '@/hooks/useLook'
+import { Button } from './Button'
+import { Divider } from './ListRow'
+import { QueryState, type Loadable } from './QueryState'
+
+interface PagedQuery<Item> extends Loadable<unknown> {
+  items: readonly Item[]
+  hasNextPage: boolean
+  isFetching: boolean
+  isFetchingNextPage: boolean
+  fetchNextPage: () => unknown
+}
+
+interface PagedListProps<Item> {
+  /** From `usePagedRead`. */
+  query: PagedQuery<Item>
+  renderItem: (item: Item, index: number) => ReactElement | null
+  /** The item's `id`, unless told. */
+  keyOf?: (item: Item) => string
+  empty: ReactElement
+  header?: ReactElement
+  /** Rows run edge to edge with lines between, or stand apart as cards. Coordinators get rows unless told. */
+  layout?: 'rows' | 'cards'
+}
+
+const idOf = (item: unknown) => (item as { id: string }).id
+const Gap = () => <View className="h-3" />
+
+/** Scrolls by itself, so it goes in a `<Screen scroll={false}>`. */
+export function PagedList<Item>({ query, renderItem, keyOf = idOf, empty, header, layout }: PagedListProps<Item>) {
+  const { t } = useTranslation()
+  const dense = useDense()
+  const rows = layout ? layout === 'rows' : dense
+  const inset = rows ? 'p-4' : ''
+  const more = (
+    <View className="items-center p-3">
+      <Button small variant="ghost" label={t('common.loadMore')} loading={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />
+    </View>
+  )
+  return (
+    <FlatList
+      data={query.items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ItemSeparatorComponent={rows ? Divider : Gap}
+      ListHeaderComponent={header && <View className={rows ? 'p-4' : 'pb-4'}>{header}</View>}
+      ListEmptyComponent={<View className={inset}><QueryState query={query}>{() => empty}</QueryState></View>}
+      ListFooterComponent={query.hasNextPage ? more : null}
+      onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()}
+      onEndReachedThreshold={0.5}
+      initialNumToRender={20}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ padding: rows ? 0 : 16 }}
+    />
+  )
+}

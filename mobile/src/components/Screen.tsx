@@ -1,0 +1,86 @@
+import type { Href } from 'expo-router'
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useGoBack } from '@/hooks/useGoBack'
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
+import { useDense } from '@/hooks/useLook'
+import { OfflineBanner } from './Banner'
+import { IconButton } from './Button'
+import { Heading, Text } from './Text'
+
+/** True where a tab bar already keeps the screen clear of the home bar. */
+export const AboveTabBarContext = createContext(false)
+
+interface HeaderProps {
+  title?: string
+  subtitle?: string
+  /** Shows a back button: `true`, where to go when there is no history, or what to do instead. */
+  back?: boolean | Href | (() => void)
+  /** Before the title, such as an Avatar. */
+  leading?: ReactNode
+  actions?: ReactNode
+}
+
+interface ScreenProps extends PropsWithChildren<HeaderProps> {
+  /** False for content that scrolls by itself, which then gets no padding. */
+  scroll?: boolean
+  /** Stays in view under the content, above the keyboard. */
+  footer?: ReactNode
+}
+
+/** Learner screens keep a readable width; a coordinator's use the window. */
+const useColumn = () => (useDense() ? 'w-full' : 'w-full max-w-[640px] self-center')
+
+/** Also heads a pane of a ListDetail. */
+export function Header({ title, subtitle, back, leading, actions }: HeaderProps) {
+  const { t } = useTranslation()
+  const dense = useDense()
+  const column = useColumn()
+  const goBack = useGoBack(typeof back === 'string' || typeof back === 'object' ? back : dense ? '/coordinator' : '/')
+  return (
+    <View className={`border-line bg-surface ${dense ? 'border-b' : 'border-b-2'}`}>
+      <View className={`min-h-16 flex-row items-center gap-3 px-4 py-2 ${column}`}>
+        {!!back && <IconButton icon="chevron-left" label={t('common.back')} onPress={typeof back === 'function' ? back : goBack} />}
+        {leading}
+        <View className="flex-1">
+          <Heading level={1} variant={back ? 'heading' : 'title'} numberOfLines={subtitle ? 1 : 2} className="text-left">{title}</Heading>
+          {!!subtitle && <Text variant="small" tone="muted" numberOfLines={1}>{subtitle}</Text>}
+        </View>
+        {actions && <View className="flex-row items-center gap-2">{actions}</View>}
+      </View>
+    </View>
+  )
+}
+
+export function Screen({ scroll = true, footer, children, ...header }: ScreenProps) {
+  const insets = useSafeAreaInsets()
+  const column = useColumn()
+  const keyboardOpen = useKeyboardOpen()
+  const bottom = use(AboveTabBarContext) || keyboardOpen ? 0 : insets.bottom
+  const hasHeader = header.title !== undefined
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View role="main" className="flex-1 bg-page" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+        <View className={hasHeader ? 'bg-surface' : 'bg-page'} style={{ height: insets.top }} />
+        {hasHeader && <Header {...header} />}
+        <OfflineBanner />
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+            <View className={`grow gap-4 p-4 pb-6 ${column}`}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View className={`flex-1 ${column}`}>{children}</View>
+        )}
+        {!!footer && (
+          <View className="border-t border-line bg-surface">
+            <View className={`gap-2 px-4 py-3 ${column}`}>{footer}</View>
+          </View>
+        )}
+        <View className={footer ? 'bg-surface' : 'bg-page'} style={{ height: bottom }} />
+      </View>
+    </KeyboardAvoidingView>
+  )
+}

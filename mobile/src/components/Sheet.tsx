@@ -1,0 +1,93 @@
+import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDense, useWide } from '@/hooks/useLook'
+import { useConfirmStore } from '@/stores/confirm'
+import { useToastStore } from '@/stores/toast'
+import { Button, IconButton } from './Button'
+import { Heading, Text } from './Text'
+import { Toast } from './Toast'
+
+interface SheetProps extends PropsWithChildren {
+  visible: boolean
+  title: string
+  /** Also called by Escape, Android's back button and a tap outside. */
+  onClose: () => void
+  /** Stays in view under the content. */
+  footer?: ReactNode
+  /** False for content that scrolls by itself, which then gets a tall sheet and no padding. */
+  scroll?: boolean
+}
+
+function Frame({ title, onClose, footer, scroll = true, overlays, children }: Omit<SheetProps, 'visible'> & { overlays?: ReactNode }) {
+  const { t } = useTranslation()
+  const wide = useWide()
+  const insets = useSafeAreaInsets()
+  const dialogShape = useDense() ? 'rounded-xl' : 'rounded-3xl'
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className={`flex-1 items-center ${wide ? 'justify-center pb-8' : 'justify-end'}`} style={{ paddingTop: insets.top + 32 }}>
+          <View aria-hidden className="absolute inset-0 bg-scrim" onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <View
+            className={`w-full max-w-[560px] shrink overflow-hidden bg-surface ${wide ? dialogShape : 'rounded-t-3xl'} ${scroll ? '' : 'h-[640px]'}`}
+            style={{ paddingBottom: wide ? 0 : insets.bottom }}
+          >
+            <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
+              <Heading className="flex-1">{title}</Heading>
+              <IconButton variant="ghost" icon="xmark" label={t('common.close')} onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled">
+                <View className="gap-4 px-5 pb-5 pt-1">{children}</View>
+              </ScrollView>
+            ) : (
+              <View className="flex-1">{children}</View>
+            )}
+            {!!footer && <View className="gap-2 px-5 pb-5 pt-1">{footer}</View>}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {overlays}
+    </Modal>
+  )
+}
+
+/** A bottom sheet, or a centred dialog on a wide window. Its content is mounted only while it is open. */
+export function Sheet({ visible, ...props }: SheetProps) {
+  return visible ? <Frame {...props} overlays={<Overlays />} /> : null
+}
+
+function ConfirmSheet() {
+  const { t } = useTranslation()
+  const asked = useConfirmStore((state) => state.asked)
+  if (!asked) return null
+  const { title, message, confirmLabel, cancelLabel, destructive, answer } = asked
+  return (
+    <Frame title={title} onClose={() => answer(false)}>
+      {!!message && <Text tone="muted">{message}</Text>}
+      <View className="gap-2">
+        <Button label={confirmLabel} tone={destructive ? 'danger' : 'primary'} onPress={() => answer(true)} />
+        <Button label={cancelLabel ?? t('common.cancel')} variant="outline" tone="neutral" onPress={() => answer(false)} />
+      </View>
+    </Frame>
+  )
+}
+
+/** Shows toasts and questions. The app and each open sheet have one, since nothing outside a sheet can appear over it. */
+export function Overlays() {
+  const id = useId()
+  const onTop = useToastStore(({ hosts }) => hosts.at(-1) === id)
+  useEffect(() => {
+    useToastStore.setState(({ hosts }) => ({ hosts: [...hosts, id] }))
+    return () => useToastStore.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }))
+  }, [id])
+  if (!onTop) return null
+  return (
+    <>
+      <Toast />
+      <ConfirmSheet />
+    </>
+  )
+}

@@ -1,0 +1,88 @@
+import { countCharacters } from '@tandem/domain/common/text'
+import { useState, type ReactNode, type Ref } from 'react'
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { TextInput, View, type TextInputProps } from 'react-native'
+import { useDense, usePalette } from '@/hooks/useLook'
+import { IconButton } from './Button'
+import { Field, type FieldProps } from './Field'
+import { Icon, type IconName } from './Icon'
+import { Text, useTextStyle } from './Text'
+import { directionStyle } from './textDirection'
+
+export interface TextFieldProps extends TextInputProps, FieldProps {
+  label: string
+  /** Keeps the label as the accessible name only. */
+  hideLabel?: boolean
+  /** Shows a counter. Longer text is kept, for the schema to refuse. */
+  limit?: number
+  icon?: IconName
+  trailing?: ReactNode
+  ref?: Ref<TextInput>
+}
+
+export function TextField(props: TextFieldProps) {
+  const { label, hideLabel, hint, error, limit, icon, trailing, secureTextEntry, style, onFocus, onBlur, ...input } = props
+  const { t } = useTranslation()
+  const palette = usePalette()
+  const [focused, setFocused] = useState(false)
+  const [revealed, setRevealed] = useState(false)
+  // On iOS a line height pushes single-line text off centre, and Safari zooms in on any size under 16.
+  const font = { ...useTextStyle(), lineHeight: undefined, fontSize: 16 }
+  const shape = useDense() ? 'min-h-11 rounded-[10px] border' : 'min-h-[52px] rounded-2xl border-2'
+  const borderColor = error ? palette.danger.ink : focused ? palette.info.ink : palette.outline
+  const length = countCharacters(input.value ?? '')
+  const counter = limit && <Text variant="small" tone={length > limit ? 'danger' : 'muted'}>{`${length}/${limit}`}</Text>
+
+  return (
+    <Field label={hideLabel ? undefined : label} hint={hint} error={error} aside={counter}>
+      <View className={`flex-row items-center bg-surface ${shape}`} style={{ borderColor, boxShadow: focused ? `0 0 0 3px ${palette.info.soft}` : undefined }}>
+        {icon && (
+          <View className="pl-3.5">
+            <Icon name={icon} size={15} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          placeholderTextColor={palette.muted}
+          secureTextEntry={secureTextEntry && !revealed}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={`min-w-0 flex-1 self-stretch px-3.5 py-2.5 ${input.multiline ? 'min-h-28' : ''}`}
+          style={[font, { outlineWidth: 0 }, directionStyle(input.value ?? ''), style]}
+          onFocus={(event) => {
+            setFocused(true)
+            onFocus?.(event)
+          }}
+          onBlur={(event) => {
+            setFocused(false)
+            onBlur?.(event)
+          }}
+          {...input}
+        />
+        {secureTextEntry && (
+          <IconButton variant="ghost" icon={revealed ? 'eye-slash' : 'eye'} label={t(revealed ? 'common.hidePassword' : 'common.showPassword')} onPress={() => setRevealed(!revealed)} />
+        )}
+        {trailing}
+      </View>
+    </Field>
+  )
+}
+
+type FormTextFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
+  control: Control<Values, unknown, Output>
+  name: Path<Values>
+}
+
+export function FormTextField<Values extends FieldValues, Output>({ control, name, ...props }: FormTextFieldProps<Values, Output>) {
+  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name })
+  return <TextField ref={ref} value={value ?? ''} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} {...props} />
+}
+
+export function SearchField(props: TextFieldProps & { value: string; onChangeText: (text: string) => void }) {
+  const { t } = useTranslation()
+  const clear = <IconButton variant="ghost" icon="xmark" label={t('common.clearSearch')} onPress={() => props.onChangeText('')} />
+  return (
+    <TextField hideLabel icon="magnifying-glass" placeholder={props.label} autoCapitalize="none" autoCorrect={false} returnKeyType="search" trailing={props.value ? clear : null} {...props} />
+  )
+}

@@ -1,0 +1,38 @@
+import { View } from 'react-native'
+import { Icon } from './Icon'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+interface ToggleProps {
+  label: string
+  value: boolean
+  onChange: (value: boolean) => void
+  disabled?: boolean
+}
+
+export function Checkbox({ label, hideLabel, value, onChange, disabled }: ToggleProps & { hideLabel?: boolean }) {
+  return (
+    <Tappable role="checkbox" aria-checked={value} aria-label={label} disabled={disabled} onPress={() => onChange(!value)}
+      className={`min-h-11 min-w-11 flex-row items-center gap-3 ${hideLabel ? 'justify-center' : ''} ${disabled ? 'opacity-50' : ''}`}>
+      <View className={`h-[22px] w-[22px] items-center justify-center rounded-md border-2 ${value ? 'border-info bg-info' : 'border-outline bg-surface'}`}>
+        {value && <Icon name="check" size={12} tone="onSolid" />}
+      </View>
+      {!hideLabel && <Text className="shrink">{label}</Text>}
+    </Tappable>
+  )
+}
+
+/** The whole row is the switch, so that it is easy to hit. */
+export function SwitchRow({ label, hint, value, onChange, disabled }: ToggleProps & { hint?: string }) {
+  return (
+    <Tappable role="switch" aria-checked={value} aria-label={label} disabled={disabled} onPress={() => onChange(!value)} className="min-h-11 flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text variant="strong">{label}</Text>
+        {!!hint && <Text variant="small" tone="muted">{hint}</Text>}
+      </View>
+      <View className={`w-[52px] rounded-full p-1 ${value ? 'items-end bg-primary' : 'items-start bg-outline'} ${disabled ? 'opacity-50' : ''}`}>
+        <View className="h-6 w-6 rounded-full bg-on-solid" />
+      </View>
+    </Tappable>
+  )
+}

@@ -1,0 +1,24 @@
+import { SignIn } from '@tandem/domain/accounts/contract'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { Screen } from '@/components/Screen'
+import { FormTextField } from '@/components/TextField'
+import { useWrite } from '@/hooks/useApi'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { startSession } from '@/stores/session'
+
+export function SignInScreen() {
+  const { t } = useTranslation()
+  const form = useSchemaForm(SignIn, { email: '', password: '' })
+  const signIn = useWrite('signIn', { onSuccess: startSession, onError: form.showRefusal })
+  const submit = form.handleSubmit((values) => signIn.mutate(values))
+  return (
+    <Screen title={t('auth.signIn')} back="/welcome">
+      <FormTextField control={form.control} name="email" label={t('auth.email')} />
+      <FormTextField control={form.control} name="password" label={t('auth.password')} secureTextEntry />
+      <Banner tone="danger" message={form.formError} />
+      <Button label={t('auth.signIn')} loading={signIn.isPending} onPress={submit} />
+    </Screen>
+  )
+}

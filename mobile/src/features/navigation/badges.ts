@@ -1,0 +1,16 @@
+import { useUnreadMessages } from '@/features/home/hooks'
+import { useUnreadNotifications } from '@/features/notifications/hooks'
+import type { Destination } from './destinations'
+
+export type Badges = Partial<Record<Destination['name'], number>>
+
+export function useLearnerBadges(): Badges {
+  const unread = useUnreadMessages()
+  return { chat: unread.chat, support: unread.support }
+}
+
+export function useCoordinatorBadges(): Badges {
+  return {
+    notifications: useUnreadNotifications(),
+  }
+}

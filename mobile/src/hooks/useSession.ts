@@ -1,0 +1,37 @@
+import type { Realtime } from '@tandem/client/realtime'
+import type { DeviceStorage } from '@tandem/client/storage'
+import type { Account } from '@tandem/domain/accounts/account'
+import type { ServerEventName, ServerEventPayload } from '@tandem/domain/api/events'
+import { createContext, use, useEffect, useEffectEvent } from 'react'
+
+export interface Session {
+  account: Account
+  storage: DeviceStorage
+  realtime: Realtime
+}
+
+export const SessionContext = createContext<Session | null>(null)
+
+function useSession(): Session {
+  const session = use(SessionContext)
+  if (!session) throw new Error('This hook works only on signed-in screens.')
+  return session
+}
+
+/** The signed-in account, kept current. */
+export const useAccount = () => useSession().account
+
+/** The account's part of the device's storage. The same object for the whole session. */
+export const useAccountStorage = () => useSession().storage
+
+/** The session's socket. The same object for the whole session. */
+export const useRealtime = () => useSession().realtime
+
+export function useServerEvent<Name extends ServerEventName>(
+  name: Name,
+  listener: (payload: ServerEventPayload<Name>) => void,
+): void {
+  const realtime = useRealtime()
+  const onEvent = useEffectEvent(listener)
+  useEffect(() => realtime.on(name, (payload) => onEvent(payload)), [realtime, name])
+}

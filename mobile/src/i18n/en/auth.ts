@@ -1,0 +1,1 @@
+export const auth = { signIn: 'Sign in', email: 'University e-mail', password: 'Password' } as const

@@ -1,0 +1,57 @@
+import type { Status } from '@tandem/domain/accounts/account'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { MINUTE_MS } from '@tandem/domain/common/values'
+import type { Interest, Level, LevelSource, Mode, Skill } from '@tandem/domain/profiles/traits'
+import { format } from 'date-fns/format'
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict'
+import { isThisYear } from 'date-fns/isThisYear'
+import { isToday } from 'date-fns/isToday'
+import { isYesterday } from 'date-fns/isYesterday'
+import { i18n } from '.'
+
+export { languageName } from '@tandem/domain/common/languages'
+
+type Moment = string | number | Date
+
+export const modeName = (mode: Mode) => i18n.t(`names.mode.${mode}`)
+export const skillName = (skill: Skill) => i18n.t(`names.skill.${skill}`)
+export const interestName = (interest: Interest) => i18n.t(`names.interest.${interest}`)
+export const statusName = (status: Status) => i18n.t(`names.status.${status}`)
+export const levelSourceName = (source: LevelSource | null) => i18n.t(`names.levelSource.${source ?? 'none'}`)
+
+/** "B1 · Intermediate" */
+export const levelName = (level: Level) => `${level} · ${i18n.t(`names.level.${level}`)}`
+
+/** "French, German and Arabic". Hermes has no Intl.ListFormat. */
+export function formatList(items: readonly string[]): string {
+  if (items.length < 2) return items.join('')
+  return i18n.t('common.listPair', { first: items.slice(0, -1).join(', '), last: items.at(-1) })
+}
+
+/** "2 days ago", or "in 3 hours" */
+export function timeAgo(moment: Moment): string {
+  if (Math.abs(Date.now() - new Date(moment).getTime()) < MINUTE_MS) return i18n.t('common.justNow')
+  return formatDistanceToNowStrict(moment, { addSuffix: true })
+}
+
+/** "2 days" */
+export const timeSince = (moment: Moment) => formatDistanceToNowStrict(moment)
+
+/** "18:05", in the viewer's zone like the formats below. */
+export const formatTime = (moment: Moment) => format(moment, 'HH:mm')
+
+/** "28 Mar", with the year unless it is this one. */
+export const formatDate = (moment: Moment) => format(moment, isThisYear(moment) ? 'd MMM' : 'd MMM yyyy')
+
+/** "Today", "Yesterday" or "Sun 28 Mar" */
+export function formatDay(moment: Moment): string {
+  if (isToday(moment)) return i18n.t('common.today')
+  if (isYesterday(moment)) return i18n.t('common.yesterday')
+  return `${format(moment, 'EEE')} ${formatDate(moment)}`
+}
+
+/** "Sun 28 Mar, 18:05" */
+export const formatDateTime = (moment: Moment) => `${formatDay(moment)}, ${formatTime(moment)}`
+
+/** A refusal is written for the user; any other error is not. */
+export const errorMessage = (error: unknown) => (error instanceof Refusal ? error.message : i18n.t('common.unexpected'))

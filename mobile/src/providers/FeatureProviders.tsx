@@ -1,0 +1,8 @@
+import type { ComponentType, PropsWithChildren } from 'react'
+
+/** What features keep running for a whole session, for both roles. Outermost first. */
+const providers: ComponentType<PropsWithChildren>[] = []
+
+export function FeatureProviders({ children }: PropsWithChildren) {
+  return providers.reduceRight((inner, Provider) => <Provider>{inner}</Provider>, children)
+}

@@ -1,0 +1,49 @@
+import { topics } from '@tandem/domain/api/declare'
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { useRead } from '@/hooks/useApi'
+import { useRealtime, useServerEvent } from '@/hooks/useSession'
+import { reloadTopics } from '@/services/queries'
+import { useConnectionStore } from '@/stores/connection'
+import { updateAccount } from '@/stores/session'
+
+// A socket that comes straight back is not worth a banner.
+const GRACE_MS = 4000
+
+function useConnectionWatch() {
+  const realtime = useRealtime()
+  const client = useQueryClient()
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined
+    function follow(connected: boolean) {
+      clearTimeout(timer)
+      if (connected) {
+        useConnectionStore.setState({ serverLost: false })
+        reloadTopics(client, topics)
+      } else {
+        timer = setTimeout(() => useConnectionStore.setState({ serverLost: true }), GRACE_MS)
+      }
+    }
+    follow(realtime.connected)
+    const reconnectIf = (cameBack: boolean) => cameBack && realtime.reconnectNow()
+    const stops = [realtime.onConnectionChange(follow), onlineManager.subscribe(reconnectIf), focusManager.subscribe(reconnectIf)]
+    return () => {
+      stops.forEach((stop) => stop())
+      clearTimeout(timer)
+      useConnectionStore.setState({ serverLost: false })
+    }
+  }, [realtime, client])
+}
+
+/** Keeps the account and every read in step with the server. */
+export function LiveUpdates() {
+  const client = useQueryClient()
+  useServerEvent('data:changed', (changed) => reloadTopics(client, changed.topics))
+  useConnectionWatch()
+
+  const { data: account } = useRead('getMe')
+  useEffect(() => {
+    if (account) updateAccount(account)
+  }, [account])
+  return null
+}

@@ -1,0 +1,32 @@
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold'
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold'
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { useFonts } from 'expo-font'
+import * as SplashScreen from 'expo-splash-screen'
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+import { iconFont } from '@/components/Icon'
+import { watchNetwork } from '@/services/network'
+import { tokenStorage } from '@/services/tokenStorage'
+import { useConnectionStore } from '@/stores/connection'
+import { restoreSession, useSessionStore } from '@/stores/session'
+
+void SplashScreen.preventAutoHideAsync()
+void restoreSession()
+tokenStorage.onChangeElsewhere(() => void restoreSession())
+AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))
+watchNetwork((hasNetwork) => {
+  useConnectionStore.setState({ hasNetwork })
+  onlineManager.setOnline(hasNetwork)
+})
+
+/** True once the fonts and the saved session are there. The splash screen stays until then. */
+export function useStartUp(): boolean {
+  const [fontsLoaded, fontError] = useFonts({ Nunito_600SemiBold, Nunito_800ExtraBold, ...iconFont })
+  const restored = useSessionStore((state) => state.restored)
+  const ready = restored && (fontsLoaded || fontError !== null)
+  useEffect(() => {
+    if (ready) SplashScreen.hide()
+  }, [ready])
+  return ready
+}

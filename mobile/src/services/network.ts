@@ -1,0 +1,9 @@
+import NetInfo from '@react-native-community/netinfo'
+
+// NetInfo would otherwise probe a Google address. Our own socket tells whether the server can be reached.
+NetInfo.configure({ reachabilityShouldRun: () => false })
+
+/** Reports whether the device has a network, at once and on each change. Returns the function that stops it. */
+export function watchNetwork(listener: (connected: boolean) => void): () => void {
+  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false))
+}

@@ -1,0 +1,49 @@
+import type { DeviceStorage } from '@tandem/client/storage'
+import { DAY_MS } from '@tandem/domain/common/values'
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
+import type { InfiniteData, Query } from '@tanstack/react-query'
+import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client'
+import Constants from 'expo-constants'
+import { topicsOf } from './queries'
+
+// Leaves most of a browser's 5 MB to the outbox and drafts, which cannot be fetched again.
+const CHARACTER_BUDGET = 500_000
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceof Object && 'pageParams' in data
+
+const firstPage = ({ pages, pageParams }: InfiniteData<unknown>) => ({
+  pages: pages.slice(0, 1),
+  pageParams: pageParams.slice(0, 1),
+})
+
+/** Keeps the latest reads that fit, each as it was when it last succeeded. */
+export function serializeWithinBudget(client: PersistedClient): string {
+  let room = CHARACTER_BUDGET
+  const queries = client.clientState.queries
+    .map(({ state, ...query }) => {
+      const data = isPaged(state.data) ? firstPage(state.data) : state.data
+      return { ...query, state: { ...state, data, status: 'success', error: null, fetchFailureReason: null } }
+    })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const size = JSON.stringify(query).length
+      if (size > room) return false
+      room -= size
+      return true
+    })
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
+}
+
+// The session saves the account itself, and an older copy here would overwrite it.
+const isWorthSaving = (query: Query) =>
+  query.state.data !== undefined && topicsOf(query).length > 0 && query.queryKey[0] !== 'getMe'
+
+/** With no storage, nothing is saved. */
+export function savedReadOptions(storage: DeviceStorage | undefined): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({ storage, key: 'reads', serialize: serializeWithinBudget }),
+    maxAge: 30 * DAY_MS,
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: { shouldDehydrateQuery: isWorthSaving },
+  }
+}

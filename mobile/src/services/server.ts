@@ -1,0 +1,24 @@
+import { createApi } from '@tandem/client/api'
+import { connectRealtime, type Realtime } from '@tandem/client/realtime'
+import { expireSession, useSessionStore } from '@/stores/session'
+import { serverUrl } from './serverUrl'
+
+export const api = createApi({
+  serverUrl,
+  getToken: () => useSessionStore.getState().session?.token ?? null,
+  onUnauthenticated: expireSession,
+})
+
+let open: { token: string; realtime: Realtime } | undefined
+
+/** The session's one socket, opened on first use and closed with the session. Features get it from `useRealtime`. */
+export function realtimeFor(token: string): Realtime {
+  open ??= { token, realtime: connectRealtime({ serverUrl, token, onUnauthenticated: expireSession }) }
+  return open.realtime
+}
+
+useSessionStore.subscribe(({ session }) => {
+  if (session?.token === open?.token) return
+  open?.realtime.close()
+  open = undefined
+})

@@ -1,0 +1,17 @@
+import { create } from 'zustand'
+import { errorMessage } from '@/i18n/format'
+
+export interface Toast {
+  message: string
+  isError?: boolean
+  action?: { label: string; onPress: () => void }
+}
+
+/** `hosts` lists the places that can show a toast; the last is the one on top. */
+export const useToastStore = create<{ toast: Toast | null; hosts: string[] }>(() => ({ toast: null, hosts: [] }))
+
+export const showToast = (message: string, action?: Toast['action']) =>
+  useToastStore.setState({ toast: { message, action } })
+
+export const showError = (error: unknown) =>
+  useToastStore.setState({ toast: { message: errorMessage(error), isError: true } })
