@@ -1,4 +1,5 @@
-const UNTRANSPILED = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@shopify|nativewind|marked|github-slugger|uuid'
+const UNTRANSPILED =
+  '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@shopify|nativewind|marked|github-slugger|uuid'
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

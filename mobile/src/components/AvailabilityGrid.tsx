@@ -29,28 +29,58 @@ export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGrid
     <Field {...field}>
       <View className="flex-row flex-wrap gap-2">
         {presets.map(({ name, inGroup }) => (
-          <Chip key={name} role="checkbox" aria-checked={allFree(value, inGroup)} selected={allFree(value, inGroup)} label={t(`common.week.${name}`)} onPress={toggle(inGroup)} />
+          <Chip
+            key={name}
+            role="checkbox"
+            aria-checked={allFree(value, inGroup)}
+            selected={allFree(value, inGroup)}
+            label={t(`common.week.${name}`)}
+            onPress={toggle(inGroup)}
+          />
         ))}
       </View>
       <View className="flex-row gap-1.5 pl-[62px]">
         {dayParts.map((part) => (
-          <Tappable key={part} aria-label={t('common.week.everyDay', { part: partName(part) })} onPress={toggle((slot) => slot.part === part)} className="min-h-11 flex-1 items-center justify-center">
-            <Text variant="label" tone="info" numberOfLines={1}>{t(`names.dayPart.${part}`)}</Text>
-            <Text variant="caption" tone="muted">{t(`names.dayPartHours.${part}`)}</Text>
+          <Tappable
+            key={part}
+            aria-label={t('common.week.everyDay', { part: partName(part) })}
+            onPress={toggle((slot) => slot.part === part)}
+            className="min-h-11 flex-1 items-center justify-center"
+          >
+            <Text variant="label" tone="info" numberOfLines={1}>
+              {t(`names.dayPart.${part}`)}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {t(`names.dayPartHours.${part}`)}
+            </Text>
           </Tappable>
         ))}
       </View>
       {weekdays.map((day) => (
         <View key={day} className="flex-row gap-1.5">
-          <Tappable aria-label={t('common.week.allDay', { day: t(`names.weekday.${day}`) })} onPress={toggle((slot) => slot.day === day)} className="w-14 justify-center">
-            <Text variant="label" tone="info">{t(`names.weekdayShort.${day}`)}</Text>
+          <Tappable
+            aria-label={t('common.week.allDay', { day: t(`names.weekday.${day}`) })}
+            onPress={toggle((slot) => slot.day === day)}
+            className="w-14 justify-center"
+          >
+            <Text variant="label" tone="info">
+              {t(`names.weekdayShort.${day}`)}
+            </Text>
           </Tappable>
-          {slots.filter((slot) => slot.day === day).map(({ part, index }) => (
-            <Tappable key={part} role="checkbox" aria-checked={value[index] === 1} aria-label={t('common.week.slot', { day: t(`names.weekday.${day}`), part: partName(part) })} onPress={toggle((slot) => slot.index === index)}
-              className={`h-11 flex-1 items-center justify-center rounded-xl border-2 ${value[index] ? 'border-primary bg-primary' : 'border-edge bg-surface'}`}>
-              {value[index] === 1 && <Icon name="check" tone="onSolid" />}
-            </Tappable>
-          ))}
+          {slots
+            .filter((slot) => slot.day === day)
+            .map(({ part, index }) => (
+              <Tappable
+                key={part}
+                role="checkbox"
+                aria-checked={value[index] === 1}
+                aria-label={t('common.week.slot', { day: t(`names.weekday.${day}`), part: partName(part) })}
+                onPress={toggle((slot) => slot.index === index)}
+                className={`h-11 flex-1 items-center justify-center rounded-xl border-2 ${value[index] ? 'border-primary bg-primary' : 'border-edge bg-surface'}`}
+              >
+                {value[index] === 1 && <Icon name="check" tone="onSolid" />}
+              </Tappable>
+            ))}
         </View>
       ))}
     </Field>

@@ -16,8 +16,17 @@ export function Avatar({ name, size }: { name: string; size?: number }) {
   const tone = avatarTones[[...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % avatarTones.length]!
   const backgroundColor = usePalette()[tone].soft
   return (
-    <View aria-hidden className="items-center justify-center rounded-full" style={{ width: side, height: side, backgroundColor }}>
-      <Text variant="strong" tone={tone} allowFontScaling={false} style={{ fontSize: side * 0.38, lineHeight: side * 0.52 }}>
+    <View
+      aria-hidden
+      className="items-center justify-center rounded-full"
+      style={{ width: side, height: side, backgroundColor }}
+    >
+      <Text
+        variant="strong"
+        tone={tone}
+        allowFontScaling={false}
+        style={{ fontSize: side * 0.38, lineHeight: side * 0.52 }}
+      >
         {initialsOf(name)}
       </Text>
     </View>

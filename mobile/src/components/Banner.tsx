@@ -15,7 +15,11 @@ interface BannerProps extends PropsWithChildren {
   icon?: IconName
 }
 
-const icons: Partial<Record<Tone, IconName>> = { primary: 'circle-check', warning: 'triangle-exclamation', danger: 'circle-exclamation' }
+const icons: Partial<Record<Tone, IconName>> = {
+  primary: 'circle-check',
+  warning: 'triangle-exclamation',
+  danger: 'circle-exclamation',
+}
 
 /** Children, such as a button, go under the message. */
 export function Banner({ message, title, tone = 'info', icon, children }: BannerProps) {
@@ -23,12 +27,20 @@ export function Banner({ message, title, tone = 'info', icon, children }: Banner
   const backgroundColor = usePalette()[tone].soft
   if (!message) return null
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} className={`flex-row gap-3 ${shape}`} style={{ backgroundColor }}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={`flex-row gap-3 ${shape}`}
+      style={{ backgroundColor }}
+    >
       <View className="pt-0.5">
         <Icon name={icon ?? icons[tone] ?? 'circle-info'} tone={tone} />
       </View>
       <View className="flex-1 gap-1">
-        {!!title && <Text variant="label" tone={tone}>{title}</Text>}
+        {!!title && (
+          <Text variant="label" tone={tone}>
+            {title}
+          </Text>
+        )}
         <Text variant="small">{message}</Text>
         {children}
       </View>
@@ -42,7 +54,9 @@ export function OfflineBanner() {
   return (
     <View role="status" className="flex-row items-center justify-center gap-2 bg-warning-soft px-4 py-1.5">
       <Icon name="wifi" size={12} tone="warning" />
-      <Text variant="label" tone="warning">{t('common.offlineBanner')}</Text>
+      <Text variant="label" tone="warning">
+        {t('common.offlineBanner')}
+      </Text>
     </View>
   )
 }

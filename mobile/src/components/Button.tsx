@@ -39,9 +39,24 @@ function BaseButton(props: ButtonProps & { iconOnly?: boolean; badge?: number })
   const borderRadius = dense ? 10 : iconOnly ? 16 : 28
 
   return (
-    <Pressable role="button" aria-label={label} aria-busy={loading} disabled={disabled || loading} onPress={() => onPress?.()} style={{ borderRadius }} {...rest}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      onPress={() => onPress?.()}
+      style={{ borderRadius }}
+      {...rest}
+    >
       {({ pressed }) => (
-        <View style={{ borderRadius, backgroundColor: colors.edge, paddingBottom: pressed ? 0 : edge, marginTop: pressed ? edge : 0 }}>
+        <View
+          style={{
+            borderRadius,
+            backgroundColor: colors.edge,
+            paddingBottom: pressed ? 0 : edge,
+            marginTop: pressed ? edge : 0,
+          }}
+        >
           <View
             className="flex-row items-center justify-center gap-2"
             style={{
@@ -76,5 +91,13 @@ export const Button: (props: ButtonProps) => React.JSX.Element = BaseButton
 /** `label` is its accessible name. */
 export function IconButton({ variant = 'outline', tone, ...props }: ButtonProps & { icon: IconName; badge?: number }) {
   const label = useCountedLabel(props.label, props.badge)
-  return <BaseButton {...props} label={label} variant={variant} tone={tone ?? (variant === 'solid' ? 'primary' : 'neutral')} iconOnly />
+  return (
+    <BaseButton
+      {...props}
+      label={label}
+      variant={variant}
+      tone={tone ?? (variant === 'solid' ? 'primary' : 'neutral')}
+      iconOnly
+    />
+  )
 }

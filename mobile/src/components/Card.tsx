@@ -29,9 +29,13 @@ export function Card({ title, action, flush, onPress, className = '', children, 
     </>
   )
   return onPress ? (
-    <Tappable onPress={onPress} className={classes} {...props}>{content}</Tappable>
+    <Tappable onPress={onPress} className={classes} {...props}>
+      {content}
+    </Tappable>
   ) : (
-    <View className={classes} {...props}>{content}</View>
+    <View className={classes} {...props}>
+      {content}
+    </View>
   )
 }
 
@@ -41,7 +45,10 @@ export function HeroCard({ tone = 'info', children }: PropsWithChildren<{ tone?:
   return (
     <View className="rounded-3xl pb-1.5" style={{ backgroundColor: edge }}>
       <View className="gap-4 overflow-hidden rounded-3xl p-5" style={{ backgroundColor: solid }}>
-        <View className="absolute -right-12 -top-14 h-36 w-36 rounded-full opacity-40" style={{ backgroundColor: edge }} />
+        <View
+          className="absolute -right-12 -top-14 h-36 w-36 rounded-full opacity-40"
+          style={{ backgroundColor: edge }}
+        />
         {children}
       </View>
     </View>

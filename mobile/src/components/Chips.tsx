@@ -23,9 +23,16 @@ export function Chip({ label, selected, icon, trailingIcon, ...props }: ChipProp
   const colors = selected ? 'border-info bg-info-soft' : 'border-edge bg-surface'
   const tone = selected ? 'info' : 'neutral'
   return (
-    <Tappable aria-label={label} hitSlop={4} className={`max-w-full flex-row items-center gap-2 ${shape} ${colors}`} {...props}>
+    <Tappable
+      aria-label={label}
+      hitSlop={4}
+      className={`max-w-full flex-row items-center gap-2 ${shape} ${colors}`}
+      {...props}
+    >
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="label" tone={tone} className="shrink">{label}</Text>
+      <Text variant="label" tone={tone} className="shrink">
+        {label}
+      </Text>
       {trailingIcon && <Icon name={trailingIcon} size={12} tone={tone} />}
     </Tappable>
   )
@@ -37,7 +44,13 @@ interface ChipsProps<Value> extends FieldProps {
   options: readonly Option<Value>[]
 }
 
-function ChipGroup<Value>(props: ChipsProps<Value> & { many?: boolean; chosen: readonly (Value | undefined)[]; onPress: (value: Value) => void }) {
+function ChipGroup<Value>(
+  props: ChipsProps<Value> & {
+    many?: boolean
+    chosen: readonly (Value | undefined)[]
+    onPress: (value: Value) => void
+  },
+) {
   const { label, hideLabel, hint, error, options, many, chosen, onPress } = props
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
@@ -45,7 +58,15 @@ function ChipGroup<Value>(props: ChipsProps<Value> & { many?: boolean; chosen: r
         {options.map(({ value, label, icon }) => {
           const selected = chosen.includes(value)
           return (
-            <Chip key={String(value)} role={many ? 'checkbox' : 'radio'} aria-checked={selected} selected={selected} label={label} icon={many && selected ? 'check' : icon} onPress={() => onPress(value)} />
+            <Chip
+              key={String(value)}
+              role={many ? 'checkbox' : 'radio'}
+              aria-checked={selected}
+              selected={selected}
+              label={label}
+              icon={many && selected ? 'check' : icon}
+              onPress={() => onPress(value)}
+            />
           )
         })}
       </View>
@@ -54,12 +75,21 @@ function ChipGroup<Value>(props: ChipsProps<Value> & { many?: boolean; chosen: r
 }
 
 /** Choose one. */
-export function ChoiceChips<Value>({ value, onChange, ...props }: ChipsProps<Value> & { value: Value | undefined; onChange: (value: Value) => void }) {
+export function ChoiceChips<Value>({
+  value,
+  onChange,
+  ...props
+}: ChipsProps<Value> & { value: Value | undefined; onChange: (value: Value) => void }) {
   return <ChipGroup {...props} chosen={[value]} onPress={onChange} />
 }
 
 /** Choose any number. */
-export function MultiChips<Value>({ value, onChange, ...props }: ChipsProps<Value> & { value: readonly Value[]; onChange: (value: Value[]) => void }) {
-  const toggle = (pressed: Value) => onChange(value.includes(pressed) ? value.filter((one) => one !== pressed) : [...value, pressed])
+export function MultiChips<Value>({
+  value,
+  onChange,
+  ...props
+}: ChipsProps<Value> & { value: readonly Value[]; onChange: (value: Value[]) => void }) {
+  const toggle = (pressed: Value) =>
+    onChange(value.includes(pressed) ? value.filter((one) => one !== pressed) : [...value, pressed])
   return <ChipGroup {...props} many chosen={value} onPress={toggle} />
 }

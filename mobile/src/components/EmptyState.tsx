@@ -17,11 +17,19 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps) {
   const dense = useDense()
   return (
-    <View className={`items-center gap-3 border-dashed border-edge px-6 py-8 ${dense ? 'rounded-xl border' : 'rounded-[22px] border-2'}`}>
+    <View
+      className={`items-center gap-3 border-dashed border-edge px-6 py-8 ${dense ? 'rounded-xl border' : 'rounded-[22px] border-2'}`}
+    >
       <IconTile name={icon} tone={tone} size={dense ? 44 : 60} />
       <View className="max-w-sm gap-1">
-        <Text variant="heading" className="text-center">{title}</Text>
-        {!!message && <Text variant="small" tone="muted" className="text-center">{message}</Text>}
+        <Text variant="heading" className="text-center">
+          {title}
+        </Text>
+        {!!message && (
+          <Text variant="small" tone="muted" className="text-center">
+            {message}
+          </Text>
+        )}
       </View>
       {children}
     </View>

@@ -16,7 +16,13 @@ export function Field({ label, hint, error, aside, children }: PropsWithChildren
       {children}
       {!!(error || hint || aside) && (
         <View className="flex-row gap-3">
-          <Text key={error} variant="small" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined} className="flex-1">
+          <Text
+            key={error}
+            variant="small"
+            tone={error ? 'danger' : 'muted'}
+            role={error ? 'alert' : undefined}
+            className="flex-1"
+          >
             {error || hint}
           </Text>
           {aside}

@@ -30,7 +30,10 @@ export function IconTile({ name, tone = 'info', size }: { name: IconName; tone?:
   const side = size ?? usualSize
   const backgroundColor = usePalette()[tone].soft
   return (
-    <View className="items-center justify-center" style={{ width: side, height: side, borderRadius: side * 0.32, backgroundColor }}>
+    <View
+      className="items-center justify-center"
+      style={{ width: side, height: side, borderRadius: side * 0.32, backgroundColor }}
+    >
       <Icon name={name} size={side * 0.42} tone={tone} />
     </View>
   )

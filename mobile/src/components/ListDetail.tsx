@@ -16,10 +16,17 @@ export function ListDetail({ list, detail, placeholder, listWidth = 380 }: ListD
   const wide = useWide()
   return (
     <View className="flex-1 flex-row">
-      <View className={wide ? 'border-r border-line bg-surface' : 'flex-1 bg-surface'} style={wide ? { width: listWidth } : { display: detail ? 'none' : 'flex' }}>
+      <View
+        className={wide ? 'border-r border-line bg-surface' : 'flex-1 bg-surface'}
+        style={wide ? { width: listWidth } : { display: detail ? 'none' : 'flex' }}
+      >
         {list}
       </View>
-      {detail ? <View className="flex-1">{detail}</View> : wide && <View className="flex-1 items-center justify-center p-8">{placeholder}</View>}
+      {detail ? (
+        <View className="flex-1">{detail}</View>
+      ) : (
+        wide && <View className="flex-1 items-center justify-center p-8">{placeholder}</View>
+      )}
     </View>
   )
 }

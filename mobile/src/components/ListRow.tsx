@@ -21,15 +21,32 @@ interface ListRowProps extends PropsWithChildren {
 }
 
 /** Children go under the subtitle. */
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, selected, onPress, children, ...aria }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  selected,
+  onPress,
+  children,
+  ...aria
+}: ListRowProps) {
   const dense = useDense()
   const classes = `flex-row items-center gap-3 px-4 ${dense ? 'min-h-12 py-2' : 'min-h-16 py-3'} ${selected ? 'bg-info-soft' : 'bg-transparent'}`
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" numberOfLines={2} className="text-left">{title}</Text>
-        {!!subtitle && <Text variant="small" tone="muted" numberOfLines={2} className="text-left">{subtitle}</Text>}
+        <Text variant="strong" numberOfLines={2} className="text-left">
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" tone="muted" numberOfLines={2} className="text-left">
+            {subtitle}
+          </Text>
+        )}
         {children}
       </View>
       {trailing ? <View>{trailing}</View> : onPress && !dense && <Icon name="chevron-right" size={14} />}

@@ -37,7 +37,13 @@ export function PagedList<Item>({ query, renderItem, keyOf = idOf, empty, header
   const inset = rows ? 'p-4' : ''
   const more = (
     <View className="items-center p-3">
-      <Button small variant="ghost" label={t('common.loadMore')} loading={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />
+      <Button
+        small
+        variant="ghost"
+        label={t('common.loadMore')}
+        loading={query.isFetchingNextPage}
+        onPress={() => query.fetchNextPage()}
+      />
     </View>
   )
   return (
@@ -47,7 +53,11 @@ export function PagedList<Item>({ query, renderItem, keyOf = idOf, empty, header
       renderItem={({ item, index }) => renderItem(item, index)}
       ItemSeparatorComponent={rows ? Divider : Gap}
       ListHeaderComponent={header && <View className={rows ? 'p-4' : 'pb-4'}>{header}</View>}
-      ListEmptyComponent={<View className={inset}><QueryState query={query}>{() => empty}</QueryState></View>}
+      ListEmptyComponent={
+        <View className={inset}>
+          <QueryState query={query}>{() => empty}</QueryState>
+        </View>
+      }
       ListFooterComponent={query.hasNextPage ? more : null}
       onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()}
       onEndReachedThreshold={0.5}

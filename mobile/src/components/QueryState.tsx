@@ -30,10 +30,16 @@ export function QueryState<Data>({ query, children }: { query: Loadable<Data>; c
   // What the server now refuses must not linger on screen.
   const refused = query.error instanceof Refusal && !query.error.isTemporary
   if (query.data !== undefined && !refused) return children(query.data)
-  if (!online && !refused) return <EmptyState icon="wifi" tone="warning" title={t('common.offline')} message={t('common.offlineHint')} />
+  if (!online && !refused)
+    return <EmptyState icon="wifi" tone="warning" title={t('common.offline')} message={t('common.offlineHint')} />
   if (!query.error) return <Spinner />
   return (
-    <EmptyState icon="triangle-exclamation" tone="danger" title={t('common.failed')} message={errorMessage(query.error)}>
+    <EmptyState
+      icon="triangle-exclamation"
+      tone="danger"
+      title={t('common.failed')}
+      message={errorMessage(query.error)}
+    >
       <Button small variant="outline" label={t('common.retry')} onPress={() => query.refetch()} />
     </EmptyState>
   )

@@ -42,11 +42,28 @@ export function Header({ title, subtitle, back, leading, actions }: HeaderProps)
   return (
     <View className={`border-line bg-surface ${dense ? 'border-b' : 'border-b-2'}`}>
       <View className={`min-h-16 flex-row items-center gap-3 px-4 py-2 ${column}`}>
-        {!!back && <IconButton icon="chevron-left" label={t('common.back')} onPress={typeof back === 'function' ? back : goBack} />}
+        {!!back && (
+          <IconButton
+            icon="chevron-left"
+            label={t('common.back')}
+            onPress={typeof back === 'function' ? back : goBack}
+          />
+        )}
         {leading}
         <View className="flex-1">
-          <Heading level={1} variant={back ? 'heading' : 'title'} numberOfLines={subtitle ? 1 : 2} className="text-left">{title}</Heading>
-          {!!subtitle && <Text variant="small" tone="muted" numberOfLines={1}>{subtitle}</Text>}
+          <Heading
+            level={1}
+            variant={back ? 'heading' : 'title'}
+            numberOfLines={subtitle ? 1 : 2}
+            className="text-left"
+          >
+            {title}
+          </Heading>
+          {!!subtitle && (
+            <Text variant="small" tone="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
         </View>
         {actions && <View className="flex-row items-center gap-2">{actions}</View>}
       </View>

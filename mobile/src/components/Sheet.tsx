@@ -20,16 +20,38 @@ interface SheetProps extends PropsWithChildren {
   scroll?: boolean
 }
 
-function Frame({ title, onClose, footer, scroll = true, overlays, children }: Omit<SheetProps, 'visible'> & { overlays?: ReactNode }) {
+function Frame({
+  title,
+  onClose,
+  footer,
+  scroll = true,
+  overlays,
+  children,
+}: Omit<SheetProps, 'visible'> & { overlays?: ReactNode }) {
   const { t } = useTranslation()
   const wide = useWide()
   const insets = useSafeAreaInsets()
   const dialogShape = useDense() ? 'rounded-xl' : 'rounded-3xl'
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className={`flex-1 items-center ${wide ? 'justify-center pb-8' : 'justify-end'}`} style={{ paddingTop: insets.top + 32 }}>
-          <View aria-hidden className="absolute inset-0 bg-scrim" onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          className={`flex-1 items-center ${wide ? 'justify-center pb-8' : 'justify-end'}`}
+          style={{ paddingTop: insets.top + 32 }}
+        >
+          <View
+            aria-hidden
+            className="absolute inset-0 bg-scrim"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
           <View
             className={`w-full max-w-[560px] shrink overflow-hidden bg-surface ${wide ? dialogShape : 'rounded-t-3xl'} ${scroll ? '' : 'h-[640px]'}`}
             style={{ paddingBottom: wide ? 0 : insets.bottom }}
@@ -69,7 +91,12 @@ function ConfirmSheet() {
       {!!message && <Text tone="muted">{message}</Text>}
       <View className="gap-2">
         <Button label={confirmLabel} tone={destructive ? 'danger' : 'primary'} onPress={() => answer(true)} />
-        <Button label={cancelLabel ?? t('common.cancel')} variant="outline" tone="neutral" onPress={() => answer(false)} />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="outline"
+          tone="neutral"
+          onPress={() => answer(false)}
+        />
       </View>
     </Frame>
   )

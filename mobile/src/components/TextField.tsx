@@ -22,7 +22,8 @@ export interface TextFieldProps extends TextInputProps, FieldProps {
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, hideLabel, hint, error, limit, icon, trailing, secureTextEntry, style, onFocus, onBlur, ...input } = props
+  const { label, hideLabel, hint, error, limit, icon, trailing, secureTextEntry, style, onFocus, onBlur, ...input } =
+    props
   const { t } = useTranslation()
   const palette = usePalette()
   const [focused, setFocused] = useState(false)
@@ -32,11 +33,16 @@ export function TextField(props: TextFieldProps) {
   const shape = useDense() ? 'min-h-11 rounded-[10px] border' : 'min-h-[52px] rounded-2xl border-2'
   const borderColor = error ? palette.danger.ink : focused ? palette.info.ink : palette.outline
   const length = countCharacters(input.value ?? '')
-  const counter = limit && <Text variant="small" tone={length > limit ? 'danger' : 'muted'}>{`${length}/${limit}`}</Text>
+  const counter = limit && (
+    <Text variant="small" tone={length > limit ? 'danger' : 'muted'}>{`${length}/${limit}`}</Text>
+  )
 
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error} aside={counter}>
-      <View className={`flex-row items-center bg-surface ${shape}`} style={{ borderColor, boxShadow: focused ? `0 0 0 3px ${palette.info.soft}` : undefined }}>
+      <View
+        className={`flex-row items-center bg-surface ${shape}`}
+        style={{ borderColor, boxShadow: focused ? `0 0 0 3px ${palette.info.soft}` : undefined }}
+      >
         {icon && (
           <View className="pl-3.5">
             <Icon name={icon} size={15} />
@@ -61,7 +67,12 @@ export function TextField(props: TextFieldProps) {
           {...input}
         />
         {secureTextEntry && (
-          <IconButton variant="ghost" icon={revealed ? 'eye-slash' : 'eye'} label={t(revealed ? 'common.hidePassword' : 'common.showPassword')} onPress={() => setRevealed(!revealed)} />
+          <IconButton
+            variant="ghost"
+            icon={revealed ? 'eye-slash' : 'eye'}
+            label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
+            onPress={() => setRevealed(!revealed)}
+          />
         )}
         {trailing}
       </View>
@@ -74,15 +85,42 @@ type FormTextFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
   name: Path<Values>
 }
 
-export function FormTextField<Values extends FieldValues, Output>({ control, name, ...props }: FormTextFieldProps<Values, Output>) {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name })
-  return <TextField ref={ref} value={value ?? ''} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} {...props} />
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Values, Output>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name })
+  return (
+    <TextField
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  )
 }
 
 export function SearchField(props: TextFieldProps & { value: string; onChangeText: (text: string) => void }) {
   const { t } = useTranslation()
-  const clear = <IconButton variant="ghost" icon="xmark" label={t('common.clearSearch')} onPress={() => props.onChangeText('')} />
+  const clear = (
+    <IconButton variant="ghost" icon="xmark" label={t('common.clearSearch')} onPress={() => props.onChangeText('')} />
+  )
   return (
-    <TextField hideLabel icon="magnifying-glass" placeholder={props.label} autoCapitalize="none" autoCorrect={false} returnKeyType="search" trailing={props.value ? clear : null} {...props} />
+    <TextField
+      hideLabel
+      icon="magnifying-glass"
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      trailing={props.value ? clear : null}
+      {...props}
+    />
   )
 }

@@ -12,9 +12,17 @@ interface ToggleProps {
 
 export function Checkbox({ label, hideLabel, value, onChange, disabled }: ToggleProps & { hideLabel?: boolean }) {
   return (
-    <Tappable role="checkbox" aria-checked={value} aria-label={label} disabled={disabled} onPress={() => onChange(!value)}
-      className={`min-h-11 min-w-11 flex-row items-center gap-3 ${hideLabel ? 'justify-center' : ''} ${disabled ? 'opacity-50' : ''}`}>
-      <View className={`h-[22px] w-[22px] items-center justify-center rounded-md border-2 ${value ? 'border-info bg-info' : 'border-outline bg-surface'}`}>
+    <Tappable
+      role="checkbox"
+      aria-checked={value}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className={`min-h-11 min-w-11 flex-row items-center gap-3 ${hideLabel ? 'justify-center' : ''} ${disabled ? 'opacity-50' : ''}`}
+    >
+      <View
+        className={`h-[22px] w-[22px] items-center justify-center rounded-md border-2 ${value ? 'border-info bg-info' : 'border-outline bg-surface'}`}
+      >
         {value && <Icon name="check" size={12} tone="onSolid" />}
       </View>
       {!hideLabel && <Text className="shrink">{label}</Text>}
@@ -25,12 +33,25 @@ export function Checkbox({ label, hideLabel, value, onChange, disabled }: Toggle
 /** The whole row is the switch, so that it is easy to hit. */
 export function SwitchRow({ label, hint, value, onChange, disabled }: ToggleProps & { hint?: string }) {
   return (
-    <Tappable role="switch" aria-checked={value} aria-label={label} disabled={disabled} onPress={() => onChange(!value)} className="min-h-11 flex-row items-center gap-3">
+    <Tappable
+      role="switch"
+      aria-checked={value}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className="min-h-11 flex-row items-center gap-3"
+    >
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
-        {!!hint && <Text variant="small" tone="muted">{hint}</Text>}
+        {!!hint && (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        )}
       </View>
-      <View className={`w-[52px] rounded-full p-1 ${value ? 'items-end bg-primary' : 'items-start bg-outline'} ${disabled ? 'opacity-50' : ''}`}>
+      <View
+        className={`w-[52px] rounded-full p-1 ${value ? 'items-end bg-primary' : 'items-start bg-outline'} ${disabled ? 'opacity-50' : ''}`}
+      >
         <View className="h-6 w-6 rounded-full bg-on-solid" />
       </View>
     </Tappable>

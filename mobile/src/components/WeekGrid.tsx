@@ -22,26 +22,45 @@ export function WeekGrid({ label, value, highlight }: WeekGridProps) {
   const marked = highlight ?? value
   const spoken = slots
     .filter(({ index }) => marked[index])
-    .map(({ day, part }) => t('common.week.slot', { day: t(`names.weekday.${day}`), part: t(`names.dayPart.${part}`).toLowerCase() }))
+    .map(({ day, part }) =>
+      t('common.week.slot', { day: t(`names.weekday.${day}`), part: t(`names.dayPart.${part}`).toLowerCase() }),
+    )
 
   return (
-    <View accessible role="img" aria-label={`${label}: ${formatList(spoken) || t('common.week.nothing')}`} className="max-w-md gap-1">
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${formatList(spoken) || t('common.week.nothing')}`}
+      className="max-w-md gap-1"
+    >
       <View className="flex-row gap-1 pl-[68px]">
         {weekdays.map((day) => (
-          <Text key={day} variant="caption" tone="muted" numberOfLines={1} className="flex-1 text-center">{t(`names.weekdayShort.${day}`)}</Text>
+          <Text key={day} variant="caption" tone="muted" numberOfLines={1} className="flex-1 text-center">
+            {t(`names.weekdayShort.${day}`)}
+          </Text>
         ))}
       </View>
       {dayParts.map((part) => (
         <View key={part} className="flex-row items-center gap-1">
-          <Text variant="caption" tone="muted" numberOfLines={1} className="w-16">{t(`names.dayPart.${part}`)}</Text>
-          {slots.filter((slot) => slot.part === part).map(({ index }) => {
-            const fill = marked[index] ? (highlight ? 'bg-primary' : 'bg-info') : value[index] ? 'border border-info bg-info-soft' : 'bg-sunken'
-            return (
-              <View key={index} className={`flex-1 items-center justify-center rounded-md ${height} ${fill}`}>
-                {!!marked[index] && <Icon name="check" size={11} tone="onSolid" />}
-              </View>
-            )
-          })}
+          <Text variant="caption" tone="muted" numberOfLines={1} className="w-16">
+            {t(`names.dayPart.${part}`)}
+          </Text>
+          {slots
+            .filter((slot) => slot.part === part)
+            .map(({ index }) => {
+              const fill = marked[index]
+                ? highlight
+                  ? 'bg-primary'
+                  : 'bg-info'
+                : value[index]
+                  ? 'border border-info bg-info-soft'
+                  : 'bg-sunken'
+              return (
+                <View key={index} className={`flex-1 items-center justify-center rounded-md ${height} ${fill}`}>
+                  {!!marked[index] && <Icon name="check" size={11} tone="onSolid" />}
+                </View>
+              )
+            })}
         </View>
       ))}
     </View>

@@ -25,7 +25,7 @@ export const levelName = (level: Level) => `${level} · ${i18n.t(`names.level.${
 /** "French, German and Arabic". Hermes has no Intl.ListFormat. */
 export function formatList(items: readonly string[]): string {
   if (items.length < 2) return items.join('')
-  return i18n.t('common.listPair', { first: items.slice(0, -1).join(', '), last: items.at(-1) })
+  return i18n.t('common.listPair', { first: items.slice(0, -1).join(', '), last: items.at(-1)! })
 }
 
 /** "2 days ago", or "in 3 hours" */

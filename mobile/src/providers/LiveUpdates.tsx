@@ -26,7 +26,11 @@ function useConnectionWatch() {
     }
     follow(realtime.connected)
     const reconnectIf = (cameBack: boolean) => cameBack && realtime.reconnectNow()
-    const stops = [realtime.onConnectionChange(follow), onlineManager.subscribe(reconnectIf), focusManager.subscribe(reconnectIf)]
+    const stops = [
+      realtime.onConnectionChange(follow),
+      onlineManager.subscribe(reconnectIf),
+      focusManager.subscribe(reconnectIf),
+    ]
     return () => {
       stops.forEach((stop) => stop())
       clearTimeout(timer)

@@ -26,7 +26,7 @@ export function createQueryClient(): QueryClient {
 }
 
 /** The topics of the route that a query's key starts with. */
-export function topicsOf({ queryKey: [name] }: Query): readonly Topic[] {
+export function topicsOf({ queryKey: [name] }: Pick<Query, 'queryKey'>): readonly Topic[] {
   return typeof name === 'string' && name in routes ? routes[name as RouteName].topics : []
 }
 

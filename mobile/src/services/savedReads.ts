@@ -35,11 +35,13 @@ export function serializeWithinBudget(client: PersistedClient): string {
 }
 
 // The session saves the account itself, and an older copy here would overwrite it.
-const isWorthSaving = (query: Query) =>
+const isWorthSaving = (query: Pick<Query, 'queryKey' | 'state'>) =>
   query.state.data !== undefined && topicsOf(query).length > 0 && query.queryKey[0] !== 'getMe'
 
 /** With no storage, nothing is saved. */
-export function savedReadOptions(storage: DeviceStorage | undefined): PersistQueryClientProviderProps['persistOptions'] {
+export function savedReadOptions(
+  storage: DeviceStorage | undefined,
+): PersistQueryClientProviderProps['persistOptions'] {
   return {
     persister: createAsyncStoragePersister({ storage, key: 'reads', serialize: serializeWithinBudget }),
     maxAge: 30 * DAY_MS,

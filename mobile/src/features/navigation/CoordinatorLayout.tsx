@@ -34,13 +34,28 @@ function PhoneBar({ items }: { items: NavigationItemProps[] }) {
   return (
     <>
       <TabBar>
-        {items.slice(0, TABS_ON_A_PHONE).map((item) => <Tab key={item.label} {...item} />)}
-        <Tab label={t('navigation.more')} icon="ellipsis" selected={more.some(({ selected }) => selected)} badge={more.reduce((sum, { badge = 0 }) => sum + badge, 0)} onPress={() => setMoreOpen(true)} />
+        {items.slice(0, TABS_ON_A_PHONE).map((item) => (
+          <Tab key={item.label} {...item} />
+        ))}
+        <Tab
+          label={t('navigation.more')}
+          icon="ellipsis"
+          selected={more.some(({ selected }) => selected)}
+          badge={more.reduce((sum, { badge = 0 }) => sum + badge, 0)}
+          onPress={() => setMoreOpen(true)}
+        />
       </TabBar>
       <Sheet visible={moreOpen} title={t('navigation.more')} onClose={() => setMoreOpen(false)}>
         <View>
           {more.map((item) => (
-            <RailItem key={item.label} {...item} onPress={() => { setMoreOpen(false); item.onPress() }} />
+            <RailItem
+              key={item.label}
+              {...item}
+              onPress={() => {
+                setMoreOpen(false)
+                item.onPress()
+              }}
+            />
           ))}
         </View>
         <AccountFooter />
@@ -54,7 +69,13 @@ function Workspace() {
   const items = useSectionItems()
   return (
     <View className={`flex-1 bg-page ${wide ? 'flex-row' : ''}`}>
-      {wide && <SideRail>{items.map((item) => <RailItem key={item.label} {...item} />)}</SideRail>}
+      {wide && (
+        <SideRail>
+          {items.map((item) => (
+            <RailItem key={item.label} {...item} />
+          ))}
+        </SideRail>
+      )}
       <View className="flex-1">
         <AboveTabBarContext value={!wide}>
           <Slot />

@@ -8,7 +8,12 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation()
   return (
     <View className="flex-1 items-center justify-center bg-page p-4">
-      <EmptyState icon="triangle-exclamation" tone="danger" title={t('common.crashed')} message={t('common.crashedHint')}>
+      <EmptyState
+        icon="triangle-exclamation"
+        tone="danger"
+        title={t('common.crashed')}
+        message={t('common.crashedHint')}
+      >
         <Button label={t('common.retry')} onPress={retry} />
       </EmptyState>
     </View>

@@ -16,9 +16,18 @@ function LearnerTabBar({ current }: { current?: string }) {
   const badges = useLearnerBadges()
   return (
     <TabBar>
-      {learnerTabs.filter(({ access }) => admits(access)).map(({ name, href, icon }) => (
-        <Tab key={name} label={t(`navigation.${name}`)} icon={icon} selected={routeNameOf(href) === current} badge={badges[name]} onPress={() => router.navigate(href)} />
-      ))}
+      {learnerTabs
+        .filter(({ access }) => admits(access))
+        .map(({ name, href, icon }) => (
+          <Tab
+            key={name}
+            label={t(`navigation.${name}`)}
+            icon={icon}
+            selected={routeNameOf(href) === current}
+            badge={badges[name]}
+            onPress={() => router.navigate(href)}
+          />
+        ))}
     </TabBar>
   )
 }
@@ -27,7 +36,10 @@ export function LearnerTabs() {
   const admits = useAdmits()
   return (
     <AboveTabBarContext value>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={({ state }) => <LearnerTabBar current={state.routes[state.index]?.name} />}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state }) => <LearnerTabBar current={state.routes[state.index]?.name} />}
+      >
         {learnerTabs.map(({ href, access }) => (
           <Tabs.Protected key={href} guard={admits(access)}>
             <Tabs.Screen name={routeNameOf(href)} />

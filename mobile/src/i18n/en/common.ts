@@ -31,7 +31,12 @@ export const common = {
   notFound: 'There is nothing here',
   notFoundHint: 'The link may be old or mistyped.',
   goHome: 'Go to the start',
-  discard: { title: 'Discard your changes?', message: 'They have not been saved.', confirm: 'Discard', keep: 'Keep editing' },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
   languages: {
     add: 'Add a language',
     choose: 'Choose a language',

@@ -23,4 +23,29 @@ import { sheets } from './sheets'
 import { support } from './support'
 import { vocabulary } from './vocabulary'
 
-export const en = { auth, calls, chat, common, corrections, dashboard, events, home, inbox, journal, learners, matching, me, names, navigation, notifications, onboarding, partner, placement, reports, settings, sheets, support, vocabulary }
+export const en = {
+  auth,
+  calls,
+  chat,
+  common,
+  corrections,
+  dashboard,
+  events,
+  home,
+  inbox,
+  journal,
+  learners,
+  matching,
+  me,
+  names,
+  navigation,
+  notifications,
+  onboarding,
+  partner,
+  placement,
+  reports,
+  settings,
+  sheets,
+  support,
+  vocabulary,
+}

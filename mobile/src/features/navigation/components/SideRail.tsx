@@ -14,12 +14,18 @@ import type { NavigationItemProps } from './TabBar'
 export function RailItem({ label, icon, selected, badge, onPress }: NavigationItemProps) {
   const tone = selected ? 'info' : 'neutral'
   return (
-    <Tappable aria-current={selected ? 'page' : undefined} aria-label={useCountedLabel(label, badge)} onPress={onPress}
-      className={`min-h-11 flex-row items-center gap-3 rounded-lg px-3 ${selected ? 'bg-info-soft' : 'bg-transparent web:hover:bg-sunken'}`}>
+    <Tappable
+      aria-current={selected ? 'page' : undefined}
+      aria-label={useCountedLabel(label, badge)}
+      onPress={onPress}
+      className={`min-h-11 flex-row items-center gap-3 rounded-lg px-3 ${selected ? 'bg-info-soft' : 'bg-transparent web:hover:bg-sunken'}`}
+    >
       <View className="w-5 items-center">
         <Icon name={icon} size={15} tone={tone} />
       </View>
-      <Text variant={selected ? 'strong' : 'body'} tone={tone} className="flex-1">{label}</Text>
+      <Text variant={selected ? 'strong' : 'body'} tone={tone} className="flex-1">
+        {label}
+      </Text>
       <Badge count={badge} />
     </Tappable>
   )
@@ -33,8 +39,12 @@ export function AccountFooter() {
   return (
     <View className="gap-1 border-t border-line pt-3">
       <View className="px-3">
-        <Text variant="label" numberOfLines={1}>{displayName}</Text>
-        <Text variant="caption" tone="muted" numberOfLines={2}>{university.name}</Text>
+        <Text variant="label" numberOfLines={1}>
+          {displayName}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {university.name}
+        </Text>
       </View>
       <RailItem label={t('navigation.signOut')} icon="right-from-bracket" onPress={signOut} />
     </View>
@@ -45,7 +55,12 @@ export function SideRail({ children }: PropsWithChildren) {
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
   return (
-    <View role="navigation" aria-label={t('navigation.main')} className="w-52 border-r border-line bg-surface px-2" style={{ paddingTop: top, paddingBottom: bottom + 8 }}>
+    <View
+      role="navigation"
+      aria-label={t('navigation.main')}
+      className="w-52 border-r border-line bg-surface px-2"
+      style={{ paddingTop: top, paddingBottom: bottom + 8 }}
+    >
       <View className="h-16 flex-row items-center gap-2 px-2">
         <Logo size={32} />
         <Text variant="title">{t('navigation.appName')}</Text>

@@ -23,8 +23,15 @@ export function TabBar({ children }: PropsWithChildren) {
   const border = useDense() ? 'border-t' : 'border-t-2'
   if (useKeyboardOpen()) return null
   return (
-    <View role="navigation" aria-label={t('navigation.main')} className={`border-line bg-surface ${border}`} style={{ paddingBottom: bottom }}>
-      <View role="tablist" className="w-full max-w-[640px] flex-row self-center px-1">{children}</View>
+    <View
+      role="navigation"
+      aria-label={t('navigation.main')}
+      className={`border-line bg-surface ${border}`}
+      style={{ paddingBottom: bottom }}
+    >
+      <View role="tablist" className="w-full max-w-[640px] flex-row self-center px-1">
+        {children}
+      </View>
     </View>
   )
 }
@@ -34,12 +41,26 @@ export function Tab({ label, icon, selected = false, badge, onPress }: Navigatio
   const tone = !selected ? 'muted' : dense ? 'info' : 'primary'
   const pill = !selected ? 'bg-transparent' : dense ? 'bg-info-soft' : 'bg-primary-soft'
   return (
-    <Tappable role="tab" aria-selected={selected} aria-label={useCountedLabel(label, badge)} onPress={onPress} className="flex-1 items-center gap-0.5 rounded-2xl py-2">
+    <Tappable
+      role="tab"
+      aria-selected={selected}
+      aria-label={useCountedLabel(label, badge)}
+      onPress={onPress}
+      className="flex-1 items-center gap-0.5 rounded-2xl py-2"
+    >
       <View className={`h-9 w-14 items-center justify-center rounded-2xl ${pill}`}>
         <Icon name={icon} size={19} tone={tone} />
         <Badge count={badge} className="absolute -top-1 right-0" />
       </View>
-      <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} style={{ fontSize: 12, lineHeight: 16 }}>{label}</Text>
+      <Text
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={{ fontSize: 12, lineHeight: 16 }}
+      >
+        {label}
+      </Text>
     </Tappable>
   )
 }
