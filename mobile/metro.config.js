@@ -5,7 +5,7 @@ const config = getDefaultConfig(__dirname)
 
 /** Metro bundles whatever is imported, used or not: Paper's own icon font, and zod's messages in fifty languages. */
 const isUnused = (name, importer) =>
-  name === '@expo/vector-icons/MaterialCommunityIcons' ||
+  name.endsWith('vector-icons/MaterialCommunityIcons') ||
   (/\/locales\/index\.c?js$/.test(name) && /node_modules[\\/]zod[\\/]/.test(importer))
 
 config.resolver.resolveRequest = (context, name, platform) =>
