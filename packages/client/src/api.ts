@@ -54,5 +54,5 @@ export function createApi({ serverUrl, getToken, onUnauthenticated }: ApiOptions
 
   return Object.fromEntries(
     Object.entries(routes).map(([name, route]) => [name, (input?: Record<string, unknown>) => request(route, input)]),
-  ) as Api
+  ) as unknown as Api
 }
