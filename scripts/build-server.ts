@@ -1,13 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import { build } from 'esbuild'
-
-const WORKERS = 'backend/src/workers'
 
 /** Bundles the workspaces into dist/. The root package's dependencies stay outside, since npm installs those. */
 export async function buildServer(): Promise<void> {
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: Record<string, string> }
   await build({
-    entryPoints: ['backend/src/cli/tandem.ts', ...readdirSync(WORKERS).map((file) => `${WORKERS}/${file}`)],
+    entryPoints: ['backend/src/cli/tandem.ts', 'backend/src/**/*.worker.ts'],
     entryNames: '[name]',
     outdir: 'dist',
     bundle: true,
@@ -15,6 +13,6 @@ export async function buildServer(): Promise<void> {
     format: 'esm',
     target: 'node20',
     external: Object.keys(dependencies),
-    logLevel: 'warning',
+    logLevel: 'error',
   })
 }

@@ -7,7 +7,7 @@ export const Language = z
   .string()
   .trim()
   .toLowerCase()
-  .refine((code) => iso6391.validate(code), 'Use a two-letter ISO 639-1 language code, such as "fr".')
+  .refine((code): boolean => iso6391.validate(code), 'Use a two-letter ISO 639-1 language code, such as "fr".')
 
 /** "French" */
 export const languageName = (code: string): string => iso6391.getName(code)

@@ -4,15 +4,21 @@ import type { Status } from '../accounts/account'
 export const Decision = z.enum(['approve', 'reject', 'suspend', 'reinstate'])
 export type Decision = z.infer<typeof Decision>
 
-const transitions: Record<Decision, Partial<Record<Status, Status>>> = {
+export const statusOfDecision = {
+  approve: 'active',
+  reject: 'rejected',
+  suspend: 'suspended',
+  reinstate: 'active',
+} as const
+
+const statusesBefore: Record<Decision, Status[]> = {
   // Approving is also how a rejection is reversed.
-  approve: { pending: 'active', rejected: 'active' },
-  reject: { pending: 'rejected' },
-  suspend: { active: 'suspended' },
-  reinstate: { suspended: 'active' },
+  approve: ['pending', 'rejected'],
+  reject: ['pending'],
+  suspend: ['active'],
+  reinstate: ['suspended'],
 }
 
-/** The status that a decision leads to, or undefined where it does not apply. */
-export const statusAfter = (decision: Decision, status: Status): Status | undefined => transitions[decision][status]
+export const appliesTo = (decision: Decision, status: Status): boolean => statusesBefore[decision].includes(status)
 
 export const needsReason = (decision: Decision): boolean => decision === 'reject' || decision === 'suspend'

@@ -1,0 +1,56 @@
+import { Email } from '@tandem/domain/accounts/account'
+import { parseOrRefuse } from '@tandem/domain/common/refusal'
+import { DisplayName } from '@tandem/domain/profiles/profile'
+import type { Command } from 'commander'
+import { hashPassword } from '../lib/secrets'
+import { addCoordinator, removeCoordinator, resetCoordinator } from '../services/accounts/coordinators'
+import { readableSecret } from '../services/accounts/passwords'
+import { findUniversity } from '../services/universities/universities'
+import { withDatabase } from './with-database'
+
+/** Passwords are made here and not passed in, so that none ends up in a shell's history. */
+async function withNewPassword(email: string, store: (password: string) => Promise<unknown>): Promise<void> {
+  const password = readableSecret(4)
+  await store(password)
+  console.log(
+    `E-mail:   ${email}\nPassword: ${password}\nThe password is shown only now. It can be changed in the app.`,
+  )
+}
+
+const readEmail = (typed: string) => parseOrRefuse(Email, typed)
+
+export function registerCoordinator(program: Command): void {
+  const coordinator = program.command('coordinator').description('add, reset and remove coordinators')
+
+  coordinator
+    .command('add')
+    .description('add a coordinator, and print their password')
+    .requiredOption('--university <university>', 'by name or id')
+    .requiredOption('--name <name>', 'as learners see it', (typed) => parseOrRefuse(DisplayName, typed))
+    .requiredOption('--email <email>', 'to sign in with', readEmail)
+    .action(({ university, name, email }: Record<'university' | 'name' | 'email', string>) =>
+      withDatabase(async () => {
+        const fields = { universityId: (await findUniversity(university)).id, displayName: name, email }
+        await withNewPassword(email, async (password) => addCoordinator(fields, await hashPassword(password)))
+      }),
+    )
+
+  coordinator
+    .command('reset')
+    .description('print a new password, and sign the coordinator out everywhere')
+    .argument('<email>', "the coordinator's address", readEmail)
+    .action((email: string) =>
+      withDatabase(() => withNewPassword(email, (password) => resetCoordinator(email, password))),
+    )
+
+  coordinator
+    .command('remove')
+    .description("remove a coordinator's account; their replies stay in the support threads")
+    .argument('<email>', "the coordinator's address", readEmail)
+    .action((email: string) =>
+      withDatabase(async () => {
+        await removeCoordinator(email)
+        console.log(`Removed ${email}.`)
+      }),
+    )
+}

@@ -1,0 +1,24 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { logFailure } from './log'
+
+/** Work that every server does now and then. What is due is read from the database, so any server may do it. */
+export interface Chore {
+  name: string
+  everyMs: number
+  run(): Promise<unknown>
+}
+
+/** Runs each chore now and then again after each pause. The returned function stops them, and waits for those under way. */
+export function startChores(chores: Chore[]): () => Promise<unknown> {
+  const stopping = new AbortController()
+  const loops = chores.map(async ({ name, everyMs, run }) => {
+    while (!stopping.signal.aborted) {
+      await run().catch((error: unknown) => logFailure(name, error))
+      await sleep(everyMs, undefined, { signal: stopping.signal }).catch(() => undefined)
+    }
+  })
+  return () => {
+    stopping.abort()
+    return Promise.all(loops)
+  }
+}

@@ -1,0 +1,62 @@
+import { mkdirSync } from 'node:fs'
+import { dirname } from 'node:path'
+import { Sequelize, Transaction, type Options } from 'sequelize'
+import { createSqliteDriver } from './sqlite-driver'
+
+export let sequelize: Sequelize
+let closeDriver: (() => Promise<void>) | undefined
+
+const bindings: (() => void)[] = []
+
+/** Models are declared on import, which may be before or after a database is chosen. */
+export function onEveryConnect(bind: () => void): void {
+  bindings.push(bind)
+  if (sequelize) bind()
+}
+
+export const isSqlite = () => sequelize.getDialect() === 'sqlite'
+
+const commonOptions: Options = { logging: false, retry: { max: 0 }, define: { timestamps: false } }
+
+function connectSqlite(file: string): Sequelize {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
+  const driver = createSqliteDriver(file)
+  closeDriver = driver.close
+  const connection = new Sequelize({
+    ...commonOptions,
+    dialect: 'sqlite',
+    storage: file,
+    dialectModule: driver,
+    transactionType: Transaction.TYPES.IMMEDIATE,
+  })
+  // Sequelize leaves this empty for SQLite, and a failed commit would then keep the writer for good.
+  const { connectionManager } = connection
+  connectionManager.destroyConnection = async (broken) => connectionManager.releaseConnection(broken)
+  return connection
+}
+
+function connectMysql(url: string): Sequelize {
+  closeDriver = undefined
+  return new Sequelize(url.replace(/^mariadb:/, 'mysql:'), {
+    ...commonOptions,
+    pool: { max: 10, acquire: 20_000 },
+    dialectOptions: { charset: 'utf8mb4_bin', decimalNumbers: true, maxPreparedStatements: 200, flags: 'FOUND_ROWS' },
+    hooks: {
+      // So that a read made after taking a row lock sees what the lock's last holder wrote.
+      afterConnect: async (connection) => {
+        const client = connection as { promise(): { query(sql: string): Promise<unknown> } }
+        await client.promise().query('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED')
+      },
+    },
+  })
+}
+
+export function connect(target: { url: string } | { file: string }): void {
+  sequelize = 'url' in target ? connectMysql(target.url) : connectSqlite(target.file)
+  for (const bind of bindings) bind()
+}
+
+export async function disconnect(): Promise<void> {
+  await sequelize.close()
+  await closeDriver?.()
+}

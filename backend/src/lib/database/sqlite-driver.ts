@@ -1,0 +1,111 @@
+import Sqlite from 'better-sqlite3'
+
+// Sequelize's own SQLite driver is deprecated and fails under concurrent transactions.
+// This offers the part of its interface that Sequelize calls, on better-sqlite3.
+
+type Parameters = unknown[] | Record<string, unknown>
+type Callback = (this: object, error: Error | null, rows: unknown[]) => void
+
+const CACHED_STATEMENTS = 200
+const LONGEST_CACHED_SQL = 1000
+
+class Handle {
+  readonly sqlite: Sqlite.Database
+  private readonly statements = new Map<string, Sqlite.Statement>()
+
+  constructor(file: string) {
+    this.sqlite = new Sqlite(file, { timeout: 10_000 })
+    this.sqlite.pragma('journal_mode = WAL')
+    this.sqlite.pragma('synchronous = FULL')
+    this.sqlite.pragma('foreign_keys = ON')
+  }
+
+  prepare(sql: string): Sqlite.Statement {
+    const statement = this.statements.get(sql) ?? this.sqlite.prepare(sql)
+    if (this.statements.size >= CACHED_STATEMENTS) this.statements.clear()
+    if (sql.length <= LONGEST_CACHED_SQL) this.statements.set(sql, statement)
+    return statement
+  }
+}
+
+const toSqliteValue = (value: unknown) => (typeof value === 'boolean' ? Number(value) : value)
+
+function bindingsOf(parameters: Parameters): unknown[] {
+  if (Array.isArray(parameters)) return parameters.map(toSqliteValue)
+  // Sequelize names a parameter "$1"; better-sqlite3 wants it without the sign.
+  return [Object.fromEntries(Object.entries(parameters).map(([name, value]) => [name.slice(1), toSqliteValue(value)]))]
+}
+
+function answer(handle: Handle, sql: string, parameters: Parameters, callback?: Callback): void {
+  let rows: unknown[] = []
+  let outcome = {}
+  try {
+    const statement = handle.prepare(sql)
+    if (statement.reader) rows = statement.all(...bindingsOf(parameters))
+    else outcome = statement.run(...bindingsOf(parameters))
+  } catch (error) {
+    // Sequelize tells constraint errors apart by the primary code and the message.
+    if (error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_CONSTRAINT'))
+      error.code = 'SQLITE_CONSTRAINT'
+    return callback?.call({}, error as Error, [])
+  }
+  callback?.call(outcome, null, rows)
+}
+
+/**
+ * Two handles serve all of Sequelize's connections: one reads, and one writes for whoever's turn it is.
+ * Writers wait here and not inside SQLite, where waiting would block the thread.
+ */
+export function createSqliteDriver(file: string) {
+  const writer = new Handle(file)
+  const reader = new Handle(file)
+  let lastTurn = Promise.resolve()
+
+  function takeTurn(): Promise<() => void> {
+    return new Promise((granted) => {
+      lastTurn = lastTurn.then(() => new Promise((endTurn) => granted(endTurn)))
+    })
+  }
+
+  class Database {
+    /** Set while this connection's transaction has the writer. */
+    private endTurn?: () => void
+
+    constructor(_file: string, _mode: number, opened: (error: null) => void) {
+      queueMicrotask(() => opened(null))
+    }
+
+    all(sql: string, ...rest: [Callback] | [Parameters?, Callback?]): void {
+      const [parameters = [], callback] = typeof rest[0] === 'function' ? [[], rest[0]] : [rest[0], rest[1]]
+      if (this.endTurn) return answer(writer, sql, parameters, callback)
+      if (/^\s*(SELECT|WITH|PRAGMA|EXPLAIN)\b/i.test(sql)) return answer(reader, sql, parameters, callback)
+      void takeTurn().then((endTurn) => {
+        answer(writer, sql, parameters, callback)
+        if (writer.sqlite.inTransaction) this.endTurn = endTurn
+        else endTurn()
+      })
+    }
+
+    run = this.all
+
+    serialize(work: () => void): void {
+      work()
+    }
+
+    close(closed?: (error: null) => void): void {
+      if (this.endTurn && writer.sqlite.inTransaction) writer.sqlite.exec('ROLLBACK')
+      this.endTurn?.()
+      this.endTurn = undefined
+      closed?.(null)
+    }
+  }
+
+  return {
+    Database,
+    async close() {
+      await lastTurn
+      reader.sqlite.close()
+      writer.sqlite.close()
+    },
+  }
+}

@@ -1,0 +1,48 @@
+import { audienceOf } from '@tandem/domain/accounts/account'
+import { admits } from '@tandem/domain/api/access'
+import type { Operation } from '@tandem/domain/api/declare'
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { Done } from '@tandem/domain/common/values'
+import type { z } from 'zod'
+import type { Actor } from './actor'
+import { logFailure } from './log'
+
+// What HTTP routes and socket events have in common.
+
+type Call<Declared extends Operation> = {
+  input: z.output<Declared['input']>
+  actor: Declared['access'] extends 'anyone' ? undefined : Actor
+}
+type Reply<Output> = Output extends Done ? void : Output
+
+/** One handler for each declared operation. Where the output is Done, the handler returns nothing. */
+export type HandlersOf<Declared extends Record<string, Operation>, Context> = {
+  [Name in keyof Declared]: (call: Call<Declared[Name]> & Context) => Promise<Reply<z.output<Declared[Name]['output']>>>
+}
+
+export type AnyHandler<Context> = (call: { input: unknown; actor: Actor | undefined } & Context) => Promise<unknown>
+
+export const DONE: Done = { done: true }
+
+const denials = {
+  pending: 'Your coordinator has not approved your account yet.',
+  rejected: 'Your application was not accepted. You can still write to Support.',
+  suspended: 'Your account is suspended. You can still write to Support.',
+  active: 'Only coordinators can do this.',
+  coordinator: 'Only learners can do this.',
+}
+
+export const signInNeeded = () => new Refusal('unauthenticated', 'Please sign in again.')
+
+export function authorise({ access }: Operation, actor: Actor | undefined): void {
+  const audience = audienceOf(actor)
+  if (admits(access, audience)) return
+  if (audience === 'stranger') throw signInNeeded()
+  throw new Refusal('forbidden', denials[access === 'coordinator' ? 'active' : audience])
+}
+
+export function asRefusal(error: unknown, during: string): Refusal {
+  if (error instanceof Refusal) return error
+  logFailure(during, error)
+  return new Refusal('unavailable', 'Something went wrong on the server. Please try again.')
+}

@@ -1,0 +1,23 @@
+import { isSqlite, sequelize } from '../lib/database/connection'
+
+// MySQL cannot roll back a change of schema, so each of these is safe to run again after a crash.
+// Never use Sequelize's changeColumn, removeColumn or renameColumn: on SQLite they delete child rows.
+
+export interface Migration {
+  name: string
+  up(): Promise<void>
+}
+
+/** The table is stored in the order of its primary key, in both dialects. */
+export async function createTable(table: string, definition: string): Promise<void> {
+  // MySQL's default collation would equate rené with rene.
+  const options = isSqlite() ? 'WITHOUT ROWID' : 'ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_bin'
+  await sequelize.query(`CREATE TABLE IF NOT EXISTS ${table} (${definition}) ${options}`)
+}
+
+export async function createIndex(table: string, columns: string[], { unique = false } = {}): Promise<void> {
+  const name = [table, ...columns].join('_').slice(0, 64)
+  const existing = (await sequelize.getQueryInterface().showIndex(table)) as { name: string }[]
+  if (existing.some((index) => index.name === name)) return
+  await sequelize.query(`CREATE ${unique ? 'UNIQUE ' : ''}INDEX ${name} ON ${table} (${columns.join(', ')})`)
+}

@@ -1,0 +1,13 @@
+import type { NotificationKind } from '@tandem/domain/notifications/notification'
+import { column, defineTable } from '../lib/database/table'
+
+export const NotificationRow = defineTable('notifications', {
+  id: column.id(),
+  userId: column.text(),
+  kind: column.text<NotificationKind>(),
+  payload: column.json<object>(),
+  /** Set on the one entry that stands for a conversation's new messages. */
+  conversationId: column.text().nullable(),
+  isRead: column.flag().default(false),
+  createdAt: column.createdAt(),
+})

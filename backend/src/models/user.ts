@@ -1,0 +1,30 @@
+import type { Role, Status } from '@tandem/domain/accounts/account'
+import { column, defineTable } from '../lib/database/table'
+
+/** A deleted account keeps its row, without name, address or password, for the messages that point at it. */
+export const UserRow = defineTable('users', {
+  id: column.id(),
+  role: column.text<Role>(),
+  universityId: column.text(),
+  displayName: column.text(),
+  foldedName: column.text(),
+  email: column.text().nullable(),
+  passwordHash: column.text().nullable(),
+  status: column.text<Status>(),
+  statusReason: column.text().nullable(),
+  createdAt: column.createdAt(),
+})
+export type UserRow = InstanceType<typeof UserRow>
+
+export const SessionRow = defineTable('sessions', {
+  /** The hash of the token. */
+  id: column.text().key(),
+  userId: column.text(),
+  expiresAt: column.instant(),
+})
+
+export const ResetCodeRow = defineTable('resetCodes', {
+  userId: column.text().key(),
+  codeHash: column.text(),
+  expiresAt: column.instant(),
+})

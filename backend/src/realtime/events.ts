@@ -1,0 +1,29 @@
+import type { Operation } from '@tandem/domain/api/declare'
+import { clientEvents, type ClientEventName, type ClientEvents } from '@tandem/domain/api/events'
+import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
+import type { Actor } from '../lib/actor'
+import { asRefusal, authorise, DONE, type AnyHandler } from '../lib/dispatch'
+import { rateLimit } from '../lib/rate-limit'
+import { callEventHandlers } from './calls'
+import { conversationEventHandlers } from './conversations'
+import type { EventHandlers, SocketContext } from './handlers'
+
+const eventHandlers: EventHandlers<ClientEvents> = { ...conversationEventHandlers, ...callEventHandlers }
+
+// An outbox of 500 messages drains without waiting. Read marks and the like count apart, so that a partner's flood cannot stop one's own sends.
+const sends = rateLimit({ name: 'sends', uses: 600, seconds: 30, message: 'You are sending too fast.' })
+const otherEvents = rateLimit({ name: 'events', uses: 600, seconds: 30, message: 'Too many events.' })
+
+/** Gives the ack for one event from a client, and never throws. */
+export async function answerEvent(name: string, payload: unknown, actor: Actor, socketId: string): Promise<unknown> {
+  try {
+    await (name.endsWith(':send') ? sends : otherEvents).spend(actor.id)
+    if (!Object.hasOwn(clientEvents, name)) throw new Refusal('not_found', 'There is no such event.')
+    const event: Operation = clientEvents[name as ClientEventName]
+    authorise(event, actor)
+    const handle = eventHandlers[name as ClientEventName] as AnyHandler<SocketContext>
+    return (await handle({ input: parseOrRefuse(event.input, payload), actor, socketId })) ?? DONE
+  } catch (error) {
+    return asRefusal(error, 'a socket event').toBody()
+  }
+}

@@ -1,0 +1,65 @@
+import type { Server as HttpServer } from 'node:http'
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io'
+import type { Actor } from '../lib/actor'
+import { inChunks } from '../lib/collections'
+import { asRefusal, signInNeeded } from '../lib/dispatch'
+import { coordinatorsRoom, sessionRoom, userRoom } from '../lib/live'
+import { actorsOfSessions, authenticate } from '../services/accounts/sessions'
+import { answerEvent } from './events'
+
+interface SocketData {
+  actor: Actor
+}
+export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>
+type SignedInSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>
+
+async function admit(socket: SignedInSocket, next: (error?: Error) => void) {
+  try {
+    const actor = await authenticate(socket.handshake.auth.token)
+    if (!actor) throw signInNeeded()
+    socket.data.actor = actor
+    next()
+  } catch (error) {
+    const refusal = asRefusal(error, 'a socket handshake')
+    next(Object.assign(new Error(refusal.message), { data: refusal.toBody() }))
+  }
+}
+
+function listen(socket: SignedInSocket) {
+  const { id, role, universityId, sessionId } = socket.data.actor
+  void socket.join([
+    userRoom(id),
+    sessionRoom(sessionId),
+    ...(role === 'coordinator' ? [coordinatorsRoom(universityId)] : []),
+  ])
+  socket.onAny((name: unknown, ...rest: unknown[]) => {
+    const acknowledge = rest.at(-1)
+    void answerEvent(String(name), rest[0], socket.data.actor, socket.id).then((ack) => {
+      if (typeof acknowledge === 'function') acknowledge(ack)
+    })
+  })
+}
+
+export function createSocketServer(http: HttpServer): SocketServer {
+  const io: SocketServer = new Server(http, { serveClient: false })
+  io.use(admit).on('connection', listen)
+  return io
+}
+
+/**
+ * Drops sockets whose session or status has changed without this server hearing of it:
+ * by expiry, from the command line, or while Redis was away.
+ */
+export async function recheckSockets(io: SocketServer, role: Actor['role']): Promise<void> {
+  const sockets = [...io.sockets.sockets.values()].filter(({ data }) => data.actor.role === role)
+  for (const chunk of inChunks(sockets, 500)) {
+    const actors = await actorsOfSessions(chunk.map(({ data }) => data.actor.sessionId))
+    const bySession = new Map(actors.map((actor) => [actor.sessionId, actor]))
+    for (const socket of chunk) {
+      const actor = bySession.get(socket.data.actor.sessionId)
+      if (actor?.status === socket.data.actor.status) socket.data.actor = actor
+      else socket.disconnect()
+    }
+    await new Promise(setImmediate)
+  }
+}

@@ -1,0 +1,73 @@
+import { API_PREFIX } from '@tandem/domain/api/routes'
+import { httpStatusOfRefusal, Refusal } from '@tandem/domain/common/refusal'
+import compression from 'compression'
+import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express'
+import helmet from 'helmet'
+import { sequelize } from '../lib/database/connection'
+import { asRefusal } from '../lib/dispatch'
+import { log } from '../lib/log'
+import { settings } from '../lib/settings'
+import { createApiRouter } from './router'
+import { createWebAppRouter } from './web-app'
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      'style-src': ["'self'", "'unsafe-inline'"],
+      'font-src': ["'self'"],
+      // HTTPS is the proxy's job; this would break a trial over plain HTTP on a local network.
+      'upgrade-insecure-requests': null,
+    },
+  },
+})
+
+// The query is left out, since a search holds names.
+const logRequest: RequestHandler = ({ method, baseUrl, path }, response, next) => {
+  const startedAt = performance.now()
+  response.on('finish', () =>
+    log.http(`${method} ${baseUrl}${path}`, {
+      status: response.statusCode,
+      ms: Math.round(performance.now() - startedAt),
+    }),
+  )
+  next()
+}
+
+const neverCache: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store')
+  next()
+}
+
+const notFound: RequestHandler = () => {
+  throw new Refusal('not_found', 'There is nothing at this address.')
+}
+
+/** Express and its body parser mark the client's faults with a status. */
+function refusalOf(error: { status?: number }, path: string): Refusal {
+  if (error.status === 413) return new Refusal('too_large', 'This request is larger than 1 MB.')
+  if (error.status && error.status < 500)
+    return new Refusal('malformed', 'This request could not be read. Send JSON, in UTF-8.')
+  return asRefusal(error, path)
+}
+
+const refuse: ErrorRequestHandler = (error, request, response, _next) => {
+  const refusal = refusalOf(error, request.path)
+  const { retryAfterMs } = refusal.details
+  if (retryAfterMs) response.setHeader('Retry-After', Math.ceil(retryAfterMs / 1000))
+  response.status(httpStatusOfRefusal[refusal.code]).json(refusal.toBody())
+}
+
+export function createApp(webFolder?: string): Express {
+  const app = express().set('trust proxy', settings.TRUST_PROXY).set('etag', false)
+  app.use(securityHeaders)
+  if (log.isLevelEnabled('http')) app.use(logRequest)
+  app.use('/api', neverCache, compression())
+  app.get('/api/health', async (_request, response) => {
+    await sequelize.authenticate()
+    response.json({ status: 'ok' })
+  })
+  app.use(API_PREFIX, createApiRouter())
+  app.use('/api', notFound)
+  if (webFolder) app.use(createWebAppRouter(webFolder))
+  return app.use(notFound, refuse)
+}

@@ -1,0 +1,47 @@
+import { audiencesOf } from '@tandem/domain/api/access'
+import { hasBody, type Route } from '@tandem/domain/api/declare'
+import { API_PREFIX, routes } from '@tandem/domain/api/routes'
+import { RefusalBody } from '@tandem/domain/common/refusal'
+import { z } from 'zod'
+import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi'
+
+const asJson = (schema: z.ZodType) => ({ content: { 'application/json': { schema } } })
+const NamedRefusal = RefusalBody.meta({ id: 'Refusal' })
+
+function describe(operationId: string, route: Route): ZodOpenApiOperationObject {
+  const fields = Object.entries(route.input.shape)
+  const isInPath = (name: string) => route.path.split('/').includes(`:${name}`)
+  const path = z.object(Object.fromEntries(fields.filter(([name]) => isInPath(name))))
+  const rest = z.object(Object.fromEntries(fields.filter(([name]) => !isInPath(name))))
+  return {
+    operationId,
+    summary: route.summary,
+    description: `Open to: ${audiencesOf[route.access].join(', ')}.`,
+    security: route.access === 'anyone' ? [] : [{ session: [] }],
+    ...(hasBody(route)
+      ? { requestParams: { path }, requestBody: asJson(rest) }
+      : { requestParams: { path, query: rest } }),
+    responses: {
+      200: { description: 'Success', ...asJson(route.output) },
+      default: { description: 'A refusal', ...asJson(NamedRefusal) },
+    },
+  }
+}
+
+function build() {
+  const paths: ZodOpenApiPathsObject = {}
+  for (const [name, route] of Object.entries<Route>(routes)) {
+    const path = route.path.replace(/:(\w+)/g, '{$1}')
+    paths[path] = { ...paths[path], [route.method]: describe(name, route) }
+  }
+  return createDocument({
+    openapi: '3.1.0',
+    info: { title: 'Tandem Language Exchange', version: '1' },
+    servers: [{ url: API_PREFIX }],
+    components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    paths,
+  })
+}
+
+let document: ReturnType<typeof build> | undefined
+export const openApiDocument = () => (document ??= build())

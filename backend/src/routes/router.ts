@@ -1,0 +1,38 @@
+import { hasBody, type Route } from '@tandem/domain/api/declare'
+import { routes, type RouteName } from '@tandem/domain/api/routes'
+import { parseOrRefuse } from '@tandem/domain/common/refusal'
+import express, { Router, type RequestHandler } from 'express'
+import { authorise, DONE, type AnyHandler } from '../lib/dispatch'
+import { rateLimit } from '../lib/rate-limit'
+import { authenticate } from '../services/accounts/sessions'
+import type { RequestContext } from './handlers'
+import { openApiDocument } from './openapi'
+import { routeHandlers } from './v1'
+
+const message = 'Too many requests.'
+const requestsOfAccount = rateLimit({ name: 'requests', uses: 1200, seconds: 60, message })
+const requestsOfStrangers = rateLimit({ name: 'stranger-requests', uses: 6000, seconds: 60, message })
+
+function serve(route: Route, handle: AnyHandler<RequestContext>): RequestHandler {
+  return async (request, response) => {
+    const address = request.ip ?? ''
+    const token = request.headers.authorization?.replace(/^Bearer /i, '')
+    const actor = route.access === 'anyone' ? undefined : await authenticate(token)
+    await (actor ? requestsOfAccount.spend(actor.id) : requestsOfStrangers.spend(address))
+    authorise(route, actor)
+    const input = parseOrRefuse(route.input, { ...(hasBody(route) ? request.body : request.query), ...request.params })
+    const output = await handle({ input, actor, address })
+    // Parsing drops every field that the contract does not declare, so none leaks by accident.
+    response.json(route.output.parse(output ?? DONE))
+  }
+}
+
+/** Serves the declared routes and nothing else. */
+export function createApiRouter(): Router {
+  const router = Router().use(express.json({ limit: '1mb' }))
+  router.get('/openapi.json', (_request, response) => void response.json(openApiDocument()))
+  for (const [name, route] of Object.entries<Route>(routes)) {
+    router[route.method](route.path, serve(route, routeHandlers[name as RouteName] as AnyHandler<RequestContext>))
+  }
+  return router
+}

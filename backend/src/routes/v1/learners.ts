@@ -1,0 +1,25 @@
+import type { learnerRoutes } from '@tandem/domain/learners/contract'
+import { issueResetCode } from '../../services/accounts/passwords'
+import { decideOnLearners, removeApplication } from '../../services/learners/decide'
+import {
+  countLearners,
+  getLearner,
+  listLearners,
+  requireOwnLearner,
+  requireOwnLearners,
+} from '../../services/learners/directory'
+import { setLooking } from '../../services/profiles/seats'
+import type { RouteHandlers } from '../handlers'
+
+export const learnerHandlers: RouteHandlers<typeof learnerRoutes> = {
+  getLearnerCounts: ({ actor }) => countLearners(actor),
+  listLearners: ({ actor, input }) => listLearners(actor, input),
+  getLearner: ({ actor, input }) => getLearner(actor, input.learnerId),
+  decideOnLearners: async ({ actor, input }) => ({ changed: await decideOnLearners(actor, input) }),
+  async setLearnersLooking({ actor, input }) {
+    await requireOwnLearners(actor, input.learnerIds)
+    await setLooking(input.learnerIds, input.looking, input.language)
+  },
+  issueResetCode: async ({ actor, input }) => issueResetCode(await requireOwnLearner(actor, input.learnerId)),
+  removeApplication: ({ actor, input }) => removeApplication(actor, input.learnerId),
+}

@@ -1,0 +1,4 @@
+import type { placementRoutes } from '@tandem/domain/placement/contract'
+import type { RouteHandlers } from '../handlers'
+
+export const placementHandlers: RouteHandlers<typeof placementRoutes> = {}

@@ -1,0 +1,34 @@
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import { isIPv6, type AddressInfo } from 'node:net'
+import { choresOf } from './chores'
+import { startChores } from './lib/chores'
+import { setLiveServer } from './lib/live'
+import { log } from './lib/log'
+import { settings } from './lib/settings'
+import { createSocketServer } from './realtime/sockets'
+import { createApp } from './routes/app'
+
+export interface RunningServer {
+  url: string
+  stop(): Promise<void>
+}
+
+/** Serves the API, the socket and the web build on one port. The database must be open. */
+export async function startServer(webFolder?: string): Promise<RunningServer> {
+  log.level = settings.LOG_LEVEL
+  const http = createServer(createApp(webFolder))
+  const io = createSocketServer(http)
+  setLiveServer(io)
+  await once(http.listen(settings.PORT, settings.HOST), 'listening')
+  const stopChores = startChores(choresOf(io))
+
+  const { address, port } = http.address() as AddressInfo
+  return {
+    url: `http://${isIPv6(address) ? `[${address}]` : address}:${port}`,
+    async stop() {
+      await Promise.all([stopChores(), io.close()])
+      setLiveServer(undefined)
+    },
+  }
+}

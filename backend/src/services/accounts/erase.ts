@@ -1,0 +1,34 @@
+import { DELETED_USER_NAME } from '@tandem/domain/tandems/contract'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, coordinatorsRoom } from '../../lib/live'
+import { ConversationRow } from '../../models/conversation'
+import { NotificationRow } from '../../models/notification'
+import { ProfileRow, SeatRow } from '../../models/profile'
+import { ResetCodeRow } from '../../models/user'
+import { endTandemsOf } from '../tandems/end'
+import { signOutEverywhere } from './sessions'
+import { lockUsers, nameColumns } from './users'
+
+/** Removes all that an account stored. Its chat messages stay with the partner, from "Deleted user". */
+export function eraseAccount(userId: string): Promise<void> {
+  return transaction(async () => {
+    const [user] = await lockUsers([userId])
+    if (!user) return
+    await endTandemsOf([userId], { reason: 'account_deleted' })
+    await signOutEverywhere(userId)
+    await ConversationRow.destroy({ where: { id: userId } })
+    const owned = { where: { userId } }
+    await SeatRow.destroy(owned)
+    await ProfileRow.destroy(owned)
+    await ResetCodeRow.destroy(owned)
+    await NotificationRow.destroy(owned)
+    await user.update({
+      ...nameColumns(DELETED_USER_NAME),
+      status: 'deleted',
+      statusReason: null,
+      email: null,
+      passwordHash: null,
+    })
+    announceChange([coordinatorsRoom(user.universityId)], 'learners', 'matching', 'support')
+  })
+}

@@ -1,0 +1,59 @@
+import { randomInt } from 'node:crypto'
+import type { SignedIn } from '@tandem/domain/accounts/account'
+import type { PasswordReset } from '@tandem/domain/accounts/contract'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { DAY_MS } from '@tandem/domain/common/values'
+import { Op } from 'sequelize'
+import { transaction } from '../../lib/database/transaction'
+import { hashPassword, isRightPassword } from '../../lib/secrets'
+import { toInstant } from '../../lib/time'
+import { ResetCodeRow, UserRow } from '../../models/user'
+import { limitGuesses } from './guessing'
+import { signOutEverywhere, startSession } from './sessions'
+
+const CODE_LIFETIME_MS = 3 * DAY_MS
+// Without the letters and digits that look alike.
+const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
+
+/** A secret that can be read aloud and typed, such as K7QD-2MXH-9TRA. */
+export function readableSecret(groups: number): string {
+  const group = () => Array.from({ length: 4 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('')
+  return Array.from({ length: groups }, group).join('-')
+}
+
+const plainCode = (typed: string) => typed.toUpperCase().replace(/[^A-Z0-9]/g, '')
+
+export async function issueResetCode({ id, email }: UserRow) {
+  const code = readableSecret(3)
+  const expiresAt = Date.now() + CODE_LIFETIME_MS
+  await ResetCodeRow.upsert({ userId: id, codeHash: await hashPassword(plainCode(code)), expiresAt })
+  return { code, email: email ?? '', expiresAt: toInstant(expiresAt) }
+}
+
+/** Whoever knew the old password, or held a reset code, is shut out. */
+export function replacePassword(userId: string, passwordHash: string, keepSessionId?: string): Promise<void> {
+  return transaction(async () => {
+    await UserRow.update({ passwordHash }, { where: { id: userId } })
+    await ResetCodeRow.destroy({ where: { userId } })
+    await signOutEverywhere(userId, keepSessionId)
+  })
+}
+
+export async function resetPassword({ email, code, password }: PasswordReset, address: string): Promise<SignedIn> {
+  const user = await UserRow.findOne({ where: { email } })
+  const issued =
+    user && (await ResetCodeRow.findOne({ where: { userId: user.id, expiresAt: { [Op.gt]: Date.now() } } }))
+  const isRight = await limitGuesses(`code:${email}`, address, () => isRightPassword(plainCode(code), issued?.codeHash))
+  const wrong = new Refusal('invalid', 'This code is wrong, used or expired. Ask your coordinator for a new one.', {
+    field: 'code',
+  })
+  if (!issued || !isRight) throw wrong
+
+  const { userId, codeHash } = issued
+  const passwordHash = await hashPassword(password)
+  return transaction(async () => {
+    if (!(await ResetCodeRow.destroy({ where: { userId, codeHash } }))) throw wrong
+    await replacePassword(userId, passwordHash)
+    return startSession(userId)
+  })
+}

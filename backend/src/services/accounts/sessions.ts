@@ -1,0 +1,56 @@
+import { randomBytes } from 'node:crypto'
+import type { SignedIn } from '@tandem/domain/accounts/account'
+import { DAY_MS } from '@tandem/domain/common/values'
+import { Op } from 'sequelize'
+import type { Actor } from '../../lib/actor'
+import { select } from '../../lib/database/sql'
+import { dropSockets, sessionRoom } from '../../lib/live'
+import { digest } from '../../lib/secrets'
+import { SessionRow } from '../../models/user'
+import { getAccount } from './users'
+
+/** A session ends this long after its last use. */
+const IDLE_LIFETIME_MS = 90 * DAY_MS
+
+export async function startSession(userId: string): Promise<SignedIn> {
+  const token = randomBytes(32).toString('base64url')
+  await SessionRow.create({ id: digest(token), userId, expiresAt: Date.now() + IDLE_LIFETIME_MS })
+  return { token, account: await getAccount(userId) }
+}
+
+/** The users behind those of the sessions that still hold. */
+export function actorsOfSessions(sessionIds: string[]) {
+  return select<Actor & { expiresAt: number }>(
+    `SELECT users.id, role, status, universityId, displayName, sessions.id AS sessionId, expiresAt
+     FROM sessions JOIN users ON users.id = sessions.userId
+     WHERE sessions.id IN (:sessionIds) AND expiresAt > :now AND status <> 'deleted'`,
+    { sessionIds, now: Date.now() },
+  )
+}
+
+export async function authenticate(token: unknown): Promise<Actor | undefined> {
+  if (typeof token !== 'string') return undefined
+  const [actor] = await actorsOfSessions([digest(token)])
+  const expiresAt = Date.now() + IDLE_LIFETIME_MS
+  // Renewed at most once a week, so that reading does not write.
+  if (actor && expiresAt - actor.expiresAt > 7 * DAY_MS) {
+    await SessionRow.update({ expiresAt }, { where: { id: actor.sessionId } })
+  }
+  return actor
+}
+
+async function endSessions(ids: string[]): Promise<void> {
+  await SessionRow.destroy({ where: { id: ids } })
+  dropSockets(ids.map(sessionRoom))
+}
+
+export const signOut = (actor: Actor) => endSessions([actor.sessionId])
+
+export async function signOutEverywhere(userId: string, exceptSessionId?: string): Promise<void> {
+  const sessions = await SessionRow.findAll({ where: { userId } })
+  await endSessions(sessions.map(({ id }) => id).filter((id) => id !== exceptSessionId))
+}
+
+export async function removeExpiredSessions(): Promise<void> {
+  await SessionRow.destroy({ where: { expiresAt: { [Op.lt]: Date.now() } } })
+}

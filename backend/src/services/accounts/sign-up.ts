@@ -1,0 +1,42 @@
+import { domainMismatch, type SignedIn } from '@tandem/domain/accounts/account'
+import type { SignUp } from '@tandem/domain/accounts/contract'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { UniqueConstraintError } from 'sequelize'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, coordinatorsRoom } from '../../lib/live'
+import { hashPassword } from '../../lib/secrets'
+import { UniversityRow } from '../../models/university'
+import { UserRow } from '../../models/user'
+import { openSupportThread } from '../conversations/open'
+import { createProfile } from '../profiles/edit-profile'
+import { limitAttemptsFrom } from './guessing'
+import { startSession } from './sessions'
+import { nameColumns } from './users'
+
+export async function signUp({ password, ...application }: SignUp, address: string): Promise<SignedIn> {
+  await limitAttemptsFrom(address)
+  return registerLearner(application, await hashPassword(password))
+}
+
+export async function registerLearner(application: Omit<SignUp, 'password'>, passwordHash: string): Promise<SignedIn> {
+  const { universityId, email, displayName, ...profile } = application
+  const university = await UniversityRow.findByPk(universityId)
+  if (!university?.isPartner) {
+    throw new Refusal('invalid', 'This university is not taking sign-ups.', { field: 'universityId' })
+  }
+  const mismatch = domainMismatch(email, university)
+  if (mismatch) throw new Refusal('invalid', mismatch, { field: 'email' })
+
+  return transaction(async () => {
+    const fields = { role: 'learner', status: 'pending', universityId, email, passwordHash } as const
+    const learner = await UserRow.create({ ...fields, ...nameColumns(displayName) }).catch((error: unknown) => {
+      if (!(error instanceof UniqueConstraintError)) throw error
+      const advice = `Sign in, or write to ${university.contactEmail} if you did not create it.`
+      throw new Refusal('invalid', `This address has an account already. ${advice}`, { field: 'email' })
+    })
+    await createProfile(learner, profile)
+    await openSupportThread(learner)
+    announceChange([coordinatorsRoom(universityId)], 'learners')
+    return startSession(learner.id)
+  })
+}

@@ -1,0 +1,68 @@
+import type { Page, PageRequest } from '@tandem/domain/common/paging'
+import type { MessageRange } from '@tandem/domain/conversations/contract'
+import { otherSide, type Conversation, type Side } from '@tandem/domain/conversations/message'
+import { Op } from 'sequelize'
+import type { Actor } from '../../lib/actor'
+import { findPage } from '../../lib/database/paging'
+import { ConversationRow, MessageRow, type StoredMessage } from '../../models/conversation'
+import { withLearner } from '../tandems/members'
+import { columnsOf, requireSide, sideOf } from './participants'
+import { toMessage } from './to-message'
+
+/** By conversation id. */
+export async function lastMessagesOf(
+  conversations: Pick<ConversationRow, 'id' | 'lastSeq'>[],
+): Promise<Map<string, StoredMessage>> {
+  const where = { [Op.or]: conversations.map(({ id, lastSeq }) => ({ conversationId: id, seq: lastSeq })) }
+  return new Map((await MessageRow.findAll({ where, raw: true })).map((message) => [message.conversationId, message]))
+}
+
+function toConversation(row: ConversationRow, side: Side, lastMessage: StoredMessage | undefined): Conversation {
+  return {
+    id: row.id,
+    kind: row.kind,
+    side,
+    readOnly: row.readOnly,
+    lastSeq: row.lastSeq,
+    readSeq: row[columnsOf[side].readSeq],
+    otherReadSeq: row[columnsOf[otherSide(side)].readSeq],
+    unread: row[columnsOf[side].unread],
+    lastMessage: lastMessage ? toMessage(lastMessage, row.kind) : null,
+  }
+}
+
+export async function listConversations(learner: Actor, request: PageRequest): Promise<Page<Conversation>> {
+  const where = learner.status === 'active' ? withLearner(learner.id) : { id: learner.id }
+  const page = await findPage(
+    ConversationRow,
+    {
+      where,
+      order: [
+        ['lastActivityAt', 'DESC'],
+        ['id', 'DESC'],
+      ],
+    },
+    request,
+  )
+  const lastMessages = await lastMessagesOf(page.items)
+  return {
+    ...page,
+    items: page.items.map((row) => toConversation(row, sideOf(learner, row)!, lastMessages.get(row.id))),
+  }
+}
+
+export async function listMessages(actor: Actor, { conversationId, afterSeq, beforeSeq, limit }: MessageRange) {
+  const { conversation, side } = await requireSide(actor, conversationId)
+  // Seq has no gaps, so a page is a range. It stops at lastSeq, so that it agrees with the state sent beside it.
+  const end = Math.min(conversation.lastSeq, (beforeSeq ?? Infinity) - 1)
+  const after = afterSeq ?? end - limit
+  const messages = await MessageRow.findAll({
+    where: { conversationId, seq: { [Op.gt]: after, [Op.lte]: Math.min(end, after + limit) } },
+    order: ['seq'],
+    raw: true,
+  })
+  return {
+    conversation: toConversation(conversation, side, (await lastMessagesOf([conversation])).get(conversationId)),
+    messages: messages.map((message) => toMessage(message, conversation.kind)),
+  }
+}

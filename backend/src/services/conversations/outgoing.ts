@@ -1,0 +1,41 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import type {
+  AttachmentRequest,
+  ConversationKind,
+  CorrectionRequest,
+  MessageExtras,
+  Side,
+} from '@tandem/domain/conversations/message'
+import type { Actor } from '../../lib/actor'
+import { MessageRow } from '../../models/conversation'
+
+/** A message on its way to the database. */
+export interface Outgoing {
+  kind: ConversationKind
+  conversationId: string
+  sender: Actor
+  clientId: string
+  body: string
+  correction?: CorrectionRequest
+  attachment?: AttachmentRequest
+  /** The socket that sent it, which gets the ack in place of the event. */
+  socketId?: string
+}
+
+export const hasExtras = ({ correction, attachment, sender }: Outgoing) =>
+  correction !== undefined || attachment !== undefined || sender.role === 'coordinator'
+
+/** Fills in what the message refers to, from the database and never from the sender. */
+export async function resolveExtras(outgoing: Outgoing, side: Side): Promise<MessageExtras | Refusal> {
+  const { conversationId, sender, correction, attachment } = outgoing
+  const extras: MessageExtras = {}
+  if (sender.role === 'coordinator') extras.senderName = sender.displayName
+  if (correction) {
+    const original = await MessageRow.findOne({ where: { conversationId, seq: correction.ofSeq } })
+    if (!original || original.side === side)
+      return new Refusal('invalid', 'Only a message from your partner can be corrected.')
+    extras.correction = { ...correction, original: original.body }
+  }
+  if (attachment) return new Refusal('not_found', 'This attachment was not found.')
+  return extras
+}

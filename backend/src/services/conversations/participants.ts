@@ -1,0 +1,39 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { Side } from '@tandem/domain/conversations/message'
+import type { Actor } from '../../lib/actor'
+import { coordinatorsRoom, userRoom } from '../../lib/live'
+import { ConversationRow } from '../../models/conversation'
+
+// Who may take part is all that tells a tandem's chat from a support thread.
+
+export type Participants = Pick<ConversationRow, 'kind' | 'learnerAId' | 'learnerBId' | 'universityId'>
+
+export function sideOf(actor: Actor, conversation: Participants): Side | undefined {
+  if (conversation.kind === 'tandem' && actor.status !== 'active') return undefined
+  if (actor.id === conversation.learnerAId) return 'a'
+  if (actor.id === conversation.learnerBId) return 'b'
+  if (actor.role === 'coordinator' && actor.universityId === conversation.universityId) return 'b'
+  return undefined
+}
+
+export function roomOf({ learnerAId, learnerBId, universityId }: Participants, side: Side): string {
+  if (side === 'a') return userRoom(learnerAId)
+  return learnerBId ? userRoom(learnerBId) : coordinatorsRoom(universityId!)
+}
+
+export const roomsOf = (conversation: Participants) => [roomOf(conversation, 'a'), roomOf(conversation, 'b')]
+
+/** The names of a side's own columns. */
+export const columnsOf = {
+  a: { learnerId: 'learnerAId', readSeq: 'readSeqA', unread: 'unreadA' },
+  b: { learnerId: 'learnerBId', readSeq: 'readSeqB', unread: 'unreadB' },
+} as const
+
+export const noSuchConversation = () => new Refusal('not_found', 'This conversation was not found.')
+
+export async function requireSide(actor: Actor, conversationId: string, { lock = false } = {}) {
+  const conversation = await ConversationRow.findByPk(conversationId, { lock })
+  const side = conversation && sideOf(actor, conversation)
+  if (!side) throw noSuchConversation()
+  return { conversation, side }
+}

@@ -1,0 +1,41 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { LearnerDecision } from '@tandem/domain/learners/contract'
+import { appliesTo, needsReason, statusOfDecision } from '@tandem/domain/learners/decisions'
+import type { Actor } from '../../lib/actor'
+import { transaction } from '../../lib/database/transaction'
+import { dropSockets, userRoom } from '../../lib/live'
+import { UserRow } from '../../models/user'
+import { eraseAccount } from '../accounts/erase'
+import { lockUsers } from '../accounts/users'
+import { notifyEach } from '../notifications/notifier'
+import { refreshSeats } from '../profiles/seats'
+import { endTandemsOf } from '../tandems/end'
+import { requireOwnLearner, requireOwnLearners } from './directory'
+
+/** Gives the number of learners whose status changed. */
+export function decideOnLearners(
+  coordinator: Actor,
+  { learnerIds, decision, reason }: LearnerDecision,
+): Promise<number> {
+  return transaction(async () => {
+    await requireOwnLearners(coordinator, learnerIds)
+    const learners = (await lockUsers(learnerIds)).filter(({ status }) => appliesTo(decision, status))
+    const ids = learners.map(({ id }) => id)
+    const status = statusOfDecision[decision]
+    await UserRow.update({ status, statusReason: needsReason(decision) ? reason : null }, { where: { id: ids } })
+    if (decision === 'suspend') await endTandemsOf(ids, { reason: 'suspension', byId: coordinator.id })
+    await refreshSeats(learners)
+    await notifyEach(ids.map((userId) => ({ userId, kind: 'application_decided', payload: { status } })))
+    dropSockets(ids.map(userRoom))
+    return ids.length
+  })
+}
+
+export function removeApplication(coordinator: Actor, learnerId: string): Promise<void> {
+  return transaction(async () => {
+    await lockUsers([learnerId])
+    const { status } = await requireOwnLearner(coordinator, learnerId)
+    if (status !== 'rejected') throw new Refusal('conflict', 'Only a rejected application can be removed.')
+    await eraseAccount(learnerId)
+  })
+}

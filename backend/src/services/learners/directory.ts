@@ -1,0 +1,82 @@
+import type { Page } from '@tandem/domain/common/paging'
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { Learner, LearnerFilter } from '@tandem/domain/learners/contract'
+import { literal, Op, type WhereOptions } from 'sequelize'
+import type { Actor } from '../../lib/actor'
+import { sequelize } from '../../lib/database/connection'
+import { findPage } from '../../lib/database/paging'
+import { matchesSearch, select } from '../../lib/database/sql'
+import { SeatRow } from '../../models/profile'
+import { UserRow } from '../../models/user'
+import { toAccountFields } from '../accounts/users'
+import { loadProfiles } from '../profiles/profiles'
+
+const learnersOf = ({ universityId }: Actor) => ({ universityId, role: 'learner', status: { [Op.ne]: 'deleted' } })
+
+/** A coordinator acts on their own university's learners only; any other is refused as if there were none. */
+export async function requireOwnLearners(coordinator: Actor, ids: string[]): Promise<UserRow[]> {
+  const learners = await UserRow.findAll({ where: { id: ids, ...learnersOf(coordinator) } })
+  if (learners.length < new Set(ids).size)
+    throw new Refusal('not_found', 'This learner was not found at your university.')
+  return learners
+}
+
+export async function requireOwnLearner(coordinator: Actor, id: string): Promise<UserRow> {
+  const [learner] = await requireOwnLearners(coordinator, [id])
+  return learner!
+}
+
+async function toLearners(users: UserRow[]): Promise<Learner[]> {
+  const profiles = await loadProfiles(users.map(({ id }) => id))
+  return users.flatMap((user) => {
+    const profile = profiles.get(user.id)
+    return profile ? [{ ...toAccountFields(user), profile }] : []
+  })
+}
+
+export async function getLearner(coordinator: Actor, id: string): Promise<Learner> {
+  const [learner] = await toLearners([await requireOwnLearner(coordinator, id)])
+  return learner!
+}
+
+export async function listLearners(coordinator: Actor, filter: LearnerFilter): Promise<Page<Learner>> {
+  const { search, status, language, unmatched } = filter
+  const conditions: WhereOptions[] = [{ ...learnersOf(coordinator), ...(status && { status }) }]
+  if (search) conditions.push({ [Op.or]: [matchesSearch('foldedName', search), matchesSearch('email', search)] })
+  if (language || unmatched) {
+    const inLanguage = language ? `AND language = ${sequelize.escape(language)}` : ''
+    const open = unmatched ? 'AND waitingSince IS NOT NULL' : ''
+    conditions.push(literal(`EXISTS (SELECT 1 FROM seats WHERE seats.userId = users.id ${inLanguage} ${open})`))
+  }
+  const page = await findPage(
+    UserRow,
+    {
+      where: { [Op.and]: conditions },
+      order: [
+        ['foldedName', 'ASC'],
+        ['id', 'ASC'],
+      ],
+    },
+    filter,
+  )
+  return { ...page, items: await toLearners(page.items) }
+}
+
+export async function countLearners({ universityId }: Actor) {
+  const byStatus = await select<{ status: string; learners: number }>(
+    `SELECT status, COUNT(*) AS learners FROM users WHERE universityId = :universityId AND role = 'learner' GROUP BY status`,
+    { universityId },
+  )
+  const count = (status: string) => byStatus.find((row) => row.status === status)?.learners ?? 0
+  return {
+    pending: count('pending'),
+    active: count('active'),
+    rejected: count('rejected'),
+    suspended: count('suspended'),
+    unmatched: await SeatRow.count({
+      where: { universityId, waitingSince: { [Op.ne]: null } },
+      distinct: true,
+      col: 'userId',
+    }),
+  }
+}

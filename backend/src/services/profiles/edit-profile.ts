@@ -1,0 +1,70 @@
+import { languageName } from '@tandem/domain/common/languages'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { languageClash, type ProfileFields } from '@tandem/domain/profiles/profile'
+import { transaction } from '../../lib/database/transaction'
+import { signInNeeded } from '../../lib/dispatch'
+import { announceChange, userRoom } from '../../lib/live'
+import { ProfileRow, SeatRow } from '../../models/profile'
+import type { UserRow } from '../../models/user'
+import { lockUsers, nameColumns } from '../accounts/users'
+import { activeTandemsOf, partsOf } from '../tandems/members'
+import { refreshSeats } from './seats'
+
+type Languages = Pick<ProfileFields, 'nativeLanguages' | 'targetLanguages'>
+
+function refuseClash(languages: Languages): void {
+  const clash = languageClash(languages)
+  if (clash) throw new Refusal('invalid', clash, { field: 'targetLanguages' })
+}
+
+function refuseRemoval(language: string, field: keyof Languages, languages: Languages): void {
+  if (languages[field].includes(language)) return
+  throw new Refusal(
+    'invalid',
+    `You have an active tandem in ${languageName(language)}. End it before you remove the language.`,
+    { field },
+  )
+}
+
+async function setTargets({ id: userId, universityId }: UserRow, languages: string[], seats: SeatRow[]): Promise<void> {
+  for (const seat of seats) if (!languages.includes(seat.language)) await seat.destroy()
+  for (const [position, language] of languages.entries()) {
+    const seat = seats.find((existing) => existing.language === language)
+    await (seat ? seat.update({ position }) : SeatRow.create({ userId, language, universityId, position }))
+  }
+}
+
+export async function createProfile(learner: UserRow, fields: Omit<ProfileFields, 'displayName'>): Promise<void> {
+  refuseClash(fields)
+  const { targetLanguages, ...traits } = fields
+  await ProfileRow.create({ userId: learner.id, ...traits })
+  await setTargets(learner, targetLanguages, [])
+}
+
+export function editProfile(
+  userId: string,
+  { displayName, targetLanguages, ...traits }: Partial<ProfileFields>,
+): Promise<void> {
+  return transaction(async () => {
+    const [learner] = await lockUsers([userId])
+    const profile = await ProfileRow.findByPk(userId)
+    if (!learner || !profile) throw signInNeeded()
+    const seats = await SeatRow.findAll({ where: { userId }, order: ['position'] })
+    const languages = {
+      nativeLanguages: traits.nativeLanguages ?? profile.nativeLanguages,
+      targetLanguages: targetLanguages ?? seats.map(({ language }) => language),
+    }
+    refuseClash(languages)
+    const tandems = (await activeTandemsOf([userId])).map((tandem) => partsOf(tandem, userId))
+    for (const { learning, teaching } of tandems) {
+      refuseRemoval(learning, 'targetLanguages', languages)
+      refuseRemoval(teaching, 'nativeLanguages', languages)
+    }
+
+    if (displayName) await learner.update(nameColumns(displayName))
+    await profile.update(traits)
+    await setTargets(learner, languages.targetLanguages, seats)
+    await refreshSeats([learner])
+    announceChange([userId, ...tandems.map(({ partnerId }) => partnerId)].map(userRoom), 'tandems')
+  })
+}

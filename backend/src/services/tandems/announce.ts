@@ -1,0 +1,24 @@
+import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
+import type { TandemRow } from '../../models/tandem'
+import { notifyEach } from '../notifications/notifier'
+import { refreshSeats } from '../profiles/seats'
+import { learnersOf } from './members'
+
+export async function announceTandems(kind: 'tandem_started' | 'tandem_ended', tandems: TandemRow[]): Promise<void> {
+  const learners = tandems.flatMap(learnersOf)
+  await refreshSeats(learners)
+  await notifyEach(
+    tandems.flatMap((tandem) =>
+      learnersOf(tandem).map(({ id }) => ({ userId: id, kind, payload: { tandemId: tandem.id } })),
+    ),
+  )
+  announceChange(
+    learners.map(({ id }) => userRoom(id)),
+    'tandems',
+    'conversations',
+  )
+  announceChange(
+    learners.map(({ universityId }) => coordinatorsRoom(universityId)),
+    'tandems',
+  )
+}

@@ -1,0 +1,46 @@
+import type { EndReason } from '@tandem/domain/tandems/contract'
+import type { Actor } from '../../lib/actor'
+import { transaction } from '../../lib/database/transaction'
+import { ConversationRow } from '../../models/conversation'
+import { SeatRow } from '../../models/profile'
+import { TandemRow } from '../../models/tandem'
+import { lockUsers } from '../accounts/users'
+import { announceTandems } from './announce'
+import { activeTandemsOf, learnersOf, noSuchTandem, requireOwnTandem, withLearnerOf } from './members'
+
+export interface Ending {
+  reason: EndReason
+  byId?: string
+  note?: string
+}
+
+/** Ends those of the tandems that are still active: the chat becomes read-only, and both learners stop looking. */
+export function endTandems(candidates: TandemRow[], { reason, byId, note }: Ending): Promise<void> {
+  return transaction(async () => {
+    await lockUsers(candidates.flatMap(learnersOf).map(({ id }) => id))
+    const tandems = await TandemRow.findAll({ where: { id: candidates.map(({ id }) => id), status: 'active' } })
+    const ids = tandems.map(({ id }) => id)
+    if (ids.length === 0) return
+    await TandemRow.update(
+      { status: 'ended', endedAt: Date.now(), endReason: reason, endedById: byId ?? null, endNote: note || null },
+      { where: { id: ids } },
+    )
+    await SeatRow.update({ tandemId: null, looking: false, askToLookAgain: true }, { where: { tandemId: ids } })
+    await ConversationRow.update({ readOnly: true }, { where: { id: ids } })
+    await announceTandems('tandem_ended', tandems)
+  })
+}
+
+export async function endTandemsOf(learnerIds: string[], ending: Ending): Promise<void> {
+  await endTandems(await activeTandemsOf(learnerIds), ending)
+}
+
+export async function leaveTandem(learner: Actor, tandemId: string, note: string): Promise<void> {
+  await endTandems([await requireOwnTandem(learner.id, tandemId)], { reason: 'learner', byId: learner.id, note })
+}
+
+export async function endTandemsAsCoordinator(coordinator: Actor, tandemIds: string[], note: string): Promise<void> {
+  const tandems = await TandemRow.findAll({ where: { id: tandemIds, ...withLearnerOf(coordinator.universityId) } })
+  if (tandems.length < new Set(tandemIds).size) throw noSuchTandem()
+  await endTandems(tandems, { reason: 'coordinator', byId: coordinator.id, note })
+}

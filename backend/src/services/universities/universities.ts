@@ -1,0 +1,50 @@
+import type { University, UniversityFields } from '@tandem/domain/accounts/account'
+import type { Page, PageRequest } from '@tandem/domain/common/paging'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { fold } from '@tandem/domain/common/text'
+import { Op, UniqueConstraintError } from 'sequelize'
+import { findPage } from '../../lib/database/paging'
+import { UniversityRow } from '../../models/university'
+
+export function toUniversity(row: UniversityRow): University {
+  const { foldedName, ...university } = row.get({ plain: true })
+  return university
+}
+
+// Folding can lengthen a text many times over, and the column is indexed.
+export const foldName = (name: string) => Array.from(fold(name)).slice(0, 240).join('')
+
+function refuseSecondOfName(error: unknown): never {
+  throw error instanceof UniqueConstraintError
+    ? new Refusal('conflict', 'A university of this name exists already.')
+    : error
+}
+
+export async function addUniversity(fields: UniversityFields): Promise<University> {
+  return toUniversity(
+    await UniversityRow.create({ ...fields, foldedName: foldName(fields.name) }).catch(refuseSecondOfName),
+  )
+}
+
+export async function editUniversity(id: string, changes: Partial<UniversityFields>): Promise<University> {
+  const row = await UniversityRow.findByPk(id, { rejectOnEmpty: true })
+  row.set(changes).set({ foldedName: foldName(row.name) })
+  return toUniversity(await row.save().catch(refuseSecondOfName))
+}
+
+export async function findUniversity(idOrName: string): Promise<University> {
+  const row = await UniversityRow.findOne({
+    where: { [Op.or]: [{ id: idOrName }, { foldedName: foldName(idOrName) }] },
+  })
+  if (!row) throw new Refusal('not_found', `There is no university "${idOrName}".`)
+  return toUniversity(row)
+}
+
+export async function allUniversities(): Promise<University[]> {
+  return (await UniversityRow.findAll({ order: ['foldedName'] })).map(toUniversity)
+}
+
+export async function listPartnerUniversities(request: PageRequest): Promise<Page<University>> {
+  const page = await findPage(UniversityRow, { where: { isPartner: true }, order: [['foldedName', 'ASC']] }, request)
+  return { ...page, items: page.items.map(toUniversity) }
+}

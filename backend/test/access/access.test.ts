@@ -1,0 +1,62 @@
+import { clientEvents } from '@tandem/domain/api/events'
+import { routes } from '@tandem/domain/api/routes'
+import { expect, test, vi } from 'vitest'
+import { useServer } from '../support/server'
+import { outsiders } from './outsiders'
+
+// Each case says who, besides its `owner`, may make a call about the owner's records:
+//   owner     the name of someone in the world below, for whom the call must succeed
+//   input     makes what the call needs in the world, and returns the input; `caller` is who will send it
+//   alsoOpenTo  the outsiders who may make the call too
+const cases = Object.assign({}, ...Object.values(import.meta.glob('./cases/*.ts', { eager: true, import: 'default' })))
+const server = useServer()
+
+async function makeWorld() {
+  const world = await server.pair()
+  return {
+    ...world,
+    server,
+    stranger: { api: server.apiFor() },
+    anotherLearner: await server.learner(world.uniA),
+    pending: await server.learner(world.uniA, { status: 'pending' }),
+    rejected: await server.learner(world.uniA, { status: 'rejected' }),
+    suspended: await server.learner(world.uniA, { status: 'suspended' }),
+    anotherCoordinator: await server.coordinator(await server.university()),
+  }
+}
+
+async function attempt(name, caller, input) {
+  if (name in clientEvents && !caller.token) return 'denied'
+  const call = name in routes ? caller.api[name](input) : (await caller.connect()).send(name, input)
+  return call.then(
+    () => 'allowed',
+    ({ code, message }) =>
+      ['unauthenticated', 'forbidden', 'not_found'].includes(code) ? 'denied' : `${code}: ${message}`,
+  )
+}
+
+test('every route and event has an access case', () => {
+  expect(Object.keys(cases).sort()).toEqual([...Object.keys(routes), ...Object.keys(clientEvents)].sort())
+})
+
+test('a stranger cannot open a socket, and so sends no event', async () => {
+  const onUnauthenticated = vi.fn()
+  void server.connect('not a token', { onUnauthenticated })
+  await expect.poll(() => onUnauthenticated).toHaveBeenCalled()
+})
+
+test.each(Object.keys(cases))('access to %s', async (name) => {
+  const { owner, input = () => ({}), alsoOpenTo = [] } = cases[name]
+  const world = await makeWorld()
+  const denied = outsiders.filter((outsider) => outsider !== owner && !alsoOpenTo.includes(outsider))
+  const outcomes = {}
+  const sharedInput = await input(world, world[owner])
+  for (const outsider of denied) outcomes[outsider] = await attempt(name, world[outsider], sharedInput)
+  outcomes[owner] = await attempt(name, world[owner], sharedInput)
+  for (const outsider of alsoOpenTo) {
+    outcomes[outsider] = await attempt(name, world[outsider], await input(world, world[outsider]))
+  }
+
+  const expected = [...denied.map((who) => [who, 'denied']), ...[owner, ...alsoOpenTo].map((who) => [who, 'allowed'])]
+  expect(outcomes).toEqual(Object.fromEntries(expected))
+})

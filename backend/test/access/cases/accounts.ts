@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto'
+import { PASSWORD, profileFields } from '../../support/people'
+import { outsiders, signedInOutsiders } from '../outsiders'
+
+const ownProfile = { owner: 'ana', alsoOpenTo: ['anotherLearner', 'pending'] }
+
+export default {
+  listUniversities: { owner: 'ana', alsoOpenTo: outsiders },
+  signUp: {
+    owner: 'ana',
+    alsoOpenTo: outsiders,
+    input: ({ uniA }) =>
+      profileFields({ universityId: uniA.id, email: `${randomUUID()}@${uniA.emailDomains[0]}`, password: PASSWORD }),
+  },
+  signIn: { owner: 'ana', alsoOpenTo: outsiders, input: ({ ana }) => ({ email: ana.email, password: PASSWORD }) },
+  resetPassword: {
+    owner: 'ana',
+    alsoOpenTo: outsiders,
+    input: async ({ ana, coordinatorA }) => ({
+      ...(await coordinatorA.api.issueResetCode({ learnerId: ana.id })),
+      password: PASSWORD,
+    }),
+  },
+  signOut: { owner: 'ana', alsoOpenTo: signedInOutsiders },
+  getMe: { owner: 'ana', alsoOpenTo: signedInOutsiders },
+  editProfile: { ...ownProfile, input: () => ({ bio: 'Hello' }) },
+  setLevel: { ...ownProfile, input: () => ({ language: 'fr', level: 'A0' }) },
+  setLooking: { ...ownProfile, input: () => ({ language: 'fr', looking: false }) },
+  listNotifications: { owner: 'ana', alsoOpenTo: signedInOutsiders },
+  markNotificationsRead: { owner: 'ana', alsoOpenTo: signedInOutsiders },
+}

@@ -1,0 +1,35 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { fileURLToPath } from 'node:url'
+
+/** The built command, which the test runners bring up to date before they start. */
+export const TANDEM = fileURLToPath(new URL('../../../dist/tandem.js', import.meta.url))
+
+/** Starts a real server process, and resolves once it listens. */
+export async function spawnServer(environment, command = 'serve') {
+  const child = spawn(process.execPath, [TANDEM, command], { env: { ...process.env, ...environment } })
+  const exited = once(child, 'exit')
+  let output = ''
+  child.stderr.on('data', (text) => {
+    output += text
+    if (environment.LOG_LEVEL === 'error') process.stderr.write(text)
+  })
+  const url: string = await new Promise((resolve, reject) => {
+    child.stdout.on('data', (text) => {
+      output += text
+      const address = output.match(/http:\/\/\S+:\d+/)
+      if (address) resolve(address[0])
+    })
+    void exited.then(() => reject(new Error(`The server did not start:\n${output}`)))
+  })
+  return {
+    url,
+    pid: child.pid,
+    output: () => output,
+    /** Resolves to the exit code. */
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal)
+      return (await exited)[0]
+    },
+  }
+}

@@ -1,0 +1,59 @@
+import { test as base, expect } from '@playwright/test'
+import { closeDatabase, openDatabase } from '../../backend/src/database'
+import { loadSettings } from '../../backend/src/lib/settings'
+import { scratchInstallation } from '../../backend/test/support/database'
+import { createPeople } from '../../backend/test/support/people'
+import { spawnServer } from '../../backend/test/support/process'
+import { storeSession } from './session'
+
+export { expect }
+export const PHONE = { width: 390, height: 844 }
+export const DESKTOP = { width: 1280, height: 800 }
+
+export const test = base.extend({
+  serverSettings: [{}, { option: true }],
+
+  /** Each test has a server process and a database of its own. People are made straight in that database. */
+  server: async ({ serverSettings }, use) => {
+    const installation = await scratchInstallation()
+    const environment = { ...installation.environment, ...serverSettings }
+    loadSettings(environment)
+    await openDatabase()
+    let running = await spawnServer(environment)
+    const { url } = running
+    const people = createPeople(() => url)
+    const restart = async () => {
+      await running.stop('SIGKILL')
+      running = await spawnServer({ ...environment, PORT: new URL(url).port })
+    }
+    await use({ ...people, url, restart })
+    people.closeSockets()
+    await running.stop('SIGKILL')
+    await closeDatabase()
+    await installation.remove()
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  /** Opens the app on a device of its own, signed in as `person` if one is given. It must ask no other host for anything. */
+  openApp: async ({ browser, server }, use) => {
+    const contexts = []
+    const faults = []
+    await use(async (person?, path = '/', options = {}) => {
+      const viewport = person?.role === 'coordinator' ? DESKTOP : PHONE
+      const context = await browser.newContext({ viewport, ...options })
+      contexts.push(context)
+      context.on('weberror', (error) => faults.push(error.error().stack))
+      context.on('request', (request) => {
+        if (/^http/.test(request.url()) && !request.url().startsWith(server.url))
+          faults.push(`asked for ${request.url()}`)
+      })
+      const page = await context.newPage()
+      if (person) await storeSession(page, person)
+      await page.goto(path)
+      return page
+    })
+    await Promise.all(contexts.map((context) => context.close()))
+    expect(faults).toEqual([])
+  },
+})
