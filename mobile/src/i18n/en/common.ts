@@ -37,6 +37,7 @@ export const common = {
     confirm: 'Discard',
     keep: 'Keep editing',
   },
+  choose: { date: 'Choose a day', time: 'Choose a time' },
   languages: {
     add: 'Add a language',
     choose: 'Choose a language',

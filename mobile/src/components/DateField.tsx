@@ -1,0 +1,35 @@
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
+import { View } from 'react-native'
+import { useDense, usePalette } from '@/hooks/useLook'
+import { DateInput } from './DateInput'
+import type { DateInputProps } from './dateValue'
+import { Field, type FieldProps } from './Field'
+
+type DateFieldProps = Omit<DateInputProps, 'mode' | 'invalid'> & FieldProps & { mode?: DateInputProps['mode'] }
+
+/** A day ("2027-03-28") or a time ("18:00") from the platform's own picker. Neither has a time zone. */
+export function DateField({ hint, error, mode = 'date', ...input }: DateFieldProps) {
+  const palette = usePalette()
+  const shape = useDense() ? 'min-h-11 rounded-[10px] border' : 'min-h-[52px] rounded-2xl border-2'
+  return (
+    <Field label={input.label} hint={hint} error={error}>
+      <View className={`bg-surface ${shape}`} style={{ borderColor: error ? palette.danger.ink : palette.outline }}>
+        <DateInput mode={mode} invalid={!!error} {...input} />
+      </View>
+    </Field>
+  )
+}
+
+type FormDateFieldProps<Values extends FieldValues, Output> = Omit<DateFieldProps, 'value' | 'onChange'> & {
+  control: Control<Values, unknown, Output>
+  name: Path<Values>
+}
+
+export function FormDateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormDateFieldProps<Values, Output>) {
+  const { field, fieldState } = useController({ control, name })
+  return <DateField value={field.value ?? ''} onChange={field.onChange} error={fieldState.error?.message} {...props} />
+}
