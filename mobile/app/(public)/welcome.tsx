@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/features/auth/SignInScreen'
+export { WelcomeScreen as default } from '@/features/auth/WelcomeScreen'

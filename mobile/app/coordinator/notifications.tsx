@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/features/home/HomeScreen'
+export { NotificationsScreen as default } from '@/features/notifications/NotificationsScreen'

@@ -1,4 +1,5 @@
 import type { Tone } from '@tandem/theme/colors'
+import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
@@ -35,3 +36,6 @@ export function useCountedLabel(label: string, count?: number): string {
   const { t } = useTranslation()
   return count ? t('common.unread', { label, count }) : label
 }
+
+/** Tags or chips side by side, wrapping. */
+export const TagRow = ({ children }: PropsWithChildren) => <View className="flex-row flex-wrap gap-2">{children}</View>

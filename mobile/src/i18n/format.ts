@@ -22,6 +22,13 @@ export const levelSourceName = (source: LevelSource | null) => i18n.t(`names.lev
 /** "B1 · Intermediate" */
 export const levelName = (level: Level) => `${level} · ${i18n.t(`names.level.${level}`)}`
 
+/** "B1 · Intermediate (self-assessed)" */
+export function describeLevel({ level, levelSource }: { level: Level; levelSource: LevelSource | null }): string {
+  if (!levelSource) return levelSourceName(null)
+  if (levelSource === 'beginner') return levelName(level)
+  return `${levelName(level)} (${levelSourceName(levelSource).toLowerCase()})`
+}
+
 /** "French, German and Arabic". Hermes has no Intl.ListFormat. */
 export function formatList(items: readonly string[]): string {
   if (items.length < 2) return items.join('')

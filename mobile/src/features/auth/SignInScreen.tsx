@@ -1,4 +1,5 @@
 import { SignIn } from '@tandem/domain/accounts/contract'
+import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
@@ -7,18 +8,38 @@ import { FormTextField } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { startSession } from '@/stores/session'
+import { ContactNote } from './components/ContactNote'
+import { inputs } from './inputs'
 
 export function SignInScreen() {
   const { t } = useTranslation()
+  const router = useRouter()
   const form = useSchemaForm(SignIn, { email: '', password: '' })
   const signIn = useWrite('signIn', { onSuccess: startSession, onError: form.showRefusal })
   const submit = form.handleSubmit((values) => signIn.mutate(values))
+
   return (
     <Screen title={t('auth.signIn')} back="/welcome">
-      <FormTextField control={form.control} name="email" label={t('auth.email')} />
-      <FormTextField control={form.control} name="password" label={t('auth.password')} secureTextEntry />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('auth.email')}
+        {...inputs.email}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        {...inputs.password}
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+      />
       <Banner tone="danger" message={form.formError} />
       <Button label={t('auth.signIn')} loading={signIn.isPending} onPress={submit} />
+      <Button label={t('auth.forgot')} variant="ghost" small onPress={() => router.push('/reset-password')} />
+      <ContactNote />
     </Screen>
   )
 }

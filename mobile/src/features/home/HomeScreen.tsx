@@ -1,6 +1,26 @@
+import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/Screen'
+import { NotificationBell } from '@/features/notifications/components/NotificationBell'
+import { useLevelQuestions } from '@/features/onboarding/levelQuestions'
 import { useAccount } from '@/hooks/useSession'
+import { ActiveTandems } from './components/ActiveTandems'
+import { AwaitingMatch } from './components/AwaitingMatch'
+import { QuickLinks } from './components/QuickLinks'
+import { StoppedNotice } from './components/StoppedNotice'
 
 export function HomeScreen() {
-  return <Screen title={useAccount().displayName} />
+  const { t } = useTranslation()
+  const { displayName, status, university, profile } = useAccount()
+  useLevelQuestions()
+  const stopped = status === 'rejected' || status === 'suspended'
+  const matched = status === 'active' && profile?.targets.some(({ tandemId }) => tandemId)
+
+  return (
+    <Screen title={t('home.greeting', { name: displayName })} subtitle={university.name} actions={<NotificationBell />}>
+      {stopped && <StoppedNotice status={status} />}
+      {matched && <ActiveTandems />}
+      {!stopped && profile && <AwaitingMatch profile={profile} />}
+      {status === 'active' && <QuickLinks />}
+    </Screen>
+  )
 }

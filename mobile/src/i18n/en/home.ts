@@ -1,1 +1,63 @@
-export const home = {} as const
+export const home = {
+  greeting: 'Hi, {{name}}',
+  awaiting: {
+    pending: {
+      status: 'Pending approval',
+      title: 'Your application is in',
+      message: 'A coordinator at {{university}} will look at it soon. You will see the answer here.',
+    },
+    queued: {
+      status: 'In queue',
+      title: "We're looking for your partner",
+      message: 'You will get a notification as soon as your coordinator confirms a match.',
+    },
+    paused: {
+      status: 'Search paused',
+      title: 'Ready when you are',
+      message: 'Turn the search on below whenever you want a partner.',
+    },
+    steps: { approval: 'Approval', search: 'Search', meet: 'First hello' },
+    progress: 'Step {{number}} of 3: {{step}}',
+  },
+  seat: {
+    lookingIn: 'Look for a partner in {{language}}',
+    waiting: 'Started {{ago}}',
+    afterApproval: 'Starts once you are approved',
+    paused: 'Paused',
+    ended: 'Your {{language}} tandem has ended. Shall we look for a new partner?',
+    lookAgain: 'Look again',
+    notNow: 'Not now',
+  },
+  preferences: {
+    title: 'Edit preferences',
+    slots_one: '{{count}} free time a week',
+    slots_other: '{{count}} free times a week',
+  },
+  tandem: {
+    matched: 'Matched',
+    youLearn: 'You learn',
+    youTeach: 'You teach',
+    message: 'Message',
+    unread_one: 'Read {{count}} new message',
+    unread_other: 'Read {{count}} new messages',
+    profileOf: "{{name}}'s profile",
+  },
+  stopped: {
+    rejected: 'Your application was not approved',
+    suspended: 'Your account is suspended',
+    reason: 'The reason that your coordinator gave',
+    next: 'If you think this is a mistake, write to your coordinator here or at {{email}}.',
+    write: 'Write to your coordinator',
+  },
+  links: {
+    title: 'Quick links',
+    sheets: { title: 'Activity sheets', hint: 'Ideas for your next meeting' },
+    vocabulary: { title: 'Vocabulary', hint: 'The words that you have collected' },
+    journal: { title: 'Journal', hint: 'What you practised and how it went' },
+    events: { title: 'Events' },
+  },
+  learn: {
+    title: 'Between conversations',
+    message: 'Pick a topic before you meet, keep the new words, and note what to try next time.',
+  },
+} as const

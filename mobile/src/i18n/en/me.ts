@@ -1,1 +1,5 @@
-export const me = {} as const
+export const me = {
+  setLevel: 'Set your level',
+  settings: 'Settings',
+  addBio: 'Add a few words about yourself, so that your partner has something to ask about.',
+} as const

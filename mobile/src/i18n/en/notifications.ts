@@ -1,1 +1,23 @@
-export const notifications = {} as const
+export const notifications = {
+  markAllRead: 'Mark all as read',
+  unread: 'New',
+  empty: 'Nothing new',
+  emptyHint: 'When something needs your attention, it will be here.',
+  yourPartner: 'your partner',
+  new_message: 'New message from {{name}}',
+  missed_call: 'Missed call from {{name}}',
+  tandem_started: 'You are matched! Say hello to {{name}}',
+  tandem_ended: 'Your tandem with {{name}} has ended',
+  support_reply: 'Your coordinator has written to you',
+  application_decided: {
+    active: 'Your account is approved',
+    rejected: 'Your application was not approved',
+    suspended: 'Your account was suspended',
+  },
+  event_cancelled: '“{{title}}” is cancelled',
+  event_changed: '“{{title}}” has a new time or place',
+  sheet_approved: 'Your sheet “{{title}}” is approved',
+  sheet_rejected: 'Your sheet “{{title}}” was not approved',
+  report_filed: 'A learner has filed a report',
+  report_escalated: 'A partner university has escalated a report',
+} as const

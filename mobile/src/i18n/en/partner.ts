@@ -1,1 +1,22 @@
-export const partner = {} as const
+export const partner = {
+  title: 'Your partner',
+  ended: 'This tandem has ended',
+  endedHint: 'You can still read your conversation.',
+  message: 'Message',
+  call: 'Call',
+  report: 'Report',
+  readChat: 'Read the conversation',
+  since: 'Partners since {{date}}',
+  languages: 'Languages',
+  native: 'Native speaker',
+  interests: 'Interests',
+  sharedInterests: 'You both like: {{names}}',
+  noInterests: 'None listed yet, which makes a good first question.',
+  goals: 'Wants to practise',
+  time: {
+    title: 'When you are both free',
+    zone: 'In your time ({{zone}})',
+    range: '{{day}} {{from}}–{{to}}',
+    none: 'Your free times do not overlap. Messages work at any hour, or ask each other for a time that could suit.',
+  },
+} as const

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Icon } from './Icon'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+interface RadioCardProps {
+  title: string
+  hint?: string
+  leading?: ReactNode
+  selected: boolean
+  onPress: () => void
+}
+
+/** One of a few large choices. They go together in a View with the role `radiogroup`. */
+export function RadioCard({ title, hint, leading, selected, onPress }: RadioCardProps) {
+  const colors = selected ? 'border-info bg-info-soft' : 'border-edge bg-surface'
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={selected}
+      onPress={onPress}
+      className={`min-h-14 flex-row items-center gap-3 rounded-[20px] border-2 border-b-4 px-4 py-3 ${colors}`}
+    >
+      {leading}
+      <View className="flex-1">
+        <Text variant="strong">{title}</Text>
+        {!!hint && (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        )}
+      </View>
+      <View
+        className={`h-6 w-6 items-center justify-center rounded-full border-2 ${selected ? 'border-info bg-info' : 'border-outline bg-surface'}`}
+      >
+        {selected && <Icon name="check" size={12} tone="onSolid" />}
+      </View>
+    </Tappable>
+  )
+}

@@ -1,0 +1,45 @@
+import { PASSWORD_MINIMUM } from '@tandem/domain/accounts/account'
+import { PasswordReset } from '@tandem/domain/accounts/contract'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { Screen } from '@/components/Screen'
+import { FormTextField } from '@/components/TextField'
+import { useWrite } from '@/hooks/useApi'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { startSession } from '@/stores/session'
+import { ContactNote } from './components/ContactNote'
+import { inputs } from './inputs'
+
+export function ResetPasswordScreen() {
+  const { t } = useTranslation()
+  const form = useSchemaForm(PasswordReset, { email: '', code: '', password: '' })
+  const reset = useWrite('resetPassword', { onSuccess: startSession, onError: form.showRefusal })
+  const submit = form.handleSubmit((values) => reset.mutate(values))
+
+  return (
+    <Screen title={t('auth.reset.title')} back="/sign-in">
+      <Banner icon="key" message={t('auth.reset.how')} />
+      <FormTextField control={form.control} name="email" label={t('auth.email')} {...inputs.email} />
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('auth.reset.code')}
+        autoComplete="one-time-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('auth.reset.newPassword')}
+        hint={t('auth.passwordHint', { count: PASSWORD_MINIMUM })}
+        {...inputs.newPassword}
+        onSubmitEditing={() => submit()}
+      />
+      <Banner tone="danger" message={form.formError} />
+      <Button label={t('auth.reset.submit')} loading={reset.isPending} onPress={submit} />
+      <ContactNote />
+    </Screen>
+  )
+}

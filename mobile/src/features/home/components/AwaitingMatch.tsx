@@ -1,0 +1,38 @@
+import type { Profile } from '@tandem/domain/profiles/profile'
+import { useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/Card'
+import { ListRow } from '@/components/ListRow'
+import { useAccount } from '@/hooks/useSession'
+import { modeName } from '@/i18n/format'
+import { SeatCard } from './SeatCard'
+import { StatusHero } from './StatusHero'
+
+/** Where the search stands in each language that has no tandem. */
+export function AwaitingMatch({ profile }: { profile: Profile }) {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const { status } = useAccount()
+  const seats = profile.targets.filter(({ tandemId }) => !tandemId)
+  if (seats.length === 0) return null
+
+  const stage = status === 'pending' ? 'pending' : seats.some(({ looking }) => looking) ? 'queued' : 'paused'
+  const freeTimes = t('home.preferences.slots', { count: profile.availability.filter(Boolean).length })
+  return (
+    <>
+      {seats.length === profile.targets.length && <StatusHero stage={stage} />}
+      {seats.map((target) => (
+        <SeatCard key={target.language} target={target} />
+      ))}
+      <Card flush>
+        <ListRow
+          icon="sliders"
+          tone="accent"
+          title={t('home.preferences.title')}
+          subtitle={`${modeName(profile.mode)} · ${freeTimes}`}
+          onPress={() => router.push('/preferences')}
+        />
+      </Card>
+    </>
+  )
+}

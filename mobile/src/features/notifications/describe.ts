@@ -1,0 +1,67 @@
+import type { Notification } from '@tandem/domain/notifications/notification'
+import type { Tone } from '@tandem/theme/colors'
+import type { IconName } from '@/components/Icon'
+import { i18n } from '@/i18n'
+
+interface Description {
+  text: string
+  icon: IconName
+  tone: Tone
+  href: string
+}
+
+/** Payloads hold no names, so `partnerIn` looks them up. */
+export function describeNotification(
+  { kind, payload }: Notification,
+  partnerIn: (tandemId: string) => string,
+): Description {
+  const { t } = i18n
+  switch (kind) {
+    case 'new_message':
+    case 'missed_call':
+    case 'tandem_started':
+    case 'tandem_ended':
+      return {
+        ...tandemLooks[kind],
+        text: t(`notifications.${kind}`, { name: partnerIn(payload.tandemId) }),
+        href: kind === 'tandem_ended' ? '/' : `/chat/${payload.tandemId}`,
+      }
+    case 'support_reply':
+      return { text: t('notifications.support_reply'), icon: 'life-ring', tone: 'info', href: '/support' }
+    case 'application_decided':
+      return {
+        ...verdictLook(payload.status === 'active'),
+        text: t(`notifications.${kind}.${payload.status}`),
+        href: '/',
+      }
+    case 'event_cancelled':
+    case 'event_changed':
+      return {
+        text: t(`notifications.${kind}`, { title: payload.title }),
+        icon: 'calendar-days',
+        tone: 'warning',
+        href: '/events',
+      }
+    case 'sheet_decided':
+      return {
+        ...verdictLook(payload.approved),
+        text: t(`notifications.sheet_${payload.approved ? 'approved' : 'rejected'}`, { title: payload.title }),
+        href: '/sheets',
+      }
+    case 'report_filed':
+    case 'report_escalated':
+      return { text: t(`notifications.${kind}`), icon: 'flag', tone: 'danger', href: '/coordinator/reports' }
+  }
+}
+
+const tandemLooks = {
+  new_message: { icon: 'comment', tone: 'info' },
+  missed_call: { icon: 'phone-slash', tone: 'danger' },
+  tandem_started: { icon: 'handshake', tone: 'primary' },
+  tandem_ended: { icon: 'flag-checkered', tone: 'neutral' },
+} as const
+
+const verdictLook = (approved: boolean) =>
+  approved
+    ? ({ icon: 'circle-check', tone: 'primary' } as const)
+    : ({ icon: 'circle-exclamation', tone: 'warning' } as const)

@@ -1,0 +1,37 @@
+import { PASSWORD_MINIMUM, type University } from '@tandem/domain/accounts/account'
+import type { SignUp } from '@tandem/domain/accounts/contract'
+import { useFormContext } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { FormTextField } from '@/components/TextField'
+import { ContactNote } from '@/features/auth/components/ContactNote'
+import { inputs } from '@/features/auth/inputs'
+import { NameInput } from './ProfileInputs'
+
+export function AccountInputs({ university, onDone }: { university: University; onDone: () => void }) {
+  const { t } = useTranslation()
+  const { control, setFocus, formState } = useFormContext<SignUp>()
+  const domains = university.emailDomains.map((domain) => `@${domain}`).join(', ')
+  return (
+    <>
+      <NameInput />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('auth.email')}
+        hint={t('onboarding.fields.emailHint', { domains })}
+        {...inputs.email}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        hint={t('auth.passwordHint', { count: PASSWORD_MINIMUM })}
+        {...inputs.newPassword}
+        onSubmitEditing={onDone}
+      />
+      {formState.errors.email && <ContactNote university={university} />}
+    </>
+  )
+}

@@ -1,0 +1,115 @@
+import { BIO_LIMIT, LANGUAGE_LIMIT, type ProfileFields } from '@tandem/domain/profiles/profile'
+import { interests, skills } from '@tandem/domain/profiles/traits'
+import { useController, useFormContext } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { AvailabilityGrid } from '@/components/AvailabilityGrid'
+import { MultiChips } from '@/components/Chips'
+import { IconTile } from '@/components/Icon'
+import { LanguagesPicker } from '@/components/LanguagePicker'
+import { RadioCard } from '@/components/RadioCard'
+import { interestIcons, modeIcons, skillIcons } from '@/components/traitIcons'
+import { FormTextField } from '@/components/TextField'
+import { interestName, modeName, skillName } from '@/i18n/format'
+
+// These inputs serve sign-up and the preferences alike, from inside either's FormProvider.
+
+function useProfileField<Name extends keyof ProfileFields>(name: Name) {
+  const { field, fieldState } = useController<ProfileFields, Name>({ name })
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message }
+}
+
+export function NameInput() {
+  const { t } = useTranslation()
+  const { control } = useFormContext<ProfileFields>()
+  return (
+    <FormTextField
+      control={control}
+      name="displayName"
+      label={t('onboarding.fields.displayName')}
+      hint={t('onboarding.fields.displayNameHint')}
+      autoComplete="name"
+      autoCapitalize="words"
+      autoCorrect={false}
+    />
+  )
+}
+
+export function BioInput() {
+  const { t } = useTranslation()
+  const { control } = useFormContext<ProfileFields>()
+  return (
+    <FormTextField
+      control={control}
+      name="bio"
+      label={t('onboarding.fields.bio')}
+      placeholder={t('onboarding.fields.bioPlaceholder')}
+      limit={BIO_LIMIT}
+      multiline
+    />
+  )
+}
+
+export function LanguageInputs() {
+  const { t } = useTranslation()
+  const native = useProfileField('nativeLanguages')
+  const target = useProfileField('targetLanguages')
+  return (
+    <>
+      <LanguagesPicker
+        {...native}
+        label={t('onboarding.fields.nativeLanguages')}
+        exclude={target.value}
+        max={LANGUAGE_LIMIT}
+      />
+      <LanguagesPicker
+        {...target}
+        label={t('onboarding.fields.targetLanguages')}
+        hint={t('onboarding.fields.targetHint')}
+        exclude={native.value}
+        max={LANGUAGE_LIMIT}
+      />
+    </>
+  )
+}
+
+export function GoalInputs() {
+  const { t } = useTranslation()
+  return (
+    <>
+      <MultiChips
+        {...useProfileField('goals')}
+        label={t('onboarding.fields.goals')}
+        options={skills.map((value) => ({ value, label: skillName(value), icon: skillIcons[value] }))}
+      />
+      <MultiChips
+        {...useProfileField('interests')}
+        label={t('onboarding.fields.interests')}
+        options={interests.map((value) => ({ value, label: interestName(value), icon: interestIcons[value] }))}
+      />
+    </>
+  )
+}
+
+export function AvailabilityInput() {
+  return <AvailabilityGrid {...useProfileField('availability')} />
+}
+
+export function ModeInput() {
+  const { t } = useTranslation()
+  const { value, onChange } = useProfileField('mode')
+  return (
+    <View role="radiogroup" aria-label={t('onboarding.fields.mode')} className="gap-2">
+      {(['both', 'in_person', 'online'] as const).map((mode) => (
+        <RadioCard
+          key={mode}
+          title={modeName(mode)}
+          hint={t(`onboarding.fields.modeHint.${mode}`)}
+          leading={<IconTile name={modeIcons[mode]} size={40} />}
+          selected={mode === value}
+          onPress={() => onChange(mode)}
+        />
+      ))}
+    </View>
+  )
+}

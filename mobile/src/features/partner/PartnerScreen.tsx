@@ -1,0 +1,45 @@
+import type { MyTandem } from '@tandem/domain/tandems/contract'
+import { useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
+import { PersonCard } from '@/components/PersonCard'
+import { QueryState } from '@/components/QueryState'
+import { Screen } from '@/components/Screen'
+import { useRead } from '@/hooks/useApi'
+import { formatDate, modeName } from '@/i18n/format'
+import { PartnerActions } from './components/PartnerActions'
+import { InterestsCard, LanguagesCard } from './components/PartnerTraits'
+import { SharedTimeCard } from './components/SharedTimeCard'
+
+function PartnerProfile({ tandem }: { tandem: MyTandem }) {
+  const { t } = useTranslation()
+  const { displayName, university, profile } = tandem.partner
+  const active = tandem.status === 'active'
+  const details = [
+    university ? `${university.name}, ${university.country}` : undefined,
+    active ? modeName(tandem.mode) : undefined,
+    active ? t('partner.since', { date: formatDate(tandem.startedAt) }) : undefined,
+  ]
+  return (
+    <>
+      {!active && <Banner title={t('partner.ended')} message={t('partner.endedHint')} />}
+      <PersonCard name={displayName} details={details} bio={profile?.bio}>
+        <PartnerActions tandem={tandem} />
+      </PersonCard>
+      {profile && <LanguagesCard profile={profile} />}
+      {profile && university && <SharedTimeCard availability={profile.availability} timeZone={university.timeZone} />}
+      {profile && <InterestsCard profile={profile} />}
+    </>
+  )
+}
+
+export function PartnerScreen() {
+  const { t } = useTranslation()
+  const { tandemId } = useLocalSearchParams<{ tandemId: string }>()
+  const query = useRead('getMyTandem', { tandemId })
+  return (
+    <Screen back title={t('partner.title')}>
+      <QueryState query={query}>{(tandem) => <PartnerProfile tandem={tandem} />}</QueryState>
+    </Screen>
+  )
+}

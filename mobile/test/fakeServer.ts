@@ -1,0 +1,32 @@
+import { unreachable, type Api } from '@tandem/client/api'
+import type { Realtime } from '@tandem/client/realtime'
+import type { RouteInput, RouteName, RouteOutput } from '@tandem/domain/api/routes'
+import { Refusal } from '@tandem/domain/common/refusal'
+
+/** For each route, its output, or a function that gives it or throws. */
+export type Replies = {
+  [Name in RouteName]?:
+    RouteOutput<Name> | ((input: RouteInput<Name>) => RouteOutput<Name> | Promise<RouteOutput<Name>>)
+}
+
+/** Stands in for `@/services/server` in render tests. The browser tests use the real server. */
+export const server = { replies: {} as Replies }
+
+export const api = new Proxy({} as Api, {
+  get: (_, name: RouteName) => async (input: unknown) => {
+    const reply: unknown = server.replies[name]
+    if (reply === undefined) throw new Refusal('not_found', `The test gave no reply for ${name}.`)
+    return typeof reply === 'function' ? reply(input) : reply
+  },
+})
+
+const realtime: Realtime = {
+  connected: true,
+  send: () => Promise.reject(unreachable()),
+  on: () => () => undefined,
+  onConnectionChange: () => () => undefined,
+  reconnectNow() {},
+  close() {},
+}
+
+export const realtimeFor = () => realtime

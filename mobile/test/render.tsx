@@ -1,0 +1,41 @@
+import type { Account } from '@tandem/domain/accounts/account'
+import { Slot } from 'expo-router'
+import { renderRouter } from 'expo-router/testing-library'
+import type { ReactElement } from 'react'
+import { DenseContext } from '@/hooks/useLook'
+import { AppProviders } from '@/providers/AppProviders'
+import { SignedIn } from '@/providers/SignedIn'
+import { useSessionStore } from '@/stores/session'
+import { server, type Replies } from './fakeServer'
+import { learner } from './fixtures'
+
+export interface RenderOptions {
+  /** An active learner unless told; null is signed out. */
+  account?: Account | null
+  replies?: Replies
+}
+
+export function arrange({ account = learner, replies }: RenderOptions): void {
+  server.replies = { getMe: account ?? undefined, ...replies }
+  useSessionStore.setState({ restored: true, expired: false, session: account && { token: 'token', account } })
+}
+
+/** Renders one screen inside the app's providers. Its data arrives a moment later, so query with `findBy…`. */
+export function renderScreen(element: ReactElement, options: RenderOptions & { params?: Record<string, string> } = {}) {
+  const { account = learner, params } = options
+  arrange(options)
+  const Layout = () => (
+    <AppProviders>
+      <DenseContext value={account?.role === 'coordinator'}>
+        {account ? (
+          <SignedIn as={account.role}>
+            <Slot />
+          </SignedIn>
+        ) : (
+          <Slot />
+        )}
+      </DenseContext>
+    </AppProviders>
+  )
+  return renderRouter({ _layout: Layout, index: () => element }, { initialUrl: `/?${new URLSearchParams(params)}` })
+}

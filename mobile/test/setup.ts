@@ -1,0 +1,18 @@
+import { afterEach, jest } from '@jest/globals'
+import { configure } from '@testing-library/react-native'
+import 'react-native-gesture-handler/jestSetup'
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }))
+jest.mock('expo-localization', () => ({ useCalendars: () => [{ timeZone: 'Europe/Paris' }] }))
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }))
+jest.mock('@/services/server', () => require('./fakeServer'))
+jest.mock('../global.css', () => ({}))
+
+configure({ asyncUtilTimeout: 10_000 })
+afterEach(() => require('@react-native-async-storage/async-storage').clear())
