@@ -1,0 +1,44 @@
+import { z } from 'zod'
+
+/** What a saved reply may leave open. Any other text in double braces is just text. */
+export const placeholders = [
+  'learner',
+  'partner',
+  'language',
+  'level',
+  'native_language',
+  'goals',
+  'interests',
+  'shared_time',
+  'days_waiting',
+  'university',
+  'coordinator',
+] as const
+export const Placeholder = z.enum(placeholders)
+export type Placeholder = z.infer<typeof Placeholder>
+
+export const PlaceholderValues = z.partialRecord(Placeholder, z.string())
+export type PlaceholderValues = z.infer<typeof PlaceholderValues>
+
+/** "{{partner}}" */
+export const placeholderToken = (placeholder: Placeholder) => `{{${placeholder}}}`
+
+// People also type {{ Shared time }}.
+const tokens = new RegExp(`\\{\\{\\s*(${placeholders.join('|').replace(/_/g, '[_ ]')})\\s*\\}\\}`, 'gi')
+const placeholderOf = (typed: string) => typed.toLowerCase().replace(/ /g, '_') as Placeholder
+
+/** A placeholder that has no value stays in the text, as a gap. */
+export function fillPlaceholders(text: string, values: PlaceholderValues): string {
+  return text.replace(tokens, (token, typed: string) => values[placeholderOf(typed)] ?? token)
+}
+
+/** The placeholders that are still in the text, each once. */
+export function findGaps(text: string): Placeholder[] {
+  return [...new Set(Array.from(text.matchAll(tokens), ([, typed]) => placeholderOf(typed!)))]
+}
+
+/** Why a coordinator cannot send this text yet, if so. */
+export function gapMessage(text: string): string | undefined {
+  const gaps = findGaps(text)
+  return gaps.length > 0 ? `Fill in ${gaps.map(placeholderToken).join(', ')} before sending.` : undefined
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod'
+import { Status } from '../accounts/account'
+import { requiredText } from '../common/text'
+import { Id, Instant } from '../common/values'
+import { MESSAGE_LIMIT, Seq, Side } from '../conversations/message'
+
+export const ThreadState = z
+  .enum(['empty', 'waiting', 'answered', 'resolved'])
+  .describe('A thread is empty until its first message.')
+export type ThreadState = z.infer<typeof ThreadState>
+
+export const inboxFilters = ['waiting', 'mine', 'follow_up', 'resolved', 'all'] as const
+export const InboxFilter = z.enum(inboxFilters)
+export type InboxFilter = z.infer<typeof InboxFilter>
+
+export const Person = z.object({ id: Id, displayName: z.string() })
+export type Person = z.infer<typeof Person>
+
+export const FollowUpDate = z.iso
+  .date('Give the date as in 2027-03-28.')
+  .describe("A calendar date in the university's time zone.")
+
+/** A thread as coordinators see it. Its id, and its conversation's, is the learner's. */
+export const Thread = z.object({
+  learner: Person.extend({ status: Status }),
+  state: ThreadState,
+  waitingSince: Instant.nullable(),
+  coordinator: Person.nullable().describe("The learner's own coordinator."),
+  followUpOn: FollowUpDate.nullable(),
+  followUpDue: z.boolean(),
+  unread: z.number(),
+  lastSeq: Seq,
+  lastMessage: z.object({ side: Side, preview: z.string(), sentAt: Instant }).nullable(),
+})
+export type Thread = z.infer<typeof Thread>
+
+export const Snippet = z
+  .object({ before: z.string(), match: z.string(), after: z.string() })
+  .describe('The text around the first match, as it was typed.')
+export type Snippet = z.infer<typeof Snippet>
+
+export const InboxEntry = Thread.extend({
+  found: Snippet.extend({ seq: Seq, sentAt: Instant })
+    .nullable()
+    .describe('In a search, the latest message that matches. Null when the name does.'),
+})
+export type InboxEntry = z.infer<typeof InboxEntry>
+
+export const NoteBody = requiredText('A note', MESSAGE_LIMIT)
+
+/** For coordinators only. */
+export const Note = z.object({
+  id: Id,
+  author: Person,
+  body: z.string(),
+  afterSeq: Seq.describe('The last message at the time of writing, which places the note among the messages.'),
+  createdAt: Instant,
+})
+export type Note = z.infer<typeof Note>
+
+export const SavedReplyFields = z.object({
+  title: requiredText('The title', 80),
+  body: requiredText('The reply', MESSAGE_LIMIT),
+})
+export type SavedReplyFields = z.infer<typeof SavedReplyFields>
+
+export const SavedReply = SavedReplyFields.extend({ id: Id })
+export type SavedReply = z.infer<typeof SavedReply>
+
+export const starterTopics = ['finding_partner', 'partner_silent', 'what_to_practise', 'my_level', 'other'] as const
+export const StarterTopic = z.enum(starterTopics)
+export type StarterTopic = z.infer<typeof StarterTopic>
