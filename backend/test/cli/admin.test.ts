@@ -1,0 +1,108 @@
+import { execFile } from 'node:child_process'
+import { createApi } from '@tandem/client/api'
+import { connectRealtime } from '@tandem/client/realtime'
+import { afterAll, beforeAll, expect, test, vi } from 'vitest'
+import { scratchInstallation } from '../support/database'
+import { spawnServer, TANDEM } from '../support/process'
+import { refusalOf } from '../support/server'
+
+let installation
+let server
+beforeAll(async () => {
+  installation = await scratchInstallation()
+  server = await spawnServer(installation.environment)
+})
+afterAll(async () => {
+  await server.stop()
+  await installation.remove()
+})
+
+const tandem = (args, environment = {}) =>
+  new Promise((resolve) => {
+    const env = { ...process.env, ...installation.environment, ...environment }
+    execFile(process.execPath, [TANDEM, ...args], { env }, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, stdout, stderr }),
+    )
+  })
+const api = (token = null) => createApi({ serverUrl: server.url, getToken: () => token })
+const addUniversity = (name, zone = 'Europe/Paris') =>
+  tandem([
+    'university',
+    'add',
+    '--name',
+    name,
+    '--country',
+    'France',
+    '--domains',
+    ' @Uni.Example; etu.uni.example,',
+    '--time-zone',
+    zone,
+    '--contact',
+    'help@uni.example',
+  ])
+const passwordIn = ({ stdout }) => stdout.match(/Password: (\S+)/)[1]
+
+test('an empty installation says how to add the first university and coordinator', async () => {
+  await expect.poll(server.output).toMatch(/tandem university add[^]*tandem coordinator add/)
+  expect((await api().listUniversities()).items).toEqual([])
+})
+
+test('universities are added, edited by name and listed while the server runs', async () => {
+  await addUniversity('Université de Test')
+  expect((await api().listUniversities()).items).toMatchObject([{ emailDomains: ['uni.example', 'etu.uni.example'] }])
+  expect(await addUniversity('universite de test')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('exists already'),
+  })
+
+  await tandem(['university', 'edit', 'UNIVERSITE DE TEST', '--no-partner'])
+
+  expect((await tandem(['university', 'list'])).stdout).toMatch(/Université de Test\tFrance.*not a partner/)
+})
+
+test('a coordinator is added, reset and removed, which also closes their open socket', async () => {
+  await addUniversity('Second University')
+  const email = 'carla@uni.example'
+  const added = await tandem([
+    'coordinator',
+    'add',
+    '--university',
+    'second university',
+    '--name',
+    'Carla',
+    '--email',
+    'Carla@uni.example',
+  ])
+  const first = await api().signIn({ email, password: passwordIn(added) })
+  expect(first.account).toMatchObject({ role: 'coordinator', displayName: 'Carla' })
+
+  const { token } = await api().signIn({ email, password: passwordIn(await tandem(['coordinator', 'reset', email])) })
+  expect(await refusalOf(api(first.token).getMe())).toMatchObject({ code: 'unauthenticated' })
+
+  const onUnauthenticated = vi.fn()
+  const socket = connectRealtime({ serverUrl: server.url, token, onUnauthenticated })
+  await expect.poll(() => socket.connected).toBe(true)
+  await tandem(['coordinator', 'remove', email])
+  await expect.poll(() => onUnauthenticated).toHaveBeenCalled()
+})
+
+test('a mistake is named in one line', async () => {
+  expect(await addUniversity('Elsewhere', 'Paris')).toMatchObject({
+    code: 1,
+    stderr: 'error: Use an IANA time zone, such as Europe/Paris.\n',
+  })
+  expect((await tandem(['coordinator', 'reset', 'nobody@uni.example'])).stderr).toBe(
+    'error: There is no coordinator nobody@uni.example.\n',
+  )
+  expect(await tandem(['serve'], { PORT: 'eighty' })).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^error: PORT: .*\n$/),
+  })
+})
+
+test('--help lists the commands', async () => {
+  const { stdout } = await tandem(['--help'])
+
+  for (const command of ['serve', 'demo', 'university', 'coordinator', 'match'])
+    expect(stdout).toMatch(new RegExp(`^  ${command} `, 'm'))
+})
