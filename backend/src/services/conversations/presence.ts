@@ -24,7 +24,8 @@ export function markRead(actor: Actor, conversationId: string, seq: number): Pro
     if (unread === 0) await markNotificationsRead(actor.id, { conversationId })
     const mark = { conversationId, side, readSeq }
     emitTo([roomOf(conversation, side)], 'conversation:read', { ...mark, unread })
-    emitTo([roomOf(conversation, otherSide(side))], 'conversation:read', mark)
+    // Nothing of an ended tandem reaches the former partner, who may be suspended or blocked.
+    if (!conversation.readOnly) emitTo([roomOf(conversation, otherSide(side))], 'conversation:read', mark)
     return { ...mark, unread }
   })
 }
