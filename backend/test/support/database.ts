@@ -4,8 +4,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { createConnection } from 'mysql2/promise'
 
-async function onDatabaseServer(sql) {
-  const connection = await createConnection(process.env.DATABASE_URL)
+async function onDatabaseServer(sql: string) {
+  const connection = await createConnection(process.env.DATABASE_URL!)
   await connection.query(sql).finally(() => connection.end())
 }
 

@@ -6,8 +6,12 @@ import { fileURLToPath } from 'node:url'
 export const TANDEM = fileURLToPath(new URL('../../../dist/tandem.js', import.meta.url))
 
 /** Starts a real server process, and resolves once it listens. */
-export async function spawnServer(environment, command = 'serve') {
-  const child = spawn(process.execPath, [TANDEM, command], { env: { ...process.env, ...environment } })
+export const spawnServer = (environment: NodeJS.ProcessEnv, command = 'serve') =>
+  spawnListener([TANDEM, command], environment)
+
+/** Starts Node with these arguments, and resolves once it prints its address. */
+export async function spawnListener(nodeArguments: string[], environment: NodeJS.ProcessEnv) {
+  const child = spawn(process.execPath, nodeArguments, { env: { ...process.env, ...environment } })
   const exited = once(child, 'exit')
   let output = ''
   child.stderr.on('data', (text) => {
