@@ -4,6 +4,7 @@ import { Command } from 'commander'
 import dotenv from 'dotenv'
 import { loadSettings } from '../lib/settings'
 import { registerCoordinator } from './coordinator'
+import { registerDemo } from './demo'
 import { registerMatch } from './match'
 import { registerServe } from './serve'
 import { registerUniversity } from './university'
@@ -13,6 +14,7 @@ const program = new Command('tandem')
   .showHelpAfterError('Add --help to see the usage.')
 
 registerServe(program)
+registerDemo(program)
 registerUniversity(program)
 registerCoordinator(program)
 registerMatch(program)
