@@ -1,1 +1,3 @@
-export const matching = {} as const
+import { diagnosis } from './matching-diagnosis'
+
+export const matching = { diagnosis } as const

@@ -1,0 +1,49 @@
+import type { SeatId, SeatState } from './seat-states'
+
+/** The seats of those who speak one language and learn another. */
+export interface SeatGroup {
+  open: Set<SeatState>
+  taken: Set<SeatState>
+}
+
+/** The seats of all active learners, indexed by the languages that they speak and learn. */
+export class Network {
+  private readonly seatsByLearner = new Map<string, SeatState[]>()
+  private readonly groupsBySpoken = new Map<string, Map<string, SeatGroup>>()
+
+  find({ userId, language }: SeatId): SeatState | undefined {
+    return this.seatsByLearner.get(userId)?.find((state) => state.language === language)
+  }
+
+  /** The seats of each learner. */
+  learners(): SeatState[][] {
+    return [...this.seatsByLearner.values()]
+  }
+
+  /** The seats of a language's native speakers, by the language that they learn. */
+  speakersOf(language: string): ReadonlyMap<string, SeatGroup> {
+    return this.groupsBySpoken.get(language) ?? new Map()
+  }
+
+  /** The groups whose languages fit this seat both ways. */
+  reciprocalTo({ seat }: SeatState): SeatGroup[] {
+    return seat.nativeLanguages.flatMap((spoken) => this.speakersOf(seat.language).get(spoken) ?? [])
+  }
+
+  replaceLearner(learnerId: string, states: SeatState[]): void {
+    for (const old of this.seatsByLearner.get(learnerId) ?? []) for (const set of this.setsOf(old)) set.delete(old)
+    this.seatsByLearner.delete(learnerId)
+    if (!states[0]?.isActive) return
+    this.seatsByLearner.set(learnerId, states)
+    for (const state of states) for (const set of this.setsOf(state)) set.add(state)
+  }
+
+  private setsOf({ seat, isOpen }: SeatState): Set<SeatState>[] {
+    return seat.nativeLanguages.map((spoken) => {
+      const groups = this.groupsBySpoken.get(spoken) ?? new Map<string, SeatGroup>()
+      const group = groups.get(seat.language) ?? { open: new Set(), taken: new Set() }
+      this.groupsBySpoken.set(spoken, groups.set(seat.language, group))
+      return isOpen ? group.open : group.taken
+    })
+  }
+}

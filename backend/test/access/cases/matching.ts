@@ -1,0 +1,3 @@
+export default {
+  getMyDiagnoses: { owner: 'ana', alsoOpenTo: ['anotherLearner'] },
+}
