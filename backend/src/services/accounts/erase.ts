@@ -5,6 +5,7 @@ import { ConversationRow } from '../../models/conversation'
 import { NotificationRow } from '../../models/notification'
 import { ProfileRow, SeatRow } from '../../models/profile'
 import { ResetCodeRow } from '../../models/user'
+import { forgetInMatching } from '../matching/follow-changes'
 import { endTandemsOf } from '../tandems/end'
 import { signOutEverywhere } from './sessions'
 import { lockUsers, nameColumns } from './users'
@@ -20,6 +21,7 @@ export function eraseAccount(userId: string): Promise<void> {
     const owned = { where: { userId } }
     await SeatRow.destroy(owned)
     await ProfileRow.destroy(owned)
+    await forgetInMatching(userId)
     await ResetCodeRow.destroy(owned)
     await NotificationRow.destroy(owned)
     await user.update({

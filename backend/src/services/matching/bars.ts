@@ -13,7 +13,8 @@ const sources: { bar: Bar; table: string; columns: [string, string]; where?: str
 const barsSql = sources
   .flatMap(({ bar, table, columns: [a, b], where = 'TRUE' }) =>
     [`${a} AS learnerId, ${b} AS otherId`, `${b} AS learnerId, ${a} AS otherId`].map(
-      (pair, side) => `SELECT ${pair}, '${bar}' AS bar FROM ${table} WHERE ${side ? b : a} IN (:learnerIds) AND ${where}`,
+      (pair, side) =>
+        `SELECT ${pair}, '${bar}' AS bar FROM ${table} WHERE ${side ? b : a} IN (:learnerIds) AND ${where}`,
     ),
   )
   .join(' UNION ALL ')

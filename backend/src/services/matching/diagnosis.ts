@@ -22,7 +22,8 @@ const diagnose: Explain<SeatDiagnosis> = ({ seat, proposalId }, network, barred)
   for (const { open, taken } of network.speakersOf(seat.language).values()) {
     for (const other of open) others.push(other)
     // The partner proposed for this very seat is still a candidate.
-    for (const other of taken) others.push(proposalId && other.proposalId === proposalId ? { ...other, isOpen: true } : other)
+    for (const other of taken)
+      others.push(proposalId && other.proposalId === proposalId ? { ...other, isOpen: true } : other)
   }
   return { ...diagnoseSeat(seat, others, barred), language: seat.language, isProposed: proposalId !== null }
 }

@@ -6,6 +6,7 @@ import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { SeatRow } from '../../models/profile'
 import { lockUsers } from '../accounts/users'
+import { followChanges } from '../matching/follow-changes'
 
 /** Follows every change to learners' status, profiles or tandems: works out which seats are open, and tells the apps. */
 export async function refreshSeats(learners: { id: string; universityId: string }[]): Promise<void> {
@@ -18,6 +19,7 @@ export async function refreshSeats(learners: { id: string; universityId: string 
      WHERE userId IN (:userIds)`,
     { userIds, now: Date.now() },
   )
+  await followChanges(userIds)
   announceChange(userIds.map(userRoom), 'me', 'matching', 'support')
   announceChange(
     learners.map(({ universityId }) => coordinatorsRoom(universityId)),

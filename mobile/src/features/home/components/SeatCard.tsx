@@ -6,6 +6,7 @@ import { Card } from '@/components/Card'
 import { Divider } from '@/components/ListRow'
 import { Text } from '@/components/Text'
 import { SwitchRow } from '@/components/Toggles'
+import { MyDiagnosis } from '@/features/matching/components/MyDiagnosis'
 import { TargetRow } from '@/features/me/components/TargetRow'
 import { useWrite } from '@/hooks/useApi'
 import { languageName, timeAgo } from '@/i18n/format'
@@ -56,6 +57,7 @@ export function SeatCard({ target }: { target: Target }) {
       <Divider />
       <View className="gap-3 p-4">
         <Looking target={target} />
+        {!!target.waitingSince && <MyDiagnosis language={target.language} />}
       </View>
     </Card>
   )
