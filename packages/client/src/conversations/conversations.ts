@@ -89,28 +89,30 @@ export function createConversations({ account, api, realtime, storage, newId, re
     timelines.refreshAll()
   }
 
+  const sendListeners = new Set<(to: ConversationRef) => void>()
   const ready = Promise.all([outbox.reload(), drafts.restore(), list?.restore()]).then(ignore)
 
   function resume() {
     void ready.then(delivery.restart).then(refresh)
   }
 
-  const stops = [
-    realtime.on('message:new', receive),
-    realtime.on('support:new', receive),
-    realtime.on('conversation:read', receiveMark),
-    realtime.on('conversation:typing', ({ conversationId, ...typist }) => {
-      if (typist.userId !== account.id) typing.show(conversationId, typist)
-    }),
-    realtime.on('data:changed', ({ topics }) => topics.includes('conversations') && list?.refresh()),
-    realtime.onConnectionChange((connected) => connected && resume()),
-    delivery.stop,
-    timelines.stop,
-    typing.stop,
-    replica.close,
-    () => list?.stop(),
-  ]
-  if (realtime.connected) resume()
+  function start() {
+    const stops = [
+      realtime.on('message:new', receive),
+      realtime.on('support:new', receive),
+      realtime.on('conversation:read', receiveMark),
+      realtime.on('conversation:typing', ({ conversationId, ...typist }) => {
+        if (typist.userId !== account.id) typing.show(conversationId, typist)
+      }),
+      realtime.on('data:changed', ({ topics }) => topics.includes('conversations') && list?.refresh()),
+      realtime.onConnectionChange((connected) => connected && resume()),
+    ]
+    if (realtime.connected) resume()
+    return () => {
+      stops.forEach((stop) => stop())
+      for (const part of [delivery, timelines, typing, replica, list]) part?.stop()
+    }
+  }
 
   return {
     accountId: account.id,
@@ -118,6 +120,8 @@ export function createConversations({ account, api, realtime, storage, newId, re
     drafts,
     /** Resolves once the outbox, the drafts and the list have been read from the device. */
     ready,
+    /** Follows the server, until the function that it returns ends this object's life. */
+    start,
     open: timelines.open,
     reload: timelines.refresh,
     loadOlder: timelines.loadOlder,
@@ -127,7 +131,17 @@ export function createConversations({ account, api, realtime, storage, newId, re
     wake: () => void ready.then(delivery.restart),
     /** For when the app leaves the front, and may not run again. */
     save: replica.save,
-    close: () => stops.forEach((stop) => stop()),
+
+    /** The messages and drafts that exist only on this device, other tabs' included. */
+    async countUnsent() {
+      await outbox.reload()
+      return store.getState().outbox.length + (await drafts.count())
+    },
+
+    onSend(listener: (to: ConversationRef) => void) {
+      sendListeners.add(listener)
+      return () => void sendListeners.delete(listener)
+    },
 
     /** Resolves once the message is on the device's disk. Rejects with a Refusal, and then nothing was queued. */
     async send(to: ConversationRef, { body, correction, attachment }: OutgoingMessage): Promise<void> {
@@ -145,6 +159,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
         await outbox.add(entry).catch(() => Promise.reject(deviceFull()))
       })
       typing.rearm()
+      sendListeners.forEach((listener) => listener(to))
       delivery.flush()
     },
 

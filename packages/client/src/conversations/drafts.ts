@@ -21,6 +21,8 @@ export function createDrafts(storage: DeviceStorage) {
       inTurn(() => (text.trim() ? storage.setItem(PREFIX + key, text) : storage.removeItem(PREFIX + key))).catch(ignore)
     },
 
+    count: () => inTurn(async () => (await storage.listKeys(PREFIX)).length),
+
     restore: () =>
       inTurn(async () => {
         const keys = await storage.listKeys(PREFIX)

@@ -16,10 +16,10 @@ export const latestFirst = (a: Conversation, b: Conversation) => lastActivity(b)
 export type Replica = ReturnType<typeof createReplica>
 
 /** The device's copy of the conversations. Every change passes here, so that counts and the cache keep in step. */
-export function createReplica(store: ConversationsStore, cache: Cache, keepsList: boolean) {
+export function createReplica(store: ConversationsStore, cache: Cache, isLearner: boolean) {
   const unsaved = new Set<string>()
   let saveTimer: ReturnType<typeof setTimeout> | undefined
-  let closed = false
+  let stopped = false
 
   function get(id: string): Change {
     const { conversations, timelines } = store.getState()
@@ -36,12 +36,13 @@ export function createReplica(store: ConversationsStore, cache: Cache, keepsList
         conversation && timeline?.loaded ? cache.saveTimeline(conversation, timeline.messages) : undefined,
       )
     unsaved.clear()
-    if (keepsList) writes.push(cache.saveList(Object.values(store.getState().conversations).sort(latestFirst)))
+    writes.push(cache.saveList(Object.values(store.getState().conversations).sort(latestFirst)))
     await Promise.all(writes)
   }
 
   function saveSoon(id: string) {
-    if (closed) return
+    // A coordinator's threads are other people's personal data, and stay off the disk.
+    if (stopped || !isLearner) return
     unsaved.add(id)
     saveTimer ??= setTimeout(save, SAVE_DELAY_MS)
   }
@@ -69,7 +70,7 @@ export function createReplica(store: ConversationsStore, cache: Cache, keepsList
     unload(id: string) {
       void save()
       store.setState(({ conversations, timelines }) => ({
-        conversations: keepsList ? conversations : without(conversations, id),
+        conversations: isLearner ? conversations : without(conversations, id),
         timelines: without(timelines, id),
       }))
     },
@@ -80,13 +81,13 @@ export function createReplica(store: ConversationsStore, cache: Cache, keepsList
         conversations: without(conversations, id),
         timelines: timeline ? { ...timelines, [id]: timeline } : without(timelines, id),
       }))
-      if (!closed) void cache.removeTimeline(id)
+      if (!stopped) void cache.removeTimeline(id)
       saveSoon(id)
     },
 
     /** Writes nothing more, since the account's storage may be wiped next. */
-    close() {
-      closed = true
+    stop() {
+      stopped = true
       clearTimeout(saveTimer)
       unsaved.clear()
     },

@@ -1,0 +1,80 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Banner } from '@/components/Banner'
+import { EmptyState } from '@/components/EmptyState'
+import { QueryState } from '@/components/QueryState'
+import { Screen } from '@/components/Screen'
+import type { MessageAction } from '@/features/conversation/actions'
+import type { ComposerHandle } from '@/features/conversation/components/Composer'
+import { MessageComposer } from '@/features/conversation/components/MessageComposer'
+import { MessageList } from '@/features/conversation/components/MessageList'
+import { useConversationsState } from '@/features/conversation/hooks/useConversations'
+import { isStored, type ShownMessage } from '@/features/conversation/rows'
+import { useWide } from '@/hooks/useLook'
+import { CorrectionForm } from './components/CorrectionForm'
+import { PartnerHeading } from './components/PartnerHeading'
+import { Starters } from './components/Starters'
+import { useTandem } from './hooks'
+
+export function ChatScreen() {
+  const { tandemId } = useLocalSearchParams<{ tandemId: string }>()
+  const { t } = useTranslation()
+  const wide = useWide()
+  const query = useTandem(tandemId)
+  const isReadOnly = useConversationsState(({ conversations }) => conversations[tandemId]?.readOnly)
+  const composer = useRef<ComposerHandle>(null)
+  const tandem = query.data
+
+  if (!tandem) {
+    return (
+      <Screen title={t('chat.title')} back="/chat">
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    )
+  }
+
+  const { partner } = tandem
+  const hasEnded = tandem.status === 'ended' || isReadOnly
+  const actionsFor = (message: ShownMessage): MessageAction[] =>
+    !hasEnded && isStored(message) && message.senderId === partner.id && !message.correction
+      ? [{ label: t('corrections.action'), icon: 'pen', Form: CorrectionForm }]
+      : []
+
+  return (
+    <Screen
+      back="/chat"
+      title={partner.displayName}
+      heading={<PartnerHeading tandem={tandem} />}
+      scroll={false}
+      footer={
+        hasEnded ? (
+          <Banner tone="neutral" icon="lock" title={t('chat.ended.title')} message={t('chat.ended.message')} />
+        ) : (
+          <MessageComposer ref={composer} to={{ kind: 'tandem', id: tandemId }} autoFocus={wide} />
+        )
+      }
+    >
+      <MessageList
+        conversationId={tandemId}
+        otherName={partner.displayName}
+        actionsFor={actionsFor}
+        header={
+          !hasEnded && (
+            <View className="px-4 pt-4">
+              <Banner icon="lightbulb" message={t('chat.tip')} />
+            </View>
+          )
+        }
+        empty={
+          hasEnded ? (
+            <EmptyState icon="comments" tone="neutral" title={t('chat.ended.empty')} />
+          ) : (
+            <Starters tandem={tandem} onChoose={(text) => composer.current?.insert(text)} />
+          )
+        }
+      />
+    </Screen>
+  )
+}

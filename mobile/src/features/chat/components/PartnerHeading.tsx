@@ -1,0 +1,37 @@
+import type { MyTandem } from '@tandem/domain/tandems/contract'
+import { useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Avatar } from '@/components/Avatar'
+import { Tappable } from '@/components/Tappable'
+import { Heading, Text } from '@/components/Text'
+import { languageName } from '@/i18n/format'
+import { useLocalTime } from '../hooks'
+
+export function PartnerHeading({ tandem: { id, status, partner, learning, teaching } }: { tandem: MyTandem }) {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const time = useLocalTime(status === 'active' ? partner.university?.timeZone : undefined)
+  const subtitle = time
+    ? t('chat.localTime', { time })
+    : t('chat.languages', { learning: languageName(learning), teaching: languageName(teaching) })
+
+  return (
+    <Tappable
+      role="link"
+      aria-label={t('chat.openProfile', { name: partner.displayName, subtitle })}
+      className="min-h-11 flex-1 flex-row items-center gap-3 rounded-2xl"
+      onPress={() => router.navigate(`/partner/${id}`)}
+    >
+      <Avatar name={partner.displayName} size={44} />
+      <View className="flex-1">
+        <Heading level={1} numberOfLines={1} className="text-left">
+          {partner.displayName}
+        </Heading>
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      </View>
+    </Tappable>
+  )
+}

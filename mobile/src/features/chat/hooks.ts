@@ -1,0 +1,38 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { MINUTE_MS } from '@tandem/domain/common/values'
+import type { MyTandem } from '@tandem/domain/tandems/contract'
+import { formatInTimeZone } from 'date-fns-tz'
+import { useEffect, useState } from 'react'
+import { useConversationsState } from '@/features/conversation/hooks/useConversations'
+import { usePagedRead, useRead } from '@/hooks/useApi'
+import { formatTime } from '@/i18n/format'
+
+/** Active tandems first, and among those the latest message first. */
+export function useChats() {
+  const query = usePagedRead('listMyTandems')
+  const conversations = useConversationsState((state) => state.conversations)
+  const activity = ({ id, startedAt }: MyTandem) => conversations[id]?.lastMessage?.sentAt ?? startedAt
+  const items = [...query.items].sort(
+    (a, b) => Number(a.status === 'ended') - Number(b.status === 'ended') || activity(b).localeCompare(activity(a)),
+  )
+  return { ...query, items }
+}
+
+/** Taken from the list where it is there, so that a chat opens at once, and offline. */
+export function useTandem(tandemId: string) {
+  const listed = usePagedRead('listMyTandems', {}, { staleTime: MINUTE_MS }).items.find(({ id }) => id === tandemId)
+  const query = useRead('getMyTandem', { tandemId }, { enabled: !listed })
+  const isRefused = query.error instanceof Refusal && !query.error.isTemporary
+  return { ...query, data: listed ?? (isRefused ? undefined : query.data) }
+}
+
+/** The time in that zone, kept current. Nothing where it is the viewer's own. */
+export function useLocalTime(timeZone: string | undefined): string | undefined {
+  const [now, setNow] = useState(Date.now)
+  useEffect(() => {
+    const timer = setTimeout(() => setNow(Date.now()), MINUTE_MS - (now % MINUTE_MS))
+    return () => clearTimeout(timer)
+  }, [now])
+  const there = timeZone && formatInTimeZone(now, timeZone, 'HH:mm')
+  return there === formatTime(now) ? undefined : there
+}

@@ -1,0 +1,51 @@
+import type { Ref } from 'react'
+import { Platform, TextInput, View, type TextInputKeyPressEvent, type TextInputProps } from 'react-native'
+import { Text, useTextStyle } from '@/components/Text'
+import { directionStyle } from '@/components/textDirection'
+import { usePalette } from '@/hooks/useLook'
+
+interface ComposerInputProps extends TextInputProps {
+  value: string
+  ref: Ref<TextInput>
+  /** Enter, on the web. A phone's return key breaks the line. */
+  onEnter: () => void
+}
+
+const isWeb = Platform.OS === 'web'
+// Safari zooms in on any size under 16.
+const box = { fontSize: 16, lineHeight: 22, paddingHorizontal: 14, paddingTop: 9, paddingBottom: 9, maxHeight: 172 }
+/** What Safari reports for the Enter that confirms a word in an input method. */
+const COMPOSING_KEY_CODE = 229
+
+type WebKey = { key: string; shiftKey?: boolean; isComposing?: boolean; keyCode?: number }
+
+/** A field that grows with its text, up to seven lines. */
+export function ComposerInput({ onEnter, ...input }: ComposerInputProps) {
+  const font = [useTextStyle(), box, directionStyle(input.value)]
+
+  function onKeyPress(event: TextInputKeyPressEvent) {
+    const { key, shiftKey, isComposing, keyCode }: WebKey = event.nativeEvent
+    if (key !== 'Enter' || shiftKey || isComposing || keyCode === COMPOSING_KEY_CODE) return
+    event.preventDefault()
+    onEnter()
+  }
+
+  return (
+    <View>
+      {/* A textarea does not grow by itself, so an unseen copy of its text gives it its height. */}
+      {isWeb && (
+        <Text aria-hidden style={font} className="invisible overflow-hidden">
+          {`${input.value}\u200b`}
+        </Text>
+      )}
+      <TextInput
+        multiline
+        placeholderTextColor={usePalette().muted}
+        className={isWeb ? 'absolute inset-0 h-full w-full' : ''}
+        style={[font, { outlineWidth: 0 }]}
+        onKeyPress={isWeb ? onKeyPress : undefined}
+        {...input}
+      />
+    </View>
+  )
+}

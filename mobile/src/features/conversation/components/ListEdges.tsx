@@ -1,0 +1,61 @@
+import type { Timeline } from '@tandem/client/conversations/state'
+import type { Message } from '@tandem/domain/conversations/message'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, Platform, View } from 'react-native'
+import { ActivityIndicator } from 'react-native-paper'
+import { Button } from '@/components/Button'
+import { Text } from '@/components/Text'
+import { useOnline } from '@/hooks/useOnline'
+import { formatList } from '@/i18n/format'
+import { useTypists } from '../hooks/useConversations'
+
+/** Above the oldest loaded message. Its height never changes, so it moves nothing. */
+export function OlderMessages({ state, onRetry }: { state: Timeline['older']; onRetry: () => void }) {
+  const { t } = useTranslation()
+  const online = useOnline()
+  return (
+    <View className="h-16 items-center justify-center px-4">
+      {!online ? (
+        <Text variant="small" tone="muted" className="text-center">
+          {t('conversation.olderOffline')}
+        </Text>
+      ) : state === 'failed' ? (
+        <Button small variant="outline" label={t('conversation.loadOlder')} onPress={onRetry} />
+      ) : (
+        <ActivityIndicator size={20} animating={state === 'loading'} aria-label={t('common.loading')} />
+      )}
+    </View>
+  )
+}
+
+/** Below the last message, in room that is always kept for it. */
+export function TypingSign({ conversationId }: { conversationId: string }) {
+  const { t } = useTranslation()
+  const names = useTypists(conversationId).map(({ displayName }) => displayName)
+  return (
+    <View className="min-h-7 justify-center px-5">
+      {names.length > 0 && (
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {t('conversation.typing', { names: formatList(names), count: names.length })}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+/** Reads an arriving message to a screen reader. A live list would also read out all the history that it loads. */
+export function Announcer({ message, author }: { message: Message | undefined; author: string }) {
+  const { t } = useTranslation()
+  const [idOnOpening] = useState(message?.id)
+  const spoken = message && message.id !== idOnOpening ? t('conversation.arrived', { author, text: message.body }) : ''
+  useEffect(() => {
+    if (spoken && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(spoken)
+  }, [spoken])
+  if (Platform.OS !== 'web') return null
+  return (
+    <View aria-live="polite" className="absolute h-px w-px overflow-hidden opacity-0">
+      {!!spoken && <View key={message?.id} role="img" aria-label={spoken} className="h-px w-px" />}
+    </View>
+  )
+}

@@ -1,0 +1,112 @@
+import { hasOlder } from '@tandem/client/conversations/timeline'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { IconButton } from '@/components/Button'
+import { QueryState } from '@/components/QueryState'
+import { useOnline } from '@/hooks/useOnline'
+import type { MessageAction } from '../actions'
+import { useConversations } from '../hooks/useConversations'
+import { useReading } from '../hooks/useReading'
+import { isStored, type ExtraItem, type ShownMessage } from '../rows'
+import type { Attachment } from './AttachmentCard'
+import { Announcer, OlderMessages, TypingSign } from './ListEdges'
+import { MessageRow } from './MessageRow'
+import { MessageScroller } from './MessageScroller'
+import { MessageSheet } from './MessageSheet'
+
+interface MessageListProps {
+  conversationId: string
+  /** Who is on the other side, for a message with no `senderName`. */
+  otherName: string
+  /** Shown while there is nothing else. */
+  empty: ReactNode
+  /** Above the very first message. */
+  header?: ReactNode
+  /** Placed among the messages by date. Keep the array stable, as with `useMemo`. */
+  extras?: ExtraItem[]
+  /** What the message's sheet offers besides Copy and Discard. */
+  actionsFor?: (message: ShownMessage) => MessageAction[]
+  /** Keep it stable too, or every bubble is drawn again. */
+  onOpenAttachment?: (attachment: Attachment) => void
+}
+
+const noExtras: ExtraItem[] = []
+
+function OpenList(props: MessageListProps) {
+  const { conversationId: id, otherName, empty, header, extras = noExtras, actionsFor, onOpenAttachment } = props
+  const { t } = useTranslation()
+  const conversations = useConversations()
+  const online = useOnline()
+  const { conversation, timeline, rows, scroller, isAway, onSeen } = useReading(id, extras)
+  const [chosen, setChosen] = useState<ShownMessage>()
+
+  const loadOlder = () => void conversations.loadOlder(id)
+  const authorOf = (message?: ShownMessage) =>
+    message && isStored(message) && message.senderId !== conversations.accountId
+      ? (message.senderName ?? otherName)
+      : t('conversation.you')
+  const lastReceived = timeline.messages.findLast(({ senderId }) => senderId !== conversations.accountId)
+  // What is queued shows even where the history cannot be reached.
+  const canShow = timeline.loaded || (timeline.error !== undefined && rows.length > 0)
+
+  if (!canShow) {
+    return (
+      <View className="flex-1 justify-center p-4">
+        <QueryState query={{ data: undefined, error: timeline.error ?? null, refetch: () => conversations.reload(id) }}>
+          {() => null}
+        </QueryState>
+      </View>
+    )
+  }
+
+  return (
+    <View className="flex-1">
+      {rows.length === 0 ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+          <View className="grow justify-center gap-4 p-4 pb-0">{empty}</View>
+          <TypingSign conversationId={id} />
+        </ScrollView>
+      ) : (
+        <MessageScroller
+          ref={scroller}
+          label={t('conversation.messagesWith', { name: otherName })}
+          rows={rows}
+          renderRow={({ key: _key, ...row }) => (
+            <MessageRow
+              {...row}
+              author={authorOf(row.message)}
+              onOpenActions={setChosen}
+              onOpenAttachment={onOpenAttachment}
+            />
+          )}
+          header={hasOlder(timeline) ? <OlderMessages state={timeline.older} onRetry={loadOlder} /> : <>{header}</>}
+          footer={<TypingSign conversationId={id} />}
+          stopAtKey={rows.findLast(({ startsUnread }) => startsUnread)?.key}
+          onNearStart={online && timeline.older === 'idle' ? loadOlder : undefined}
+          onSeen={onSeen}
+        />
+      )}
+      {isAway && rows.length > 0 && (
+        <View className="absolute bottom-3 right-4">
+          <IconButton
+            icon="arrow-down"
+            tone="info"
+            label={t('conversation.jumpToLatest')}
+            badge={conversation?.unread}
+            onPress={() => scroller.current?.jumpToLatest()}
+          />
+        </View>
+      )}
+      <Announcer message={lastReceived} author={authorOf(lastReceived)} />
+      {chosen && (
+        <MessageSheet message={chosen} actions={actionsFor?.(chosen) ?? []} onClose={() => setChosen(undefined)} />
+      )}
+    </View>
+  )
+}
+
+/** A tandem chat or a support thread. It fills its parent, and marks as read what the reader reaches. */
+export function MessageList(props: MessageListProps) {
+  return <OpenList key={props.conversationId} {...props} />
+}

@@ -1,0 +1,80 @@
+import { setStringAsync } from 'expo-clipboard'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Banner } from '@/components/Banner'
+import { ListRow } from '@/components/ListRow'
+import { Sheet } from '@/components/Sheet'
+import { Text, UserText } from '@/components/Text'
+import { formatDateTime } from '@/i18n/format'
+import { confirmDiscard } from '@/stores/confirm'
+import { showError, showToast } from '@/stores/toast'
+import type { MessageAction } from '../actions'
+import { useConversations } from '../hooks/useConversations'
+import { isStored, type ShownMessage } from '../rows'
+
+interface MessageSheetProps {
+  message: ShownMessage
+  /** Listed before Copy. */
+  actions: MessageAction[]
+  onClose: () => void
+}
+
+export function MessageSheet({ message, actions, onClose }: MessageSheetProps) {
+  const { t } = useTranslation()
+  const conversations = useConversations()
+  const [form, setForm] = useState<Extract<MessageAction, { Form: unknown }>>()
+  const [dirty, setDirty] = useState(false)
+  const failure = isStored(message) ? undefined : message.failure
+
+  async function copy() {
+    const copied = await setStringAsync([message.body, message.correction?.note].filter(Boolean).join('\n'))
+    showToast(t(copied ? 'conversation.copied' : 'conversation.notCopied'))
+  }
+
+  const all: MessageAction[] = [...actions, { label: t('conversation.copy'), icon: 'copy', run: copy }]
+  if (failure) {
+    const run = () => conversations.discard(message.clientId)
+    all.push({ label: t('conversation.discard'), icon: 'trash', destructive: true, run })
+  }
+
+  function choose(action: MessageAction) {
+    if ('Form' in action) return setForm(action)
+    Promise.resolve(action.run()).catch(showError)
+    onClose()
+  }
+
+  async function close() {
+    if (!dirty || (await confirmDiscard())) onClose()
+  }
+
+  return (
+    <Sheet visible title={form?.label ?? t('conversation.message')} onClose={close}>
+      {form ? (
+        <form.Form message={message} onDirtyChange={setDirty} onDone={onClose} />
+      ) : (
+        <>
+          <View className="gap-1 rounded-2xl bg-sunken px-4 py-3">
+            <UserText numberOfLines={4}>{message.body}</UserText>
+            <Text variant="caption" tone="muted">
+              {formatDateTime(isStored(message) ? message.sentAt : message.writtenAt)}
+            </Text>
+          </View>
+          <Banner tone="danger" title={t('conversation.delivery.failed')} message={failure} />
+          <View className="-mx-4">
+            {all.map((action) => (
+              <ListRow
+                key={action.label}
+                title={action.label}
+                icon={action.icon}
+                tone={action.destructive ? 'danger' : 'info'}
+                trailing={'run' in action && <View />}
+                onPress={() => choose(action)}
+              />
+            ))}
+          </View>
+        </>
+      )}
+    </Sheet>
+  )
+}
