@@ -20,6 +20,8 @@ interface HeaderProps {
   back?: boolean | Href | (() => void)
   /** Before the title, such as an Avatar. */
   leading?: ReactNode
+  /** In place of the title and subtitle, such as a link that holds them. */
+  heading?: ReactNode
   actions?: ReactNode
 }
 
@@ -34,7 +36,7 @@ interface ScreenProps extends PropsWithChildren<HeaderProps> {
 const useColumn = () => (useDense() ? 'w-full' : 'w-full max-w-[640px] self-center')
 
 /** Also heads a pane of a ListDetail. */
-export function Header({ title, subtitle, back, leading, actions }: HeaderProps) {
+export function Header({ title, subtitle, back, leading, heading, actions }: HeaderProps) {
   const { t } = useTranslation()
   const dense = useDense()
   const column = useColumn()
@@ -50,21 +52,23 @@ export function Header({ title, subtitle, back, leading, actions }: HeaderProps)
           />
         )}
         {leading}
-        <View className="flex-1">
-          <Heading
-            level={1}
-            variant={back ? 'heading' : 'title'}
-            numberOfLines={subtitle ? 1 : 2}
-            className="text-left"
-          >
-            {title}
-          </Heading>
-          {!!subtitle && (
-            <Text variant="small" tone="muted" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        {heading ?? (
+          <View className="flex-1">
+            <Heading
+              level={1}
+              variant={back ? 'heading' : 'title'}
+              numberOfLines={subtitle ? 1 : 2}
+              className="text-left"
+            >
+              {title}
+            </Heading>
+            {!!subtitle && (
+              <Text variant="small" tone="muted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+        )}
         {actions && <View className="flex-row items-center gap-2">{actions}</View>}
       </View>
     </View>

@@ -1,7 +1,8 @@
 import type { ComponentType, PropsWithChildren } from 'react'
+import { ConversationsProvider } from '@/features/conversation/ConversationsProvider'
 
 /** What features keep running for a whole session, for both roles. Outermost first. */
-const providers: ComponentType<PropsWithChildren>[] = []
+const providers: ComponentType<PropsWithChildren>[] = [ConversationsProvider]
 
 export function FeatureProviders({ children }: PropsWithChildren) {
   return providers.reduceRight((inner, Provider) => <Provider>{inner}</Provider>, children)

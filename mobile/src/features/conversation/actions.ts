@@ -11,6 +11,5 @@ export interface ActionFormProps {
 
 /** A row of a message's sheet. It acts at once, or turns the sheet into a form. */
 export type MessageAction = { label: string; icon: IconName; destructive?: boolean } & (
-  | { run: () => unknown }
-  | { Form: ComponentType<ActionFormProps> }
+  { run: () => unknown } | { Form: ComponentType<ActionFormProps> }
 )

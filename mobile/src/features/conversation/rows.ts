@@ -33,7 +33,8 @@ export interface Row extends Entry {
   endsGroup: boolean
 }
 
-interface RowSources extends Pick<Timeline, 'messages' | 'early'>, Partial<Pick<Conversation, 'side' | 'otherReadSeq'>> {
+interface RowSources
+  extends Pick<Timeline, 'messages' | 'early'>, Partial<Pick<Conversation, 'side' | 'otherReadSeq'>> {
   accountId: string
   unsent: UnsentMessage[]
   extras: ExtraItem[]
@@ -45,14 +46,12 @@ interface RowSources extends Pick<Timeline, 'messages' | 'early'>, Partial<Pick<
 const keyOf = (senderId: string, { clientId }: ShownMessage) => `${senderId}:${clientId}`
 
 function entriesOf({ accountId, side, otherReadSeq = 0, messages, early, unsent, extras }: RowSources): Entry[] {
-  const stored = [...messages, ...early.filter(({ senderId }) => senderId === accountId)].map(
-    (message): Entry => {
-      const isOwnSide = message.side === side || message.senderId === accountId
-      const isRead = message.seq <= otherReadSeq
-      const delivery = isOwnSide ? (isRead ? 'read' : 'sent') : undefined
-      return { key: keyOf(message.senderId, message), at: message.sentAt, senderId: message.senderId, message, delivery }
-    },
-  )
+  const stored = [...messages, ...early.filter(({ senderId }) => senderId === accountId)].map((message): Entry => {
+    const isOwnSide = message.side === side || message.senderId === accountId
+    const isRead = message.seq <= otherReadSeq
+    const delivery = isOwnSide ? (isRead ? 'read' : 'sent') : undefined
+    return { key: keyOf(message.senderId, message), at: message.sentAt, senderId: message.senderId, message, delivery }
+  })
   const storedKeys = new Set(stored.map(({ key }) => key))
   const waiting = unsent
     .map((message): Entry => {
@@ -73,9 +72,7 @@ function entriesOf({ accountId, side, otherReadSeq = 0, messages, early, unsent,
 
 export function buildRows(sources: RowSources): Row[] {
   const { messages, side, unreadAfterSeq } = sources
-  const firstUnread = messages.find(
-    (message) => message.seq > (unreadAfterSeq ?? Infinity) && message.side !== side,
-  )
+  const firstUnread = messages.find((message) => message.seq > (unreadAfterSeq ?? Infinity) && message.side !== side)
   const isUnreadStartLoaded = (messages[0]?.seq ?? 0) <= (unreadAfterSeq ?? 0) + 1
   const startsUnread = ({ message }: Entry) => isUnreadStartLoaded && message !== undefined && message === firstUnread
 

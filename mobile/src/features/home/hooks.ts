@@ -1,13 +1,11 @@
-import type { ConversationKind } from '@tandem/domain/conversations/message'
-import { usePagedRead } from '@/hooks/useApi'
+import { countUnread } from '@tandem/client/conversations/state'
+import { useConversationsState } from '@/features/conversation/hooks/useConversations'
 
 export function useUnreadMessages() {
-  const { items } = usePagedRead('listConversations')
-  const total = (wanted: ConversationKind) =>
-    items.reduce((sum, { kind, unread }) => sum + (kind === wanted ? unread : 0), 0)
+  const conversations = useConversationsState((state) => state.conversations)
   return {
-    chat: total('tandem'),
-    support: total('support'),
-    inTandem: (tandemId: string) => items.find(({ id }) => id === tandemId)?.unread ?? 0,
+    chat: countUnread(conversations, 'tandem'),
+    support: countUnread(conversations, 'support'),
+    inTandem: (tandemId: string) => conversations[tandemId]?.unread ?? 0,
   }
 }

@@ -2,6 +2,7 @@ import { auth } from './auth'
 import { calls } from './calls'
 import { chat } from './chat'
 import { common } from './common'
+import { conversation } from './conversation'
 import { corrections } from './corrections'
 import { dashboard } from './dashboard'
 import { events } from './events'
@@ -28,6 +29,7 @@ export const en = {
   calls,
   chat,
   common,
+  conversation,
   corrections,
   dashboard,
   events,

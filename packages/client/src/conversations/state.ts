@@ -59,6 +59,6 @@ export function without<Value>(record: Record<string, Value>, key: string): Reco
   return rest
 }
 
-export function countUnread({ conversations }: ConversationsState, kind: ConversationKind): number {
+export function countUnread(conversations: ConversationsState['conversations'], kind: ConversationKind): number {
   return Object.values(conversations).reduce((sum, each) => sum + (each.kind === kind ? each.unread : 0), 0)
 }

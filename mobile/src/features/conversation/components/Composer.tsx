@@ -87,7 +87,10 @@ export function Composer(props: ComposerProps) {
             {error}
           </Text>
           {length > COUNTER_FROM && (
-            <Text variant="small" tone={length > MESSAGE_LIMIT ? 'danger' : 'muted'}>{`${length}/${MESSAGE_LIMIT}`}</Text>
+            <Text
+              variant="small"
+              tone={length > MESSAGE_LIMIT ? 'danger' : 'muted'}
+            >{`${length}/${MESSAGE_LIMIT}`}</Text>
           )}
         </View>
       )}

@@ -14,7 +14,7 @@ function Line({ parts, change, text }: { parts: DiffPart[]; change: keyof typeof
   const { t } = useTranslation()
   const { icon, tone, kept, variant, className } = looks[change]
   const changed = parts.filter((part) => part.change === change).map((part) => part.text.trim())
-  const spoken = [t(`corrections.${change}.line`, { text })]
+  const spoken: string[] = [t(`corrections.${change}.line`, { text })]
   if (changed.length > 0) spoken.push(t(`corrections.${change}.parts`, { parts: changed.join(', ') }))
 
   return (

@@ -46,7 +46,8 @@ function OpenList(props: MessageListProps) {
     message && isStored(message) && message.senderId !== conversations.accountId
       ? (message.senderName ?? otherName)
       : t('conversation.you')
-  const lastReceived = timeline.messages.findLast(({ senderId }) => senderId !== conversations.accountId)
+  const last = conversation?.lastMessage
+  const lastReceived = last && last.senderId !== conversations.accountId ? last : undefined
   // What is queued shows even where the history cannot be reached.
   const canShow = timeline.loaded || (timeline.error !== undefined && rows.length > 0)
 
@@ -82,7 +83,7 @@ function OpenList(props: MessageListProps) {
           )}
           header={hasOlder(timeline) ? <OlderMessages state={timeline.older} onRetry={loadOlder} /> : <>{header}</>}
           footer={<TypingSign conversationId={id} />}
-          stopAtKey={rows.findLast(({ startsUnread }) => startsUnread)?.key}
+          stopAtKey={rows.find(({ startsUnread }) => startsUnread)?.key}
           onNearStart={online && timeline.older === 'idle' ? loadOlder : undefined}
           onSeen={onSeen}
         />

@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState, type CSSProperties } from 'react'
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+} from 'react'
 import { createPlaceKeeper } from './placeKeeper.web'
 import type { ScrollerProps } from './scroller'
 
@@ -30,7 +38,7 @@ export function MessageScroller(props: ScrollerProps) {
   const [following, setFollowing] = useState(true)
   const [passedKey, setPassedKey] = useState<string>()
 
-  const indexOf = (key: string | undefined) => (key ? rows.findLastIndex((row) => row.key === key) : -1)
+  const indexOf = (key: string | undefined) => (key ? rows.findIndex((row) => row.key === key) : -1)
   const stopIndex = following && stopAtKey !== passedKey ? indexOf(stopAtKey) : -1
   const start = Math.max(0, chooseStart())
   const includesEnd = start + MOST_ROWS >= rows.length
@@ -74,7 +82,15 @@ export function MessageScroller(props: ScrollerProps) {
   }))
 
   return (
-    <div ref={viewport} role="log" aria-live="off" aria-label={label} tabIndex={0} style={viewportStyle} onScroll={settle}>
+    <div
+      ref={viewport}
+      role="log"
+      aria-live="off"
+      aria-label={label}
+      tabIndex={0}
+      style={viewportStyle}
+      onScroll={settle}
+    >
       <div ref={content} style={{ marginTop: 'auto' }}>
         {start === 0 && header}
         <div ref={rowParent}>
