@@ -1,4 +1,5 @@
 import { useUnreadMessages } from '@/features/home/hooks'
+import { usePendingCount } from '@/features/learners/hooks'
 import { useUnreadNotifications } from '@/features/notifications/hooks'
 import type { Destination } from './destinations'
 
@@ -11,6 +12,7 @@ export function useLearnerBadges(): Badges {
 
 export function useCoordinatorBadges(): Badges {
   return {
+    learners: usePendingCount(),
     notifications: useUnreadNotifications(),
   }
 }

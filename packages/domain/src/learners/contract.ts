@@ -20,8 +20,10 @@ export const LearnerFilter = PageRequest.extend({
 })
 export type LearnerFilter = z.infer<typeof LearnerFilter>
 
+export const REASON_LIMIT = 500
+
 export const LearnerDecision = z
-  .object({ learnerIds: IdList, decision: Decision, reason: optionalText('The reason', 500).default('') })
+  .object({ learnerIds: IdList, decision: Decision, reason: optionalText('The reason', REASON_LIMIT).default('') })
   .refine(({ decision, reason }) => reason !== '' || !needsReason(decision), {
     path: ['reason'],
     message: 'Give a reason. The learner will read it.',

@@ -1,0 +1,1 @@
+export { LearnersScreen as default } from '@/features/learners/LearnersScreen'

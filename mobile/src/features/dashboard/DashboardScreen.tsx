@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Screen } from '@/components/Screen'
+import { useAccount } from '@/hooks/useSession'
+import { Applications } from './components/Applications'
+import { LearnerTiles } from './components/LearnerTiles'
+
+export function DashboardScreen() {
+  const { t } = useTranslation()
+  const { university } = useAccount()
+  return (
+    <Screen title={t('navigation.dashboard')} subtitle={university.name}>
+      <View className="w-full max-w-[1100px] gap-6">
+        <LearnerTiles />
+        <Applications />
+      </View>
+    </Screen>
+  )
+}

@@ -1,0 +1,59 @@
+import type { Tone } from '@tandem/theme/colors'
+import { useRouter, type Href } from 'expo-router'
+import type { PropsWithChildren } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Card } from '@/components/Card'
+import { IconTile, type IconName } from '@/components/Icon'
+import { Heading, Text } from '@/components/Text'
+
+interface TileProps {
+  label: string
+  value: number | string
+  hint?: string
+  icon: IconName
+  /** A count of zero is always neutral, so that colour marks where there is work. */
+  tone?: Tone
+  /** The list behind the figure. */
+  href: Href
+}
+
+export function Tile({ label, value, hint, icon, tone = 'info', href }: TileProps) {
+  const { t } = useTranslation()
+  const router = useRouter()
+  return (
+    <Card
+      role="link"
+      aria-label={t('dashboard.tile', { label, value })}
+      onPress={() => router.navigate(href)}
+      className="grow basis-[150px] web:hover:border-info"
+    >
+      <View className="flex-row items-center justify-between gap-2">
+        <Text variant="display" className="shrink">
+          {value}
+        </Text>
+        <IconTile name={icon} tone={value === 0 ? 'neutral' : tone} />
+      </View>
+      <View>
+        <Text variant="strong">{label}</Text>
+        {!!hint && (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        )}
+      </View>
+    </Card>
+  )
+}
+
+export const TileRow = ({ children }: PropsWithChildren) => <View className="flex-row flex-wrap gap-3">{children}</View>
+
+/** A feature's part of the Dashboard: a TileRow, usually inside a QueryState. */
+export function DashboardSection({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <View className="gap-2">
+      <Heading>{title}</Heading>
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,73 @@
+import type { Learner } from '@tandem/domain/learners/contract'
+import type { ComponentProps } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Avatar } from '@/components/Avatar'
+import { Button } from '@/components/Button'
+import { ListRow } from '@/components/ListRow'
+import { PagedList } from '@/components/PagedList'
+import { Header } from '@/components/Screen'
+import { Tag } from '@/components/Tag'
+import { Checkbox } from '@/components/Toggles'
+import { useWide } from '@/hooks/useLook'
+import { describeExchange, standingOf } from '../describe'
+import type { LearnerQuery } from '../useLearnerQuery'
+import type { Selection } from '../useSelection'
+import { LearnerFilters } from './LearnerFilters'
+import { NoLearners } from './NoLearners'
+
+interface LearnerListProps {
+  query: LearnerQuery
+  learners: ComponentProps<typeof PagedList<Learner>>['query'] & { isPlaceholderData: boolean }
+  selection: Selection
+}
+
+function LearnerRow({ learner, query, selection }: { learner: Learner } & Omit<LearnerListProps, 'learners'>) {
+  const { t } = useTranslation()
+  const { id, displayName: name } = learner
+  const isOpen = id === query.openId
+  return (
+    <View className={`flex-row items-center pl-1.5 ${isOpen ? 'bg-info-soft' : 'bg-transparent'}`}>
+      <Checkbox
+        hideLabel
+        label={t('learners.selection.one', { name })}
+        value={selection.has(id)}
+        onChange={() => selection.toggle(learner)}
+      />
+      <View className="flex-1">
+        <ListRow
+          leading={useWide() ? <Avatar name={name} /> : undefined}
+          title={name}
+          subtitle={describeExchange(learner)}
+          trailing={<Tag {...standingOf(learner)} />}
+          selected={isOpen}
+          onPress={() => query.open(id)}
+        />
+      </View>
+    </View>
+  )
+}
+
+export function LearnerList({ query, learners, selection }: LearnerListProps) {
+  const { t } = useTranslation()
+  const selectAll = learners.items.length > 0 && (
+    <Button
+      variant="ghost"
+      label={t('learners.selection.all')}
+      loading={selection.isGathering}
+      disabled={learners.isPlaceholderData}
+      onPress={selection.selectAll}
+    />
+  )
+  return (
+    <>
+      <Header title={t('navigation.learners')} actions={selectAll} />
+      <PagedList
+        query={learners}
+        header={<LearnerFilters query={query} />}
+        empty={<NoLearners query={query} />}
+        renderItem={(learner) => <LearnerRow learner={learner} query={query} selection={selection} />}
+      />
+    </>
+  )
+}

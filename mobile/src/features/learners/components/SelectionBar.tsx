@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { IconButton } from '@/components/Button'
+import { Text } from '@/components/Text'
+import { actionNames } from '../actions'
+import type { Selection } from '../useSelection'
+import { ActionButton } from './ActionButton'
+
+export function SelectionBar({ selection: { learners, clear } }: { selection: Selection }) {
+  const { t } = useTranslation()
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <View className="grow flex-row items-center gap-1">
+        <IconButton variant="ghost" icon="xmark" label={t('learners.selection.clear')} onPress={clear} />
+        <Text variant="strong" role="status">
+          {t('learners.selection.count', { count: learners.length })}
+        </Text>
+      </View>
+      <View className="shrink flex-row flex-wrap gap-2">
+        {actionNames.map((action) => (
+          <ActionButton key={action} counted action={action} among={learners} onDone={clear} />
+        ))}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,48 @@
+import type { Learner } from '@tandem/domain/learners/contract'
+import type { Target } from '@tandem/domain/profiles/profile'
+import type { Tone } from '@tandem/theme/colors'
+import { i18n } from '@/i18n'
+import { languageName, statusName, timeAgo, timeSince } from '@/i18n/format'
+
+export const statusTones = {
+  pending: 'warning',
+  active: 'primary',
+  rejected: 'neutral',
+  suspended: 'danger',
+  deleted: 'neutral',
+} as const
+
+interface Standing {
+  label: string
+  tone: Tone
+}
+
+/** "English → French B1, Japanese A2" */
+export function describeExchange({ profile }: Learner): string {
+  return i18n.t('learners.exchange', {
+    speaks: profile.nativeLanguages.map(languageName).join(', '),
+    learns: profile.targets
+      .map(({ language, level, levelSource }) => languageName(language) + (levelSource ? ` ${level}` : ''))
+      .join(', '),
+  })
+}
+
+/** The learner's name, or "12 learners". */
+export const describeWho = (learners: readonly Learner[]) =>
+  i18n.t('learners.who', { count: learners.length, name: learners[0]?.displayName ?? '' })
+
+/** Where an active learner stands over these languages. The longest wait comes before any tandem. */
+export function standingIn(targets: readonly Target[]): Standing {
+  const [since] = targets.flatMap(({ waitingSince }) => waitingSince ?? []).sort()
+  if (since) return { label: i18n.t('learners.standing.waiting', { time: timeSince(since) }), tone: 'info' }
+  return targets.some(({ tandemId }) => tandemId)
+    ? { label: i18n.t('learners.standing.matched'), tone: 'primary' }
+    : { label: i18n.t('learners.standing.paused'), tone: 'neutral' }
+}
+
+export function standingOf({ status, createdAt, profile }: Learner): Standing {
+  if (status === 'active') return standingIn(profile.targets)
+  const label =
+    status === 'pending' ? i18n.t('learners.standing.applied', { ago: timeAgo(createdAt) }) : statusName(status)
+  return { label, tone: statusTones[status] }
+}

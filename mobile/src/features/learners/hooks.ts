@@ -1,0 +1,55 @@
+import { routes } from '@tandem/domain/api/routes'
+import type { Learner } from '@tandem/domain/learners/contract'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useRead } from '@/hooks/useApi'
+import { i18n } from '@/i18n'
+import { reloadTopics } from '@/services/queries'
+import { api } from '@/services/server'
+import { showError, showToast } from '@/stores/toast'
+import { actions, batchesOf, type ActionName } from './actions'
+import { describeWho } from './describe'
+
+export const usePendingCount = () => useRead('getLearnerCounts').data?.pending ?? 0
+
+interface Order {
+  action: ActionName
+  learners: readonly Learner[]
+  reason?: string
+}
+
+/** Gives the number of learners changed. After a failure midway it is safe to carry the order out again. */
+async function carryOut({ action, learners, reason }: Order): Promise<number> {
+  const { request } = actions[action]
+  let changed = 0
+  for (const learnerIds of batchesOf(learners)) {
+    if ('decision' in request) changed += (await api.decideOnLearners({ learnerIds, reason, ...request })).changed
+    else changed += await api.setLearnersLooking({ learnerIds, ...request }).then(() => learnerIds.length)
+  }
+  return changed
+}
+
+function report(changed: number, { action, learners }: Order): void {
+  if (changed === 0) return showToast(i18n.t('learners.nothingChanged'))
+  const who = changed === learners.length ? describeWho(learners) : i18n.t('learners.some', { count: changed })
+  showToast(i18n.t(`learners.actions.${action}.done`, { who }))
+}
+
+interface Callbacks {
+  onDone?: () => void
+  /** Replaces the toast that shows the server's message. */
+  onError?: (error: Error) => unknown
+}
+
+/** Acts on any number of learners, and says how it went. */
+export function useLearnerAction({ onDone, onError = showError }: Callbacks = {}) {
+  const client = useQueryClient()
+  return useMutation({
+    mutationFn: carryOut,
+    onSuccess(changed, order) {
+      report(changed, order)
+      onDone?.()
+    },
+    onError: (error) => onError(error),
+    onSettled: () => reloadTopics(client, routes.decideOnLearners.topics),
+  })
+}

@@ -1,0 +1,49 @@
+import { Language } from '@tandem/domain/common/languages'
+import { Id } from '@tandem/domain/common/values'
+import type { LearnerFilter } from '@tandem/domain/learners/contract'
+import { useLocalSearchParams, useRouter } from 'expo-router'
+import { useState } from 'react'
+import { z } from 'zod'
+import { useDebounced } from '@/hooks/useDebounced'
+
+export const views = ['all', 'pending', 'unmatched', 'active', 'suspended', 'rejected'] as const
+export type LearnerView = (typeof views)[number]
+
+export type Filter = Omit<LearnerFilter, 'cursor' | 'limit'>
+
+// What is mistyped in an address counts as not given.
+const Address = z.object({
+  status: z.enum(views).catch('all'),
+  language: Language.optional().catch(undefined),
+  learner: Id.optional().catch(undefined),
+})
+
+function filterOf(view: LearnerView): Filter {
+  if (view === 'all') return {}
+  return view === 'unmatched' ? { unmatched: true } : { status: view }
+}
+
+/** Which learners are listed and which is open. All but the search is in the address, so that it can be linked to. */
+export function useLearnerQuery() {
+  const router = useRouter()
+  const { status: view, language, learner: openId } = Address.parse(useLocalSearchParams())
+  const [search, setSearch] = useState('')
+  const wanted = useDebounced(search.trim())
+  const filter: Filter = { ...filterOf(view), language, search: wanted || undefined }
+
+  return {
+    view,
+    filter,
+    search,
+    openId,
+    setSearch,
+    setView: (chosen: LearnerView) => router.setParams({ status: chosen === 'all' ? undefined : chosen }),
+    setLanguage: (chosen?: string) => router.setParams({ language: chosen }),
+    open: (learner?: string) => router.setParams({ learner }),
+    showEveryone() {
+      setSearch('')
+      router.setParams({ status: undefined, language: undefined })
+    },
+  }
+}
+export type LearnerQuery = ReturnType<typeof useLearnerQuery>
