@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals'
 import type { Account } from '@tandem/domain/accounts/account'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Target } from '@tandem/domain/profiles/profile'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { SignInScreen } from '@/features/auth/SignInScreen'
 import { WelcomeScreen } from '@/features/auth/WelcomeScreen'
 import { HomeScreen } from '@/features/home/HomeScreen'
@@ -13,15 +13,13 @@ import { PreferencesScreen } from '@/features/onboarding/PreferencesScreen'
 import { SignUpScreen } from '@/features/onboarding/SignUpScreen'
 import { PartnerScreen } from '@/features/partner/PartnerScreen'
 import { idOf, learner, pageOf, profile, tandem, target, university } from './fixtures'
-import { renderScreen } from './render'
+import { press, renderScreen, typeInto } from './render'
 
 const signedOut = { account: null, replies: { listUniversities: pageOf(university) } }
 const withTarget = (changes: Partial<Target>): Account => ({
   ...learner,
   profile: { ...profile, targets: [{ ...target, ...changes }] },
 })
-const press = async (name: string | RegExp, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
-const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text)
 
 test('Welcome shows whom to write to at the chosen university', async () => {
   renderScreen(<WelcomeScreen />, signedOut)
@@ -32,20 +30,20 @@ test('Welcome shows whom to write to at the chosen university', async () => {
 test("Sign-in shows the server's refusal", async () => {
   const signIn = () => Promise.reject(new Refusal('invalid', 'That password is not right.'))
   renderScreen(<SignInScreen />, { account: null, replies: { signIn } })
-  await type('University e-mail', learner.email)
-  await type('Password', 'wrong')
+  await typeInto('University e-mail', learner.email)
+  await typeInto('Password', 'wrong')
   await press('Sign in')
   expect(await screen.findByText('That password is not right.')).toBeTruthy()
 })
 
 test('Sign-up stops at a wrong domain, and goes on once it is mended', async () => {
   renderScreen(<SignUpScreen />, { ...signedOut, params: { university: university.id } })
-  await type('Your name', 'Ana')
-  await type('University e-mail', 'ana@other.example')
-  await type('Password', 'a long password')
+  await typeInto('Your name', 'Ana')
+  await typeInto('University e-mail', 'ana@other.example')
+  await typeInto('Password', 'a long password')
   await press('Continue')
   expect(await screen.findByText(/address, ending in @clairval.example/)).toBeTruthy()
-  await type('University e-mail', ' Ana@Clairval.Example ')
+  await typeInto('University e-mail', ' Ana@Clairval.Example ')
   await press('Continue')
   expect(await screen.findByText('Which languages?')).toBeTruthy()
 })
@@ -76,7 +74,7 @@ test('the partner profile shows only the time that both have', async () => {
 
 test('preferences refuse a bio that is too long, and keep it', async () => {
   renderScreen(<PreferencesScreen />)
-  await type('About you (optional)', 'a'.repeat(301))
+  await typeInto('About you (optional)', 'a'.repeat(301))
   await press('Save')
   expect(await screen.findByText('Your bio can have at most 300 characters.')).toBeTruthy()
   expect(screen.getByText('301/300')).toBeTruthy()

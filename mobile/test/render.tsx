@@ -1,4 +1,5 @@
 import type { Account } from '@tandem/domain/accounts/account'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 import { Slot } from 'expo-router'
 import { renderRouter } from 'expo-router/testing-library'
 import type { ReactElement } from 'react'
@@ -15,7 +16,7 @@ export interface RenderOptions {
   replies?: Replies
 }
 
-export function arrange({ account = learner, replies }: RenderOptions): void {
+function arrange({ account = learner, replies }: RenderOptions): void {
   server.replies = { getMe: account ?? undefined, ...replies }
   useSessionStore.setState({ restored: true, expired: false, session: account && { token: 'token', account } })
 }
@@ -38,4 +39,18 @@ export function renderScreen(element: ReactElement, options: RenderOptions & { p
     </AppProviders>
   )
   return renderRouter({ _layout: Layout, index: () => element }, { initialUrl: `/?${new URLSearchParams(params)}` })
+}
+
+/** Renders the whole app, with its real routes and guards. */
+export function renderApp(path: string, options: RenderOptions = {}) {
+  arrange(options)
+  return renderRouter('./app', { initialUrl: path })
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, { name }))
+}
+
+export async function typeInto(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text)
 }

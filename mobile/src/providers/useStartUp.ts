@@ -7,6 +7,7 @@ import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { iconFont } from '@/components/Icon'
 import { watchNetwork } from '@/services/network'
+import { keepOfflineCopy } from '@/services/offlineCopy'
 import { tokenStorage } from '@/services/tokenStorage'
 import { useConnectionStore } from '@/stores/connection'
 import { restoreSession, useSessionStore } from '@/stores/session'
@@ -26,7 +27,9 @@ export function useStartUp(): boolean {
   const restored = useSessionStore((state) => state.restored)
   const ready = restored && (fontsLoaded || fontError !== null)
   useEffect(() => {
-    if (ready) SplashScreen.hide()
+    if (!ready) return
+    SplashScreen.hide()
+    void keepOfflineCopy()
   }, [ready])
   return ready
 }

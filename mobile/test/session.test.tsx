@@ -1,0 +1,56 @@
+import { expect, jest, test } from '@jest/globals'
+import { screen } from '@testing-library/react-native'
+import { MeScreen } from '@/features/me/MeScreen'
+import { useUnsentWork } from '@/hooks/useUnsentWork'
+import { openAccountStorage } from '@/services/accountStorage'
+import { coordinator, idOf, learner, pageOf, university } from './fixtures'
+import { press, renderApp, renderScreen } from './render'
+
+// Starting up would read the device's storage over the session that each test arranges.
+jest.mock('@/providers/useStartUp', () => ({ useStartUp: () => true }))
+
+const tabNames = async () => (await screen.findAllByRole('tab')).map(({ props }) => props.accessibilityLabel)
+
+test('an active learner has five tabs, and signs out to Welcome', async () => {
+  renderApp('/', { replies: { listUniversities: pageOf(university) } })
+  expect(await tabNames()).toEqual(['Home', 'Chat', 'Learn', 'Support', 'Me'])
+  await press('Me', 'tab')
+  await press('Sign out')
+  expect(await screen.findByText('Choose your university')).toBeTruthy()
+})
+
+test('a pending learner is kept out of Learn', async () => {
+  renderApp('/learn', { account: { ...learner, status: 'pending' } })
+  expect(await screen.findByText('Pending approval')).toBeTruthy()
+  expect(await tabNames()).toEqual(['Home', 'Support', 'Me'])
+})
+
+test('a coordinator on a phone finds the other sections under More', async () => {
+  renderApp('/coordinator/notifications', {
+    account: coordinator,
+    replies: { listNotifications: { ...pageOf(), unread: 2 } },
+  })
+  await press('More, 2 new', 'tab')
+  expect(await screen.findByRole('button', { name: 'Notifications, 2 new' })).toBeTruthy()
+})
+
+test('signing out asks about unsent work, then wipes that account alone', async () => {
+  function MeWithUnsentWork() {
+    useUnsentWork(() => 2)
+    return <MeScreen />
+  }
+  const [own, other] = [openAccountStorage(learner.id), openAccountStorage(idOf(99))]
+  await Promise.all([own.setItem('draft', 'Hallo'), other.setItem('draft', 'Hola')])
+  renderScreen(<MeWithUnsentWork />)
+
+  await press('Sign out')
+  expect(await screen.findByText('2 items have not been sent')).toBeTruthy()
+  await press('Stay signed in')
+  expect(await own.getItem('draft')).toBe('Hallo')
+
+  await press('Sign out')
+  await press('Sign out and delete')
+  await own.setItem('late', 'A save that was still waiting')
+  expect(await own.listKeys('')).toEqual([])
+  expect(await other.getItem('draft')).toBe('Hola')
+})
