@@ -54,7 +54,7 @@ test('a pending learner edits preferences by keyboard, and is asked before losin
   await page.keyboard.press('Escape')
   await page.getByRole('button', { name: 'Save' }).click()
 
-  await expect(page.getByText('10 free times a week')).toBeVisible()
+  await expect(page.getByText('10 free times')).toBeVisible()
   await page.getByRole('switch', { name: 'Look for a partner in French' }).press('Space')
   await expect
     .poll(async () => (await ana.api.getMe()).profile)

@@ -38,7 +38,8 @@ export function renderScreen(element: ReactElement, options: RenderOptions & { p
       </DenseContext>
     </AppProviders>
   )
-  return renderRouter({ _layout: Layout, index: () => element }, { initialUrl: `/?${new URLSearchParams(params)}` })
+  const routes = { _layout: Layout, index: () => null, screen: () => element }
+  return renderRouter(routes, { initialUrl: `/screen?${new URLSearchParams(params)}` })
 }
 
 /** Renders the whole app, with its real routes and guards. */

@@ -39,7 +39,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" numberOfLines={2} className="text-left">
+        <Text variant="strong" numberOfLines={3} className="text-left">
           {title}
         </Text>
         {!!subtitle && (

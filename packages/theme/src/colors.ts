@@ -24,8 +24,6 @@ export interface Palette extends Record<Tone, ToneShades> {
   ink: string
   muted: string
   onSolid: string
-  /** Decoration on a solid fill. */
-  sheen: string
   scrim: string
 }
 
@@ -48,7 +46,6 @@ const light: Palette = {
   ink: '#16233a',
   muted: '#55637a',
   onSolid: '#ffffff',
-  sheen: '#ffffff1f',
   scrim: '#0b142499',
   primary: { ...solids.primary, soft: '#e6f9d9', ink: '#276f00' },
   info: { ...solids.info, soft: '#def1fe', ink: '#0865a4' },
@@ -68,7 +65,6 @@ const dark: Palette = {
   ink: '#eef4fb',
   muted: '#a5b4c9',
   onSolid: '#ffffff',
-  sheen: '#ffffff1f',
   scrim: '#000000b3',
   primary: { ...solids.primary, soft: '#1d3a1c', ink: '#8fdf5a' },
   info: { ...solids.info, soft: '#143551', ink: '#74c7fb' },

@@ -50,10 +50,9 @@ export const common = {
     slot: '{{day}} {{part}}',
     everyDay: 'Every {{part}}',
     allDay: 'All {{day}}',
-    weekdayEvenings: 'Weekday evenings',
+    weekdayEvenings: 'Weeknights',
     weekends: 'Weekends',
     anyTime: 'Any time',
-    clear: 'Clear',
     nothing: 'No times',
   },
 } as const

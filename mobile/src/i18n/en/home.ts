@@ -30,8 +30,8 @@ export const home = {
   },
   preferences: {
     title: 'Edit preferences',
-    slots_one: '{{count}} free time a week',
-    slots_other: '{{count}} free times a week',
+    slots_one: '{{count}} free time',
+    slots_other: '{{count}} free times',
   },
   tandem: {
     matched: 'Matched',
