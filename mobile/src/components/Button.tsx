@@ -44,7 +44,7 @@ function BaseButton(props: ButtonProps & { iconOnly?: boolean; badge?: number })
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress?.()}
+      onPress={() => void onPress?.()}
       style={{ borderRadius }}
       {...rest}
     >
