@@ -1,10 +1,16 @@
-/** A cluster's place in the alternating tree, as the rate at which its vertices' duals change with time. */
+/** A cluster's place in an alternating tree, as the rate at which its vertices' duals change with time. */
 export const OUTER = -1
 export const UNREACHED = 0
 export const INNER = 1
 export type Label = typeof OUTER | typeof UNREACHED | typeof INNER
 
 export type Part = Vertex | Blossom
+
+export interface Tree {
+  readonly root: Vertex
+  /** Every cluster that has joined. Some may have left since. */
+  readonly clusters: Cluster[]
+}
 
 export interface Link {
   readonly from: Vertex
@@ -55,7 +61,7 @@ export class Cluster {
   label: Label = UNREACHED
   /** The edge by which the tree reached an inner cluster. */
   entry: Link | null = null
-  isMarked = false
+  tree: Tree | null = null
 
   constructor(
     public top: Part,

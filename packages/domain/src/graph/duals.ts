@@ -30,9 +30,9 @@ export class Duals {
     return this.clusterOf[vertex] !== NONE
   }
 
-  /** The total dual of the blossoms that hold both vertices. */
+  /** The total dual of the blossoms that hold both vertices, of which one must be in a blossom. */
   sharedBy(u: number, v: number): number {
-    if (!this.isInBlossom(u) || this.clusterOf[u] !== this.clusterOf[v]) return 0
+    if (this.clusterOf[u] !== this.clusterOf[v]) return 0
     const first = Math.min(this.placeOf[u]!, this.placeOf[v]!)
     const last = Math.max(this.placeOf[u]!, this.placeOf[v]!)
     const level = 31 - Math.clz32(last - first)

@@ -14,8 +14,12 @@ export class Shortlists {
     this.partners = new Int32Array(vertexCount * length)
   }
 
+  wants(vertex: number, merit: number): boolean {
+    return merit > this.bar[vertex]!
+  }
+
   offer(vertex: number, partner: number, merit: number): void {
-    if (merit <= this.bar[vertex]!) return
+    if (!this.wants(vertex, merit)) return
     const { merits, partners } = this
     const first = vertex * this.length
     const last = first + this.length - 1
@@ -29,14 +33,24 @@ export class Shortlists {
     this.bar[vertex] = merits[last]!
   }
 
-  /** Visits each listed pair once, even when both vertices list it. */
-  forEachPair(visit: (vertex: number, partner: number) => void): void {
-    this.merits.forEach((merit, place) => {
-      if (merit === 0) return
+  isFull(vertex: number): boolean {
+    return this.bar[vertex]! > 0
+  }
+
+  bestOf(vertex: number): number | undefined {
+    return this.merits[vertex * this.length]! > 0 ? this.partners[vertex * this.length] : undefined
+  }
+
+  /** Each listed pair once, even when both vertices list it. */
+  pairs(): [number, number][] {
+    const pairs: [number, number][] = []
+    for (let place = 0; place < this.merits.length; place++) {
+      if (this.merits[place] === 0) continue
       const vertex = Math.floor(place / this.length)
       const partner = this.partners[place]!
-      if (vertex < partner || !this.has(partner, vertex)) visit(vertex, partner)
-    })
+      if (vertex < partner || !this.has(partner, vertex)) pairs.push([vertex, partner])
+    }
+    return pairs
   }
 
   private has(vertex: number, partner: number): boolean {

@@ -1,9 +1,10 @@
-import { AlternatingTree } from './alternating-tree'
 import { Blossom, expand, Vertex } from './blossom'
+import { Forest } from './forest'
 
 export interface Edge {
-  readonly u: number
-  readonly v: number
+  /** The end whose dual rises to cover the edge. Either end gives the same result, though not as fast. */
+  readonly raised: number
+  readonly other: number
   readonly weight: number
 }
 
@@ -21,15 +22,13 @@ export class SparseMatching {
 
   /** Adds edges and makes the matching the best again. The parts of it that they do not disturb are kept. */
   addEdges(edges: readonly Edge[]): void {
-    for (const { u, v, weight } of edges) {
-      const [raised, other] = [this.vertices[u]!, this.vertices[v]!]
-      connect(raised, other, weight)
-      connect(other, raised, weight)
-      cover(raised, other, weight)
+    for (const edge of edges) {
+      const [raised, other] = [this.vertices[edge.raised]!, this.vertices[edge.other]!]
+      connect(raised, other, edge.weight)
+      connect(other, raised, edge.weight)
+      cover(raised, other, edge.weight)
     }
-    for (const vertex of this.vertices) {
-      if (!vertex.mate && vertex.dualAt() > 0) new AlternatingTree(vertex).search()
-    }
+    new Forest(this.vertices).search()
   }
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { countBits } from '../common/bits'
-import { sharedHours, SLOT_HOURS } from '../profiles/shared-time'
-import { levels } from '../profiles/traits'
+import { sharedQuarters, SLOT_QUARTERS } from '../profiles/shared-time'
+import { levels, SLOT_COUNT } from '../profiles/traits'
 import type { Seat } from './seat'
 
 /** The most that each part adds to a score. */
@@ -14,25 +14,45 @@ export const SCORE_THRESHOLD = 0.3
 export const FULL_POINTS = 1_000_000
 export const THRESHOLD_POINTS = Math.round(SCORE_THRESHOLD * FULL_POINTS)
 
-const AMPLE_HOURS = 3 * SLOT_HOURS
-const WIDEST_LEVEL_GAP = levels.length - 1
+const AMPLE_SLOTS = 3
+const WIDEST_GAP = levels.length - 1
 
-const timePart = (a: Seat, b: Seat) => scoreWeights.time * Math.min(sharedHours(a, b) / AMPLE_HOURS, 1)
+// A run scores millions of pairs. Looking parts up, and rounding without Math.round, avoids branches and is far faster.
+const tabulate = (length: number, partOf: (index: number) => number) =>
+  Float64Array.from({ length }, (_, index) => partOf(index))
+
+const partByQuarters = tabulate(
+  SLOT_COUNT * SLOT_QUARTERS + 1,
+  (quarters) => scoreWeights.time * Math.min(quarters / SLOT_QUARTERS / AMPLE_SLOTS, 1),
+)
+const partByLevels = tabulate(
+  2 * WIDEST_GAP + 1,
+  (difference) => scoreWeights.level * (1 - Math.abs(difference - WIDEST_GAP) / WIDEST_GAP),
+)
+
+const timePart = (a: Seat, b: Seat) => partByQuarters[sharedQuarters(a, b)]!
+
+const levelPart = (a: Seat, b: Seat) => partByLevels[a.levelRank - b.levelRank + WIDEST_GAP]!
 
 function interestsPart(a: Seat, b: Seat): number {
   let shared = countBits(a.interestBits & b.interestBits)
-  if (a.otherInterests.length > 0) shared += a.otherInterests.filter((tag) => b.otherInterests.includes(tag)).length
-  return scoreWeights.interests * (shared / Math.max(a.interestCount + b.interestCount - shared, 1))
+  if (a.otherInterests.length > 0) shared += countCommon(a.otherInterests, b.otherInterests)
+  return scoreWeights.interests * (shared / (a.interestCount + b.interestCount - shared || 1))
 }
 
-const levelPart = (a: Seat, b: Seat) =>
-  scoreWeights.level * (1 - Math.abs(a.levelRank - b.levelRank) / WIDEST_LEVEL_GAP)
+function countCommon(a: readonly string[], b: readonly string[]): number {
+  let count = 0
+  for (const tag of a) if (b.includes(tag)) count++
+  return count
+}
 
-const toPoints = (score: number) => Math.round(score * FULL_POINTS)
+const toPoints = (score: number) => (score * FULL_POINTS + 0.5) | 0
 
-/** The pair's score in points, whether or not the rules allow the pair. */
-export function pointsOf(a: Seat, b: Seat): number {
-  return toPoints(timePart(a, b) + interestsPart(a, b) + levelPart(a, b))
+/** The pair's score in points, whether or not the rules allow the pair. It may be 0 for any score below `needed`. */
+export function pointsOf(a: Seat, b: Seat, needed = 0): number {
+  const withoutTime = interestsPart(a, b) + levelPart(a, b)
+  if (toPoints(withoutTime + scoreWeights.time) < needed) return 0
+  return toPoints(withoutTime + timePart(a, b))
 }
 
 /** The pair's score, from 0 to 1. */

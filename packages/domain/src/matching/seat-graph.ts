@@ -56,8 +56,8 @@ export function seatGraph(seats: readonly Seat[], excludedPairs: Cohort['exclude
     vertexCount: seats.length,
     bicliques: byLanguages(seats).flatMap((biclique) => byMode(biclique, seats)),
     maxWeight: FULL_POINTS,
-    weight(u, v) {
-      const points = pointsOf(seats[u]!, seats[v]!)
+    weight(u, v, needed) {
+      const points = pointsOf(seats[u]!, seats[v]!, needed)
       return points >= THRESHOLD_POINTS ? points : 0
     },
     isExcluded(u, v) {

@@ -10,12 +10,12 @@ export const SLOT_HOURS = 5
 const HOUR = 4
 const DAY = 24 * HOUR
 const WEEK = 7 * DAY
-const SLOT = SLOT_HOURS * HOUR
+export const SLOT_QUARTERS = SLOT_HOURS * HOUR
 const MORNING = 7 * HOUR
 
 const slotIndexes = Array.from({ length: SLOT_COUNT }, (_, slot) => slot)
 const startOfSlot = (slot: number) =>
-  Math.floor(slot / dayParts.length) * DAY + MORNING + (slot % dayParts.length) * SLOT
+  Math.floor(slot / dayParts.length) * DAY + MORNING + (slot % dayParts.length) * SLOT_QUARTERS
 const withinWeek = (quarter: number) => ((quarter % WEEK) + WEEK) % WEEK
 
 /** A week grid, pinned to real time. */
@@ -57,7 +57,7 @@ function findOverlaps(lead: number): Overlap[] {
   for (const own of slotIndexes) {
     for (const other of slotIndexes) {
       const apart = withinWeek(startOfSlot(other) - lead - startOfSlot(own))
-      const quarters = SLOT - Math.min(apart, WEEK - apart)
+      const quarters = SLOT_QUARTERS - Math.min(apart, WEEK - apart)
       if (quarters <= 0) continue
       const turn = (other - own + SLOT_COUNT) % SLOT_COUNT
       const known = overlaps.find((overlap) => overlap.turn === turn && overlap.quarters === quarters)
@@ -70,10 +70,10 @@ function findOverlaps(lead: number): Overlap[] {
 
 const overlapsByLead = Array.from<Overlap[] | undefined>({ length: WEEK })
 
-/** Real hours a week in which both are free. A matching run calls this millions of times. */
-export function sharedHours(a: FreeTime, b: FreeTime): number {
+/** Quarters of an hour a week in which both are free. A matching run calls this millions of times. */
+export function sharedQuarters(a: FreeTime, b: FreeTime): number {
   const lead = b.utcOffset - a.utcOffset
-  if (lead === 0) return countBits(a.freeSlots & b.freeSlots) * SLOT_HOURS
+  if (lead === 0) return countBits(a.freeSlots & b.freeSlots) * SLOT_QUARTERS
   const overlaps = (overlapsByLead[lead + WEEK / 2] ??= findOverlaps(lead))
   let shared = 0
   for (let i = 0; i < overlaps.length; i++) {
@@ -81,17 +81,20 @@ export function sharedHours(a: FreeTime, b: FreeTime): number {
     const turned = (b.freeSlots >> turn) | (b.freeSlots << (SLOT_COUNT - turn))
     shared += quarters * countBits(a.freeSlots & slots & turned)
   }
-  return shared / HOUR
+  return shared
 }
 
+/** Real hours a week in which both are free. */
+export const sharedHours = (a: FreeTime, b: FreeTime): number => sharedQuarters(a, b) / HOUR
+
 /** For each quarter of the viewer's week, whether both are free. */
-function sharedQuarters(a: FreeTime, b: FreeTime, viewerZone: string, at: Date): boolean[] {
+function sharedWeek(a: FreeTime, b: FreeTime, viewerZone: string, at: Date): boolean[] {
   const viewerOffset = utcOffsetOf(viewerZone, at)
   const freePeople = new Uint8Array(WEEK)
   for (const { freeSlots, utcOffset } of [a, b]) {
     for (const slot of slotIndexes.filter((slot) => freeSlots & (1 << slot))) {
       const start = startOfSlot(slot) - utcOffset + viewerOffset
-      for (let quarter = start; quarter < start + SLOT; quarter++) freePeople[withinWeek(quarter)]!++
+      for (let quarter = start; quarter < start + SLOT_QUARTERS; quarter++) freePeople[withinWeek(quarter)]!++
     }
   }
   return Array.from(freePeople, (count) => count === 2)
@@ -99,8 +102,10 @@ function sharedQuarters(a: FreeTime, b: FreeTime, viewerZone: string, at: Date):
 
 /** The slots of the viewer's week grid that hold any shared time. The viewer's night is in no slot. */
 export function sharedSlots(a: FreeTime, b: FreeTime, viewerZone: string, at: Date): Availability {
-  const shared = sharedQuarters(a, b, viewerZone, at)
-  return slotIndexes.map(startOfSlot).map((start) => (shared.slice(start, start + SLOT).includes(true) ? 1 : 0))
+  const shared = sharedWeek(a, b, viewerZone, at)
+  return slotIndexes
+    .map(startOfSlot)
+    .map((start) => (shared.slice(start, start + SLOT_QUARTERS).includes(true) ? 1 : 0))
 }
 
 export const TimeRange = z.object({
@@ -116,7 +121,7 @@ const clockTime = (quarter: number) =>
 
 /** The shared time on the viewer's clock, from Monday on, with neighbouring slots joined. */
 export function sharedRanges(a: FreeTime, b: FreeTime, viewerZone: string, at: Date): TimeRange[] {
-  const shared = sharedQuarters(a, b, viewerZone, at)
+  const shared = sharedWeek(a, b, viewerZone, at)
   return shared.flatMap((isShared, start) => {
     if (!isShared || shared[withinWeek(start - 1)]) return []
     let end = start
