@@ -1,7 +1,27 @@
 import type { matchingRoutes } from '@tandem/domain/matching/contract'
+import { listActiveTandems } from '../../services/matching/active-tandems'
+import { languageBalance } from '../../services/matching/balance'
+import { getSeat, listCandidates, pairByHand } from '../../services/matching/by-hand'
+import { confirmClearProposals, confirmProposals, rejectProposals } from '../../services/matching/decide'
 import { diagnoseLearner } from '../../services/matching/diagnosis'
+import { countMatching, listProposals, listUnmatched } from '../../services/matching/lists'
+import { latestRun, queueRun } from '../../services/matching/runs'
 import type { RouteHandlers } from '../handlers'
 
 export const matchingHandlers: RouteHandlers<typeof matchingRoutes> = {
   getMyDiagnoses: async ({ actor }) => ({ items: await diagnoseLearner(actor.id) }),
+  startMatchingRun: ({ actor }) => queueRun(actor.universityId),
+  getLatestRun: async ({ actor }) => ({ run: await latestRun(actor.universityId) }),
+  getMatchingCounts: ({ actor, input }) => countMatching(actor, input.language),
+  listProposals: ({ actor, input }) => listProposals(actor, input),
+  confirmProposals: ({ actor, input }) => confirmProposals(actor, input.proposalIds),
+  confirmClearProposals: ({ actor, input }) => confirmClearProposals(actor, input),
+  rejectProposals: ({ actor, input }) => rejectProposals(actor, input.proposalIds),
+  listUnmatched: ({ actor, input }) => listUnmatched(actor, input),
+  getSeat: ({ actor, input }) => getSeat(actor, { userId: input.learnerId, language: input.language }),
+  listCandidates: ({ actor, input }) =>
+    listCandidates(actor, { userId: input.learnerId, language: input.language }, input),
+  pairByHand: async ({ actor, input }) => ({ tandemId: await pairByHand(actor, input) }),
+  getLanguageBalance: async ({ actor }) => ({ items: await languageBalance(actor.universityId) }),
+  listActiveTandems: ({ actor, input }) => listActiveTandems(actor, input),
 }

@@ -15,9 +15,14 @@ export class Network {
     return this.seatsByLearner.get(userId)?.find((state) => state.language === language)
   }
 
-  /** The seats of each learner. */
-  learners(): SeatState[][] {
-    return [...this.seatsByLearner.values()]
+  filter(isWanted: (state: SeatState) => boolean): SeatState[] {
+    const found: SeatState[] = []
+    for (const states of this.seatsByLearner.values()) for (const state of states) if (isWanted(state)) found.push(state)
+    return found
+  }
+
+  waitingAt(universityId: string): SeatState[] {
+    return this.filter(({ isWaiting, seat }) => isWaiting && seat.universityId === universityId)
   }
 
   /** The seats of a language's native speakers, by the language that they learn. */

@@ -13,7 +13,7 @@ export const keyOf = ({ userId, language }: SeatId) => `${userId} ${language}`
 
 /** A seat as the rules need it, with where it stands. It is open while it waits and is in no proposal. */
 export interface SeatState extends SeatId, OtherSeat {
-  learner: MatchLearner & { universityId: string; interests: Interest[] }
+  learner: Omit<MatchLearner, 'interests'> & { universityId: string; interests: Interest[] }
   target: MatchTarget
   isActive: boolean
   hasTandem: boolean

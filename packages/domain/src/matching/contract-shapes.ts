@@ -1,9 +1,134 @@
 import { z } from 'zod'
 import { Language } from '../common/languages'
-import { Diagnosis } from './diagnosis'
+import { Id, Instant } from '../common/values'
+import { Availability, Interest, Level, Mode } from '../profiles/traits'
+import { Diagnosis, UnmatchedCause } from './diagnosis'
+import { ForbiddenReason, PairWarning } from './rules'
+import { ScoreParts } from './score'
 
 export const SeatDiagnosis = Diagnosis.extend({
   language: Language,
   isProposed: z.boolean().describe('A partner has been proposed, and a coordinator has yet to confirm.'),
 })
 export type SeatDiagnosis = z.infer<typeof SeatDiagnosis>
+
+/** All that a coordinator learns of a learner who may be another university's. */
+export const Member = z.object({
+  id: Id,
+  displayName: z.string(),
+  universityName: z.string(),
+  isOwn: z.boolean().describe("Of the coordinator's university."),
+  language: Language.describe('The language being learned.'),
+})
+export type Member = z.infer<typeof Member>
+
+export const SeatHolder = Member.extend({ level: Level, nativeLanguages: z.array(Language) })
+export type SeatHolder = z.infer<typeof SeatHolder>
+
+/** Why two seats suit each other, and how well. */
+export const Fit = z.object({
+  score: z.number(),
+  parts: ScoreParts,
+  mode: Mode,
+  sharedInterests: z.array(Interest),
+  sharedHours: z.number().describe('A week.'),
+  sharedSlots: Availability.describe("The time in common, on the clock of the coordinator's university."),
+  warnings: z.array(PairWarning),
+})
+export type Fit = z.infer<typeof Fit>
+
+export const Proposal = Fit.extend({
+  id: Id,
+  status: z.literal('proposed'),
+  learners: z.array(SeatHolder).length(2).describe("The coordinator's own learner comes first."),
+  proposedAt: Instant,
+  lapsesAt: Instant,
+})
+export type Proposal = z.infer<typeof Proposal>
+
+/** Why a pair cannot be made, or why a proposal is no longer open. */
+export const Obstacle = z.enum([
+  ...ForbiddenReason.options,
+  'inactive',
+  'has_tandem',
+  'not_looking',
+  'low_score',
+  'ended',
+  'rejected',
+  'expired',
+  'replaced',
+  'confirmed',
+])
+export type Obstacle = z.infer<typeof Obstacle>
+
+export const Decided = z.object({
+  done: z.number().describe('How many proposals the decision applied to.'),
+  refused: z.array(z.object({ proposalId: Id, names: z.array(z.string()), reason: Obstacle, message: z.string() })),
+})
+export type Decided = z.infer<typeof Decided>
+
+export const GivenUp = z
+  .object({
+    score: z.number(),
+    partnerName: z.string().nullable().describe("Null when neither learner is of the coordinator's university."),
+  })
+  .describe('The proposal that would lapse if this seat were paired with someone else.')
+export type GivenUp = z.infer<typeof GivenUp>
+
+export const Candidate = Fit.extend({
+  partner: SeatHolder,
+  isProposed: z.boolean().describe('This very pair is a proposal.'),
+  givesUp: GivenUp.nullable(),
+  history: z.enum(['rejected', 'ended']).nullable().describe('Why a run would not propose this pair.'),
+})
+export type Candidate = z.infer<typeof Candidate>
+
+export const SeatDetail = z.object({
+  learner: SeatHolder,
+  hasTandem: z.boolean(),
+  diagnosis: SeatDiagnosis.nullable().describe('Null unless the learner is waiting for a partner.'),
+  givesUp: GivenUp.nullable(),
+})
+export type SeatDetail = z.infer<typeof SeatDetail>
+
+export const UnmatchedSeat = z.object({ learner: SeatHolder, waitingSince: Instant, cause: UnmatchedCause })
+export type UnmatchedSeat = z.infer<typeof UnmatchedSeat>
+
+export const ActiveTandem = z.object({
+  id: Id,
+  learners: z.array(Member).length(2),
+  mode: Mode,
+  startedAt: Instant,
+  messageCount: z.number(),
+  lastActivityAt: Instant.describe('The start, while there is no message.'),
+})
+export type ActiveTandem = z.infer<typeof ActiveTandem>
+
+export const LanguageBalance = z.object({
+  language: Language,
+  learners: z.number().describe("The university's learners who are waiting for a partner in it."),
+  ownSpeakers: z.number().describe('Native speakers here who are waiting for a partner.'),
+  partnerSpeakers: z
+    .number()
+    .describe('Those waiting at partner universities who meet online, and learn a language that these learners speak.'),
+  shortage: z.number().describe('How many more speakers it would take, at the least.'),
+  offered: z.array(Language).describe('What these learners can teach, most common first.'),
+})
+export type LanguageBalance = z.infer<typeof LanguageBalance>
+
+export const RunSummary = z.object({
+  pairs: z.number(),
+  withPartner: z.number().describe("The university's waiting learners who are in a proposal."),
+  left: z.number().describe('Those who are in none.'),
+})
+export type RunSummary = z.infer<typeof RunSummary>
+
+export const Run = z.object({
+  id: Id,
+  status: z.enum(['queued', 'running', 'done', 'failed']),
+  progress: z.number().describe('From 0 to 1.'),
+  summary: RunSummary.nullable(),
+  startedAt: Instant,
+  finishedAt: Instant.nullable(),
+})
+export type Run = z.infer<typeof Run>

@@ -1,16 +1,151 @@
 import { z } from 'zod'
 import { route } from '../api/declare'
-import { Nothing } from '../common/values'
-import { SeatDiagnosis } from './contract-shapes'
+import { Language } from '../common/languages'
+import { PageRequest, pageOf } from '../common/paging'
+import { optionalText } from '../common/text'
+import { BULK_LIMIT, Id, IdList, Instant, Nothing } from '../common/values'
+import {
+  ActiveTandem,
+  Candidate,
+  Decided,
+  LanguageBalance,
+  Proposal,
+  Run,
+  SeatDetail,
+  SeatDiagnosis,
+  UnmatchedSeat,
+} from './contract-shapes'
+
+const LanguageFilter = z.object({ language: Language.optional() })
+export const MatchingFilter = PageRequest.extend(LanguageFilter.shape)
+export type MatchingFilter = z.infer<typeof MatchingFilter>
+
+export const TandemFilter = MatchingFilter.extend({ search: optionalText('The search', 100).optional() })
+export type TandemFilter = z.infer<typeof TandemFilter>
+
+export const ClearProposals = LanguageFilter.extend({
+  proposedBy: Instant.optional().describe('Leaves out proposals made later, which the coordinator has not seen.'),
+})
+export type ClearProposals = z.infer<typeof ClearProposals>
+
+const OneSeat = z.object({ learnerId: Id, language: Language })
+
+export const HandPair = OneSeat.extend({ partnerId: Id, partnerLanguage: Language })
+export type HandPair = z.infer<typeof HandPair>
+
+const read = { method: 'get', access: 'coordinator', topics: ['matching'] } as const
+const pairing = {
+  method: 'post',
+  access: 'coordinator',
+  topics: ['matching', 'tandems', 'learners', 'support'],
+} as const
 
 export const matchingRoutes = {
   getMyDiagnoses: route({
+    ...read,
     summary: 'Why the learner has no partner yet, for each language in which they are waiting',
-    method: 'get',
     path: '/me/diagnoses',
     access: 'activeLearner',
-    topics: ['matching'],
     input: Nothing,
     output: z.object({ items: z.array(SeatDiagnosis) }),
+  }),
+  startMatchingRun: route({
+    summary: "Queue a matching run for the university's learners, or join the one under way",
+    method: 'post',
+    path: '/matching/runs',
+    access: 'coordinator',
+    topics: ['matching'],
+    input: Nothing,
+    output: Run,
+  }),
+  getLatestRun: route({
+    ...read,
+    summary: "The university's latest matching run, with its progress or its summary",
+    path: '/matching/runs/latest',
+    input: Nothing,
+    output: z.object({ run: Run.nullable() }),
+  }),
+  getMatchingCounts: route({
+    ...read,
+    summary: "Counts of the university's proposals and unmatched seats",
+    path: '/matching/counts',
+    input: LanguageFilter,
+    output: z.object({
+      proposals: z.number(),
+      withoutWarning: z.number(),
+      lastProposedAt: Instant.nullable(),
+      unmatched: z.number().describe('Open seats that are in no proposal.'),
+    }),
+  }),
+  listProposals: route({
+    ...read,
+    summary: "Proposed pairs that include one of the university's learners, best first",
+    path: '/matching/proposals',
+    input: MatchingFilter,
+    output: pageOf(Proposal),
+  }),
+  confirmProposals: route({
+    ...pairing,
+    summary: 'Start a tandem for each proposal that still passes the rules, and say why not for the others',
+    path: '/matching/proposals/confirm',
+    input: z.object({ proposalIds: IdList }),
+    output: Decided,
+  }),
+  confirmClearProposals: route({
+    ...pairing,
+    summary: `Confirm up to ${BULK_LIMIT} proposals that have no warning; repeat while any remain`,
+    path: '/matching/proposals/confirm-clear',
+    input: ClearProposals,
+    output: Decided.extend({ remaining: z.number() }),
+  }),
+  rejectProposals: route({
+    ...pairing,
+    summary: 'Reject proposals, so that no run proposes those pairs again',
+    path: '/matching/proposals/reject',
+    input: z.object({ proposalIds: IdList }),
+    output: Decided,
+  }),
+  listUnmatched: route({
+    ...read,
+    summary: "The university's open seats that are in no proposal, longest wait first",
+    path: '/matching/unmatched',
+    input: MatchingFilter,
+    output: pageOf(UnmatchedSeat),
+  }),
+  getSeat: route({
+    ...read,
+    summary: 'Where one learner stands in one language',
+    path: '/matching/seats/:learnerId/:language',
+    input: OneSeat,
+    output: SeatDetail,
+  }),
+  listCandidates: route({
+    ...read,
+    summary: 'Everyone with whom this seat may be paired by hand, best first',
+    path: '/matching/seats/:learnerId/:language/candidates',
+    input: PageRequest.extend(OneSeat.shape),
+    output: pageOf(Candidate),
+  }),
+  pairByHand: route({
+    ...pairing,
+    summary: "Start a tandem for one of the university's learners, whatever the score",
+    path: '/matching/pairs',
+    input: HandPair,
+    output: z.object({ tandemId: Id }),
+  }),
+  getLanguageBalance: route({
+    ...read,
+    summary: 'Supply and demand by language, greatest shortage first',
+    path: '/matching/languages',
+    input: Nothing,
+    output: z.object({ items: z.array(LanguageBalance) }),
+  }),
+  listActiveTandems: route({
+    ...read,
+    summary: "Active tandems of the university's learners, longest silent first",
+    path: '/tandems',
+    topics: ['tandems'],
+    input: TandemFilter,
+    output: pageOf(ActiveTandem),
   }),
 }

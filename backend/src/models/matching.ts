@@ -1,0 +1,42 @@
+import type { Obstacle, Run, RunSummary } from '@tandem/domain/matching/contract-shapes'
+import { column, defineTable } from '../lib/database/table'
+
+export const RunRow = defineTable('matchingRuns', {
+  id: column.id(),
+  universityId: column.text(),
+  status: column.text<Run['status']>().default('queued'),
+  /** The university, until the run has finished. Being unique, it allows each university one such run. */
+  unfinishedFor: column.text().nullable(),
+  /** True or null. Being unique, it allows one running run in the whole installation. */
+  hasLease: column.flag().nullable(),
+  leaseEndsAt: column.instant().nullable(),
+  /** Also tells the lease's holder from a server that held it before. */
+  attempts: column.number().default(0),
+  progress: column.number().default(0),
+  summary: column.json<RunSummary>().nullable(),
+  createdAt: column.createdAt(),
+  finishedAt: column.instant().nullable(),
+})
+export type RunRow = InstanceType<typeof RunRow>
+
+/** While it is open, its two seats are in `proposedSeats`, whose key allows a seat one proposal. */
+export const ProposalRow = defineTable('proposals', {
+  id: column.id(),
+  learnerAId: column.text(),
+  learnerBId: column.text(),
+  universityAId: column.text(),
+  universityBId: column.text(),
+  languageA: column.text(),
+  languageB: column.text(),
+  score: column.number(),
+  hasWarning: column.flag(),
+  /** Null while open. A closed proposal is kept a while, to tell a late confirmation why not. */
+  closedBecause: column.text<Obstacle>().nullable(),
+  proposedAt: column.createdAt(),
+})
+export type ProposalRow = InstanceType<typeof ProposalRow>
+
+export const RejectedPairRow = defineTable('rejectedPairs', {
+  learnerAId: column.text().key(),
+  learnerBId: column.text().key(),
+})

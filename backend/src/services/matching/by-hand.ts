@@ -1,0 +1,97 @@
+import { languageName } from '@tandem/domain/common/languages'
+import type { Page, PageRequest } from '@tandem/domain/common/paging'
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { HandPair } from '@tandem/domain/matching/contract'
+import type { Candidate, GivenUp, SeatDetail } from '@tandem/domain/matching/contract-shapes'
+import { pointsOf } from '@tandem/domain/matching/score'
+import type { Actor } from '../../lib/actor'
+import { byId } from '../../lib/collections'
+import { positionOf, toPage } from '../../lib/database/paging'
+import { transaction } from '../../lib/database/transaction'
+import { ProposalRow } from '../../models/matching'
+import { lockUsers } from '../accounts/users'
+import { requireOwnLearner } from '../learners/directory'
+import { startTandems } from '../tandems/start'
+import { barsOf } from './bars'
+import { checkPairs, learnerIdsOf, obstacleByHand, obstacleMessages, seatsOfPair, tandemColumns } from './check'
+import { diagnoseSeats } from './diagnosis'
+import { currentNetwork } from './network-view'
+import { presenterFor } from './present'
+import { keyOf, readSeatStates, type SeatId, type SeatState } from './seat-states'
+
+async function requireOwnSeat(coordinator: Actor, { userId, language }: SeatId): Promise<SeatState> {
+  await requireOwnLearner(coordinator, userId)
+  const state = (await readSeatStates([userId])).find((seat) => seat.language === language)
+  if (!state) throw new Refusal('not_found', `This learner is not learning ${languageName(language)}.`)
+  return state
+}
+
+/** A presenter that also tells which proposal each of these seats would give up. */
+async function presenterWithProposals(coordinator: Actor, states: SeatState[]) {
+  const proposals = await ProposalRow.findAll({ where: { id: states.flatMap(({ proposalId }) => proposalId ?? []) } })
+  const present = await presenterFor(coordinator, [...states.map(({ userId }) => userId), ...learnerIdsOf(proposals)])
+  const proposalById = byId(proposals)
+
+  function givesUp({ userId, proposalId }: SeatState): GivenUp | null {
+    const proposal = proposalId && proposalById.get(proposalId)
+    if (!proposal) return null
+    const members = seatsOfPair(proposal).map(present.member)
+    const partner = members.find(({ id }) => id !== userId)!
+    return { score: proposal.score, partnerName: members.some(({ isOwn }) => isOwn) ? partner.displayName : null }
+  }
+  return { ...present, givesUp }
+}
+
+export async function getSeat(coordinator: Actor, seat: SeatId): Promise<SeatDetail> {
+  const state = await requireOwnSeat(coordinator, seat)
+  const present = await presenterWithProposals(coordinator, [state])
+  const [diagnosis = null] = await diagnoseSeats([seat])
+  return { learner: present.holder(state), hasTandem: state.hasTandem, diagnosis, givesUp: present.givesUp(state) }
+}
+
+type Rank = [points: number, key: string]
+const compareRanks = ([pointsA, keyA]: Rank, [pointsB, keyB]: Rank) =>
+  pointsB - pointsA || Number(keyA > keyB) - Number(keyA < keyB)
+
+export async function listCandidates(coordinator: Actor, seat: SeatId, request: PageRequest): Promise<Page<Candidate>> {
+  const own = await requireOwnSeat(coordinator, seat)
+  const bars = (await barsOf([own.userId])).get(own.userId)
+  const after = request.cursor ? (positionOf(request.cursor, 2) as Rank) : undefined
+  const ranked = (await currentNetwork())
+    .reciprocalTo(own)
+    .flatMap(({ open, taken }) => [...open, ...taken])
+    .filter((other) => !obstacleByHand(own, other, bars?.get(other.userId)))
+    .map((other) => ({ other, rank: [pointsOf(own.seat, other.seat), keyOf(other)] as Rank }))
+    .filter(({ rank }) => !after || compareRanks(rank, after) > 0)
+    .sort((a, b) => compareRanks(a.rank, b.rank))
+  const page = toPage(ranked, request.limit, ({ rank }) => rank)
+
+  const others = page.items.map(({ other }) => other)
+  const present = await presenterWithProposals(coordinator, others)
+  const items = others.map((other): Candidate => {
+    const isProposed = own.proposalId !== null && own.proposalId === other.proposalId
+    const bar = bars?.get(other.userId)
+    return {
+      ...present.fit(own, other),
+      partner: present.holder(other),
+      isProposed,
+      givesUp: isProposed ? null : present.givesUp(other),
+      history: bar === 'rejected' || bar === 'ended' ? bar : null,
+    }
+  })
+  return { ...page, items }
+}
+
+/** Starts a tandem, and gives its id. Any other proposal for its seats lapses. */
+export function pairByHand(coordinator: Actor, chosen: HandPair): Promise<string> {
+  const { learnerId, language, partnerId, partnerLanguage } = chosen
+  return transaction(async () => {
+    await requireOwnLearner(coordinator, learnerId)
+    await lockUsers([learnerId, partnerId])
+    const pair = { learnerAId: learnerId, languageA: language, learnerBId: partnerId, languageB: partnerLanguage }
+    const { allowed, refused } = await checkPairs([pair], obstacleByHand)
+    if (refused[0]) throw new Refusal('conflict', obstacleMessages[refused[0].obstacle])
+    const [tandem] = await startTandems(allowed.map(tandemColumns))
+    return tandem!.id
+  })
+}

@@ -1,0 +1,103 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { BULK_LIMIT } from '@tandem/domain/common/values'
+import type { ClearProposals } from '@tandem/domain/matching/contract'
+import type { Decided } from '@tandem/domain/matching/contract-shapes'
+import { Op } from 'sequelize'
+import type { Actor } from '../../lib/actor'
+import { byId } from '../../lib/collections'
+import { transaction } from '../../lib/database/transaction'
+import { ProposalRow, RejectedPairRow } from '../../models/matching'
+import { lockUsers } from '../accounts/users'
+import { withLearnerOf } from '../tandems/members'
+import { startTandems } from '../tandems/start'
+import { inBatches } from './batches'
+import { checkPairs, learnerIdsOf, obstacleMessages, proposalColumns, type Refused, tandemColumns } from './check'
+import { closeProposals, hasExpired, lapseProposals, openAt, openProposalsOf, reviewProposals } from './proposals'
+
+/** Starting a tandem costs several writes, so these transactions are smaller than a run's. */
+const DECISION_BATCH = 25
+
+type Decision = (open: ProposalRow[]) => Promise<{ done: number; refused: Refused<ProposalRow>[] }>
+
+/** Applies a decision to those of the proposals that are still open once their learners are locked. */
+function decideLocked(batch: ProposalRow[], decision: Decision): Promise<Decided> {
+  return transaction(async () => {
+    const learners = byId(await lockUsers(learnerIdsOf(batch)))
+    const proposals = await ProposalRow.findAll({ where: { id: batch.map(({ id }) => id) }, lock: true })
+    const late = proposals.flatMap((pair) => {
+      const obstacle = pair.closedBecause ?? (hasExpired(pair) && 'expired')
+      return obstacle ? [{ pair, obstacle }] : []
+    })
+    const outcome = await decision(proposals.filter((proposal) => !late.some(({ pair }) => pair === proposal)))
+    const refused = [...late, ...outcome.refused]
+    await lapseProposals(refused.filter(({ pair }) => !pair.closedBecause))
+    return {
+      done: outcome.done,
+      refused: refused.map(({ pair, obstacle }) => ({
+        proposalId: pair.id,
+        names: learnerIdsOf([pair]).map((id) => learners.get(id)!.displayName),
+        reason: obstacle,
+        message: obstacleMessages[obstacle],
+      })),
+    }
+  })
+}
+
+async function decide(proposals: ProposalRow[], decision: Decision): Promise<Decided> {
+  const outcomes = await inBatches(proposals, DECISION_BATCH, (batch) => decideLocked(batch, decision))
+  return {
+    done: outcomes.reduce((sum, { done }) => sum + done, 0),
+    refused: outcomes.flatMap(({ refused }) => refused),
+  }
+}
+
+const confirmation =
+  ({ despiteWarnings }: { despiteWarnings: boolean }): Decision =>
+  async (open) => {
+    const { allowed, refused } = await checkPairs(open)
+    const held = despiteWarnings ? [] : allowed.filter((checked) => proposalColumns(checked).hasWarning)
+    await reviewProposals(held.map(({ pair }) => pair))
+    const confirmed = allowed.filter((checked) => !held.includes(checked))
+    await closeProposals(
+      confirmed.map(({ pair }) => pair),
+      'confirmed',
+    )
+    if (confirmed.length > 0) await startTandems(confirmed.map(tandemColumns))
+    return { done: confirmed.length, refused }
+  }
+
+const rejection: Decision = async (open) => {
+  await RejectedPairRow.bulkCreate(
+    open.map(({ learnerAId, learnerBId }) => ({ learnerAId, learnerBId })),
+    { ignoreDuplicates: true },
+  )
+  await closeProposals(open, 'rejected')
+  // Two bilingual learners may have been proposed to each other twice.
+  await reviewProposals(await openProposalsOf(learnerIdsOf(open)))
+  return { done: open.length, refused: [] }
+}
+
+async function requireProposals({ universityId }: Actor, ids: string[]): Promise<ProposalRow[]> {
+  const proposals = await ProposalRow.findAll({ where: { id: ids, ...withLearnerOf(universityId) } })
+  if (proposals.length < new Set(ids).size) throw new Refusal('not_found', 'This proposal was not found.')
+  return proposals
+}
+
+export async function confirmProposals(coordinator: Actor, ids: string[]): Promise<Decided> {
+  return decide(await requireProposals(coordinator, ids), confirmation({ despiteWarnings: true }))
+}
+
+export async function rejectProposals(coordinator: Actor, ids: string[]): Promise<Decided> {
+  return decide(await requireProposals(coordinator, ids), rejection)
+}
+
+export async function confirmClearProposals({ universityId }: Actor, { language, proposedBy }: ClearProposals) {
+  const where = {
+    ...openAt(universityId, language),
+    hasWarning: false,
+    ...(proposedBy && { proposedAt: { [Op.lte]: Date.parse(proposedBy) } }),
+  }
+  const proposals = await ProposalRow.findAll({ where, limit: BULK_LIMIT })
+  const decided = await decide(proposals, confirmation({ despiteWarnings: false }))
+  return { ...decided, remaining: await ProposalRow.count({ where }) }
+}

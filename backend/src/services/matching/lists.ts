@@ -1,0 +1,85 @@
+import type { Page } from '@tandem/domain/common/paging'
+import type { MatchingFilter } from '@tandem/domain/matching/contract'
+import type { Proposal, UnmatchedSeat } from '@tandem/domain/matching/contract-shapes'
+import { literal, Op } from 'sequelize'
+import type { Actor } from '../../lib/actor'
+import { findPage } from '../../lib/database/paging'
+import { toInstant } from '../../lib/time'
+import { ProposalRow } from '../../models/matching'
+import { SeatRow } from '../../models/profile'
+import { checkPairs, learnerIdsOf } from './check'
+import { causesOf } from './diagnosis'
+import { currentNetwork } from './network-view'
+import { ownFirst, presenterFor } from './present'
+import { openAt, PROPOSAL_LIFE_MS } from './proposals'
+
+export async function listProposals(coordinator: Actor, filter: MatchingFilter): Promise<Page<Proposal>> {
+  const page = await findPage(
+    ProposalRow,
+    {
+      where: openAt(coordinator.universityId, filter.language),
+      order: [
+        ['score', 'DESC'],
+        ['id', 'ASC'],
+      ],
+    },
+    filter,
+  )
+  const { allowed } = await checkPairs(page.items)
+  const present = await presenterFor(coordinator, learnerIdsOf(page.items))
+  const items = allowed.map(
+    ({ pair, a, b }): Proposal => ({
+      ...present.fit(a, b),
+      id: pair.id,
+      status: 'proposed',
+      learners: ownFirst([a, b].map(present.holder)),
+      proposedAt: toInstant(pair.proposedAt),
+      lapsesAt: toInstant(pair.proposedAt + PROPOSAL_LIFE_MS),
+    }),
+  )
+  return { ...page, items }
+}
+
+const unmatchedAt = (universityId: string, language?: string) => ({
+  [Op.and]: [
+    { universityId, waitingSince: { [Op.ne]: null }, ...(language && { language }) },
+    literal(`NOT EXISTS (SELECT 1 FROM proposedSeats
+      WHERE proposedSeats.userId = seats.userId AND proposedSeats.language = seats.language)`),
+  ],
+})
+
+export async function listUnmatched(coordinator: Actor, filter: MatchingFilter): Promise<Page<UnmatchedSeat>> {
+  const page = await findPage(
+    SeatRow,
+    {
+      where: unmatchedAt(coordinator.universityId, filter.language),
+      order: [
+        ['waitingSince', 'ASC'],
+        ['userId', 'ASC'],
+        ['language', 'ASC'],
+      ],
+    },
+    filter,
+  )
+  const present = await presenterFor(
+    coordinator,
+    page.items.map(({ userId }) => userId),
+  )
+  const causes = await causesOf(page.items)
+  const network = await currentNetwork()
+  const items = page.items.flatMap((seat, index) => {
+    const [state, cause] = [network.find(seat), causes[index]]
+    return state && cause ? { learner: present.holder(state), waitingSince: toInstant(seat.waitingSince!), cause } : []
+  })
+  return { ...page, items }
+}
+
+export async function countMatching({ universityId }: Actor, language?: string) {
+  const where = openAt(universityId, language)
+  return {
+    proposals: await ProposalRow.count({ where }),
+    withoutWarning: await ProposalRow.count({ where: { ...where, hasWarning: false } }),
+    lastProposedAt: toInstant(await ProposalRow.max<number | null, ProposalRow>('proposedAt', { where })),
+    unmatched: await SeatRow.count({ where: unmatchedAt(universityId, language) }),
+  }
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto'
+import { DAY_MS } from '@tandem/domain/common/values'
+import type { Obstacle } from '@tandem/domain/matching/contract-shapes'
+import { type Attributes, Op } from 'sequelize'
+import { groupBy } from '../../lib/collections'
+import { execute } from '../../lib/database/sql'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
+import { ProposalRow } from '../../models/matching'
+import { lockUsers } from '../accounts/users'
+import { withLearner, withLearnerOf } from '../tandems/members'
+import { inBatches, PAIR_BATCH } from './batches'
+import { logChange } from './changes'
+import { checkPairs, learnerIdsOf, type Pair, proposalColumns, type Refused, seatsOfPair } from './check'
+
+export type StoredProposal = Attributes<ProposalRow>
+
+export const PROPOSAL_LIFE_MS = 14 * DAY_MS
+const CLOSED_KEPT_MS = 30 * DAY_MS
+
+export const hasExpired = ({ proposedAt }: StoredProposal) => proposedAt + PROPOSAL_LIFE_MS <= Date.now()
+
+/** A condition: open proposals that include one of the university's learners. */
+export const openAt = (universityId: string, language?: string) => ({
+  [Op.and]: [
+    { closedBecause: null },
+    withLearnerOf(universityId),
+    language ? { [Op.or]: [{ languageA: language }, { languageB: language }] } : {},
+  ],
+})
+
+export const openProposalsOf = (learnerIds: string[]) =>
+  ProposalRow.findAll({ where: { closedBecause: null, ...withLearner(learnerIds) } })
+
+function announceProposals(proposals: StoredProposal[]): void {
+  const universityIds = new Set(proposals.flatMap(({ universityAId, universityBId }) => [universityAId, universityBId]))
+  const rooms = [...learnerIdsOf(proposals).map(userRoom), ...[...universityIds].map(coordinatorsRoom)]
+  announceChange(rooms, 'matching', 'support')
+}
+
+async function recordChange(proposals: StoredProposal[]): Promise<void> {
+  await logChange(learnerIdsOf(proposals))
+  announceProposals(proposals)
+}
+
+/** Proposes those of the pairs that pass the rules now, and whose seats are both in no other proposal. */
+export function propose(pairs: Pair[]): Promise<void> {
+  return transaction(async () => {
+    await lockUsers(learnerIdsOf(pairs))
+    const free = (await checkPairs(pairs)).allowed.filter(({ a, b }) => a.isOpen && b.isOpen)
+    if (free.length === 0) return
+    const proposals = free.map(
+      (pair): StoredProposal => ({
+        id: randomUUID(),
+        ...proposalColumns(pair),
+        closedBecause: null,
+        proposedAt: Date.now(),
+      }),
+    )
+    await execute(`INSERT INTO proposals (${Object.keys(proposals[0]!).join(', ')}) VALUES :rows`, {
+      rows: proposals.map(Object.values),
+    })
+    await execute('INSERT INTO proposedSeats (userId, language, proposalId) VALUES :rows', {
+      rows: proposals.flatMap((one) => seatsOfPair(one).map(({ userId, language }) => [userId, language, one.id])),
+    })
+    await recordChange(proposals)
+  })
+}
+
+/** Frees the proposals' seats. One that is closed already keeps its first reason. */
+export async function closeProposals(proposals: StoredProposal[], because: Obstacle): Promise<void> {
+  if (proposals.length === 0) return
+  const ids = proposals.map(({ id }) => id)
+  await transaction(async () => {
+    await ProposalRow.update({ closedBecause: because }, { where: { id: ids, closedBecause: null } })
+    await execute('DELETE FROM proposedSeats WHERE proposalId IN (:ids)', { ids })
+    await recordChange(proposals)
+  })
+}
+
+export async function lapseProposals(refused: Refused<StoredProposal>[]): Promise<void> {
+  for (const [obstacle, group] of groupBy(refused, ({ obstacle }) => obstacle)) {
+    await closeProposals(
+      group.map(({ pair }) => pair),
+      obstacle,
+    )
+  }
+}
+
+/** Lapses those of the proposals that now fail a rule, and brings the others' scores and warnings up to date. */
+export async function reviewProposals(proposals: ProposalRow[]): Promise<void> {
+  const { allowed, refused } = await checkPairs(proposals)
+  await lapseProposals(refused)
+  for (const checked of allowed) await checked.pair.update(proposalColumns(checked))
+  announceProposals(proposals)
+}
+
+export async function lapseOldProposals(): Promise<void> {
+  const olderThan = (age: number) => ({ proposedAt: { [Op.lte]: Date.now() - age } })
+  const expired = await ProposalRow.findAll({
+    where: { closedBecause: null, ...olderThan(PROPOSAL_LIFE_MS) },
+    raw: true,
+  })
+  await inBatches(expired, PAIR_BATCH, (batch) => closeProposals(batch, 'expired'))
+  await ProposalRow.destroy({ where: olderThan(PROPOSAL_LIFE_MS + CLOSED_KEPT_MS) })
+}

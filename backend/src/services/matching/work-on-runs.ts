@@ -1,0 +1,31 @@
+import { logFailure } from '../../lib/log'
+import { type Lease, takeLease } from './lease'
+import { lapseOldProposals } from './proposals'
+import { saveRun, summariseRun } from './save-run'
+import { solveRun } from './solve-run'
+
+const RENEW_EVERY_MS = 400
+/** The part of the progress bar that solving fills; saving fills the rest. */
+const SOLVING_SHARE = 0.7
+
+async function perform(lease: Lease): Promise<void> {
+  const renew = () => lease.renew().catch((error: unknown) => logFailure('renewing a matching run', error))
+  const renewing = setInterval(renew, RENEW_EVERY_MS)
+  try {
+    await lapseOldProposals()
+    const pairs = await solveRun(lease.universityId, (solved) => (lease.progress = solved * SOLVING_SHARE))
+    await saveRun(lease, pairs, (saved) => (lease.progress = SOLVING_SHARE + saved * (1 - SOLVING_SHARE)))
+    await lease.finish(await summariseRun(lease.universityId))
+  } catch (error) {
+    logFailure('a matching run', error)
+    await lease.finish()
+  } finally {
+    clearInterval(renewing)
+  }
+}
+
+/** Performs the next queued run, if there is one and no other is under way. */
+export async function workOnRuns(): Promise<void> {
+  const lease = await takeLease()
+  if (lease) await perform(lease)
+}
