@@ -1,10 +1,16 @@
-import { HOUR_MS } from '@tandem/domain/common/values'
+import { HOUR_MS, MINUTE_MS } from '@tandem/domain/common/values'
 import type { Chore } from './lib/chores'
 import { recheckSockets, type SocketServer } from './realtime/sockets'
 import { removeExpiredSessions } from './services/accounts/sessions'
+import { currentNetwork } from './services/matching/network-view'
+import { lapseOldProposals } from './services/matching/proposals'
+import { workOnRuns } from './services/matching/work-on-runs'
 
 export const choresOf = (io: SocketServer): Chore[] => [
   { name: 'removing expired sessions', everyMs: HOUR_MS, run: removeExpiredSessions },
   { name: "rechecking coordinators' sockets", everyMs: 1000, run: () => recheckSockets(io, 'coordinator') },
   { name: "rechecking learners' sockets", everyMs: 15_000, run: () => recheckSockets(io, 'learner') },
+  { name: 'working on matching runs', everyMs: 250, run: workOnRuns },
+  { name: 'lapsing old proposals', everyMs: MINUTE_MS, run: lapseOldProposals },
+  { name: 'keeping the view of the network current', everyMs: 5000, run: currentNetwork },
 ]

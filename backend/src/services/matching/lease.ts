@@ -61,7 +61,8 @@ export async function takeLease(): Promise<Lease | undefined> {
   const unfinished = await RunRow.findAll({ where: { status: ['queued', 'running'] }, order: ['createdAt'] })
   const running = unfinished.find(({ status }) => status === 'running')
   if (running) {
-    if (running.leaseEndsAt! < Date.now()) await new Lease(running.id, running.universityId, running.attempts).revokeIfOver()
+    if (running.leaseEndsAt! < Date.now())
+      await new Lease(running.id, running.universityId, running.attempts).revokeIfOver()
     return undefined
   }
   if (!unfinished[0]) return undefined

@@ -27,16 +27,14 @@ export async function listProposals(coordinator: Actor, filter: MatchingFilter):
   )
   const { allowed } = await checkPairs(page.items)
   const present = await presenterFor(coordinator, learnerIdsOf(page.items))
-  const items = allowed.map(
-    ({ pair, a, b }): Proposal => ({
-      ...present.fit(a, b),
-      id: pair.id,
-      status: 'proposed',
-      learners: ownFirst([a, b].map(present.holder)),
-      proposedAt: toInstant(pair.proposedAt),
-      lapsesAt: toInstant(pair.proposedAt + PROPOSAL_LIFE_MS),
-    }),
-  )
+  const items = allowed.map(({ pair, a, b }): Proposal => ({
+    ...present.fit(a, b),
+    id: pair.id,
+    status: 'proposed',
+    learners: ownFirst([a, b].map(present.holder)),
+    proposedAt: toInstant(pair.proposedAt),
+    lapsesAt: toInstant(pair.proposedAt + PROPOSAL_LIFE_MS),
+  }))
   return { ...page, items }
 }
 

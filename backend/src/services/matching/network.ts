@@ -17,7 +17,8 @@ export class Network {
 
   filter(isWanted: (state: SeatState) => boolean): SeatState[] {
     const found: SeatState[] = []
-    for (const states of this.seatsByLearner.values()) for (const state of states) if (isWanted(state)) found.push(state)
+    for (const states of this.seatsByLearner.values())
+      for (const state of states) if (isWanted(state)) found.push(state)
     return found
   }
 

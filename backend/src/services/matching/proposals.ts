@@ -49,14 +49,12 @@ export function propose(pairs: Pair[]): Promise<void> {
     await lockUsers(learnerIdsOf(pairs))
     const free = (await checkPairs(pairs)).allowed.filter(({ a, b }) => a.isOpen && b.isOpen)
     if (free.length === 0) return
-    const proposals = free.map(
-      (pair): StoredProposal => ({
-        id: randomUUID(),
-        ...proposalColumns(pair),
-        closedBecause: null,
-        proposedAt: Date.now(),
-      }),
-    )
+    const proposals = free.map((pair): StoredProposal => ({
+      id: randomUUID(),
+      ...proposalColumns(pair),
+      closedBecause: null,
+      proposedAt: Date.now(),
+    }))
     await execute(`INSERT INTO proposals (${Object.keys(proposals[0]!).join(', ')}) VALUES :rows`, {
       rows: proposals.map(Object.values),
     })

@@ -5,6 +5,7 @@ import { fold } from '@tandem/domain/common/text'
 import { Op, UniqueConstraintError } from 'sequelize'
 import { findPage } from '../../lib/database/paging'
 import { UniversityRow } from '../../models/university'
+import { followUniversityChange } from '../matching/follow-changes'
 
 export function toUniversity(row: UniversityRow): University {
   const { foldedName, ...university } = row.get({ plain: true })
@@ -29,7 +30,9 @@ export async function addUniversity(fields: UniversityFields): Promise<Universit
 export async function editUniversity(id: string, changes: Partial<UniversityFields>): Promise<University> {
   const row = await UniversityRow.findByPk(id, { rejectOnEmpty: true })
   row.set(changes).set({ foldedName: foldName(row.name) })
-  return toUniversity(await row.save().catch(refuseSecondOfName))
+  await row.save().catch(refuseSecondOfName)
+  await followUniversityChange(id)
+  return toUniversity(row)
 }
 
 export async function findUniversity(idOrName: string): Promise<University> {
