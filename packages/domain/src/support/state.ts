@@ -1,0 +1,52 @@
+import { formatInTimeZone } from 'date-fns-tz'
+import type { Side } from '../conversations/message'
+import type { ThreadState } from './thread'
+
+/** Where a thread stands. Instants are milliseconds since 1970. */
+export interface Standing {
+  state: ThreadState
+  /** The first unanswered message. It outlasts resolving, so that reopening gives the learner their place back. */
+  waitingSince: number | null
+  coordinatorId: string | null
+  followUpOn: string | null
+}
+
+export const untouched: Standing = { state: 'empty', waitingSince: null, coordinatorId: null, followUpOn: null }
+
+export const calendarDateAt = (at: number, timeZone: string) => formatInTimeZone(at, timeZone, 'yyyy-MM-dd')
+
+export const isFollowUpDue = (followUpOn: string | null, today: string) => followUpOn !== null && followUpOn <= today
+
+const followedUp = ({ followUpOn }: Standing, today: string) => (isFollowUpDue(followUpOn, today) ? null : followUpOn)
+
+export const openWaitOf = ({ state, waitingSince }: Standing) => (state === 'waiting' ? waitingSince : null)
+
+export function afterMessage(
+  thread: Standing,
+  { side, senderId, sentAt }: { side: Side; senderId: string; sentAt: number },
+  today: string,
+): Standing {
+  if (side === 'a') return { ...thread, state: 'waiting', waitingSince: openWaitOf(thread) ?? sentAt }
+  return {
+    state: 'answered',
+    waitingSince: null,
+    coordinatorId: thread.coordinatorId ?? senderId,
+    followUpOn: followedUp(thread, today),
+  }
+}
+
+export function resolved(thread: Standing, today: string): Standing {
+  return { ...thread, state: 'resolved', followUpOn: followedUp(thread, today) }
+}
+
+export function reopened(thread: Standing, hasMessages: boolean): Standing {
+  if (thread.waitingSince !== null) return { ...thread, state: 'waiting' }
+  return { ...thread, state: hasMessages ? 'answered' : 'empty' }
+}
+
+const AFTER_ALL_WAITS = 1e14
+
+/** One ascending number orders the inbox: waiting threads by their wait, then the others, latest first. */
+export function placeInInbox(thread: Standing, lastActivityAt: number): number {
+  return openWaitOf(thread) ?? AFTER_ALL_WAITS - lastActivityAt
+}
