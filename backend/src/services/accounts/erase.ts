@@ -6,6 +6,7 @@ import { NotificationRow } from '../../models/notification'
 import { ProfileRow, SeatRow } from '../../models/profile'
 import { ResetCodeRow } from '../../models/user'
 import { forgetInMatching } from '../matching/follow-changes'
+import { releaseThreadsOf } from '../support/standing'
 import { endTandemsOf } from '../tandems/end'
 import { signOutEverywhere } from './sessions'
 import { lockUsers, nameColumns } from './users'
@@ -18,6 +19,7 @@ export function eraseAccount(userId: string): Promise<void> {
     await endTandemsOf([userId], { reason: 'account_deleted' })
     await signOutEverywhere(userId)
     await ConversationRow.destroy({ where: { id: userId } })
+    await releaseThreadsOf(userId)
     const owned = { where: { userId } }
     await SeatRow.destroy(owned)
     await ProfileRow.destroy(owned)

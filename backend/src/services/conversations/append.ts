@@ -7,6 +7,7 @@ import { transaction } from '../../lib/database/transaction'
 import { emitTo } from '../../lib/live'
 import type { StoredMessage } from '../../models/conversation'
 import { notifyEach } from '../notifications/notifier'
+import { recordSupportMessages } from '../support/record-messages'
 import { firstUnreadNotices, saveGrowth, type GrowingConversation } from './growth'
 import { hasExtras, resolveExtras, type Outgoing } from './outgoing'
 import { noSuchConversation, roomsOf, sideOf } from './participants'
@@ -78,6 +79,13 @@ export function appendMessages(group: Outgoing[], sentAt = Date.now()): Promise<
     const grown = [...conversations.values()].filter(({ added }) => added.a + added.b > 0)
     await insertRows('messages', rows)
     await saveGrowth(grown, sentAt)
+    for (const { id, kind, universityId } of grown) {
+      if (kind === 'support')
+        await recordSupportMessages(
+          universityId!,
+          rows.filter((row) => row.conversationId === id),
+        )
+    }
     await notifyEach(grown.flatMap(firstUnreadNotices))
     return results
   })

@@ -6,6 +6,7 @@ import type {
   MessageExtras,
   Side,
 } from '@tandem/domain/conversations/message'
+import { gapMessage } from '@tandem/domain/support/placeholders'
 import type { Actor } from '../../lib/actor'
 import { MessageRow } from '../../models/conversation'
 
@@ -29,7 +30,11 @@ export const hasExtras = ({ correction, attachment, sender }: Outgoing) =>
 export async function resolveExtras(outgoing: Outgoing, side: Side): Promise<MessageExtras | Refusal> {
   const { conversationId, sender, correction, attachment } = outgoing
   const extras: MessageExtras = {}
-  if (sender.role === 'coordinator') extras.senderName = sender.displayName
+  if (sender.role === 'coordinator') {
+    const gaps = gapMessage(outgoing.body)
+    if (gaps) return new Refusal('invalid', gaps, { field: 'body' })
+    extras.senderName = sender.displayName
+  }
   if (correction) {
     const original = await MessageRow.findOne({ where: { conversationId, seq: correction.ofSeq } })
     if (!original || original.side === side)

@@ -3,7 +3,7 @@ import { otherSide } from '@tandem/domain/conversations/message'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { transaction } from '../../lib/database/transaction'
-import { emitTo, userRoom } from '../../lib/live'
+import { announceChange, emitTo, userRoom } from '../../lib/live'
 import { MessageRow } from '../../models/conversation'
 import { markNotificationsRead } from '../notifications/list'
 import { columnsOf, requireSide, roomOf, roomsOf } from './participants'
@@ -24,6 +24,7 @@ export function markRead(actor: Actor, conversationId: string, seq: number): Pro
     if (unread === 0) await markNotificationsRead(actor.id, { conversationId })
     const mark = { conversationId, side, readSeq }
     emitTo([roomOf(conversation, side)], 'conversation:read', { ...mark, unread })
+    if (actor.role === 'coordinator') announceChange([roomOf(conversation, side)], 'support')
     // Nothing of an ended tandem reaches the former partner, who may be suspended or blocked.
     if (!conversation.readOnly) emitTo([roomOf(conversation, otherSide(side))], 'conversation:read', mark)
     return { ...mark, unread }

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { Status } from '../accounts/account'
 import { Language } from '../common/languages'
 import { Id, Instant } from '../common/values'
-import { Diagnosis } from '../matching/diagnosis'
+import { SeatDiagnosis } from '../matching/contract-shapes'
 import { Profile, Target } from '../profiles/profile'
 import { TimeRange } from '../profiles/shared-time'
 import { Interest, Level, Mode } from '../profiles/traits'
@@ -16,7 +16,7 @@ export const EARLIER_TANDEMS_SHOWN = 20
 
 export const TargetContext = Target.extend({
   daysWaiting: z.number().nullable().describe('Whole days for which the seat has been open.'),
-  diagnosis: Diagnosis.nullable().describe('Why the seat has no partner, while it is open.'),
+  diagnosis: SeatDiagnosis.nullable().describe('Why the seat has no partner, while it is open.'),
 })
 export type TargetContext = z.infer<typeof TargetContext>
 

@@ -3,15 +3,10 @@ import type { OwnContext } from './context'
 import { allOf, firstName, timeInWords } from './drafts/wording'
 import type { PlaceholderValues } from './placeholders'
 
-/** Partner, language and level all describe one seat: that of `language` if given, else the first with a tandem. */
-export function placeholderValuesOf(
-  context: OwnContext,
-  coordinator: { displayName: string },
-  language?: string | null,
-): PlaceholderValues {
+/** Partner, language and level all describe one seat: the first with a tandem, or else the first. */
+export function placeholderValuesOf(context: OwnContext, coordinator: { displayName: string }): PlaceholderValues {
   const { targets, tandems } = context
-  const target =
-    targets.find((seat) => seat.language === language) ?? targets.find((seat) => seat.tandemId) ?? targets[0]
+  const target = targets.find((seat) => seat.tandemId) ?? targets[0]
   const tandem = tandems.find(({ id }) => id === target?.tandemId)
   const values: PlaceholderValues = {
     learner: firstName(context),

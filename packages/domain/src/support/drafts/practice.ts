@@ -154,7 +154,9 @@ export function adviceForBeginner(context: OwnContext, target: TargetContext): A
       partner
         ? `Before you meet ${partner}, prepare ten words on one small topic, such as ${topic}. Then take short turns: five minutes in each language. ${partner} is a partner, not a teacher, so a beginners' course or book will help with grammar.`
         : `To get ready, learn to introduce yourself and to ask "How do you say…?" in ${language}. A tandem partner is not a teacher, so a beginners' course or book will help with grammar.`,
-      partner ? 'Which topic would you like to start with?' : 'Do you have a course or book already, or would you like a suggestion?',
+      partner
+        ? 'Which topic would you like to start with?'
+        : 'Do you have a course or book already, or would you like a suggestion?',
     ],
   }
 }

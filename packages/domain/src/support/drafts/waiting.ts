@@ -1,5 +1,6 @@
 import { languageName } from '../../common/languages'
-import type { Diagnosis, HelpfulChange, UnmatchedCause } from '../../matching/diagnosis'
+import type { SeatDiagnosis } from '../../matching/contract-shapes'
+import type { HelpfulChange, UnmatchedCause } from '../../matching/diagnosis'
 import type { OwnContext, TargetContext } from '../context'
 import { daysSince, thresholds } from '../trouble'
 import { allOf, anyOf, capitalised, counted, daysAgo, paragraph, type Advice } from './wording'
@@ -31,7 +32,7 @@ interface Wait {
   language: string
   spoken: string
   inPersonOnly: boolean
-  diagnosis: Diagnosis
+  diagnosis: SeatDiagnosis
 }
 
 /** For each cause: the reason for the coordinator, and the same for the learner. */
@@ -59,7 +60,9 @@ const explanations: Record<UnmatchedCause, (wait: Wait) => [string, string]> = {
     `At the moment, the ${language} speakers who fit you well are not free for a new tandem.`,
   ],
   awaiting_run: ({ language, diagnosis }) => [
-    `${counted(diagnosis.openCandidates, 'free candidate')}: run matching, or pair by hand.`,
+    diagnosis.isProposed
+      ? 'A partner is proposed: confirm or reject the pair under Matching.'
+      : `${counted(diagnosis.openCandidates, 'free candidate')}: run matching, or pair by hand.`,
     `The good news is that your profile fits ${counted(diagnosis.openCandidates, `${language} speaker`)}, so I will look at this in the next round of matching.`,
   ],
 }

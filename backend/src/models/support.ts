@@ -1,0 +1,54 @@
+import type { ThreadState } from '@tandem/domain/support/thread'
+import { column, defineTable } from '../lib/database/table'
+
+/** A thread gets its row, and so its place in the inbox, when someone first writes in it or acts on it. */
+export const ThreadRow = defineTable('supportThreads', {
+  learnerId: column.text().key(),
+  universityId: column.text(),
+  state: column.text<ThreadState>(),
+  waitingSince: column.instant().nullable(),
+  coordinatorId: column.text().nullable(),
+  followUpOn: column.text().nullable(),
+  /** From `placeInInbox`. */
+  place: column.number(),
+})
+export type ThreadRow = InstanceType<typeof ThreadRow>
+
+/** A reply that ended a learner's wait. */
+export const FirstReplyRow = defineTable('firstReplies', {
+  learnerId: column.text().key(),
+  seq: column.number().key(),
+  universityId: column.text(),
+  sentAt: column.instant(),
+  waitedMs: column.number(),
+})
+
+export const NoteRow = defineTable('supportNotes', {
+  id: column.id(),
+  learnerId: column.text(),
+  authorId: column.text(),
+  clientId: column.text(),
+  body: column.text(),
+  afterSeq: column.number(),
+  createdAt: column.createdAt(),
+})
+export type NoteRow = InstanceType<typeof NoteRow>
+
+export const SavedReplyRow = defineTable('savedReplies', {
+  id: column.id(),
+  universityId: column.text(),
+  title: column.text(),
+  body: column.text(),
+  foldedTitle: column.text(),
+  foldedText: column.text(),
+})
+
+export const DismissalRow = defineTable('dismissals', {
+  learnerId: column.text().key(),
+  dismissedAt: column.instant(),
+})
+
+/** Tandems of which a coordinator said "they meet in person". */
+export const InPersonTandemRow = defineTable('inPersonTandems', {
+  tandemId: column.text().key(),
+})

@@ -1,0 +1,53 @@
+import { DAY_MS } from '@tandem/domain/common/values'
+import { RECENT_DAYS } from '@tandem/domain/support/context'
+import type { TandemPulse } from '@tandem/domain/support/trouble'
+import { byId } from '../../lib/collections'
+import { select } from '../../lib/database/sql'
+import { toInstant } from '../../lib/time'
+
+// The one place that says what counts as activity in a tandem. It reads no message's text.
+
+export interface TandemActivity {
+  id: string
+  learnerAId: string
+  startedAt: number
+  meetsInPerson: number
+  lastActiveA: number | null
+  lastActiveB: number | null
+  recentA: number
+  recentB: number
+}
+
+/** By tandem id. Only the recent end of each chat is read, however long the chat is. */
+export async function loadActivity(tandemIds: string[], now: number): Promise<Map<string, TandemActivity>> {
+  if (tandemIds.length === 0) return new Map()
+  const rows = await select<TandemActivity>(
+    `SELECT c.id, MIN(c.learnerAId) AS learnerAId, MIN(t.createdAt) AS startedAt, COUNT(p.tandemId) AS meetsInPerson,
+       MIN(c.lastSentAtA) AS lastActiveA, MIN(c.lastSentAtB) AS lastActiveB,
+       COUNT(CASE m.side WHEN 'a' THEN 1 END) AS recentA, COUNT(CASE m.side WHEN 'b' THEN 1 END) AS recentB
+     FROM conversations c
+     JOIN tandems t ON t.id = c.id
+     LEFT JOIN inPersonTandems p ON p.tandemId = c.id
+     LEFT JOIN messages m ON m.conversationId = c.id AND m.sentAt >= :since AND m.seq > COALESCE(
+       (SELECT seq FROM messages WHERE conversationId = c.id AND sentAt < :since ORDER BY seq DESC LIMIT 1), 0)
+     WHERE c.id IN (:tandemIds) GROUP BY c.id`,
+    { tandemIds, since: now - RECENT_DAYS * DAY_MS },
+  )
+  return byId(rows)
+}
+
+/** The activity from one learner's side. */
+export function pulseOf(activity: TandemActivity, learnerId: string): TandemPulse {
+  const a = { lastActive: activity.lastActiveA, recent: activity.recentA }
+  const b = { lastActive: activity.lastActiveB, recent: activity.recentB }
+  const [own, partner] = learnerId === activity.learnerAId ? [a, b] : [b, a]
+  return {
+    startedAt: toInstant(activity.startedAt),
+    meetsInPerson: activity.meetsInPerson > 0,
+    lastActivityAt: toInstant(Math.max(a.lastActive ?? 0, b.lastActive ?? 0) || null),
+    learnerLastActiveAt: toInstant(own.lastActive),
+    partnerLastActiveAt: toInstant(partner.lastActive),
+    sent: own.recent,
+    received: partner.recent,
+  }
+}

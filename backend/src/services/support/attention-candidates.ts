@@ -1,0 +1,64 @@
+import { DAY_MS } from '@tandem/domain/common/values'
+import type { Contact } from '@tandem/domain/support/attention'
+import { thresholds } from '@tandem/domain/support/trouble'
+import { select } from '../../lib/database/sql'
+
+/** An open seat, or one learner's side of an active tandem, that is old enough to need attention. */
+export interface Candidate extends Contact {
+  since: number
+  learnerId: string
+  tandemId: string | null
+}
+
+export type Place = Pick<Candidate, 'since' | 'learnerId'>
+export const byPlace = (a: Place, b: Place) =>
+  a.since - b.since || Number(a.learnerId > b.learnerId) - Number(a.learnerId < b.learnerId)
+
+const contactColumns = `COALESCE(t.state, 'empty') AS state, d.dismissedAt,
+  CASE WHEN c.lastSeq > 0 THEN c.lastActivityAt END AS lastMessageAt`
+const contactJoins = 'LEFT JOIN supportThreads t ON t.learnerId = c.id LEFT JOIN dismissals d ON d.learnerId = c.id'
+
+export async function loadContact(learnerId: string): Promise<Contact | undefined> {
+  const sql = `SELECT ${contactColumns} FROM conversations c ${contactJoins} WHERE c.id = :learnerId`
+  return (await select<Contact>(sql, { learnerId }))[0]
+}
+
+// Each is read in the order of one index.
+const sources = [
+  {
+    from: 'seats s',
+    where: 's.universityId = :universityId',
+    since: 's.waitingSince',
+    learnerId: 's.userId',
+    tandemId: 'NULL',
+    days: thresholds.unmatchedDays,
+  },
+  ...['A', 'B'].map((side) => ({
+    from: 'tandems s',
+    where: `s.university${side}Id = :universityId AND s.status = 'active'`,
+    since: 's.createdAt',
+    learnerId: `s.learner${side}Id`,
+    tandemId: 's.id',
+    days: thresholds.notStartedDays,
+  })),
+]
+
+/** The next candidates after a place. This only narrows: the domain's rules decide who is listed. */
+export async function findCandidates(universityId: string, after: Place, limit: number, now: number) {
+  const found: Candidate[][] = []
+  for (const { from, where, since, learnerId, tandemId, days } of sources) {
+    const rows = await select<Candidate>(
+      `SELECT ${since} AS since, ${learnerId} AS learnerId, ${tandemId} AS tandemId, ${contactColumns}
+       FROM ${from} LEFT JOIN conversations c ON c.id = ${learnerId} ${contactJoins}
+       WHERE ${where} AND ${since} BETWEEN :since AND :latest AND (${since} > :since OR ${learnerId} > :learnerId)
+         AND (d.dismissedAt IS NULL OR d.dismissedAt <= :rested) AND (c.lastSeq = 0 OR c.lastActivityAt <= :rested)
+       ORDER BY ${since}, ${learnerId} LIMIT :limit`,
+      { ...after, universityId, limit, latest: now - days * DAY_MS, rested: now - thresholds.restDays * DAY_MS },
+    )
+    found.push(rows)
+  }
+  // Past the end of a source that filled its limit, there may be candidates that have not been read.
+  const [end] = found.flatMap((rows) => rows[limit - 1] ?? []).sort(byPlace)
+  const candidates = found.flat().filter((candidate) => !end || byPlace(candidate, end) <= 0)
+  return { candidates: candidates.sort(byPlace), end }
+}

@@ -1,0 +1,79 @@
+import type { Page, PageRequest } from '@tandem/domain/common/paging'
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { AttentionEntry } from '@tandem/domain/support/advice'
+import { concernOf, isLookedAfter } from '@tandem/domain/support/attention'
+import type { Dismissal } from '@tandem/domain/support/contract'
+import { troubleOf } from '@tandem/domain/support/trouble'
+import type { Actor } from '../../lib/actor'
+import { positionOf, toPage } from '../../lib/database/paging'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, coordinatorsRoom } from '../../lib/live'
+import { DismissalRow, InPersonTandemRow } from '../../models/support'
+import { requireSide } from '../conversations/participants'
+import { requireOwnTandem } from '../tandems/members'
+import { loadActivity, pulseOf } from './activity'
+import { findCandidates, type Candidate, type Place } from './attention-candidates'
+import { loadContexts } from './context'
+
+const LARGEST_BATCH = 1000
+
+/** Leaves out whom the rules clear on activity alone, since a whole context costs far more. */
+async function withoutHealthy(candidates: Candidate[], now: number): Promise<Candidate[]> {
+  const unattended = candidates.filter((candidate) => !isLookedAfter(candidate, now))
+  const activity = await loadActivity([...new Set(unattended.flatMap(({ tandemId }) => tandemId ?? []))], now)
+  return unattended.filter(
+    ({ tandemId, learnerId }) => !tandemId || troubleOf(pulseOf(activity.get(tandemId)!, learnerId), now),
+  )
+}
+
+/** A learner with several concerns is listed once, at the place of the first. */
+async function toEntries(candidates: Candidate[], now: number): Promise<(AttentionEntry & Place)[]> {
+  const contexts = await loadContexts([...new Set(candidates.map(({ learnerId }) => learnerId))], now)
+  return [...contexts].flatMap(([learnerId, context]) => {
+    const concern = concernOf(context, now)
+    const isHere = candidates.some((one) => one.learnerId === learnerId && one.since === concern?.since)
+    return isHere ? { ...concern!, learnerId, learner: { id: learnerId, displayName: context.displayName } } : []
+  })
+}
+
+export async function listNeedsAttention(
+  { universityId }: Actor,
+  { cursor, limit }: PageRequest,
+): Promise<Page<AttentionEntry>> {
+  const now = Date.now()
+  const [since, learnerId] = cursor ? positionOf(cursor, 2) : [0, '']
+  let after: Place | undefined = { since: Number(since) || 0, learnerId: String(learnerId) }
+  const entries = new Map<string, AttentionEntry & Place>()
+  const troubled: Candidate[] = []
+  let batchSize = limit + 1
+  while (entries.size <= limit && (after || troubled.length > 0)) {
+    const needed = limit + 1 - entries.size
+    if (after && troubled.length < needed) {
+      const { candidates, end } = await findCandidates(universityId, after, batchSize, now)
+      troubled.push(...(await withoutHealthy(candidates, now)))
+      after = end && { since: end.since, learnerId: end.learnerId }
+      batchSize = Math.min(batchSize * 2, LARGEST_BATCH)
+    } else {
+      for (const entry of await toEntries(troubled.splice(0, needed), now)) entries.set(entry.learnerId, entry)
+    }
+  }
+  return toPage([...entries.values()], limit, (entry) => [entry.since, entry.learnerId])
+}
+
+export function setDismissed(coordinator: Actor, dismissal: Dismissal, isDismissed: boolean): Promise<void> {
+  const { learnerId, meetInPersonTandemId: tandemId } = dismissal
+  return transaction(async () => {
+    await requireSide(coordinator, learnerId, { lock: true })
+    if (tandemId) {
+      const { mode } = await requireOwnTandem(learnerId, tandemId)
+      if (mode === 'online') throw new Refusal('conflict', 'This tandem is online only.')
+      await (isDismissed
+        ? InPersonTandemRow.bulkCreate([{ tandemId }], { ignoreDuplicates: true })
+        : InPersonTandemRow.destroy({ where: { tandemId } }))
+    } else {
+      await DismissalRow.destroy({ where: { learnerId } })
+      if (isDismissed) await DismissalRow.create({ learnerId, dismissedAt: Date.now() })
+    }
+    announceChange([coordinatorsRoom(coordinator.universityId)], 'support')
+  })
+}

@@ -1,0 +1,97 @@
+import type { Profile } from '@tandem/domain/profiles/profile'
+import { freeTimeOf, sharedHours, sharedRanges } from '@tandem/domain/profiles/shared-time'
+import type { LearnerContext, TandemContext } from '@tandem/domain/support/context'
+import { endingFor } from '@tandem/domain/support/ending'
+import { daysSince } from '@tandem/domain/support/trouble'
+import { toInstant } from '../../lib/time'
+import type { TandemRow } from '../../models/tandem'
+import { noSuchConversation } from '../conversations/participants'
+import { partsOf } from '../tandems/members'
+import { pulseOf } from './activity'
+import { loadSources, type Sources } from './context-sources'
+
+function basicsOf(tandem: TandemRow, learnerId: string, { users, universityOf }: Sources) {
+  const { partnerId, learning, teaching } = partsOf(tandem, learnerId)
+  const { displayName, status } = users.get(partnerId)!
+  const partner = { displayName, universityName: status === 'deleted' ? null : universityOf(partnerId).name }
+  return { id: tandem.id, partner, learning, teaching, mode: tandem.mode, startedAt: toInstant(tandem.createdAt) }
+}
+
+const levelIn = ({ targets }: Profile, language: string) =>
+  targets.find((target) => target.language === language)?.level ?? 'A0'
+
+function describeActive(tandem: TandemRow, learnerId: string, sources: Sources): TandemContext | undefined {
+  const { now, profiles, activity, universityOf } = sources
+  const { partnerId } = partsOf(tandem, learnerId)
+  const [own, theirs] = [profiles.get(learnerId), profiles.get(partnerId)]
+  // An account was deleted between two of the reads.
+  if (!own || !theirs) return undefined
+  const basics = basicsOf(tandem, learnerId, sources)
+  const at = new Date(now)
+  const { timeZone } = universityOf(learnerId)
+  const ownTime = freeTimeOf(own.availability, timeZone, at)
+  const theirTime = freeTimeOf(theirs.availability, universityOf(partnerId).timeZone, at)
+  return {
+    ...basics,
+    ...pulseOf(activity.get(tandem.id)!, learnerId),
+    ageDays: daysSince(basics.startedAt, now),
+    level: levelIn(own, basics.learning),
+    partnerLevel: levelIn(theirs, basics.teaching),
+    sharedHours: sharedHours(ownTime, theirTime),
+    sharedTimes: sharedRanges(ownTime, theirTime, timeZone, at),
+    sharedInterests: own.interests.filter((interest) => theirs.interests.includes(interest)),
+  }
+}
+
+function describeEnded(tandem: TandemRow, learnerId: string, sources: Sources) {
+  const { users } = sources
+  const ended = { reason: tandem.endReason!, note: tandem.endNote, endedBy: users.get(tandem.endedById ?? '') ?? null }
+  return {
+    ...basicsOf(tandem, learnerId, sources),
+    endedAt: toInstant(tandem.endedAt!),
+    ending: endingFor(users.get(learnerId)!, partsOf(tandem, learnerId).partnerId, ended),
+  }
+}
+
+function describeLearner(learnerId: string, profile: Profile, sources: Sources): LearnerContext {
+  const { now } = sources
+  const { displayName, email, status, statusReason, createdAt } = sources.users.get(learnerId)!
+  const joinedAt = toInstant(createdAt)
+  const targets = profile.targets.map((target) => ({
+    ...target,
+    daysWaiting: target.waitingSince === null ? null : daysSince(target.waitingSince, now),
+    diagnosis: sources.diagnosisOf(learnerId, target.language),
+  }))
+  const waits = status === 'pending' ? [daysSince(joinedAt, now)] : targets.flatMap((seat) => seat.daysWaiting ?? [])
+  return {
+    ...profile,
+    displayName,
+    email: email ?? '',
+    universityName: sources.universityOf(learnerId).name,
+    status,
+    statusReason,
+    joinedAt,
+    daysWaiting: waits.length > 0 ? Math.max(...waits) : null,
+    targets,
+    tandems: sources.activeTandemsOf(learnerId).flatMap((tandem) => describeActive(tandem, learnerId, sources) ?? []),
+    earlierTandems: sources.endedTandemsOf(learnerId).map((tandem) => describeEnded(tandem, learnerId, sources)),
+  }
+}
+
+/** By learner id. A context is worked out on each read, so it is never out of date. */
+export async function loadContexts(learnerIds: string[], now: number): Promise<Map<string, LearnerContext>> {
+  const contexts = new Map<string, LearnerContext>()
+  if (learnerIds.length === 0) return contexts
+  const sources = await loadSources(learnerIds, now)
+  for (const id of learnerIds) {
+    const profile = sources.profiles.get(id)
+    if (profile) contexts.set(id, describeLearner(id, profile, sources))
+  }
+  return contexts
+}
+
+export async function loadContext(learnerId: string, now: number): Promise<LearnerContext> {
+  const context = (await loadContexts([learnerId], now)).get(learnerId)
+  if (!context) throw noSuchConversation()
+  return context
+}

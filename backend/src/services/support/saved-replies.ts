@@ -1,0 +1,60 @@
+import type { Page, PageRequest } from '@tandem/domain/common/paging'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { fold } from '@tandem/domain/common/text'
+import type { SavedReply, SavedReplyFields } from '@tandem/domain/support/thread'
+import { Op } from 'sequelize'
+import type { Actor } from '../../lib/actor'
+import { findPage } from '../../lib/database/paging'
+import { matchesSearch } from '../../lib/database/sql'
+import { announceChange, coordinatorsRoom } from '../../lib/live'
+import { SavedReplyRow } from '../../models/support'
+import { foldName } from '../universities/universities'
+
+function columnsOf({ title, body }: SavedReplyFields) {
+  return { title, body, foldedTitle: foldName(title), foldedText: fold(`${title} ${body}`) }
+}
+
+const announce = ({ universityId }: Actor) => announceChange([coordinatorsRoom(universityId)], 'savedReplies')
+
+async function requireSavedReply({ universityId }: Actor, id: string) {
+  const reply = await SavedReplyRow.findOne({ where: { id, universityId } })
+  if (!reply) throw new Refusal('not_found', 'This saved reply was not found.')
+  return reply
+}
+
+export function listSavedReplies(
+  { universityId }: Actor,
+  request: PageRequest & { search?: string },
+): Promise<Page<SavedReply>> {
+  const matching = request.search ? [matchesSearch('foldedText', request.search)] : []
+  return findPage(
+    SavedReplyRow,
+    {
+      where: { [Op.and]: [{ universityId }, ...matching] },
+      order: [
+        ['foldedTitle', 'ASC'],
+        ['id', 'ASC'],
+      ],
+    },
+    request,
+  )
+}
+
+export async function addSavedReply(coordinator: Actor, fields: SavedReplyFields): Promise<SavedReply> {
+  const reply = await SavedReplyRow.create({ ...columnsOf(fields), universityId: coordinator.universityId })
+  announce(coordinator)
+  return reply
+}
+
+export async function editSavedReply(coordinator: Actor, id: string, fields: SavedReplyFields): Promise<SavedReply> {
+  const reply = await requireSavedReply(coordinator, id)
+  await reply.update(columnsOf(fields))
+  announce(coordinator)
+  return reply
+}
+
+export async function deleteSavedReply(coordinator: Actor, id: string): Promise<void> {
+  const reply = await requireSavedReply(coordinator, id)
+  await reply.destroy()
+  announce(coordinator)
+}

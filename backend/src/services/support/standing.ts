@@ -1,0 +1,34 @@
+import { placeInInbox, untouched, type Standing } from '@tandem/domain/support/state'
+import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
+import { ThreadRow } from '../../models/support'
+
+interface SupportConversation {
+  id: string
+  universityId: string | null
+  lastActivityAt: number
+}
+
+/** The one way in which a thread changes. The caller holds the lock on its conversation. */
+export async function changeStanding(
+  { id: learnerId, universityId, lastActivityAt }: SupportConversation,
+  change: (thread: Standing) => Standing,
+): Promise<void> {
+  const stored = await ThreadRow.findByPk(learnerId, { lock: true })
+  const row = stored ?? ThreadRow.build({ ...untouched, learnerId, universityId: universityId!, place: 0 })
+  const before = row.get({ plain: true, clone: true })
+  const after = change(before)
+  await row.set({ ...after, place: placeInInbox(after, lastActivityAt) }).save()
+  announceChange([coordinatorsRoom(row.universityId)], 'support')
+  // The learner is told of nothing else, not even that something has changed.
+  if (after.coordinatorId !== before.coordinatorId) announceChange([userRoom(learnerId)], 'support')
+}
+
+/** A removed coordinator's learners go back to everyone. */
+export async function releaseThreadsOf(coordinatorId: string): Promise<void> {
+  const threads = await ThreadRow.findAll({ where: { coordinatorId }, attributes: ['learnerId'] })
+  await ThreadRow.update({ coordinatorId: null }, { where: { coordinatorId } })
+  announceChange(
+    threads.map(({ learnerId }) => userRoom(learnerId)),
+    'support',
+  )
+}
