@@ -1,0 +1,87 @@
+import type { AttentionEntry } from '@tandem/domain/support/advice'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { Icon } from '@/components/Icon'
+import { PagedList } from '@/components/PagedList'
+import { Text } from '@/components/Text'
+import { usePagedRead } from '@/hooks/useApi'
+import { useDismissal } from '../../hooks/useDismissal'
+import { useStepping } from '../../hooks/useStepping'
+import { situationLooks } from '../situationLooks'
+import { LearnerRow } from './LearnerRow'
+
+function AttentionRow({ entry, ...row }: { entry: AttentionEntry; selected: boolean; onPress: () => void }) {
+  const { t } = useTranslation()
+  const { dismiss, meetInPerson, isPending } = useDismissal(entry)
+  const { learner, draft } = entry
+  const name = learner.displayName
+  const { icon, tone } = situationLooks[draft.kind]
+  return (
+    <View className={row.selected ? 'bg-info-soft' : 'bg-transparent'}>
+      <LearnerRow learner={learner} {...row}>
+        <View className="flex-row items-center gap-1.5">
+          <Icon name={icon} size={11} tone={tone} />
+          <Text variant="label" tone={tone} className="shrink text-left">
+            {draft.title}
+          </Text>
+        </View>
+        <Text variant="small" tone="muted" className="text-left">
+          {draft.reason}
+        </Text>
+      </LearnerRow>
+      <View className="-mt-2 flex-row flex-wrap pl-11">
+        <Button
+          variant="ghost"
+          label={t('inbox.attention.dismiss')}
+          aria-label={t('inbox.attention.dismissFor', { name })}
+          disabled={isPending}
+          onPress={dismiss}
+        />
+        {meetInPerson && (
+          <Button
+            variant="ghost"
+            label={t('inbox.attention.meet')}
+            aria-label={t('inbox.attention.meetFor', { name })}
+            disabled={isPending}
+            onPress={meetInPerson}
+          />
+        )}
+      </View>
+    </View>
+  )
+}
+
+interface AttentionListProps {
+  openId: string | undefined
+  onOpen: (learnerId: string, startingDraft?: string) => void
+}
+
+export function AttentionList({ openId, onOpen }: AttentionListProps) {
+  const { t } = useTranslation()
+  const entries = usePagedRead('listNeedsAttention')
+  const ids = entries.items.map(({ learner }) => learner.id)
+  useStepping(ids, openId, onOpen)
+  return (
+    <PagedList
+      query={entries}
+      keyOf={({ learner }) => learner.id}
+      renderItem={(entry) => (
+        <AttentionRow
+          entry={entry}
+          selected={entry.learner.id === openId}
+          onPress={() => onOpen(entry.learner.id, entry.draft.body)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="circle-check"
+          tone="primary"
+          title={t('inbox.empty.attention.title')}
+          message={t('inbox.empty.attention.message')}
+        />
+      }
+    />
+  )
+}

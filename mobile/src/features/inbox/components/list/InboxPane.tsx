@@ -1,0 +1,75 @@
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View, type TextInput } from 'react-native'
+import { IconButton } from '@/components/Button'
+import { Header } from '@/components/Screen'
+import { SearchField } from '@/components/TextField'
+import { useDebounced } from '@/hooks/useDebounced'
+import { useWide } from '@/hooks/useLook'
+import type { InboxView } from '../../hooks/useInboxPlace'
+import { useShortcuts } from '../../hooks/useShortcuts'
+import { hasKeyboard } from '../../keyboard'
+import { SavedRepliesSheet } from '../replies/SavedRepliesSheet'
+import { ShortcutsSheet } from '../ShortcutsSheet'
+import { AttentionList } from './AttentionList'
+import { ThreadList } from './ThreadList'
+import { ViewTiles } from './ViewTiles'
+
+interface InboxPaneProps {
+  view: InboxView
+  openId: string | undefined
+  onShow: (view: InboxView) => void
+  onOpen: (learnerId: string, startingDraft?: string) => void
+}
+
+export function InboxPane({ view, onShow, ...list }: InboxPaneProps) {
+  const { t } = useTranslation()
+  const wide = useWide()
+  const searchField = useRef<TextInput>(null)
+  const [typed, setTyped] = useState('')
+  const settled = useDebounced(typed.trim())
+  const search = typed ? settled : ''
+  const [sheet, setSheet] = useState<'replies' | 'shortcuts'>()
+  const closeSheet = () => setSheet(undefined)
+  useShortcuts({ search: () => searchField.current?.focus(), help: () => setSheet('shortcuts') })
+
+  function show(next: InboxView) {
+    setTyped('')
+    onShow(next)
+  }
+
+  return (
+    <>
+      <Header
+        title={t('inbox.title')}
+        actions={
+          <>
+            <IconButton icon="bookmark" label={t('inbox.replies.manage')} onPress={() => setSheet('replies')} />
+            {hasKeyboard && wide && (
+              <IconButton icon="keyboard" label={t('inbox.shortcuts.title')} onPress={() => setSheet('shortcuts')} />
+            )}
+          </>
+        }
+      />
+      <View className="gap-2 border-b border-line p-2">
+        <SearchField
+          ref={searchField}
+          label={t('inbox.search')}
+          maxLength={100}
+          value={typed}
+          onChangeText={setTyped}
+        />
+        <ViewTiles value={search ? undefined : view} onChange={show} />
+      </View>
+      {search ? (
+        <ThreadList key="search" filter="all" search={search} {...list} />
+      ) : view === 'attention' ? (
+        <AttentionList {...list} />
+      ) : (
+        <ThreadList key={view} filter={view} {...list} />
+      )}
+      {sheet === 'replies' && <SavedRepliesSheet onClose={closeSheet} />}
+      {sheet === 'shortcuts' && <ShortcutsSheet onClose={closeSheet} />}
+    </>
+  )
+}

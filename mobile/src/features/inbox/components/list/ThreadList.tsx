@@ -1,0 +1,40 @@
+import type { InboxFilter } from '@tandem/domain/support/thread'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/EmptyState'
+import { PagedList } from '@/components/PagedList'
+import { usePagedRead } from '@/hooks/useApi'
+import { useStepping } from '../../hooks/useStepping'
+import { asTimePasses } from '../../hooks/useSupportFigures'
+import { ThreadRow } from './ThreadRow'
+
+interface ThreadListProps {
+  filter: InboxFilter
+  search?: string
+  openId: string | undefined
+  onOpen: (learnerId: string) => void
+}
+
+export function ThreadList({ filter, search, openId, onOpen }: ThreadListProps) {
+  const { t } = useTranslation()
+  const threads = usePagedRead('listInbox', { filter, search }, { keepPrevious: true, ...asTimePasses })
+  const ids = threads.items.map(({ learner }) => learner.id)
+  useStepping(ids, openId, onOpen)
+  const emptiness = search ? 'search' : filter
+
+  return (
+    <PagedList
+      query={threads}
+      keyOf={({ learner }) => learner.id}
+      renderItem={(entry) => (
+        <ThreadRow entry={entry} selected={entry.learner.id === openId} onPress={() => onOpen(entry.learner.id)} />
+      )}
+      empty={
+        <EmptyState
+          icon={search ? 'magnifying-glass' : 'inbox'}
+          title={t(`inbox.empty.${emptiness}.title`)}
+          message={t(`inbox.empty.${emptiness}.message`)}
+        />
+      }
+    />
+  )
+}

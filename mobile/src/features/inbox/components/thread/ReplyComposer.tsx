@@ -1,0 +1,37 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { gapMessage } from '@tandem/domain/support/placeholders'
+import type { Person } from '@tandem/domain/support/thread'
+import type { Ref } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
+import type { ComposerHandle } from '@/features/conversation/components/Composer'
+import { MessageComposer } from '@/features/conversation/components/MessageComposer'
+import { useDraft } from '@/features/conversation/hooks/useConversations'
+import { useCrossedMessages } from '../../hooks/useCrossedMessages'
+
+/** Holds a reply back while it has a gap, and once if it crossed with another message. */
+export function ReplyComposer({ ref, learner }: { ref: Ref<ComposerHandle>; learner: Person }) {
+  const { t } = useTranslation()
+  const takeCrossed = useCrossedMessages(learner.id)
+  const gap = gapMessage(useDraft(learner.id))
+
+  function mayBeSent() {
+    if (gap) return false
+    const crossed = takeCrossed()
+    if (!crossed) return true
+    const reason = crossed.senderId === learner.id ? 'learnerWrote' : 'colleagueWrote'
+    throw new Refusal('conflict', t(`inbox.compose.${reason}`, { name: crossed.senderName ?? learner.displayName }))
+  }
+
+  return (
+    <>
+      <Banner tone="danger" message={gap} />
+      <MessageComposer
+        ref={ref}
+        to={{ kind: 'support', id: learner.id }}
+        label={t('inbox.compose.replyTo', { name: learner.displayName })}
+        beforeSend={mayBeSent}
+      />
+    </>
+  )
+}

@@ -1,0 +1,101 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { ThreadDetail } from '@tandem/domain/support/contract'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { QueryState } from '@/components/QueryState'
+import { Header } from '@/components/Screen'
+import { Sheet } from '@/components/Sheet'
+import { MessageList } from '@/features/conversation/components/MessageList'
+import { useRead } from '@/hooks/useApi'
+import { useWide } from '@/hooks/useLook'
+import { useNotes } from '../../hooks/useNotes'
+import { asTimePasses } from '../../hooks/useSupportFigures'
+import { LearnerPanel } from '../context/LearnerPanel'
+import { ThreadHeader } from './ThreadHeader'
+import { WritingDesk } from './WritingDesk'
+
+/** The least width at which the rail, the inbox, a readable thread and the context all fit. */
+const THREE_PANES = 1240
+
+interface ThreadPaneProps {
+  learnerId: string
+  /** Put into the reply, unless one is being written already. */
+  startingDraft: string | undefined
+  onClose: () => void
+}
+
+function Messages({ learnerId, name }: { learnerId: string; name: string }) {
+  const { t } = useTranslation()
+  const notes = useNotes(learnerId)
+  return (
+    <>
+      {notes.failed && (
+        <Banner tone="warning" message={t('inbox.notes.failed')}>
+          <Button variant="outline" label={t('common.retry')} onPress={notes.refetch} />
+        </Banner>
+      )}
+      <MessageList
+        conversationId={learnerId}
+        otherName={name}
+        extras={notes.rows}
+        empty={
+          <EmptyState icon="comment" title={t('inbox.thread.empty', { name })} message={t('inbox.thread.emptyHint')} />
+        }
+      />
+    </>
+  )
+}
+
+function OpenThread({ detail, learnerId, startingDraft, onClose }: ThreadPaneProps & { detail: ThreadDetail }) {
+  const { t } = useTranslation()
+  const contextBeside = useWindowDimensions().width >= THREE_PANES
+  const [contextOpen, setContextOpen] = useState(false)
+  const name = detail.thread.learner.displayName
+  const contextTitle = t('inbox.context.title', { name })
+
+  return (
+    <View className="flex-1 flex-row">
+      <View className="flex-1">
+        <ThreadHeader
+          detail={detail}
+          onClose={onClose}
+          onOpenContext={contextBeside ? undefined : () => setContextOpen(true)}
+        />
+        <Messages learnerId={learnerId} name={name} />
+        <WritingDesk detail={detail} startingDraft={startingDraft} />
+      </View>
+      {contextBeside ? (
+        <View role="region" aria-label={contextTitle} className="w-[300px] border-l border-line bg-surface">
+          <ScrollView tabIndex={0} contentContainerStyle={{ padding: 12, paddingTop: 20 }}>
+            <LearnerPanel detail={detail} />
+          </ScrollView>
+        </View>
+      ) : (
+        <Sheet visible={contextOpen} title={contextTitle} onClose={() => setContextOpen(false)}>
+          <LearnerPanel detail={detail} />
+        </Sheet>
+      )}
+    </View>
+  )
+}
+
+export function ThreadPane(props: ThreadPaneProps) {
+  const { t } = useTranslation()
+  const wide = useWide()
+  const detail = useRead('getSupportThread', { learnerId: props.learnerId }, asTimePasses)
+  // A learner who has deleted their account must not linger on screen.
+  const isGone = detail.error instanceof Refusal && !detail.error.isTemporary
+  if (detail.data && !isGone) return <OpenThread detail={detail.data} {...props} />
+  return (
+    <>
+      {!wide && <Header title={t('inbox.title')} back={props.onClose} />}
+      <View className="flex-1 justify-center p-4">
+        <QueryState query={detail}>{() => null}</QueryState>
+      </View>
+    </>
+  )
+}

@@ -1,0 +1,30 @@
+import { useLocalSearchParams, useRouter } from 'expo-router'
+import { useEffect } from 'react'
+import { BackHandler, Platform } from 'react-native'
+
+/** The inbox's filters and Needs attention, in the order shown. */
+export const inboxViews = ['waiting', 'attention', 'follow_up', 'mine', 'resolved', 'all'] as const
+export type InboxView = (typeof inboxViews)[number]
+
+/** The view and the open thread live in the address, so that other screens can link to them and a reload keeps them. */
+export function useInboxPlace() {
+  const router = useRouter()
+  const { filter, learner } = useLocalSearchParams<{ filter?: string; learner?: string }>()
+
+  useEffect(() => {
+    if (!learner || Platform.OS !== 'android') return
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      router.setParams({ learner: undefined })
+      return true
+    })
+    return () => backButton.remove()
+  }, [learner, router])
+
+  return {
+    view: inboxViews.find((view) => view === filter) ?? 'waiting',
+    learnerId: learner?.toLowerCase() || undefined,
+    show: (view: InboxView) => router.setParams({ filter: view }),
+    open: (learnerId: string) => router.setParams({ learner: learnerId }),
+    close: () => router.setParams({ learner: undefined }),
+  }
+}

@@ -1,0 +1,55 @@
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Avatar } from '@/components/Avatar'
+import { Banner } from '@/components/Banner'
+import { IconTile } from '@/components/Icon'
+import { QueryState } from '@/components/QueryState'
+import { Screen } from '@/components/Screen'
+import { Sheet } from '@/components/Sheet'
+import type { ComposerHandle } from '@/features/conversation/components/Composer'
+import { MessageComposer } from '@/features/conversation/components/MessageComposer'
+import { MessageList } from '@/features/conversation/components/MessageList'
+import { useRead } from '@/hooks/useApi'
+import { useAccount } from '@/hooks/useSession'
+import { ContextCard } from './components/ContextCard'
+import { ReportPointer } from './components/ReportPointer'
+import { ServiceStrip } from './components/ServiceStrip'
+import { StarterTopics } from './components/StarterTopics'
+
+export function SupportScreen() {
+  const { t } = useTranslation()
+  const { id, university } = useAccount()
+  const support = useRead('getMySupport')
+  const composer = useRef<ComposerHandle>(null)
+  const [contextOpen, setContextOpen] = useState(false)
+  const name = support.data?.coordinatorName
+  const pointer = <ReportPointer context={support.data?.context} />
+
+  return (
+    <Screen
+      title={t('support.title')}
+      subtitle={name ? t('support.ownCoordinator', { name }) : university.name}
+      leading={name ? <Avatar name={name} size={44} /> : <IconTile name="life-ring" />}
+      scroll={false}
+      footer={<MessageComposer ref={composer} to={{ kind: 'support', id }} label={t('support.composer')} />}
+    >
+      <ServiceStrip usualReplyMs={support.data?.usualReplyMs} onOpenContext={() => setContextOpen(true)} />
+      <MessageList
+        conversationId={id}
+        otherName={name ?? t('support.anyCoordinator')}
+        header={<View className="px-3 pt-3">{pointer}</View>}
+        empty={
+          <>
+            <StarterTopics topics={support.data?.topics} onPick={(opening) => composer.current?.insert(opening)} />
+            {pointer}
+          </>
+        }
+      />
+      <Sheet visible={contextOpen} title={t('support.seen.title')} onClose={() => setContextOpen(false)}>
+        <Banner icon="lock" message={t('support.seen.privacy')} />
+        <QueryState query={support}>{({ context }) => <ContextCard context={context} />}</QueryState>
+      </Sheet>
+    </Screen>
+  )
+}

@@ -1,0 +1,88 @@
+import { RECENT_DAYS, type TandemContext } from '@tandem/domain/support/context'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Avatar } from '@/components/Avatar'
+import { Tag } from '@/components/Tag'
+import { Text } from '@/components/Text'
+import { languageName, modeName, timeAgo } from '@/i18n/format'
+import { Fact } from './ContextParts'
+
+const RANGES_SHOWN = 3
+
+interface TandemFactsProps {
+  tandem: TandemContext
+  learnerName: string
+}
+
+/** Who writes how much, as one bar in two colours. */
+function Balance({ tandem: { sent, received, partner }, learnerName }: TandemFactsProps) {
+  const { t } = useTranslation()
+  return (
+    <View className="gap-1">
+      <Text variant="small" tone="muted">
+        {t('support.context.recentMessages', { days: RECENT_DAYS })}
+      </Text>
+      <View aria-hidden className="h-2 flex-row overflow-hidden rounded-full bg-edge">
+        <View className="bg-info" style={{ flexGrow: sent }} />
+        <View className="bg-accent" style={{ flexGrow: received }} />
+      </View>
+      <View className="flex-row justify-between gap-3">
+        <Text variant="label" tone="info" className="shrink">
+          {t('support.context.messagesFrom', { name: learnerName, count: sent })}
+        </Text>
+        <Text variant="label" tone="accent" className="shrink text-right">
+          {t('support.context.messagesFrom', { name: partner.displayName, count: received })}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+function SharedTime({ tandem: { sharedHours, sharedTimes } }: { tandem: TandemContext }) {
+  const { t } = useTranslation()
+  const label = t('support.context.sharedTime')
+  if (sharedHours === 0) return <Fact label={label} tone="warning" value={t('support.context.noSharedTime')} />
+  const more = sharedTimes.length - RANGES_SHOWN
+  const lines = [
+    t('support.context.hoursAWeek', { hours: sharedHours }),
+    ...sharedTimes
+      .slice(0, RANGES_SHOWN)
+      .map(({ day, ...hours }) => t('partner.time.range', { day: t(`names.weekdayShort.${day}`), ...hours })),
+    ...(more > 0 ? [t('support.context.moreRanges', { count: more })] : []),
+  ]
+  return <Fact label={label} value={lines.join('\n')} />
+}
+
+export function TandemFacts({ tandem, learnerName }: TandemFactsProps) {
+  const { t } = useTranslation()
+  const { partner, lastActivityAt } = tandem
+  return (
+    <View className="gap-3 rounded-xl bg-page p-3">
+      <View className="flex-row items-center gap-2">
+        <Avatar name={partner.displayName} size={32} />
+        <View className="flex-1">
+          <Text variant="label">{partner.displayName}</Text>
+          <Text variant="caption" tone="muted">
+            {partner.universityName}
+          </Text>
+        </View>
+      </View>
+      <View className="gap-1">
+        <Fact
+          label={t('support.context.partnerLearns')}
+          value={`${languageName(tandem.teaching)}, ${tandem.partnerLevel}`}
+        />
+        <Fact label={t('support.context.mode')} value={modeName(tandem.mode)} />
+        <Fact label={t('support.context.age')} value={t('support.context.days', { count: tandem.ageDays })} />
+        <SharedTime tandem={tandem} />
+        <Fact
+          label={t('support.context.lastActivity')}
+          tone={lastActivityAt ? undefined : 'warning'}
+          value={lastActivityAt ? timeAgo(lastActivityAt) : t('support.context.notStarted')}
+        />
+      </View>
+      <Balance tandem={tandem} learnerName={learnerName} />
+      {tandem.meetsInPerson && <Tag tone="primary" icon="mug-hot" label={t('support.context.meetsInPerson')} />}
+    </View>
+  )
+}
