@@ -2,7 +2,7 @@ import type { Learner } from '@tandem/domain/learners/contract'
 import type { Target } from '@tandem/domain/profiles/profile'
 import type { Tone } from '@tandem/theme/colors'
 import { i18n } from '@/i18n'
-import { languageName, statusName, timeAgo, timeSince } from '@/i18n/format'
+import { formatList, languageName, statusName, timeSince } from '@/i18n/format'
 
 export const statusTones = {
   pending: 'warning',
@@ -31,6 +31,15 @@ export function describeExchange({ profile }: Learner): string {
 export const describeWho = (learners: readonly Learner[]) =>
   i18n.t('learners.who', { count: learners.length, name: learners[0]?.displayName ?? '' })
 
+const NAMES_SHOWN = 5
+
+/** "Ana, Ben, Cleo, Dev, Eve and 7 more" */
+export function listNames(learners: readonly Learner[]): string {
+  const names = learners.slice(0, NAMES_SHOWN).map(({ displayName }) => displayName)
+  const count = learners.length - names.length
+  return formatList(count > 0 ? [...names, i18n.t('learners.more', { count })] : names)
+}
+
 /** Where an active learner stands over these languages. The longest wait comes before any tandem. */
 export function standingIn(targets: readonly Target[]): Standing {
   const [since] = targets.flatMap(({ waitingSince }) => waitingSince ?? []).sort()
@@ -43,6 +52,6 @@ export function standingIn(targets: readonly Target[]): Standing {
 export function standingOf({ status, createdAt, profile }: Learner): Standing {
   if (status === 'active') return standingIn(profile.targets)
   const label =
-    status === 'pending' ? i18n.t('learners.standing.applied', { ago: timeAgo(createdAt) }) : statusName(status)
+    status === 'pending' ? i18n.t('learners.standing.pending', { time: timeSince(createdAt) }) : statusName(status)
   return { label, tone: statusTones[status] }
 }

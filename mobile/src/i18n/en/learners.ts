@@ -13,7 +13,7 @@ export const learners = {
   viewWithCount: '{{view}} {{count}}',
   exchange: '{{speaks}} → {{learns}}',
   standing: {
-    applied: 'Applied {{ago}}',
+    pending: 'Pending {{time}}',
     waiting: 'Waiting {{time}}',
     matched: 'In a tandem',
     paused: 'Search paused',
@@ -38,6 +38,7 @@ export const learners = {
   who_other: '{{count}} learners',
   some_one: '1 learner',
   some_other: '{{count}} learners',
+  more: '{{count}} more',
   nothingChanged: 'Nothing changed. A colleague may have decided first.',
   actions: {
     approve: {

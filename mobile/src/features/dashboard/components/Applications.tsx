@@ -7,9 +7,11 @@ import { Avatar } from '@/components/Avatar'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Divider, ListRow } from '@/components/ListRow'
+import { Tag } from '@/components/Tag'
 import { describeExchange, standingOf } from '@/features/learners/describe'
 import { useLearnerAction, usePendingCount } from '@/features/learners/hooks'
 import { useRead } from '@/hooks/useApi'
+import { useWide } from '@/hooks/useLook'
 import { DashboardSection } from './Tile'
 
 const SHOWN = 5
@@ -19,6 +21,7 @@ function Application({ learner }: { learner: Learner }) {
   const { t } = useTranslation()
   const router = useRouter()
   const action = useLearnerAction()
+  const wide = useWide()
   const name = learner.displayName
   return (
     <View className="flex-row items-center gap-2 pr-4">
@@ -26,7 +29,8 @@ function Application({ learner }: { learner: Learner }) {
         <ListRow
           leading={<Avatar name={name} />}
           title={name}
-          subtitle={`${describeExchange(learner)} · ${standingOf(learner).label}`}
+          subtitle={wide ? `${learner.email} · ${describeExchange(learner)}` : describeExchange(learner)}
+          trailing={wide && <Tag {...standingOf(learner)} />}
           onPress={() => router.navigate(`${PENDING}&learner=${learner.id}`)}
         />
       </View>

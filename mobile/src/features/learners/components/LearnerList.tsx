@@ -2,14 +2,12 @@ import type { Learner } from '@tandem/domain/learners/contract'
 import type { ComponentProps } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Avatar } from '@/components/Avatar'
 import { Button } from '@/components/Button'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Header } from '@/components/Screen'
 import { Tag } from '@/components/Tag'
 import { Checkbox } from '@/components/Toggles'
-import { useWide } from '@/hooks/useLook'
 import { describeExchange, standingOf } from '../describe'
 import type { LearnerQuery } from '../useLearnerQuery'
 import type { Selection } from '../useSelection'
@@ -36,7 +34,6 @@ function LearnerRow({ learner, query, selection }: { learner: Learner } & Omit<L
       />
       <View className="flex-1">
         <ListRow
-          leading={useWide() ? <Avatar name={name} /> : undefined}
           title={name}
           subtitle={describeExchange(learner)}
           trailing={<Tag {...standingOf(learner)} />}

@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/TextField'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { confirmDiscard } from '@/stores/confirm'
 import { batchesOf, type ActionName } from '../actions'
-import { describeWho } from '../describe'
+import { describeWho, listNames } from '../describe'
 import { useLearnerAction } from '../hooks'
 
 interface ReasonSheetProps {
@@ -50,6 +50,7 @@ export function ReasonSheet({ action, decision, learners, onClose, onDone }: Rea
         />
       }
     >
+      {learners.length > 1 && <Text variant="strong">{listNames(learners)}</Text>}
       <Text tone="muted">{t(`learners.actions.${action}.message`)}</Text>
       <FormTextField
         multiline
