@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Screen } from '@/components/Screen'
+import { SupportTiles } from '@/features/inbox/components/SupportTiles'
 import { useAccount } from '@/hooks/useSession'
 import { Applications } from './components/Applications'
 import { LearnerTiles } from './components/LearnerTiles'
@@ -12,6 +13,7 @@ export function DashboardScreen() {
     <Screen title={t('navigation.dashboard')} subtitle={university.name}>
       <View className="w-full max-w-[1100px] gap-6">
         <LearnerTiles />
+        <SupportTiles />
         <Applications />
       </View>
     </Screen>

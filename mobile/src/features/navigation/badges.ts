@@ -1,4 +1,5 @@
 import { useUnreadMessages } from '@/features/home/hooks'
+import { useThreadsWaiting } from '@/features/inbox/hooks/useSupportFigures'
 import { usePendingCount } from '@/features/learners/hooks'
 import { useUnreadNotifications } from '@/features/notifications/hooks'
 import type { Destination } from './destinations'
@@ -13,6 +14,7 @@ export function useLearnerBadges(): Badges {
 export function useCoordinatorBadges(): Badges {
   return {
     learners: usePendingCount(),
+    support: useThreadsWaiting(),
     notifications: useUnreadNotifications(),
   }
 }

@@ -2,7 +2,7 @@ import type { Ref } from 'react'
 import { Platform, TextInput, View, type TextInputKeyPressEvent, type TextInputProps } from 'react-native'
 import { Text, useTextStyle } from '@/components/Text'
 import { directionStyle } from '@/components/textDirection'
-import { usePalette } from '@/hooks/useLook'
+import { useDense, usePalette, useWide } from '@/hooks/useLook'
 
 interface ComposerInputProps extends TextInputProps {
   value: string
@@ -13,15 +13,17 @@ interface ComposerInputProps extends TextInputProps {
 
 const isWeb = Platform.OS === 'web'
 // Safari zooms in on any size under 16.
-const box = { fontSize: 16, lineHeight: 22, paddingHorizontal: 14, paddingTop: 9, paddingBottom: 9, maxHeight: 172 }
+const box = { fontSize: 16, lineHeight: 22, paddingHorizontal: 14, paddingTop: 9, paddingBottom: 9 }
 /** What Safari reports for the Enter that confirms a word in an input method. */
 const COMPOSING_KEY_CODE = 229
 
 type WebKey = { key: string; shiftKey?: boolean; isComposing?: boolean; keyCode?: number }
 
-/** A field that grows with its text, up to seven lines. */
+/** A field that grows with its text, up to seven lines, or twelve at a desk, where advice runs longer. */
 export function ComposerInput({ onEnter, ...input }: ComposerInputProps) {
-  const font = [useTextStyle(), box, directionStyle(input.value)]
+  const atDesk = [useDense(), useWide()].every(Boolean)
+  const maxHeight = (atDesk ? 12 : 7) * box.lineHeight + box.paddingTop + box.paddingBottom
+  const font = [useTextStyle(), box, { maxHeight }, directionStyle(input.value)]
 
   function onKeyPress(event: TextInputKeyPressEvent) {
     const { key, shiftKey, isComposing, keyCode }: WebKey = event.nativeEvent

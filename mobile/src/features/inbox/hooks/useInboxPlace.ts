@@ -1,6 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
-import { useEffect } from 'react'
-import { BackHandler, Platform } from 'react-native'
+import { useSystemBack } from '@/hooks/useSystemBack'
 
 /** The inbox's filters and Needs attention, in the order shown. */
 export const inboxViews = ['waiting', 'attention', 'follow_up', 'mine', 'resolved', 'all'] as const
@@ -10,21 +9,14 @@ export type InboxView = (typeof inboxViews)[number]
 export function useInboxPlace() {
   const router = useRouter()
   const { filter, learner } = useLocalSearchParams<{ filter?: string; learner?: string }>()
-
-  useEffect(() => {
-    if (!learner || Platform.OS !== 'android') return
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      router.setParams({ learner: undefined })
-      return true
-    })
-    return () => backButton.remove()
-  }, [learner, router])
+  const close = () => router.setParams({ learner: undefined })
+  useSystemBack(learner ? close : undefined)
 
   return {
     view: inboxViews.find((view) => view === filter) ?? 'waiting',
     learnerId: learner?.toLowerCase() || undefined,
     show: (view: InboxView) => router.setParams({ filter: view }),
     open: (learnerId: string) => router.setParams({ learner: learnerId }),
-    close: () => router.setParams({ learner: undefined }),
+    close,
   }
 }

@@ -14,7 +14,7 @@ import { describeLevel, languageName } from '@/i18n/format'
 import { actions } from '../actions'
 import { standingIn } from '../describe'
 
-function SearchControls({ learnerId, target: { language, looking } }: { learnerId: string; target: Target }) {
+export function SearchControls({ learnerId, target: { language, looking } }: { learnerId: string; target: Target }) {
   const { t } = useTranslation()
   const router = useRouter()
   const setLooking = useWrite('setLearnersLooking')

@@ -1,42 +1,18 @@
 import type { TandemContext, TargetContext } from '@tandem/domain/support/context'
-import { useRouter } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
+import { TagRow } from '@/components/Tag'
+import { SearchControls } from '@/features/learners/components/LearnerSeats'
 import { useWrite } from '@/hooks/useApi'
 import { EndTandemSheet } from './EndTandemSheet'
-
-function SeatActions({ learnerId, target: { language, looking } }: { learnerId: string; target: TargetContext }) {
-  const { t } = useTranslation()
-  const router = useRouter()
-  const setLooking = useWrite('setLearnersLooking')
-  return (
-    <>
-      {looking && (
-        <Button
-          variant="outline"
-          label={t('inbox.context.pair')}
-          onPress={() => router.push({ pathname: '/coordinator/matching', params: { pair: learnerId, language } })}
-        />
-      )}
-      <Button
-        variant="outline"
-        tone={looking ? 'neutral' : 'info'}
-        label={t(looking ? 'inbox.context.pause' : 'inbox.context.resume')}
-        loading={setLooking.isPending}
-        onPress={() => setLooking.mutate({ learnerIds: [learnerId], language, looking: !looking })}
-      />
-    </>
-  )
-}
 
 function TandemActions({ learnerId, tandem }: { learnerId: string; tandem: TandemContext }) {
   const { t } = useTranslation()
   const [ending, setEnding] = useState(false)
   const undoMeeting = useWrite('undoAttentionDismissal')
   return (
-    <>
+    <TagRow>
       <Button variant="outline" tone="danger" label={t('inbox.context.end')} onPress={() => setEnding(true)} />
       {tandem.meetsInPerson && (
         <Button
@@ -48,7 +24,7 @@ function TandemActions({ learnerId, tandem }: { learnerId: string; tandem: Tande
         />
       )}
       {ending && <EndTandemSheet tandem={tandem} onClose={() => setEnding(false)} />}
-    </>
+    </TagRow>
   )
 }
 
@@ -59,13 +35,9 @@ interface TargetActionsProps {
 }
 
 export function TargetActions({ learnerId, target, tandem }: TargetActionsProps) {
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {tandem ? (
-        <TandemActions learnerId={learnerId} tandem={tandem} />
-      ) : (
-        <SeatActions learnerId={learnerId} target={target} />
-      )}
-    </View>
+  return tandem ? (
+    <TandemActions learnerId={learnerId} tandem={tandem} />
+  ) : (
+    <SearchControls learnerId={learnerId} target={target} />
   )
 }
