@@ -1,0 +1,84 @@
+import { z } from 'zod'
+import { Language } from '../common/languages'
+import { Refusal } from '../common/refusal'
+import { fold, optionalText, requiredText } from '../common/text'
+import { setOf } from '../common/values'
+import { Availability, Level, Mode, TimeZone } from '../profiles/traits'
+import { LANGUAGE_LIMIT, languageClash } from '../profiles/profile'
+import type { Cohort } from './cohort'
+
+const LEARNER_LIMIT = 200_000
+const TAG_LIMIT = 100
+
+const Key = requiredText('An id', 200)
+
+const Target = z.object({ language: Language, level: z.string().trim().toUpperCase().pipe(Level) })
+
+const Learner = z.object({
+  id: Key,
+  universityId: Key,
+  nativeLanguages: setOf(Language).max(LANGUAGE_LIMIT),
+  targets: z.array(Target).max(LANGUAGE_LIMIT),
+  interests: setOf(optionalText('An interest', 200).overwrite(fold))
+    .overwrite((tags) => tags.filter(Boolean))
+    .max(TAG_LIMIT),
+  availability: Availability,
+  mode: z
+    .string()
+    .overwrite((mode) => fold(mode).replace(/[ -]/, '_'))
+    .pipe(Mode),
+})
+
+const CohortFile = z.object({
+  at: z
+    .string()
+    .trim()
+    .pipe(
+      z.union([z.iso.datetime({ offset: true }), z.iso.date()], 'Use a date or moment such as 2027-03-01T09:00:00Z.'),
+    ),
+  universities: z.array(z.object({ id: Key, timeZone: TimeZone, isPartner: z.boolean() })),
+  learners: z.array(Learner).max(LEARNER_LIMIT),
+  blocks: z.array(z.tuple([Key, Key])),
+})
+type CohortFile = z.infer<typeof CohortFile>
+
+function refuse(path: readonly PropertyKey[], message: string): never {
+  const field = z.core.toDotPath(path)
+  throw new Refusal('invalid', field ? `${field}: ${message}` : message, { field })
+}
+
+/** Refuses a list in which two items have the same `key`, and returns the keys' values. */
+function distinct<Field extends string>(items: Record<Field, string>[], key: Field, path: PropertyKey[]): Set<string> {
+  const seen = new Set<string>()
+  items.forEach(({ [key]: value }, index) => {
+    if (seen.has(value)) refuse([...path, index, key], `"${value}" appears twice.`)
+    seen.add(value)
+  })
+  return seen
+}
+
+function checkReferences({ universities, learners, blocks }: CohortFile): void {
+  const universityIds = distinct(universities, 'id', ['universities'])
+  const learnerIds = distinct(learners, 'id', ['learners'])
+  learners.forEach(({ universityId, nativeLanguages, targets }, index) => {
+    if (!universityIds.has(universityId)) {
+      refuse(['learners', index, 'universityId'], `No university has the id "${universityId}".`)
+    }
+    const path = ['learners', index, 'targets']
+    const clash = languageClash({ nativeLanguages, targetLanguages: [...distinct(targets, 'language', path)] })
+    if (clash) refuse(path, clash)
+  })
+  blocks.forEach((pair, index) => {
+    const unknown = pair.find((id) => !learnerIds.has(id))
+    if (unknown) refuse(['blocks', index], `No learner has the id "${unknown}".`)
+  })
+}
+
+/** Checks and tidies the JSON of a cohort file. A refusal starts with the field at fault. */
+export function parseCohort(json: unknown): Cohort {
+  const result = CohortFile.safeParse(json)
+  if (!result.success) refuse(result.error.issues[0]!.path, result.error.issues[0]!.message)
+  checkReferences(result.data)
+  const { at, universities, learners, blocks } = result.data
+  return { at: new Date(at), universities, learners, excludedPairs: blocks }
+}
