@@ -5,6 +5,7 @@ import { removeExpiredSessions } from './services/accounts/sessions'
 import { currentNetwork } from './services/matching/network-view'
 import { lapseOldProposals } from './services/matching/proposals'
 import { workOnRuns } from './services/matching/work-on-runs'
+import { announceNewDays } from './services/support/calendar'
 
 export const choresOf = (io: SocketServer): Chore[] => [
   { name: 'removing expired sessions', everyMs: HOUR_MS, run: removeExpiredSessions },
@@ -13,4 +14,5 @@ export const choresOf = (io: SocketServer): Chore[] => [
   { name: 'working on matching runs', everyMs: 250, run: workOnRuns },
   { name: 'lapsing old proposals', everyMs: MINUTE_MS, run: lapseOldProposals },
   { name: 'keeping the view of the network current', everyMs: 5000, run: currentNetwork },
+  { name: 'bringing back follow-ups', everyMs: MINUTE_MS, run: announceNewDays },
 ]

@@ -1,7 +1,7 @@
 import { languageName } from '../../common/languages'
 import { RECENT_DAYS, type TandemContext } from '../context'
 import { daysSince, silencesOf, troubleOf, type Trouble } from '../trouble'
-import { counted, daysAgo, firstName, paragraph, whenBothAreFree, type Advice } from './wording'
+import { counted, daysAgo, firstName, paragraph, topicOf, whenBothAreFree, type Advice } from './wording'
 
 export const mayMeetInPerson = ({ mode }: TandemContext) => mode !== 'online'
 
@@ -15,7 +15,7 @@ function opening(tandem: TandemContext, partner: string, otherwise: string): str
 }
 
 function notStarted(tandem: TandemContext, partner: string): ReturnType<Writer> {
-  const [interest] = tandem.sharedInterests
+  const interest = topicOf(tandem.sharedInterests[0])
   const matched = daysAgo(tandem.ageDays)
   return {
     title: 'Matched but not started',
@@ -65,7 +65,7 @@ const learnerSilent: Writer = (tandem, partner, now) => {
 
 const goneQuiet: Writer = (tandem, partner, now) => {
   const quiet = counted(daysSince(tandem.lastActivityAt!, now), 'day')
-  const [interest = 'your week'] = tandem.sharedInterests
+  const interest = topicOf(tandem.sharedInterests[0]) ?? 'the weekend'
   return {
     title: 'Gone quiet',
     reason: `Nothing between the learner and ${tandem.partner.displayName} for ${quiet}.`,

@@ -33,12 +33,12 @@ export function adviceOnLevelGap(tandem: TandemContext): Advice | undefined {
     paragraphs:
       lead > 0
         ? [
-            `Your ${learning} is further along than ${partner}'s ${teaching}, so it is easy to speak ${learning} all the time.`,
+            `Your ${learning} is stronger than ${partner}'s ${teaching}, so it is easy to speak ${learning} all the time.`,
             `Use a timer to give each language the same time. In the ${teaching} half, speak slowly and let ${partner} finish each sentence before you help. You do not need to explain grammar: you are a partner, not a teacher.`,
             'Would you like to try this next time?',
           ]
         : [
-            `${partner}'s ${teaching} is further along than your ${learning}, so it is easy to speak ${teaching} all the time. But half of the time is yours!`,
+            `${partner}'s ${teaching} is stronger than your ${learning}, so it is easy to speak ${teaching} all the time. But half of the time is yours!`,
             `Use a timer, and start with ${learning} while you are fresh. Prepare one small topic before you meet, and take turns of five minutes in each language.`,
             'Would you like to try this next time?',
           ],

@@ -1,7 +1,7 @@
 import { languageName } from '../../common/languages'
 import type { Skill } from '../../profiles/traits'
 import type { OwnContext, TargetContext } from '../context'
-import { capitalised, firstName, type Advice } from './wording'
+import { capitalised, firstName, topicOf, type Advice } from './wording'
 
 type Band = 'A' | 'B' | 'C'
 const bandNames: Record<Band, string> = { A: 'A0–A2', B: 'B1–B2', C: 'C1–C2' }
@@ -17,7 +17,7 @@ function factsOf(context: OwnContext, { language, tandemId }: TargetContext): Fa
   const tandem = context.tandems.find(({ id }) => id === tandemId)
   return {
     language: languageName(language),
-    topic: tandem?.sharedInterests[0] ?? context.interests[0] ?? 'student life',
+    topic: topicOf(tandem?.sharedInterests[0] ?? context.interests[0]) ?? 'student life',
     partner: tandem && firstName(tandem.partner),
   }
 }

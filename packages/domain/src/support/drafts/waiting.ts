@@ -45,19 +45,19 @@ const explanations: Record<UnmatchedCause, (wait: Wait) => [string, string]> = {
     `${counted(speakers, `${language} speaker`)}, learning ${anyOf(namesOf(speakersWant))} and not ${spoken}.`,
     `At the moment, the ${language} speakers here want to learn ${anyOf(namesOf(speakersWant))}, not ${spoken}.`,
   ],
-  mode: ({ language, inPersonOnly, diagnosis }) => [
+  mode: ({ language, spoken, inPersonOnly, diagnosis }) => [
     `${counted(diagnosis.reciprocal, 'learner')} with the right languages, but no way of meeting in common.`,
     inPersonOnly
-      ? `You chose to meet in person, and no ${language} speaker who fits can meet on your campus at the moment.`
-      : `At the moment, the ${language} speakers who fit only want to meet in person.`,
+      ? `You chose to meet in person, and at the moment no ${language} speaker who learns ${spoken} can meet on your campus.`
+      : `At the moment, the ${language} speakers who learn ${spoken} only want to meet in person.`,
   ],
-  low_score: ({ language, diagnosis }) => [
+  low_score: ({ language, spoken, diagnosis }) => [
     `${counted(diagnosis.reachable, 'learner')} with the right languages, but too little time or interests in common.`,
-    `At the moment, the ${language} speakers who fit have different free times and interests from yours.`,
+    `At the moment, the ${language} speakers who learn ${spoken} have different free times and interests from yours.`,
   ],
   paired_elsewhere: ({ language, diagnosis }) => [
-    `${counted(diagnosis.candidates, 'candidate')}, all paired elsewhere or not looking.`,
-    `At the moment, the ${language} speakers who fit you well are not free for a new tandem.`,
+    `${counted(diagnosis.candidates, 'candidate')}, but paired elsewhere or not looking.`,
+    `At the moment, the ${language} speakers who would suit you are not free for a new tandem.`,
   ],
   awaiting_run: ({ language, diagnosis }) => [
     diagnosis.isProposed
@@ -70,23 +70,26 @@ const explanations: Record<UnmatchedCause, (wait: Wait) => [string, string]> = {
 function changeInWords(change: HelpfulChange) {
   if (change.kind === 'add_slot') {
     const slot = `${capitalised(change.day)} ${change.part}`
-    return { label: slot, step: `add ${slot} to your free times`, question: `Would ${slot} work for you?` }
+    return { label: slot, step: `added ${slot} to your free times`, question: `Would ${slot} work for you?` }
   }
   const mode = change.mode === 'online' ? 'online' : 'in person'
   return {
     label: `${capitalised(mode)} too`,
-    step: `also allow meeting ${mode}`,
+    step: `also allowed meeting ${mode}`,
     question: `Would you like to try that, or do you prefer to wait?`,
   }
 }
 
 function nextStep({ language, diagnosis: { cause, bestChange, speakersWant } }: Wait): [string, string] {
   if (cause === 'awaiting_run')
-    return ['You do not need to change anything, as long as your free times are still right.', 'Are they up to date?']
+    return [
+      'You do not need to change anything. The app will tell you when you have a partner.',
+      'Are the free times in your profile still right?',
+    ]
   if (bestChange) {
     const { step, question } = changeInWords(bestChange)
     const gain = counted(bestChange.candidates, 'possible partner')
-    return [`One change could help: if you ${step} in your profile, you will have ${gain}.`, question]
+    return [`One change in your profile could help. If you ${step}, you would have ${gain}.`, question]
   }
   const meanwhile = `While you wait, you can practise with the activity sheets under Learn.`
   const keepWaiting = 'Would you like to keep waiting, or add another language to learn?'
@@ -113,7 +116,8 @@ export function adviceOnOpenSeat(context: OwnContext, target: TargetContext): Ad
     reason: paragraph(
       `Waiting for ${counted(daysWaiting, 'day')}.`,
       reason,
-      !!bestChange && `${changeInWords(bestChange).label}: ${bestChange.candidates} more.`,
+      !!bestChange &&
+        `${changeInWords(bestChange).label}: ${counted(bestChange.candidates, diagnosis.openCandidates > 0 ? 'more candidate' : 'candidate')}.`,
     ),
     paragraphs: [
       paragraph(
@@ -162,7 +166,7 @@ export function adviceOnIdleSeat(context: OwnContext, target: TargetContext, now
     reason: `The search for a partner in ${language} is paused, so matching leaves the learner out.`,
     paragraphs: [
       `Your search for a partner in ${language} is paused, so we are not matching you at the moment.`,
-      'When you are ready, check that the free times in your profile are still right. Then switch the search on from Home, or ask me to do it.',
+      'When you are ready, check that the free times in your profile are still right. Then switch the search on in the app, or ask me to do it.',
       'Would you like to start looking again, or stay paused for now?',
     ],
   }

@@ -1,4 +1,5 @@
 import type { TimeRange } from '../../profiles/shared-time'
+import type { Interest } from '../../profiles/traits'
 import type { Draft } from '../advice'
 import type { TandemContext } from '../context'
 
@@ -11,6 +12,9 @@ export const capitalised = (word: string) => word.charAt(0).toUpperCase() + word
 
 /** "1 day", "3 days" */
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`
+
+/** An interest as something to talk about. */
+export const topicOf = (interest: Interest | undefined) => (interest === 'reading' ? 'books' : interest)
 
 export const daysAgo = (days: number) => ['today', 'yesterday'][days] ?? `${days} days ago`
 
