@@ -3,8 +3,9 @@ const { withNativeWind } = require('nativewind/metro')
 
 const config = getDefaultConfig(__dirname)
 
-/** Metro bundles whatever is imported, used or not: Paper's own icon font, and zod's messages in fifty languages. */
+/** Metro bundles whatever is imported, used or not: two more icon fonts, and zod's messages in fifty languages. */
 const isUnused = (name, importer) =>
+  name.startsWith('@expo-google-fonts/material-symbols') ||
   name.endsWith('vector-icons/MaterialCommunityIcons') ||
   (/\/locales\/index\.c?js$/.test(name) && /node_modules[\\/]zod[\\/]/.test(importer))
 

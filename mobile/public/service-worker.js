@@ -1,4 +1,3 @@
-/* global self, caches */
 // Lets the web app open with no connection. It keeps the app's own files and never sees a reply of the API.
 const CACHE = 'app'
 const PAGE = '/'

@@ -28,7 +28,7 @@ test('a pending learner is kept out of Learn', async () => {
 test('a coordinator on a phone finds the other sections under More', async () => {
   renderApp('/coordinator/notifications', {
     account: coordinator,
-    replies: { listNotifications: { ...pageOf(), unread: 2 } },
+    replies: { listNotifications: { ...pageOf<never>(), unread: 2 } },
   })
   await press('More, 2 new', 'tab')
   expect(await screen.findByRole('button', { name: 'Notifications, 2 new' })).toBeTruthy()

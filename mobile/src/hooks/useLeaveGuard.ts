@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
+import { warnBeforeClosing } from '@/services/closing'
 import { confirmDiscard } from '@/stores/confirm'
 
 /** Asks before leaving a screen with unsaved changes. Returns the function to call once they are saved. */
@@ -10,6 +11,7 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
   usePreventRemove(hasChanges, async ({ data }) => {
     if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action)
   })
+  useEffect(() => (hasChanges ? warnBeforeClosing() : undefined), [hasChanges])
   return () => {
     saved.current = true
   }
