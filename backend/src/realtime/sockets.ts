@@ -13,6 +13,9 @@ interface SocketData {
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>
 type SignedInSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>
 
+/** A larger frame is not read, and ends the connection. A message that is merely far too long gets an error ack. */
+export const LARGEST_FRAME_BYTES = 1_000_000
+
 async function admit(socket: SignedInSocket, next: (error?: Error) => void) {
   try {
     const actor = await authenticate(socket.handshake.auth.token)
@@ -33,15 +36,13 @@ function listen(socket: SignedInSocket) {
     ...(role === 'coordinator' ? [coordinatorsRoom(universityId)] : []),
   ])
   socket.onAny((name: unknown, ...rest: unknown[]) => {
-    const acknowledge = rest.at(-1)
-    void answerEvent(String(name), rest[0], socket.data.actor, socket.id).then((ack) => {
-      if (typeof acknowledge === 'function') acknowledge(ack)
-    })
+    const acknowledge = typeof rest.at(-1) === 'function' ? (rest.pop() as (ack: unknown) => void) : undefined
+    void answerEvent(String(name), rest[0], socket.data.actor, socket.id).then(acknowledge)
   })
 }
 
 export function createSocketServer(http: HttpServer): SocketServer {
-  const io: SocketServer = new Server(http, { serveClient: false })
+  const io: SocketServer = new Server(http, { serveClient: false, maxHttpBufferSize: LARGEST_FRAME_BYTES })
   io.use(admit).on('connection', listen)
   return io
 }

@@ -1,10 +1,11 @@
 import { mkdirSync } from 'node:fs'
 import { dirname } from 'node:path'
 import { Sequelize, Transaction, type Options } from 'sequelize'
-import { createSqliteDriver } from './sqlite-driver'
+import { createSqliteDriver, type SqliteDriver } from './sqlite-driver'
 
 export let sequelize: Sequelize
-let closeDriver: (() => Promise<void>) | undefined
+/** Unset on MySQL. */
+export let sqlite: SqliteDriver | undefined
 
 const bindings: (() => void)[] = []
 
@@ -20,13 +21,12 @@ const commonOptions: Options = { logging: false, retry: { max: 0 }, define: { ti
 
 function connectSqlite(file: string): Sequelize {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
-  const driver = createSqliteDriver(file)
-  closeDriver = driver.close
+  sqlite = createSqliteDriver(file)
   const connection = new Sequelize({
     ...commonOptions,
     dialect: 'sqlite',
     storage: file,
-    dialectModule: driver,
+    dialectModule: sqlite,
     transactionType: Transaction.TYPES.IMMEDIATE,
   })
   // Sequelize leaves this empty for SQLite, and a failed commit would then keep the writer for good.
@@ -36,7 +36,7 @@ function connectSqlite(file: string): Sequelize {
 }
 
 function connectMysql(url: string): Sequelize {
-  closeDriver = undefined
+  sqlite = undefined
   return new Sequelize(url.replace(/^mariadb:/, 'mysql:'), {
     ...commonOptions,
     pool: { max: 10, acquire: 20_000 },
@@ -58,5 +58,5 @@ export function connect(target: { url: string } | { file: string }): void {
 
 export async function disconnect(): Promise<void> {
   await sequelize.close()
-  await closeDriver?.()
+  await sqlite?.close()
 }

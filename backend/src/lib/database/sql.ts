@@ -1,9 +1,10 @@
 import { fold } from '@tandem/domain/common/text'
 import { literal, QueryTypes } from 'sequelize'
-import { inChunks } from '../collections'
 import { isSqlite, sequelize } from './connection'
 
-// For joins and hot paths, in SQL that SQLite and MySQL share. `:name` takes an escaped value, or a list that is not empty.
+export { insertRows } from './by-key'
+
+// For joins, in SQL that SQLite and MySQL share. `:name` takes an escaped value, or a list that is not empty.
 type Values = Record<string, unknown> | unknown[]
 
 /** Flags come back as 0 or 1, and JSON as text. */
@@ -14,11 +15,6 @@ export function select<Row extends object>(sql: string, replacements?: Values): 
 /** Runs an UPDATE or DELETE, and gives the number of rows that it matched. */
 export function execute(sql: string, replacements?: Values): Promise<number> {
   return sequelize.query(sql, { replacements, type: QueryTypes.BULKUPDATE })
-}
-
-/** Inserts rows as they are, without a model's defaults or JSON encoding. */
-export async function insertRows(table: string, rows: object[]): Promise<void> {
-  for (const chunk of inChunks(rows, 500)) await sequelize.getQueryInterface().bulkInsert(table, chunk)
 }
 
 /** Ends a SELECT whose rows must not change until the commit. SQLite has one writer, and needs no lock. */

@@ -6,9 +6,6 @@ import Sqlite from 'better-sqlite3'
 type Parameters = unknown[] | Record<string, unknown>
 type Callback = (this: object, error: Error | null, rows: unknown[]) => void
 
-const CACHED_STATEMENTS = 200
-const LONGEST_CACHED_SQL = 1000
-
 class Handle {
   readonly sqlite: Sqlite.Database
   private readonly statements = new Map<string, Sqlite.Statement>()
@@ -18,13 +15,14 @@ class Handle {
     this.sqlite.pragma('journal_mode = WAL')
     this.sqlite.pragma('synchronous = FULL')
     this.sqlite.pragma('foreign_keys = ON')
+    // In pages, so 16 MB. A busy conversation rewrites the same few, and a checkpoint copies only the last of each.
+    this.sqlite.pragma('wal_autocheckpoint = 4000')
   }
 
-  prepare(sql: string): Sqlite.Statement {
-    const statement = this.statements.get(sql) ?? this.sqlite.prepare(sql)
-    if (this.statements.size >= CACHED_STATEMENTS) this.statements.clear()
-    if (sql.length <= LONGEST_CACHED_SQL) this.statements.set(sql, statement)
-    return statement
+  /** Kept for good, so the SQL must hold no values. */
+  prepared(sql: string): Sqlite.Statement {
+    if (!this.statements.has(sql)) this.statements.set(sql, this.sqlite.prepare(sql))
+    return this.statements.get(sql)!
   }
 }
 
@@ -40,7 +38,8 @@ function answer(handle: Handle, sql: string, parameters: Parameters, callback?: 
   let rows: unknown[] = []
   let outcome = {}
   try {
-    const statement = handle.prepare(sql)
+    // Sequelize asks for the table's columns before every read.
+    const statement = sql.startsWith('PRAGMA table_info') ? handle.prepared(sql) : handle.sqlite.prepare(sql)
     if (statement.reader) rows = statement.all(...bindingsOf(parameters))
     else outcome = statement.run(...bindingsOf(parameters))
   } catch (error) {
@@ -53,13 +52,16 @@ function answer(handle: Handle, sql: string, parameters: Parameters, callback?: 
 }
 
 /**
- * Two handles serve all of Sequelize's connections: one reads, and one writes for whoever's turn it is.
+ * Two handles serve all of Sequelize's connections: one writes for whoever's turn it is, and one reads meanwhile.
  * Writers wait here and not inside SQLite, where waiting would block the thread.
  */
 export function createSqliteDriver(file: string) {
   const writer = new Handle(file)
   const reader = new Handle(file)
   let lastTurn = Promise.resolve()
+
+  // Every commit empties the reader's page cache, and not the writer's.
+  const forReading = () => (writer.sqlite.inTransaction ? reader : writer)
 
   function takeTurn(): Promise<() => void> {
     return new Promise((granted) => {
@@ -69,16 +71,16 @@ export function createSqliteDriver(file: string) {
 
   class Database {
     /** Set while this connection's transaction has the writer. */
-    private endTurn?: () => void
+    endTurn?: () => void
 
-    constructor(_file: string, _mode: number, opened: (error: null) => void) {
-      queueMicrotask(() => opened(null))
+    constructor(_file?: string, _mode?: number, opened?: (error: null) => void) {
+      if (opened) queueMicrotask(() => opened(null))
     }
 
     all(sql: string, ...rest: [Callback] | [Parameters?, Callback?]): void {
       const [parameters = [], callback] = typeof rest[0] === 'function' ? [[], rest[0]] : [rest[0], rest[1]]
       if (this.endTurn) return answer(writer, sql, parameters, callback)
-      if (/^\s*(SELECT|WITH|PRAGMA|EXPLAIN)\b/i.test(sql)) return answer(reader, sql, parameters, callback)
+      if (/^\s*(SELECT|WITH|PRAGMA|EXPLAIN)\b/i.test(sql)) return answer(forReading(), sql, parameters, callback)
       void takeTurn().then((endTurn) => {
         answer(writer, sql, parameters, callback)
         if (writer.sqlite.inTransaction) this.endTurn = endTurn
@@ -92,16 +94,37 @@ export function createSqliteDriver(file: string) {
       work()
     }
 
+    commit(): void {
+      writer.prepared('COMMIT').run()
+    }
+
+    /** Rolls back what was not committed, and passes the writer on. */
     close(closed?: (error: null) => void): void {
-      if (this.endTurn && writer.sqlite.inTransaction) writer.sqlite.exec('ROLLBACK')
-      this.endTurn?.()
-      this.endTurn = undefined
+      try {
+        if (this.endTurn && writer.sqlite.inTransaction) writer.sqlite.exec('ROLLBACK')
+      } finally {
+        this.endTurn?.()
+        this.endTurn = undefined
+      }
       closed?.(null)
     }
   }
 
   return {
     Database,
+    /** Waits for the writer, and gives a connection whose transaction has begun. */
+    async begin() {
+      const connection = Object.assign(new Database(), { endTurn: await takeTurn() })
+      try {
+        writer.prepared('BEGIN IMMEDIATE').run()
+        return connection
+      } catch (error) {
+        connection.close()
+        throw error
+      }
+    },
+    prepared: (sql: string, { inTransaction }: { inTransaction: boolean }) =>
+      (inTransaction ? writer : forReading()).prepared(sql),
     async close() {
       await lastTurn
       reader.sqlite.close()
@@ -109,3 +132,4 @@ export function createSqliteDriver(file: string) {
     },
   }
 }
+export type SqliteDriver = ReturnType<typeof createSqliteDriver>

@@ -1,7 +1,9 @@
 import { AsyncLocalStorage } from 'node:async_hooks'
-import { Sequelize, type Transaction } from 'sequelize'
+import { Sequelize, Transaction } from 'sequelize'
 import { logFailure } from '../log'
-import { sequelize } from './connection'
+import { sequelize, sqlite } from './connection'
+import { isDeadlock } from './errors'
+import type { SqliteDriver } from './sqlite-driver'
 
 interface Scope {
   transaction?: Transaction | null
@@ -9,28 +11,55 @@ interface Scope {
 }
 
 const scopes = new AsyncLocalStorage<Scope>()
+let openScopes = 0
 const DEADLOCK_RETRIES = 5
+
+export const currentTransaction = () => scopes.getStore()?.transaction ?? undefined
 
 // Every query made inside `transaction` joins it, so none can forget to.
 Sequelize.useCLS({
   bind: AsyncLocalStorage.bind,
   run: (work: () => void) => work(),
-  get: () => scopes.getStore()?.transaction ?? undefined,
+  get: currentTransaction,
   set: (_key: string, transaction: Transaction | null) => {
     const scope = scopes.getStore()
     if (scope) scope.transaction = transaction
   },
 })
 
-const isDeadlock = (error: unknown) => (error as { parent?: { code?: string } })?.parent?.code === 'ER_LOCK_DEADLOCK'
+/** Begins and commits on the driver itself, since Sequelize's way takes more CPU than storing a message does. */
+async function onSqlite<Result>(driver: SqliteDriver, scope: Scope, work: () => Promise<Result>): Promise<Result> {
+  const connection = await driver.begin()
+  const open = Object.assign(new Transaction(sequelize, {}), { connection, finished: '' })
+  scope.transaction = open
+  try {
+    const result = await work()
+    connection.commit()
+    return result
+  } finally {
+    open.finished = 'ended'
+    scope.transaction = null
+    connection.close()
+  }
+}
+
+async function attemptOnce<Result>(scope: Scope, work: () => Promise<Result>): Promise<Result> {
+  openScopes++
+  try {
+    return await scopes.run(scope, () => (sqlite ? onSqlite(sqlite, scope, work) : sequelize.transaction(work)))
+  } finally {
+    // While it is on, the storage slows every promise and socket write of the process. `run` turns it on again.
+    if (--openScopes === 0) scopes.disable()
+  }
+}
 
 /** Runs `work` atomically, or as part of the transaction around it. After a deadlock it is run again. */
 export async function transaction<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (scopes.getStore()?.transaction) return work()
+  if (currentTransaction()) return work()
   for (let attempt = 0; ; attempt++) {
     const scope: Scope = { afterCommit: [] }
     try {
-      const result = await scopes.run(scope, () => sequelize.transaction(work))
+      const result = await attemptOnce(scope, work)
       scope.afterCommit.forEach(runEffect)
       return result
     } catch (error) {

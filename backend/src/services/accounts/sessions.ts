@@ -3,7 +3,7 @@ import type { SignedIn } from '@tandem/domain/accounts/account'
 import { DAY_MS } from '@tandem/domain/common/values'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { select } from '../../lib/database/sql'
+import { selectByKeys } from '../../lib/database/by-key'
 import { dropSockets, sessionRoom } from '../../lib/live'
 import { digest } from '../../lib/secrets'
 import { SessionRow } from '../../models/user'
@@ -19,13 +19,13 @@ export async function startSession(userId: string): Promise<SignedIn> {
 }
 
 /** The users behind those of the sessions that still hold. */
-export function actorsOfSessions(sessionIds: string[]) {
-  return select<Actor & { expiresAt: number }>(
+export async function actorsOfSessions(sessionIds: string[]) {
+  const actors = await selectByKeys<Actor & { expiresAt: number }>(
     `SELECT users.id, role, status, universityId, displayName, sessions.id AS sessionId, expiresAt
-     FROM sessions JOIN users ON users.id = sessions.userId
-     WHERE sessions.id IN (:sessionIds) AND expiresAt > :now AND status <> 'deleted'`,
-    { sessionIds, now: Date.now() },
+     FROM sessions JOIN users ON users.id = sessions.userId`,
+    sessionIds.map((id) => ({ 'sessions.id': id })),
   )
+  return actors.filter(({ status, expiresAt }) => status !== 'deleted' && expiresAt > Date.now())
 }
 
 export async function authenticate(token: unknown): Promise<Actor | undefined> {

@@ -2,35 +2,29 @@ import { randomUUID } from 'node:crypto'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { ConversationKind, Message } from '@tandem/domain/conversations/message'
 import { byId } from '../../lib/collections'
-import { forUpdate, insertRows, select } from '../../lib/database/sql'
+import { insertRows, selectByKeys } from '../../lib/database/by-key'
 import { transaction } from '../../lib/database/transaction'
 import { emitTo } from '../../lib/live'
 import type { StoredMessage } from '../../models/conversation'
 import { notifyEach } from '../notifications/notifier'
 import { recordSupportMessages } from '../support/record-messages'
-import { firstUnreadNotices, saveGrowth, type GrowingConversation } from './growth'
+import { firstUnreadNotices, growthColumns, saveGrowth, type GrowingConversation } from './growth'
 import { hasExtras, resolveExtras, type Outgoing } from './outgoing'
-import { noSuchConversation, roomsOf, sideOf } from './participants'
+import { findConversations, noSuchConversation, roomsOf, sideOf } from './participants'
 import { toMessage } from './to-message'
 
 const sendKey = (senderId: string, clientId: string) => `${senderId} ${clientId}`
 
 // The row lock is what makes seq gapless, and the same as commit order, across servers.
 async function lockConversations(group: Outgoing[]): Promise<Map<string, GrowingConversation>> {
-  const rows = await select<GrowingConversation>(
-    `SELECT id, kind, learnerAId, learnerBId, universityId, readOnly, lastSeq, unreadA, unreadB
-     FROM conversations WHERE id IN (:ids) ORDER BY id ${forUpdate()}`,
-    { ids: group.map(({ conversationId }) => conversationId) },
-  )
-  for (const row of rows) row.added = { a: 0, b: 0 }
-  return byId(rows)
+  const conversations = await findConversations(group, growthColumns, { lock: true })
+  return byId([...conversations.values()].map((row) => Object.assign(row, { added: { a: 0, b: 0 } })))
 }
 
 async function findAlreadyStored(group: Outgoing[]): Promise<Map<string, Message>> {
-  const rows = await select<StoredMessage & { kind: ConversationKind }>(
-    `SELECT messages.*, (SELECT kind FROM conversations WHERE id = conversationId) AS kind
-     FROM messages WHERE ${group.map(() => 'senderId = ? AND clientId = ?').join(' OR ')}`,
-    group.flatMap(({ sender, clientId }) => [sender.id, clientId]),
+  const rows = await selectByKeys<StoredMessage & { kind: ConversationKind }>(
+    'SELECT messages.*, (SELECT kind FROM conversations WHERE id = conversationId) AS kind FROM messages',
+    group.map(({ sender, clientId }) => ({ senderId: sender.id, clientId })),
   )
   return new Map(rows.map((row) => [sendKey(row.senderId, row.clientId), toMessage(row, row.kind)]))
 }

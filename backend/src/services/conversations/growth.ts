@@ -1,26 +1,28 @@
 import { otherSide, Side } from '@tandem/domain/conversations/message'
-import { groupBy } from '../../lib/collections'
-import { execute } from '../../lib/database/sql'
+import { updateRows } from '../../lib/database/by-key'
 import type { ConversationRow } from '../../models/conversation'
 import type { Notice } from '../notifications/notifier'
 import { columnsOf, type Participants } from './participants'
 
-/** A conversation while a group of messages is added to it. The unread counts are those from before. */
-export type GrowingConversation = Participants &
-  Pick<ConversationRow, 'id' | 'readOnly' | 'lastSeq' | 'unreadA' | 'unreadB'> & { added: Record<Side, number> }
+export const growthColumns = ['lastSeq', 'unreadA', 'unreadB', 'lastSentAtA', 'lastSentAtB'] as const
 
-/** Most conversations in a group grow alike, by one message, so a few statements update them all. */
-export async function saveGrowth(conversations: GrowingConversation[], sentAt: number): Promise<void> {
-  for (const alike of groupBy(conversations, ({ added }) => `${added.a} ${added.b}`).values()) {
-    await execute(
-      `UPDATE conversations SET lastSeq = lastSeq + :a + :b, unreadA = unreadA + :b, unreadB = unreadB + :a,
-         lastActivityAt = :sentAt,
-         lastSentAtA = CASE WHEN :a > 0 THEN :sentAt ELSE lastSentAtA END,
-         lastSentAtB = CASE WHEN :b > 0 THEN :sentAt ELSE lastSentAtB END
-       WHERE id IN (:ids)`,
-      { ...alike[0]!.added, sentAt, ids: alike.map(({ id }) => id) },
-    )
-  }
+/** A conversation while a group of messages is added to it. Only `lastSeq` and `added` have moved on. */
+export type GrowingConversation = Participants &
+  Pick<ConversationRow, 'id' | 'readOnly' | (typeof growthColumns)[number]> & { added: Record<Side, number> }
+
+export function saveGrowth(conversations: GrowingConversation[], sentAt: number): Promise<void> {
+  return updateRows(
+    'conversations',
+    conversations.map(({ id, lastSeq, unreadA, unreadB, lastSentAtA, lastSentAtB, added }) => ({
+      id,
+      lastSeq,
+      unreadA: unreadA + added.b,
+      unreadB: unreadB + added.a,
+      lastActivityAt: sentAt,
+      lastSentAtA: added.a > 0 ? sentAt : lastSentAtA,
+      lastSentAtB: added.b > 0 ? sentAt : lastSentAtB,
+    })),
+  )
 }
 
 /** A learner is notified of the first unread message; that one entry stands for the rest. */

@@ -1,6 +1,9 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Side } from '@tandem/domain/conversations/message'
+import type { Attributes } from 'sequelize'
 import type { Actor } from '../../lib/actor'
+import { byId } from '../../lib/collections'
+import { selectByKeys } from '../../lib/database/by-key'
 import { coordinatorsRoom, userRoom } from '../../lib/live'
 import { ConversationRow } from '../../models/conversation'
 
@@ -36,4 +39,21 @@ export async function requireSide(actor: Actor, conversationId: string, { lock =
   const side = conversation && sideOf(actor, conversation)
   if (!side) throw noSuchConversation()
   return { conversation, side }
+}
+
+/** The conversations that a group names, by id: who takes part, whether it is read-only, and these further columns. */
+export async function findConversations<Column extends keyof Attributes<ConversationRow> = never>(
+  group: { conversationId: string }[],
+  columns: readonly Column[],
+  options?: { lock: boolean },
+) {
+  const ids = new Set(group.map(({ conversationId }) => conversationId))
+  const selected = ['id, kind, learnerAId, learnerBId, universityId, readOnly', ...columns].join(', ')
+  return byId(
+    await selectByKeys<Participants & Pick<ConversationRow, 'id' | 'readOnly' | Column>>(
+      `SELECT ${selected} FROM conversations`,
+      [...ids].map((id) => ({ id })),
+      options,
+    ),
+  )
 }

@@ -1,38 +1,93 @@
+import type { Refusal } from '@tandem/domain/common/refusal'
 import type { ReadMark } from '@tandem/domain/conversations/contract'
-import { otherSide } from '@tandem/domain/conversations/message'
+import { otherSide, type Side } from '@tandem/domain/conversations/message'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
+import { updateRows } from '../../lib/database/by-key'
 import { transaction } from '../../lib/database/transaction'
+import { groupCommit } from '../../lib/group-commit'
 import { announceChange, emitTo, userRoom } from '../../lib/live'
-import { MessageRow } from '../../models/conversation'
-import { markNotificationsRead } from '../notifications/list'
-import { columnsOf, requireSide, roomOf, roomsOf } from './participants'
+import { MessageRow, type ConversationRow } from '../../models/conversation'
+import { markConversationNoticesRead } from '../notifications/list'
+import {
+  columnsOf,
+  findConversations,
+  noSuchConversation,
+  roomOf,
+  roomsOf,
+  sideOf,
+  type Participants,
+} from './participants'
 
-export function markRead(actor: Actor, conversationId: string, seq: number): Promise<ReadMark> {
+interface Reading {
+  actor: Actor
+  conversationId: string
+  seq: number
+}
+
+const readColumns = ['lastSeq', 'readSeqA', 'readSeqB', 'unreadA', 'unreadB'] as const
+
+function countUnread(conversationId: string, side: Side, readSeq: number): Promise<number> {
+  return MessageRow.count({ where: { conversationId, seq: { [Op.gt]: readSeq }, side: otherSide(side) } })
+}
+
+function announceMark(conversation: Participants & Pick<ConversationRow, 'readOnly'>, { unread, ...mark }: ReadMark) {
+  emitTo([roomOf(conversation, mark.side)], 'conversation:read', { ...mark, unread })
+  // Nothing of an ended tandem reaches the former partner, who may be suspended or blocked.
+  if (!conversation.readOnly) emitTo([roomOf(conversation, otherSide(mark.side))], 'conversation:read', mark)
+}
+
+function moveReadMarks(group: Reading[]): Promise<(ReadMark | Refusal)[]> {
   return transaction(async () => {
-    const { conversation, side } = await requireSide(actor, conversationId, { lock: true })
-    const own = columnsOf[side]
-    const readSeq = Math.min(seq, conversation.lastSeq)
-    if (readSeq <= conversation[own.readSeq]) {
-      return { conversationId, side, readSeq: conversation[own.readSeq], unread: conversation[own.unread] }
+    const conversations = await findConversations(group, readColumns, { lock: true })
+    const moved = new Set<string>()
+    const caughtUp: { userId: string; conversationId: string }[] = []
+    const results: (ReadMark | Refusal)[] = []
+
+    for (const { actor, conversationId, seq } of group) {
+      const conversation = conversations.get(conversationId)
+      const side = conversation && sideOf(actor, conversation)
+      if (!side) {
+        results.push(noSuchConversation())
+        continue
+      }
+      const own = columnsOf[side]
+      const readSeq = Math.max(Math.min(seq, conversation.lastSeq), conversation[own.readSeq])
+      const mark = { conversationId, side, readSeq, unread: conversation[own.unread] }
+      results.push(mark)
+      if (readSeq === conversation[own.readSeq]) continue
+
+      mark.unread = readSeq === conversation.lastSeq ? 0 : await countUnread(conversationId, side, readSeq)
+      conversation[own.readSeq] = readSeq
+      conversation[own.unread] = mark.unread
+      moved.add(conversationId)
+      if (mark.unread === 0) caughtUp.push({ userId: actor.id, conversationId })
+      announceMark(conversation, mark)
+      if (actor.role === 'coordinator') announceChange([roomOf(conversation, side)], 'support')
     }
 
-    const unread = await MessageRow.count({
-      where: { conversationId, seq: { [Op.gt]: readSeq }, side: otherSide(side) },
-    })
-    await conversation.update({ [own.readSeq]: readSeq, [own.unread]: unread })
-    if (unread === 0) await markNotificationsRead(actor.id, { conversationId })
-    const mark = { conversationId, side, readSeq }
-    emitTo([roomOf(conversation, side)], 'conversation:read', { ...mark, unread })
-    if (actor.role === 'coordinator') announceChange([roomOf(conversation, side)], 'support')
-    // Nothing of an ended tandem reaches the former partner, who may be suspended or blocked.
-    if (!conversation.readOnly) emitTo([roomOf(conversation, otherSide(side))], 'conversation:read', mark)
-    return { ...mark, unread }
+    await updateRows(
+      'conversations',
+      [...moved].map((id) => {
+        const { readSeqA, readSeqB, unreadA, unreadB } = conversations.get(id)!
+        return { id, readSeqA, readSeqB, unreadA, unreadB }
+      }),
+    )
+    await markConversationNoticesRead(caughtUp)
+    return results
   })
 }
 
+// In a lively chat a read mark follows every message, so they commit in groups too.
+const queueReading = groupCommit<Reading, ReadMark>(moveReadMarks)
+
+export const markRead = (actor: Actor, conversationId: string, seq: number) =>
+  queueReading({ actor, conversationId, seq })
+
 export async function signalTyping(actor: Actor, conversationId: string): Promise<void> {
-  const { conversation, side } = await requireSide(actor, conversationId)
+  const conversation = (await findConversations([{ conversationId }], [])).get(conversationId)
+  const side = conversation && sideOf(actor, conversation)
+  if (!side) throw noSuchConversation()
   if (conversation.readOnly) return
   const { id: userId, displayName } = actor
   emitTo(roomsOf(conversation), 'conversation:typing', { conversationId, side, userId, displayName }, userRoom(userId))

@@ -1,5 +1,6 @@
 import type { PageRequest } from '@tandem/domain/common/paging'
 import type { Notification } from '@tandem/domain/notifications/notification'
+import { selectByKeys, updateRows } from '../../lib/database/by-key'
 import { findPage } from '../../lib/database/paging'
 import { announceChange, userRoom } from '../../lib/live'
 import { toInstant } from '../../lib/time'
@@ -27,10 +28,25 @@ export async function listNotifications(userId: string, request: PageRequest) {
   }
 }
 
-export async function markNotificationsRead(
-  userId: string,
-  which: { id?: string[]; conversationId?: string },
-): Promise<void> {
+export async function markNotificationsRead(userId: string, which: { id?: string[] }): Promise<void> {
   const [changed] = await NotificationRow.update({ isRead: true }, { where: { userId, isRead: false, ...which } })
   if (changed > 0) announceChange([userRoom(userId)], 'notifications')
+}
+
+/** For users who have caught up with a conversation. */
+export async function markConversationNoticesRead(
+  readers: { userId: string; conversationId: string }[],
+): Promise<void> {
+  const unread = await selectByKeys<{ id: string; userId: string }>(
+    'SELECT id, userId FROM notifications',
+    readers.map((reader) => ({ ...reader, isRead: false })),
+  )
+  await updateRows(
+    'notifications',
+    unread.map(({ id }) => ({ id, isRead: true })),
+  )
+  announceChange(
+    unread.map(({ userId }) => userRoom(userId)),
+    'notifications',
+  )
 }

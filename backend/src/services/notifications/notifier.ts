@@ -1,8 +1,8 @@
+import { randomUUID } from 'node:crypto'
 import type { NotificationKind, NotificationPayload } from '@tandem/domain/notifications/notification'
-import { Op } from 'sequelize'
+import { deleteByKeys, insertRows } from '../../lib/database/by-key'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, userRoom } from '../../lib/live'
-import { NotificationRow } from '../../models/notification'
 
 export type Notice = {
   [Kind in NotificationKind]: {
@@ -14,6 +14,18 @@ export type Notice = {
   }
 }[NotificationKind]
 
+function toRow({ userId, kind, payload, conversationId }: Notice) {
+  return {
+    id: randomUUID(),
+    userId,
+    kind,
+    payload: JSON.stringify(payload),
+    conversationId: conversationId ?? null,
+    isRead: false,
+    createdAt: Date.now(),
+  }
+}
+
 /** Every notice passes through here, so this is where a push service would be added. */
 export async function notifyEach(notices: Notice[]): Promise<void> {
   if (notices.length === 0) return
@@ -21,8 +33,8 @@ export async function notifyEach(notices: Notice[]): Promise<void> {
     const replaced = notices.flatMap(({ userId, conversationId }) =>
       conversationId ? [{ userId, conversationId }] : [],
     )
-    if (replaced.length > 0) await NotificationRow.destroy({ where: { [Op.or]: replaced } })
-    await NotificationRow.bulkCreate(notices)
+    await deleteByKeys('notifications', replaced)
+    await insertRows('notifications', notices.map(toRow))
     announceChange(
       notices.map(({ userId }) => userRoom(userId)),
       'notifications',

@@ -1,0 +1,19 @@
+import Sqlite from 'better-sqlite3'
+import { BaseError } from 'sequelize'
+
+/** The driver's own error, which Sequelize wraps and a prepared statement does not. */
+function driverErrorOf(error: unknown): { code?: string; sqlState?: string } {
+  return Object((error as { parent?: unknown } | undefined)?.parent ?? error)
+}
+
+export const isDeadlock = (error: unknown) => driverErrorOf(error).code === 'ER_LOCK_DEADLOCK'
+
+/** A constraint or trigger refused a row, and would refuse it again. */
+export function isRejectedRow(error: unknown): boolean {
+  const { code, sqlState } = driverErrorOf(error)
+  return /^SQLITE_CONSTRAINT/.test(code ?? '') || /^(22|23|45)/.test(sqlState ?? '')
+}
+
+/** The database is full, locked or out of reach: no row is to blame. */
+export const isOutage = (error: unknown) =>
+  (error instanceof BaseError || error instanceof Sqlite.SqliteError) && !isRejectedRow(error)
