@@ -1,0 +1,75 @@
+import { fillPlaceholders } from '@tandem/domain/support/placeholders'
+import { expect, test } from 'vitest'
+import { refusalOf, useServer } from '../support/server'
+import { chatIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './desk'
+
+const server = useServer()
+const AWKWARD = "$1 :name '; PRAGMA foreign_keys; <b>x</b> {{name}} 100% \\ :limit ?"
+
+test('search finds names first, then the latest matching message of each thread, at any page size', async () => {
+  const { ana, learner, carla } = await openDesk(server)
+  const [jose, bo] = [await learner('José'), await learner('Bo')]
+  await learner('Maria Jose')
+  await writeIn(jose, jose, 'José here', daysAgo(1))
+  await writeIn(ana, ana, 'Is JOSE free?', daysAgo(5))
+  await writeIn(bo, bo, 'I met José', daysAgo(4))
+  await writeIn(ana, carla, 'Yes, José is free on Monday', daysAgo(3))
+  await writeIn(ana, ana, 'Thanks', daysAgo(2))
+
+  for (const limit of [1, 2, 3, 50]) {
+    const page = await readAll(carla.api.listInbox, { search: ' jose ' }, limit)
+    expect(namesIn(page)).toEqual(['José', 'Maria Jose', 'Ana', 'Bo'])
+    expect(page.items[0].found).toBeNull()
+    expect(page.items[2].found).toMatchObject({ seq: 2, before: 'Yes, ', match: 'José', after: ' is free on Monday' })
+  }
+  expect(namesIn(await carla.api.listInbox({ search: 'monday jose' }))).toEqual(['Ana'])
+})
+
+test("search never looks into another university's threads, nor into a tandem's chat", async () => {
+  const { ana, ben, coordinatorA, tandem } = await server.pair()
+  await writeIn(ben, ben, 'Quokka')
+  await chatIn(tandem, ana, 'Quokka')
+  for (const search of ['quokka', 'Ben']) expect(namesIn(await coordinatorA.api.listInbox({ search }))).toEqual([])
+})
+
+test('awkward text is stored and found as typed, in messages, notes and saved replies', async () => {
+  const { ana, carla, aboutAna } = await openDesk(server)
+  expect((await (await carla.connect()).sayInSupport(AWKWARD, ana)).body).toBe(AWKWARD)
+  await carla.api.addSupportNote({ ...aboutAna, body: AWKWARD })
+  const { id: replyId } = await carla.api.addSavedReply({ title: 'Plain', body: 'Plain' })
+  await carla.api.editSavedReply({ replyId, title: AWKWARD, body: AWKWARD })
+
+  expect((await carla.api.listSupportNotes(aboutAna)).items).toMatchObject([{ body: AWKWARD }])
+  for (const search of [AWKWARD, '\\', ':limit', '%']) {
+    expect((await carla.api.listInbox({ search })).items).toMatchObject([{ found: { match: search } }])
+    expect((await carla.api.listSavedReplies({ search })).items).toMatchObject([{ body: AWKWARD }])
+  }
+  expect(namesIn(await carla.api.listInbox({ search: '1%0' }))).toEqual([])
+})
+
+test('saved replies are shared within a university, and searched by title and text', async () => {
+  const { carla, dan } = await openDesk(server)
+  const outsider = await server.coordinator(await server.university())
+  const titles = async ({ api }, search?) => (await api.listSavedReplies({ search })).items.map(({ title }) => title)
+  await carla.api.addSavedReply({ title: 'Rooms', body: 'Meet at the café.' })
+  const { id: replyId } = await carla.api.addSavedReply({ title: 'exams', body: 'Take a break.' })
+
+  expect(await titles(dan)).toEqual(['exams', 'Rooms'])
+  expect(await titles(dan, 'CAFE room')).toEqual(['Rooms'])
+  expect(await titles(outsider)).toEqual([])
+  await dan.api.deleteSavedReply({ replyId })
+  expect(await titles(carla)).toEqual(['Rooms'])
+})
+
+test('a saved reply that names the partner of a learner who has none cannot go out until it is filled', async () => {
+  const { ana, carla, aboutAna } = await openDesk(server)
+  const carlaLive = await carla.connect()
+  const { placeholderValues } = await carla.api.getSupportThread(aboutAna)
+  const text = fillPlaceholders('Hi {{learner}}, how is {{language}} with {{partner}}?', placeholderValues)
+
+  const refusal = await refusalOf(carlaLive.sayInSupport(text, ana))
+  expect(refusal).toMatchObject({ code: 'invalid', message: 'Fill in {{partner}} before sending.' })
+  const sent = await carlaLive.sayInSupport(text.replace('{{partner}}', 'your class'), ana)
+  expect(sent).toMatchObject({ seq: 1, body: 'Hi Ana, how is French with your class?' })
+  expect((await (await ana.connect()).sayInSupport('Who is {{partner}}?')).body).toBe('Who is {{partner}}?')
+})

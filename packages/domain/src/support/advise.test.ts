@@ -1,0 +1,196 @@
+import { describe, expect, test } from 'vitest'
+import { DAY_MS } from '../common/values'
+import { unmatchedCauses } from '../matching/diagnosis'
+import { levels, skills } from '../profiles/traits'
+import { advise, offeredDrafts } from './advise'
+import { concernOf, isLookedAfter } from './attention'
+import { placeholderValuesOf } from './placeholder-values'
+import { starterTopicsFor } from './starter-topics'
+
+const NOW = Date.parse('2027-03-15T12:00:00Z')
+/** Exactly this many days ago, or with `almost` a millisecond less. */
+const ago = (days) => new Date(NOW - days * DAY_MS).toISOString()
+const almost = (days) => new Date(NOW - days * DAY_MS + 1).toISOString()
+
+const seat = { language: 'fr', level: 'B1', levelSource: 'tested', looking: true, tandemId: null }
+const closed = { waitingSince: null, daysWaiting: null, diagnosis: null }
+
+function learner(fields = {}, target = {}) {
+  return {
+    displayName: 'Ana Silva',
+    universityName: 'Harrowmere',
+    status: 'active',
+    daysWaiting: null,
+    nativeLanguages: ['en'],
+    goals: [],
+    interests: ['music'],
+    mode: 'both',
+    targets: [{ ...seat, ...closed, ...target }],
+    tandems: [],
+    earlierTandems: [],
+    ...fields,
+  }
+}
+
+function paired(tandem = {}, fields = {}) {
+  const lively = {
+    id: 't1',
+    partner: { displayName: 'Ben Roux' },
+    learning: 'fr',
+    teaching: 'en',
+    mode: 'online',
+    startedAt: ago(30),
+    ageDays: 30,
+    lastActivityAt: ago(1),
+    learnerLastActiveAt: ago(1),
+    partnerLastActiveAt: ago(1),
+    sent: 6,
+    received: 6,
+    level: 'B1',
+    partnerLevel: 'B1',
+    sharedHours: 5,
+    sharedTimes: [{ day: 'tuesday', from: '17:00', to: '22:00' }],
+    sharedInterests: ['cooking'],
+    meetsInPerson: false,
+  }
+  return learner({ tandems: [{ ...lively, ...tandem }], ...fields }, { tandemId: 't1' })
+}
+
+function waiting(daysWaiting, diagnosis = {}) {
+  const counts = { speakers: 3, reciprocal: 3, reachable: 3, candidates: 3, openCandidates: 0 }
+  const found = { cause: 'no_speakers', ...counts, speakersWant: ['ja'], bestChange: null, ...diagnosis }
+  return learner({}, { waitingSince: ago(daysWaiting), daysWaiting, diagnosis: found })
+}
+
+const never = { lastActivityAt: null, learnerLastActiveAt: null, partnerLastActiveAt: null, sent: 0, received: 0 }
+const lastWrote = (learnerLastActiveAt, partnerLastActiveAt) => ({ learnerLastActiveAt, partnerLastActiveAt })
+const endedAt = (at) => learner({ earlierTandems: [{ learning: 'fr', endedAt: at }] }, { looking: false })
+const kindsOf = (context) => advise(context, NOW).map(({ kind }) => kind)
+const draftOf = (context) => advise(context, NOW)[0]
+
+test('a lively tandem needs no advice and no attention', () => {
+  expect(kindsOf(paired())).toEqual([])
+  expect(concernOf(paired(), NOW)).toBeUndefined()
+})
+
+describe.each([
+  ['awaiting_approval', 'status', learner({ status: 'pending' }), learner()],
+  ['complete_beginner', 'level', learner({}, { level: 'A0' }), learner({}, { level: 'A1' })],
+  ['no_partner', 'an open seat', waiting(0), paired()],
+  ['not_started', '3 days', paired({ ...never, startedAt: ago(3) }), paired({ ...never, startedAt: almost(3) })],
+  ['partner_silent', '7 days', paired(lastWrote(ago(1), ago(7))), paired(lastWrote(ago(1), almost(7)))],
+  [
+    'partner_silent',
+    '7 days from the start',
+    paired({ ...lastWrote(ago(1), null), startedAt: ago(7) }),
+    paired({ ...lastWrote(ago(1), null), startedAt: almost(7) }),
+  ],
+  ['partner_silent', 'a day later', paired(lastWrote(ago(9), ago(10))), paired(lastWrote(ago(9), almost(10)))],
+  ['learner_silent', '7 days', paired(lastWrote(ago(7), ago(1))), paired(lastWrote(almost(7), ago(1)))],
+  ['gone_quiet', '7 days', paired(lastWrote(ago(7), ago(7.5))), paired(lastWrote(almost(7), ago(7.5)))],
+  ['one_sided', '10 messages', paired({ sent: 9, received: 1 }), paired({ sent: 8, received: 1 })],
+  ['one_sided', 'four to one', paired({ sent: 5, received: 20 }), paired({ sent: 5, received: 19 })],
+  [
+    'one_sided',
+    'a week old',
+    paired({ sent: 20, received: 1, startedAt: ago(7) }),
+    paired({ sent: 20, received: 1, startedAt: almost(7) }),
+  ],
+  ['no_shared_time', 'any time', paired({ sharedHours: 0 }), paired({ sharedHours: 0.25 })],
+  ['level_gap', '3 levels up', paired({ level: 'A1', partnerLevel: 'B2' }), paired({ level: 'A1' })],
+  ['level_gap', '3 levels down', paired({ level: 'C2' }), paired({ level: 'C1' })],
+  ['tandem_ended', '14 days', endedAt(almost(14)), endedAt(ago(14))],
+])('%s, at its threshold of %s', (kind, _threshold, within, outside) => {
+  test('is named on one side', () => expect(kindsOf(within)).toEqual([kind]))
+  test('and not on the other', () => expect(kindsOf(outside)).not.toContain(kind))
+})
+
+test('each goal has its own advice in each band, with a partner and without', () => {
+  const drafts = levels.flatMap((level) =>
+    [learner({ goals: skills }), paired({}, { goals: skills })].flatMap((context) =>
+      advise({ ...context, targets: [{ ...context.targets[0], level }] }, NOW)
+        .filter(({ kind }) => kind === 'goal')
+        .map((draft) => ({ ...draft, level, hasPartner: context.tandems.length > 0 })),
+    ),
+  )
+  for (const { variant, level, body, hasPartner } of drafts) {
+    expect(variant.at(-1)).toBe(level[0])
+    expect(body.includes('Ben')).toBe(hasPartner)
+  }
+  expect(new Set(drafts.map(({ body }) => body.split('\n\n')[2])).size).toBe(4 * 3 * 2)
+})
+
+test('a learner without a level is asked for it, and gets no advice for a level that is not theirs', () => {
+  const drafts = advise(learner({ goals: ['speaking'] }, { level: 'A0', levelSource: null }), NOW)
+  expect(drafts.map(({ variant }) => variant)).toEqual(['no_level'])
+})
+
+test('each cause of having no partner has its own words, and none promises a date', () => {
+  const bodies = unmatchedCauses.map((cause) => draftOf(waiting(5, { cause })).body)
+  expect(new Set(bodies).size).toBe(unmatchedCauses.length)
+  for (const body of bodies) expect(body).toContain('I cannot promise a date.')
+})
+
+test('the change that would help most is in the reason and in the draft', () => {
+  const bestChange = { kind: 'add_slot', day: 'tuesday', part: 'evening', candidates: 2 }
+  const { reason, body } = draftOf(waiting(5, { cause: 'low_score', bestChange }))
+  expect(reason).toContain('Tuesday evening: 2 candidates')
+  expect(body).toMatch(/Tuesday evening.*2 possible partners/)
+})
+
+test.each([never, lastWrote(ago(1), ago(9)), lastWrote(ago(9), ago(1)), lastWrote(ago(9), ago(9)), { sent: 40 }])(
+  'a pair who can meet is asked whether they do, until a coordinator knows it: %j',
+  (activity) => {
+    expect(draftOf(paired({ ...activity, mode: 'both' })).body).toContain('meeting in person?')
+    expect(draftOf(paired(activity)).body).not.toContain('in person')
+    expect(kindsOf(paired({ ...activity, mode: 'both', meetsInPerson: true }))).toEqual([])
+  },
+)
+
+test.each(['rejected', 'suspended'])('a %s learner gets no ready-made advice', (status) => {
+  expect(kindsOf(learner({ status, goals: skills }, { level: 'A0' }))).toEqual([])
+})
+
+test('three drafts are offered: the one asked for, then the most pressing', () => {
+  const drafts = advise(paired({ ...never, sharedHours: 0, level: 'C2' }, { goals: ['reading'] }), NOW)
+  expect(offeredDrafts(drafts).map(({ kind }) => kind)).toEqual(['not_started', 'no_shared_time', 'level_gap'])
+  expect(offeredDrafts(drafts, drafts[1]).map(({ kind }) => kind)).toEqual([
+    'no_shared_time',
+    'not_started',
+    'level_gap',
+  ])
+})
+
+test('an open seat needs attention from its 14th day', () => {
+  expect(concernOf(waiting(13), NOW)).toBeUndefined()
+  expect(concernOf(waiting(14), NOW).draft).toEqual(draftOf(waiting(14)))
+})
+
+test.each(['lastMessageAt', 'dismissedAt'])('%s keeps a learner off Needs attention for 14 days', (field) => {
+  const contact = (at) => ({ state: 'answered', lastMessageAt: null, dismissedAt: null, [field]: Date.parse(at) })
+  expect(isLookedAfter(contact(almost(14)), NOW)).toBe(true)
+  expect(isLookedAfter(contact(ago(14)), NOW)).toBe(false)
+})
+
+test('placeholders get values only where the context has them', () => {
+  const coordinator = { displayName: 'Carla' }
+  expect(placeholderValuesOf(paired(), coordinator)).toMatchObject({
+    learner: 'Ana',
+    partner: 'Ben',
+    language: 'French',
+    shared_time: 'Tuesday between 17:00 and 22:00',
+  })
+  const values = placeholderValuesOf(waiting(0), coordinator)
+  expect(values.days_waiting).toBe('0')
+  expect(Object.keys(values)).not.toContain('partner')
+  expect(Object.keys(values)).not.toContain('goals')
+})
+
+test('the topic that fits the learner comes first', () => {
+  const firstTopic = (context) => starterTopicsFor(context, NOW)[0]
+  expect([waiting(1), paired(never), paired()].map(firstTopic)).toEqual([
+    'finding_partner',
+    'partner_silent',
+    'what_to_practise',
+  ])
+})
