@@ -6,6 +6,7 @@ import { currentNetwork } from './services/matching/network-view'
 import { lapseOldProposals } from './services/matching/proposals'
 import { workOnRuns } from './services/matching/work-on-runs'
 import { announceNewDays } from './services/support/calendar'
+import { clearHealthyTandems, CLEARING_PAUSE_MS } from './services/support/clear-tandems'
 
 export const choresOf = (io: SocketServer): Chore[] => [
   { name: 'removing expired sessions', everyMs: HOUR_MS, run: removeExpiredSessions },
@@ -15,4 +16,5 @@ export const choresOf = (io: SocketServer): Chore[] => [
   { name: 'lapsing old proposals', everyMs: MINUTE_MS, run: lapseOldProposals },
   { name: 'keeping the view of the network current', everyMs: 5000, run: currentNetwork },
   { name: 'bringing back follow-ups', everyMs: MINUTE_MS, run: announceNewDays },
+  { name: 'clearing healthy tandems', everyMs: CLEARING_PAUSE_MS, run: clearHealthyTandems },
 ]

@@ -18,6 +18,7 @@ export async function up(): Promise<void> {
      endReason VARCHAR(32),
      endedById CHAR(36),
      endNote TEXT,
+     clearedUntil BIGINT NOT NULL DEFAULT 0,
      FOREIGN KEY (learnerAId) REFERENCES users (id),
      FOREIGN KEY (learnerBId) REFERENCES users (id),
      FOREIGN KEY (universityAId) REFERENCES universities (id),

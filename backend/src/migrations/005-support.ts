@@ -72,6 +72,8 @@ export async function up(): Promise<void> {
      ${OF_UNIVERSITY}`,
   )
   await createIndex('savedReplies', ['universityId', 'foldedTitle'])
+  for (const side of ['A', 'B'])
+    await createIndex('tandems', [`university${side}Id`, 'status', 'createdAt', `learner${side}Id`, 'clearedUntil'])
   await createTable('dismissals', `learnerId CHAR(36) PRIMARY KEY, dismissedAt BIGINT NOT NULL, ${OF_THREAD}`)
   await createTable(
     'inPersonTandems',

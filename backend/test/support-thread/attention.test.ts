@@ -1,5 +1,8 @@
+import { HOUR_MS } from '@tandem/domain/common/values'
 import { expect, test } from 'vitest'
+import { asOf } from '../../src/demo/clock'
 import { DismissalRow } from '../../src/models/support'
+import { clearHealthyTandems } from '../../src/services/support/clear-tandems'
 import { refusalOf, useServer } from '../support/server'
 import { chatIn, daysAgo, namesIn, openDesk, readAll, waitSince, writeIn } from './desk'
 
@@ -96,6 +99,7 @@ test('the list agrees with each thread, and names each learner once, at any page
   await waitSince(named('unstarted'), daysAgo(20), 'de')
   await waitSince(named('silent'), sameMoment, 'de')
 
+  await clearHealthyTandems()
   const whole = await carla.api.listNeedsAttention({})
   expect(Object.fromEntries(whole.items.map(({ learner, draft }) => [learner.displayName, draft.kind]))).toEqual({
     quiet: 'no_partner',
@@ -114,4 +118,18 @@ test('the list agrees with each thread, and names each learner once, at any page
     const { attention } = await carla.api.getSupportThread({ learnerId: id })
     expect(attention).toEqual(whole.items.find((entry) => entry.learner.id === id) ?? null)
   }
+})
+
+test('clearing healthy tandems ahead of time delays no silence, and lapses for an exchange that turns one-sided', async () => {
+  const { ana, learner, frenchSpeaker, carla } = await openDesk(server)
+  const [bo, cy, di] = [await frenchSpeaker('Bo'), await learner('Cy'), await frenchSpeaker('Di')]
+  const fading = await server.tandem(ana, bo, { createdAt: daysAgo(30) })
+  const tilting = await server.tandem(cy, di, { createdAt: daysAgo(30) })
+  for (const one of [ana, bo]) await chatIn(fading, one, 'Salut', daysAgo(7))
+  for (const one of [cy, di]) await chatIn(tilting, one, 'Salut', daysAgo(1))
+  await clearHealthyTandems(Date.now() - HOUR_MS)
+  for (let sent = 0; sent < 10; sent++) await chatIn(tilting, cy, 'Salut')
+  expect(await listedFor(carla)).toEqual(['Ana', 'Bo'])
+
+  await asOf(Date.now() + HOUR_MS, async () => expect(await listedFor(carla)).toEqual(['Ana', 'Bo', 'Cy', 'Di']))
 })

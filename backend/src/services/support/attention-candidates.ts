@@ -35,7 +35,8 @@ const sources = [
   },
   ...['A', 'B'].map((side) => ({
     from: 'tandems s',
-    where: `s.university${side}Id = :universityId AND s.status = 'active'`,
+    where: `s.university${side}Id = :universityId AND s.status = 'active' AND s.clearedUntil <= :now
+      AND NOT EXISTS (SELECT 1 FROM inPersonTandems WHERE tandemId = s.id)`,
     since: 's.createdAt',
     learnerId: `s.learner${side}Id`,
     tandemId: 's.id',
@@ -51,9 +52,10 @@ export async function findCandidates(universityId: string, after: Place, limit: 
       `SELECT ${since} AS since, ${learnerId} AS learnerId, ${tandemId} AS tandemId, ${contactColumns}
        FROM ${from} LEFT JOIN conversations c ON c.id = ${learnerId} ${contactJoins}
        WHERE ${where} AND ${since} BETWEEN :since AND :latest AND (${since} > :since OR ${learnerId} > :learnerId)
-         AND (d.dismissedAt IS NULL OR d.dismissedAt <= :rested) AND (c.lastSeq = 0 OR c.lastActivityAt <= :rested)
+         AND NOT EXISTS (SELECT 1 FROM dismissals WHERE learnerId = ${learnerId} AND dismissedAt > :rested)
+         AND (c.lastSeq = 0 OR c.lastActivityAt <= :rested)
        ORDER BY ${since}, ${learnerId} LIMIT :limit`,
-      { ...after, universityId, limit, latest: now - days * DAY_MS, rested: now - thresholds.restDays * DAY_MS },
+      { ...after, universityId, limit, now, latest: now - days * DAY_MS, rested: now - thresholds.restDays * DAY_MS },
     )
     found.push(rows)
   }
