@@ -1,0 +1,98 @@
+import type { Fit, SeatHolder } from '@tandem/domain/matching/contract-shapes'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Avatar } from '@/components/Avatar'
+import { Banner } from '@/components/Banner'
+import { Card } from '@/components/Card'
+import { Tag, TagRow } from '@/components/Tag'
+import { Text } from '@/components/Text'
+import { interestIcons } from '@/components/traitIcons'
+import { WeekGrid } from '@/components/WeekGrid'
+import { interestName, languageName, levelName } from '@/i18n/format'
+import { formatScore, languageNames } from '../describe'
+import { ScoreBreakdown } from './ScoreBar'
+
+function LearnerCard({ learner, action }: { learner: SeatHolder; action: ReactNode }) {
+  const { t } = useTranslation()
+  return (
+    <Card className="min-w-56 flex-1">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={learner.displayName} />
+        <View className="flex-1">
+          <Text variant="strong">{learner.displayName}</Text>
+          <Text variant="small" tone="muted">
+            {learner.universityName}
+          </Text>
+        </View>
+        {action}
+      </View>
+      <View>
+        <Text variant="small">{t('matching.fit.speaks', { languages: languageNames(learner.nativeLanguages) })}</Text>
+        <Text variant="small">
+          {`${t('matching.fit.learns', { language: languageName(learner.language) })} · ${levelName(learner.level)}`}
+        </Text>
+      </View>
+    </Card>
+  )
+}
+
+interface FitDetailProps {
+  fit: Fit
+  learners: SeatHolder[]
+  actionFor?: (learner: SeatHolder) => ReactNode
+}
+
+/** Why two learners suit each other, for a proposal and for pairing by hand. */
+export function FitDetail({ fit, learners, actionFor }: FitDetailProps) {
+  const { t } = useTranslation()
+  const score = <Text variant="heading">{t('matching.fit.score', { score: formatScore(fit.score) })}</Text>
+  return (
+    <View className="gap-3">
+      {fit.warnings.map((warning) => (
+        <Banner
+          key={warning}
+          tone="warning"
+          title={t(`matching.fit.warning.${warning}`)}
+          message={t(`matching.fit.warningHint.${warning}`)}
+        />
+      ))}
+      <View className="flex-row flex-wrap gap-3">
+        {learners.map((learner) => (
+          <LearnerCard key={learner.id} learner={learner} action={actionFor?.(learner)} />
+        ))}
+      </View>
+      <Card title={t('matching.fit.title')} action={score}>
+        <ScoreBreakdown fit={fit} />
+        <View className="gap-1.5">
+          <Text variant="label">{t('matching.fit.interests')}</Text>
+          <TagRow>
+            {fit.sharedInterests.map((interest) => (
+              <Tag key={interest} tone="accent" icon={interestIcons[interest]} label={interestName(interest)} />
+            ))}
+            {fit.sharedInterests.length === 0 && (
+              <Text variant="small" tone="muted">
+                {t('matching.fit.noInterests')}
+              </Text>
+            )}
+          </TagRow>
+        </View>
+        <View className="gap-1.5">
+          <Text variant="label">{t('matching.fit.time')}</Text>
+          <Text variant="small" tone="muted">
+            {t('matching.fit.hours', { count: fit.sharedHours })}
+          </Text>
+          {fit.sharedHours > 0 && <WeekGrid label={t('matching.fit.time')} value={fit.sharedSlots} />}
+        </View>
+      </Card>
+    </View>
+  )
+}
+
+/** For a list row. */
+export function WarningTags({ fit }: { fit: Fit }) {
+  const { t } = useTranslation()
+  return fit.warnings.map((warning) => (
+    <Tag key={warning} tone="warning" icon="triangle-exclamation" label={t(`matching.fit.warning.${warning}`)} />
+  ))
+}

@@ -1,0 +1,55 @@
+import type { Proposal, SeatHolder } from '@tandem/domain/matching/contract-shapes'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { Button, IconButton } from '@/components/Button'
+import { Header } from '@/components/Screen'
+import { Text } from '@/components/Text'
+import { useWide } from '@/hooks/useLook'
+import { useSystemBack } from '@/hooks/useSystemBack'
+import { timeAgo } from '@/i18n/format'
+import { describePair, namesOf } from '../describe'
+import type { Decisions } from '../useDecisions'
+import { useMatchingAddress } from '../useMatchingAddress'
+import { FitDetail } from './FitDetail'
+
+export function ProposalDetail({ proposal, decisions }: { proposal: Proposal; decisions: Decisions }) {
+  const { t } = useTranslation()
+  const { openProposal, openSeat } = useMatchingAddress()
+  const close = useWide() ? undefined : () => openProposal(undefined)
+  useSystemBack(close)
+
+  const otherPartner = ({ id, isOwn, language, displayName }: SeatHolder) =>
+    isOwn && (
+      <IconButton
+        icon="people-arrows"
+        label={t('matching.proposals.otherPartnerFor', { name: displayName })}
+        onPress={() => openSeat({ learnerId: id, language })}
+      />
+    )
+  return (
+    <>
+      <Header title={namesOf(proposal.learners)} subtitle={describePair(proposal)} back={close} />
+      <ScrollView contentContainerStyle={{ padding: 16 }}>
+        <FitDetail fit={proposal} learners={proposal.learners} actionFor={otherPartner} />
+      </ScrollView>
+      <View className="flex-row items-center gap-2 border-t border-line bg-surface px-4 py-2">
+        <Text variant="small" tone="muted" className="flex-1">
+          {t('matching.proposals.lapses', { when: timeAgo(proposal.lapsesAt) })}
+        </Text>
+        <Button
+          variant="outline"
+          tone="danger"
+          label={t('matching.proposals.reject')}
+          loading={decisions.isRejecting}
+          onPress={() => decisions.reject([proposal])}
+        />
+        <Button
+          icon="check"
+          label={t('matching.proposals.confirm')}
+          loading={decisions.isConfirming}
+          onPress={() => decisions.confirmOne(proposal)}
+        />
+      </View>
+    </>
+  )
+}

@@ -1,0 +1,144 @@
+import type { Proposal } from '@tandem/domain/matching/contract-shapes'
+import { useEffect, useEffectEvent } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { ListDetail } from '@/components/ListDetail'
+import { ListRow } from '@/components/ListRow'
+import { PagedList } from '@/components/PagedList'
+import { TagRow } from '@/components/Tag'
+import { usePagedRead, useRead } from '@/hooks/useApi'
+import { describePair, namesOf } from '../describe'
+import { type Decisions, useDecisions } from '../useDecisions'
+import { useMatchingAddress } from '../useMatchingAddress'
+import { type Ticked, useTicked } from '../useTicked'
+import { WarningTags } from './FitDetail'
+import { LIST_WIDTH, type TabProps, TickableRow, TickAll, TickedBar } from './lists'
+import { ProposalDetail } from './ProposalDetail'
+import { Refusals } from './Refusals'
+import { ScoreMark } from './ScoreBar'
+
+function ProposalRow({ proposal, ticked }: { proposal: Proposal; ticked: Ticked<Proposal> }) {
+  const { proposalId, openProposal } = useMatchingAddress()
+  const names = namesOf(proposal.learners)
+  const isOpen = proposal.id === proposalId
+  return (
+    <TickableRow ticked={ticked} item={proposal} names={names} isOpen={isOpen}>
+      <ListRow
+        title={names}
+        subtitle={describePair(proposal)}
+        trailing={<ScoreMark fit={proposal} />}
+        selected={isOpen}
+        onPress={() => openProposal(proposal.id)}
+      >
+        <TagRow>
+          <WarningTags fit={proposal} />
+        </TagRow>
+      </ListRow>
+    </TickableRow>
+  )
+}
+
+function ListActions({
+  ticked,
+  decisions,
+  language,
+}: {
+  ticked: Ticked<Proposal>
+  decisions: Decisions
+  language?: string
+}) {
+  const { t } = useTranslation()
+  const counts = useRead('getMatchingCounts', { language }).data
+  const count = ticked.items.length
+  if (count > 0) {
+    return (
+      <TickedBar ticked={ticked}>
+        <Button
+          variant="outline"
+          tone="danger"
+          label={t('matching.proposals.rejectSelected', { count })}
+          loading={decisions.isRejecting}
+          onPress={() => decisions.reject(ticked.items)}
+        />
+        <Button
+          label={t('matching.proposals.confirmSelected', { count })}
+          loading={decisions.isConfirming}
+          onPress={() => decisions.confirmMany(ticked.items)}
+        />
+      </TickedBar>
+    )
+  }
+  if (!counts?.withoutWarning) return null
+  const { withoutWarning, lastProposedAt } = counts
+  return (
+    <View className="border-t border-line px-4 py-2">
+      <Button
+        variant="outline"
+        tone="primary"
+        icon="check-double"
+        label={t('matching.proposals.confirmClear', { count: withoutWarning })}
+        loading={decisions.isConfirmingClear}
+        onPress={() => decisions.confirmClear(withoutWarning, { language, proposedBy: lastProposedAt ?? undefined })}
+      />
+    </View>
+  )
+}
+
+export function ProposalsTab({ language, filter }: TabProps) {
+  const { t } = useTranslation()
+  const { proposalId, openProposal } = useMatchingAddress()
+  const proposals = usePagedRead('listProposals', { language })
+  const count = useRead('getMatchingCounts', { language }).data?.proposals
+  const ticked = useTicked(proposals.items)
+  const decisions = useDecisions(() => openProposal(undefined))
+  const open = proposals.items.find(({ id }) => id === proposalId)
+
+  const isGone = !!proposalId && !open && !proposals.isFetching
+  const close = useEffectEvent(() => openProposal(undefined))
+  useEffect(() => {
+    if (isGone) close()
+  }, [isGone])
+
+  const list = (
+    <>
+      <TickAll ticked={ticked} caption={count === undefined ? '' : t('matching.proposals.count', { count })}>
+        {filter}
+      </TickAll>
+      {decisions.refused.length > 0 && (
+        <ScrollView style={{ maxHeight: 240, flexGrow: 0, flexShrink: 0 }} contentContainerStyle={{ padding: 12 }}>
+          <Refusals decisions={decisions} />
+        </ScrollView>
+      )}
+      <PagedList
+        query={proposals}
+        renderItem={(proposal) => <ProposalRow proposal={proposal} ticked={ticked} />}
+        empty={
+          <EmptyState
+            icon="shuffle"
+            title={t('matching.proposals.empty')}
+            message={t('matching.proposals.emptyHint')}
+          />
+        }
+      />
+      <ListActions ticked={ticked} decisions={decisions} language={language} />
+    </>
+  )
+  return (
+    <ListDetail
+      listWidth={LIST_WIDTH}
+      list={list}
+      detail={open && <ProposalDetail key={open.id} proposal={open} decisions={decisions} />}
+      placeholder={
+        proposals.items.length > 0 && (
+          <EmptyState
+            icon="user-group"
+            title={t('matching.proposals.choose')}
+            message={t('matching.proposals.chooseHint')}
+          />
+        )
+      }
+    />
+  )
+}

@@ -1,0 +1,99 @@
+import type { SeatDetail } from '@tandem/domain/matching/contract-shapes'
+import { useRouter } from 'expo-router'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { EmptyState } from '@/components/EmptyState'
+import { PagedList } from '@/components/PagedList'
+import { QueryState } from '@/components/QueryState'
+import { Header } from '@/components/Screen'
+import { TagRow } from '@/components/Tag'
+import { Heading, Text } from '@/components/Text'
+import { usePagedRead, useRead } from '@/hooks/useApi'
+import { useWide } from '@/hooks/useLook'
+import { useSystemBack } from '@/hooks/useSystemBack'
+import { languageName, levelName } from '@/i18n/format'
+import type { SeatAddress } from '../useMatchingAddress'
+import { CandidateRow } from './CandidateRow'
+import { causeName, DiagnosisText } from './DiagnosisText'
+import { SomeoneElseSheet } from './SomeoneElseSheet'
+
+function Standing({ detail, onPaired }: { detail: SeatDetail; onPaired: () => void }) {
+  const { learner, diagnosis, hasTandem } = detail
+  const { t } = useTranslation()
+  const router = useRouter()
+  const [isSearching, setSearching] = useState(false)
+  return (
+    <Card title={diagnosis && !diagnosis.isProposed ? causeName(diagnosis.cause) : undefined}>
+      {diagnosis ? (
+        <DiagnosisText reader="coordinator" diagnosis={diagnosis} language={learner.language} />
+      ) : (
+        <Text variant="small">{t(hasTandem ? 'matching.byHand.hasTandem' : 'matching.byHand.notWaiting')}</Text>
+      )}
+      <TagRow>
+        <Button
+          variant="outline"
+          icon="life-ring"
+          label={t('matching.unmatched.support')}
+          onPress={() => router.navigate(`/coordinator/support?learner=${learner.id}`)}
+        />
+        {diagnosis && (
+          <Button
+            variant="outline"
+            icon="magnifying-glass"
+            label={t('matching.byHand.someoneElse')}
+            onPress={() => setSearching(true)}
+          />
+        )}
+      </TagRow>
+      {isSearching && <SomeoneElseSheet learner={learner} onClose={() => setSearching(false)} onPaired={onPaired} />}
+    </Card>
+  )
+}
+
+/** One learner in one language: why they are waiting, and whom they can be paired with by hand. */
+export function SeatPane({ seat, onClose }: { seat: SeatAddress; onClose: () => void }) {
+  const { t } = useTranslation()
+  const query = useRead('getSeat', seat)
+  const candidates = usePagedRead('listCandidates', { ...seat, limit: 20 })
+  const back = useWide() ? undefined : onClose
+  useSystemBack(back)
+  const learner = query.data?.learner
+  const learning =
+    learner && t('matching.byHand.learning', { language: languageName(seat.language), level: levelName(learner.level) })
+
+  return (
+    <>
+      <Header title={learner?.displayName ?? t('matching.byHand.title')} subtitle={learning} back={back} />
+      <QueryState query={query}>
+        {(detail) => (
+          <PagedList
+            layout="cards"
+            query={candidates}
+            keyOf={({ partner }) => partner.id + partner.language}
+            renderItem={(candidate) => <CandidateRow detail={detail} candidate={candidate} onPaired={onClose} />}
+            header={
+              <View className="gap-5">
+                <Standing detail={detail} onPaired={onClose} />
+                {detail.diagnosis && <Heading>{t('matching.byHand.candidates')}</Heading>}
+              </View>
+            }
+            empty={
+              detail.diagnosis ? (
+                <EmptyState
+                  icon="user-slash"
+                  title={t('matching.byHand.none')}
+                  message={t('matching.byHand.noneHint')}
+                />
+              ) : (
+                <View />
+              )
+            }
+          />
+        )}
+      </QueryState>
+    </>
+  )
+}

@@ -1,0 +1,17 @@
+import type { Member } from '@tandem/domain/matching/contract-shapes'
+import type { Mode } from '@tandem/domain/profiles/traits'
+import { i18n } from '@/i18n'
+import { formatList, languageName, modeName } from '@/i18n/format'
+
+export const formatScore = (score: number) => score.toFixed(2)
+
+export const namesOf = (learners: readonly Pick<Member, 'displayName'>[]) =>
+  formatList(learners.map(({ displayName }) => displayName))
+
+export const languageNames = (languages: readonly string[]) => formatList(languages.map(languageName))
+
+/** "French ⇄ English · Online" */
+export function describePair({ learners, mode }: { learners: readonly Member[]; mode: Mode }): string {
+  const [a, b] = learners.map(({ language }) => languageName(language))
+  return `${i18n.t('matching.exchange', { a, b })} · ${modeName(mode)}`
+}
