@@ -12,6 +12,6 @@ export const languageNames = (languages: readonly string[]) => formatList(langua
 
 /** "French ⇄ English · Online" */
 export function describePair({ learners, mode }: { learners: readonly Member[]; mode: Mode }): string {
-  const [a, b] = learners.map(({ language }) => languageName(language))
+  const [a = '', b = ''] = learners.map(({ language }) => languageName(language))
   return `${i18n.t('matching.exchange', { a, b })} · ${modeName(mode)}`
 }
