@@ -69,6 +69,8 @@ test('a second start keeps what was done, and --reset discards it', async () => 
   const first = await startDemo(environment)
   const [helen, amara] = [await first.atMain('helen'), await first.atMain('amara')]
   await helen.api.decideOnLearners({ learnerIds: [amara.id], decision: 'approve' })
+  const onSamePort = { ...environment, PORT: new URL(first.url).port }
+  await expect(startDemo(onSamePort)).rejects.toThrow(/is in use/)
   expect(await first.stop()).toBe(0)
 
   const second = await startDemo(environment)
