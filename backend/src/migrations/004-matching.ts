@@ -7,9 +7,7 @@ export async function up(): Promise<void> {
     `INSERT INTO networkVersion (id, version)
      SELECT 1, 0 FROM (SELECT 1) AS one WHERE NOT EXISTS (SELECT 1 FROM networkVersion)`,
   )
-  // No foreign key: checking one would wait for the lock on a learner whom this change has not locked.
-  await createTable('learnerVersions', `userId CHAR(36) PRIMARY KEY, version BIGINT NOT NULL`)
-  await createIndex('learnerVersions', ['version'])
+  await createTable('networkChanges', `version BIGINT PRIMARY KEY, learnerIds MEDIUMTEXT NOT NULL`)
   await createTable(
     'matchingRuns',
     `id CHAR(36) PRIMARY KEY,
@@ -45,8 +43,6 @@ export async function up(): Promise<void> {
      FOREIGN KEY (universityAId) REFERENCES universities (id),
      FOREIGN KEY (universityBId) REFERENCES universities (id)`,
   )
-  await createIndex('proposals', ['learnerAId'])
-  await createIndex('proposals', ['learnerBId'])
   await createIndex('proposals', ['universityAId', 'closedBecause', 'score'])
   await createIndex('proposals', ['universityBId', 'closedBecause', 'score'])
   await createIndex('proposals', ['proposedAt'])

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { transaction } from '../../src/lib/database/transaction'
 import { BlockRow } from '../../src/models/tandem'
+import { trimChanges } from '../../src/services/matching/changes'
 import { causesOf, diagnoseSeats } from '../../src/services/matching/diagnosis'
 import { setLooking } from '../../src/services/profiles/seats'
 import { editUniversity } from '../../src/services/universities/universities'
@@ -82,4 +83,16 @@ test('a change that is rolled back leaves no trace', async () => {
   })
   await expect(abandoned).rejects.toThrow('abandoned')
   expect(await diagnosisOf(ana)).toMatchObject({ cause: 'awaiting_run' })
+})
+
+test('a server that has fallen behind the log of changes reads the network again', async () => {
+  const here = await server.university()
+  const ana = await server.learner(here, { targetLanguages: ['lt'] })
+  const ben = await server.learner(here, { nativeLanguages: ['lt'], targetLanguages: ['en'] })
+  expect(await diagnosisOf(ana)).toMatchObject({ cause: 'awaiting_run' })
+  await transaction(async () => {
+    await setLooking([ben.id], false)
+    await trimChanges(0)
+  })
+  expect(await diagnosisOf(ana)).toMatchObject({ cause: 'paired_elsewhere' })
 })

@@ -7,7 +7,7 @@ import { lapseOldProposals } from '../../src/services/matching/proposals'
 import { editUniversity } from '../../src/services/universities/universities'
 import { freeAt } from '../support/people'
 import { useServer } from '../support/server'
-import { emptyQueue, frenchSpeaker, namesIn, proposalsOf, runMatching, twoUniversities } from './support'
+import { emptyQueue, namesIn, proposalsOf, runMatching, twoUniversities } from './support'
 
 const server = useServer()
 beforeEach(emptyQueue)
@@ -120,8 +120,7 @@ test('confirming all leaves those with a warning, in another language, or made s
 })
 
 test('a change of profile brings a warning to a standing proposal', async () => {
-  const { here, ana, carla } = await twoUniversities(server)
-  await server.learner(here, { ...frenchSpeaker, status: 'pending' })
+  const { ana, carla } = await twoUniversities(server)
   await runMatching(carla)
   await ana.api.editProfile({ availability: freeAt(0) })
   expect(await proposalsOf(carla)).toMatchObject([{ score: 0.5, warnings: ['no_shared_time'] }])

@@ -7,32 +7,34 @@ import type { SeatState } from './seat-states'
 
 const OFFERED_SHOWN = 3
 
-function balanceOf(language: string, waiting: SeatState[], network: Network, universityId: string): LanguageBalance {
-  const learners = waiting.filter((state) => state.language === language)
-  const offers = groupBy(
-    learners.flatMap(({ seat }) => seat.nativeLanguages),
-    (spoken) => spoken,
-  )
-  const circles = new Set(learners.map(({ seat }) => onlineCircleOf(seat)).filter((circle) => circle !== null))
-  const speaking = waiting.filter(({ seat }) => seat.nativeLanguages.includes(language))
-  const ownSpeakers = new Set(speaking.map(({ userId }) => userId))
+function balanceOf(language: string, learners: SeatState[], network: Network, universityId: string): LanguageBalance {
+  const offers = new Map<string, number>()
+  const circles = new Set<unknown>()
+  for (const { seat } of learners) {
+    for (const spoken of seat.nativeLanguages) offers.set(spoken, (offers.get(spoken) ?? 0) + 1)
+    circles.add(onlineCircleOf(seat))
+  }
+  circles.delete(null)
 
-  const partnerSpeakers = new Set<string>()
-  for (const offered of offers.keys()) {
-    const { open = [], taken = [] } = network.speakersOf(language).get(offered) ?? {}
-    for (const { isWaiting, seat } of [...open, ...taken]) {
-      const circle = isWaiting && seat.universityId !== universityId && onlineCircleOf(seat)
-      if (circle && circles.has(circle)) partnerSpeakers.add(seat.learnerId)
+  const [own, partners] = [new Set<string>(), new Set<string>()]
+  for (const [wanted, { open, taken }] of network.speakersOf(language)) {
+    const isOffered = offers.has(wanted)
+    const count = ({ isWaiting, seat }: SeatState) => {
+      if (!isWaiting) return
+      if (seat.universityId === universityId) own.add(seat.learnerId)
+      else if (isOffered && circles.has(onlineCircleOf(seat))) partners.add(seat.learnerId)
     }
+    open.forEach(count)
+    taken.forEach(count)
   }
   return {
     language,
     learners: learners.length,
-    ownSpeakers: ownSpeakers.size,
-    partnerSpeakers: partnerSpeakers.size,
-    shortage: Math.max(learners.length - ownSpeakers.size - partnerSpeakers.size, 0),
+    ownSpeakers: own.size,
+    partnerSpeakers: partners.size,
+    shortage: Math.max(learners.length - own.size - partners.size, 0),
     offered: [...offers]
-      .sort(([, a], [, b]) => b.length - a.length)
+      .sort(([, a], [, b]) => b - a)
       .slice(0, OFFERED_SHOWN)
       .map(([offered]) => offered),
   }
@@ -42,9 +44,11 @@ function balanceOf(language: string, waiting: SeatState[], network: Network, uni
 export async function languageBalance(universityId: string): Promise<LanguageBalance[]> {
   const network = await currentNetwork()
   const waiting = network.waitingAt(universityId)
-  const languages = new Set(waiting.flatMap(({ seat }) => [seat.language, ...seat.nativeLanguages]))
+  const learners = groupBy(waiting, ({ language }) => language)
+  const languages = new Set(learners.keys())
+  for (const { seat } of waiting) for (const spoken of seat.nativeLanguages) languages.add(spoken)
   return [...languages]
     .sort()
-    .map((language) => balanceOf(language, waiting, network, universityId))
+    .map((language) => balanceOf(language, learners.get(language) ?? [], network, universityId))
     .sort((a, b) => b.shortage - a.shortage || b.learners - a.learners)
 }

@@ -4,7 +4,7 @@ import { inChunks } from '../../lib/collections'
 /** Learners are read this many at a time, which takes a few milliseconds. */
 export const READ_BATCH = 400
 /** Proposals are written this many to a transaction, during which a message cannot be stored in SQLite. */
-export const PAIR_BATCH = 100
+export const PAIR_BATCH = 150
 
 /** SQLite answers on the server's one thread, so long work has to let chat through between its steps. */
 export async function inBatches<Item, Result>(

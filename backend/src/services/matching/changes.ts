@@ -1,6 +1,9 @@
 import { execute, select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 
+/** A server that falls further behind than this reads the whole network again. */
+const CHANGES_KEPT = 5000
+
 export async function networkVersion(): Promise<number> {
   const [row] = await select<{ version: number }>('SELECT version FROM networkVersion')
   return row!.version
@@ -14,16 +17,22 @@ export async function logChange(learnerIds: string[]): Promise<void> {
   if (learnerIds.length === 0) return
   await transaction(async () => {
     await execute('UPDATE networkVersion SET version = version + 1')
-    const version = await networkVersion()
-    await execute('REPLACE INTO learnerVersions (userId, version) VALUES :rows', {
-      rows: [...new Set(learnerIds)].map((id) => [id, version]),
+    await execute('INSERT INTO networkChanges (version, learnerIds) SELECT version, :ids FROM networkVersion', {
+      ids: learnerIds.join(),
     })
   })
 }
 
-export async function learnersChangedSince(version: number): Promise<string[]> {
-  const rows = await select<{ userId: string }>('SELECT userId FROM learnerVersions WHERE version > :version', {
-    version,
-  })
-  return rows.map(({ userId }) => userId)
+/** Undefined when the log does not lead from the one version to the other. */
+export async function learnersChangedBetween(after: number, upTo: number): Promise<string[] | undefined> {
+  if (after === upTo) return []
+  const rows = await select<{ learnerIds: string }>(
+    'SELECT learnerIds FROM networkChanges WHERE version > :after AND version <= :upTo',
+    { after, upTo },
+  )
+  return rows.length === upTo - after ? rows.flatMap(({ learnerIds }) => learnerIds.split(',')) : undefined
+}
+
+export async function trimChanges(kept = CHANGES_KEPT): Promise<void> {
+  await execute('DELETE FROM networkChanges WHERE version <= :last', { last: (await networkVersion()) - kept })
 }

@@ -1,5 +1,5 @@
 import type { SeatDiagnosis } from '@tandem/domain/matching/contract-shapes'
-import { diagnoseSeat, type OtherSeat, type UnmatchedCause, unmatchedCauses } from '@tandem/domain/matching/diagnosis'
+import { diagnoseSeat, type OtherSeat, stagesPassed, type UnmatchedCause, unmatchedCauses } from '@tandem/domain/matching/diagnosis'
 import { SeatRow } from '../../models/profile'
 import { barsOf } from './bars'
 import type { Network } from './network'
@@ -28,20 +28,6 @@ const diagnose: Explain<SeatDiagnosis> = ({ seat, proposalId }, network, barred)
   return { ...diagnoseSeat(seat, others, barred), language: seat.language, isProposed: proposalId !== null }
 }
 
-const SAMPLE_SIZE = 16
-
-function* samplesOf(sets: Set<SeatState>[]): Generator<SeatState[]> {
-  let sample: SeatState[] = []
-  for (const set of sets) {
-    for (const state of set) {
-      if (sample.push(state) < SAMPLE_SIZE) continue
-      yield sample
-      sample = []
-    }
-  }
-  yield sample
-}
-
 /** The cause is set by whoever gets furthest through the rules, so the search stops once nobody can get further. */
 const findCause: Explain<UnmatchedCause> = (state, network, barred) => {
   if (state.proposalId) return 'awaiting_run'
@@ -54,9 +40,12 @@ const findCause: Explain<UnmatchedCause> = (state, network, barred) => {
   ]
   let furthest = 0
   for (const [bestPossible, sets] of searches) {
-    for (const sample of samplesOf(sets)) {
-      if (furthest >= unmatchedCauses.indexOf(bestPossible)) break
-      furthest = Math.max(furthest, unmatchedCauses.indexOf(diagnoseSeat(state.seat, sample, barred).cause))
+    const enough = unmatchedCauses.indexOf(bestPossible)
+    for (const set of sets) {
+      for (const other of set) {
+        if (furthest >= enough) break
+        furthest = Math.max(furthest, stagesPassed(state.seat, other, barred))
+      }
     }
   }
   return unmatchedCauses[furthest]!

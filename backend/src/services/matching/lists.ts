@@ -73,11 +73,16 @@ export async function listUnmatched(coordinator: Actor, filter: MatchingFilter):
 }
 
 export async function countMatching({ universityId }: Actor, language?: string) {
-  const where = openAt(universityId, language)
-  return {
-    proposals: await ProposalRow.count({ where }),
-    withoutWarning: await ProposalRow.count({ where: { ...where, hasWarning: false } }),
-    lastProposedAt: toInstant(await ProposalRow.max<number | null, ProposalRow>('proposedAt', { where })),
-    unmatched: await SeatRow.count({ where: unmatchedAt(universityId, language) }),
-  }
+  const [totals] = (await ProposalRow.findAll({
+    where: openAt(universityId, language),
+    attributes: [
+      [literal('COUNT(*)'), 'proposals'],
+      [literal('COUNT(NULLIF(hasWarning, TRUE))'), 'withoutWarning'],
+      [literal('MAX(proposedAt)'), 'last'],
+    ],
+    raw: true,
+  })) as unknown as [{ proposals: number; withoutWarning: number; last: number | null }]
+  const { last, ...counts } = totals
+  const unmatched = await SeatRow.count({ where: unmatchedAt(universityId, language) })
+  return { ...counts, lastProposedAt: toInstant(last), unmatched }
 }

@@ -5,7 +5,7 @@ import { groupBy } from '../../lib/collections'
 import { onEveryConnect } from '../../lib/database/connection'
 import { select } from '../../lib/database/sql'
 import { inBatches, READ_BATCH } from './batches'
-import { learnersChangedSince, networkVersion } from './changes'
+import { learnersChangedBetween, networkVersion } from './changes'
 import { Network } from './network'
 import { matchingMoment, readSeatStates } from './seat-states'
 
@@ -39,9 +39,10 @@ async function learnersAt(universityId: string): Promise<string[]> {
 async function catchUp(): Promise<Network> {
   const version = await networkVersion()
   const universities = await readUniversities()
-  const known = view ?? { network: new Network(), version, universities: new Map() }
+  const logged = view && (await learnersChangedBetween(view.version, version))
+  const known = (logged && view) || { network: new Network(), universities: new Map() }
 
-  const changed = version === known.version ? [] : [await learnersChangedSince(known.version)]
+  const changed = [logged ?? []]
   for (const [id, traits] of universities) if (known.universities.get(id) !== traits) changed.push(await learnersAt(id))
   await inBatches([...new Set(changed.flat())], READ_BATCH, async (learnerIds) => {
     const states = groupBy(await readSeatStates(learnerIds), ({ userId }) => userId)

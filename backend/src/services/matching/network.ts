@@ -6,9 +6,15 @@ export interface SeatGroup {
   taken: Set<SeatState>
 }
 
+function entryOf<Value>(map: Map<string, Value>, key: string, create: () => NoInfer<Value>): Value {
+  if (!map.has(key)) map.set(key, create())
+  return map.get(key)!
+}
+
 /** The seats of all active learners, indexed by the languages that they speak and learn. */
 export class Network {
   private readonly seatsByLearner = new Map<string, SeatState[]>()
+  private readonly waitingByUniversity = new Map<string, Set<SeatState>>()
   private readonly groupsBySpoken = new Map<string, Map<string, SeatGroup>>()
 
   find({ userId, language }: SeatId): SeatState | undefined {
@@ -23,7 +29,7 @@ export class Network {
   }
 
   waitingAt(universityId: string): SeatState[] {
-    return this.filter(({ isWaiting, seat }) => isWaiting && seat.universityId === universityId)
+    return [...(this.waitingByUniversity.get(universityId) ?? [])]
   }
 
   /** The seats of a language's native speakers, by the language that they learn. */
@@ -44,12 +50,12 @@ export class Network {
     for (const state of states) for (const set of this.setsOf(state)) set.add(state)
   }
 
-  private setsOf({ seat, isOpen }: SeatState): Set<SeatState>[] {
-    return seat.nativeLanguages.map((spoken) => {
-      const groups = this.groupsBySpoken.get(spoken) ?? new Map<string, SeatGroup>()
-      const group = groups.get(seat.language) ?? { open: new Set(), taken: new Set() }
-      this.groupsBySpoken.set(spoken, groups.set(seat.language, group))
+  private setsOf({ seat, isOpen, isWaiting }: SeatState): Set<SeatState>[] {
+    const sets = seat.nativeLanguages.map((spoken) => {
+      const groups = entryOf(this.groupsBySpoken, spoken, () => new Map<string, SeatGroup>())
+      const group = entryOf(groups, seat.language, () => ({ open: new Set(), taken: new Set() }))
       return isOpen ? group.open : group.taken
     })
+    return isWaiting ? [...sets, entryOf(this.waitingByUniversity, seat.universityId, () => new Set())] : sets
   }
 }

@@ -3,12 +3,12 @@ import { DAY_MS } from '@tandem/domain/common/values'
 import type { Obstacle } from '@tandem/domain/matching/contract-shapes'
 import { type Attributes, Op } from 'sequelize'
 import { groupBy } from '../../lib/collections'
-import { execute } from '../../lib/database/sql'
+import { execute, select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { ProposalRow } from '../../models/matching'
 import { lockUsers } from '../accounts/users'
-import { withLearner, withLearnerOf } from '../tandems/members'
+import { withLearnerOf } from '../tandems/members'
 import { inBatches, PAIR_BATCH } from './batches'
 import { logChange } from './changes'
 import { checkPairs, learnerIdsOf, type Pair, proposalColumns, type Refused, seatsOfPair } from './check'
@@ -29,8 +29,14 @@ export const openAt = (universityId: string, language?: string) => ({
   ],
 })
 
-export const openProposalsOf = (learnerIds: string[]) =>
-  ProposalRow.findAll({ where: { closedBecause: null, ...withLearner(learnerIds) } })
+export async function openProposalsOf(learnerIds: string[]): Promise<ProposalRow[]> {
+  if (learnerIds.length === 0) return []
+  const seats = await select<{ proposalId: string }>(
+    'SELECT proposalId FROM proposedSeats WHERE userId IN (:learnerIds)',
+    { learnerIds },
+  )
+  return seats.length > 0 ? ProposalRow.findAll({ where: { id: seats.map(({ proposalId }) => proposalId) } }) : []
+}
 
 function announceProposals(proposals: StoredProposal[]): void {
   const universityIds = new Set(proposals.flatMap(({ universityAId, universityBId }) => [universityAId, universityBId]))

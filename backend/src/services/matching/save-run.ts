@@ -27,7 +27,9 @@ export async function saveRun(lease: Lease, pairs: Pair[], onProgress: ProgressL
       )
     })
   })
-  await inBatches([...unsaved.values()], PAIR_BATCH, (batch, fractionDone) => {
+  // In the order of their keys, each transaction rewrites fewer pages of the indexes.
+  const fresh = [...unsaved.keys()].sort().map((key) => unsaved.get(key)!)
+  await inBatches(fresh, PAIR_BATCH, (batch, fractionDone) => {
     onProgress(fractionDone)
     return lease.guard(() => propose(batch))
   })

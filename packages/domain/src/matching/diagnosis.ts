@@ -50,6 +50,19 @@ export interface OtherSeat {
 const countLearners = (others: readonly OtherSeat[]) => new Set(others.map(({ seat }) => seat.learnerId)).size
 const inEitherMode = (seat: Seat): Seat => ({ ...seat, mode: 'both' })
 
+const couldEverMeet = (a: Seat, b: Seat) =>
+  a.universityId === b.universityId || (a.atPartnerUniversity && b.atPartnerUniversity)
+
+/** How far `other` gets through the rules. The furthest that anyone gets is the index of the seat's cause. */
+export function stagesPassed(seat: Seat, { seat: other, isOpen }: OtherSeat, excluded: ReadonlySet<string>): number {
+  if (!canTeach(other, seat) || !couldEverMeet(seat, other)) return 0
+  if (other.learnerId === seat.learnerId || excluded.has(other.learnerId)) return 0
+  if (!canTeach(seat, other)) return 1
+  if (!tandemMode(seat, other)) return 2
+  if (!reachesThreshold(seat, other)) return 3
+  return isOpen ? 5 : 4
+}
+
 /**
  * `others` needs every seat of the active native speakers of the seat's language. Any further seats are ignored, and
  * so are the learners with whom this one is never proposed: no count may give a block away.
@@ -59,27 +72,17 @@ export function diagnoseSeat(
   others: readonly OtherSeat[],
   excludedLearnerIds: ReadonlySet<string> = new Set(),
 ): Diagnosis {
-  const flexible = inEitherMode(seat)
-  const speakers = others.filter(
-    ({ seat: other }) =>
-      canTeach(other, seat) &&
-      other.learnerId !== seat.learnerId &&
-      !excludedLearnerIds.has(other.learnerId) &&
-      tandemMode(flexible, inEitherMode(other)),
-  )
-  const reciprocal = speakers.filter((other) => canTeach(seat, other.seat))
-  const reachable = reciprocal.filter((other) => tandemMode(seat, other.seat))
-  const fitting = reachable.filter((other) => reachesThreshold(seat, other.seat))
-  const open = fitting.filter((other) => other.isOpen)
-  const stagesPassed = [speakers, reciprocal, reachable, fitting, open].filter((stage) => stage.length > 0).length
+  const stages = others.map((other) => stagesPassed(seat, other, excludedLearnerIds))
+  const passing = (count: number) => others.filter((_, index) => stages[index]! >= count)
+  const [speakers, reciprocal, reachable, fitting, open] = [passing(1), passing(2), passing(3), passing(4), passing(5)]
   return {
-    cause: unmatchedCauses[stagesPassed]!,
+    cause: unmatchedCauses[stages.reduce((a, b) => Math.max(a, b), 0)]!,
     speakers: countLearners(speakers),
     reciprocal: countLearners(reciprocal),
     reachable: countLearners(reachable),
     candidates: countLearners(fitting),
     openCandidates: countLearners(open),
-    speakersWant: mostWanted(speakers.filter((other) => !canTeach(seat, other.seat))),
+    speakersWant: mostWanted(others.filter((_, index) => stages[index] === 1)),
     bestChange: bestChange(seat, reciprocal, open),
   }
 }
