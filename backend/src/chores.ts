@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@tandem/domain/common/values'
 import type { Chore } from './lib/chores'
 import { recheckSockets, type SocketServer } from './realtime/sockets'
 import { removeExpiredSessions } from './services/accounts/sessions'
+import { trimChanges } from './services/matching/changes'
 import { currentNetwork } from './services/matching/network-view'
 import { lapseOldProposals } from './services/matching/proposals'
 import { workOnRuns } from './services/matching/work-on-runs'
@@ -14,6 +15,7 @@ export const choresOf = (io: SocketServer): Chore[] => [
   { name: "rechecking learners' sockets", everyMs: 15_000, run: () => recheckSockets(io, 'learner') },
   { name: 'working on matching runs', everyMs: 250, run: workOnRuns },
   { name: 'lapsing old proposals', everyMs: MINUTE_MS, run: lapseOldProposals },
+  { name: "trimming the network's log of changes", everyMs: HOUR_MS, run: trimChanges },
   { name: 'keeping the view of the network current', everyMs: 5000, run: currentNetwork },
   { name: 'bringing back follow-ups', everyMs: MINUTE_MS, run: announceNewDays },
   { name: 'clearing healthy tandems', everyMs: CLEARING_PAUSE_MS, run: clearHealthyTandems },

@@ -1,5 +1,11 @@
 import type { SeatDiagnosis } from '@tandem/domain/matching/contract-shapes'
-import { diagnoseSeat, type OtherSeat, stagesPassed, type UnmatchedCause, unmatchedCauses } from '@tandem/domain/matching/diagnosis'
+import {
+  diagnoseSeat,
+  type OtherSeat,
+  stagesPassed,
+  type UnmatchedCause,
+  unmatchedCauses,
+} from '@tandem/domain/matching/diagnosis'
 import { SeatRow } from '../../models/profile'
 import { barsOf } from './bars'
 import type { Network } from './network'

@@ -53,7 +53,7 @@ export class Network {
   private setsOf({ seat, isOpen, isWaiting }: SeatState): Set<SeatState>[] {
     const sets = seat.nativeLanguages.map((spoken) => {
       const groups = entryOf(this.groupsBySpoken, spoken, () => new Map<string, SeatGroup>())
-      const group = entryOf(groups, seat.language, () => ({ open: new Set(), taken: new Set() }))
+      const group = entryOf(groups, seat.language, (): SeatGroup => ({ open: new Set(), taken: new Set() }))
       return isOpen ? group.open : group.taken
     })
     return isWaiting ? [...sets, entryOf(this.waitingByUniversity, seat.universityId, () => new Set())] : sets
