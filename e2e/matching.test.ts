@@ -69,7 +69,7 @@ test('matching: a proposal explains itself, and all without a warning are confir
   await runMatching(page)
 
   await row(page, 'Ana').click()
-  for (const part of ['0.33 of 0.50', '0.10 of 0.30', '0.20 of 0.20', 'Music', 'Learning French · B1']) {
+  for (const part of ['0.33 of 0.50', '0.10 of 0.30', '0.20 of 0.20', 'Music', 'Learning French']) {
     await expect(page.getByText(part)).toBeVisible()
   }
   await expect(page.getByRole('img', { name: 'Time in common: Monday evening and Tuesday evening' })).toBeVisible()
@@ -81,7 +81,7 @@ test('matching: a proposal explains itself, and all without a warning are confir
   await expect(row(page, 'Eve')).toContainText('Two complete beginners')
   await button(page, 'Remove Italian').click()
 
-  await button(page, 'Confirm 1 without a warning').click()
+  await button(page, 'Confirm the one that has no warning').click()
   await inSheet(page, 'Confirm').click()
   await expect(row(page, 'Ana')).toBeHidden()
   await row(page, 'Eve').click()

@@ -1,5 +1,4 @@
 import type { Fit, SeatHolder } from '@tandem/domain/matching/contract-shapes'
-import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
@@ -13,7 +12,7 @@ import { interestName, languageName, levelName } from '@/i18n/format'
 import { formatScore, languageNames } from '../describe'
 import { ScoreBreakdown } from './ScoreBar'
 
-function LearnerCard({ learner, action }: { learner: SeatHolder; action: ReactNode }) {
+function LearnerCard({ learner }: { learner: SeatHolder }) {
   const { t } = useTranslation()
   return (
     <Card className="min-w-56 flex-1">
@@ -25,26 +24,20 @@ function LearnerCard({ learner, action }: { learner: SeatHolder; action: ReactNo
             {learner.universityName}
           </Text>
         </View>
-        {action}
       </View>
       <View>
         <Text variant="small">{t('matching.fit.speaks', { languages: languageNames(learner.nativeLanguages) })}</Text>
-        <Text variant="small">
-          {`${t('matching.fit.learns', { language: languageName(learner.language) })} · ${levelName(learner.level)}`}
+        <Text variant="small">{t('matching.fit.learns', { language: languageName(learner.language) })}</Text>
+        <Text variant="small" tone="muted">
+          {levelName(learner.level)}
         </Text>
       </View>
     </Card>
   )
 }
 
-interface FitDetailProps {
-  fit: Fit
-  learners: SeatHolder[]
-  actionFor?: (learner: SeatHolder) => ReactNode
-}
-
 /** Why two learners suit each other, for a proposal and for pairing by hand. */
-export function FitDetail({ fit, learners, actionFor }: FitDetailProps) {
+export function FitDetail({ fit, learners }: { fit: Fit; learners: SeatHolder[] }) {
   const { t } = useTranslation()
   const score = <Text variant="heading">{t('matching.fit.score', { score: formatScore(fit.score) })}</Text>
   return (
@@ -59,7 +52,7 @@ export function FitDetail({ fit, learners, actionFor }: FitDetailProps) {
       ))}
       <View className="flex-row flex-wrap gap-3">
         {learners.map((learner) => (
-          <LearnerCard key={learner.id} learner={learner} action={actionFor?.(learner)} />
+          <LearnerCard key={learner.id} learner={learner} />
         ))}
       </View>
       <Card title={t('matching.fit.title')} action={score}>

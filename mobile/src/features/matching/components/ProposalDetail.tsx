@@ -1,7 +1,7 @@
-import type { Proposal, SeatHolder } from '@tandem/domain/matching/contract-shapes'
+import type { Proposal } from '@tandem/domain/matching/contract-shapes'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
-import { Button, IconButton } from '@/components/Button'
+import { Button } from '@/components/Button'
 import { Header } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { useWide } from '@/hooks/useLook'
@@ -18,19 +18,21 @@ export function ProposalDetail({ proposal, decisions }: { proposal: Proposal; de
   const close = useWide() ? undefined : () => openProposal(undefined)
   useSystemBack(close)
 
-  const otherPartner = ({ id, isOwn, language, displayName }: SeatHolder) =>
-    isOwn && (
-      <IconButton
-        icon="people-arrows"
-        label={t('matching.proposals.otherPartnerFor', { name: displayName })}
-        onPress={() => openSeat({ learnerId: id, language })}
-      />
-    )
   return (
     <>
       <Header title={namesOf(proposal.learners)} subtitle={describePair(proposal)} back={close} />
-      <ScrollView contentContainerStyle={{ padding: 16 }}>
-        <FitDetail fit={proposal} learners={proposal.learners} actionFor={otherPartner} />
+      <ScrollView contentContainerStyle={{ padding: 16, gap: 4 }}>
+        <FitDetail fit={proposal} learners={proposal.learners} />
+        {proposal.learners
+          .filter(({ isOwn }) => isOwn)
+          .map(({ id, language, displayName }) => (
+            <Button
+              key={id}
+              variant="ghost"
+              label={t('matching.proposals.otherPartnerFor', { name: displayName })}
+              onPress={() => openSeat({ learnerId: id, language })}
+            />
+          ))}
       </ScrollView>
       <View className="flex-row items-center gap-2 border-t border-line bg-surface px-4 py-2">
         <Text variant="small" tone="muted" className="flex-1">
