@@ -36,6 +36,9 @@ test('acceptance 4: an approved learner becomes active and joins the matching qu
   await expect(phone.getByText('In queue', { exact: true })).toBeVisible()
   await show(desk, 'Unmatched')
   await expect(row(desk, 'Ana Silva')).toContainText('Waiting')
+  await desk.getByLabel(/^Matching/).click()
+  await desk.getByRole('tab', { name: /^Unmatched/ }).click()
+  await expect(row(desk, 'Ana Silva')).toContainText('No native speakers')
 })
 
 test('learners: search ignores case and accents, and filters are in the address', async ({ server, openApp }) => {
