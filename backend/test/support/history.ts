@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto'
+import { inChunks } from '../../src/lib/collections'
+import { appendMessages } from '../../src/services/conversations/append'
+
+export const numbered = (count: number, label = 'Message') =>
+  Array.from({ length: count }, (_, index) => `${label} ${index + 1}`)
+
+/** Stores messages in a tandem's chat, from the senders in turn, faster than any socket may send them. */
+export async function writeHistory(tandem, senders, bodies: string[], sentAt = Date.now()) {
+  const messages = bodies.map((body, index) => ({
+    kind: 'tandem' as const,
+    conversationId: tandem.id,
+    sender: senders[index % senders.length].actor,
+    clientId: randomUUID(),
+    body,
+  }))
+  for (const group of inChunks(messages, 400)) await appendMessages(group, sentAt)
+}
+
+/** Every message that the server holds in a conversation. */
+export async function storedMessages(person, { id }) {
+  const all = []
+  for (;;) {
+    const { messages } = await person.api.listMessages({ conversationId: id, afterSeq: all.length, limit: 200 })
+    if (messages.length === 0) return all
+    all.push(...messages)
+  }
+}

@@ -1,0 +1,120 @@
+import { numbered, storedMessages, writeHistory } from '../../backend/test/support/history'
+import { expect, test } from '../support/fixtures'
+import { storeSession } from '../support/session'
+import { bubble, bubbles, composer, log, openActions, savedOnDevice, send, withoutServer } from './screen'
+
+test('acceptance 6: a message sent offline shows as queued, and is delivered once', async ({ server, openApp }) => {
+  const { ana, ben } = await server.pair()
+  const [anas, bens] = [await openApp(ana), await openApp(ben)]
+  for (const [page, partner] of [
+    [anas, 'Ben'],
+    [bens, 'Ana'],
+  ]) {
+    await page.getByRole('tab', { name: 'Chat' }).click()
+    await page.getByRole('button', { name: new RegExp(`^${partner}.*Say hello`) }).click()
+    await expect(page.getByText(`Say hello to ${partner}`)).toBeVisible()
+  }
+
+  await anas.context().setOffline(true)
+  await composer(anas).fill('On se voit demain ?')
+  await anas.getByRole('button', { name: 'Send', exact: true }).click()
+  await expect(bubbles(anas)).toHaveText([/On se voit demain \?.*Queued/])
+  await expect(bubbles(bens)).toHaveCount(0)
+
+  await anas.context().setOffline(false)
+  await expect(bubbles(anas).getByRole('img', { name: 'Read' })).toBeVisible()
+  await send(bens, 'Oui !')
+  for (const page of [anas, bens]) await expect(bubbles(page)).toHaveText([/On se voit demain/, /Oui !/])
+})
+
+test('with no connection the app opens signed in, shows saved chats, and queues in order', async ({ server, openApp }) => {
+  const { ana, ben, tandem } = await server.pair()
+  await writeHistory(tandem, [ben], ['Saved earlier'])
+  const page = await openApp(ana, `/chat/${tandem.id}`)
+  const link = await withoutServer(page)
+  await savedOnDevice(page, 'timeline', 'Saved earlier')
+  await savedOnDevice(page, 'reads', 'listMyTandems')
+  await link.cut()
+  for (const text of ['one', 'two', 'three']) await send(page, text)
+
+  await page.reload()
+  await expect(bubbles(page)).toHaveText([/Saved earlier/, /oneQueued/, /twoQueued/, /threeQueued/])
+  link.restore()
+  await send(page, 'four')
+  await expect(bubble(page, 'four').getByRole('img', { name: 'Sent' })).toBeVisible()
+  await expect(bubbles(page)).toHaveText([/Saved earlier/, /one/, /two/, /three/, /four/])
+  const stored = await storedMessages(ben, tandem)
+  expect(stored.map(({ body }) => body)).toEqual(['Saved earlier', 'one', 'two', 'three', 'four'])
+})
+
+test('300 messages missed offline arrive with no reload, and reading resumes at the first', async ({ server, openApp }) => {
+  const { ana, ben, tandem } = await server.pair()
+  await writeHistory(tandem, [ana], ['Hello'])
+  const page = await openApp(ana, `/chat/${tandem.id}`)
+  await expect(bubble(page, 'Hello')).toBeVisible()
+  await page.context().setOffline(true)
+  await writeHistory(tandem, [ben], numbered(300))
+  await page.context().setOffline(false)
+
+  await expect(log(page).getByText('New messages')).toBeInViewport()
+  await expect(bubble(page, 'Message 1')).toBeInViewport()
+  await page.getByRole('button', { name: 'Jump to the latest, 300 new' }).click()
+  await expect(bubble(page, 'Message 300')).toBeInViewport()
+  await expect.poll(async () => (await ana.api.listMessages({ conversationId: tandem.id })).conversation.unread).toBe(0)
+})
+
+test('a message queued for a tandem that ends shows why, and can be copied and discarded', async ({ server, openApp }) => {
+  const { ana, ben, tandem } = await server.pair()
+  const page = await openApp(ana, `/chat/${tandem.id}`, { permissions: ['clipboard-read', 'clipboard-write'] })
+  await expect(page.getByText('Say hello to Ben')).toBeVisible()
+  await page.context().setOffline(true)
+  await send(page, 'Are you there?')
+  await ben.api.leaveTandem({ tandemId: tandem.id })
+  await page.context().setOffline(false)
+
+  await expect(log(page)).toContainText(/Not sent.*its chat is read-only/)
+  await expect(page.getByText('You can still read your messages.')).toBeVisible()
+  await expect(composer(page)).toHaveCount(0)
+  await openActions(page, 'Are you there?')
+  await page.getByRole('button', { name: 'Copy' }).click()
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Are you there?')
+  await openActions(page, 'Are you there?')
+  await page.getByRole('button', { name: 'Discard' }).click()
+  await expect(page.getByText('There are no messages here')).toBeVisible()
+})
+
+test('signing out warns of unsent work, and none of it reaches the next account', async ({ server, openApp }) => {
+  const { ana, ben, tandem } = await server.pair()
+  const page = await openApp(ana, `/chat/${tandem.id}`)
+  await expect(page.getByText('Say hello to Ben')).toBeVisible()
+  await page.context().setOffline(true)
+  await send(page, 'Queued secret')
+  await composer(page).fill('Drafted secret')
+  await page.getByRole('button', { name: 'Back' }).click()
+  await page.getByRole('tab', { name: 'Me' }).click()
+  await page.getByRole('button', { name: 'Sign out' }).click()
+  await expect(page.getByRole('dialog')).toContainText('2')
+  await page.getByRole('dialog').getByRole('button', { name: /Sign out/ }).click()
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('secret')
+
+  await page.context().setOffline(false)
+  await storeSession(page, ben)
+  await page.goto(`/chat/${tandem.id}`)
+  await expect(composer(page)).toHaveValue('')
+  await send(page, 'Hello')
+  await expect.poll(async () => (await storedMessages(ben, tandem)).map(({ body }) => body)).toEqual(['Hello'])
+})
+
+test('messages queued when the session expires are sent after signing in again', async ({ server, openApp }) => {
+  const { ana, ben, tandem } = await server.pair()
+  const page = await openApp(ana, `/chat/${tandem.id}`)
+  await expect(page.getByText('Say hello to Ben')).toBeVisible()
+  await page.context().setOffline(true)
+  await send(page, 'Still here')
+  await server.apiFor(await page.evaluate(() => localStorage.getItem('session-token'))).signOut()
+  await page.context().setOffline(false)
+  await page.waitForURL('/welcome')
+
+  await storeSession(page, await server.person(ana.id))
+  await expect.poll(async () => (await storedMessages(ben, tandem)).map(({ body }) => body)).toEqual(['Still here'])
+})
