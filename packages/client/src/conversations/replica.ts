@@ -19,6 +19,7 @@ export type Replica = ReturnType<typeof createReplica>
 export function createReplica(store: ConversationsStore, cache: Cache, isLearner: boolean) {
   const unsaved = new Set<string>()
   let saveTimer: ReturnType<typeof setTimeout> | undefined
+  let lastSave: Promise<unknown> = Promise.resolve()
   let stopped = false
 
   function get(id: string): Change {
@@ -26,10 +27,10 @@ export function createReplica(store: ConversationsStore, cache: Cache, isLearner
     return { conversation: conversations[id], timeline: timelines[id] }
   }
 
-  async function save() {
+  function save() {
     clearTimeout(saveTimer)
     saveTimer = undefined
-    if (unsaved.size === 0) return
+    if (unsaved.size === 0) return lastSave
     const writes = [...unsaved]
       .map(get)
       .map(({ conversation, timeline }) =>
@@ -37,7 +38,8 @@ export function createReplica(store: ConversationsStore, cache: Cache, isLearner
       )
     unsaved.clear()
     writes.push(cache.saveList(Object.values(store.getState().conversations).sort(latestFirst)))
-    await Promise.all(writes)
+    lastSave = Promise.all(writes)
+    return lastSave
   }
 
   function saveSoon(id: string) {
