@@ -52,9 +52,12 @@ test('text shows as typed, and what is too long stays in the composer', async ({
 })
 
 test('a draft survives a reload, and only in its own conversation', async ({ server, openApp }) => {
-  const { uniA, ana, tandem } = await server.pair()
-  const cleo = await server.learner(uniA, { displayName: 'Cleo', nativeLanguages: ['de'], targetLanguages: ['en'] })
-  await server.tandem(ana, cleo, { languageA: 'de' })
+  const university = await server.university()
+  const ana = await server.learner(university, { targetLanguages: ['fr', 'de'] })
+  const partner = (displayName: string, language: string) =>
+    server.learner(university, { displayName, nativeLanguages: [language], targetLanguages: ['en'] })
+  const tandem = await server.tandem(ana, await partner('Ben', 'fr'), { languageA: 'fr' })
+  await server.tandem(ana, await partner('Cleo', 'de'), { languageA: 'de' })
   const page = await openApp(ana, `/chat/${tandem.id}`)
   await composer(page).fill('Half a thought')
   await page.getByRole('button', { name: 'Back' }).click()
