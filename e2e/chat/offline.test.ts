@@ -27,7 +27,10 @@ test('acceptance 6: a message sent offline shows as queued, and is delivered onc
   for (const page of [anas, bens]) await expect(bubbles(page)).toHaveText([/On se voit demain/, /Oui !/])
 })
 
-test('with no connection the app opens signed in, shows saved chats, and queues in order', async ({ server, openApp }) => {
+test('with no connection the app opens signed in, shows saved chats, and queues in order', async ({
+  server,
+  openApp,
+}) => {
   const { ana, ben, tandem } = await server.pair()
   await writeHistory(tandem, [ben], ['Saved earlier'])
   const page = await openApp(ana, `/chat/${tandem.id}`)
@@ -47,7 +50,10 @@ test('with no connection the app opens signed in, shows saved chats, and queues 
   expect(stored.map(({ body }) => body)).toEqual(['Saved earlier', 'one', 'two', 'three', 'four'])
 })
 
-test('300 messages missed offline arrive with no reload, and reading resumes at the first', async ({ server, openApp }) => {
+test('300 messages missed offline arrive with no reload, and reading resumes at the first', async ({
+  server,
+  openApp,
+}) => {
   const { ana, ben, tandem } = await server.pair()
   await writeHistory(tandem, [ana], ['Hello'])
   const page = await openApp(ana, `/chat/${tandem.id}`)
@@ -63,7 +69,10 @@ test('300 messages missed offline arrive with no reload, and reading resumes at 
   await expect.poll(async () => (await ana.api.listMessages({ conversationId: tandem.id })).conversation.unread).toBe(0)
 })
 
-test('a message queued for a tandem that ends shows why, and can be copied and discarded', async ({ server, openApp }) => {
+test('a message queued for a tandem that ends shows why, and can be copied and discarded', async ({
+  server,
+  openApp,
+}) => {
   const { ana, ben, tandem } = await server.pair()
   const page = await openApp(ana, `/chat/${tandem.id}`, { permissions: ['clipboard-read', 'clipboard-write'] })
   await expect(page.getByText('Say hello to Ben')).toBeVisible()
@@ -94,7 +103,10 @@ test('signing out warns of unsent work, and none of it reaches the next account'
   await page.getByRole('tab', { name: 'Me' }).click()
   await page.getByRole('button', { name: 'Sign out' }).click()
   await expect(page.getByRole('dialog')).toContainText('2')
-  await page.getByRole('dialog').getByRole('button', { name: /Sign out/ }).click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Sign out/ })
+    .click()
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('secret')
 
   await page.context().setOffline(false)

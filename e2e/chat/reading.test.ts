@@ -71,7 +71,10 @@ test('an arriving message is followed at the end, and never pulls a reader away'
   await expect(log(page).getByText('New messages')).toHaveCount(0)
 })
 
-test('the last message and the composer stay in view when a keyboard takes half the screen', async ({ server, openApp }) => {
+test('the last message and the composer stay in view when a keyboard takes half the screen', async ({
+  server,
+  openApp,
+}) => {
   const { ana, tandem } = await readChat(server, 60)
   const page = await openApp(ana, `/chat/${tandem.id}`)
   await composer(page).fill('one\ntwo\nthree')
@@ -97,7 +100,10 @@ test('receive 5, read them, receive 1: the badge says 1 on both devices', async 
   await expectTabs('Chat, 1 new')
 })
 
-test("the header gives the partner's time where it differs, and leads to their profile", async ({ server, openApp }) => {
+test("the header gives the partner's time where it differs, and leads to their profile", async ({
+  server,
+  openApp,
+}) => {
   const { ana, tandem } = await server.pair()
   const atHome = await openApp(ana, `/chat/${tandem.id}`)
   await expect(atHome.getByRole('link', { name: /^Ben/ })).toContainText('French and English')

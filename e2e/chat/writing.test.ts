@@ -102,7 +102,10 @@ test('a starter fills the composer, and the partner sees typing', async ({ serve
   }).toPass()
 })
 
-test('a correction is made by keyboard, queues offline, counts as unread and shows what changed', async ({ server, openApp }) => {
+test('a correction is made by keyboard, queues offline, counts as unread and shows what changed', async ({
+  server,
+  openApp,
+}) => {
   const { ana, ben, tandem } = await server.pair()
   await writeHistory(tandem, [ben], ['我昨天去学校吗'])
   const [anas, bens] = [await openApp(ana, `/chat/${tandem.id}`), await openApp(ben, '/chat')]

@@ -43,7 +43,9 @@ describe.each(['chat', 'support'])('in %s', (kind) => {
     phone.client.open(to.id)
     phone.link.comeUp()
     await say('4')
-    await eventually(() => expect([phone.bodies(to), otherSide.bodies(to)]).toEqual(Array(2).fill(['1', '2', '3', '4'])))
+    await eventually(() =>
+      expect([phone.bodies(to), otherSide.bodies(to)]).toEqual(Array(2).fill(['1', '2', '3', '4'])),
+    )
   })
 
   test('a send into a link that has silently died times out and goes again', async () => {
@@ -110,7 +112,8 @@ test('two tabs queue at the same moment, and the one left open sends everything 
 
   await eventually(() => expect(second.bodies(chat)).toHaveLength(40))
   const stored = await storedBodies(ana, chat)
-  for (const tab of ['First', 'Second']) expect(stored.filter((body) => body.startsWith(tab))).toEqual(numbered(20, tab))
+  for (const tab of ['First', 'Second'])
+    expect(stored.filter((body) => body.startsWith(tab))).toEqual(numbered(20, tab))
 })
 
 test('an outbox of 500 drains in order', async () => {

@@ -32,7 +32,8 @@ function storageOn(disk: Disk, isRunning: () => boolean): DeviceStorage {
   }
 }
 
-export const eventually = <Result>(check: () => Result, timeout = 30_000) => vi.waitFor(check, { timeout, interval: 20 })
+export const eventually = <Result>(check: () => Result, timeout = 30_000) =>
+  vi.waitFor(check, { timeout, interval: 20 })
 
 /** The app's conversation client without its screens, behind a link of its own. */
 export async function openDevice(serverUrl: string, person, { disk = new Disk(), ackTimeoutMs = 10_000 } = {}) {
@@ -90,4 +91,3 @@ export async function openDevice(serverUrl: string, person, { disk = new Disk(),
     },
   }
 }
-

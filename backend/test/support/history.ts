@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import type { Api } from '@tandem/client/api'
+import type { Message } from '@tandem/domain/conversations/message'
+import type { Actor } from '../../src/lib/actor'
 import { inChunks } from '../../src/lib/collections'
 import { appendMessages } from '../../src/services/conversations/append'
 
@@ -6,11 +9,16 @@ export const numbered = (count: number, label = 'Message') =>
   Array.from({ length: count }, (_, index) => `${label} ${index + 1}`)
 
 /** Stores messages in a tandem's chat, from the senders in turn, faster than any socket may send them. */
-export async function writeHistory(tandem, senders, bodies: string[], sentAt = Date.now()) {
+export async function writeHistory(
+  tandem: { id: string },
+  senders: { actor: Actor }[],
+  bodies: string[],
+  sentAt = Date.now(),
+) {
   const messages = bodies.map((body, index) => ({
     kind: 'tandem' as const,
     conversationId: tandem.id,
-    sender: senders[index % senders.length].actor,
+    sender: senders[index % senders.length]!.actor,
     clientId: randomUUID(),
     body,
   }))
@@ -18,10 +26,10 @@ export async function writeHistory(tandem, senders, bodies: string[], sentAt = D
 }
 
 /** Every message that the server holds in a conversation. */
-export async function storedMessages(person, { id }) {
-  const all = []
+export async function storedMessages({ api }: { api: Api }, { id }: { id: string }) {
+  const all: Message[] = []
   for (;;) {
-    const { messages } = await person.api.listMessages({ conversationId: id, afterSeq: all.length, limit: 200 })
+    const { messages } = await api.listMessages({ conversationId: id, afterSeq: all.length, limit: 200 })
     if (messages.length === 0) return all
     all.push(...messages)
   }

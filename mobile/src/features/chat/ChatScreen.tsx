@@ -14,6 +14,7 @@ import { useConversationsState } from '@/features/conversation/hooks/useConversa
 import { isStored, type ShownMessage } from '@/features/conversation/rows'
 import { useWide } from '@/hooks/useLook'
 import { CorrectionForm } from './components/CorrectionForm'
+import { EndedNotice } from './components/EndedNotice'
 import { PartnerHeading } from './components/PartnerHeading'
 import { Starters } from './components/Starters'
 import { useTandem } from './hooks'
@@ -50,7 +51,7 @@ export function ChatScreen() {
       scroll={false}
       footer={
         hasEnded ? (
-          <Banner tone="neutral" icon="lock" title={t('chat.ended.title')} message={t('chat.ended.message')} />
+          <EndedNotice tandemId={tandemId} />
         ) : (
           <MessageComposer ref={composer} to={{ kind: 'tandem', id: tandemId }} autoFocus={wide} />
         )

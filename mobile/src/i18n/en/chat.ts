@@ -23,6 +23,8 @@ export const chat = {
     tag: 'Ended',
     title: 'This tandem has ended',
     message: 'You can still read your messages.',
+    copyDraft: 'Copy my draft',
+    discardDraft: 'Discard it',
     empty: 'There are no messages here',
   },
   starters: {

@@ -1,5 +1,6 @@
+import type { Palette } from '@tandem/theme/colors'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { View, type ViewStyle } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Text, type InkTone } from '@/components/Text'
 import { useDense, usePalette } from '@/hooks/useLook'
@@ -34,41 +35,39 @@ function Stamp({ at, delivery, tone }: { at: string; delivery?: Delivery; tone: 
   )
 }
 
-function useBubbleLook({ message, delivery, startsGroup, endsGroup }: BubbleProps) {
-  const palette = usePalette()
-  const dense = useDense()
-  const tint = delivery === 'failed' ? palette.danger : palette.info
-  const isFilled = delivery !== undefined && !message.correction
-  const isSolid = isFilled && !dense && delivery !== 'failed'
-  const fill = isSolid ? tint.solid : tint.soft
-  const round = dense ? 12 : 20
-  const corners = [startsGroup ? round : 6, 6]
-  const [borderTopLeftRadius, borderBottomLeftRadius] = delivery ? [round, round] : corners
-  const [borderTopRightRadius, borderBottomRightRadius] = delivery ? corners : [round, round]
-  return {
-    isSolid,
-    style: {
-      backgroundColor: isFilled ? fill : palette.surface,
-      borderColor: isFilled ? fill : palette.line,
-      borderWidth: dense ? 1 : 2,
-      ...(endsGroup && !dense && { borderBottomColor: isSolid ? tint.edge : isFilled ? fill : palette.edge }),
-      borderTopLeftRadius,
-      borderBottomLeftRadius,
-      borderTopRightRadius,
-      borderBottomRightRadius,
-    },
-  }
+type BubbleColors = { fill: string; border: string; edge: string; ink?: InkTone }
+
+function colorsOf(palette: Palette, dense: boolean, { message, delivery }: BubbleProps): BubbleColors {
+  const { info, danger, surface } = palette
+  if (!delivery) return { fill: surface, border: palette.line, edge: palette.edge }
+  if (delivery === 'failed') return { fill: danger.soft, border: danger.soft, edge: danger.soft }
+  // A correction's red and green need a plain ground.
+  if (message.correction) return { fill: surface, border: info.solid, edge: info.edge }
+  if (dense) return { fill: info.soft, border: info.soft, edge: info.soft }
+  return { fill: info.solid, border: info.solid, edge: info.edge, ink: 'onSolid' }
+}
+
+/** Tight corners on the sender's side tie a group together. */
+function shapeOf(dense: boolean, { delivery, startsGroup }: BubbleProps): ViewStyle {
+  const borderRadius = dense ? 12 : 20
+  const top = startsGroup ? borderRadius : 6
+  const corners = delivery
+    ? { borderTopRightRadius: top, borderBottomRightRadius: 6 }
+    : { borderTopLeftRadius: top, borderBottomLeftRadius: 6 }
+  return { borderRadius, borderWidth: dense ? 1 : 2, ...corners }
 }
 
 export function Bubble(props: BubbleProps) {
-  const { message, at, delivery, onOpenAttachment } = props
+  const { message, at, delivery, endsGroup, onOpenAttachment } = props
   const { body, correction, attachment } = message
   const { t } = useTranslation()
-  const { isSolid, style } = useBubbleLook(props)
+  const dense = useDense()
+  const { fill, border, edge, ink } = colorsOf(usePalette(), dense, props)
+  const colors = { backgroundColor: fill, borderColor: border, borderBottomColor: endsGroup && !dense ? edge : border }
   const text = correction ? correction.note : body
 
   return (
-    <View testID="bubble" className="shrink gap-1 px-3 py-2" style={style}>
+    <View testID="bubble" className="shrink gap-1 px-3 py-2" style={[shapeOf(dense, props), colors]}>
       {correction && (
         <>
           <View className="flex-row items-center gap-2">
@@ -83,8 +82,8 @@ export function Bubble(props: BubbleProps) {
       )}
       {attachment && <AttachmentCard attachment={attachment} onOpen={onOpenAttachment} />}
       <View className="flex-row flex-wrap items-end gap-x-2.5">
-        {!!text && <MessageText text={text} tone={isSolid ? 'onSolid' : undefined} />}
-        <Stamp at={at} delivery={delivery} tone={isSolid ? 'onSolid' : delivery === 'failed' ? 'danger' : 'muted'} />
+        {!!text && <MessageText text={text} tone={ink} />}
+        <Stamp at={at} delivery={delivery} tone={ink ?? (delivery === 'failed' ? 'danger' : 'muted')} />
       </View>
     </View>
   )

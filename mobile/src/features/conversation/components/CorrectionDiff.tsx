@@ -10,9 +10,25 @@ const looks = {
   added: { icon: 'check', tone: 'primary', kept: 'ink', variant: 'strong', className: 'bg-primary-soft underline' },
 } as const
 
+/** The spaces around a word stay unmarked, unless a space is all that changed. */
+function Mark({ text, change }: { text: string; change: keyof typeof looks }) {
+  const { tone, variant, className } = looks[change]
+  const marked = text.trim() || text
+  const start = text.indexOf(marked)
+  return (
+    <>
+      {text.slice(0, start)}
+      <Text variant={variant} tone={tone} className={className}>
+        {marked}
+      </Text>
+      {text.slice(start + marked.length)}
+    </>
+  )
+}
+
 function Line({ parts, change, text }: { parts: DiffPart[]; change: keyof typeof looks; text: string }) {
   const { t } = useTranslation()
-  const { icon, tone, kept, variant, className } = looks[change]
+  const { icon, tone, kept } = looks[change]
   const changed = parts.filter((part) => part.change === change).map((part) => part.text.trim())
   const spoken: string[] = [t(`corrections.${change}.line`, { text })]
   if (changed.length > 0) spoken.push(t(`corrections.${change}.parts`, { parts: changed.join(', ') }))
@@ -25,9 +41,7 @@ function Line({ parts, change, text }: { parts: DiffPart[]; change: keyof typeof
       <UserText text={text} tone={kept} className="shrink grow">
         {parts.map((part, index) =>
           part.change === change ? (
-            <Text key={index} variant={variant} tone={tone} className={className}>
-              {part.text}
-            </Text>
+            <Mark key={index} text={part.text} change={change} />
           ) : (
             part.change === 'kept' && part.text
           ),

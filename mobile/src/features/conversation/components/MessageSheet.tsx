@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -8,8 +7,9 @@ import { Sheet } from '@/components/Sheet'
 import { Text, UserText } from '@/components/Text'
 import { formatDateTime } from '@/i18n/format'
 import { confirmDiscard } from '@/stores/confirm'
-import { showError, showToast } from '@/stores/toast'
+import { showError } from '@/stores/toast'
 import type { MessageAction } from '../actions'
+import { copyText } from '../copyText'
 import { useConversations } from '../hooks/useConversations'
 import { isStored, type ShownMessage } from '../rows'
 
@@ -27,11 +27,7 @@ export function MessageSheet({ message, actions, onClose }: MessageSheetProps) {
   const [dirty, setDirty] = useState(false)
   const failure = isStored(message) ? undefined : message.failure
 
-  async function copy() {
-    const copied = await setStringAsync([message.body, message.correction?.note].filter(Boolean).join('\n'))
-    showToast(t(copied ? 'conversation.copied' : 'conversation.notCopied'))
-  }
-
+  const copy = () => copyText([message.body, message.correction?.note].filter(Boolean).join('\n'))
   const all: MessageAction[] = [...actions, { label: t('conversation.copy'), icon: 'copy', run: copy }]
   if (failure) {
     const run = () => conversations.discard(message.clientId)

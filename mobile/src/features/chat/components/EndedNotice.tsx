@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { UserText } from '@/components/Text'
+import { copyText } from '@/features/conversation/copyText'
+import { useConversations, useDraft } from '@/features/conversation/hooks/useConversations'
+
+/** Stands where the composer was, and hands back whatever was still being written in it. */
+export function EndedNotice({ tandemId }: { tandemId: string }) {
+  const { t } = useTranslation()
+  const { drafts } = useConversations()
+  const draft = useDraft(tandemId).trim()
+  return (
+    <Banner tone="neutral" icon="lock" title={t('chat.ended.title')} message={t('chat.ended.message')}>
+      {!!draft && (
+        <>
+          <UserText variant="small" tone="muted" numberOfLines={3}>
+            {draft}
+          </UserText>
+          <View className="flex-row flex-wrap gap-2 pt-1">
+            <Button small variant="outline" label={t('chat.ended.copyDraft')} onPress={() => copyText(draft)} />
+            <Button
+              small
+              variant="ghost"
+              tone="danger"
+              label={t('chat.ended.discardDraft')}
+              onPress={() => drafts.set(tandemId, '')}
+            />
+          </View>
+        </>
+      )}
+    </Banner>
+  )
+}

@@ -1,0 +1,96 @@
+import { expect, jest, test } from '@jest/globals'
+import type { Conversation, Message } from '@tandem/domain/conversations/message'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { Linking } from 'react-native'
+import { ChatListScreen } from '@/features/chat/ChatListScreen'
+import { ChatScreen } from '@/features/chat/ChatScreen'
+import { idOf, learner, pageOf, tandem } from './fixtures'
+import { renderScreen } from './render'
+
+// Nothing is laid out under Jest, so the list is told its sizes.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const size = (height: number) => () => ({ x: 0, y: 0, width: 390, height })
+  return {
+    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: size(700),
+    measureFirstChildLayout: size(700),
+    measureItemLayout: size(50),
+  }
+})
+
+const messageOf = (seq: number, side: Message['side'], body: string): Message => ({
+  id: idOf(100 + seq),
+  clientId: idOf(200 + seq),
+  conversationId: tandem.id,
+  senderId: side === 'a' ? learner.id : tandem.partner.id,
+  sentAt: tandem.startedAt,
+  seq,
+  side,
+  body,
+})
+
+const exchange = [messageOf(1, 'a', 'Hallo Jonas'), messageOf(2, 'b', 'Je suis allé à le parc https://parc.example')]
+
+function renderChat(element: React.ReactElement, messages: Message[], status = tandem.status) {
+  const conversation: Conversation = {
+    id: tandem.id,
+    kind: 'tandem',
+    side: 'a',
+    readOnly: status === 'ended',
+    lastSeq: messages.length,
+    lastMessage: messages.at(-1) ?? null,
+    readSeq: 0,
+    otherReadSeq: messages.length,
+    unread: messages.filter(({ side }) => side === 'b').length,
+  }
+  renderScreen(element, {
+    params: { tandemId: tandem.id },
+    replies: {
+      listMyTandems: pageOf({ ...tandem, status }),
+      listConversations: pageOf(conversation),
+      listMessages: ({ afterSeq }) => ({ conversation, messages: messages.slice(afterSeq) }),
+    },
+  })
+}
+
+const press = async (name: string | RegExp, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
+
+test('the Chat tab shows the last message and what is unread', async () => {
+  renderChat(<ChatListScreen />, exchange)
+  expect(await screen.findByText(/Je suis allé/)).toBeTruthy()
+  expect(screen.getByLabelText('1 unread')).toBeTruthy()
+})
+
+test('a chat shows read marks and the new-messages line, and opens a link', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+  renderChat(<ChatScreen />, exchange)
+  expect(await screen.findByText('New messages')).toBeTruthy()
+  expect(screen.getByLabelText('Read')).toBeTruthy()
+  fireEvent.press(screen.getByText('https://parc.example'))
+  expect(openURL).toHaveBeenCalledWith('https://parc.example')
+})
+
+test('a starter is sent from an empty chat, and waits as queued', async () => {
+  renderChat(<ChatScreen />, [])
+  await press(/we both like music/)
+  await press('Send')
+  expect(await screen.findByText('Queued')).toBeTruthy()
+  expect(screen.getByLabelText('Message').props.value).toBe('')
+})
+
+test("a partner's message is corrected from its sheet", async () => {
+  renderChat(<ChatScreen />, exchange)
+  await press(/Actions for “Je suis/)
+  await press('Correct')
+  fireEvent.changeText(screen.getByLabelText('How you would say it'), 'Je suis allé au parc https://parc.example')
+  await press('Send correction')
+  expect(await screen.findByText('Queued')).toBeTruthy()
+  expect(screen.getByLabelText(/Removed: à le\./)).toBeTruthy()
+})
+
+test('an ended chat can be read, but not written in or corrected', async () => {
+  renderChat(<ChatScreen />, exchange, 'ended')
+  await press(/Actions for “Je suis/)
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeTruthy()
+  expect(screen.queryByRole('button', { name: /^(Correct|Send)$/ })).toBeNull()
+})
