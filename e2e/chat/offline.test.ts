@@ -1,7 +1,7 @@
 import { numbered, storedMessages, writeHistory } from '../../backend/test/support/history'
 import { expect, test } from '../support/fixtures'
 import { storeSession } from '../support/session'
-import { bubble, bubbles, composer, log, openActions, savedOnDevice, send, withoutServer } from './screen'
+import { bubble, bubbles, composer, log, openActions, savedOnDevice, send } from './screen'
 
 test('acceptance 6: a message sent offline shows as queued, and is delivered once', async ({ server, openApp }) => {
   const { ana, ben } = await server.pair()
@@ -34,15 +34,15 @@ test('with no connection the app opens signed in, shows saved chats, and queues 
   const { ana, ben, tandem } = await server.pair()
   await writeHistory(tandem, [ben], ['Saved earlier'])
   const page = await openApp(ana, `/chat/${tandem.id}`)
-  const link = await withoutServer(page)
+  await page.evaluate(() => navigator.serviceWorker.ready)
   await savedOnDevice(page, 'timeline', 'Saved earlier')
   await savedOnDevice(page, 'reads', 'listMyTandems')
-  await link.cut()
+  await page.context().setOffline(true)
   for (const text of ['one', 'two', 'three']) await send(page, text)
 
   await page.reload()
   await expect(bubbles(page)).toHaveText([/Saved earlier/, /oneQueued/, /twoQueued/, /threeQueued/])
-  link.restore()
+  await page.context().setOffline(false)
   await send(page, 'four')
   await expect(bubble(page, 'four').getByRole('img', { name: 'Sent' })).toBeVisible()
   await expect(bubbles(page)).toHaveText([/Saved earlier/, /one/, /two/, /three/, /four/])
@@ -100,7 +100,7 @@ test('signing out warns of unsent work, and none of it reaches the next account'
   await send(page, 'Queued secret')
   await composer(page).fill('Drafted secret')
   await page.getByRole('button', { name: 'Back' }).click()
-  await page.getByRole('tab', { name: 'Me' }).click()
+  await page.getByRole('tab', { name: 'Me', exact: true }).click()
   await page.getByRole('button', { name: 'Sign out' }).click()
   await expect(page.getByRole('dialog')).toContainText('2')
   await page

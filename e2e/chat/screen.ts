@@ -13,25 +13,9 @@ export async function send(page, text: string) {
 
 export const openActions = (page, text: string) => page.getByRole('button', { name: `Actions for “${text}` }).click()
 
-/** Cuts the page off from the server, though its own files still load, as an installed app's do. */
-export async function withoutServer(page) {
-  let reachable = true
-  const sockets = new Set()
-  await page.route('**/api/**', (route) => (reachable ? route.continue() : route.abort()))
-  await page.routeWebSocket(/socket\.io/, (socket) => {
-    if (!reachable) return void socket.close()
-    sockets.add(socket).add(socket.connectToServer())
-  })
-  await page.reload()
-  return {
-    async cut() {
-      reachable = false
-      await Promise.all([...sockets].map((socket) => socket.close()))
-    },
-    restore() {
-      reachable = true
-    },
-  }
+export async function toChatTab(page) {
+  await page.getByRole('button', { name: 'Back' }).click()
+  await page.getByRole('tab', { name: 'Chat' }).click()
 }
 
 /** Resolves once the device has stored something that holds the text. */

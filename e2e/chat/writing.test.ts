@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright'
 import { writeHistory } from '../../backend/test/support/history'
 import { expect, test } from '../support/fixtures'
-import { bubble, bubbles, composer, log, openActions, send } from './screen'
+import { bubble, bubbles, composer, log, openActions, send, toChatTab } from './screen'
 
 const directionOf = (locator) => locator.evaluate((element) => getComputedStyle(element).direction)
 
@@ -30,7 +30,7 @@ test('Arabic runs right to left in the composer, the bubble and the preview', as
   expect(await directionOf(composer(page))).toBe('rtl')
   await composer(page).press('Enter')
   expect(await directionOf(log(page).getByText(text))).toBe('rtl')
-  await page.getByRole('button', { name: 'Back' }).click()
+  await toChatTab(page)
   expect(await directionOf(page.getByRole('button', { name: /^Ben/ }).getByText(text))).toBe('rtl')
 })
 
@@ -60,12 +60,13 @@ test('a draft survives a reload, and only in its own conversation', async ({ ser
   await server.tandem(ana, await partner('Cleo', 'de'), { languageA: 'de' })
   const page = await openApp(ana, `/chat/${tandem.id}`)
   await composer(page).fill('Half a thought')
-  await page.getByRole('button', { name: 'Back' }).click()
+  await toChatTab(page)
   await page.getByRole('button', { name: /^Cleo/ }).click()
+  await expect(page.getByText('Say hello to Cleo')).toBeVisible()
   await page.reload()
   await expect(composer(page)).toHaveValue('')
 
-  await page.getByRole('button', { name: 'Back' }).click()
+  await toChatTab(page)
   await page.getByRole('button', { name: /^Ben.*Draft: Half a thought/ }).click()
   await expect(composer(page)).toHaveValue('Half a thought')
 })

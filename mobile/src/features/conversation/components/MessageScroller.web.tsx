@@ -35,6 +35,8 @@ export function MessageScroller(props: ScrollerProps) {
   const rowParent = useRef<HTMLDivElement>(null)
   const [keeper] = useState(createPlaceKeeper)
   const [firstKey, setFirstKey] = useState<string>()
+  // Kept apart from the key, so that history which arrives later joins the window in the same commit.
+  const [step, setStep] = useState(0)
   const [following, setFollowing] = useState(true)
   const [passedKey, setPassedKey] = useState<string>()
 
@@ -44,8 +46,9 @@ export function MessageScroller(props: ScrollerProps) {
   const includesEnd = start + MOST_ROWS >= rows.length
 
   function chooseStart() {
-    const held = indexOf(firstKey)
-    const usual = held < 0 ? rows.length - FIRST_ROWS : following ? Math.max(held, rows.length - MOST_ROWS) : held
+    const firstIndex = indexOf(firstKey)
+    const held = firstIndex + step
+    const usual = firstIndex < 0 ? rows.length - FIRST_ROWS : following ? Math.max(held, rows.length - MOST_ROWS) : held
     return stopIndex < 0 ? usual : Math.min(usual, stopIndex - 3)
   }
 
@@ -55,9 +58,9 @@ export function MessageScroller(props: ScrollerProps) {
     const elements = Array.from(rowParent.current.children) as HTMLElement[]
     const place = keeper.settle(viewport.current, elements, includesEnd, elements[stopIndex - start])
     const nearStart = place.above < (place.following ? 1 : NEAR_EDGE)
-    const step = nearStart ? -STEP_ROWS : !includesEnd && place.below < NEAR_EDGE ? STEP_ROWS : 0
 
-    setFirstKey(rows[Math.max(0, start + step)]?.key)
+    setFirstKey(rows[start]?.key)
+    setStep(nearStart ? -STEP_ROWS : !includesEnd && place.below < NEAR_EDGE ? STEP_ROWS : 0)
     setFollowing(place.following)
     setPassedKey(stopAtKey)
     onSeen(place.following ? (rows.at(-1)?.key ?? null) : null)
