@@ -7,17 +7,6 @@ import { ChatScreen } from '@/features/chat/ChatScreen'
 import { idOf, learner, pageOf, tandem } from './fixtures'
 import { renderScreen } from './render'
 
-// Nothing is laid out under Jest, so the list is told its sizes.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const size = (height: number) => () => ({ x: 0, y: 0, width: 390, height })
-  return {
-    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: size(700),
-    measureFirstChildLayout: size(700),
-    measureItemLayout: size(50),
-  }
-})
-
 const messageOf = (seq: number, side: Message['side'], body: string): Message => ({
   id: idOf(100 + seq),
   clientId: idOf(200 + seq),

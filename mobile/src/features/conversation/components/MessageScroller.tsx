@@ -1,58 +1,68 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react'
-import type { NativeScrollEvent } from 'react-native'
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react'
+import { FlatList } from 'react-native'
 import type { Row } from '../rows'
 import type { ScrollerProps } from './scroller'
 
-const END_SLACK = 48
-/** With no more rows than this after it, a row is on screen when the list is at its end. */
-const ROWS_ON_SCREEN = 6
-const keepPlace = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.1 }
+const END_SLACK = 32
+const LAYOUT_WAIT_MS = 80
+const keepPlace = { minIndexForVisible: 0 }
 
+/** Inverted, so that the end is offset 0: it stays put when the keyboard opens, and history is simply appended. */
 export function MessageScroller(props: ScrollerProps) {
   const { ref, label, rows, renderRow, header, footer, stopAtKey, onNearStart, onSeen } = props
-  const list = useRef<FlashListRef<Row>>(null)
-  const atEnd = useRef(true)
-  const [drawn, setDrawn] = useState(false)
-  const lastKey = rows.at(-1)?.key ?? null
+  const list = useRef<FlatList<Row>>(null)
+  const newestFirst = useMemo(() => [...rows].reverse(), [rows])
+  const [atEnd, setAtEnd] = useState(true)
+  const [passedKey, setPassedKey] = useState<string>()
+  const stop = useRef<'waiting' | 'seeking' | 'reached'>('waiting')
+  const isStopping = stopAtKey !== undefined && stopAtKey !== passedKey
+  const lastKey = newestFirst[0]?.key ?? null
 
-  useImperativeHandle(ref, () => ({ jumpToLatest: () => list.current?.scrollToEnd({ animated: false }) }))
+  const scrollTo = (offset: number) => list.current?.scrollToOffset({ offset, animated: false })
+  useImperativeHandle(ref, () => ({
+    jumpToLatest() {
+      setAtEnd(true)
+      scrollTo(0)
+    },
+  }))
 
-  const stopAt = useEffectEvent((key: string | undefined) => {
-    const index = rows.findIndex((row) => row.key === key)
-    if (!atEnd.current || index < 0 || rows.length - index <= ROWS_ON_SCREEN) return
-    atEnd.current = false
-    void list.current?.scrollToIndex({ index, animated: false })
+  // A row can be scrolled to only once it has been laid out, which for a far one takes several tries.
+  const approachStop = useEffectEvent(() => {
+    const index = newestFirst.findIndex(({ key }) => key === stopAtKey)
+    const isReadingElsewhere = stop.current === 'waiting' && !atEnd
+    if (index < 0 || isReadingElsewhere || stop.current === 'reached') return setPassedKey(stopAtKey)
+    stop.current = 'reached'
+    list.current?.scrollToIndex({ index, viewPosition: 1, animated: false })
   })
   useEffect(() => {
-    if (drawn) stopAt(stopAtKey)
-  }, [drawn, stopAtKey])
-  useEffect(() => {
-    if (drawn) onSeen(atEnd.current ? lastKey : null)
-  }, [drawn, lastKey, onSeen])
+    if (!isStopping) return
+    stop.current = 'waiting'
+    const timer = setInterval(() => approachStop(), LAYOUT_WAIT_MS)
+    return () => clearInterval(timer)
+  }, [isStopping])
 
-  function follow({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    atEnd.current = contentSize.height - layoutMeasurement.height - contentOffset.y < END_SLACK
-    onSeen(atEnd.current ? lastKey : null)
-  }
+  useEffect(() => {
+    if (!isStopping) onSeen(atEnd ? lastKey : null)
+  }, [isStopping, atEnd, lastKey, onSeen])
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
+      inverted
       accessibilityLabel={label}
-      data={rows}
-      keyExtractor={({ key }) => key}
-      getItemType={({ message, delivery }) => (message ? (delivery ? 'own' : 'other') : 'extra')}
+      data={newestFirst}
       renderItem={({ item }) => renderRow(item)}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      maintainVisibleContentPosition={keepPlace}
-      onStartReached={onNearStart}
-      onStartReachedThreshold={1}
-      onLoad={() => setDrawn(true)}
-      onScroll={({ nativeEvent }) => follow(nativeEvent)}
-      // The keyboard and a growing composer both shorten the list.
-      onLayout={() => atEnd.current && list.current?.scrollToEnd({ animated: false })}
+      initialNumToRender={16}
+      ListHeaderComponent={footer}
+      ListFooterComponent={header}
+      maintainVisibleContentPosition={atEnd ? undefined : keepPlace}
+      onEndReached={onNearStart}
+      onEndReachedThreshold={1}
+      onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y < END_SLACK)}
+      onScrollToIndexFailed={({ index, averageItemLength }) => {
+        stop.current = 'seeking'
+        scrollTo(index * averageItemLength)
+      }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />
