@@ -34,7 +34,7 @@ test('with no connection the app opens signed in, shows saved chats, and queues 
   const { ana, ben, tandem } = await server.pair()
   await writeHistory(tandem, [ben], ['Saved earlier'])
   const page = await openApp(ana, `/chat/${tandem.id}`)
-  await page.evaluate(() => navigator.serviceWorker.ready)
+  await expect.poll(() => page.evaluate(() => caches.match('/').then(Boolean))).toBe(true)
   await savedOnDevice(page, 'timeline', 'Saved earlier')
   await savedOnDevice(page, 'reads', 'listMyTandems')
   await page.context().setOffline(true)
