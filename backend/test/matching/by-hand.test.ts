@@ -97,20 +97,26 @@ test('the unmatched are listed by longest wait, with their cause, and the balanc
   ])
 })
 
-test('active tandems are listed longest silent first, found by name, and hold no message', async () => {
-  const { here, ana, ben, carla } = await twoUniversities(server)
-  const talking = await server.tandem(ana, ben)
+test('active tandems are listed in either order, found by name, and hold no message', async () => {
+  const { here, abroad, ana, ben, carla } = await twoUniversities(server)
+  const talking = await server.tandem(ana, ben, { createdAt: 1 })
+  await server.tandem(
+    await server.learner(abroad, { displayName: 'Max' }),
+    await server.learner(here, { displayName: 'Liv', targetLanguages: ['de'] }),
+    { createdAt: 2 },
+  )
   const jose = await server.learner(here, { displayName: 'José', nativeLanguages: ['es'], targetLanguages: ['en'] })
   await server.tandem(jose, await server.learner(here, { displayName: "O'Neil", targetLanguages: ['es'] }))
   await (await ana.connect()).say(talking, 'a secret')
 
-  const tandems = await everyPage(carla.api.listActiveTandems)
-  expect(namesIn(tandems)).toEqual(["José + O'Neil", 'Ana + Ben'])
-  expect(tandems[1].messageCount).toBe(1)
+  expect(namesIn(await everyPage(carla.api.listActiveTandems))).toEqual(["José + O'Neil", 'Liv + Max', 'Ana + Ben'])
+  const tandems = await everyPage(carla.api.listActiveTandems, { order: 'quietest' })
+  expect(namesIn(tandems)).toEqual(['Liv + Max', "José + O'Neil", 'Ana + Ben'])
+  expect(tandems[2].messageCount).toBe(1)
   expect(JSON.stringify(tandems)).not.toMatch(/secret|@/)
   const found = async (filter) => namesIn((await carla.api.listActiveTandems(filter)).items)
   expect(await found({ search: ' JOSE ' })).toEqual(["José + O'Neil"])
   expect(await found({ search: "o'neil" })).toEqual(["José + O'Neil"])
   expect(await found({ search: "\\' :rows $1 ?" })).toEqual([])
-  expect(await found({ language: 'fr' })).toEqual(['Ana + Ben'])
+  expect(await found({ language: 'de' })).toEqual(['Liv + Max'])
 })

@@ -21,23 +21,37 @@ const namedLike = (search: string) =>
   `EXISTS (SELECT 1 FROM users WHERE users.id IN (t.learnerAId, t.learnerBId)
      AND ${String(matchesSearch('foldedName', search).val)})`
 
+const orders = {
+  newest: { column: 'createdAt', direction: 'DESC', beyond: '<' },
+  quietest: { column: 'lastActivityAt', direction: 'ASC', beyond: '>' },
+} as const
+
 export async function listActiveTandems(coordinator: Actor, filter: TandemFilter): Promise<Page<ActiveTandem>> {
   const { language, search, cursor, limit } = filter
-  const [afterActivity, afterId] = cursor ? positionOf(cursor, 2) : []
+  const { column, direction, beyond } = orders[filter.order]
+  const [afterTime, afterId] = cursor ? positionOf(cursor, 2) : []
   const conditions = [
-    `t.status = 'active' AND (t.universityAId = :universityId OR t.universityBId = :universityId)`,
+    `t.status = 'active'`,
     language && ':language IN (t.languageA, t.languageB)',
     search && namedLike(search),
-    cursor && '(c.lastActivityAt, t.id) > (:afterActivity, :afterId)',
+    cursor && `(${column}, t.id) ${beyond} (:afterTime, :afterId)`,
   ]
-  const rows = await select<Row>(
-    `SELECT t.id, t.learnerAId, t.learnerBId, t.languageA, t.languageB, t.mode, t.createdAt, c.lastSeq, c.lastActivityAt
-     FROM tandems t JOIN conversations c ON c.id = t.id
-     WHERE ${conditions.filter(Boolean).join(' AND ')}
-     ORDER BY c.lastActivityAt, t.id LIMIT :rows`,
-    { universityId: coordinator.universityId, language, afterActivity, afterId, rows: limit + 1 },
+  const firstRows = (id: string) => `ORDER BY ${column} ${direction}, ${id} ${direction} LIMIT :rows`
+  // One query for each side, since an index serves either in order but not both.
+  const sides = ['universityAId', 'universityBId'].map(
+    (side) => `SELECT * FROM (
+      SELECT t.id, t.learnerAId, t.learnerBId, languageA, languageB, mode, createdAt, lastSeq, lastActivityAt
+      FROM tandems t JOIN conversations c ON c.id = t.id
+      WHERE t.${side} = :universityId AND ${conditions.filter(Boolean).join(' AND ')} ${firstRows('t.id')}) AS side`,
   )
-  const page = toPage(rows, limit, ({ lastActivityAt, id }) => [lastActivityAt, id])
+  const rows = await select<Row>(`${sides.join(' UNION ')} ${firstRows('id')}`, {
+    universityId: coordinator.universityId,
+    language,
+    afterTime,
+    afterId,
+    rows: limit + 1,
+  })
+  const page = toPage(rows, limit, (row) => [row[column], row.id])
   const present = await presenterFor(coordinator, learnerIdsOf(page.items))
   const items = page.items.map((row) => ({
     id: row.id,

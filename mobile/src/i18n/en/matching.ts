@@ -112,7 +112,8 @@ export const matching = {
   },
   tandems: {
     search: 'Search by name',
-    order: 'Longest silent first',
+    orderBy: 'Order',
+    order: { newest: 'Newest first', quietest: 'Longest silent first' },
     started: 'started {{date}}',
     silent: 'No messages yet',
     activity_one: '1 message, {{ago}}',

@@ -20,7 +20,11 @@ const LanguageFilter = z.object({ language: Language.optional() })
 export const MatchingFilter = PageRequest.extend(LanguageFilter.shape)
 export type MatchingFilter = z.infer<typeof MatchingFilter>
 
-export const TandemFilter = MatchingFilter.extend({ search: optionalText('The search', 100).optional() })
+export const tandemOrders = ['newest', 'quietest'] as const
+export const TandemFilter = MatchingFilter.extend({
+  search: optionalText('The search', 100).optional(),
+  order: z.enum(tandemOrders).default('newest').describe('The quietest has been silent the longest.'),
+})
 export type TandemFilter = z.infer<typeof TandemFilter>
 
 export const ClearProposals = LanguageFilter.extend({
@@ -142,7 +146,7 @@ export const matchingRoutes = {
   }),
   listActiveTandems: route({
     ...read,
-    summary: "Active tandems of the university's learners, longest silent first",
+    summary: "Active tandems of the university's learners, with their last activity",
     path: '/tandems',
     topics: ['tandems'],
     input: TandemFilter,

@@ -1,9 +1,11 @@
 import { DAY_MS } from '@tandem/domain/common/values'
+import { type TandemFilter, tandemOrders } from '@tandem/domain/matching/contract'
 import type { ActiveTandem } from '@tandem/domain/matching/contract-shapes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
+import { ChoiceChips } from '@/components/Chips'
 import { EmptyState } from '@/components/EmptyState'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
@@ -73,8 +75,9 @@ function TandemRow({
 export function TandemsTab({ language, filter }: TabProps) {
   const { t } = useTranslation()
   const [search, setSearch] = useState('')
+  const [order, setOrder] = useState<TandemFilter['order']>('newest')
   const wanted = useDebounced(search.trim()) || undefined
-  const tandems = usePagedRead('listActiveTandems', { language, search: wanted }, { keepPrevious: true })
+  const tandems = usePagedRead('listActiveTandems', { language, order, search: wanted }, { keepPrevious: true })
   const ticked = useTicked(tandems.items)
   const [ending, setEnding] = useState<ActiveTandem[]>()
   const empty =
@@ -86,10 +89,19 @@ export function TandemsTab({ language, filter }: TabProps) {
 
   return (
     <View className="flex-1 bg-surface">
-      <View className="max-w-[460px] px-4 pt-2">
-        <SearchField label={t('matching.tandems.search')} maxLength={100} value={search} onChangeText={setSearch} />
+      <View className="flex-row flex-wrap items-center gap-x-6 gap-y-2 px-4 pt-2">
+        <View className="w-[428px] max-w-full">
+          <SearchField label={t('matching.tandems.search')} maxLength={100} value={search} onChangeText={setSearch} />
+        </View>
+        <ChoiceChips
+          hideLabel
+          label={t('matching.tandems.orderBy')}
+          options={tandemOrders.map((value) => ({ value, label: t(`matching.tandems.order.${value}`) }))}
+          value={order}
+          onChange={setOrder}
+        />
       </View>
-      <TickAll ticked={ticked} caption={t('matching.tandems.order')}>
+      <TickAll ticked={ticked} caption={t('matching.selection.all')}>
         {filter}
       </TickAll>
       <PagedList
