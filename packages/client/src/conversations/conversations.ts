@@ -63,7 +63,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
     }))
     typing.hide(id, message.senderId)
     settle([message])
-    timelines.trim(id)
+    timelines.trimIfClosed(id)
     timelines.catchUp(id)
     if (!known || message.seq > known.lastSeq + 1) list?.refresh()
   }
@@ -125,6 +125,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
     open: timelines.open,
     reload: timelines.refresh,
     loadOlder: timelines.loadOlder,
+    shorten: timelines.shorten,
     announceTyping: typing.announce,
     discard: outbox.remove,
     /** For when the app comes to the front: another tab may have queued or discarded something. */

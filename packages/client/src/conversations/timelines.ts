@@ -69,12 +69,16 @@ export function createTimelines({ api, cache, replica, retryMs, isConnected, onF
     return timeline !== undefined && (!timeline.loaded || endOf(timeline) < (conversation?.lastSeq ?? 0))
   }
 
-  /** Keeps a conversation that nobody is looking at to its cached length, or to its unread messages. */
-  function trim(id: string) {
+  /** Lets go of all but the cached length and the unread messages. The rest can be loaded again. */
+  function shorten(id: string) {
     const { conversation, timeline } = replica.get(id)
-    if (viewers.get(id) !== 0 || !conversation || !timeline) return
+    if (!conversation || !timeline) return
     const kept = CACHE_LIMITS.messages + Math.min(conversation.lastSeq - conversation.readSeq, 1000)
     if (timeline.messages.length > kept) change(id, (each) => ({ ...each, messages: each.messages.slice(-kept) }))
+  }
+
+  function trimIfClosed(id: string) {
+    if (viewers.get(id) === 0) shorten(id)
   }
 
   function hold(id: string, addedViewers: number) {
@@ -90,7 +94,8 @@ export function createTimelines({ api, cache, replica, retryMs, isConnected, onF
   }
 
   return {
-    trim,
+    shorten,
+    trimIfClosed,
     refresh: refresher.request,
     refreshAll: () => [...viewers.keys()].forEach((id) => refresher.request(id)),
     stop: refresher.stop,
@@ -110,7 +115,7 @@ export function createTimelines({ api, cache, replica, retryMs, isConnected, onF
       refresher.request(id)
       return () => {
         hold(id, -1)
-        trim(id)
+        trimIfClosed(id)
       }
     },
 

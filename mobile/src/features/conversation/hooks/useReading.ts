@@ -7,6 +7,8 @@ import { useInFront } from './useInFront'
 
 /** More than this at once came from catching up, not from a partner who is writing now. */
 const LIVE_BURST = 3
+/** A reader who is back at the end no longer needs more than this, and each new message would pay for it. */
+const LONG_TIMELINE = 300
 
 /** An open conversation: its rows, the "new messages" line, and marking as read what the reader has seen. */
 export function useReading(id: string, extras: ExtraItem[]) {
@@ -34,7 +36,9 @@ export function useReading(id: string, extras: ExtraItem[]) {
 
   const hasSeenAll = isWatching && seenKey === rows.at(-1)?.key
   useEffect(() => {
-    if (hasSeenAll) conversations.markRead(id)
+    if (!hasSeenAll) return
+    conversations.markRead(id)
+    if (messages.length > LONG_TIMELINE) conversations.shorten(id)
   }, [conversations, id, hasSeenAll, unread, messages])
 
   useEffect(
