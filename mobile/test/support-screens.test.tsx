@@ -1,0 +1,123 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { expect, jest, test } from '@jest/globals'
+import type { Draft } from '@tandem/domain/support/advice'
+import type { LearnerContext } from '@tandem/domain/support/context'
+import type { ThreadDetail } from '@tandem/domain/support/contract'
+import { starterTopics, type Thread } from '@tandem/domain/support/thread'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+import { InboxScreen } from '@/features/inbox/InboxScreen'
+import { SupportScreen } from '@/features/support/SupportScreen'
+import type { Replies } from './fakeServer'
+import { coordinator, idOf, learner, pageOf, profile, target, university } from './fixtures'
+import { renderScreen } from './render'
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
+
+const { id, displayName, email, createdAt, status } = learner
+const context: LearnerContext = {
+  ...profile,
+  displayName,
+  email,
+  status,
+  statusReason: null,
+  universityName: university.name,
+  joinedAt: createdAt,
+  daysWaiting: 16,
+  targets: [{ ...target, daysWaiting: 16, diagnosis: null }],
+  tandems: [],
+  earlierTandems: [],
+}
+const thread: Thread = {
+  learner: { id, displayName, status },
+  state: 'empty',
+  waitingSince: null,
+  coordinator: null,
+  followUpOn: null,
+  followUpDue: false,
+  unread: 0,
+  lastSeq: 0,
+  lastMessage: null,
+}
+const draft: Draft = {
+  id: 'no_partner de',
+  kind: 'no_partner',
+  variant: 'mode',
+  title: 'No partner for German',
+  reason: 'Waiting 16 days.',
+  language: 'de',
+  tandemId: null,
+  body: 'Hello Camille, would online suit you?',
+}
+const detail: ThreadDetail = {
+  thread,
+  context,
+  situations: [draft],
+  drafts: [draft],
+  attention: null,
+  placeholderValues: { learner: 'Camille' },
+  today: '2027-03-01',
+}
+const noMessages = (side: 'a' | 'b'): Replies['listMessages'] => ({
+  conversation: { id, kind: 'support', side, readOnly: false, lastSeq: 0, readSeq: 0, otherReadSeq: 0, unread: 0, lastMessage: null },
+  messages: [],
+})
+
+const press = async (name: string | RegExp, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
+const replyField = () => screen.findByLabelText('Reply to Camille Roux')
+
+function renderInbox(params: Record<string, string>, replies: Replies = {}) {
+  const usual: Replies = {
+    listInbox: pageOf(),
+    listNeedsAttention: pageOf({ learner: thread.learner, draft, mayMeetInPerson: false }),
+    getSupportThread: detail,
+    listSupportNotes: pageOf(),
+    listMessages: noMessages('b'),
+  }
+  renderScreen(<InboxScreen />, { account: coordinator, params, replies: { ...usual, ...replies } })
+}
+
+test('Support starts a message from a topic, and shows the learner their context', async () => {
+  const getMySupport = { coordinatorName: 'Odile', usualReplyMs: 7_200_000, topics: [...starterTopics], context }
+  renderScreen(<SupportScreen />, { replies: { getMySupport, listMessages: noMessages('a') } })
+  expect(await screen.findByText('Usually replies in 2 hours')).toBeTruthy()
+  await press('My level')
+  expect(screen.getByDisplayValue(/my level/)).toBeTruthy()
+  await press('What your coordinator sees')
+  expect(await screen.findByText('Waiting 16 days for a partner')).toBeTruthy()
+})
+
+test('Needs attention opens the thread with its draft, and the context as a sheet', async () => {
+  renderInbox({ filter: 'attention' })
+  await press(/No partner for German/)
+  expect(await screen.findByDisplayValue(draft.body)).toBeTruthy()
+  await press('Context')
+  expect(await screen.findByText(email)).toBeTruthy()
+})
+
+test('a saved reply goes after what was typed, and its gap is pointed out', async () => {
+  renderInbox({ learner: id }, { listSavedReplies: pageOf({ id: idOf(8), title: 'Meet', body: '{{learner}} and {{partner}}' }) })
+  fireEvent.changeText(await replyField(), 'Hello')
+  await press('Saved replies')
+  await press(/^Meet/)
+  expect((await replyField()).props.value).toBe('Hello\n\nCamille and {{partner}}')
+  expect(screen.getByText('Fill in {{partner}} before sending.')).toBeTruthy()
+})
+
+test("a follow-up date comes from the platform's picker", async () => {
+  const setFollowUp = jest.fn((_input: unknown) => thread)
+  renderInbox({ learner: id }, { setFollowUp })
+  await press('Follow up')
+  await press('Another day: Choose a day')
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
+      : screen.UNSAFE_getByProps({ display: 'inline' }).props
+  act(() => picker.onValueChange({}, new Date(2027, 2, 28, 23, 30)))
+  await press('Set date')
+  await waitFor(() => expect(setFollowUp).toHaveBeenCalledWith({ learnerId: id, date: '2027-03-28' }))
+})
