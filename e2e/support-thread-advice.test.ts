@@ -3,7 +3,10 @@ import { asOf } from '../backend/src/demo/clock'
 import { expect, test } from './support/fixtures'
 import { bubbles, button, contextOf, replyField, row, rows, tab, threadOf } from './support/inbox'
 
-test('support: a saved reply is made, found, filled, held back for a gap, edited and deleted', async ({ server, openApp }) => {
+test('support: a saved reply is made, found, filled, held back for a gap, edited and deleted', async ({
+  server,
+  openApp,
+}) => {
   const university = await server.university()
   const ana = await server.learner(university, { displayName: 'Ana' })
   const carla = await server.coordinator(university)
@@ -43,14 +46,21 @@ test('support: a saved reply is made, found, filled, held back for a gap, edited
   expect((await carla.api.listSavedReplies({})).items).toMatchObject([{ title: 'About exams' }])
 })
 
-test('support: Needs attention opens the fitting draft, and empties by contact or dismissal', async ({ server, openApp }) => {
+test('support: Needs attention opens the fitting draft, and empties by contact or dismissal', async ({
+  server,
+  openApp,
+}) => {
   const university = await server.university()
   const carla = await server.coordinator(university)
   await asOf(Date.now() - 20 * DAY_MS, async () => {
     await server.learner(university, { displayName: 'Freya', targetLanguages: ['de'] })
     await server.learner(university, { displayName: 'Gus', targetLanguages: ['is'] })
     const ana = await server.learner(university, { displayName: 'Ana' })
-    const ben = await server.learner(university, { displayName: 'Ben', nativeLanguages: ['fr'], targetLanguages: ['en'] })
+    const ben = await server.learner(university, {
+      displayName: 'Ben',
+      nativeLanguages: ['fr'],
+      targetLanguages: ['en'],
+    })
     await server.tandem(ana, ben)
   })
   const desk = await openApp(carla, '/coordinator/support?filter=attention')
@@ -79,7 +89,10 @@ test('support: Needs attention opens the fitting draft, and empties by contact o
   await expect(desk.getByRole('textbox', { name: 'Reply to Gus' })).toHaveValue('')
 })
 
-test('support: from the thread a coordinator ends a tandem, resumes the search and goes to pair', async ({ server, openApp }) => {
+test('support: from the thread a coordinator ends a tandem, resumes the search and goes to pair', async ({
+  server,
+  openApp,
+}) => {
   const { ana, coordinatorA } = await server.pair()
   const desk = await openApp(coordinatorA, threadOf(ana))
   const context = contextOf(desk, 'Ana')

@@ -1,9 +1,24 @@
 import AxeBuilder from '@axe-core/playwright'
 import { DAY_MS, HOUR_MS } from '@tandem/domain/common/values'
 import { expect, PHONE, test } from './support/fixtures'
-import { bubbles, button, contextOf, noteField, replyField, row, rows, send, tab, threadOf, writeAt } from './support/inbox'
+import {
+  bubbles,
+  button,
+  contextOf,
+  noteField,
+  replyField,
+  row,
+  rows,
+  send,
+  tab,
+  threadOf,
+  writeAt,
+} from './support/inbox'
 
-test('support: two coordinators see each other type, and a crossed reply is stopped once', async ({ server, openApp }) => {
+test('support: two coordinators see each other type, and a crossed reply is stopped once', async ({
+  server,
+  openApp,
+}) => {
   const { uniA, ana, coordinatorA } = await server.pair()
   const learner = await ana.connect()
   await learner.sayInSupport('Can you help?')
@@ -102,7 +117,10 @@ test('support: reply and note keep their own drafts, and advice spares what was 
   await expect(desk.getByRole('note')).toBeHidden()
 })
 
-test("support: a follow-up date outlasts the learner's thanks, and brings the thread back", async ({ server, openApp }) => {
+test("support: a follow-up date outlasts the learner's thanks, and brings the thread back", async ({
+  server,
+  openApp,
+}) => {
   const { ana, coordinatorA } = await server.pair()
   const desk = await openApp(coordinatorA, threadOf(ana))
   await send(replyField(desk), 'Try it for a week')

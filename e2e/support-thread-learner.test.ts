@@ -2,7 +2,19 @@ import AxeBuilder from '@axe-core/playwright'
 import { HOUR_MS } from '@tandem/domain/common/values'
 import { replySample } from '@tandem/domain/support/reply-time'
 import { expect, test } from './support/fixtures'
-import { bubbles, button, contextOf, learnerField, noteField, replyField, row, send, tab, threadOf, writeAt } from './support/inbox'
+import {
+  bubbles,
+  button,
+  contextOf,
+  learnerField,
+  noteField,
+  replyField,
+  row,
+  send,
+  tab,
+  threadOf,
+  writeAt,
+} from './support/inbox'
 
 test('support: a pending learner asks from a topic, and is read, approved and advised', async ({ server, openApp }) => {
   const university = await server.university()
@@ -56,7 +68,10 @@ for (const status of ['rejected', 'suspended'] as const) {
   })
 }
 
-test('support: a learner sees the usual reply time, and a context with no chat text or reasons', async ({ server, openApp }) => {
+test('support: a learner sees the usual reply time, and a context with no chat text or reasons', async ({
+  server,
+  openApp,
+}) => {
   const { uniA, ana, ben, coordinatorA, tandem } = await server.pair()
   for (let asked = 0; asked < replySample.fewest; asked++) {
     const other = await server.learner(uniA)
@@ -86,7 +101,9 @@ test('support: a private note reaches colleagues, and nothing that the learner g
   const phone = await openApp(ana, '/support')
   const received: Promise<string>[] = []
   phone.on('response', (response) => response.url().includes('/api/') && received.push(response.text().catch(() => '')))
-  phone.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => received.push(Promise.resolve(String(payload)))))
+  phone.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => received.push(Promise.resolve(String(payload)))),
+  )
   await phone.reload()
   await send(learnerField(phone), 'Hello')
 

@@ -27,6 +27,12 @@ type Writer = { id: string; actor: Actor }
 
 /** Stores a support message in the past. The server's sockets do not hear of it, so call it before opening the app. */
 export function writeAt(time: number, from: Writer, body: string, learner: Writer = from) {
-  const message = { kind: 'support', conversationId: learner.id, sender: from.actor, clientId: randomUUID(), body } as const
+  const message = {
+    kind: 'support',
+    conversationId: learner.id,
+    sender: from.actor,
+    clientId: randomUUID(),
+    body,
+  } as const
   return asOf(time, () => appendMessages([message]))
 }

@@ -1,5 +1,5 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { expect, jest, test } from '@jest/globals'
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import type { Draft } from '@tandem/domain/support/advice'
 import type { LearnerContext } from '@tandem/domain/support/context'
 import type { ThreadDetail } from '@tandem/domain/support/contract'
@@ -63,7 +63,17 @@ const detail: ThreadDetail = {
   today: '2027-03-01',
 }
 const noMessages = (side: 'a' | 'b'): Replies['listMessages'] => ({
-  conversation: { id, kind: 'support', side, readOnly: false, lastSeq: 0, readSeq: 0, otherReadSeq: 0, unread: 0, lastMessage: null },
+  conversation: {
+    id,
+    kind: 'support',
+    side,
+    readOnly: false,
+    lastSeq: 0,
+    readSeq: 0,
+    otherReadSeq: 0,
+    unread: 0,
+    lastMessage: null,
+  },
   messages: [],
 })
 
@@ -100,7 +110,10 @@ test('Needs attention opens the thread with its draft, and the context as a shee
 })
 
 test('a saved reply goes after what was typed, and its gap is pointed out', async () => {
-  renderInbox({ learner: id }, { listSavedReplies: pageOf({ id: idOf(8), title: 'Meet', body: '{{learner}} and {{partner}}' }) })
+  renderInbox(
+    { learner: id },
+    { listSavedReplies: pageOf({ id: idOf(8), title: 'Meet', body: '{{learner}} and {{partner}}' }) },
+  )
   fireEvent.changeText(await replyField(), 'Hello')
   await press('Saved replies')
   await press(/^Meet/)

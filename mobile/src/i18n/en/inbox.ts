@@ -133,10 +133,6 @@ export const inbox = {
     approve: 'Approve',
     approved: '{{name}} is approved',
     end: 'End tandem',
-    endTitle: 'End the tandem with {{name}}?',
-    endHint: 'Both are told only that it ended, and their chat becomes read-only. This cannot be undone.',
-    endNote: 'Why? Only coordinators see this',
-    ended: 'The tandem has ended',
     undoMeeting: 'They no longer meet',
     endedBy: {
       learner: 'by this learner',

@@ -2,7 +2,7 @@ export const support = {
   title: 'Support',
   ownCoordinator: '{{name}}, your coordinator',
   anyCoordinator: 'Your coordinator',
-  usualReply: 'Usually replies in {{time}}',
+  usualReply: 'Usually replies\nin {{time}}',
   composer: 'Write to your coordinator',
   start: {
     title: 'How can we help?',
@@ -50,6 +50,7 @@ export const support = {
     moreRanges: 'and {{count}} more',
     noSharedTime: 'No time in common',
     lastActivity: 'Last active',
+    ago: '{{time}} ago',
     notStarted: 'Not started',
     meetsInPerson: 'They meet in person',
     recentMessages: 'Messages in the last {{days}} days',

@@ -17,19 +17,20 @@ const box = { fontSize: 16, lineHeight: 22, paddingHorizontal: 14, paddingTop: 9
 /** What Safari reports for the Enter that confirms a word in an input method. */
 const COMPOSING_KEY_CODE = 229
 
-type WebKey = { key: string; shiftKey?: boolean; isComposing?: boolean; keyCode?: number }
+type WebKey = { key: string; shiftKey?: boolean; repeat?: boolean; isComposing?: boolean; keyCode?: number }
 
-/** A field that grows with its text, up to seven lines, or twelve at a desk, where advice runs longer. */
+/** A field that grows with its text, up to seven lines, or fourteen at a desk, where advice runs longer. */
 export function ComposerInput({ onEnter, ...input }: ComposerInputProps) {
   const atDesk = [useDense(), useWide()].every(Boolean)
-  const maxHeight = (atDesk ? 12 : 7) * box.lineHeight + box.paddingTop + box.paddingBottom
+  const maxHeight = (atDesk ? 14 : 7) * box.lineHeight + box.paddingTop + box.paddingBottom
   const font = [useTextStyle(), box, { maxHeight }, directionStyle(input.value)]
 
   function onKeyPress(event: TextInputKeyPressEvent) {
-    const { key, shiftKey, isComposing, keyCode }: WebKey = event.nativeEvent
+    const { key, shiftKey, repeat, isComposing, keyCode }: WebKey = event.nativeEvent
     if (key !== 'Enter' || shiftKey || isComposing || keyCode === COMPOSING_KEY_CODE) return
     event.preventDefault()
-    onEnter()
+    // The Enter that picked a draft may still be held down.
+    if (!repeat) onEnter()
   }
 
   return (

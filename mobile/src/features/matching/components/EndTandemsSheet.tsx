@@ -1,4 +1,3 @@
-import type { ActiveTandem } from '@tandem/domain/matching/contract-shapes'
 import { tandemRoutes } from '@tandem/domain/tandems/contract'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
@@ -12,7 +11,12 @@ import { confirmDiscard } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
 import { namesOf } from '../describe'
 
-export function EndTandemsSheet({ tandems, onClose }: { tandems: ActiveTandem[]; onClose: () => void }) {
+interface EndTandemsSheetProps {
+  tandems: { id: string; learners: { displayName: string }[] }[]
+  onClose: () => void
+}
+
+export function EndTandemsSheet({ tandems, onClose }: EndTandemsSheetProps) {
   const { t } = useTranslation()
   const count = tandems.length
   const form = useSchemaForm(tandemRoutes.endTandems.input, { tandemIds: tandems.map(({ id }) => id), note: '' })

@@ -5,9 +5,7 @@ import { Heading, Text, type InkTone } from '@/components/Text'
 export function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <View className="gap-2 border-t border-line pt-3">
-      <Heading level={3} variant="strong">
-        {title}
-      </Heading>
+      <Heading variant="strong">{title}</Heading>
       {children}
     </View>
   )

@@ -4,7 +4,8 @@ import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
-import { languageName, modeName, timeAgo } from '@/i18n/format'
+import { languageName, modeName } from '@/i18n/format'
+import { formatWait } from '../formatSpan'
 import { Fact } from './ContextParts'
 
 const RANGES_SHOWN = 3
@@ -78,7 +79,11 @@ export function TandemFacts({ tandem, learnerName }: TandemFactsProps) {
         <Fact
           label={t('support.context.lastActivity')}
           tone={lastActivityAt ? undefined : 'warning'}
-          value={lastActivityAt ? timeAgo(lastActivityAt) : t('support.context.notStarted')}
+          value={
+            lastActivityAt
+              ? t('support.context.ago', { time: formatWait(lastActivityAt) })
+              : t('support.context.notStarted')
+          }
         />
       </View>
       <Balance tandem={tandem} learnerName={learnerName} />

@@ -65,7 +65,7 @@ export function LearnerPanel({ detail }: { detail: ThreadDetail }) {
       belowTarget={(target) =>
         context.status === 'active' && (
           <TargetActions
-            learnerId={thread.learner.id}
+            learner={thread.learner}
             target={target}
             tandem={context.tandems.find(({ id }) => id === target.tandemId)}
           />

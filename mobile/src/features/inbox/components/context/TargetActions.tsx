@@ -1,13 +1,14 @@
 import type { TandemContext, TargetContext } from '@tandem/domain/support/context'
+import type { Person } from '@tandem/domain/support/thread'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { TagRow } from '@/components/Tag'
 import { SearchControls } from '@/features/learners/components/LearnerSeats'
+import { EndTandemsSheet } from '@/features/matching/components/EndTandemsSheet'
 import { useWrite } from '@/hooks/useApi'
-import { EndTandemSheet } from './EndTandemSheet'
 
-function TandemActions({ learnerId, tandem }: { learnerId: string; tandem: TandemContext }) {
+function TandemActions({ learner, tandem }: { learner: Person; tandem: TandemContext }) {
   const { t } = useTranslation()
   const [ending, setEnding] = useState(false)
   const undoMeeting = useWrite('undoAttentionDismissal')
@@ -20,24 +21,29 @@ function TandemActions({ learnerId, tandem }: { learnerId: string; tandem: Tande
           tone="neutral"
           label={t('inbox.context.undoMeeting')}
           loading={undoMeeting.isPending}
-          onPress={() => undoMeeting.mutate({ learnerId, meetInPersonTandemId: tandem.id })}
+          onPress={() => undoMeeting.mutate({ learnerId: learner.id, meetInPersonTandemId: tandem.id })}
         />
       )}
-      {ending && <EndTandemSheet tandem={tandem} onClose={() => setEnding(false)} />}
+      {ending && (
+        <EndTandemsSheet
+          tandems={[{ id: tandem.id, learners: [learner, tandem.partner] }]}
+          onClose={() => setEnding(false)}
+        />
+      )}
     </TagRow>
   )
 }
 
 interface TargetActionsProps {
-  learnerId: string
+  learner: Person
   target: TargetContext
   tandem: TandemContext | undefined
 }
 
-export function TargetActions({ learnerId, target, tandem }: TargetActionsProps) {
+export function TargetActions({ learner, target, tandem }: TargetActionsProps) {
   return tandem ? (
-    <TandemActions learnerId={learnerId} tandem={tandem} />
+    <TandemActions learner={learner} tandem={tandem} />
   ) : (
-    <SearchControls learnerId={learnerId} target={target} />
+    <SearchControls learnerId={learner.id} target={target} />
   )
 }
