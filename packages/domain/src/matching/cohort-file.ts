@@ -33,6 +33,7 @@ const CohortFile = z.object({
   at: z
     .string()
     .trim()
+    .overwrite((moment) => moment.replace(' ', 'T'))
     .pipe(
       z.union([z.iso.datetime({ offset: true }), z.iso.date()], 'Use a date or moment such as 2027-03-01T09:00:00Z.'),
     ),
