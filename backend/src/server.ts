@@ -9,6 +9,9 @@ import { settings } from './lib/settings'
 import { createSocketServer } from './realtime/sockets'
 import { createApp } from './routes/app'
 
+// Node's 511 would turn most apps away when all reconnect at once.
+const WAITING_CONNECTIONS = 4096
+
 export interface RunningServer {
   url: string
   stop(): Promise<void>
@@ -20,7 +23,7 @@ export async function startServer(webFolder?: string): Promise<RunningServer> {
   const http = createServer(createApp(webFolder))
   const io = createSocketServer(http)
   setLiveServer(io)
-  await once(http.listen(settings.PORT, settings.HOST), 'listening')
+  await once(http.listen(settings.PORT, settings.HOST, WAITING_CONNECTIONS), 'listening')
   const stopChores = startChores(choresOf(io))
 
   const { address, port } = http.address() as AddressInfo

@@ -1,4 +1,6 @@
 import type { Server as HttpServer } from 'node:http'
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import pLimit from 'p-limit'
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io'
 import type { Actor } from '../lib/actor'
 import { inChunks } from '../lib/collections'
@@ -16,8 +18,13 @@ type SignedInSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMa
 /** A larger frame is not read, and ends the connection. A message that is merely far too long gets an error ack. */
 export const LARGEST_FRAME_BYTES = 1_000_000
 
+// When thousands connect at once, a few are served in each turn of the event loop, so that open chats go on meanwhile.
+const fewAtATime = pLimit(16)
+const waitForTurn = () => fewAtATime(() => nextTurn())
+
 async function admit(socket: SignedInSocket, next: (error?: Error) => void) {
   try {
+    await waitForTurn()
     const actor = await authenticate(socket.handshake.auth.token)
     if (!actor) throw signInNeeded()
     socket.data.actor = actor
@@ -42,7 +49,13 @@ function listen(socket: SignedInSocket) {
 }
 
 export function createSocketServer(http: HttpServer): SocketServer {
-  const io: SocketServer = new Server(http, { serveClient: false, maxHttpBufferSize: LARGEST_FRAME_BYTES })
+  const io: SocketServer = new Server(http, {
+    serveClient: false,
+    maxHttpBufferSize: LARGEST_FRAME_BYTES,
+    allowRequest: (_request, decide) => void waitForTurn().then(() => decide(null, true)),
+  })
+  // Nothing else listens while a handshake waits its turn, and an unheard error would end the process.
+  http.on('upgrade', (_request, link) => link.on('error', () => link.destroy()))
   io.use(admit).on('connection', listen)
   return io
 }
@@ -61,6 +74,6 @@ export async function recheckSockets(io: SocketServer, role: Actor['role']): Pro
       if (actor?.status === socket.data.actor.status) socket.data.actor = actor
       else socket.disconnect()
     }
-    await new Promise(setImmediate)
+    await nextTurn()
   }
 }

@@ -2,8 +2,6 @@ import { fold } from '@tandem/domain/common/text'
 import { literal, QueryTypes } from 'sequelize'
 import { isSqlite, sequelize } from './connection'
 
-export { insertRows } from './by-key'
-
 // For joins, in SQL that SQLite and MySQL share. `:name` takes an escaped value, or a list that is not empty.
 type Values = Record<string, unknown> | unknown[]
 

@@ -1,6 +1,6 @@
 import { fold } from '@tandem/domain/common/text'
 import { afterMessage, openWaitOf } from '@tandem/domain/support/state'
-import { insertRows } from '../../lib/database/sql'
+import { insertRows } from '../../lib/database/by-key'
 import type { StoredMessage } from '../../models/conversation'
 import { todayAt } from './calendar'
 import { changeStanding } from './standing'
