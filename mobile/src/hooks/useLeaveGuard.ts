@@ -4,7 +4,10 @@ import { useEffect, useRef } from 'react'
 import { warnBeforeClosing } from '@/services/closing'
 import { confirmDiscard } from '@/stores/confirm'
 
-/** Asks before leaving a screen with unsaved changes. Returns the function to call once they are saved. */
+/**
+ * Asks before leaving a screen with unsaved changes. Returns the function to call once they are saved.
+ * A browser's own Back button is not caught, so long text needs a draft as well.
+ */
 export function useLeaveGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation()
   const saved = useRef(false)
