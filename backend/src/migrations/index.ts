@@ -3,13 +3,6 @@ import * as tandems from './002-tandems'
 import * as conversations from './003-conversations'
 import * as matching from './004-matching'
 import * as support from './005-support'
-import * as notebook from './006-notebook'
-import * as placement from './007-placement'
-import * as calls from './008-calls'
-import * as reports from './009-reports'
-import * as sheets from './010-sheets'
-import * as events from './011-events'
-import * as settings from './012-settings'
 import type { Migration } from './schema'
 
 /** Once released, a migration never changes: add a new one at the end. */
@@ -19,11 +12,4 @@ export const migrations: Migration[] = [
   { name: '003-conversations', up: conversations.up },
   { name: '004-matching', up: matching.up },
   { name: '005-support', up: support.up },
-  { name: '006-notebook', up: notebook.up },
-  { name: '007-placement', up: placement.up },
-  { name: '008-calls', up: calls.up },
-  { name: '009-reports', up: reports.up },
-  { name: '010-sheets', up: sheets.up },
-  { name: '011-events', up: events.up },
-  { name: '012-settings', up: settings.up },
 ]

@@ -1,35 +1,21 @@
 import type { Routes } from '@tandem/domain/api/routes'
 import type { RouteHandlers } from '../handlers'
 import { accountHandlers } from './accounts'
-import { callHandlers } from './calls'
 import { conversationHandlers } from './conversations'
-import { eventHandlers } from './events'
 import { learnerHandlers } from './learners'
 import { matchingHandlers } from './matching'
-import { notebookHandlers } from './notebook'
 import { notificationHandlers } from './notifications'
-import { placementHandlers } from './placement'
 import { profileHandlers } from './profiles'
-import { reportHandlers } from './reports'
-import { settingsHandlers } from './settings'
-import { sheetHandlers } from './sheets'
 import { supportHandlers } from './support'
 import { tandemHandlers } from './tandems'
 
 export const routeHandlers: RouteHandlers<Routes> = {
   ...accountHandlers,
-  ...callHandlers,
   ...conversationHandlers,
-  ...eventHandlers,
   ...learnerHandlers,
   ...matchingHandlers,
-  ...notebookHandlers,
   ...notificationHandlers,
-  ...placementHandlers,
   ...profileHandlers,
-  ...reportHandlers,
-  ...settingsHandlers,
-  ...sheetHandlers,
   ...supportHandlers,
   ...tandemHandlers,
 }

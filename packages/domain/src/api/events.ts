@@ -1,10 +1,9 @@
 import { z } from 'zod'
-import { callClientEvents, callServerEvents } from '../calls/contract'
 import { conversationClientEvents, conversationServerEvents } from '../conversations/contract'
 import { serverEvent, topics } from './declare'
 
 /** Every event that a client may emit. */
-export const clientEvents = { ...conversationClientEvents, ...callClientEvents }
+export const clientEvents = conversationClientEvents
 
 /** Every event that the server emits. */
 export const serverEvents = {
@@ -13,7 +12,6 @@ export const serverEvents = {
     payload: z.object({ topics: z.array(z.enum(topics)) }),
   }),
   ...conversationServerEvents,
-  ...callServerEvents,
 }
 
 export type ClientEvents = typeof clientEvents

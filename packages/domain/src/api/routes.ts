@@ -1,17 +1,10 @@
 import type { z } from 'zod'
 import { accountRoutes } from '../accounts/contract'
-import { callRoutes } from '../calls/contract'
 import { conversationRoutes } from '../conversations/contract'
-import { eventRoutes } from '../events/contract'
 import { learnerRoutes } from '../learners/contract'
 import { matchingRoutes } from '../matching/contract'
-import { notebookRoutes } from '../notebook/contract'
 import { notificationRoutes } from '../notifications/contract'
-import { placementRoutes } from '../placement/contract'
 import { profileRoutes } from '../profiles/contract'
-import { reportRoutes } from '../reports/contract'
-import { settingsRoutes } from '../settings/contract'
-import { sheetRoutes } from '../sheets/contract'
 import { supportRoutes } from '../support/contract'
 import { tandemRoutes } from '../tandems/contract'
 
@@ -20,18 +13,11 @@ export const API_PREFIX = '/api/v1'
 /** Every HTTP route. The server, the client, OpenAPI and the access test all read this list. */
 export const routes = {
   ...accountRoutes,
-  ...callRoutes,
   ...conversationRoutes,
-  ...eventRoutes,
   ...learnerRoutes,
   ...matchingRoutes,
-  ...notebookRoutes,
   ...notificationRoutes,
-  ...placementRoutes,
   ...profileRoutes,
-  ...reportRoutes,
-  ...settingsRoutes,
-  ...sheetRoutes,
   ...supportRoutes,
   ...tandemRoutes,
 }

@@ -1,5 +1,0 @@
-export const callRoutes = {}
-
-export const callClientEvents = {}
-
-export const callServerEvents = {}
