@@ -22,7 +22,7 @@ test('the app asks no other host for anything', async ({ server, openApp }) => {
   page.on('console', (message) => message.text().includes('Content Security Policy') && blocked.push(message.text()))
   await page.reload()
   await expect(partnerCard(page)).toBeVisible()
-  for (const name of ['Chat', 'Learn', 'Me']) await page.getByRole('tab', { name, exact: true }).click()
+  for (const name of ['Chat', 'Me']) await page.getByRole('tab', { name, exact: true }).click()
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible()
 
   expect([...hosts]).toEqual([new URL(server.url).host])
@@ -116,7 +116,7 @@ test("an address meant for someone else leads to the user's own start", async ({
   await expect(await openApp(undefined, '/me')).toHaveURL(/welcome$/)
   await expect(await openApp(coordinatorA, '/me')).toHaveURL(/coordinator/)
   const page = await openApp(await server.learner(uniA, { status: 'pending' }))
-  for (const path of ['/coordinator/notifications', `/partner/${tandem.id}`, '/learn', '/sign-in']) {
+  for (const path of ['/coordinator/notifications', `/partner/${tandem.id}`, '/chat', '/sign-in']) {
     await page.goto(path)
     await expect(page.getByText('Pending approval')).toBeVisible()
   }

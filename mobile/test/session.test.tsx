@@ -11,16 +11,16 @@ jest.mock('@/providers/useStartUp', () => ({ useStartUp: () => true }))
 
 const tabNames = async () => (await screen.findAllByRole('tab')).map(({ props }) => props.accessibilityLabel)
 
-test('an active learner has five tabs, and signs out to Welcome', async () => {
+test('an active learner has four tabs, and signs out to Welcome', async () => {
   renderApp('/', { replies: { listUniversities: pageOf(university) } })
-  expect(await tabNames()).toEqual(['Home', 'Chat', 'Learn', 'Support', 'Me'])
+  expect(await tabNames()).toEqual(['Home', 'Chat', 'Support', 'Me'])
   await press('Me', 'tab')
   await press('Sign out')
   expect(await screen.findByText('Choose your university')).toBeTruthy()
 })
 
-test('a pending learner is kept out of Learn', async () => {
-  renderApp('/learn', { account: { ...learner, status: 'pending' } })
+test('a pending learner is kept out of Chat', async () => {
+  renderApp('/chat', { account: { ...learner, status: 'pending' } })
   expect(await screen.findByText('Pending approval')).toBeTruthy()
   expect(await tabNames()).toEqual(['Home', 'Support', 'Me'])
 })

@@ -40,17 +40,16 @@ export function MeScreen() {
           ))}
         </Card>
       )}
-      <Card flush>
-        {canEdit && (
+      {canEdit && (
+        <Card flush>
           <ListRow
             icon="sliders"
             tone="accent"
             title={t('onboarding.preferences.title')}
             onPress={() => router.push('/preferences')}
           />
-        )}
-        <ListRow icon="gear" tone="neutral" title={t('me.settings')} onPress={() => router.push('/settings')} />
-      </Card>
+        </Card>
+      )}
       <Button
         variant="outline"
         tone="danger"

@@ -4,7 +4,6 @@ import type { IconName } from '@/components/Icon'
 export const learnerTabs = [
   { name: 'home', href: '/', icon: 'house', access: 'anyLearner' },
   { name: 'chat', href: '/chat', icon: 'comments', access: 'activeLearner' },
-  { name: 'learn', href: '/learn', icon: 'book-open', access: 'activeLearner' },
   { name: 'support', href: '/support', icon: 'life-ring', access: 'anyLearner' },
   { name: 'me', href: '/me', icon: 'user', access: 'anyLearner' },
 ] as const satisfies { name: string; href: string; icon: IconName; access: Access }[]
@@ -14,9 +13,6 @@ export const coordinatorSections = [
   { name: 'learners', href: '/coordinator/learners', icon: 'user-group' },
   { name: 'matching', href: '/coordinator/matching', icon: 'shuffle' },
   { name: 'support', href: '/coordinator/support', icon: 'life-ring' },
-  { name: 'reports', href: '/coordinator/reports', icon: 'flag' },
-  { name: 'events', href: '/coordinator/events', icon: 'calendar-days' },
-  { name: 'sheets', href: '/coordinator/sheets', icon: 'file-lines' },
   { name: 'notifications', href: '/coordinator/notifications', icon: 'bell' },
 ] as const satisfies { name: string; href: string; icon: IconName }[]
 

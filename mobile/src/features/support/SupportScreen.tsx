@@ -24,7 +24,7 @@ export function SupportScreen() {
   const composer = useRef<ComposerHandle>(null)
   const [contextOpen, setContextOpen] = useState(false)
   const name = support.data?.coordinatorName
-  const pointer = <ReportPointer context={support.data?.context} />
+  const pointer = <ReportPointer />
 
   return (
     <Screen

@@ -49,15 +49,4 @@ export const home = {
     next: 'If you think this is a mistake, write to your coordinator here or at {{email}}.',
     write: 'Write to your coordinator',
   },
-  links: {
-    title: 'Quick links',
-    sheets: { title: 'Activity sheets', hint: 'Ideas for your next meeting' },
-    vocabulary: { title: 'Vocabulary', hint: 'The words that you have collected' },
-    journal: { title: 'Journal', hint: 'What you practised and how it went' },
-    events: { title: 'Events' },
-  },
-  learn: {
-    title: 'Between conversations',
-    message: 'Pick a topic before you meet, keep the new words, and note what to try next time.',
-  },
 } as const

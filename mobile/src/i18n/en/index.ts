@@ -1,14 +1,11 @@
 import { auth } from './auth'
-import { calls } from './calls'
 import { chat } from './chat'
 import { common } from './common'
 import { conversation } from './conversation'
 import { corrections } from './corrections'
 import { dashboard } from './dashboard'
-import { events } from './events'
 import { home } from './home'
 import { inbox } from './inbox'
-import { journal } from './journal'
 import { learners } from './learners'
 import { matching } from './matching'
 import { me } from './me'
@@ -17,25 +14,17 @@ import { navigation } from './navigation'
 import { notifications } from './notifications'
 import { onboarding } from './onboarding'
 import { partner } from './partner'
-import { placement } from './placement'
-import { reports } from './reports'
-import { settings } from './settings'
-import { sheets } from './sheets'
 import { support } from './support'
-import { vocabulary } from './vocabulary'
 
 export const en = {
   auth,
-  calls,
   chat,
   common,
   conversation,
   corrections,
   dashboard,
-  events,
   home,
   inbox,
-  journal,
   learners,
   matching,
   me,
@@ -44,10 +33,5 @@ export const en = {
   notifications,
   onboarding,
   partner,
-  placement,
-  reports,
-  settings,
-  sheets,
   support,
-  vocabulary,
 }

@@ -1,5 +1,4 @@
 export const me = {
   setLevel: 'Set your level',
-  settings: 'Settings',
   addBio: 'Add a few words about yourself, so that your partner has something to ask about.',
 } as const

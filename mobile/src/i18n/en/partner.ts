@@ -3,8 +3,6 @@ export const partner = {
   ended: 'This tandem has ended',
   endedHint: 'You can still read your conversation.',
   message: 'Message',
-  call: 'Call',
-  report: 'Report',
   readChat: 'Read the conversation',
   since: 'Partners since {{date}}',
   languages: 'Languages',

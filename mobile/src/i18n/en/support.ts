@@ -17,8 +17,7 @@ export const support = {
   },
   harassment: {
     title: 'Harassed, or feeling unsafe?',
-    withTandem: "Use Report on your partner's profile. They are not told, and you can block them.",
-    withoutTandem: 'Tell us here. While you have a partner, you can also use Report on their profile.',
+    message: 'Report it here. Your partner never sees this thread, and your coordinator can end the tandem.',
   },
   seen: {
     title: 'What your coordinator sees',

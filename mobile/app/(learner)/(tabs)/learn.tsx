@@ -1,1 +1,0 @@
-export { LearnScreen as default } from '@/features/home/LearnScreen'

@@ -1,1 +1,0 @@
-export const placement = {} as const

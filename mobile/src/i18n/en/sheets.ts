@@ -1,1 +1,0 @@
-export const sheets = {} as const
