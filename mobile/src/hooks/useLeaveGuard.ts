@@ -8,11 +8,13 @@ import { confirmDiscard } from '@/stores/confirm'
  * Asks before leaving a screen with unsaved changes. Returns the function to call once they are saved.
  * A browser's own Back button is not caught, so long text needs a draft as well.
  */
-export function useLeaveGuard(hasChanges: boolean): () => void {
+export function useLeaveGuard(hasChanges: boolean, onLeave?: () => void): () => void {
   const navigation = useNavigation()
   const saved = useRef(false)
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action)
+    if (!saved.current && !(await confirmDiscard())) return
+    onLeave?.()
+    navigation.dispatch(data.action)
   })
   useEffect(() => (hasChanges ? warnBeforeClosing() : undefined), [hasChanges])
   return () => {

@@ -7,7 +7,6 @@ import { Card } from '@/components/Card'
 import { Screen } from '@/components/Screen'
 import { useWrite } from '@/hooks/useApi'
 import { useGoBack } from '@/hooks/useGoBack'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useAccount } from '@/hooks/useSession'
 import { updateAccount } from '@/stores/session'
@@ -20,6 +19,7 @@ import {
   ModeInput,
   NameInput,
 } from './components/ProfileInputs'
+import { useUnsavedPreferences } from './useUnsavedPreferences'
 
 export function PreferencesScreen() {
   const { t } = useTranslation()
@@ -31,7 +31,7 @@ export function PreferencesScreen() {
     displayName,
     targetLanguages: targets.map(({ language }) => language),
   })
-  const allowLeaving = useLeaveGuard(form.formState.isDirty)
+  const allowLeaving = useUnsavedPreferences(form)
   const edit = useWrite('editProfile', {
     onError: form.showRefusal,
     onSuccess(account) {
