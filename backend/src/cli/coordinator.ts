@@ -13,7 +13,7 @@ async function withNewPassword(email: string, store: (password: string) => Promi
   const password = readableSecret(4)
   await store(password)
   console.log(
-    `E-mail:   ${email}\nPassword: ${password}\nThe password is shown only now. It can be changed in the app.`,
+    `E-mail:   ${email}\nPassword: ${password}\nThe password is shown only now.`,
   )
 }
 

@@ -8,7 +8,6 @@ export const Settings = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   DATA_DIR: z.string().default(envPaths('tandem', { suffix: '' }).data),
   DATABASE_URL: z.url({ protocol: /^(mysql|mariadb)$/ }).optional(),
-  REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
   TRUST_PROXY: z.string().default('loopback'),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('info'),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
