@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import type { Blossom} from './blossom';
+import type { Blossom } from './blossom'
 import { type Part, verticesOf } from './blossom'
 import { Duals } from './duals'
 import { type Edge, SparseMatching } from './sparse-matching'
