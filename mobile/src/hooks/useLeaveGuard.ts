@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router'
-import { usePreventRemove } from 'expo-router/react-navigation'
 import { useEffect, useRef } from 'react'
+import { useHoldRoute } from '@/hooks/useHoldRoute'
 import { warnBeforeClosing } from '@/services/closing'
 import { confirmDiscard } from '@/stores/confirm'
 
@@ -11,7 +11,7 @@ import { confirmDiscard } from '@/stores/confirm'
 export function useLeaveGuard(hasChanges: boolean, onLeave?: () => void): () => void {
   const navigation = useNavigation()
   const saved = useRef(false)
-  usePreventRemove(hasChanges, async ({ data }) => {
+  useHoldRoute(hasChanges, async ({ data }) => {
     if (!saved.current && !(await confirmDiscard())) return
     onLeave?.()
     navigation.dispatch(data.action)

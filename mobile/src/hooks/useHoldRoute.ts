@@ -1,0 +1,1 @@
+export { usePreventRemove as useHoldRoute } from 'expo-router/react-navigation'
