@@ -22,7 +22,7 @@ export function migrate(): Promise<void> {
   // On SQLite the transaction is the lock. On MySQL it only keeps to one connection, which holds a named lock.
   return transaction(async () => {
     if (isSqlite()) return applyPending()
-    const lockName = "SHA1(CONCAT(DATABASE(), ':migrations'))"
+    const lockName = "SHA2(CONCAT(DATABASE(), ':migrations'), 256)"
     const [lock] = await select<{ taken: number }>(`SELECT GET_LOCK(${lockName}, 3600) AS taken`)
     if (!lock?.taken) throw new Refusal('unavailable', 'Another server has been migrating this database for an hour.')
     await applyPending().finally(() => select(`SELECT RELEASE_LOCK(${lockName})`))
