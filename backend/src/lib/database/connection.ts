@@ -42,10 +42,12 @@ function connectMysql(url: string): Sequelize {
     pool: { max: 10, acquire: 20_000 },
     dialectOptions: { charset: 'utf8mb4_bin', decimalNumbers: true, maxPreparedStatements: 200, flags: 'FOUND_ROWS' },
     hooks: {
-      // So that a read made after taking a row lock sees what the lock's last holder wrote.
       afterConnect: async (connection) => {
         const client = connection as { promise(): { query(sql: string): Promise<unknown> } }
+        // So that a read made after taking a row lock sees what the lock's last holder wrote.
         await client.promise().query('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED')
+        // A machine that loses power would keep its locks for eight hours. The pool closes idle connections sooner.
+        await client.promise().query('SET SESSION wait_timeout = 60')
       },
     },
   })
