@@ -1,16 +1,32 @@
 import { join } from 'node:path'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { ConnectionError } from 'sequelize'
 import { connect, disconnect } from './lib/database/connection'
+import { describeError } from './lib/describe-error'
 import { settings } from './lib/settings'
 import { migrate } from './migrations/migrate'
 
 export const sqliteFile = () => join(settings.DATA_DIR, 'tandem.sqlite')
 
+/** Names the setting to look at. The URL is left out, since it holds a password. */
+function cannotOpen(error: unknown): Refusal {
+  const { code, error: name } = describeError(error)
+  const what = settings.DATABASE_URL
+    ? 'DATABASE_URL: Cannot use this database'
+    : `DATA_DIR: Cannot open ${sqliteFile()}`
+  return new Refusal('unavailable', `${what} (${code ?? name}).`)
+}
+
 /** Connects to the database that the settings name, and brings it up to date. */
 export async function openDatabase(): Promise<void> {
-  connect(settings.DATABASE_URL ? { url: settings.DATABASE_URL } : { file: sqliteFile() })
+  try {
+    connect(settings.DATABASE_URL ? { url: settings.DATABASE_URL } : { file: sqliteFile() })
+  } catch (error) {
+    throw cannotOpen(error)
+  }
   await migrate().catch(async (error: unknown) => {
     await disconnect()
-    throw error
+    throw error instanceof ConnectionError || describeError(error).code === 'ER_NO_DB_ERROR' ? cannotOpen(error) : error
   })
 }
 

@@ -3,11 +3,13 @@ import { createServer } from 'node:http'
 import { isIPv6, type AddressInfo } from 'node:net'
 import { choresOf } from './chores'
 import { startChores } from './lib/chores'
+import { acceptWork } from './lib/drain'
 import { setLiveServer } from './lib/live'
 import { log } from './lib/log'
 import { settings } from './lib/settings'
 import { createSocketServer } from './realtime/sockets'
 import { createApp } from './routes/app'
+import { prepareShutdown } from './shutdown'
 
 // Node's 511 would turn most apps away when all reconnect at once.
 const WAITING_CONNECTIONS = 4096
@@ -22,7 +24,9 @@ export async function startServer(webFolder?: string): Promise<RunningServer> {
   log.level = settings.LOG_LEVEL
   const http = createServer(createApp(webFolder))
   const io = createSocketServer(http)
+  const shutDown = prepareShutdown(http, io)
   setLiveServer(io)
+  acceptWork()
   await once(http.listen(settings.PORT, settings.HOST, WAITING_CONNECTIONS), 'listening')
   const stopChores = startChores(choresOf(io))
 
@@ -30,7 +34,7 @@ export async function startServer(webFolder?: string): Promise<RunningServer> {
   return {
     url: `http://${isIPv6(address) ? `[${address}]` : address}:${port}`,
     async stop() {
-      await Promise.all([stopChores(), io.close()])
+      await shutDown(stopChores)
       setLiveServer(undefined)
     },
   }

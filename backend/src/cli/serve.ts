@@ -1,36 +1,45 @@
-import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Command } from 'commander'
+import { log } from '../lib/log'
 import { settings } from '../lib/settings'
 import { startServer } from '../server'
 import { hasAnyCoordinator } from '../services/accounts/coordinators'
+import { refuseIfDatabaseLost, whenToStop } from './stopping'
 import { withDatabase } from './with-database'
 
 const WEB_FOLDER = fileURLToPath(new URL('web', import.meta.url))
 
 const FIRST_STEPS = `
 This installation has no accounts yet. Add a university and its first coordinator
-(in a checkout, "tandem" is "npm run -s tandem --"):
+("tandem" is "npx tandem" where the package is installed, and "npm run -s tandem --" in a checkout):
 
   tandem university add --name "Example University" --country France --domains uni.example \\
     --time-zone Europe/Paris --contact tandem@uni.example
   tandem coordinator add --university "Example University" --name "Your Name" --email you@uni.example
 `
 
-function explainBusyPort(error: NodeJS.ErrnoException): never {
-  if (error.code !== 'EADDRINUSE') throw error
-  throw new Refusal('conflict', `Port ${settings.PORT} is in use. Stop what uses it, or set PORT to another.`)
+function explainListening(error: NodeJS.ErrnoException): never {
+  const { HOST, PORT } = settings
+  if (error.code === 'EADDRINUSE')
+    throw new Refusal('conflict', `Port ${PORT} is in use. Stop what uses it, or set PORT to another.`)
+  if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error
+  if (error.code === 'EACCES') throw new Refusal('invalid', `PORT: This user may not listen on port ${PORT}.`)
+  throw new Refusal('invalid', `HOST: ${HOST} is not an address of this machine.`)
 }
 
-/** Serves until the process is told to stop. */
+/** Serves until the process is told to stop, or its database is gone. */
 export async function serveUntilStopped(onListening: (url: string) => Promise<void> | void): Promise<void> {
-  const stopRequested = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')])
-  const server = await startServer(existsSync(WEB_FOLDER) ? WEB_FOLDER : undefined).catch(explainBusyPort)
-  await onListening(server.url)
-  await stopRequested
-  await server.stop()
+  const stopRequested = whenToStop()
+  const server = await startServer(existsSync(WEB_FOLDER) ? WEB_FOLDER : undefined).catch(explainListening)
+  try {
+    await onListening(server.url)
+    log.info('stopping', { reason: await stopRequested })
+  } finally {
+    await server.stop()
+  }
+  refuseIfDatabaseLost()
 }
 
 export function registerServe(program: Command): void {
@@ -40,8 +49,8 @@ export function registerServe(program: Command): void {
     .action(() =>
       withDatabase(() =>
         serveUntilStopped(async (url) => {
-          console.log(`Tandem is running at ${url}`)
-          if (!(await hasAnyCoordinator())) console.log(FIRST_STEPS)
+          const firstSteps = (await hasAnyCoordinator()) ? '' : `\n${FIRST_STEPS}`
+          console.log(`Tandem is running at ${url}${firstSteps}`)
         }),
       ),
     )

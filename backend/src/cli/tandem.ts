@@ -2,7 +2,9 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { Command } from 'commander'
 import dotenv from 'dotenv'
+import { logFailure } from '../lib/log'
 import { loadSettings } from '../lib/settings'
+import { registerBackup } from './backup'
 import { registerCoordinator } from './coordinator'
 import { registerDemo } from './demo'
 import { registerMatch } from './match'
@@ -17,6 +19,7 @@ registerServe(program)
 registerDemo(program)
 registerUniversity(program)
 registerCoordinator(program)
+registerBackup(program)
 registerMatch(program)
 
 try {
@@ -24,6 +27,7 @@ try {
   loadSettings(process.env)
   await program.parseAsync()
 } catch (error) {
-  console.error(error instanceof Refusal ? `error: ${error.message}` : error)
+  if (error instanceof Refusal) console.error(`error: ${error.message}`)
+  else logFailure('the command', error)
   process.exitCode = 1
 }

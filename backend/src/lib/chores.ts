@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { logFailure } from './log'
+import { log, logFailure } from './log'
 
 /** Work that every server does now and then. What is due is read from the database, so any server may do it. */
 export interface Chore {
@@ -12,8 +12,17 @@ export interface Chore {
 export function startChores(chores: Chore[]): () => Promise<unknown> {
   const stopping = new AbortController()
   const loops = chores.map(async ({ name, everyMs, run }) => {
+    // While the database is away, some would fail several times a second.
+    let isFailing = false
     while (!stopping.signal.aborted) {
-      await run().catch((error: unknown) => logFailure(name, error))
+      try {
+        await run()
+        if (isFailing) log.info(`${name} works again`)
+        isFailing = false
+      } catch (error) {
+        if (!isFailing) logFailure(name, error)
+        isFailing = true
+      }
       await sleep(everyMs, undefined, { signal: stopping.signal }).catch(() => undefined)
     }
   })

@@ -1,14 +1,31 @@
-import { parseOrRefuse } from '@tandem/domain/common/refusal'
+import { homedir } from 'node:os'
+import { resolve } from 'node:path'
+import { Refusal } from '@tandem/domain/common/refusal'
 import envPaths from 'env-paths'
 import { z } from 'zod'
+
+const Proxy = z.union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+// Express refuses the subnet of all addresses.
+const isProxy = (entry: string) => Proxy.safeParse(entry).success && !entry.endsWith('/0')
+
+/** A .env file is read without a shell, so nothing has expanded its tilde. */
+const toAbsolutePath = (path: string) => resolve(path.replace(/^~(?=$|\/)/, homedir))
 
 /** Every setting, each also described in .env.example. */
 export const Settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  DATA_DIR: z.string().default(envPaths('tandem', { suffix: '' }).data),
-  DATABASE_URL: z.url({ protocol: /^(mysql|mariadb)$/ }).optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  DATA_DIR: z
+    .string()
+    .transform(toAbsolutePath)
+    .default(envPaths('tandem', { suffix: '' }).data),
+  DATABASE_URL: z
+    .url({ protocol: /^(mysql|mariadb)$/, error: 'Write it as mysql://user:password@host:3306/database.' })
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine((list) => list.split(/ *, */).every(isProxy), 'List addresses or subnets with commas, or loopback.')
+    .default('loopback'),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('info'),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
 })
@@ -16,8 +33,11 @@ export type Settings = z.infer<typeof Settings>
 
 export let settings = Settings.parse({})
 
-/** Refuses a bad setting by its name. An empty one counts as unset. */
+/** Refuses a bad setting by its name, and never repeats its value, which may hold a password. An empty one counts as unset. */
 export function loadSettings(environment: Record<string, string | undefined>): void {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])
-  settings = parseOrRefuse(Settings, Object.fromEntries(given))
+  const { data, error } = Settings.safeParse(Object.fromEntries(given))
+  if (error)
+    throw new Refusal('invalid', error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'))
+  settings = data
 }

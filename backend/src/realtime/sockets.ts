@@ -5,6 +5,7 @@ import { Server, type DefaultEventsMap, type Socket } from 'socket.io'
 import type { Actor } from '../lib/actor'
 import { inChunks } from '../lib/collections'
 import { asRefusal, signInNeeded } from '../lib/dispatch'
+import { beginWork, stoppingRefusal, stopSignal } from '../lib/drain'
 import { coordinatorsRoom, sessionRoom, userRoom } from '../lib/live'
 import { actorsOfSessions, authenticate } from '../services/accounts/sessions'
 import { answerEvent } from './events'
@@ -44,7 +45,12 @@ function listen(socket: SignedInSocket) {
   ])
   socket.onAny((name: unknown, ...rest: unknown[]) => {
     const acknowledge = typeof rest.at(-1) === 'function' ? (rest.pop() as (ack: unknown) => void) : undefined
-    void answerEvent(String(name), rest[0], socket.data.actor, socket.id).then(acknowledge)
+    if (stopSignal().aborted) return acknowledge?.(stoppingRefusal().toBody())
+    const endWork = beginWork()
+    void answerEvent(String(name), rest[0], socket.data.actor, socket.id).then((ack) => {
+      acknowledge?.(ack)
+      endWork()
+    })
   })
 }
 

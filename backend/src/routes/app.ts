@@ -3,8 +3,9 @@ import { httpStatusOfRefusal, Refusal } from '@tandem/domain/common/refusal'
 import compression from 'compression'
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express'
 import helmet from 'helmet'
-import { sequelize } from '../lib/database/connection'
+import { checkDatabase } from '../lib/database/health'
 import { asRefusal } from '../lib/dispatch'
+import { beginWork, stoppingRefusal, stopSignal } from '../lib/drain'
 import { log } from '../lib/log'
 import { settings } from '../lib/settings'
 import { createApiRouter } from './router'
@@ -33,6 +34,15 @@ const logRequest: RequestHandler = ({ method, baseUrl, path }, response, next) =
   next()
 }
 
+const refuseWhileStopping: RequestHandler = (_request, response, next) => {
+  if (stopSignal().aborted) {
+    response.setHeader('Connection', 'close')
+    throw stoppingRefusal()
+  }
+  response.once('close', beginWork())
+  next()
+}
+
 const neverCache: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store')
   next()
@@ -43,15 +53,15 @@ const notFound: RequestHandler = () => {
 }
 
 /** Express and its body parser mark the client's faults with a status. */
-function refusalOf(error: { status?: number }, path: string): Refusal {
+function refusalOf(error: { status?: number }, during: string): Refusal {
   if (error.status === 413) return new Refusal('too_large', 'This request is larger than 1 MB.')
   if (error.status && error.status < 500)
     return new Refusal('malformed', 'This request could not be read. Send JSON, in UTF-8.')
-  return asRefusal(error, path)
+  return asRefusal(error, during)
 }
 
 const refuse: ErrorRequestHandler = (error, request, response, _next) => {
-  const refusal = refusalOf(error, request.path)
+  const refusal = refusalOf(error, `${request.method} ${request.path}`)
   const { retryAfterMs } = refusal.details
   if (retryAfterMs) response.setHeader('Retry-After', Math.ceil(retryAfterMs / 1000))
   response.status(httpStatusOfRefusal[refusal.code]).json(refusal.toBody())
@@ -61,9 +71,10 @@ export function createApp(webFolder?: string): Express {
   const app = express().set('trust proxy', settings.TRUST_PROXY).set('etag', false)
   app.use(securityHeaders)
   if (log.isLevelEnabled('http')) app.use(logRequest)
+  app.use(refuseWhileStopping)
   app.use('/api', neverCache, compression())
   app.get('/api/health', async (_request, response) => {
-    await sequelize.authenticate()
+    await checkDatabase()
     response.json({ status: 'ok' })
   })
   app.use(API_PREFIX, createApiRouter())

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3'
 import { BaseError } from 'sequelize'
+import { DatabaseLost } from './file-watch'
 
 /** The driver's own error, which Sequelize wraps and a prepared statement does not. */
 function driverErrorOf(error: unknown): { code?: string; sqlState?: string } {
@@ -14,6 +15,13 @@ export function isRejectedRow(error: unknown): boolean {
   return /^SQLITE_CONSTRAINT/.test(code ?? '') || /^(22|23|45)/.test(sqlState ?? '')
 }
 
+/** The database answers, but cannot store. */
+export const isStorageFailure = (error: unknown) =>
+  /^SQLITE_(FULL|IOERR|CORRUPT|READONLY)|^ER_(DISK_FULL|RECORD_FILE_FULL|OPTION_PREVENTS_STATEMENT)/.test(
+    driverErrorOf(error).code ?? '',
+  )
+
 /** The database is full, locked or out of reach: no row is to blame. */
 export const isOutage = (error: unknown) =>
-  (error instanceof BaseError || error instanceof Sqlite.SqliteError) && !isRejectedRow(error)
+  (error instanceof BaseError || error instanceof Sqlite.SqliteError || error instanceof DatabaseLost) &&
+  !isRejectedRow(error)

@@ -1,4 +1,7 @@
+import { existsSync, truncateSync, writeFileSync } from 'node:fs'
 import Sqlite from 'better-sqlite3'
+import { watchFile } from './file-watch'
+import { snapshot } from './snapshot'
 
 // Sequelize's own SQLite driver is deprecated and fails under concurrent transactions.
 // This offers the part of its interface that Sequelize calls, on better-sqlite3.
@@ -34,7 +37,7 @@ function bindingsOf(parameters: Parameters): unknown[] {
   return [Object.fromEntries(Object.entries(parameters).map(([name, value]) => [name.slice(1), toSqliteValue(value)]))]
 }
 
-function answer(handle: Handle, sql: string, parameters: Parameters, callback?: Callback): void {
+function answer(handle: Handle, sql: string, parameters: Parameters, callback?: Callback, confirm?: () => void): void {
   let rows: unknown[] = []
   let outcome = {}
   try {
@@ -42,6 +45,7 @@ function answer(handle: Handle, sql: string, parameters: Parameters, callback?: 
     const statement = sql.startsWith('PRAGMA table_info') ? handle.prepared(sql) : handle.sqlite.prepare(sql)
     if (statement.reader) rows = statement.all(...bindingsOf(parameters))
     else outcome = statement.run(...bindingsOf(parameters))
+    confirm?.()
   } catch (error) {
     // Sequelize tells constraint errors apart by the primary code and the message.
     if (error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_CONSTRAINT'))
@@ -56,8 +60,11 @@ function answer(handle: Handle, sql: string, parameters: Parameters, callback?: 
  * Writers wait here and not inside SQLite, where waiting would block the thread.
  */
 export function createSqliteDriver(file: string) {
+  // SQLite would let every user of the machine read a new file.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 })
   const writer = new Handle(file)
   const reader = new Handle(file)
+  const watch = watchFile(file)
   let lastTurn = Promise.resolve()
 
   // Every commit empties the reader's page cache, and not the writer's.
@@ -82,7 +89,7 @@ export function createSqliteDriver(file: string) {
       if (this.endTurn) return answer(writer, sql, parameters, callback)
       if (/^\s*(SELECT|WITH|PRAGMA|EXPLAIN)\b/i.test(sql)) return answer(forReading(), sql, parameters, callback)
       void takeTurn().then((endTurn) => {
-        answer(writer, sql, parameters, callback)
+        answer(writer, sql, parameters, callback, watch.assertInPlace)
         if (writer.sqlite.inTransaction) this.endTurn = endTurn
         else endTurn()
       })
@@ -96,6 +103,7 @@ export function createSqliteDriver(file: string) {
 
     commit(): void {
       writer.prepared('COMMIT').run()
+      watch.assertInPlace()
     }
 
     /** Rolls back what was not committed, and passes the writer on. */
@@ -116,6 +124,7 @@ export function createSqliteDriver(file: string) {
     async begin() {
       const connection = Object.assign(new Database(), { endTurn: await takeTurn() })
       try {
+        watch.assertNoKnownLoss()
         writer.prepared('BEGIN IMMEDIATE').run()
         return connection
       } catch (error) {
@@ -125,10 +134,16 @@ export function createSqliteDriver(file: string) {
     },
     prepared: (sql: string, { inTransaction }: { inTransaction: boolean }) =>
       (inTransaction ? writer : forReading()).prepared(sql),
+    findLoss: watch.findLoss,
+    copyTo: (target: string) => snapshot(reader.sqlite, target),
     async close() {
       await lastTurn
       reader.sqlite.close()
+      // The log of a lost file must be emptied, or SQLite would apply it to the file that has taken its name.
+      if (watch.findLoss() === 'removed') writer.sqlite.pragma('wal_checkpoint(TRUNCATE)')
+      if (watch.findLoss() === 'overwritten') truncateSync(`${file}-wal`)
       writer.sqlite.close()
+      watch.close()
     },
   }
 }

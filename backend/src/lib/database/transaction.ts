@@ -3,6 +3,7 @@ import { Sequelize, Transaction } from 'sequelize'
 import { logFailure } from '../log'
 import { sequelize, sqlite } from './connection'
 import { isDeadlock } from './errors'
+import { noteFailedWrite } from './health'
 import type { SqliteDriver } from './sqlite-driver'
 
 interface Scope {
@@ -63,6 +64,7 @@ export async function transaction<Result>(work: () => Promise<Result>): Promise<
       scope.afterCommit.forEach(runEffect)
       return result
     } catch (error) {
+      noteFailedWrite(error)
       if (!isDeadlock(error) || attempt === DEADLOCK_RETRIES) throw error
     }
   }

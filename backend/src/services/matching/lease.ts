@@ -1,6 +1,7 @@
 import type { RunSummary } from '@tandem/domain/matching/contract-shapes'
 import { type Attributes, Op, UniqueConstraintError } from 'sequelize'
 import { transaction } from '../../lib/database/transaction'
+import { stopSignal } from '../../lib/drain'
 import { RunRow } from '../../models/matching'
 import { announceRun } from './runs'
 
@@ -34,6 +35,7 @@ export class Lease {
 
   /** Commits the work only while the lease is held, so a server that was given up for dead saves nothing. */
   guard(work: () => Promise<unknown>): Promise<void> {
+    stopSignal().throwIfAborted()
     return transaction(async () => {
       if (!(await this.renew())) throw new Error('Another server has taken this run over.')
       await work()
@@ -43,6 +45,12 @@ export class Lease {
   /** With no summary, the run has failed. */
   async finish(summary?: RunSummary): Promise<void> {
     await this.update({ ...finished(), ...(summary ? { status: 'done', progress: 1, summary } : { status: 'failed' }) })
+    announceRun(this.universityId)
+  }
+
+  /** Puts the run back in the queue, for the next server. This does not count as an attempt. */
+  async handBack(): Promise<void> {
+    await this.update({ ...released, status: 'queued', progress: 0, attempts: this.attempts - 1 })
     announceRun(this.universityId)
   }
 

@@ -1,6 +1,8 @@
+import { addAbortListener } from 'node:events'
 import { Worker } from 'node:worker_threads'
 import type { MatchedPair } from '@tandem/domain/matching/cohort'
 import type { ProgressListener } from '@tandem/domain/matching/solve'
+import { stopSignal } from '../../lib/drain'
 import { ProposalRow } from '../../models/matching'
 import { allUniversities } from '../universities/universities'
 import { barsOf } from './bars'
@@ -38,10 +40,12 @@ export async function solveRun(universityId: string, onProgress: ProgressListene
     worker.on('error', reject)
     worker.on('exit', (code) => reject(new Error(`The matching worker stopped with code ${code}.`)))
   })
+  const onStop = addAbortListener(stopSignal(), () => void worker.terminate())
   try {
     const [pairs] = await Promise.all([solved, sendCohort(universityId, (message) => worker.postMessage(message))])
     return pairs
   } finally {
+    onStop[Symbol.dispose]()
     void worker.terminate()
   }
 }

@@ -1,3 +1,4 @@
+import { stopSignal } from '../../lib/drain'
 import { logFailure } from '../../lib/log'
 import { type Lease, takeLease } from './lease'
 import { lapseOldProposals } from './proposals'
@@ -17,6 +18,7 @@ async function perform(lease: Lease): Promise<void> {
     await saveRun(lease, pairs, (saved) => (lease.progress = SOLVING_SHARE + saved * (1 - SOLVING_SHARE)))
     await lease.finish(await summariseRun(lease.universityId))
   } catch (error) {
+    if (stopSignal().aborted) return await lease.handBack()
     logFailure('a matching run', error)
     await lease.finish()
   } finally {

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto'
+import { closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync, writeFileSync } from 'node:fs'
+import { dirname } from 'node:path'
+import { Refusal } from '@tandem/domain/common/refusal'
+import Sqlite from 'better-sqlite3'
+
+function syncToDisk(path: string): void {
+  const descriptor = openSync(path, 'r')
+  fsyncSync(descriptor)
+  closeSync(descriptor)
+}
+
+function checkCopy(file: string): void {
+  const copy = new Sqlite(file, { readonly: true })
+  const verdict = copy.pragma('quick_check(1)', { simple: true })
+  copy.close()
+  if (verdict !== 'ok') throw new Error(`the copy is damaged (${verdict})`)
+}
+
+function refuseIfTaken(target: string): void {
+  if (existsSync(target)) throw new Refusal('conflict', `${target} exists already. Give the backup another name.`)
+}
+
+/** Copies the database as of one moment, while others write to it. `target` appears whole or not at all. */
+export function snapshot(database: Sqlite.Database, target: string): void {
+  refuseIfTaken(target)
+  const partial = `${target}.${randomUUID().slice(0, 8)}.partial`
+  try {
+    writeFileSync(partial, '', { flag: 'wx', mode: 0o600 })
+    // SQLite's backup API starts again after every write, and so never finishes on a busy server.
+    database.prepare('VACUUM INTO ?').run(partial)
+    checkCopy(partial)
+    syncToDisk(partial)
+    refuseIfTaken(target)
+    renameSync(partial, target)
+    syncToDisk(dirname(target))
+  } finally {
+    for (const file of [partial, `${partial}-journal`]) rmSync(file, { force: true })
+  }
+}
