@@ -46,6 +46,18 @@ export const common = {
     search: 'Search languages',
     none: 'No language has that name. Try its English name.',
   },
+  richText: {
+    toolbar: 'Formatting',
+    bold: 'Bold',
+    italic: 'Italic',
+    heading: 'Heading',
+    bullets: 'Bulleted list',
+    numbers: 'Numbered list',
+    link: 'Link',
+    preview: 'Preview',
+    write: 'Write',
+    empty: 'Nothing to preview yet.',
+  },
   week: {
     slot: '{{day}} {{part}}',
     everyDay: 'Every {{part}}',

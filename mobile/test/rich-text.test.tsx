@@ -1,0 +1,76 @@
+import { describe, expect, it } from '@jest/globals'
+import { fireEventAsync, screen } from '@testing-library/react-native'
+import { useState } from 'react'
+import { Image } from 'react-native'
+import { readMarkdown } from '@/components/markdown'
+import { markdownEdits } from '@/components/markdownEdits'
+import { RichText } from '@/components/RichText'
+import { RichTextEditor } from '@/components/RichTextEditor'
+import { press, renderScreen } from './render'
+
+describe('rich text', () => {
+  it('keeps HTML as text, links only to the web, and loads no image', async () => {
+    const text = [
+      '## Café',
+      '<script>alert(1)</script> <b>x</b> & {{name}}',
+      '[safe](https://uni.example) [script](javascript:alert(1)) [mail](mailto:a@uni.example)',
+      '![a picture](https://uni.example/a.png)',
+      '- [x] مرحبا',
+    ].join('\n\n')
+    renderScreen(<RichText text={text} />)
+    expect(await screen.findByRole('heading', { name: 'Café' })).toBeTruthy()
+    expect(screen.getByText('<script>alert(1)</script> <b>x</b> & {{name}}')).toBeTruthy()
+    expect(screen.getByText('safe script mail')).toBeTruthy()
+    expect(screen.getAllByRole('link')).toHaveLength(2)
+    expect(screen.getByRole('link', { name: 'a picture' })).toBeTruthy()
+    expect(screen.UNSAFE_queryByType(Image)).toBeNull()
+    expect(screen.getByText('مرحبا')).toHaveStyle({ writingDirection: 'rtl' })
+  })
+
+  it.each(['>', '- ', '1. ', '*', '*a ', '_a ', '~~a ', '[a](', '> - ', '- a\n'])(
+    'gives up on 20,000 characters of %j, and keeps them as plain text',
+    (unit) => {
+      const text = `${unit.repeat(20_000 / unit.length)}x`
+      expect(readMarkdown(text)).toEqual([{ type: 'text', raw: text, text }])
+    },
+  )
+
+  it('formats a long text with many marks and gaps to fill', () => {
+    const part =
+      '## Step\n\nAsk **where** and _when_: je ____ au ____.\n\n1. One\n   - [a](https://uni.example)\n2. Two\n\n'
+    expect(readMarkdown(part.repeat(200)).filter(({ type }) => type === 'heading')).toHaveLength(200)
+  })
+})
+
+describe('the editor', () => {
+  it.each<[keyof typeof markdownEdits, string, string]>([
+    ['bold', 'a «word »b', 'a **«word»** b'],
+    ['bold', 'a **«word»** b', 'a «word» b'],
+    ['bold', '- «a\n- b»', '- **«a**\n- **b»**'],
+    ['italic', 'a «»', 'a _«»_'],
+    ['heading', 'a\n- b«»c\nd', 'a\n## bc«»\nd'],
+    ['numbers', '«a\n\nb\n»c', '«1. a\n\n2. b»\nc'],
+    ['bullets', '- «a\n- b»', '«a\nb»'],
+    ['bullets', '«»\na', '- «»\na'],
+    ['link', '«map»', '[map](«https://»)'],
+  ])('applies %s to %j', (tool, before, after) => {
+    const selection = { start: before.indexOf('«'), end: before.indexOf('»') - 1 }
+    const { text, start, end } = markdownEdits[tool]({ text: before.replace(/[«»]/g, ''), ...selection })
+    expect(`${text.slice(0, start)}«${text.slice(start, end)}»${text.slice(end)}`).toBe(after)
+  })
+
+  it('marks the selection and previews it', async () => {
+    function Editor() {
+      const [value, setValue] = useState('Hello\nthere')
+      return <RichTextEditor label="Text" value={value} onChange={setValue} />
+    }
+    renderScreen(<Editor />)
+    const selection = { start: 0, end: 2 }
+    await fireEventAsync(await screen.findByLabelText('Text'), 'selectionChange', { nativeEvent: { selection } })
+    await press('Heading')
+    await press('Preview')
+    expect(screen.getByRole('heading', { name: 'Hello' })).toBeTruthy()
+    await press('Write')
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('## Hello\nthere')
+  })
+})
