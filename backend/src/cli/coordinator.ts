@@ -12,7 +12,9 @@ import { withDatabase } from './with-database'
 async function withNewPassword(email: string, store: (password: string) => Promise<unknown>): Promise<void> {
   const password = readableSecret(4)
   await store(password)
-  console.log(`E-mail:   ${email}\nPassword: ${password}\nThe password is shown only now.`)
+  console.log(
+    `E-mail:   ${email}\nPassword: ${password}\nThe password is shown only now, and can be changed in the app.`,
+  )
 }
 
 const readEmail = (typed: string) => parseOrRefuse(Email, typed)

@@ -3,6 +3,7 @@ import * as tandems from './002-tandems'
 import * as conversations from './003-conversations'
 import * as matching from './004-matching'
 import * as support from './005-support'
+import * as settings from './012-settings'
 import type { Migration } from './schema'
 
 /** Once released, a migration never changes: add a new one at the end. */
@@ -12,4 +13,5 @@ export const migrations: Migration[] = [
   { name: '003-conversations', up: conversations.up },
   { name: '004-matching', up: matching.up },
   { name: '005-support', up: support.up },
+  { name: '012-settings', up: settings.up },
 ]

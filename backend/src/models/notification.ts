@@ -1,4 +1,5 @@
 import type { NotificationKind } from '@tandem/domain/notifications/notification'
+import type { NoticeSubject } from '@tandem/domain/notifications/subjects'
 import { column, defineTable } from '../lib/database/table'
 
 export const NotificationRow = defineTable('notifications', {
@@ -10,4 +11,9 @@ export const NotificationRow = defineTable('notifications', {
   conversationId: column.text().nullable(),
   isRead: column.flag().default(false),
   createdAt: column.createdAt(),
+})
+
+export const MutedSubjectRow = defineTable('mutedSubjects', {
+  userId: column.text().key(),
+  subject: column.text<NoticeSubject>().key(),
 })

@@ -8,6 +8,7 @@ import { asRefusal, signInNeeded } from '../lib/dispatch'
 import { beginWork, stoppingRefusal, stopSignal } from '../lib/drain'
 import { coordinatorsRoom, sessionRoom, userRoom } from '../lib/live'
 import { actorsOfSessions, authenticate } from '../services/accounts/sessions'
+import { register as registerForNotices } from '../services/notifications/notifier'
 import { answerEvent } from './events'
 
 interface SocketData {
@@ -43,6 +44,7 @@ function listen(socket: SignedInSocket) {
     sessionRoom(sessionId),
     ...(role === 'coordinator' ? [coordinatorsRoom(universityId)] : []),
   ])
+  registerForNotices(id, socket)
   socket.onAny((name: unknown, ...rest: unknown[]) => {
     const acknowledge = typeof rest.at(-1) === 'function' ? (rest.pop() as (ack: unknown) => void) : undefined
     if (stopSignal().aborted) return acknowledge?.(stoppingRefusal().toBody())

@@ -6,6 +6,7 @@ import { learnerHandlers } from './learners'
 import { matchingHandlers } from './matching'
 import { notificationHandlers } from './notifications'
 import { profileHandlers } from './profiles'
+import { settingsHandlers } from './settings'
 import { supportHandlers } from './support'
 import { tandemHandlers } from './tandems'
 
@@ -16,6 +17,7 @@ export const routeHandlers: RouteHandlers<Routes> = {
   ...matchingHandlers,
   ...notificationHandlers,
   ...profileHandlers,
+  ...settingsHandlers,
   ...supportHandlers,
   ...tandemHandlers,
 }

@@ -2,7 +2,7 @@ import { DELETED_USER_NAME } from '@tandem/domain/tandems/contract'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { ConversationRow } from '../../models/conversation'
-import { NotificationRow } from '../../models/notification'
+import { MutedSubjectRow, NotificationRow } from '../../models/notification'
 import { ProfileRow, SeatRow } from '../../models/profile'
 import { ResetCodeRow } from '../../models/user'
 import { forgetInMatching } from '../matching/follow-changes'
@@ -26,6 +26,7 @@ export function eraseAccount(userId: string): Promise<void> {
     await forgetInMatching(userId)
     await ResetCodeRow.destroy(owned)
     await NotificationRow.destroy(owned)
+    await MutedSubjectRow.destroy(owned)
     await user.update({
       ...nameColumns(DELETED_USER_NAME),
       status: 'deleted',

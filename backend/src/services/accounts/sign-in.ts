@@ -8,15 +8,24 @@ import { limitGuesses } from './guessing'
 import { startSession } from './sessions'
 import { lockUsers } from './users'
 
-export async function signIn({ email, password }: SignIn, address: string): Promise<SignedIn> {
+/**
+ * Refuses a wrong password. For a right one, gives a way to act on the account in a transaction, which refuses too if
+ * the password has been replaced meanwhile.
+ */
+export async function checkPassword({ email, password }: SignIn, address: string, wrongMessage: string) {
   const user = await UserRow.findOne({ where: { email } })
   const isRight = await limitGuesses(`password:${email}`, address, () => isRightPassword(password, user?.passwordHash))
-  const wrong = new Refusal('invalid', 'The e-mail address or the password is wrong.', { field: 'password' })
+  const wrong = new Refusal('invalid', wrongMessage, { field: 'password' })
   if (!user || !isRight) throw wrong
-  return transaction(async () => {
-    // The password may have been reset while this one waited to be checked.
-    const [current] = await lockUsers([user.id])
-    if (current?.passwordHash !== user.passwordHash) throw wrong
-    return startSession(user.id)
-  })
+  return <Result>(act: (userId: string) => Promise<Result>) =>
+    transaction(async () => {
+      const [current] = await lockUsers([user.id])
+      if (current?.passwordHash !== user.passwordHash) throw wrong
+      return act(user.id)
+    })
+}
+
+export async function signIn(credentials: SignIn, address: string): Promise<SignedIn> {
+  const whileItHolds = await checkPassword(credentials, address, 'The e-mail address or the password is wrong.')
+  return whileItHolds(startSession)
 }

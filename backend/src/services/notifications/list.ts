@@ -2,9 +2,9 @@ import type { PageRequest } from '@tandem/domain/common/paging'
 import type { Notification } from '@tandem/domain/notifications/notification'
 import { selectByKeys, updateRows } from '../../lib/database/by-key'
 import { findPage } from '../../lib/database/paging'
-import { announceChange, userRoom } from '../../lib/live'
 import { toInstant } from '../../lib/time'
 import { NotificationRow } from '../../models/notification'
+import { announceNotices } from './notifier'
 
 export async function listNotifications(userId: string, request: PageRequest) {
   const page = await findPage(
@@ -30,7 +30,7 @@ export async function listNotifications(userId: string, request: PageRequest) {
 
 export async function markNotificationsRead(userId: string, which: { id?: string[] }): Promise<void> {
   const [changed] = await NotificationRow.update({ isRead: true }, { where: { userId, isRead: false, ...which } })
-  if (changed > 0) announceChange([userRoom(userId)], 'notifications')
+  if (changed > 0) announceNotices([userId])
 }
 
 /** For users who have caught up with a conversation. */
@@ -45,8 +45,5 @@ export async function markConversationNoticesRead(
     'notifications',
     unread.map(({ id }) => ({ id, isRead: true })),
   )
-  announceChange(
-    unread.map(({ userId }) => userRoom(userId)),
-    'notifications',
-  )
+  announceNotices(unread.map(({ userId }) => userId))
 }

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto'
 import type { NotificationKind, NotificationPayload } from '@tandem/domain/notifications/notification'
 import { deleteByKeys, insertRows } from '../../lib/database/by-key'
 import { transaction } from '../../lib/database/transaction'
-import { announceChange, userRoom } from '../../lib/live'
+import { announceChange } from '../../lib/live'
+import { onlyWanted } from './choices'
 
 export type Notice = {
   [Kind in NotificationKind]: {
@@ -26,22 +27,34 @@ function toRow({ userId, kind, payload, conversationId }: Notice) {
   }
 }
 
-/** Every notice passes through here, so this is where a push service would be added. */
-export async function notifyEach(notices: Notice[]): Promise<void> {
-  if (notices.length === 0) return
-  await transaction(async () => {
-    const replaced = notices.flatMap(({ userId, conversationId }) =>
-      conversationId ? [{ userId, conversationId }] : [],
-    )
-    await deleteByKeys('notifications', replaced)
-    await insertRows('notifications', notices.map(toRow))
-    announceChange(
-      notices.map(({ userId }) => userRoom(userId)),
-      'notifications',
-    )
-  })
+/** How notices reach people. A push service would be another implementation. */
+export interface Notifier {
+  /** From now on, this device hears of the user's notices. */
+  register(userId: string, device: { join(room: string): unknown }): void
+  notify<Kind extends NotificationKind>(userId: string, kind: Kind, payload: NotificationPayload<Kind>): Promise<void>
+  notifyEach(notices: Notice[]): Promise<void>
 }
 
-export function notify<Kind extends NotificationKind>(userId: string, kind: Kind, payload: NotificationPayload<Kind>) {
-  return notifyEach([{ userId, kind, payload } as Notice])
+const noticesRoom = (userId: string) => `notices:${userId}`
+
+/** Makes the users' registered devices reload their list and badge. */
+export const announceNotices = (userIds: string[]) => announceChange(userIds.map(noticesRoom), 'notifications')
+
+async function addToLists(notices: Notice[]): Promise<void> {
+  const wanted = await onlyWanted(notices)
+  const replaced = wanted.flatMap(({ userId, conversationId }) => (conversationId ? [{ userId, conversationId }] : []))
+  await deleteByKeys('notifications', replaced)
+  await insertRows('notifications', wanted.map(toRow))
+  announceNotices(wanted.map(({ userId }) => userId))
 }
+
+/** Keeps a list and a badge count in the app, which need no permission from the device. */
+const inAppNotifier: Notifier = {
+  register: (userId, device) => void device.join(noticesRoom(userId)),
+  notify: (userId, kind, payload) => inAppNotifier.notifyEach([{ userId, kind, payload } as Notice]),
+  async notifyEach(notices) {
+    if (notices.length > 0) await transaction(() => addToLists(notices))
+  },
+}
+
+export const { register, notify, notifyEach } = inAppNotifier

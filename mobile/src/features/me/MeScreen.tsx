@@ -40,16 +40,17 @@ export function MeScreen() {
           ))}
         </Card>
       )}
-      {canEdit && (
-        <Card flush>
+      <Card flush>
+        {canEdit && (
           <ListRow
             icon="sliders"
             tone="accent"
             title={t('onboarding.preferences.title')}
             onPress={() => router.push('/preferences')}
           />
-        </Card>
-      )}
+        )}
+        <ListRow icon="gear" tone="neutral" title={t('settings.title')} onPress={() => router.push('/settings')} />
+      </Card>
       <Button
         variant="outline"
         tone="danger"

@@ -14,6 +14,7 @@ import { navigation } from './navigation'
 import { notifications } from './notifications'
 import { onboarding } from './onboarding'
 import { partner } from './partner'
+import { settings } from './settings'
 import { support } from './support'
 
 export const en = {
@@ -33,5 +34,6 @@ export const en = {
   notifications,
   onboarding,
   partner,
+  settings,
   support,
 }

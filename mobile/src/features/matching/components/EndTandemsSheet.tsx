@@ -1,13 +1,10 @@
 import { tandemRoutes } from '@tandem/domain/tandems/contract'
 import { useTranslation } from 'react-i18next'
-import { Banner } from '@/components/Banner'
-import { Button } from '@/components/Button'
-import { Sheet } from '@/components/Sheet'
+import { FormSheet } from '@/components/FormSheet'
 import { Text } from '@/components/Text'
 import { FormTextField } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
-import { confirmDiscard } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
 import { namesOf } from '../describe'
 
@@ -27,21 +24,17 @@ export function EndTandemsSheet({ tandems, onClose }: EndTandemsSheetProps) {
       onClose()
     },
   })
-  const leave = async () => (!form.getValues('note')?.trim() || (await confirmDiscard())) && onClose()
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('matching.tandems.endTitle', { count, names: namesOf(tandems[0]!.learners) })}
-      onClose={leave}
-      footer={
-        <Button
-          tone="danger"
-          label={t('matching.tandems.endConfirm', { count })}
-          loading={end.isPending}
-          onPress={form.handleSubmit((input) => end.mutate(input))}
-        />
-      }
+      tone="danger"
+      submitLabel={t('matching.tandems.endConfirm', { count })}
+      submitting={end.isPending}
+      error={form.formError}
+      hasUnsavedText={form.formState.isDirty}
+      onSubmit={form.handleSubmit((input) => end.mutate(input))}
+      onClose={onClose}
     >
       <Text tone="muted">{t('matching.tandems.endMessage')}</Text>
       <FormTextField
@@ -51,7 +44,6 @@ export function EndTandemsSheet({ tandems, onClose }: EndTandemsSheetProps) {
         label={t('matching.tandems.note')}
         hint={t('matching.tandems.noteHint')}
       />
-      <Banner tone="danger" message={form.formError} />
-    </Sheet>
+    </FormSheet>
   )
 }

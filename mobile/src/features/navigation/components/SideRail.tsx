@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react'
+import { useState, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -7,6 +7,7 @@ import { Logo } from '@/components/Logo'
 import { Badge, useCountedLabel } from '@/components/Tag'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
+import { PasswordSheet } from '@/features/settings/components/PasswordSheet'
 import { useAccount } from '@/hooks/useSession'
 import { useSignOut } from '@/hooks/useSignOut'
 import type { NavigationItemProps } from './TabBar'
@@ -36,6 +37,7 @@ export function AccountFooter() {
   const { t } = useTranslation()
   const { displayName, university } = useAccount()
   const signOut = useSignOut()
+  const [changingPassword, setChangingPassword] = useState(false)
   return (
     <View className="gap-1 border-t border-line pt-3">
       <View className="px-3">
@@ -46,6 +48,8 @@ export function AccountFooter() {
           {university.name}
         </Text>
       </View>
+      <RailItem label={t('settings.password.title')} icon="key" onPress={() => setChangingPassword(true)} />
+      {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
       <RailItem label={t('navigation.signOut')} icon="right-from-bracket" onPress={signOut} />
     </View>
   )

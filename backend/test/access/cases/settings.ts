@@ -1,0 +1,15 @@
+import { PASSWORD } from '../../support/people'
+import { signedInOutsiders } from '../outsiders'
+
+const anyLearner = { owner: 'ana', alsoOpenTo: ['anotherLearner', 'pending', 'rejected', 'suspended'] }
+
+export default {
+  getNotificationChoices: anyLearner,
+  chooseNotifications: { ...anyLearner, input: () => ({ subject: 'messages', wanted: false }) },
+  changePassword: {
+    owner: 'ana',
+    alsoOpenTo: signedInOutsiders,
+    input: () => ({ password: PASSWORD, newPassword: 'another long password' }),
+  },
+  deleteAccount: { ...anyLearner, input: () => ({ password: PASSWORD }) },
+}

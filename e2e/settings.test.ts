@@ -1,0 +1,56 @@
+import { PASSWORD } from '../backend/test/support/people'
+import { expect, test } from './support/fixtures'
+
+test('a learner mutes messages, changes the password, ends the tandem and deletes the account', async ({
+  server,
+  openApp,
+}) => {
+  const { ana, ben, tandem } = await server.pair()
+  await (await ana.connect()).say(tandem, 'Bonjour Ben')
+  const page = await openApp(ana, '/me')
+  const otherDevice = await openApp(ana)
+  const partner = await openApp(ben, `/chat/${tandem.id}`)
+  const press = (name) => page.getByRole('button', { name, exact: true }).click()
+
+  await press('Settings')
+  await page.getByRole('switch', { name: 'New messages' }).click()
+  await expect.poll(() => ana.api.getNotificationChoices()).toEqual({ muted: ['messages'] })
+  await expect(page.getByRole('switch', { name: 'New messages' })).not.toBeChecked()
+
+  await press('Change password')
+  await page.getByLabel('Current password').fill('not my password')
+  await page.getByLabel('New password').fill('another long password')
+  await press('Save the new password')
+  await expect(page.getByText('This is not your current password.')).toBeVisible()
+  await page.getByLabel('Current password').fill(PASSWORD)
+  await press('Save the new password')
+  await expect(otherDevice).toHaveURL(/welcome/)
+
+  await press('End tandem with Ben')
+  await page.getByLabel('What happened?').fill('No time this term.')
+  await press('End tandem')
+  await expect(partner.getByText(/tandem has ended/)).toBeVisible()
+
+  await press('Delete account')
+  await page.getByLabel('Your password').fill('another long password')
+  await press('Delete my account for good')
+  await expect(page.getByText('Your account is deleted.')).toBeVisible()
+  await expect(page).toHaveURL(/welcome/)
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Ana|Bonjour/)
+  await expect(partner.getByText('Deleted user').first()).toBeVisible()
+  await expect(partner.getByText('Bonjour Ben')).toBeVisible()
+})
+
+test('a coordinator changes the password that the command gave them', async ({ server, openApp }) => {
+  const coordinator = await server.coordinator(await server.university())
+  const page = await openApp(coordinator, '/coordinator')
+
+  await page.getByRole('button', { name: 'Change password' }).click()
+  await page.getByLabel('Current password').fill(PASSWORD)
+  await page.getByLabel('New password').fill('another long password')
+  await page.keyboard.press('Enter')
+
+  await expect(page.getByText('Your password is changed.')).toBeVisible()
+  const { account } = await server.apiFor().signIn({ email: coordinator.email, password: 'another long password' })
+  expect(account.id).toBe(coordinator.id)
+})

@@ -1,0 +1,36 @@
+import type { Tone } from '@tandem/theme/colors'
+import type { PropsWithChildren } from 'react'
+import { confirmDiscard } from '@/stores/confirm'
+import { Banner } from './Banner'
+import { Button } from './Button'
+import { Sheet } from './Sheet'
+
+interface FormSheetProps extends PropsWithChildren {
+  title: string
+  submitLabel: string
+  tone?: Tone
+  submitting: boolean
+  /** A refusal that names no field. */
+  error?: string
+  /** Closing then asks first. */
+  hasUnsavedText?: boolean
+  onSubmit: () => void
+  onClose: () => void
+}
+
+/** A short form in a sheet, with its button in view. It is open while it is mounted. */
+export function FormSheet(props: FormSheetProps) {
+  const { title, submitLabel, tone, submitting, error, hasUnsavedText, onSubmit, onClose, children } = props
+  const leave = async () => (!hasUnsavedText || (await confirmDiscard())) && onClose()
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={leave}
+      footer={<Button tone={tone} label={submitLabel} loading={submitting} onPress={onSubmit} />}
+    >
+      {children}
+      <Banner tone="danger" message={error} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,42 @@
+import { useRouter } from 'expo-router'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/Card'
+import { ListRow } from '@/components/ListRow'
+import { Screen } from '@/components/Screen'
+import { useAdmits } from '@/hooks/useAdmits'
+import { DeletionSheet } from './components/DeletionSheet'
+import { NotificationChoices } from './components/NotificationChoices'
+import { PasswordSheet } from './components/PasswordSheet'
+import { TandemsToEnd } from './components/TandemsToEnd'
+
+export function SettingsScreen() {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const admits = useAdmits()
+  const [open, setOpen] = useState<'password' | 'deletion'>()
+  const close = () => setOpen(undefined)
+
+  return (
+    <Screen title={t('settings.title')} back="/me">
+      <Card flush title={t('settings.account')}>
+        {admits('pendingOrActiveLearner') && (
+          <ListRow
+            icon="sliders"
+            tone="accent"
+            title={t('onboarding.preferences.title')}
+            onPress={() => router.push('/preferences')}
+          />
+        )}
+        <ListRow icon="key" title={t('settings.password.title')} onPress={() => setOpen('password')} />
+      </Card>
+      <NotificationChoices />
+      {admits('activeLearner') && <TandemsToEnd />}
+      <Card flush>
+        <ListRow icon="trash" tone="danger" title={t('settings.deletion.title')} onPress={() => setOpen('deletion')} />
+      </Card>
+      {open === 'password' && <PasswordSheet onClose={close} />}
+      {open === 'deletion' && <DeletionSheet onClose={close} />}
+    </Screen>
+  )
+}

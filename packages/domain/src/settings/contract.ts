@@ -1,0 +1,51 @@
+import { z } from 'zod'
+import { NewPassword, Password } from '../accounts/account'
+import { route } from '../api/declare'
+import { Done, Nothing } from '../common/values'
+import { NoticeSubject } from '../notifications/subjects'
+
+export const PasswordChange = z.object({ password: Password, newPassword: NewPassword })
+export type PasswordChange = z.infer<typeof PasswordChange>
+
+export const AccountDeletion = z.object({ password: Password })
+
+const NotificationChoices = z.object({ muted: z.array(NoticeSubject) })
+
+export const settingsRoutes = {
+  getNotificationChoices: route({
+    summary: 'The subjects on which the learner wants no notification',
+    method: 'get',
+    path: '/me/notification-choices',
+    access: 'anyLearner',
+    topics: ['me'],
+    input: Nothing,
+    output: NotificationChoices,
+  }),
+  chooseNotifications: route({
+    summary: 'Switch the notifications on one subject on or off',
+    method: 'put',
+    path: '/me/notification-choices/:subject',
+    access: 'anyLearner',
+    topics: ['me'],
+    input: z.object({ subject: NoticeSubject, wanted: z.boolean() }),
+    output: NotificationChoices,
+  }),
+  changePassword: route({
+    summary: 'Change the password, which ends all other sessions',
+    method: 'put',
+    path: '/me/password',
+    access: 'signedIn',
+    topics: [],
+    input: PasswordChange,
+    output: Done,
+  }),
+  deleteAccount: route({
+    summary: "Delete the learner's account for good",
+    method: 'post',
+    path: '/me/deletion',
+    access: 'anyLearner',
+    topics: [],
+    input: AccountDeletion,
+    output: Done,
+  }),
+}
