@@ -1,0 +1,20 @@
+import type { reportRoutes } from '@tandem/domain/reports/contract'
+import { blockPartner } from '../../services/reports/block'
+import { fileReport } from '../../services/reports/file-report'
+import { listMyReports } from '../../services/reports/my-reports'
+import { listSteps } from '../../services/reports/steps'
+import { takeStep } from '../../services/reports/take-step'
+import { countOpenReports, getReport, listReports } from '../../services/reports/views'
+import type { RouteHandlers } from '../handlers'
+
+export const reportHandlers: RouteHandlers<typeof reportRoutes> = {
+  fileReport: ({ actor, input }) => fileReport(actor, input),
+  listMyReports: ({ actor, input }) => listMyReports(actor.id, input),
+  blockPartner: ({ actor, input }) => blockPartner(actor, input.tandemId),
+
+  getReportCounts: async ({ actor }) => ({ open: await countOpenReports(actor) }),
+  listReports: ({ actor, input }) => listReports(actor, input),
+  getReport: ({ actor, input }) => getReport(actor, input.reportId),
+  listReportSteps: ({ actor, input }) => listSteps(actor, input.reportId, input),
+  takeReportStep: ({ actor, input }) => takeStep(actor, input),
+}

@@ -1,0 +1,84 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { HOUR_MS } from '@tandem/domain/common/values'
+import type { MyReport, NewReport } from '@tandem/domain/reports/report'
+import { Op } from 'sequelize'
+import type { Actor } from '../../lib/actor'
+import { insertRows } from '../../lib/database/by-key'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, userRoom } from '../../lib/live'
+import { rateLimit } from '../../lib/rate-limit'
+import { MessageRow } from '../../models/conversation'
+import { ReportRow, ReportShareRow } from '../../models/report'
+import type { UserRow } from '../../models/user'
+import { lockUsers } from '../accounts/users'
+import { toMessage } from '../conversations/to-message'
+import { partsOf, requireOwnTandem } from '../tandems/members'
+import { toMyReports } from './my-reports'
+import { alertCoordinators, announceToCoordinators } from './shares'
+
+const filings = rateLimit({
+  name: 'reports',
+  uses: 30,
+  seconds: 3600,
+  message: 'You have sent many reports. You can still write to Support.',
+})
+
+/** A repeat is known by its content, so that it survives a reload, and a report edited after a lost reply is kept. */
+async function findRepeated(reporterId: string, filed: NewReport): Promise<ReportRow | undefined> {
+  const contentOf = ({ tandemId, reason, description, messageSeqs }: NewReport) =>
+    JSON.stringify([tandemId, reason, description, messageSeqs])
+  const recent = await ReportRow.findAll({ where: { reporterId, createdAt: { [Op.gt]: Date.now() - HOUR_MS } } })
+  return recent.find((report) => contentOf(report) === contentOf(filed))
+}
+
+async function copyMessages({ id: reportId, tandemId, reporterId, messageSeqs }: ReportRow): Promise<void> {
+  const messages = await MessageRow.findAll({ where: { conversationId: tandemId, seq: messageSeqs }, raw: true })
+  if (messages.length < messageSeqs.length) {
+    throw new Refusal('invalid', 'Only messages of this tandem can be attached.', { field: 'messageSeqs' })
+  }
+  // A correction also quotes the message that it corrects, which the reporter has not chosen to show.
+  const copies = messages.map((stored) => ({
+    reportId,
+    seq: stored.seq,
+    id: stored.id,
+    author: stored.senderId === reporterId ? 'reporter' : 'reported',
+    body: stored.body,
+    correctionNote: toMessage(stored, 'tandem').correction?.note || null,
+    sentAt: stored.sentAt,
+  }))
+  await insertRows('reportMessages', copies)
+}
+
+/** Nothing here may reach the reported learner, not even word that something has changed. */
+async function store(reporter: Actor, reported: UserRow, filed: NewReport): Promise<ReportRow> {
+  const report = await ReportRow.create({
+    ...filed,
+    reporterId: reporter.id,
+    reportedId: reported.id,
+    reportedName: reported.displayName,
+    reportedEmail: reported.email,
+  })
+  await copyMessages(report)
+  const universityIds = [...new Set([reporter.universityId, reported.universityId])]
+  const shares = await ReportShareRow.bulkCreate(
+    universityIds.map((universityId) => ({ reportId: report.id, universityId, createdAt: report.createdAt })),
+  )
+  for (const share of shares) {
+    await alertCoordinators(share, share.universityId === reporter.universityId ? 'report_filed' : 'report_escalated')
+  }
+  announceToCoordinators(shares)
+  announceChange([userRoom(reporter.id)], 'reports')
+  return report
+}
+
+export async function fileReport(reporter: Actor, input: NewReport): Promise<MyReport> {
+  await filings.spend(reporter.id)
+  const filed = { ...input, messageSeqs: [...input.messageSeqs].sort((a, b) => a - b) }
+  const { partnerId } = partsOf(await requireOwnTandem(reporter.id, filed.tandemId), reporter.id)
+  const report = await transaction(async () => {
+    const reported = (await lockUsers([reporter.id, partnerId])).find(({ id }) => id === partnerId)!
+    return (await findRepeated(reporter.id, filed)) ?? store(reporter, reported, filed)
+  })
+  const [mine] = await toMyReports(reporter.id, [report])
+  return mine!
+}

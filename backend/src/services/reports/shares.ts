@@ -1,0 +1,34 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { Actor } from '../../lib/actor'
+import { groupBy } from '../../lib/collections'
+import { announceChange, coordinatorsRoom } from '../../lib/live'
+import { ReportRow, ReportShareRow } from '../../models/report'
+import { coordinatorIdsOf } from '../accounts/users'
+import { notifyEach } from '../notifications/notifier'
+
+/** By report id. */
+export async function sharesOf(reportIds: string[]): Promise<Map<string, ReportShareRow[]>> {
+  return groupBy(await ReportShareRow.findAll({ where: { reportId: reportIds } }), ({ reportId }) => reportId)
+}
+
+/** A report that concerns none of the university's learners is refused just like one that does not exist. */
+export async function requireReport({ universityId }: Actor, reportId: string) {
+  const shares = await ReportShareRow.findAll({ where: { reportId } })
+  const own = shares.find((share) => share.universityId === universityId)
+  if (!own) throw new Refusal('not_found', 'This report was not found.')
+  const report = await ReportRow.findByPk(reportId, { rejectOnEmpty: true })
+  return { report, shares, own, other: shares.find((share) => share !== own) }
+}
+export type SharedReport = Awaited<ReturnType<typeof requireReport>>
+
+export async function alertCoordinators(
+  { reportId, universityId }: ReportShareRow,
+  kind: 'report_filed' | 'report_escalated',
+): Promise<void> {
+  await notifyEach((await coordinatorIdsOf(universityId)).map((userId) => ({ userId, kind, payload: { reportId } })))
+}
+
+export function announceToCoordinators(universities: { universityId: string }[]): void {
+  const rooms = universities.map(({ universityId }) => coordinatorsRoom(universityId))
+  announceChange(rooms, 'reports', 'learners')
+}

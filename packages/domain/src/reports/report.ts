@@ -1,0 +1,73 @@
+import { z } from 'zod'
+import { Status } from '../accounts/account'
+import { requiredText } from '../common/text'
+import { Id, Instant, setOf } from '../common/values'
+import { Seq } from '../conversations/message'
+import { ReportStatus } from './status'
+import { ReportAction } from './steps'
+
+export const DESCRIPTION_LIMIT = 1000
+export const ATTACHED_LIMIT = 100
+
+export const ReportReason = z.enum(['harassment', 'inappropriate_content', 'no_show', 'other'], 'Choose a reason.')
+export type ReportReason = z.infer<typeof ReportReason>
+
+export const NewReport = z.object({
+  tandemId: Id,
+  reason: ReportReason,
+  description: requiredText('The description', DESCRIPTION_LIMIT),
+  messageSeqs: setOf(Seq)
+    .max(ATTACHED_LIMIT, `Attach at most ${ATTACHED_LIMIT} messages.`)
+    .default([])
+    .describe("The `seq` of each message to attach, in this tandem's chat."),
+})
+export type NewReport = z.infer<typeof NewReport>
+
+const ReportBasics = z.object({ id: Id, reason: ReportReason, status: ReportStatus, createdAt: Instant })
+
+/** A report as its reporter sees it: nothing of what coordinators wrote or did. */
+export const MyReport = ReportBasics.extend({
+  tandemId: Id,
+  partnerName: z.string(),
+  description: z.string(),
+  messageCount: z.number(),
+  block: z.enum(['possible', 'made', 'needless']).describe('Needless once the partner has deleted their account.'),
+})
+export type MyReport = z.infer<typeof MyReport>
+
+export const Party = z.object({
+  displayName: z.string(),
+  universityName: z.string(),
+  own: z
+    .object({
+      email: z.string().nullable(),
+      account: z.object({ id: Id, status: Status }).nullable().describe('The account that has this address now.'),
+    })
+    .nullable()
+    .describe("Null for another university's learner."),
+})
+export type Party = z.infer<typeof Party>
+
+/** A report as the coordinators of one of its universities see it. `status` is where it stands for them. */
+export const ListedReport = ReportBasics.extend({ reporter: Party, reported: Party })
+export type ListedReport = z.infer<typeof ListedReport>
+
+export const AttachedMessage = z.object({
+  id: Id,
+  seq: Seq,
+  author: z.enum(['reporter', 'reported']),
+  body: z.string(),
+  correctionNote: z.string().nullable(),
+  sentAt: Instant,
+})
+export type AttachedMessage = z.infer<typeof AttachedMessage>
+
+export const Report = ListedReport.extend({
+  description: z.string(),
+  messages: z.array(AttachedMessage),
+  isTandemActive: z.boolean(),
+  isBlocked: z.boolean().describe('The reporter has blocked the reported learner.'),
+  otherUniversity: z.object({ name: z.string(), hasResolved: z.boolean() }).nullable(),
+  actions: z.array(ReportAction).describe('What this university can do now.'),
+})
+export type Report = z.infer<typeof Report>
