@@ -9,6 +9,7 @@ import { UniversityRow } from '../../models/university'
 import { UserRow } from '../../models/user'
 import { openSupportThread } from '../conversations/open'
 import { createProfile } from '../profiles/edit-profile'
+import { keepFromReporters } from '../reports/addresses'
 import { limitAttemptsFrom } from './guessing'
 import { startSession } from './sessions'
 import { nameColumns } from './users'
@@ -34,6 +35,7 @@ export async function registerLearner(application: Omit<SignUp, 'password'>, pas
       const advice = `Sign in, or write to ${university.contactEmail} if you did not create it.`
       throw new Refusal('invalid', `This address has an account already. ${advice}`, { field: 'email' })
     })
+    await keepFromReporters(learner)
     await createProfile(learner, profile)
     await openSupportThread(learner)
     announceChange([coordinatorsRoom(universityId)], 'learners')

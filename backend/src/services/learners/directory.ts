@@ -10,6 +10,7 @@ import { SeatRow } from '../../models/profile'
 import { UserRow } from '../../models/user'
 import { toAccountFields } from '../accounts/users'
 import { loadProfiles } from '../profiles/profiles'
+import { loadReportCounts } from '../reports/addresses'
 
 const learnersOf = ({ universityId }: Actor) => ({ universityId, role: 'learner', status: { [Op.ne]: 'deleted' } })
 
@@ -27,10 +28,12 @@ export async function requireOwnLearner(coordinator: Actor, id: string): Promise
 }
 
 async function toLearners(users: UserRow[]): Promise<Learner[]> {
-  const profiles = await loadProfiles(users.map(({ id }) => id))
+  const ids = users.map(({ id }) => id)
+  const profiles = await loadProfiles(ids)
+  const reportCountsOf = await loadReportCounts(ids)
   return users.flatMap((user) => {
     const profile = profiles.get(user.id)
-    return profile ? [{ ...toAccountFields(user), profile }] : []
+    return profile ? [{ ...toAccountFields(user), profile, ...reportCountsOf(user.id) }] : []
   })
 }
 

@@ -9,7 +9,11 @@ import { Profile } from '../profiles/profile'
 import { Decision, needsReason } from './decisions'
 
 /** A learner as their own university's coordinators see them. */
-export const Learner = Account.omit({ role: true, university: true }).extend({ profile: Profile })
+export const Learner = Account.omit({ role: true, university: true }).extend({
+  profile: Profile,
+  openReports: z.number().describe('Reports by or about the learner that the university has not resolved.'),
+  earlierReports: z.number().describe('Reports about a deleted account that had the same address.'),
+})
 export type Learner = z.infer<typeof Learner>
 
 export const LearnerFilter = PageRequest.extend({
