@@ -108,7 +108,10 @@ test('bad input stores nothing, text stays as typed, and an ended tandem can be 
   await ben.api.leaveTandem({ tandemId: tandem.id })
   const { id: reportId } = await file(world, { description: text, messageSeqs: [1] })
   await coordinatorA.api.takeReportStep({ reportId, action: 'note', text })
-  expect(await coordinatorA.api.getReport({ reportId })).toMatchObject({ description: text, messages: [{ body: text }] })
+  expect(await coordinatorA.api.getReport({ reportId })).toMatchObject({
+    description: text,
+    messages: [{ body: text }],
+  })
   expect((await coordinatorA.api.listReportSteps({ reportId })).items).toMatchObject([{ text }])
   expect((await ana.api.listMyReports({})).items).toHaveLength(1)
 })

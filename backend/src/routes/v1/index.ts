@@ -6,6 +6,7 @@ import { learnerHandlers } from './learners'
 import { matchingHandlers } from './matching'
 import { notificationHandlers } from './notifications'
 import { profileHandlers } from './profiles'
+import { reportHandlers } from './reports'
 import { settingsHandlers } from './settings'
 import { supportHandlers } from './support'
 import { tandemHandlers } from './tandems'
@@ -17,6 +18,7 @@ export const routeHandlers: RouteHandlers<Routes> = {
   ...matchingHandlers,
   ...notificationHandlers,
   ...profileHandlers,
+  ...reportHandlers,
   ...settingsHandlers,
   ...supportHandlers,
   ...tandemHandlers,

@@ -6,6 +6,7 @@ import { MutedSubjectRow, NotificationRow } from '../../models/notification'
 import { ProfileRow, SeatRow } from '../../models/profile'
 import { ResetCodeRow } from '../../models/user'
 import { forgetInMatching } from '../matching/follow-changes'
+import { forgetBlocksOf } from '../reports/block'
 import { releaseThreadsOf } from '../support/standing'
 import { endTandemsOf } from '../tandems/end'
 import { signOutEverywhere } from './sessions'
@@ -24,6 +25,7 @@ export function eraseAccount(userId: string): Promise<void> {
     await SeatRow.destroy(owned)
     await ProfileRow.destroy(owned)
     await forgetInMatching(userId)
+    await forgetBlocksOf(userId)
     await ResetCodeRow.destroy(owned)
     await NotificationRow.destroy(owned)
     await MutedSubjectRow.destroy(owned)

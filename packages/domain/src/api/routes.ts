@@ -5,6 +5,7 @@ import { learnerRoutes } from '../learners/contract'
 import { matchingRoutes } from '../matching/contract'
 import { notificationRoutes } from '../notifications/contract'
 import { profileRoutes } from '../profiles/contract'
+import { reportRoutes } from '../reports/contract'
 import { settingsRoutes } from '../settings/contract'
 import { supportRoutes } from '../support/contract'
 import { tandemRoutes } from '../tandems/contract'
@@ -19,6 +20,7 @@ export const routes = {
   ...matchingRoutes,
   ...notificationRoutes,
   ...profileRoutes,
+  ...reportRoutes,
   ...settingsRoutes,
   ...supportRoutes,
   ...tandemRoutes,
