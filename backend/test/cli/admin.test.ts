@@ -1,9 +1,8 @@
-import { execFile } from 'node:child_process'
 import { createApi } from '@tandem/client/api'
 import { connectRealtime } from '@tandem/client/realtime'
 import { afterAll, beforeAll, expect, test, vi } from 'vitest'
 import { scratchInstallation } from '../support/database'
-import { spawnServer, TANDEM } from '../support/process'
+import { runTandem, spawnServer } from '../support/process'
 import { refusalOf } from '../support/server'
 
 let installation
@@ -17,13 +16,7 @@ afterAll(async () => {
   await installation.remove()
 })
 
-const tandem = (args, environment = {}) =>
-  new Promise((resolve) => {
-    const env = { ...process.env, ...installation.environment, ...environment }
-    execFile(process.execPath, [TANDEM, ...args], { env }, (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, stdout, stderr }),
-    )
-  })
+const tandem = (args, environment = {}) => runTandem(args, { ...installation.environment, ...environment })
 const api = (token = null) => createApi({ serverUrl: server.url, getToken: () => token })
 const addUniversity = (name, zone = 'Europe/Paris') =>
   tandem([
@@ -103,6 +96,6 @@ test('a mistake is named in one line', async () => {
 test('--help lists the commands', async () => {
   const { stdout } = await tandem(['--help'])
 
-  for (const command of ['serve', 'demo', 'university', 'coordinator', 'match'])
+  for (const command of ['serve', 'demo', 'university', 'coordinator', 'backup', 'match'])
     expect(stdout).toMatch(new RegExp(`^  ${command} `, 'm'))
 })

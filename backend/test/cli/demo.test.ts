@@ -64,18 +64,19 @@ test('the demo has learners in every state, and one unmatched for each cause', a
   }
 })
 
-test('a second start keeps what was done, and --reset discards it', async () => {
+test('a second start keeps what was done, and --reset discards it unless the demo is running', async () => {
   const environment = installation()
   const first = await startDemo(environment)
   const [helen, amara] = [await first.atMain('helen'), await first.atMain('amara')]
   await helen.api.decideOnLearners({ learnerIds: [amara.id], decision: 'approve' })
   const onSamePort = { ...environment, PORT: new URL(first.url).port }
   await expect(startDemo(onSamePort)).rejects.toThrow(/is in use/)
+  await expect(startDemo(environment, '--reset')).rejects.toThrow(/still running/)
   expect(await first.stop()).toBe(0)
 
   const second = await startDemo(environment)
   expect(await second.atMain('amara')).toMatchObject({ id: amara.id, status: 'active' })
-  await second.stop()
+  await second.stop('SIGKILL')
 
   const fresh = await startDemo(environment, '--reset')
   expect(await fresh.atMain('amara')).toMatchObject({ status: 'pending' })

@@ -1,9 +1,18 @@
-import { spawn } from 'node:child_process'
+import { execFile, spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { fileURLToPath } from 'node:url'
 
 /** The built command, which the test runners bring up to date before they start. */
 export const TANDEM = fileURLToPath(new URL('../../../dist/tandem.js', import.meta.url))
+
+/** Runs the command to its end. */
+export function runTandem(args: string[], environment: NodeJS.ProcessEnv) {
+  return new Promise<{ code: unknown; stdout: string; stderr: string }>((resolve) => {
+    execFile(process.execPath, [TANDEM, ...args], { env: { ...process.env, ...environment } }, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, stdout, stderr }),
+    )
+  })
+}
 
 /** Starts a real server process, and resolves once it listens. */
 export const spawnServer = (environment: NodeJS.ProcessEnv, command = 'serve') =>
@@ -12,7 +21,7 @@ export const spawnServer = (environment: NodeJS.ProcessEnv, command = 'serve') =
 /** Starts Node with these arguments, and resolves once it prints its address. */
 export async function spawnListener(nodeArguments: string[], environment: NodeJS.ProcessEnv) {
   const child = spawn(process.execPath, nodeArguments, { env: { ...process.env, ...environment } })
-  const exited = once(child, 'exit')
+  const exited = once(child, 'close')
   let output = ''
   child.stderr.on('data', (text) => {
     output += text
@@ -30,6 +39,7 @@ export async function spawnListener(nodeArguments: string[], environment: NodeJS
     url,
     pid: child.pid,
     output: () => output,
+    exitCode: async () => (await exited)[0],
     /** Resolves to the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal)
