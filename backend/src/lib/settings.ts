@@ -13,7 +13,9 @@ const toAbsolutePath = (path: string) => resolve(path.replace(/^~(?=$|\/)/, home
 
 /** Every setting, each also described in .env.example. */
 export const Settings = z.object({
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z
+    .union([z.hostname(), z.ipv6()], 'Give an address or a host name, without a scheme or a port.')
+    .default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   DATA_DIR: z
     .string()
@@ -33,7 +35,7 @@ export type Settings = z.infer<typeof Settings>
 
 export let settings = Settings.parse({})
 
-/** Refuses a bad setting by its name, and never repeats its value, which may hold a password. An empty one counts as unset. */
+/** Refuses a bad setting by its name, without its value, which may hold a password. An empty one counts as unset. */
 export function loadSettings(environment: Record<string, string | undefined>): void {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])
   const { data, error } = Settings.safeParse(Object.fromEntries(given))

@@ -23,6 +23,6 @@ export async function answerEvent(name: string, payload: unknown, actor: Actor, 
     const handle = eventHandlers[name as ClientEventName] as AnyHandler<SocketContext>
     return (await handle({ input: parseOrRefuse(event.input, payload), actor, socketId })) ?? DONE
   } catch (error) {
-    return asRefusal(error, 'a socket event').toBody()
+    return asRefusal(error, Object.hasOwn(clientEvents, name) ? name : 'an unknown event').toBody()
   }
 }
