@@ -6,6 +6,7 @@ import { trimChanges } from './services/matching/changes'
 import { currentNetwork } from './services/matching/network-view'
 import { lapseOldProposals } from './services/matching/proposals'
 import { workOnRuns } from './services/matching/work-on-runs'
+import { removeOldReceipts } from './services/notebook/receipts'
 import { announceNewDays } from './services/support/calendar'
 import { clearHealthyTandems, CLEARING_PAUSE_MS } from './services/support/clear-tandems'
 
@@ -17,6 +18,7 @@ export const choresOf = (io: SocketServer): Chore[] => [
   { name: 'lapsing old proposals', everyMs: MINUTE_MS, run: lapseOldProposals },
   { name: "trimming the network's log of changes", everyMs: HOUR_MS, run: trimChanges },
   { name: 'keeping the view of the network current', everyMs: 5000, run: currentNetwork },
+  { name: "removing notebooks' old receipts", everyMs: HOUR_MS, run: removeOldReceipts },
   { name: 'bringing back follow-ups', everyMs: MINUTE_MS, run: announceNewDays },
   { name: 'clearing healthy tandems', everyMs: CLEARING_PAUSE_MS, run: clearHealthyTandems },
 ]

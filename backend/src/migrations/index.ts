@@ -3,6 +3,7 @@ import * as tandems from './002-tandems'
 import * as conversations from './003-conversations'
 import * as matching from './004-matching'
 import * as support from './005-support'
+import * as notebook from './007-notebook'
 import * as reports from './009-reports'
 import * as settings from './012-settings'
 import type { Migration } from './schema'
@@ -14,6 +15,7 @@ export const migrations: Migration[] = [
   { name: '003-conversations', up: conversations.up },
   { name: '004-matching', up: matching.up },
   { name: '005-support', up: support.up },
+  { name: '007-notebook', up: notebook.up },
   { name: '009-reports', up: reports.up },
   { name: '012-settings', up: settings.up },
 ]

@@ -18,7 +18,7 @@ export class Disk extends Map<string, string> {
 }
 
 /** Each call takes a turn of the event loop, so that tabs interleave. A run that has ended changes nothing more. */
-function storageOn(disk: Disk, isRunning: () => boolean): DeviceStorage {
+export function storageOn(disk: Disk, isRunning: () => boolean): DeviceStorage {
   const later = <Result>(task: () => Result) => setImmediate().then(task)
   return {
     getItem: (key) => later(() => disk.get(key) ?? null),

@@ -4,6 +4,7 @@ import { accountHandlers } from './accounts'
 import { conversationHandlers } from './conversations'
 import { learnerHandlers } from './learners'
 import { matchingHandlers } from './matching'
+import { notebookHandlers } from './notebook'
 import { notificationHandlers } from './notifications'
 import { profileHandlers } from './profiles'
 import { reportHandlers } from './reports'
@@ -16,6 +17,7 @@ export const routeHandlers: RouteHandlers<Routes> = {
   ...conversationHandlers,
   ...learnerHandlers,
   ...matchingHandlers,
+  ...notebookHandlers,
   ...notificationHandlers,
   ...profileHandlers,
   ...reportHandlers,

@@ -6,6 +6,7 @@ import { MutedSubjectRow, NotificationRow } from '../../models/notification'
 import { ProfileRow, SeatRow } from '../../models/profile'
 import { ResetCodeRow } from '../../models/user'
 import { forgetInMatching } from '../matching/follow-changes'
+import { eraseNotebook } from '../notebook/erase'
 import { forgetBlocksOf } from '../reports/block'
 import { releaseThreadsOf } from '../support/standing'
 import { endTandemsOf } from '../tandems/end'
@@ -26,6 +27,7 @@ export function eraseAccount(userId: string): Promise<void> {
     await ProfileRow.destroy(owned)
     await forgetInMatching(userId)
     await forgetBlocksOf(userId)
+    await eraseNotebook(userId)
     await ResetCodeRow.destroy(owned)
     await NotificationRow.destroy(owned)
     await MutedSubjectRow.destroy(owned)

@@ -3,6 +3,7 @@ import { accountRoutes } from '../accounts/contract'
 import { conversationRoutes } from '../conversations/contract'
 import { learnerRoutes } from '../learners/contract'
 import { matchingRoutes } from '../matching/contract'
+import { notebookRoutes } from '../notebook/contract'
 import { notificationRoutes } from '../notifications/contract'
 import { profileRoutes } from '../profiles/contract'
 import { reportRoutes } from '../reports/contract'
@@ -18,6 +19,7 @@ export const routes = {
   ...conversationRoutes,
   ...learnerRoutes,
   ...matchingRoutes,
+  ...notebookRoutes,
   ...notificationRoutes,
   ...profileRoutes,
   ...reportRoutes,

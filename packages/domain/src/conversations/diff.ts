@@ -6,7 +6,7 @@ export interface DiffPart {
 }
 
 // Thai, Lao, Tibetan, Burmese, Khmer, kana and Han: with no spaces to go by, each character counts as a word.
-const UNSPACED = String.raw`\u0e00-\u0fff\u1000-\u109f\u1780-\u17ff\u3005-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f\u{20000}-\u{3ffff}`
+export const UNSPACED = String.raw`\u0e00-\u0fff\u1000-\u109f\u1780-\u17ff\u3005-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f\u{20000}-\u{3ffff}`
 const WORD = String.raw`(?:(?![${UNSPACED}])[\p{L}\p{N}]\p{M}*)+`
 const FLAG = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}`
 const CHARACTER = String.raw`\S(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200d\S)*`

@@ -1,0 +1,48 @@
+import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
+import { Change } from '@tandem/domain/notebook/changes'
+import type { RefusedChange } from '@tandem/domain/notebook/contract'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, userRoom } from '../../lib/live'
+import { lockUsers } from '../accounts/users'
+import { openEditor } from './editor'
+import { addReceipts, findReceipts } from './receipts'
+
+/** Applies changes in order, each once however often it is sent. Gives those that were refused. */
+export function changeNotebook(userId: string, sent: { id: string }[]): Promise<{ refused: RefusedChange[] }> {
+  return transaction(async () => {
+    const [user] = await lockUsers([userId])
+    if (user?.status !== 'active') throw new Refusal('forbidden', 'Your account is not active.')
+
+    const refused: RefusedChange[] = []
+    async function attempt(id: string, work: () => unknown) {
+      try {
+        await work()
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error
+        refused.push({ id, message: error.message })
+      }
+    }
+
+    const changes: Change[] = []
+    for (const each of sent) await attempt(each.id, () => changes.push(parseOrRefuse(Change, each)))
+    const seen = await findReceipts(
+      userId,
+      changes.map(({ id }) => id),
+    )
+    const editor = await openEditor(userId, changes)
+    const applied: string[] = []
+    for (const change of changes) {
+      if (seen.has(change.id)) continue
+      seen.add(change.id)
+      await attempt(change.id, async () => {
+        await editor.apply(change)
+        applied.push(change.id)
+      })
+    }
+
+    await editor.save()
+    await addReceipts(userId, applied)
+    if (applied.length > 0) announceChange([userRoom(userId)], 'notebook')
+    return { refused }
+  })
+}

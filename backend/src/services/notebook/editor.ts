@@ -1,0 +1,64 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { applyChange, targetOf, typedTextOf, type Change } from '@tandem/domain/notebook/changes'
+import { requireRoom, type ItemKind, type StoredItem } from '@tandem/domain/notebook/items'
+import { countItems, findItems, removeWordsOf, writeItems } from './items'
+
+const listIdOf = (item: StoredItem | undefined) => (item?.kind === 'word' ? item.listId : undefined)
+
+/** Applies one request's changes in memory, so that they take a few queries in all. */
+export async function openEditor(userId: string, changes: Change[]) {
+  const ids = changes.flatMap((change) => [
+    targetOf(change),
+    (change.action === 'create' && listIdOf(change.item)) || change.id,
+  ])
+  const items = await findItems(userId, ids)
+  const unsaved = new Map<string, StoredItem>()
+  const counts = new Map<ItemKind, number>()
+
+  async function save() {
+    await writeItems(userId, [...unsaved.values()])
+    unsaved.clear()
+  }
+
+  async function makeRoomFor(kind: ItemKind) {
+    if (!counts.has(kind)) await save()
+    const count = counts.get(kind) ?? (await countItems(userId, kind))
+    counts.set(kind, count)
+    requireRoom(kind, count)
+    counts.set(kind, count + 1)
+  }
+
+  async function emptyList(listId: string) {
+    await save()
+    await removeWordsOf(userId, listId)
+    for (const item of items.values()) if (listIdOf(item) === listId) items.delete(item.id)
+  }
+
+  /** Rejects with a Refusal, and then nothing has changed. */
+  async function apply(change: Change) {
+    const current = items.get(targetOf(change))
+    const written = applyChange(current, change)
+    // A tick on something that is gone is not worth a word; typed text is.
+    if (change.action === 'edit' && written.length === 0 && typedTextOf(change)) {
+      throw new Refusal('not_found', 'What you edited has been deleted on another device, or was never saved.')
+    }
+    for (const item of written) {
+      if (item.kind === 'deleted' || item.id === current?.id) continue
+      if (item.kind === 'word' && items.get(item.listId)?.kind !== 'list') {
+        throw new Refusal('not_found', 'Its list has been deleted on another device, or was never saved.')
+      }
+      if (items.has(item.id)) throw new Refusal('conflict', 'The id of this change is taken.')
+      await makeRoomFor(item.kind)
+    }
+    if (change.action === 'delete') {
+      counts.clear()
+      if (current?.kind === 'list') await emptyList(current.id)
+    }
+    for (const item of written) {
+      items.set(item.id, item)
+      unsaved.set(item.id, item)
+    }
+  }
+
+  return { apply, save }
+}

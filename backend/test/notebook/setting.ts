@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto'
+import { createApi } from '@tandem/client/api'
+import { createNotebook } from '@tandem/client/notebook/notebook'
+import { connectRealtime } from '@tandem/client/realtime'
+import { expect, onTestFinished } from 'vitest'
+import { Disk, eventually, storageOn } from '../support/device'
+import { openLink } from '../support/link'
+
+export const listFields = (name = 'Words') => ({ kind: 'list', name, language: 'fr' }) as const
+
+export const wordFields = (listId: string, term: string) =>
+  ({ kind: 'word', listId, term, translation: '', example: '', mastered: false }) as const
+
+export const entryFields = (body: string) =>
+  ({ kind: 'journal', date: '2027-03-01', body, skills: [], mood: 3, callSessionId: null }) as const
+
+export const creation = (fields) => ({
+  id: randomUUID(),
+  action: 'create',
+  item: { id: randomUUID(), createdAt: new Date().toISOString(), ...fields },
+})
+
+/** Everything that the server holds for this learner, but for the marks of what was deleted. */
+export async function storedItems({ api }) {
+  const items = []
+  for (let page = { revision: 0, hasMore: true, items: [] }; page.hasMore;) {
+    page = await api.readNotebook({ afterRevision: page.revision, limit: 200 })
+    items.push(...page.items)
+  }
+  return items.filter(({ kind }) => kind !== 'deleted')
+}
+
+/** The app's notebook without its screens, behind a link of its own. It closes with its test. */
+export async function openNotebook(serverUrl: string, { token }, disk = new Disk()) {
+  const link = await openLink(serverUrl)
+  let losesNextReply = false
+
+  function launch() {
+    let isRunning = true
+    const realtime = connectRealtime({ serverUrl: link.url, token, reconnectDelayMs: 10 })
+    const api = createApi({ serverUrl: link.url, getToken: () => token })
+    async function changeNotebook(input) {
+      const reply = await api.changeNotebook(input)
+      if (!losesNextReply) return reply
+      losesNextReply = false
+      link.goDown()
+      throw new Error('The reply was lost.')
+    }
+    const storage = storageOn(disk, () => isRunning)
+    const client = createNotebook({
+      api: { ...api, changeNotebook },
+      realtime,
+      storage,
+      newId: randomUUID,
+      retryMs: 20,
+    })
+    const stop = client.start()
+    function kill() {
+      isRunning = false
+      stop()
+      realtime.close()
+    }
+    return { client, kill }
+  }
+
+  let run = launch()
+  await run.client.ready
+  const state = () => run.client.store.getState()
+  function close() {
+    run.kill()
+    link.close()
+  }
+  onTestFinished(close)
+
+  return {
+    link,
+    disk,
+    state,
+    close,
+    get client() {
+      return run.client
+    },
+    items: () => [...state().lists, ...state().words, ...state().journal],
+
+    /** The next changes reach the server, and the link goes down before it answers. */
+    loseNextReply: () => void (losesNextReply = true),
+
+    /** Brings the link up, and resolves once nothing is left to send. */
+    settle: () =>
+      eventually(() => {
+        link.comeUp()
+        run.client.sync()
+        expect(state()).toMatchObject({ isKnown: true, error: null })
+        expect(state().unsynced.size).toBe(0)
+      }),
+
+    async restart() {
+      run.kill()
+      run = launch()
+      await run.client.ready
+    },
+  }
+}

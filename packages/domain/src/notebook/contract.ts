@@ -1,0 +1,56 @@
+import { z } from 'zod'
+import { route } from '../api/declare'
+import { PageRequest } from '../common/paging'
+import { Id } from '../common/values'
+import { Change } from './changes'
+import { EXAMPLE_LIMIT, StoredItem } from './items'
+
+export const CHANGES_PER_REQUEST = 100
+
+const Revision = z.coerce.number<number>().int().min(0)
+
+export const NotebookPage = z.object({
+  items: z.array(StoredItem),
+  revision: Revision.describe('The `afterRevision` of the next request. If it went down, start again from 0.'),
+  hasMore: z.boolean(),
+})
+export type NotebookPage = z.infer<typeof NotebookPage>
+
+export const RefusedChange = z.object({ id: Id, message: z.string() })
+export type RefusedChange = z.infer<typeof RefusedChange>
+
+export const notebookRoutes = {
+  readNotebook: route({
+    summary: "The learner's lists, words and journal entries that changed after a revision, oldest change first",
+    method: 'get',
+    path: '/me/notebook',
+    access: 'activeLearner',
+    topics: ['notebook'],
+    input: z.object({ afterRevision: Revision.default(0), limit: PageRequest.shape.limit }),
+    output: NotebookPage,
+  }),
+  changeNotebook: route({
+    summary: 'Apply changes in order. It is safe to repeat, and a change that is refused holds up no other',
+    method: 'post',
+    path: '/me/notebook/changes',
+    access: 'activeLearner',
+    topics: ['notebook'],
+    input: z.object({
+      changes: z
+        .array(z.union([Change, z.looseObject({ id: Id }).describe('A malformed change, which is refused alone.')]))
+        .max(CHANGES_PER_REQUEST, `Send at most ${CHANGES_PER_REQUEST} changes at a time.`),
+    }),
+    output: z.object({ refused: z.array(RefusedChange) }),
+  }),
+  splitWords: route({
+    summary: 'Where the words of a sentence are, for scripts without spaces. Nothing is stored',
+    method: 'post',
+    path: '/words/split',
+    access: 'activeLearner',
+    topics: [],
+    input: z.object({ text: z.string().max(2 * EXAMPLE_LIMIT) }),
+    output: z.object({
+      words: z.array(z.object({ start: z.number(), end: z.number() })).describe('Offsets in UTF-16 code units.'),
+    }),
+  }),
+}

@@ -1,0 +1,67 @@
+import { z } from 'zod'
+import { Language } from '../common/languages'
+import { Refusal } from '../common/refusal'
+import { optionalText, requiredText } from '../common/text'
+import { Id, Instant, setOf } from '../common/values'
+import { Skill } from '../profiles/traits'
+
+// A learner's notebook holds their vocabulary and their journal, which one sync serves.
+
+export const TERM_LIMIT = 200
+export const EXAMPLE_LIMIT = 500
+export const JOURNAL_LIMIT = 10_000
+
+export const ListFields = z.object({ name: requiredText('The name', 80), language: Language })
+export type ListFields = z.infer<typeof ListFields>
+
+export const WordFields = z.object({
+  term: requiredText('The word', TERM_LIMIT),
+  translation: optionalText('The translation', TERM_LIMIT),
+  example: optionalText('The example', EXAMPLE_LIMIT),
+  mastered: z.boolean(),
+})
+export type WordFields = z.infer<typeof WordFields>
+
+export const moods = [1, 2, 3, 4, 5] as const
+
+export const JournalFields = z.object({
+  date: z.iso.date('Choose a day.').describe('A day of the calendar, the same in every time zone.'),
+  body: requiredText('The entry', JOURNAL_LIMIT).describe('Markdown.'),
+  skills: setOf(Skill),
+  mood: z.literal(moods, 'Choose how it went.'),
+  callSessionId: Id.nullable(),
+})
+export type JournalFields = z.infer<typeof JournalFields>
+
+const origin = { id: Id.describe('Chosen by the device.'), createdAt: Instant }
+
+export const VocabList = ListFields.extend({ ...origin, kind: z.literal('list') })
+export type VocabList = z.infer<typeof VocabList>
+
+export const VocabEntry = WordFields.extend({ ...origin, kind: z.literal('word'), listId: Id })
+export type VocabEntry = z.infer<typeof VocabEntry>
+
+export const JournalEntry = JournalFields.extend({
+  ...origin,
+  kind: z.literal('journal'),
+  isOtherVersion: z.boolean().optional().describe('Holds the text that an edit on another device would have replaced.'),
+})
+export type JournalEntry = z.infer<typeof JournalEntry>
+
+export const NotebookItem = z.discriminatedUnion('kind', [VocabList, VocabEntry, JournalEntry])
+export type NotebookItem = z.infer<typeof NotebookItem>
+export type ItemKind = NotebookItem['kind']
+
+/** All that stays of a deleted item. A list's also stands for its words. */
+export const DeletedItem = z.object({ id: Id, kind: z.literal('deleted') })
+export const StoredItem = z.discriminatedUnion('kind', [VocabList, VocabEntry, JournalEntry, DeletedItem])
+export type StoredItem = z.infer<typeof StoredItem>
+
+export const mostItems: Record<ItemKind, number> = { list: 200, word: 10_000, journal: 2000 }
+const plurals: Record<ItemKind, string> = { list: 'lists', word: 'words', journal: 'journal entries' }
+
+export function requireRoom(kind: ItemKind, count: number): void {
+  if (count < mostItems[kind]) return
+  const most = `${mostItems[kind].toLocaleString('en')} ${plurals[kind]}`
+  throw new Refusal('too_large', `You can keep at most ${most}. Delete some to make room.`)
+}
