@@ -1,0 +1,40 @@
+import type { CommunityEvent, LearnerEvent } from '@tandem/domain/events/event'
+import { byId } from '../../lib/collections'
+import { toInstant } from '../../lib/time'
+import { RegistrationRow, type EventRow } from '../../models/event'
+import { UniversityRow } from '../../models/university'
+
+export async function toEvents(rows: EventRow[]): Promise<CommunityEvent[]> {
+  if (rows.length === 0) return []
+  const counts = await RegistrationRow.count({ where: { eventId: rows.map(({ id }) => id) }, group: ['eventId'] })
+  const placesTaken = new Map(counts.map(({ eventId, count }) => [eventId, count]))
+  const organisers = byId(
+    await UniversityRow.findAll({
+      where: { id: rows.map(({ universityId }) => universityId) },
+      attributes: ['id', 'name', 'timeZone'],
+      raw: true,
+    }),
+  )
+  return rows.map((row) => {
+    const { universityId, startsAt, ...fields } = row.get({ plain: true })
+    return {
+      ...fields,
+      startsAt: toInstant(startsAt),
+      placesTaken: placesTaken.get(row.id) ?? 0,
+      organiser: organisers.get(universityId)!,
+    }
+  })
+}
+
+export async function toLearnerEvents(learnerId: string, rows: EventRow[]): Promise<LearnerEvent[]> {
+  const own = await RegistrationRow.findAll({ where: { userId: learnerId, eventId: rows.map(({ id }) => id) }, raw: true })
+  const registeredFor = new Set(own.map(({ eventId }) => eventId))
+  return (await toEvents(rows)).map((event) => {
+    const registered = registeredFor.has(event.id)
+    // A link that anyone could read would make the capacity meaningless.
+    return { ...event, registered, location: event.online && !registered ? null : event.location }
+  })
+}
+
+export const toEvent = async (row: EventRow) => (await toEvents([row]))[0]!
+export const toLearnerEvent = async (learnerId: string, row: EventRow) => (await toLearnerEvents(learnerId, [row]))[0]!

@@ -1,0 +1,82 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { phaseOf, type CommunityEvent, type EventFields } from '@tandem/domain/events/event'
+import { resolveStart } from '@tandem/domain/events/schedule'
+import { Op } from 'sequelize'
+import type { Actor } from '../../lib/actor'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
+import { EventRow, RegistrationRow } from '../../models/event'
+import { UserRow } from '../../models/user'
+import { notifyEach } from '../notifications/notifier'
+import { findUniversity } from '../universities/universities'
+import { requireOwnEvent } from './organised'
+import { toEvent } from './present'
+import { whyClosed } from './registrations'
+
+async function toColumns({ universityId }: Actor, fields: EventFields) {
+  const { title, description, online, location, capacity } = fields
+  const startsAt = resolveStart(fields, (await findUniversity(universityId)).timeZone)
+  return { universityId, title, description, startsAt, online, location: location || null, capacity }
+}
+
+async function lockRegistrants(eventId: string): Promise<string[]> {
+  return (await RegistrationRow.findAll({ where: { eventId }, lock: true, raw: true })).map(({ userId }) => userId)
+}
+
+function requireChangeable(event: EventRow, registrantIds: string[]): void {
+  const phase = phaseOf({ ...event.get(), placesTaken: registrantIds.length })
+  if (phase === 'cancelled' || phase === 'started') throw new Refusal('conflict', whyClosed[phase])
+}
+
+/** No edit may take away a place that someone has. */
+async function requireRoomFor(registrantIds: string[], { capacity, online, universityId }: EventRow): Promise<void> {
+  if (capacity < registrantIds.length) {
+    const message = `${registrantIds.length} learners are registered, so there cannot be fewer places.`
+    throw new Refusal('invalid', message, { field: 'capacity' })
+  }
+  if (!online && (await UserRow.count({ where: { id: registrantIds, universityId: { [Op.ne]: universityId } } }))) {
+    const message = 'Learners of other universities are registered, so this event has to stay online.'
+    throw new Refusal('invalid', message, { field: 'online' })
+  }
+}
+
+async function announce(event: EventRow, registrantIds: string[], kind?: 'event_changed' | 'event_cancelled') {
+  const payload = { eventId: event.id, title: event.title }
+  if (kind) await notifyEach(registrantIds.map((userId) => ({ userId, kind, payload })))
+  announceChange([coordinatorsRoom(event.universityId), ...registrantIds.map(userRoom)], 'events')
+}
+
+export function createEvent(coordinator: Actor, fields: EventFields): Promise<CommunityEvent> {
+  return transaction(async () => {
+    const event = await EventRow.create(await toColumns(coordinator, fields))
+    await announce(event, [])
+    return toEvent(event)
+  })
+}
+
+export function editEvent(coordinator: Actor, eventId: string, fields: EventFields): Promise<CommunityEvent> {
+  return transaction(async () => {
+    const event = await requireOwnEvent(coordinator, eventId, { lock: true })
+    const registrantIds = await lockRegistrants(eventId)
+    requireChangeable(event, registrantIds)
+    event.set(await toColumns(coordinator, fields))
+    await requireRoomFor(registrantIds, event)
+    const hasMoved = event.changed('startsAt') || event.changed('location') || event.changed('online')
+    await event.save()
+    await announce(event, registrantIds, hasMoved ? 'event_changed' : undefined)
+    return toEvent(event)
+  })
+}
+
+export function cancelEvent(coordinator: Actor, eventId: string): Promise<CommunityEvent> {
+  return transaction(async () => {
+    const event = await requireOwnEvent(coordinator, eventId, { lock: true })
+    if (event.status === 'scheduled') {
+      const registrantIds = await lockRegistrants(eventId)
+      requireChangeable(event, registrantIds)
+      await event.update({ status: 'cancelled' })
+      await announce(event, registrantIds, 'event_cancelled')
+    }
+    return toEvent(event)
+  })
+}

@@ -1,0 +1,58 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { phaseOf, type LearnerEvent } from '@tandem/domain/events/event'
+import type { Actor } from '../../lib/actor'
+import { deleteByKeys } from '../../lib/database/by-key'
+import { select } from '../../lib/database/sql'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
+import { EventRow, RegistrationRow } from '../../models/event'
+import { lockUsers } from '../accounts/users'
+import { toLearnerEvent } from './present'
+import { getEvent, requireVisibleEvent } from './visible'
+
+export const whyClosed = {
+  cancelled: 'This event is cancelled.',
+  started: 'This event has already started.',
+  full: 'This event is full.',
+}
+
+const announceTo = (learner: Actor, organiserId: string) =>
+  announceChange([userRoom(learner.id), coordinatorsRoom(organiserId)], 'events')
+
+export function register(learner: Actor, eventId: string): Promise<LearnerEvent> {
+  return transaction(async () => {
+    const [user] = await lockUsers([learner.id])
+    if (user?.status !== 'active') throw new Refusal('forbidden', 'Only active learners can register.')
+    await EventRow.findByPk(eventId, { attributes: ['id'], lock: true })
+    const event = await getEvent(learner, eventId)
+    const phase = phaseOf(event)
+    if (event.registered && phase !== 'cancelled') return event
+    if (phase !== 'open') throw new Refusal('conflict', whyClosed[phase])
+    await RegistrationRow.create({ eventId, userId: learner.id })
+    announceTo(learner, event.organiser.id)
+    return getEvent(learner, eventId)
+  })
+}
+
+export function cancelRegistration(learner: Actor, eventId: string): Promise<LearnerEvent> {
+  return transaction(async () => {
+    const event = await requireVisibleEvent(learner, eventId)
+    if (await RegistrationRow.destroy({ where: { eventId, userId: learner.id } })) announceTo(learner, event.universityId)
+    return toLearnerEvent(learner.id, event)
+  })
+}
+
+/** Removes these learners from the events that start after `from`. The caller holds their locks. */
+export async function freePlacesOf(userIds: string[], { from = Date.now() } = {}): Promise<void> {
+  if (userIds.length === 0) return
+  const places = await select<{ eventId: string; userId: string; universityId: string }>(
+    `SELECT eventId, userId, universityId FROM registrations JOIN events ON events.id = eventId
+     WHERE userId IN (:userIds) AND startsAt > :from`,
+    { userIds, from },
+  )
+  await deleteByKeys(
+    'registrations',
+    places.map(({ eventId, userId }) => ({ eventId, userId })),
+  )
+  announceChange([...new Set(places.map(({ universityId }) => coordinatorsRoom(universityId)))], 'events')
+}

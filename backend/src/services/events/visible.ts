@@ -1,0 +1,72 @@
+import type { Page, PageRequest } from '@tandem/domain/common/paging'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { LISTED_AFTER_START_MS, type LearnerEvent } from '@tandem/domain/events/event'
+import { literal, Op, type WhereOptions } from 'sequelize'
+import type { Actor } from '../../lib/actor'
+import { sequelize } from '../../lib/database/connection'
+import { findPage } from '../../lib/database/paging'
+import { EventRow } from '../../models/event'
+import { toLearnerEvent, toLearnerEvents } from './present'
+
+type Learner = Pick<Actor, 'id' | 'universityId'>
+
+export const eventNotFound = () => new Refusal('not_found', 'This event was not found.')
+
+/** Their university's events, and online ones where both universities are partners. */
+function openTo({ universityId }: Learner) {
+  const own = sequelize.escape(universityId)
+  const partners = '(SELECT id FROM universities WHERE isPartner)'
+  return literal(`(universityId = ${own} OR (online AND universityId IN ${partners} AND ${own} IN ${partners}))`)
+}
+
+const joinedBy = ({ id }: Learner) =>
+  literal(`id IN (SELECT eventId FROM registrations WHERE userId = ${sequelize.escape(id)})`)
+
+const upcomingFor = (learner: Learner, now: number): WhereOptions => ({
+  [Op.and]: [{ status: 'scheduled', startsAt: { [Op.gt]: now } }, openTo(learner)],
+})
+
+const notLongBegun = (now: number) => ({ startsAt: { [Op.gt]: now - LISTED_AFTER_START_MS } })
+
+async function findSoonest(learner: Learner, where: WhereOptions, request: PageRequest): Promise<Page<LearnerEvent>> {
+  const page = await findPage(
+    EventRow,
+    {
+      where,
+      order: [
+        ['startsAt', 'ASC'],
+        ['id', 'ASC'],
+      ],
+    },
+    request,
+  )
+  return { ...page, items: await toLearnerEvents(learner.id, page.items) }
+}
+
+/** The events to come that are open to this learner and not cancelled, soonest first. Some may be full. */
+export function findUpcomingEvents(learner: Learner, request: PageRequest): Promise<Page<LearnerEvent>> {
+  return findSoonest(learner, upcomingFor(learner, Date.now()), request)
+}
+
+/** The upcoming events, and with them the learner's own that are cancelled or have just begun. */
+export function listEvents(learner: Learner, request: PageRequest): Promise<Page<LearnerEvent>> {
+  const now = Date.now()
+  return findSoonest(learner, { ...notLongBegun(now), [Op.or]: [upcomingFor(learner, now), joinedBy(learner)] }, request)
+}
+
+export async function findNextEvent(learner: Learner): Promise<LearnerEvent | null> {
+  const joined = { [Op.and]: [{ status: 'scheduled', ...notLongBegun(Date.now()) }, joinedBy(learner)] }
+  const [own] = (await findSoonest(learner, joined, { limit: 1 })).items
+  return own ?? (await findUpcomingEvents(learner, { limit: 1 })).items[0] ?? null
+}
+
+/** Past and cancelled events too, since notifications and advice link to them. */
+export async function requireVisibleEvent(learner: Learner, id: string): Promise<EventRow> {
+  const event = await EventRow.findOne({ where: { id, [Op.or]: [openTo(learner), joinedBy(learner)] } })
+  if (!event) throw eventNotFound()
+  return event
+}
+
+export async function getEvent(learner: Learner, id: string): Promise<LearnerEvent> {
+  return toLearnerEvent(learner.id, await requireVisibleEvent(learner, id))
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod'
+import { optionalText, requiredText } from '../common/text'
+import { HOUR_MS, Id, Instant } from '../common/values'
+
+export const eventLimits = { title: 80, location: 300, description: 1000, capacity: 2000 }
+
+/** An event has no end. It stays listed this long for those registered, who may be late and need the way in. */
+export const LISTED_AFTER_START_MS = 2 * HOUR_MS
+
+export const EventStatus = z.enum(['scheduled', 'cancelled'])
+export type EventStatus = z.infer<typeof EventStatus>
+
+export const Occurrence = z.enum(['first', 'second'])
+export type Occurrence = z.infer<typeof Occurrence>
+
+const CAPACITY_RULE = `Enter a whole number from 1 to ${eventLimits.capacity.toLocaleString('en')}.`
+
+/** What a coordinator enters. The day and time are those of their university's zone. */
+export const EventFields = z
+  .object({
+    title: requiredText('The title', eventLimits.title),
+    description: optionalText('The description', eventLimits.description).default(''),
+    date: z.iso.date('Choose a day.'),
+    time: z.iso.time({ precision: -1, error: 'Choose a time.' }),
+    occurrence: Occurrence.optional().describe('Needed for a time that comes twice, when the clocks go back.'),
+    online: z.boolean(),
+    location: optionalText('The place', eventLimits.location).default('').describe('If online, how to join.'),
+    capacity: z.coerce
+      .number<number | string>(CAPACITY_RULE)
+      .int(CAPACITY_RULE)
+      .min(1, CAPACITY_RULE)
+      .max(eventLimits.capacity, CAPACITY_RULE),
+  })
+  .refine(({ online, location }) => online || location !== '', { path: ['location'], message: 'Say where to meet.' })
+export type EventFields = z.infer<typeof EventFields>
+
+export const CommunityEvent = z.object({
+  id: Id,
+  title: z.string(),
+  description: z.string(),
+  startsAt: Instant,
+  online: z.boolean(),
+  location: z.string().nullable().describe('How to join an online event is only for its organisers and those registered.'),
+  capacity: z.number(),
+  placesTaken: z.number(),
+  status: EventStatus,
+  organiser: z.object({ id: Id, name: z.string(), timeZone: z.string() }),
+})
+export type CommunityEvent = z.infer<typeof CommunityEvent>
+
+export const LearnerEvent = CommunityEvent.extend({ registered: z.boolean() })
+export type LearnerEvent = z.infer<typeof LearnerEvent>
+
+export const Registrant = z.object({
+  id: Id,
+  displayName: z.string(),
+  universityName: z.string(),
+  email: z.string().nullable().describe('Null for a learner of another university.'),
+  registeredAt: Instant,
+})
+export type Registrant = z.infer<typeof Registrant>
+
+export type EventPhase = 'cancelled' | 'started' | 'full' | 'open'
+
+export function phaseOf(
+  event: Pick<CommunityEvent, 'status' | 'capacity' | 'placesTaken'> & { startsAt: string | number },
+  now = Date.now(),
+): EventPhase {
+  if (event.status === 'cancelled') return 'cancelled'
+  if (new Date(event.startsAt).getTime() <= now) return 'started'
+  return event.placesTaken >= event.capacity ? 'full' : 'open'
+}
