@@ -7,6 +7,7 @@ import { dropSockets, userRoom } from '../../lib/live'
 import { UserRow } from '../../models/user'
 import { eraseAccount } from '../accounts/erase'
 import { lockUsers } from '../accounts/users'
+import { freePlacesOf } from '../events/registrations'
 import { notifyEach } from '../notifications/notifier'
 import { refreshSeats } from '../profiles/seats'
 import { endTandemsOf } from '../tandems/end'
@@ -24,6 +25,7 @@ export function decideOnLearners(
     const status = statusOfDecision[decision]
     await UserRow.update({ status, statusReason: needsReason(decision) ? reason : null }, { where: { id: ids } })
     if (decision === 'suspend') await endTandemsOf(ids, { reason: 'suspension', byId: coordinator.id })
+    if (status !== 'active') await freePlacesOf(ids)
     await refreshSeats(learners)
     await notifyEach(ids.map((userId) => ({ userId, kind: 'application_decided', payload: { status } })))
     dropSockets(ids.map(userRoom))

@@ -1,7 +1,7 @@
-import { formatInTimeZone, getTimezoneOffset } from 'date-fns-tz'
 import { z } from 'zod'
 import { countBits } from '../common/bits'
 import { MINUTE_MS } from '../common/values'
+import { utcOffsetAt } from '../common/zones'
 import { type Availability, dayParts, SLOT_COUNT, weekdays } from './traits'
 
 export const SLOT_HOURS = 5
@@ -32,8 +32,7 @@ const lastOffsets = new Map<string, { time: number; offset: number }>()
 function utcOffsetOf(timeZone: string, at: Date): number {
   const last = lastOffsets.get(timeZone)
   if (last?.time === at.getTime()) return last.offset
-  // Given a zone's name, getTimezoneOffset reads the date as wall time, which is wrong around a clock change.
-  const offset = Math.round(getTimezoneOffset(formatInTimeZone(at, timeZone, 'xxx')) / (15 * MINUTE_MS)) | 0
+  const offset = Math.round(utcOffsetAt(at.getTime(), timeZone) / (15 * MINUTE_MS)) | 0
   lastOffsets.set(timeZone, { time: at.getTime(), offset })
   return offset
 }
