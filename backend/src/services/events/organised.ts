@@ -1,6 +1,7 @@
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import type { EventPeriod } from '@tandem/domain/events/contract'
-import { LISTED_AFTER_START_MS, type CommunityEvent, type Registrant } from '@tandem/domain/events/event'
+import { LISTED_AFTER_START_MS, type CommunityEvent, type OrganisedEvent, type Registrant } from '@tandem/domain/events/event'
+import { describeStart } from '@tandem/domain/events/schedule'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
@@ -17,8 +18,10 @@ export async function requireOwnEvent({ universityId }: Actor, id: string, { loc
   return event
 }
 
-export async function getOrganisedEvent(coordinator: Actor, id: string): Promise<CommunityEvent> {
-  return toEvent(await requireOwnEvent(coordinator, id))
+export async function getOrganisedEvent(coordinator: Actor, id: string): Promise<OrganisedEvent> {
+  const row = await requireOwnEvent(coordinator, id)
+  const event = await toEvent(row)
+  return { ...event, start: describeStart(row.startsAt, event.organiser.timeZone) }
 }
 
 export async function listOrganisedEvents(

@@ -1,3 +1,4 @@
+import { offsetTextAt } from '@tandem/domain/common/zones'
 import type { CommunityEvent, LearnerEvent } from '@tandem/domain/events/event'
 import { byId } from '../../lib/collections'
 import { toInstant } from '../../lib/time'
@@ -17,11 +18,12 @@ export async function toEvents(rows: EventRow[]): Promise<CommunityEvent[]> {
   )
   return rows.map((row) => {
     const { universityId, startsAt, ...fields } = row.get({ plain: true })
+    const { id, name, timeZone } = organisers.get(universityId)!
     return {
       ...fields,
       startsAt: toInstant(startsAt),
       placesTaken: placesTaken.get(row.id) ?? 0,
-      organiser: organisers.get(universityId)!,
+      organiser: { id, name, timeZone, utcOffset: offsetTextAt(startsAt, timeZone) },
     }
   })
 }

@@ -1,10 +1,13 @@
 import { formatInTimeZone, getTimezoneOffset } from 'date-fns-tz'
 import { DAY_MS } from './values'
 
+/** Such as "+02:00". It can stand for the zone in all of these functions, which then need no Intl. */
+export const offsetTextAt = (at: number, timeZone: string) => formatInTimeZone(at, timeZone, 'xxx')
+
 /** Milliseconds by which a zone's clocks are ahead of UTC at that moment. */
 export function utcOffsetAt(at: number, timeZone: string): number {
   // Given a zone's name, getTimezoneOffset reads the date as wall time, which is wrong around a clock change.
-  return getTimezoneOffset(formatInTimeZone(at, timeZone, 'xxx'))
+  return getTimezoneOffset(offsetTextAt(at, timeZone))
 }
 
 /** What a calendar and a clock show: "2027-03-28" and "18:00". */

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { route } from '../api/declare'
 import { PageRequest, pageOf } from '../common/paging'
 import { Id, Nothing } from '../common/values'
-import { CommunityEvent, EventFields, LearnerEvent, Registrant } from './event'
+import { CommunityEvent, EventFields, LearnerEvent, OrganisedEvent, Registrant } from './event'
 
 const OneEvent = z.object({ eventId: Id })
 
@@ -67,7 +67,7 @@ export const eventRoutes = {
     path: '/organised-events/:eventId',
     ...forCoordinators,
     input: OneEvent,
-    output: CommunityEvent,
+    output: OrganisedEvent,
   }),
   createEvent: route({
     summary: 'Publish an event',

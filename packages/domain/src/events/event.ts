@@ -15,14 +15,19 @@ export type Occurrence = z.infer<typeof Occurrence>
 
 const CAPACITY_RULE = `Enter a whole number from 1 to ${eventLimits.capacity.toLocaleString('en')}.`
 
-/** What a coordinator enters. The day and time are those of their university's zone. */
+/** On the clock of the organising university. */
+export const Start = z.object({
+  date: z.iso.date('Choose a day.'),
+  time: z.iso.time({ precision: -1, error: 'Choose a time.' }),
+  occurrence: Occurrence.optional().describe('Needed for a time that comes twice, when the clocks go back.'),
+})
+export type Start = z.infer<typeof Start>
+
 export const EventFields = z
   .object({
     title: requiredText('The title', eventLimits.title),
     description: optionalText('The description', eventLimits.description).default(''),
-    date: z.iso.date('Choose a day.'),
-    time: z.iso.time({ precision: -1, error: 'Choose a time.' }),
-    occurrence: Occurrence.optional().describe('Needed for a time that comes twice, when the clocks go back.'),
+    ...Start.shape,
     online: z.boolean(),
     location: optionalText('The place', eventLimits.location).default('').describe('If online, how to join.'),
     capacity: z.coerce
@@ -44,9 +49,18 @@ export const CommunityEvent = z.object({
   capacity: z.number(),
   placesTaken: z.number(),
   status: EventStatus,
-  organiser: z.object({ id: Id, name: z.string(), timeZone: z.string() }),
+  // Hermes on iOS refuses some zone names, such as Asia/Kolkata, so the app formats with the offset.
+  organiser: z.object({
+    id: Id,
+    name: z.string(),
+    timeZone: z.string(),
+    utcOffset: z.string().describe("At the event's start, such as +02:00."),
+  }),
 })
 export type CommunityEvent = z.infer<typeof CommunityEvent>
+
+export const OrganisedEvent = CommunityEvent.extend({ start: Start })
+export type OrganisedEvent = z.infer<typeof OrganisedEvent>
 
 export const LearnerEvent = CommunityEvent.extend({ registered: z.boolean() })
 export type LearnerEvent = z.infer<typeof LearnerEvent>

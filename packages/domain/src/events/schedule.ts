@@ -1,9 +1,7 @@
 import { Refusal } from '../common/refusal'
 import { DAY_MS } from '../common/values'
 import { momentsOf, wallTimeAt, zoneName } from '../common/zones'
-import type { EventFields } from './event'
-
-type Start = Pick<EventFields, 'date' | 'time' | 'occurrence'>
+import type { Start } from './event'
 
 /** Further off than this, the year is likely mistyped. */
 const FURTHEST_MS = 2 * 366 * DAY_MS
