@@ -1,6 +1,11 @@
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import type { EventPeriod } from '@tandem/domain/events/contract'
-import { LISTED_AFTER_START_MS, type CommunityEvent, type OrganisedEvent, type Registrant } from '@tandem/domain/events/event'
+import {
+  LISTED_AFTER_START_MS,
+  type CommunityEvent,
+  type OrganisedEvent,
+  type Registrant,
+} from '@tandem/domain/events/event'
 import { describeStart } from '@tandem/domain/events/schedule'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
@@ -67,6 +72,9 @@ export async function listRegistrants(
       { own: coordinator.universityId, ids: page.items.map(({ userId }) => userId) },
     ),
   )
-  const items = page.items.map(({ userId, createdAt }) => ({ ...people.get(userId)!, registeredAt: toInstant(createdAt) }))
+  const items = page.items.map(({ userId, createdAt }) => ({
+    ...people.get(userId)!,
+    registeredAt: toInstant(createdAt),
+  }))
   return { ...page, items }
 }

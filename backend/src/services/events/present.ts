@@ -29,7 +29,10 @@ export async function toEvents(rows: EventRow[]): Promise<CommunityEvent[]> {
 }
 
 export async function toLearnerEvents(learnerId: string, rows: EventRow[]): Promise<LearnerEvent[]> {
-  const own = await RegistrationRow.findAll({ where: { userId: learnerId, eventId: rows.map(({ id }) => id) }, raw: true })
+  const own = await RegistrationRow.findAll({
+    where: { userId: learnerId, eventId: rows.map(({ id }) => id) },
+    raw: true,
+  })
   const registeredFor = new Set(own.map(({ eventId }) => eventId))
   return (await toEvents(rows)).map((event) => {
     const registered = registeredFor.has(event.id)

@@ -37,7 +37,8 @@ export function register(learner: Actor, eventId: string): Promise<LearnerEvent>
 export function cancelRegistration(learner: Actor, eventId: string): Promise<LearnerEvent> {
   return transaction(async () => {
     const event = await requireVisibleEvent(learner, eventId)
-    if (await RegistrationRow.destroy({ where: { eventId, userId: learner.id } })) announceTo(learner, event.universityId)
+    if (await RegistrationRow.destroy({ where: { eventId, userId: learner.id } }))
+      announceTo(learner, event.universityId)
     return toLearnerEvent(learner.id, event)
   })
 }

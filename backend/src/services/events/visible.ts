@@ -51,7 +51,11 @@ export function findUpcomingEvents(learner: Learner, request: PageRequest): Prom
 /** The upcoming events, and with them the learner's own that are cancelled or have just begun. */
 export function listEvents(learner: Learner, request: PageRequest): Promise<Page<LearnerEvent>> {
   const now = Date.now()
-  return findSoonest(learner, { ...notLongBegun(now), [Op.or]: [upcomingFor(learner, now), joinedBy(learner)] }, request)
+  return findSoonest(
+    learner,
+    { ...notLongBegun(now), [Op.or]: [upcomingFor(learner, now), joinedBy(learner)] },
+    request,
+  )
 }
 
 export async function findNextEvent(learner: Learner): Promise<LearnerEvent | null> {

@@ -45,7 +45,10 @@ export const CommunityEvent = z.object({
   description: z.string(),
   startsAt: Instant,
   online: z.boolean(),
-  location: z.string().nullable().describe('How to join an online event is only for its organisers and those registered.'),
+  location: z
+    .string()
+    .nullable()
+    .describe('How to join an online event is only for its organisers and those registered.'),
   capacity: z.number(),
   placesTaken: z.number(),
   status: EventStatus,
