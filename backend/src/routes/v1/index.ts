@@ -2,6 +2,7 @@ import type { Routes } from '@tandem/domain/api/routes'
 import type { RouteHandlers } from '../handlers'
 import { accountHandlers } from './accounts'
 import { conversationHandlers } from './conversations'
+import { eventHandlers } from './events'
 import { learnerHandlers } from './learners'
 import { matchingHandlers } from './matching'
 import { notebookHandlers } from './notebook'
@@ -15,6 +16,7 @@ import { tandemHandlers } from './tandems'
 export const routeHandlers: RouteHandlers<Routes> = {
   ...accountHandlers,
   ...conversationHandlers,
+  ...eventHandlers,
   ...learnerHandlers,
   ...matchingHandlers,
   ...notebookHandlers,

@@ -5,6 +5,7 @@ import { ConversationRow } from '../../models/conversation'
 import { MutedSubjectRow, NotificationRow } from '../../models/notification'
 import { ProfileRow, SeatRow } from '../../models/profile'
 import { ResetCodeRow } from '../../models/user'
+import { freePlacesOf } from '../events/registrations'
 import { forgetInMatching } from '../matching/follow-changes'
 import { eraseNotebook } from '../notebook/erase'
 import { forgetBlocksOf } from '../reports/block'
@@ -22,6 +23,7 @@ export function eraseAccount(userId: string): Promise<void> {
     await signOutEverywhere(userId)
     await ConversationRow.destroy({ where: { id: userId } })
     await releaseThreadsOf(userId)
+    await freePlacesOf([userId], { from: 0 })
     const owned = { where: { userId } }
     await SeatRow.destroy(owned)
     await ProfileRow.destroy(owned)

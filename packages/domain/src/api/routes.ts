@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 import { accountRoutes } from '../accounts/contract'
 import { conversationRoutes } from '../conversations/contract'
+import { eventRoutes } from '../events/contract'
 import { learnerRoutes } from '../learners/contract'
 import { matchingRoutes } from '../matching/contract'
 import { notebookRoutes } from '../notebook/contract'
@@ -17,6 +18,7 @@ export const API_PREFIX = '/api/v1'
 export const routes = {
   ...accountRoutes,
   ...conversationRoutes,
+  ...eventRoutes,
   ...learnerRoutes,
   ...matchingRoutes,
   ...notebookRoutes,
