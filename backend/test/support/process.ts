@@ -8,8 +8,11 @@ export const TANDEM = fileURLToPath(new URL('../../../dist/tandem.js', import.me
 /** Runs the command to its end. */
 export function runTandem(args: string[], environment: NodeJS.ProcessEnv) {
   return new Promise<{ code: unknown; stdout: string; stderr: string }>((resolve) => {
-    execFile(process.execPath, [TANDEM, ...args], { env: { ...process.env, ...environment } }, (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, stdout, stderr }),
+    execFile(
+      process.execPath,
+      [TANDEM, ...args],
+      { env: { ...process.env, ...environment } },
+      (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
     )
   })
 }

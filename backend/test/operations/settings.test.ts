@@ -1,0 +1,47 @@
+import { readFileSync, writeFileSync } from 'node:fs'
+import { homedir } from 'node:os'
+import { join } from 'node:path'
+import dotenv from 'dotenv'
+import { expect, test } from 'vitest'
+import { loadSettings, settings, Settings } from '../../src/lib/settings'
+import { openLink } from '../support/link'
+import { runTandem } from '../support/process'
+import { emptyInstallation } from './installation'
+
+test('.env.example lists every setting and no other, each with a value that is accepted', () => {
+  const examples = dotenv.parse(readFileSync('.env.example', 'utf8').replace(/^# (?=[A-Z_]+=)/gm, ''))
+  expect(Object.keys(examples).sort()).toEqual(Object.keys(Settings.shape).sort())
+
+  loadSettings(examples)
+  expect(settings.DATA_DIR).toBe(join(homedir(), '.local/share/tandem'))
+})
+
+test.each([
+  ['HOST', 'http://localhost'],
+  ['PORT', '70000'],
+  ['DATABASE_URL', 'postgres://tandem:hunter2@127.0.0.1/tandem'],
+  ['DATABASE_URL', 'tandem:hunter2'],
+  ['TRUST_PROXY', 'loopback, true'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+  ['LOG_LEVEL', 'verbose'],
+  ['RATE_LIMIT_SCALE', '-3'],
+])('%s=%s is refused by its name, and not repeated', (name, value) => {
+  expect(() => loadSettings({ [name]: value })).toThrow(new RegExp(`^${name}: (?!.*(hunter2|${value}))`))
+})
+
+test('a setting that fails only when it is used also stops the start with its name', async () => {
+  const { environment, file } = await emptyInstallation()
+  writeFileSync(`${file}.txt`, 'A file, where a folder is needed')
+  const deadEnd = await openLink('')
+  deadEnd.goDown()
+  const mistakes = {
+    DATA_DIR: { DATA_DIR: `${file}.txt`, DATABASE_URL: '' },
+    DATABASE_URL: { DATABASE_URL: `mysql://tandem:hunter2@${new URL(deadEnd.url).host}/tandem` },
+  }
+
+  for (const [name, mistake] of Object.entries(mistakes)) {
+    const { code, stderr } = await runTandem(['serve'], { ...environment, ...mistake })
+    expect([code, stderr]).toEqual([1, expect.stringMatching(`^error: ${name}: (?!.*hunter2).*\n$`)])
+  }
+  deadEnd.close()
+})
