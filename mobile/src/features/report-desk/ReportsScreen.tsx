@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/EmptyState'
+import { ListDetail } from '@/components/ListDetail'
+import { Screen } from '@/components/Screen'
+import { ReportDetail } from './components/ReportDetail'
+import { ReportList } from './components/ReportList'
+import { useReportsPlace } from './hooks'
+
+export function ReportsScreen() {
+  const { t } = useTranslation()
+  const place = useReportsPlace()
+  const { openId, open } = place
+  return (
+    <Screen scroll={false}>
+      <ListDetail
+        list={<ReportList place={place} />}
+        detail={openId && <ReportDetail key={openId} reportId={openId} onClose={() => open(undefined)} />}
+        placeholder={
+          <EmptyState
+            icon="flag"
+            title={t('reportDesk.placeholder.title')}
+            message={t('reportDesk.placeholder.message')}
+          />
+        }
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,58 @@
+import type { ReportStep } from '@tandem/domain/reports/steps'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { IconTile } from '@/components/Icon'
+import { QueryState } from '@/components/QueryState'
+import { Text, UserText } from '@/components/Text'
+import { usePagedRead } from '@/hooks/useApi'
+import { formatDateTime } from '@/i18n/format'
+import { stepLooks } from '../looks'
+
+function Step({ step: { action, text, coordinatorName: name, universityName, createdAt } }: { step: ReportStep }) {
+  const { t } = useTranslation()
+  const { icon, tone } = stepLooks[action]
+  return (
+    <View role="listitem" className="flex-row gap-3">
+      <IconTile name={icon} tone={tone} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong">{t(`reportDesk.actions.${action}.done`)}</Text>
+        <Text variant="small" tone="muted">
+          {t('reportDesk.detail.by', { name, university: universityName, time: formatDateTime(createdAt) })}
+        </Text>
+        {!!text && <UserText selectable>{text}</UserText>}
+      </View>
+    </View>
+  )
+}
+
+export function History({ reportId }: { reportId: string }) {
+  const { t } = useTranslation()
+  const steps = usePagedRead('listReportSteps', { reportId })
+  return (
+    <Card title={t('reportDesk.detail.history')}>
+      <QueryState query={steps}>
+        {() =>
+          steps.items.length === 0 ? (
+            <Text tone="muted">{t('reportDesk.detail.noSteps')}</Text>
+          ) : (
+            <View role="list" className="gap-3">
+              {steps.items.map((step) => (
+                <Step key={step.seq} step={step} />
+              ))}
+            </View>
+          )
+        }
+      </QueryState>
+      {steps.hasNextPage && (
+        <Button
+          variant="ghost"
+          label={t('common.loadMore')}
+          loading={steps.isFetchingNextPage}
+          onPress={() => steps.fetchNextPage()}
+        />
+      )}
+    </Card>
+  )
+}

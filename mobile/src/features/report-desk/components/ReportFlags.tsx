@@ -1,0 +1,32 @@
+import type { Learner } from '@tandem/domain/learners/contract'
+import { useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { TagRow } from '@/components/Tag'
+
+/** What a coordinator should know of reports before approving or advising a learner. */
+export function ReportFlags({ learner: { id, openReports, earlierReports } }: { learner: Learner }) {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const lines = [
+    earlierReports > 0 && t('reportDesk.flags.earlier', { count: earlierReports }),
+    openReports > 0 && `${t('reportDesk.flags.open', { count: openReports })} ${t('reportDesk.flags.unaware')}`,
+  ]
+  return (
+    <Banner
+      tone="warning"
+      icon="flag"
+      title={earlierReports > 0 ? t('reportDesk.flags.earlierTitle') : undefined}
+      message={lines.filter(Boolean).join('\n')}
+    >
+      <TagRow>
+        <Button
+          variant="outline"
+          label={t('reportDesk.flags.see')}
+          onPress={() => router.navigate(`/coordinator/reports?learner=${id}`)}
+        />
+      </TagRow>
+    </Banner>
+  )
+}

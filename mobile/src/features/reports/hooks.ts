@@ -1,0 +1,28 @@
+import type { Message } from '@tandem/domain/conversations/message'
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useRouter } from 'expo-router'
+import { useRead } from '@/hooks/useApi'
+import { api } from '@/services/server'
+
+/** Opens the report form, with one message attached if its `seq` is given. */
+export function useOpenReport() {
+  const router = useRouter()
+  return (tandemId: string, seq?: number) => router.push(`/report/${tandemId}${seq ? `?message=${seq}` : ''}`)
+}
+
+/** A chat's messages, latest first. `find` also knows the one that the form was opened with, however old. */
+export function useAttachable(conversationId: string, firstSeq: number | undefined) {
+  const query = useInfiniteQuery({
+    queryKey: ['attachable', conversationId],
+    queryFn: async ({ pageParam }) => (await api.listMessages({ conversationId, beforeSeq: pageParam })).messages,
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: ([oldest]) => (oldest && oldest.seq > 1 ? oldest.seq : undefined),
+    gcTime: 0,
+  })
+  const range = { conversationId, afterSeq: (firstSeq ?? 1) - 1, limit: 1 }
+  const first = useRead('listMessages', range, { enabled: !!firstSeq }).data?.messages ?? []
+  const items = query.data?.pages.flatMap((page) => [...page].reverse()) ?? []
+  const known = new Map<number, Message>([...first, ...items].map((message) => [message.seq, message]))
+  return { ...query, items, find: (seq: number) => known.get(seq) }
+}
+export type Attachable = ReturnType<typeof useAttachable>
