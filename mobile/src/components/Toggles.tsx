@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react'
 import { View } from 'react-native'
 import { Icon } from './Icon'
 import { Tappable } from './Tappable'
@@ -10,7 +11,9 @@ interface ToggleProps {
   disabled?: boolean
 }
 
-export function Checkbox({ label, hideLabel, value, onChange, disabled }: ToggleProps & { hideLabel?: boolean }) {
+/** Children stand in for the label, which stays the accessible name. */
+export function Checkbox(props: PropsWithChildren<ToggleProps & { hideLabel?: boolean }>) {
+  const { label, hideLabel, value, onChange, disabled, children } = props
   return (
     <Tappable
       role="checkbox"
@@ -25,7 +28,7 @@ export function Checkbox({ label, hideLabel, value, onChange, disabled }: Toggle
       >
         {value && <Icon name="check" size={12} tone="onSolid" />}
       </View>
-      {!hideLabel && <Text className="shrink">{label}</Text>}
+      {children ?? (!hideLabel && <Text className="shrink">{label}</Text>)}
     </Tappable>
   )
 }

@@ -34,9 +34,11 @@ export function serializeWithinBudget(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
 }
 
-// The session saves the account itself, and an older copy here would overwrite it.
+// The session saves the account itself, and an older copy here would overwrite it. Reports stay off shared desks.
+const neverSaved: unknown[] = ['getMe', 'listReports', 'getReport', 'listReportSteps']
+
 const isWorthSaving = (query: Pick<Query, 'queryKey' | 'state'>) =>
-  query.state.data !== undefined && topicsOf(query).length > 0 && query.queryKey[0] !== 'getMe'
+  query.state.data !== undefined && topicsOf(query).length > 0 && !neverSaved.includes(query.queryKey[0])
 
 /** With no storage, nothing is saved. */
 export function savedReadOptions(

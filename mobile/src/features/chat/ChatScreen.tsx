@@ -12,6 +12,8 @@ import { MessageComposer } from '@/features/conversation/components/MessageCompo
 import { MessageList } from '@/features/conversation/components/MessageList'
 import { useConversationsState } from '@/features/conversation/hooks/useConversations'
 import { isStored, type ShownMessage } from '@/features/conversation/rows'
+import { ReportButton } from '@/features/reports/components/ReportButton'
+import { useReportActions } from '@/features/reports/hooks'
 import { useWide } from '@/hooks/useLook'
 import { CorrectionForm } from './components/CorrectionForm'
 import { EndedNotice } from './components/EndedNotice'
@@ -27,6 +29,7 @@ export function ChatScreen() {
   const isReadOnly = useConversationsState(({ conversations }) => conversations[tandemId]?.readOnly)
   const composer = useRef<ComposerHandle>(null)
   const tandem = query.data
+  const reportActionsFor = useReportActions(tandemId)
 
   if (!tandem) {
     return (
@@ -48,6 +51,7 @@ export function ChatScreen() {
       back="/chat"
       title={partner.displayName}
       heading={<PartnerHeading tandem={tandem} />}
+      actions={<ReportButton iconOnly tandem={tandem} />}
       scroll={false}
       footer={
         hasEnded ? (
@@ -60,7 +64,7 @@ export function ChatScreen() {
       <MessageList
         conversationId={tandemId}
         otherName={partner.displayName}
-        actionsFor={actionsFor}
+        actionsFor={(message) => [...actionsFor(message), ...reportActionsFor(message)]}
         header={
           !hasEnded && (
             <View className="px-4 pt-4">

@@ -1,4 +1,5 @@
 import type { Learner } from '@tandem/domain/learners/contract'
+import { appliesTo } from '@tandem/domain/learners/decisions'
 import type { Target } from '@tandem/domain/profiles/profile'
 import type { Tone } from '@tandem/theme/colors'
 import { i18n } from '@/i18n'
@@ -49,7 +50,12 @@ export function standingIn(targets: readonly Target[]): Standing {
     : { label: i18n.t('learners.standing.paused'), tone: 'neutral' }
 }
 
-export function standingOf({ status, createdAt, profile }: Learner): Standing {
+/** Still to be approved, with an address that was reported under an earlier account. */
+export const isFlagged = ({ status, earlierReports }: Learner) => earlierReports > 0 && appliesTo('approve', status)
+
+export function standingOf(learner: Learner): Standing {
+  const { status, createdAt, profile } = learner
+  if (status === 'pending' && isFlagged(learner)) return { label: i18n.t('reportDesk.flags.tag'), tone: 'danger' }
   if (status === 'active') return standingIn(profile.targets)
   const label =
     status === 'pending' ? i18n.t('learners.standing.pending', { time: timeSince(createdAt) }) : statusName(status)

@@ -7,6 +7,7 @@ import { reloadTopics } from '@/services/queries'
 import { api } from '@/services/server'
 import { showError, showToast } from '@/stores/toast'
 import { actions, batchesOf, type ActionName } from './actions'
+import { agreedLearners } from './agreement'
 import { describeWho } from './describe'
 
 export const usePendingCount = () => useRead('getLearnerCounts').data?.pending ?? 0
@@ -43,7 +44,7 @@ interface Callbacks {
 /** Acts on any number of learners, and says how it went. */
 export function useLearnerAction({ onDone, onError = showError }: Callbacks = {}) {
   const client = useQueryClient()
-  return useMutation({
+  const mutation = useMutation({
     mutationFn: carryOut,
     onSuccess(changed, order) {
       report(changed, order)
@@ -52,4 +53,12 @@ export function useLearnerAction({ onDone, onError = showError }: Callbacks = {}
     onError: (error) => onError(error),
     onSettled: () => reloadTopics(client, routes.decideOnLearners.topics),
   })
+
+  /** Acts once any question that the action calls for has been answered. */
+  async function offer(action: ActionName, among: readonly Learner[]) {
+    const learners = await agreedLearners(action, among)
+    if (learners) mutation.mutate({ action, learners })
+  }
+
+  return { ...mutation, offer }
 }

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ListRow'
 import { PersonCard } from '@/components/PersonCard'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
+import { MyReportsLink } from '@/features/reports/components/MyReportsLink'
 import { useAdmits } from '@/hooks/useAdmits'
 import { useAccount } from '@/hooks/useSession'
 import { useSignOut } from '@/hooks/useSignOut'
@@ -51,6 +52,7 @@ export function MeScreen() {
         )}
         <ListRow icon="gear" tone="neutral" title={t('settings.title')} onPress={() => router.push('/settings')} />
       </Card>
+      <MyReportsLink />
       <Button
         variant="outline"
         tone="danger"

@@ -2,6 +2,7 @@ import { useUnreadMessages } from '@/features/home/hooks'
 import { useThreadsWaiting } from '@/features/inbox/hooks/useSupportFigures'
 import { usePendingCount } from '@/features/learners/hooks'
 import { useUnreadNotifications } from '@/features/notifications/hooks'
+import { useOpenReportCount } from '@/features/report-desk/hooks'
 import type { Destination } from './destinations'
 
 export type Badges = Partial<Record<Destination['name'], number>>
@@ -15,6 +16,7 @@ export function useCoordinatorBadges(): Badges {
   return {
     learners: usePendingCount(),
     support: useThreadsWaiting(),
+    reports: useOpenReportCount(),
     notifications: useUnreadNotifications(),
   }
 }

@@ -13,6 +13,7 @@ export const coordinatorSections = [
   { name: 'learners', href: '/coordinator/learners', icon: 'user-group' },
   { name: 'matching', href: '/coordinator/matching', icon: 'shuffle' },
   { name: 'support', href: '/coordinator/support', icon: 'life-ring' },
+  { name: 'reports', href: '/coordinator/reports', icon: 'flag' },
   { name: 'notifications', href: '/coordinator/notifications', icon: 'bell' },
 ] as const satisfies { name: string; href: string; icon: IconName }[]
 

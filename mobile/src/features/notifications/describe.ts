@@ -50,7 +50,12 @@ export function describeNotification(
       }
     case 'report_filed':
     case 'report_escalated':
-      return { text: t(`notifications.${kind}`), icon: 'flag', tone: 'danger', href: '/coordinator/reports' }
+      return {
+        text: t(`notifications.${kind}`),
+        icon: 'flag',
+        tone: 'danger',
+        href: `/coordinator/reports?report=${payload.reportId}`,
+      }
   }
 }
 

@@ -131,7 +131,6 @@ export const inbox = {
     title: 'About {{name}}',
     open: 'Context',
     approve: 'Approve',
-    approved: '{{name}} is approved',
     end: 'End tandem',
     undoMeeting: 'They no longer meet',
     endedBy: {

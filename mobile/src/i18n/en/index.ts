@@ -14,6 +14,8 @@ import { navigation } from './navigation'
 import { notifications } from './notifications'
 import { onboarding } from './onboarding'
 import { partner } from './partner'
+import { reportDesk } from './report-desk'
+import { reports } from './reports'
 import { settings } from './settings'
 import { support } from './support'
 
@@ -34,6 +36,8 @@ export const en = {
   notifications,
   onboarding,
   partner,
+  reportDesk,
+  reports,
   settings,
   support,
 }

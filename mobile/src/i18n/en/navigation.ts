@@ -8,6 +8,7 @@ export const navigation = {
   dashboard: 'Dashboard',
   learners: 'Learners',
   matching: 'Matching',
+  reports: 'Reports',
   notifications: 'Notifications',
   more: 'More',
   signOut: 'Sign out',

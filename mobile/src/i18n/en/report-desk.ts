@@ -53,7 +53,8 @@ export const reportDesk = {
     contact_reported: {
       label: 'Send',
       title: 'Write to {{reported}}',
-      message: 'This goes to their support thread. They do not know of the report, so take care not to give the reporter away.',
+      message:
+        'This goes to their support thread. They do not know of the report, so take care not to give the reporter away.',
       field: 'Message',
       done: 'Wrote to the reported learner',
     },
@@ -74,7 +75,8 @@ export const reportDesk = {
     suspend: {
       label: 'Suspend',
       title: 'Suspend {{reported}}?',
-      message: 'All their tandems end at once, and they can only use Support. They read your reason, so do not name the reporter.',
+      message:
+        'All their tandems end at once, and they can only use Support. They read your reason, so do not name the reporter.',
       field: 'Reason',
       done: 'Suspended the reported learner',
     },
@@ -88,7 +90,8 @@ export const reportDesk = {
     resolve: {
       label: 'Resolve',
       title: 'Resolve this report',
-      message: 'It closes for your university. Coordinators read what you write here; the reporter sees only the status.',
+      message:
+        'It closes for your university. Coordinators read what you write here; the reporter sees only the status.',
       field: 'Resolution',
       done: 'Resolved the report',
     },
@@ -99,13 +102,15 @@ export const reportDesk = {
     tag: 'Reported before',
     earlierTitle: 'This address was reported before',
     earlier_one: 'A report is about a deleted account with the same address. They are never paired with its reporter.',
-    earlier_other: '{{count}} reports are about a deleted account with the same address. They are never paired with those reporters.',
+    earlier_other:
+      '{{count}} reports are about a deleted account with the same address. They are never paired with those reporters.',
     open_one: 'An open report is by or about this learner.',
     open_other: '{{count}} open reports are by or about this learner.',
     unaware: 'A reported learner does not know of it.',
     see: 'See the reports',
     approveTitle: 'Approve {{who}} although reported before?',
-    approveMessage: 'An earlier account with the same address was reported, and then deleted. Open the learner to read the reports first.',
+    approveMessage:
+      'An earlier account with the same address was reported, and then deleted. Open the learner to read the reports first.',
     approveAnyway: 'Approve anyway',
     leftOut: 'Left out, because their address was reported before: {{names}}. Open each to decide.',
   },

@@ -23,7 +23,8 @@ export const reports = {
   },
   form: {
     privacy: '{{name}} is not told, and never sees this report. Only your university’s coordinators do.',
-    privacyAcross: '{{name}} is not told, and never sees this report. Only the coordinators of your two universities do.',
+    privacyAcross:
+      '{{name}} is not told, and never sees this report. Only the coordinators of your two universities do.',
     emergency: 'If you are in danger now, call the emergency services first.',
     reason: 'Reason',
     description: 'What happened?',

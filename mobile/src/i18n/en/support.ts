@@ -17,7 +17,7 @@ export const support = {
   },
   harassment: {
     title: 'Harassed, or feeling unsafe?',
-    message: 'Report it here. Your partner never sees this thread, and your coordinator can end the tandem.',
+    message: 'Tell us here. Only your university’s coordinators read this thread.',
   },
   seen: {
     title: 'What your coordinator sees',

@@ -8,7 +8,7 @@ import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Divider, ListRow } from '@/components/ListRow'
 import { Tag } from '@/components/Tag'
-import { describeExchange, standingOf } from '@/features/learners/describe'
+import { describeExchange, isFlagged, standingOf } from '@/features/learners/describe'
 import { useLearnerAction, usePendingCount } from '@/features/learners/hooks'
 import { useRead } from '@/hooks/useApi'
 import { useWide } from '@/hooks/useLook'
@@ -32,7 +32,9 @@ function Application({ learner }: { learner: Learner }) {
           subtitle={wide ? `${learner.email} · ${describeExchange(learner)}` : describeExchange(learner)}
           trailing={wide && <Tag {...standingOf(learner)} />}
           onPress={() => router.navigate(`${PENDING}&learner=${learner.id}`)}
-        />
+        >
+          {!wide && isFlagged(learner) && <Tag {...standingOf(learner)} />}
+        </ListRow>
       </View>
       <Button
         variant="outline"
@@ -40,7 +42,7 @@ function Application({ learner }: { learner: Learner }) {
         label={t('learners.actions.approve.label')}
         aria-label={t('dashboard.applications.approve', { name })}
         loading={action.isPending}
-        onPress={() => action.mutate({ action: 'approve', learners: [learner] })}
+        onPress={() => action.offer('approve', [learner])}
       />
     </View>
   )

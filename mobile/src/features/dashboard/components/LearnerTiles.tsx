@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { QueryState } from '@/components/QueryState'
+import { ReportTile } from '@/features/report-desk/components/ReportTile'
 import { useRead } from '@/hooks/useApi'
 import { DashboardSection, Tile, TileRow } from './Tile'
 
@@ -17,6 +18,7 @@ export function LearnerTiles() {
       <QueryState query={useRead('getLearnerCounts')}>
         {(counts) => (
           <TileRow>
+            <ReportTile />
             {tiles.map(({ view, ...look }) => (
               <Tile
                 key={view}

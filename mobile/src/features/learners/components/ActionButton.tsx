@@ -3,9 +3,7 @@ import { needsReason } from '@tandem/domain/learners/decisions'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
-import { confirm } from '@/stores/confirm'
 import { actions, type ActionName } from '../actions'
-import { describeWho } from '../describe'
 import { useLearnerAction } from '../hooks'
 import { ReasonSheet } from './ReasonSheet'
 
@@ -27,12 +25,7 @@ export function ActionButton({ action, among, counted, onDone }: ActionButtonPro
   const label = t(`learners.actions.${action}.label`)
   const decision = 'decision' in request && needsReason(request.decision) && request.decision
 
-  async function start() {
-    if (decision) return setAwaitingReason(learners)
-    const title = t(`learners.actions.${action}.title`, { who: describeWho(learners) })
-    const question = { title, message: t(`learners.actions.${action}.message`), confirmLabel: label }
-    if (learners.length === 1 || (await confirm(question))) write.mutate({ action, learners })
-  }
+  const start = () => (decision ? setAwaitingReason(learners) : write.offer(action, learners))
 
   return (
     <>

@@ -11,6 +11,7 @@ import { QueryState } from '@/components/QueryState'
 import { Header } from '@/components/Screen'
 import { Tag, TagRow } from '@/components/Tag'
 import { Text } from '@/components/Text'
+import { ReportFlags } from '@/features/report-desk/components/ReportFlags'
 import { useRead } from '@/hooks/useApi'
 import { useWide } from '@/hooks/useLook'
 import { formatDate, statusName } from '@/i18n/format'
@@ -36,6 +37,7 @@ function Standing({ learner }: { learner: Learner }) {
         </Text>
       </View>
       <Banner tone={statusTones[status]} title={t('learners.reason.given')} message={statusReason ?? undefined} />
+      <ReportFlags learner={learner} />
       <TagRow>
         {decisions.map((action) => (
           <ActionButton key={action} action={action} among={[learner]} />

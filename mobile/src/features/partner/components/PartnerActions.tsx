@@ -1,17 +1,23 @@
 import type { MyTandem } from '@tandem/domain/tandems/contract'
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { Button } from '@/components/Button'
+import { ReportButton } from '@/features/reports/components/ReportButton'
 
-export function PartnerActions({ tandem: { id, status } }: { tandem: MyTandem }) {
+export function PartnerActions({ tandem }: { tandem: MyTandem }) {
+  const { id, status } = tandem
   const { t } = useTranslation()
   const router = useRouter()
   const active = status === 'active'
   return (
-    <Button
-      icon="comment"
-      label={t(active ? 'partner.message' : 'partner.readChat')}
-      onPress={() => router.dismissTo(`/chat/${id}`)}
-    />
+    <View className="gap-2">
+      <Button
+        icon="comment"
+        label={t(active ? 'partner.message' : 'partner.readChat')}
+        onPress={() => router.dismissTo(`/chat/${id}`)}
+      />
+      <ReportButton tandem={tandem} />
+    </View>
   )
 }

@@ -6,9 +6,10 @@ import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Tag } from '@/components/Tag'
 import { Text, UserText } from '@/components/Text'
+import { useLearnerAction } from '@/features/learners/hooks'
+import { ReportFlags } from '@/features/report-desk/components/ReportFlags'
 import { ContextCard } from '@/features/support/components/ContextCard'
-import { useWrite } from '@/hooks/useApi'
-import { showToast } from '@/stores/toast'
+import { useRead } from '@/hooks/useApi'
 import { situationLooks } from '../situationLooks'
 import { TargetActions } from './TargetActions'
 
@@ -25,10 +26,10 @@ function WhyItEnded({ ending: { reason, by, note } }: { ending: Ending }) {
 
 function Standing({ detail: { thread, context, situations } }: { detail: ThreadDetail }) {
   const { t } = useTranslation()
-  const { id, displayName: name, status } = thread.learner
-  const approve = useWrite('decideOnLearners', {
-    onSuccess: ({ changed }) => changed > 0 && showToast(t('inbox.context.approved', { name })),
-  })
+  const { id, status } = thread.learner
+  // Reports are no part of the context, which the learner reads too.
+  const learner = useRead('getLearner', { learnerId: id }).data
+  const approve = useLearnerAction()
   // Goals are listed under the profile, and would crowd out what is wrong.
   const notable = situations.filter(({ kind }) => kind !== 'goal' && kind !== 'awaiting_approval')
   return (
@@ -43,12 +44,13 @@ function Standing({ detail: { thread, context, situations } }: { detail: ThreadD
           ))}
         </View>
       )}
-      {appliesTo('approve', status) && (
+      {learner && <ReportFlags learner={learner} />}
+      {learner && appliesTo('approve', status) && (
         <Button
           icon="check"
           label={t('inbox.context.approve')}
           loading={approve.isPending}
-          onPress={() => approve.mutate({ learnerIds: [id], decision: 'approve' })}
+          onPress={() => approve.offer('approve', [learner])}
         />
       )}
     </>
