@@ -19,7 +19,7 @@ function describe(operationId: string, route: Route): ZodOpenApiOperationObject 
     description: `Open to: ${audiencesOf[route.access].join(', ')}.`,
     security: route.access === 'anyone' ? [] : [{ session: [] }],
     ...(hasBody(route)
-      ? { requestParams: { path }, requestBody: asJson(rest) }
+      ? { requestParams: { path }, requestBody: { ...asJson(rest), required: !rest.safeParse({}).success } }
       : { requestParams: { path, query: rest } }),
     responses: {
       200: { description: 'Success', ...asJson(route.output) },

@@ -31,4 +31,10 @@ test('the OpenAPI document describes every route', async () => {
     { in: 'path', name: 'learnerId', required: true },
   ])
   expect(paths['/sessions'].post.requestBody.content['application/json'].schema.required).toEqual(['email', 'password'])
+  const signUp = paths['/accounts'].post.requestBody
+  expect(signUp.required).toBe(true)
+  expect(signUp.content['application/json'].schema.properties).toMatchObject({
+    bio: { maxLength: 300 },
+    displayName: { minLength: 1, maxLength: expect.any(Number) },
+  })
 })

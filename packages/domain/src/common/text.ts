@@ -43,6 +43,7 @@ export function optionalText(label: string, max: number) {
       `${label} can have at most ${max.toLocaleString('en')} characters.`,
     )
     .meta({ maxLength: max })
+    .meta({ maxLength: max })
 }
 
 export function requiredText(label: string, max: number) {
