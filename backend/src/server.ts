@@ -7,6 +7,7 @@ import { acceptWork } from './lib/drain'
 import { setLiveServer } from './lib/live'
 import { log } from './lib/log'
 import { settings } from './lib/settings'
+import { joinCluster } from './realtime/cluster'
 import { createSocketServer } from './realtime/sockets'
 import { createApp } from './routes/app'
 import { prepareShutdown } from './shutdown'
@@ -25,10 +26,14 @@ export async function startServer(webFolder?: string): Promise<RunningServer> {
   const http = createServer(createApp(webFolder))
   const io = createSocketServer(http)
   const shutDown = prepareShutdown(http, io)
+  const cluster = settings.REDIS_URL ? await joinCluster(settings.REDIS_URL, io) : undefined
   setLiveServer(io)
   acceptWork()
-  await once(http.listen(settings.PORT, settings.HOST, WAITING_CONNECTIONS), 'listening')
-  const stopChores = startChores(choresOf(io))
+  await once(http.listen(settings.PORT, settings.HOST, WAITING_CONNECTIONS), 'listening').catch(async (error) => {
+    await cluster?.leave()
+    throw error
+  })
+  const stopChores = startChores([...choresOf(io), ...(cluster?.chores ?? [])])
 
   const { address, port } = http.address() as AddressInfo
   return {
@@ -36,6 +41,7 @@ export async function startServer(webFolder?: string): Promise<RunningServer> {
     async stop() {
       await shutDown(stopChores)
       setLiveServer(undefined)
+      await cluster?.leave()
     },
   }
 }

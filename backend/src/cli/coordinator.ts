@@ -6,6 +6,7 @@ import { hashPassword } from '../lib/secrets'
 import { addCoordinator, removeCoordinator, resetCoordinator } from '../services/accounts/coordinators'
 import { readableSecret } from '../services/accounts/passwords'
 import { findUniversity } from '../services/universities/universities'
+import { withAnnouncements } from './announcing'
 import { withDatabase } from './with-database'
 
 /** Passwords are made here and not passed in, so that none ends up in a shell's history. */
@@ -40,7 +41,7 @@ export function registerCoordinator(program: Command): void {
     .description('print a new password, and sign the coordinator out everywhere')
     .argument('<email>', "the coordinator's address", readEmail)
     .action((email: string) =>
-      withDatabase(() => withNewPassword(email, (password) => resetCoordinator(email, password))),
+      withAnnouncements(() => withNewPassword(email, (password) => resetCoordinator(email, password))),
     )
 
   coordinator
@@ -48,7 +49,7 @@ export function registerCoordinator(program: Command): void {
     .description("remove a coordinator's account; their replies stay in the support threads")
     .argument('<email>', "the coordinator's address", readEmail)
     .action((email: string) =>
-      withDatabase(async () => {
+      withAnnouncements(async () => {
         await removeCoordinator(email)
         console.log(`Removed ${email}.`)
       }),

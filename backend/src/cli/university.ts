@@ -2,6 +2,7 @@ import { UniversityFields, type University } from '@tandem/domain/accounts/accou
 import { parseOrRefuse } from '@tandem/domain/common/refusal'
 import type { Command } from 'commander'
 import { addUniversity, allUniversities, editUniversity, findUniversity } from '../services/universities/universities'
+import { withAnnouncements } from './announcing'
 import { withDatabase } from './with-database'
 
 type Options = Partial<Record<'name' | 'country' | 'domains' | 'timeZone' | 'contact', string>> & { partner?: boolean }
@@ -48,7 +49,7 @@ export function registerUniversity(program: Command): void {
     'option',
   ).action((idOrName: string, options: Options) => {
     const changes = parseOrRefuse(UniversityFields.partial(), givenFields(options))
-    return withDatabase(async () => print(await editUniversity((await findUniversity(idOrName)).id, changes)))
+    return withAnnouncements(async () => print(await editUniversity((await findUniversity(idOrName)).id, changes)))
   })
 
   university

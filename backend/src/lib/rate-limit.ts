@@ -1,6 +1,8 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible'
+import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible'
+import { redis, redisKey } from './cluster/redis'
+import { digest } from './secrets'
 import { settings } from './settings'
 
 export interface RateLimit {
@@ -9,15 +11,32 @@ export interface RateLimit {
   forget(key: string): Promise<void>
 }
 
-export function rateLimit(options: { name: string; uses: number; seconds: number; message: string }): RateLimit {
-  let counter: RateLimiterMemory | undefined
+interface Allowance {
+  name: string
+  uses: number
+  seconds: number
+}
+
+interface Counter {
+  consume(key: string): Promise<unknown>
+  delete(key: string): Promise<unknown>
+}
+
+/** Counts in Redis for all servers, and in this process when there is none or it is away. */
+function createCounter({ name, uses, seconds }: Allowance): Counter {
+  const limit = { points: uses * settings.RATE_LIMIT_SCALE, duration: seconds }
+  const local = new RateLimiterMemory({ ...limit, keyPrefix: name })
+  if (!redis) return local
+  const keyPrefix = redisKey(`limits:${name}`)
+  const shared = new RateLimiterRedis({ ...limit, keyPrefix, storeClient: redis, insuranceLimiter: local })
+  // A key may be an e-mail or network address, which Redis need not hold in the clear.
+  return { consume: (key) => shared.consume(digest(key)), delete: (key) => shared.delete(digest(key)) }
+}
+
+export function rateLimit(options: Allowance & { message: string }): RateLimit {
+  let counter: Counter | undefined
   // Made on first use, when the settings have been read.
-  const counts = () =>
-    (counter ??= new RateLimiterMemory({
-      keyPrefix: options.name,
-      points: options.uses * settings.RATE_LIMIT_SCALE,
-      duration: options.seconds,
-    }))
+  const counts = () => (counter ??= createCounter(options))
 
   function refuse(rejection: unknown): never {
     if (!(rejection instanceof RateLimiterRes)) throw rejection

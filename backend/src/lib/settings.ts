@@ -24,6 +24,7 @@ export const Settings = z.object({
   DATABASE_URL: z
     .url({ protocol: /^(mysql|mariadb)$/, error: 'Write it as mysql://user:password@host:3306/database.' })
     .optional(),
+  REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'Write it as redis://:password@host:6379.' }).optional(),
   TRUST_PROXY: z
     .string()
     .refine((list) => list.split(/ *, */).every(isProxy), 'List addresses or subnets with commas, or loopback.')
@@ -41,5 +42,7 @@ export function loadSettings(environment: Record<string, string | undefined>): v
   const { data, error } = Settings.safeParse(Object.fromEntries(given))
   if (error)
     throw new Refusal('invalid', error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'))
+  if (data.REDIS_URL && !data.DATABASE_URL)
+    throw new Refusal('invalid', 'REDIS_URL: Servers cannot share SQLite. Set DATABASE_URL too, or unset REDIS_URL.')
   settings = data
 }

@@ -89,6 +89,9 @@ export function createConversations({ account, api, realtime, storage, newId, re
     timelines.refreshAll()
   }
 
+  /** A learner's list shows which timelines are behind. A coordinator has none. */
+  const catchUp = () => (list ? list.refresh() : timelines.refreshAll())
+
   const sendListeners = new Set<(to: ConversationRef) => void>()
   const ready = Promise.all([outbox.reload(), drafts.restore(), list?.restore()]).then(ignore)
 
@@ -104,7 +107,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
       realtime.on('conversation:typing', ({ conversationId, ...typist }) => {
         if (typist.userId !== account.id) typing.show(conversationId, typist)
       }),
-      realtime.on('data:changed', ({ topics }) => topics.includes('conversations') && list?.refresh()),
+      realtime.on('data:changed', ({ topics }) => topics.includes('conversations') && catchUp()),
       realtime.onConnectionChange((connected) => connected && resume()),
     ]
     if (realtime.connected) resume()
