@@ -12,7 +12,7 @@ test('approval, a match and its end all arrive live', async ({ server, openApp }
 
   await coordinator.api.decideOnLearners({ learnerIds: [ana.id], decision: 'approve' })
   await expect(page.getByText('In queue')).toBeVisible()
-  await expect(page.getByRole('tab')).toHaveCount(4)
+  await expect(page.getByRole('tab')).toHaveCount(5)
 
   const tandem = await server.tandem(ana, await server.learner(university, frenchSpeaker))
   // That was written straight to the database, so no event announces it: the reconnect has to catch up.

@@ -22,7 +22,7 @@ test('the app asks no other host for anything', async ({ server, openApp }) => {
   page.on('console', (message) => message.text().includes('Content Security Policy') && blocked.push(message.text()))
   await page.reload()
   await expect(partnerCard(page)).toBeVisible()
-  for (const name of ['Chat', 'Me']) await page.getByRole('tab', { name, exact: true }).click()
+  for (const name of ['Chat', 'Learn', 'Me']) await page.getByRole('tab', { name, exact: true }).click()
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible()
 
   expect([...hosts]).toEqual([new URL(server.url).host])

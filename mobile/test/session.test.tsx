@@ -11,9 +11,9 @@ jest.mock('@/providers/useStartUp', () => ({ useStartUp: () => true }))
 
 const tabNames = async () => (await screen.findAllByRole('tab')).map(({ props }) => props.accessibilityLabel)
 
-test('an active learner has four tabs, and signs out to Welcome', async () => {
+test('an active learner has five tabs, and signs out to Welcome', async () => {
   renderApp('/', { replies: { listUniversities: pageOf(university) } })
-  expect(await tabNames()).toEqual(['Home', 'Chat', 'Support', 'Me'])
+  expect(await tabNames()).toEqual(['Home', 'Chat', 'Learn', 'Support', 'Me'])
   await press('Me', 'tab')
   await press('Sign out')
   expect(await screen.findByText('Choose your university')).toBeTruthy()

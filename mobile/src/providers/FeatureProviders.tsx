@@ -1,8 +1,9 @@
 import type { ComponentType, PropsWithChildren } from 'react'
 import { ConversationsProvider } from '@/features/conversation/ConversationsProvider'
+import { NotebookProvider } from '@/features/notebook/NotebookProvider'
 
 /** What features keep running for a whole session, for both roles. Outermost first. */
-const providers: ComponentType<PropsWithChildren>[] = [ConversationsProvider]
+const providers: ComponentType<PropsWithChildren>[] = [ConversationsProvider, NotebookProvider]
 
 export function FeatureProviders({ children }: PropsWithChildren) {
   return providers.reduceRight((inner, Provider) => <Provider>{inner}</Provider>, children)

@@ -14,6 +14,8 @@ import { useConversationsState } from '@/features/conversation/hooks/useConversa
 import { isStored, type ShownMessage } from '@/features/conversation/rows'
 import { ReportButton } from '@/features/reports/components/ReportButton'
 import { useReportActions } from '@/features/reports/hooks'
+import { SaveFromMessage } from '@/features/vocabulary/components/SaveFromMessage'
+import { WordCatcher } from '@/features/vocabulary/components/WordCatcher'
 import { useWide } from '@/hooks/useLook'
 import { CorrectionForm } from './components/CorrectionForm'
 import { EndedNotice } from './components/EndedNotice'
@@ -41,10 +43,12 @@ export function ChatScreen() {
 
   const { partner } = tandem
   const hasEnded = tandem.status === 'ended' || isReadOnly
-  const actionsFor = (message: ShownMessage): MessageAction[] =>
-    !hasEnded && isStored(message) && message.senderId === partner.id && !message.correction
-      ? [{ label: t('corrections.action'), icon: 'pen', Form: CorrectionForm }]
-      : []
+  const actionsFor = (message: ShownMessage): MessageAction[] => [
+    ...(!hasEnded && isStored(message) && message.senderId === partner.id && !message.correction
+      ? [{ label: t('corrections.action'), icon: 'pen', Form: CorrectionForm } as const]
+      : []),
+    { label: t('vocabulary.fromChat.action'), icon: 'spell-check', Form: SaveFromMessage },
+  ]
 
   return (
     <Screen
@@ -61,25 +65,27 @@ export function ChatScreen() {
         )
       }
     >
-      <MessageList
-        conversationId={tandemId}
-        otherName={partner.displayName}
-        actionsFor={(message) => [...actionsFor(message), ...reportActionsFor(message)]}
-        header={
-          !hasEnded && (
-            <View className="px-4 pt-4">
-              <Banner icon="lightbulb" message={t('chat.tip')} />
-            </View>
-          )
-        }
-        empty={
-          hasEnded ? (
-            <EmptyState icon="comments" tone="neutral" title={t('chat.ended.empty')} />
-          ) : (
-            <Starters tandem={tandem} onChoose={(text) => composer.current?.insert(text)} />
-          )
-        }
-      />
+      <WordCatcher language={tandem.learning}>
+        <MessageList
+          conversationId={tandemId}
+          otherName={partner.displayName}
+          actionsFor={(message) => [...actionsFor(message), ...reportActionsFor(message)]}
+          header={
+            !hasEnded && (
+              <View className="px-4 pt-4">
+                <Banner icon="lightbulb" message={t('chat.tip')} />
+              </View>
+            )
+          }
+          empty={
+            hasEnded ? (
+              <EmptyState icon="comments" tone="neutral" title={t('chat.ended.empty')} />
+            ) : (
+              <Starters tandem={tandem} onChoose={(text) => composer.current?.insert(text)} />
+            )
+          }
+        />
+      </WordCatcher>
     </Screen>
   )
 }

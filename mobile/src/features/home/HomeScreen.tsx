@@ -5,6 +5,7 @@ import { useLevelQuestions } from '@/features/onboarding/levelQuestions'
 import { useAccount } from '@/hooks/useSession'
 import { ActiveTandems } from './components/ActiveTandems'
 import { AwaitingMatch } from './components/AwaitingMatch'
+import { QuickLinks } from './components/QuickLinks'
 import { StoppedNotice } from './components/StoppedNotice'
 
 export function HomeScreen() {
@@ -19,6 +20,7 @@ export function HomeScreen() {
       {stopped && <StoppedNotice status={status} />}
       {matched && <ActiveTandems />}
       {!stopped && profile && <AwaitingMatch profile={profile} />}
+      {status === 'active' && <QuickLinks />}
     </Screen>
   )
 }

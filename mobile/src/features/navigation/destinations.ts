@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon'
 export const learnerTabs = [
   { name: 'home', href: '/', icon: 'house', access: 'anyLearner' },
   { name: 'chat', href: '/chat', icon: 'comments', access: 'activeLearner' },
+  { name: 'learn', href: '/learn', icon: 'book-open', access: 'activeLearner' },
   { name: 'support', href: '/support', icon: 'life-ring', access: 'anyLearner' },
   { name: 'me', href: '/me', icon: 'user', access: 'anyLearner' },
 ] as const satisfies { name: string; href: string; icon: IconName; access: Access }[]

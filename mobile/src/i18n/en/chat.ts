@@ -4,7 +4,7 @@ export const chat = {
   localTime: "It's {{time}} there",
   openProfile: '{{name}}, {{subtitle}}. Open profile',
   unread: '{{count}} unread',
-  tip: 'Give each language half of the time. To help with a sentence, open ⋮ beside it and choose Correct.',
+  tip: 'Give each language half of the time. Long-press a word to keep it. To help with a sentence, open ⋮ beside it and choose Correct.',
   none: {
     title: "We're looking for your partner",
     message: 'Your chat will appear here as soon as you are matched.',

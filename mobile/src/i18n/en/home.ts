@@ -49,4 +49,12 @@ export const home = {
     next: 'If you think this is a mistake, write to your coordinator here or at {{email}}.',
     write: 'Write to your coordinator',
   },
+  links: {
+    title: 'Quick links',
+    vocabulary: { title: 'Vocabulary', hint: 'The words that you have collected' },
+  },
+  learn: {
+    title: 'Between conversations',
+    message: 'Pick a topic before you meet, keep the new words, and note what to try next time.',
+  },
 } as const

@@ -11,6 +11,7 @@ import { matching } from './matching'
 import { me } from './me'
 import { names } from './names'
 import { navigation } from './navigation'
+import { notebook } from './notebook'
 import { notifications } from './notifications'
 import { onboarding } from './onboarding'
 import { partner } from './partner'
@@ -18,6 +19,7 @@ import { reportDesk } from './report-desk'
 import { reports } from './reports'
 import { settings } from './settings'
 import { support } from './support'
+import { vocabulary } from './vocabulary'
 
 export const en = {
   auth,
@@ -33,6 +35,7 @@ export const en = {
   me,
   names,
   navigation,
+  notebook,
   notifications,
   onboarding,
   partner,
@@ -40,4 +43,5 @@ export const en = {
   reports,
   settings,
   support,
+  vocabulary,
 }

@@ -3,6 +3,7 @@ export const navigation = {
   main: 'Main',
   home: 'Home',
   chat: 'Chat',
+  learn: 'Learn',
   support: 'Support',
   me: 'Me',
   dashboard: 'Dashboard',

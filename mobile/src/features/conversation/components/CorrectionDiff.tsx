@@ -1,17 +1,26 @@
 import { diffCorrection, type DiffPart } from '@tandem/domain/conversations/diff'
-import { useMemo } from 'react'
+import { excerptOfCorrection } from '@tandem/domain/notebook/words'
+import { use, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Text, UserText } from '@/components/Text'
+import { NoteTouchContext, onTouchBegin, withOffsets, type HoldableWords } from '../holding'
+import { useHoldableWords } from '../hooks/useHoldableWords'
 
 const looks = {
   removed: { icon: 'xmark', tone: 'danger', kept: 'muted', variant: 'body', className: 'bg-danger-soft line-through' },
   added: { icon: 'check', tone: 'primary', kept: 'ink', variant: 'strong', className: 'bg-primary-soft underline' },
 } as const
 
+interface LineProps extends HoldableWords {
+  parts: DiffPart[]
+  change: keyof typeof looks
+  text: string
+}
+
 /** The spaces around a word stay unmarked, unless a space is all that changed. */
-function Mark({ text, change }: { text: string; change: keyof typeof looks }) {
+function Mark({ text, change, offset, draw }: Pick<LineProps, 'text' | 'change' | 'draw'> & { offset: number }) {
   const { tone, variant, className } = looks[change]
   const marked = text.trim() || text
   const start = text.indexOf(marked)
@@ -19,16 +28,17 @@ function Mark({ text, change }: { text: string; change: keyof typeof looks }) {
     <>
       {text.slice(0, start)}
       <Text variant={variant} tone={tone} className={className}>
-        {marked}
+        {draw(marked, offset + start)}
       </Text>
       {text.slice(start + marked.length)}
     </>
   )
 }
 
-function Line({ parts, change, text }: { parts: DiffPart[]; change: keyof typeof looks; text: string }) {
+function Line({ parts, change, text, textProps, draw }: LineProps) {
   const { t } = useTranslation()
   const { icon, tone, kept } = looks[change]
+  const shown = withOffsets(parts.filter((part) => part.change === change || part.change === 'kept'))
   const changed = parts.filter((part) => part.change === change).map((part) => part.text.trim())
   const spoken: string[] = [t(`corrections.${change}.line`, { text })]
   if (changed.length > 0) spoken.push(t(`corrections.${change}.parts`, { parts: changed.join(', ') }))
@@ -38,12 +48,12 @@ function Line({ parts, change, text }: { parts: DiffPart[]; change: keyof typeof
       <View className="w-4 items-center pt-[5px]">
         <Icon name={icon} size={13} tone={tone} />
       </View>
-      <UserText text={text} tone={kept} className="shrink grow">
-        {parts.map((part, index) =>
+      <UserText text={text} tone={kept} className="shrink grow" {...textProps}>
+        {shown.map((part, index) =>
           part.change === change ? (
-            <Mark key={index} text={part.text} change={change} />
+            <Mark key={index} {...part} change={change} draw={draw} />
           ) : (
-            part.change === 'kept' && part.text
+            draw(part.text, part.offset)
           ),
         )}
       </UserText>
@@ -54,10 +64,14 @@ function Line({ parts, change, text }: { parts: DiffPart[]; change: keyof typeof
 /** Both versions in full, so that each still reads as a sentence: removals struck through, additions bold and underlined. */
 export function CorrectionDiff({ original, corrected }: { original: string; corrected: string }) {
   const parts = useMemo(() => diffCorrection(original, corrected), [original, corrected])
+  const note = use(NoteTouchContext)
+  const correctedWords = useHoldableWords(corrected.normalize('NFC'))
+  // A long press on the mistake offers what replaced it.
+  const mistake = note && onTouchBegin(() => note(() => excerptOfCorrection(original, corrected)))
   return (
     <View className="gap-1">
-      <Line parts={parts} change="removed" text={original} />
-      <Line parts={parts} change="added" text={corrected} />
+      <Line parts={parts} change="removed" text={original} textProps={mistake ?? {}} draw={(part) => part} />
+      <Line parts={parts} change="added" text={corrected} {...correctedWords} />
     </View>
   )
 }

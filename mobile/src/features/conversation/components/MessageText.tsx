@@ -1,18 +1,21 @@
 import { splitLinks } from '@tandem/domain/conversations/links'
 import { UserText, type InkTone } from '@/components/Text'
 import { WebLink } from '@/components/WebLink'
+import { withOffsets } from '../holding'
+import { useHoldableWords } from '../hooks/useHoldableWords'
 
 /** The words of a message, as they were typed, with http(s) addresses as links. */
 export function MessageText({ text, tone }: { text: string; tone?: InkTone }) {
+  const { textProps, draw } = useHoldableWords(text)
   return (
-    <UserText text={text} tone={tone} className="max-w-full">
-      {splitLinks(text).map(({ text: part, href }, index) =>
+    <UserText text={text} tone={tone} className="max-w-full" {...textProps}>
+      {withOffsets(splitLinks(text)).map(({ text: part, href, offset }, index) =>
         href ? (
           <WebLink key={index} href={href} tone={tone}>
             {part}
           </WebLink>
         ) : (
-          part
+          draw(part, offset)
         ),
       )}
     </UserText>

@@ -1,0 +1,1 @@
+export { WordListScreen as default } from '@/features/vocabulary/WordListScreen'

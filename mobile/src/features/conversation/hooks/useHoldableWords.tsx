@@ -1,0 +1,24 @@
+import { findWords, textOf } from '@tandem/domain/notebook/words'
+import { use } from 'react'
+import { Text as Span } from 'react-native'
+import { NoteTouchContext, onTouchBegin, type HoldableWords } from '../holding'
+
+/** A phone cannot say which letter is at a point, so each word, with what follows it, is a span that knows its place. */
+export function useHoldableWords(text: string): HoldableWords {
+  const note = use(NoteTouchContext)
+
+  function draw(part: string, offset: number) {
+    const words = note ? findWords(part) : []
+    if (!note || words.length === 0) return part
+    return words.map((word, index) => {
+      const place = { start: offset + word.start, end: offset + word.end }
+      return (
+        <Span key={place.start} {...onTouchBegin(() => note(() => ({ text, place })))}>
+          {textOf(part, { start: index === 0 ? 0 : word.start, end: words[index + 1]?.start ?? part.length })}
+        </Span>
+      )
+    })
+  }
+
+  return { textProps: {}, draw }
+}

@@ -1,0 +1,6 @@
+// prettier-ignore
+export const studyLinks = [
+  { name: 'vocabulary', icon: 'spell-check', tone: 'primary' },
+] as const
+
+export const quickLinks = studyLinks

@@ -1,0 +1,18 @@
+import type { Href } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/EmptyState'
+import { QueryState } from '@/components/QueryState'
+import { Screen } from '@/components/Screen'
+import { useAsQuery } from '../hooks'
+
+/** The screen of a list or an entry that is still loading, or has been deleted. */
+export function MissingItem({ title, back }: { title: string; back: Href }) {
+  const { t } = useTranslation()
+  return (
+    <Screen title={title} back={back}>
+      <QueryState query={useAsQuery([])}>
+        {() => <EmptyState icon="trash" tone="neutral" title={t('common.notFound')} message={t('notebook.missing')} />}
+      </QueryState>
+    </Screen>
+  )
+}

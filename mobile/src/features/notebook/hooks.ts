@@ -1,0 +1,73 @@
+import type { Notebook, NotebookState } from '@tandem/client/notebook/notebook'
+import type { Change } from '@tandem/domain/notebook/changes'
+import { createContext, use } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
+import { useOnline } from '@/hooks/useOnline'
+import { confirm } from '@/stores/confirm'
+import { showError } from '@/stores/toast'
+
+export const NotebookContext = createContext<Notebook | null>(null)
+
+/** The session's vocabulary and journal: `create`, `edit` and `remove`. */
+export function useNotebook(): Notebook {
+  const notebook = use(NotebookContext)
+  if (!notebook) throw new Error('This hook works only on signed-in screens.')
+  return notebook
+}
+
+export function useNotebookState<Part>(select: (state: NotebookState) => Part): Part {
+  return useStore(useNotebook().store, useShallow(select))
+}
+
+/** Some of the notebook's items, in the shape that `PagedList` and `QueryState` take. */
+export function useAsQuery<Item>(items: Item[]) {
+  const { sync } = useNotebook()
+  const { isKnown, error } = useNotebookState(({ isKnown, error }) => ({ isKnown, error }))
+  const canShow = isKnown || items.length > 0
+  return {
+    items,
+    data: canShow ? items : undefined,
+    error: canShow ? null : error,
+    refetch: sync,
+    fetchNextPage: sync,
+    hasNextPage: false,
+    isFetching: false,
+    isFetchingNextPage: false,
+  }
+}
+
+/** Whether the item's last change is held up on this device. The moment that a sync takes does not count. */
+export function useIsHeldUp(id: string): boolean {
+  const online = useOnline()
+  return useNotebookState(({ unsynced, error }) => unsynced.has(id) && (!online || error !== null))
+}
+
+type Section = 'vocabulary' | 'journal'
+
+function belongsIn(section: Section, change: Change): boolean {
+  if (change.action === 'delete') return true
+  const { kind } = change.action === 'create' ? change.item : change
+  return (kind === 'journal') === (section === 'journal')
+}
+
+export const useRefusedIn = (section: Section) =>
+  useNotebookState(({ refused }) => refused.filter(({ change }) => belongsIn(section, change)))
+
+/** Asks, then deletes. Gives whether it did. */
+export function useRemoval(): (id: string, title: string) => Promise<boolean> {
+  const { t } = useTranslation()
+  const notebook = useNotebook()
+  return async (id, title) => {
+    const question = { title, message: t('notebook.deleteHint'), confirmLabel: t('common.delete'), destructive: true }
+    if (!(await confirm(question))) return false
+    try {
+      await notebook.remove(id)
+      return true
+    } catch (error) {
+      showError(error)
+      return false
+    }
+  }
+}

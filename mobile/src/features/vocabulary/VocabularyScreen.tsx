@@ -1,0 +1,59 @@
+import { useRouter } from 'expo-router'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { EmptyState } from '@/components/EmptyState'
+import { ListRow } from '@/components/ListRow'
+import { PagedList } from '@/components/PagedList'
+import { Screen } from '@/components/Screen'
+import { HeldUpTag } from '@/features/notebook/components/HeldUpTag'
+import { RefusedChanges } from '@/features/notebook/components/RefusedChanges'
+import { useAsQuery, useRefusedIn } from '@/features/notebook/hooks'
+import { ListSheet } from './components/ListSheet'
+import { describeList } from './describe'
+import { useListsByUse } from './hooks'
+
+export function VocabularyScreen() {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const query = useAsQuery(useListsByUse())
+  const refused = useRefusedIn('vocabulary')
+  const [adding, setAdding] = useState(false)
+
+  return (
+    <Screen
+      title={t('vocabulary.title')}
+      back="/learn"
+      scroll={false}
+      footer={<Button icon="plus" label={t('vocabulary.list.new')} onPress={() => setAdding(true)} />}
+    >
+      <PagedList
+        query={query}
+        header={refused.length > 0 ? <RefusedChanges refused={refused} /> : undefined}
+        empty={
+          <EmptyState
+            icon="spell-check"
+            tone="primary"
+            title={t('vocabulary.none.title')}
+            message={t('vocabulary.none.message')}
+          />
+        }
+        renderItem={(list) => (
+          <Card flush>
+            <ListRow
+              icon="spell-check"
+              tone="primary"
+              title={list.name}
+              subtitle={describeList(list)}
+              onPress={() => router.push(`/vocabulary/${list.id}`)}
+            >
+              <HeldUpTag id={list.id} />
+            </ListRow>
+          </Card>
+        )}
+      />
+      {adding && <ListSheet onClose={() => setAdding(false)} />}
+    </Screen>
+  )
+}

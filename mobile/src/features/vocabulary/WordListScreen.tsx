@@ -1,0 +1,32 @@
+import type { VocabEntry } from '@tandem/domain/notebook/items'
+import { useLocalSearchParams } from 'expo-router'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { MissingItem } from '@/features/notebook/components/MissingItem'
+import { ListSheet } from './components/ListSheet'
+import { WordList } from './components/WordList'
+import { WordSheet } from './components/WordSheet'
+import { useListsByUse, type ListSummary } from './hooks'
+
+/** The sheets stand apart from the list, so that what is being typed outlasts a deletion on another device. */
+export function WordListScreen() {
+  const { listId } = useLocalSearchParams<{ listId: string }>()
+  const { t } = useTranslation()
+  const list = useListsByUse().find(({ id }) => id === listId)
+  const [edited, setEdited] = useState<ListSummary | VocabEntry>()
+  const [adding, setAdding] = useState(false)
+  const close = () => setEdited(undefined)
+
+  return (
+    <>
+      {list ? (
+        <WordList list={list} onEdit={setEdited} onAdd={() => setAdding(true)} />
+      ) : (
+        <MissingItem title={t('vocabulary.title')} back="/vocabulary" />
+      )}
+      {adding && <WordSheet listId={listId} onClose={() => setAdding(false)} />}
+      {edited?.kind === 'word' && <WordSheet listId={listId} word={edited} onClose={close} />}
+      {edited?.kind === 'list' && <ListSheet list={edited} onClose={close} />}
+    </>
+  )
+}

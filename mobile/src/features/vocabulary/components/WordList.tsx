@@ -1,0 +1,61 @@
+import type { VocabEntry } from '@tandem/domain/notebook/items'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button, IconButton } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { PagedList } from '@/components/PagedList'
+import { Screen } from '@/components/Screen'
+import { SearchField } from '@/components/TextField'
+import { RefusedChanges } from '@/features/notebook/components/RefusedChanges'
+import { useAsQuery, useRefusedIn } from '@/features/notebook/hooks'
+import { describeList } from '../describe'
+import { useWordsIn, type ListSummary } from '../hooks'
+import { WordCard } from './WordCard'
+
+const SEARCHABLE_FROM = 8
+
+interface WordListProps {
+  list: ListSummary
+  onEdit: (item: ListSummary | VocabEntry) => void
+  onAdd: () => void
+}
+
+export function WordList({ list, onEdit, onAdd }: WordListProps) {
+  const { t } = useTranslation()
+  const [search, setSearch] = useState('')
+  const words = useAsQuery(useWordsIn(list.id, search))
+  const refused = useRefusedIn('vocabulary')
+  const isSearchable = list.total >= SEARCHABLE_FROM || search !== ''
+  const absence = search ? 'noMatch' : 'empty'
+  const header = (
+    <View className="gap-3">
+      {refused.length > 0 && <RefusedChanges refused={refused} />}
+      {isSearchable && <SearchField label={t('vocabulary.list.search')} value={search} onChangeText={setSearch} />}
+    </View>
+  )
+
+  return (
+    <Screen
+      title={list.name}
+      subtitle={describeList(list)}
+      back="/vocabulary"
+      scroll={false}
+      actions={<IconButton icon="pen" label={t('vocabulary.list.edit')} onPress={() => onEdit(list)} />}
+      footer={<Button icon="plus" label={t('vocabulary.word.add')} onPress={onAdd} />}
+    >
+      <PagedList
+        query={words}
+        header={isSearchable || refused.length > 0 ? header : undefined}
+        empty={
+          <EmptyState
+            icon={search ? 'magnifying-glass' : 'spell-check'}
+            title={t(`vocabulary.list.${absence}.title`)}
+            message={t(`vocabulary.list.${absence}.message`)}
+          />
+        }
+        renderItem={(word) => <WordCard word={word} onOpen={onEdit} />}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,75 @@
+import { fold } from '@tandem/domain/common/text'
+import type { ListFields, WordFields } from '@tandem/domain/notebook/items'
+import { useMemo } from 'react'
+import { useController, useWatch, type Control } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { LanguagePicker } from '@/components/LanguagePicker'
+import { FormTextField } from '@/components/TextField'
+import { useNotebookState } from '@/features/notebook/hooks'
+
+interface InputsProps<Fields extends ListFields | WordFields> {
+  control: Control<Fields, unknown, Fields>
+  focus?: keyof Fields
+  onSubmit: () => unknown
+}
+
+/** `wordId` is that of the word being edited, which is no repeat of itself. */
+export function WordInputs(props: InputsProps<WordFields> & { listId?: string; wordId?: string }) {
+  const { control, focus, onSubmit, listId, wordId } = props
+  const { t } = useTranslation()
+  const others = useNotebookState(({ words }) => words.filter((word) => word.listId === listId && word.id !== wordId))
+  const terms = useMemo(() => new Set(others.map(({ term }) => fold(term))), [others])
+  const isRepeat = terms.has(fold(useWatch({ control, name: 'term' })))
+  const oneLine = { control, autoCapitalize: 'none', returnKeyType: 'done', onSubmitEditing: onSubmit } as const
+
+  return (
+    <>
+      <FormTextField
+        {...oneLine}
+        name="term"
+        label={t('vocabulary.word.term')}
+        hint={isRepeat ? t('vocabulary.word.repeat') : undefined}
+        autoCorrect={false}
+        autoFocus={focus === 'term'}
+      />
+      <FormTextField
+        {...oneLine}
+        name="translation"
+        label={t('vocabulary.word.translation')}
+        placeholder={t('vocabulary.word.later')}
+        autoFocus={focus === 'translation'}
+      />
+      <FormTextField
+        control={control}
+        name="example"
+        label={t('vocabulary.word.example')}
+        multiline
+        autoCorrect={false}
+        style={{ minHeight: 72 }}
+      />
+    </>
+  )
+}
+
+export function ListInputs({ control, focus, onSubmit }: InputsProps<ListFields>) {
+  const { t } = useTranslation()
+  const { field, fieldState } = useController({ control, name: 'language' })
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('vocabulary.list.name')}
+        autoFocus={focus === 'name'}
+        returnKeyType="done"
+        onSubmitEditing={onSubmit}
+      />
+      <LanguagePicker
+        label={t('vocabulary.list.language')}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+    </>
+  )
+}

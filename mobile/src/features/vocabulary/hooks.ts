@@ -1,0 +1,37 @@
+import { fold } from '@tandem/domain/common/text'
+import type { VocabEntry, VocabList } from '@tandem/domain/notebook/items'
+import { useMemo } from 'react'
+import { useNotebookState } from '@/features/notebook/hooks'
+
+export interface ListSummary extends VocabList {
+  total: number
+  mastered: number
+  /** When it was made, or last given a word. */
+  usedAt: string
+}
+
+/** The list that was used last comes first. */
+export function useListsByUse(): ListSummary[] {
+  const { lists, words } = useNotebookState(({ lists, words }) => ({ lists, words }))
+  return useMemo(() => {
+    const summaries = new Map(
+      lists.map((list) => [list.id, { ...list, total: 0, mastered: 0, usedAt: list.createdAt }]),
+    )
+    for (const { listId, mastered, createdAt } of words) {
+      const summary = summaries.get(listId)!
+      summary.total += 1
+      summary.mastered += Number(mastered)
+      if (createdAt > summary.usedAt) summary.usedAt = createdAt
+    }
+    return [...summaries.values()].sort((a, b) => Date.parse(b.usedAt) - Date.parse(a.usedAt))
+  }, [lists, words])
+}
+
+/** A list's words that hold the search in their term or translation, whatever its case and accents. */
+export function useWordsIn(listId: string, search: string): VocabEntry[] {
+  const words = useNotebookState((state) => state.words.filter((word) => word.listId === listId))
+  return useMemo(() => {
+    const wanted = fold(search)
+    return wanted ? words.filter(({ term, translation }) => fold(`${term} ${translation}`).includes(wanted)) : words
+  }, [words, search])
+}
