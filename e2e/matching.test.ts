@@ -176,3 +176,18 @@ test('matching: a waiting learner reads why, and what would help', async ({ serv
   await ana.api.editProfile({ mode: 'both' })
   await expect(phone.getByText(/^One student could suit you/)).toBeVisible()
 })
+
+test('matching: confirming all goes on past what one request takes', async ({ server, openApp }) => {
+  const university = await server.university()
+  for (let pair = 0; pair < 45; pair++) {
+    await server.learner(university)
+    await server.learner(university, { nativeLanguages: ['fr'], targetLanguages: ['en'] })
+  }
+  const page = await openApp(await server.coordinator(university), '/coordinator/matching')
+
+  await page.getByRole('button', { name: 'Run matching' }).click()
+  await page.getByRole('button', { name: 'Confirm all 45 that have no warning' }).click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Confirm', exact: true }).click()
+
+  await expect(page.getByText(/45 tandems/)).toBeVisible()
+})

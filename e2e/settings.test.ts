@@ -19,7 +19,7 @@ test('a learner mutes messages, changes the password, ends the tandem and delete
 
   await press('Change password')
   await page.getByLabel('Current password').fill('not my password')
-  await page.getByLabel('New password').fill('another long password')
+  await page.getByLabel('New password', { exact: true }).fill('another long password')
   await press('Save the new password')
   await expect(page.getByText('This is not your current password.')).toBeVisible()
   await page.getByLabel('Current password').fill(PASSWORD)
@@ -47,7 +47,7 @@ test('a coordinator changes the password that the command gave them', async ({ s
 
   await page.getByRole('button', { name: 'Change password' }).click()
   await page.getByLabel('Current password').fill(PASSWORD)
-  await page.getByLabel('New password').fill('another long password')
+  await page.getByLabel('New password', { exact: true }).fill('another long password')
   await page.keyboard.press('Enter')
 
   await expect(page.getByText('Your password is changed.')).toBeVisible()

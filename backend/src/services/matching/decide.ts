@@ -1,6 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { BULK_LIMIT } from '@tandem/domain/common/values'
-import type { ClearProposals } from '@tandem/domain/matching/contract'
+import { type ClearProposals, DECISION_BATCH } from '@tandem/domain/matching/contract'
 import type { Decided } from '@tandem/domain/matching/contract-shapes'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
@@ -13,9 +12,6 @@ import { startTandems } from '../tandems/start'
 import { inBatches } from './batches'
 import { checkPairs, learnerIdsOf, obstacleMessages, proposalColumns, type Refused, tandemColumns } from './check'
 import { closeProposals, hasExpired, lapseProposals, openAt, openProposalsOf, reviewProposals } from './proposals'
-
-/** Starting a tandem costs several writes, so these transactions are smaller than a run's. */
-const DECISION_BATCH = 25
 
 type Decision = (open: ProposalRow[]) => Promise<{ done: number; refused: Refused<ProposalRow>[] }>
 
@@ -97,7 +93,7 @@ export async function confirmClearProposals({ universityId }: Actor, { language,
     hasWarning: false,
     ...(proposedBy && { proposedAt: { [Op.lte]: Date.parse(proposedBy) } }),
   }
-  const proposals = await ProposalRow.findAll({ where, limit: BULK_LIMIT })
+  const proposals = await ProposalRow.findAll({ where, limit: DECISION_BATCH })
   const decided = await decide(proposals, confirmation({ despiteWarnings: false }))
   return { ...decided, remaining: await ProposalRow.count({ where }) }
 }

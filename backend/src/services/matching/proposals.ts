@@ -3,6 +3,7 @@ import { DAY_MS } from '@tandem/domain/common/values'
 import type { Obstacle } from '@tandem/domain/matching/contract-shapes'
 import { type Attributes, Op } from 'sequelize'
 import { groupBy } from '../../lib/collections'
+import { insertRows } from '../../lib/database/by-key'
 import { execute, select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
@@ -61,12 +62,11 @@ export function propose(pairs: Pair[]): Promise<void> {
       closedBecause: null,
       proposedAt: Date.now(),
     }))
-    await execute(`INSERT INTO proposals (${Object.keys(proposals[0]!).join(', ')}) VALUES :rows`, {
-      rows: proposals.map(Object.values),
-    })
-    await execute('INSERT INTO proposedSeats (userId, language, proposalId) VALUES :rows', {
-      rows: proposals.flatMap((one) => seatsOfPair(one).map(({ userId, language }) => [userId, language, one.id])),
-    })
+    await insertRows('proposals', proposals)
+    await insertRows(
+      'proposedSeats',
+      proposals.flatMap((one) => seatsOfPair(one).map((seat) => ({ ...seat, proposalId: one.id }))),
+    )
     await recordChange(proposals)
   })
 }

@@ -10,12 +10,16 @@ import { api } from '@/services/server'
 import { confirm } from '@/stores/confirm'
 import { showError, showToast } from '@/stores/toast'
 
-/** The server takes a few hundred at a time. */
-async function confirmEveryClear(which: ClearProposals): Promise<Decided> {
-  const { remaining, ...first } = await api.confirmClearProposals(which)
-  if (remaining === 0) return first
-  const rest = await confirmEveryClear(which)
-  return { done: first.done + rest.done, refused: [...first.refused, ...rest.refused] }
+/** The server takes a few at a time. */
+async function confirmEveryClear(which: ClearProposals, onProgress: (done: number) => void): Promise<Decided> {
+  const decided: Decided = { done: 0, refused: [] }
+  for (;;) {
+    onProgress(decided.done)
+    const { done, refused, remaining } = await api.confirmClearProposals(which)
+    decided.done += done
+    decided.refused.push(...refused)
+    if (remaining === 0) return decided
+  }
 }
 
 const idsOf = (proposals: Proposal[]) => ({ proposalIds: proposals.map(({ id }) => id) })
@@ -25,6 +29,7 @@ export function useDecisions(onDecided: () => void) {
   const { t } = useTranslation()
   const client = useQueryClient()
   const [refused, setRefused] = useState<Decided['refused']>([])
+  const [confirmedSoFar, setConfirmedSoFar] = useState(0)
   const report = (outcome: 'confirmed' | 'rejected') => (decided: Decided) => {
     setRefused(decided.refused)
     if (decided.done > 0) showToast(t(`matching.proposals.${outcome}`, { count: decided.done }))
@@ -33,7 +38,7 @@ export function useDecisions(onDecided: () => void) {
   const confirming = useWrite('confirmProposals', { onSuccess: report('confirmed') })
   const rejecting = useWrite('rejectProposals', { onSuccess: report('rejected') })
   const confirmingClear = useMutation({
-    mutationFn: confirmEveryClear,
+    mutationFn: (which: ClearProposals) => confirmEveryClear(which, setConfirmedSoFar),
     onSuccess: report('confirmed'),
     onError: showError,
     onSettled: () => reloadTopics(client, routes.confirmClearProposals.topics),
@@ -53,6 +58,7 @@ export function useDecisions(onDecided: () => void) {
     dismissRefused: () => setRefused([]),
     isConfirming: confirming.isPending,
     isRejecting: rejecting.isPending,
+    confirmedSoFar,
     isConfirmingClear: confirmingClear.isPending,
     confirmOne: (proposal: Proposal) => confirming.mutate(idsOf([proposal])),
     async confirmMany(proposals: Proposal[]) {

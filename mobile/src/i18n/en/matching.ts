@@ -55,6 +55,7 @@ export const matching = {
     otherPartnerFor: 'Find another partner for {{name}}',
     confirmSelected: 'Confirm {{count}}',
     rejectSelected: 'Reject {{count}}',
+    confirming: 'Confirming: {{done}} done',
     confirmClear_one: 'Confirm the one that has no warning',
     confirmClear_other: 'Confirm all {{count}} that have no warning',
     confirmTitle_one: 'Start 1 tandem?',

@@ -3,7 +3,7 @@ import { route } from '../api/declare'
 import { Language } from '../common/languages'
 import { PageRequest, pageOf } from '../common/paging'
 import { optionalText } from '../common/text'
-import { BULK_LIMIT, Id, IdList, Instant, Nothing } from '../common/values'
+import { Id, IdList, Instant, Nothing } from '../common/values'
 import {
   ActiveTandem,
   Candidate,
@@ -26,6 +26,9 @@ export const TandemFilter = MatchingFilter.extend({
   order: z.enum(tandemOrders).default('newest').describe('The quietest has been silent the longest.'),
 })
 export type TandemFilter = z.infer<typeof TandemFilter>
+
+/** Starting a tandem costs several writes, and nobody's message should wait behind hundreds of them. */
+export const DECISION_BATCH = 20
 
 export const ClearProposals = LanguageFilter.extend({
   proposedBy: Instant.optional().describe('Leaves out proposals made later, which the coordinator has not seen.'),
@@ -97,7 +100,7 @@ export const matchingRoutes = {
   }),
   confirmClearProposals: route({
     ...pairing,
-    summary: `Confirm up to ${BULK_LIMIT} proposals that have no warning; repeat while any remain`,
+    summary: `Confirm up to ${DECISION_BATCH} proposals that have no warning; repeat while any remain`,
     path: '/matching/proposals/confirm-clear',
     input: ClearProposals,
     output: Decided.extend({ remaining: z.number() }),

@@ -86,3 +86,12 @@ test('thousands of identical learners are all paired, and progress rises to 1', 
   expect(progress).toEqual([...progress].sort((a, b) => a - b))
   expect(progress.at(-1)).toBe(1)
 })
+
+test('the order of the learners changes no pair', () => {
+  fc.assert(
+    fc.property(anyCohort(30), (cohort) => {
+      expect(matchCohort({ ...cohort, learners: [...cohort.learners].reverse() })).toEqual(matchCohort(cohort))
+    }),
+    { seed: 7, numRuns: 100 },
+  )
+})

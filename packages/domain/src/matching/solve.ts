@@ -12,6 +12,21 @@ type SeatPair = [Seat, Seat]
 /** The number of rounds is not known ahead, but each is shorter than the last. */
 const progressAfter = (rounds: number) => 1 - 0.7 ** rounds
 
+/**
+ * The seats in an order of their own, so that a second run breaks ties as the first did. Those with the same languages
+ * are made one after another, and so lie together in memory, which the solver reads faster.
+ */
+function orderedSeats(cohort: Cohort): Seat[] {
+  const keyed = cohort.learners.flatMap((learner) =>
+    learner.targets.map((target) => ({
+      key: `${target.language} ${learner.nativeLanguages[0]} ${learner.id}`,
+      learner: { ...learner, targets: [target] },
+    })),
+  )
+  keyed.sort((a, b) => (a.key < b.key ? -1 : 1))
+  return seatsOf({ ...cohort, learners: keyed.map(({ learner }) => learner) })
+}
+
 function bestPairs(seats: readonly Seat[], { excludedPairs }: Cohort, onProgress?: ProgressListener): SeatPair[] {
   const pairs = bestMatching(seatGraph(seats, excludedPairs), (rounds) => onProgress?.(progressAfter(rounds)))
   return pairs.map(([u, v]) => [seats[u]!, seats[v]!])
@@ -27,9 +42,9 @@ const toMatchedPair = ([a, b]: SeatPair): MatchedPair => ({
 
 /** The most pairs that the rules allow in the whole cohort and, among those, the highest total score. */
 export function matchCohort(cohort: Cohort, onProgress?: ProgressListener): MatchedPair[] {
-  const pairs = bestPairs(seatsOf(cohort), cohort, onProgress)
+  const pairs = bestPairs(orderedSeats(cohort), cohort, onProgress)
   onProgress?.(1)
-  return pairs.map(toMatchedPair)
+  return pairs.map(([a, b]) => toMatchedPair(a.learnerId < b.learnerId ? [a, b] : [b, a]))
 }
 
 /** The share of a university's run that goes into solving the whole network. */
@@ -41,7 +56,7 @@ const NETWORK_SHARE = 0.8
  */
 export function matchUniversity(cohort: Cohort, universityId: string, onProgress?: ProgressListener): MatchedPair[] {
   const isOwn = (seat: Seat) => seat.universityId === universityId
-  const seats = seatsOf(cohort)
+  const seats = orderedSeats(cohort)
   const network = bestPairs(seats, cohort, (done) => onProgress?.(done * NETWORK_SHARE))
   const kept = network.filter((pair) => pair.some(isOwn))
 

@@ -78,7 +78,11 @@ function ListActions({
         variant="outline"
         tone="primary"
         icon="check-double"
-        label={t('matching.proposals.confirmClear', { count: withoutWarning })}
+        label={
+          decisions.isConfirmingClear
+            ? t('matching.proposals.confirming', { done: decisions.confirmedSoFar })
+            : t('matching.proposals.confirmClear', { count: withoutWarning })
+        }
         loading={decisions.isConfirmingClear}
         onPress={() => decisions.confirmClear(withoutWarning, { language, proposedBy: lastProposedAt ?? undefined })}
       />
