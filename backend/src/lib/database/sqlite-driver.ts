@@ -18,6 +18,8 @@ class Handle {
     this.sqlite.pragma('journal_mode = WAL')
     this.sqlite.pragma('synchronous = FULL')
     this.sqlite.pragma('foreign_keys = ON')
+    // Otherwise what a user deletes stays readable in the file's free space.
+    this.sqlite.pragma('secure_delete = ON')
     // In pages, so 16 MB. A busy conversation rewrites the same few, and a checkpoint copies only the last of each.
     this.sqlite.pragma('wal_autocheckpoint = 4000')
   }

@@ -11,6 +11,7 @@ import { eraseNotebook } from '../notebook/erase'
 import { forgetBlocksOf } from '../reports/block'
 import { releaseThreadsOf } from '../support/standing'
 import { endTandemsOf } from '../tandems/end'
+import { forgetInTandems } from '../tandems/forget'
 import { signOutEverywhere } from './sessions'
 import { lockUsers, nameColumns } from './users'
 
@@ -20,6 +21,7 @@ export function eraseAccount(userId: string): Promise<void> {
     const [user] = await lockUsers([userId])
     if (!user) return
     await endTandemsOf([userId], { reason: 'account_deleted' })
+    await forgetInTandems(userId)
     await signOutEverywhere(userId)
     await ConversationRow.destroy({ where: { id: userId } })
     await releaseThreadsOf(userId)
