@@ -45,6 +45,7 @@ function OpenReport({ report }: { report: Report }) {
   return (
     <>
       <Standing report={report} />
+      <StepButtons report={report} onWrite={setWriting} />
       <View className="flex-row flex-wrap gap-3">
         <PartyCard side="reporter" party={report.reporter} onWrite={() => setWriting('contact_reporter')} />
         <PartyCard side="reported" party={report.reported} onWrite={() => setWriting('contact_reported')} />
@@ -53,7 +54,6 @@ function OpenReport({ report }: { report: Report }) {
         <UserText selectable>{report.description}</UserText>
       </Card>
       <Evidence report={report} />
-      <StepButtons report={report} onWrite={setWriting} />
       <History reportId={report.id} />
       {writing && <StepSheet report={report} action={writing} onClose={() => setWriting(undefined)} />}
     </>
@@ -70,7 +70,7 @@ export function ReportDetail({ reportId, onClose }: { reportId: string; onClose:
     <>
       <Header
         title={data ? t(`reports.reasons.${data.reason}`) : t('reportDesk.detail.title')}
-        subtitle={data && t('reportDesk.detail.filed', { time: formatDateTime(data.createdAt) })}
+        subtitle={data && formatDateTime(data.createdAt)}
         back={!wide && onClose}
       />
       <ScrollView keyboardShouldPersistTaps="handled">

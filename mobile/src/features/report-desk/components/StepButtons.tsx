@@ -1,7 +1,6 @@
 import type { Report } from '@tandem/domain/reports/report'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
-import { Card } from '@/components/Card'
 import { TagRow } from '@/components/Tag'
 import { useTakeStep } from '../hooks'
 import { isWritten, stepLooks, type WrittenAction } from '../looks'
@@ -12,19 +11,17 @@ export function StepButtons({ report, onWrite }: { report: Report; onWrite: (act
   const step = useTakeStep()
   const actions = report.actions.filter((action) => action !== 'contact_reporter' && action !== 'contact_reported')
   return (
-    <Card title={t('reportDesk.detail.actions')}>
-      <TagRow>
-        {actions.map((action) => (
-          <Button
-            key={action}
-            variant={action === 'resolve' ? 'solid' : 'outline'}
-            label={t(`reportDesk.actions.${action}.label`)}
-            loading={step.isPending && step.variables.action === action}
-            onPress={() => (isWritten(action) ? onWrite(action) : step.mutate({ reportId: report.id, action }))}
-            {...stepLooks[action]}
-          />
-        ))}
-      </TagRow>
-    </Card>
+    <TagRow>
+      {actions.map((action) => (
+        <Button
+          key={action}
+          variant={action === 'resolve' ? 'solid' : 'outline'}
+          label={t(`reportDesk.actions.${action}.label`)}
+          loading={step.isPending && step.variables.action === action}
+          onPress={() => (isWritten(action) ? onWrite(action) : step.mutate({ reportId: report.id, action }))}
+          {...stepLooks[action]}
+        />
+      ))}
+    </TagRow>
   )
 }
