@@ -1,5 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { phaseOf, type CommunityEvent, type EventFields } from '@tandem/domain/events/event'
+import { isAhead, type CommunityEvent, type EventFields } from '@tandem/domain/events/event'
 import { resolveStart } from '@tandem/domain/events/schedule'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
@@ -23,9 +23,8 @@ async function lockRegistrants(eventId: string): Promise<string[]> {
   return (await RegistrationRow.findAll({ where: { eventId }, lock: true, raw: true })).map(({ userId }) => userId)
 }
 
-function requireChangeable(event: EventRow, registrantIds: string[]): void {
-  const phase = phaseOf({ ...event.get(), placesTaken: registrantIds.length })
-  if (phase === 'cancelled' || phase === 'started') throw new Refusal('conflict', whyClosed[phase])
+function requireAhead(event: EventRow): void {
+  if (!isAhead(event)) throw new Refusal('conflict', whyClosed[event.status === 'cancelled' ? 'cancelled' : 'started'])
 }
 
 /** No edit may take away a place that someone has. */
@@ -57,8 +56,8 @@ export function createEvent(coordinator: Actor, fields: EventFields): Promise<Co
 export function editEvent(coordinator: Actor, eventId: string, fields: EventFields): Promise<CommunityEvent> {
   return transaction(async () => {
     const event = await requireOwnEvent(coordinator, eventId, { lock: true })
+    requireAhead(event)
     const registrantIds = await lockRegistrants(eventId)
-    requireChangeable(event, registrantIds)
     event.set(await toColumns(coordinator, fields))
     await requireRoomFor(registrantIds, event)
     const hasMoved = event.changed('startsAt') || event.changed('location') || event.changed('online')
@@ -72,10 +71,9 @@ export function cancelEvent(coordinator: Actor, eventId: string): Promise<Commun
   return transaction(async () => {
     const event = await requireOwnEvent(coordinator, eventId, { lock: true })
     if (event.status === 'scheduled') {
-      const registrantIds = await lockRegistrants(eventId)
-      requireChangeable(event, registrantIds)
+      requireAhead(event)
       await event.update({ status: 'cancelled' })
-      await announce(event, registrantIds, 'event_cancelled')
+      await announce(event, await lockRegistrants(eventId), 'event_cancelled')
     }
     return toEvent(event)
   })

@@ -19,7 +19,7 @@ const CAPACITY_RULE = `Enter a whole number from 1 to ${eventLimits.capacity.toL
 export const Start = z.object({
   date: z.iso.date('Choose a day.'),
   time: z.iso.time({ precision: -1, error: 'Choose a time.' }),
-  occurrence: Occurrence.optional().describe('Needed for a time that comes twice, when the clocks go back.'),
+  occurrence: Occurrence.nullish().describe('Needed for a time that comes twice, when the clocks go back.'),
 })
 export type Start = z.infer<typeof Start>
 
@@ -79,11 +79,13 @@ export type Registrant = z.infer<typeof Registrant>
 
 export type EventPhase = 'cancelled' | 'started' | 'full' | 'open'
 
-export function phaseOf(
-  event: Pick<CommunityEvent, 'status' | 'capacity' | 'placesTaken'> & { startsAt: string | number },
-  now = Date.now(),
-): EventPhase {
-  if (event.status === 'cancelled') return 'cancelled'
-  if (new Date(event.startsAt).getTime() <= now) return 'started'
+type Timing = { status: EventStatus; startsAt: string | number }
+
+/** Only then can it be changed or joined. */
+export const isAhead = ({ status, startsAt }: Timing) =>
+  status === 'scheduled' && new Date(startsAt).getTime() > Date.now()
+
+export function phaseOf(event: Timing & Pick<CommunityEvent, 'capacity' | 'placesTaken'>): EventPhase {
+  if (!isAhead(event)) return event.status === 'cancelled' ? 'cancelled' : 'started'
   return event.placesTaken >= event.capacity ? 'full' : 'open'
 }

@@ -1,0 +1,1 @@
+export { OrganisedEventsScreen as default } from '@/features/events/OrganisedEventsScreen'

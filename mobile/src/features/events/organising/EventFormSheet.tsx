@@ -1,0 +1,74 @@
+import { eventLimits, type CommunityEvent, type OrganisedEvent } from '@tandem/domain/events/event'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { Sheet } from '@/components/Sheet'
+import { FormTextField } from '@/components/TextField'
+import { useWrite } from '@/hooks/useApi'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { confirmDiscard } from '@/stores/confirm'
+import { showToast } from '@/stores/toast'
+import { PlaceInputs } from './PlaceInputs'
+import { StartInputs } from './StartInputs'
+import { useEventForm } from './useEventForm'
+
+interface EventFormSheetProps {
+  /** Left out for a new one. */
+  event?: OrganisedEvent
+  onClose: () => void
+  onCreated?: (event: CommunityEvent) => void
+}
+
+export function EventFormSheet({ event, onClose, onCreated }: EventFormSheetProps) {
+  const { t } = useTranslation()
+  const form = useEventForm(event)
+  const { isDirty, errors } = form.formState
+  useLeaveGuard(isDirty)
+
+  const outcomes = {
+    onError: form.showRefusal,
+    onSuccess(saved: CommunityEvent) {
+      showToast(t(event ? 'common.saved' : 'events.form.published'))
+      onClose()
+      onCreated?.(saved)
+    },
+  }
+  const create = useWrite('createEvent', outcomes)
+  const edit = useWrite('editEvent', outcomes)
+  const submit = form.handleSubmit((fields) =>
+    event ? edit.mutate({ ...fields, eventId: event.id }) : create.mutate(fields),
+  )
+
+  async function leave() {
+    if (!isDirty || (await confirmDiscard())) onClose()
+  }
+
+  // On a phone the field at fault may be scrolled out of view.
+  const problem = form.formError ?? (Object.keys(errors).length > 0 ? t('events.form.check') : undefined)
+  const footer = (
+    <>
+      <Banner tone="danger" message={problem} />
+      <Button
+        label={t(event ? 'common.save' : 'events.form.publish')}
+        loading={create.isPending || edit.isPending}
+        onPress={submit}
+      />
+    </>
+  )
+  return (
+    <Sheet visible title={t(event ? 'events.form.edit' : 'events.organising.create')} onClose={leave} footer={footer}>
+      <Banner message={event?.placesTaken ? t('events.form.notice', { count: event.placesTaken }) : undefined} />
+      <FormTextField control={form.control} name="title" label={t('events.form.title')} />
+      <StartInputs form={form} />
+      <PlaceInputs form={form} />
+      <FormTextField control={form.control} name="capacity" label={t('events.form.capacity')} inputMode="numeric" />
+      <FormTextField
+        multiline
+        control={form.control}
+        name="description"
+        label={t('events.form.description')}
+        limit={eventLimits.description}
+      />
+    </Sheet>
+  )
+}

@@ -1,0 +1,36 @@
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { ChoiceChips } from '@/components/Chips'
+import { FormTextField } from '@/components/TextField'
+import { useAccount } from '@/hooks/useSession'
+import type { EventForm } from './useEventForm'
+
+export function PlaceInputs({ form: { control } }: { form: EventForm }) {
+  const { t } = useTranslation()
+  const { isPartner } = useAccount().university
+  const { field, fieldState } = useController({ control, name: 'online' })
+  const online = field.value
+  return (
+    <>
+      <ChoiceChips
+        label={t('events.form.kind')}
+        options={[
+          { value: false, icon: 'location-dot', label: t('events.inPerson') },
+          { value: true, icon: 'video', label: t('events.online') },
+        ]}
+        hint={t(online && isPartner ? 'events.form.openTo.partners' : 'events.form.openTo.own')}
+        error={fieldState.error?.message}
+        value={online}
+        onChange={field.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="location"
+        label={t(online ? 'events.form.wayIn' : 'events.form.place')}
+        hint={online ? t('events.form.wayInHint') : undefined}
+        autoCapitalize={online ? 'none' : 'sentences'}
+        autoCorrect={!online}
+      />
+    </>
+  )
+}
