@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
-import { dayIn } from '../support/events'
+import { campusOn, dayIn } from '../support/events'
 import { refusalOf, useServer } from '../support/server'
-import { campusOn, eventNoticesOf, setToday, titlesFor } from './campus'
+import { eventNoticesOf, setToday, titlesFor } from './support'
 
 const server = useServer()
 

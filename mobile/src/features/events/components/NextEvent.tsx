@@ -22,7 +22,13 @@ export function NextEvent() {
     const subtitle = data && t('events.empty.title')
     return (
       <Card flush>
-        <ListRow icon="calendar-days" tone="accent" title={t('events.title')} subtitle={subtitle} onPress={openEvents} />
+        <ListRow
+          icon="calendar-days"
+          tone="accent"
+          title={t('events.title')}
+          subtitle={subtitle}
+          onPress={openEvents}
+        />
       </Card>
     )
   }

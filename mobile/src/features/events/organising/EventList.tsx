@@ -24,7 +24,12 @@ export function EventList({ period, openId, onPeriod, onOpen }: EventListProps) 
     <PagedList
       query={events}
       header={
-        <SegmentedTabs label={t('events.organising.periods.label')} options={periods} value={period} onChange={onPeriod} />
+        <SegmentedTabs
+          label={t('events.organising.periods.label')}
+          options={periods}
+          value={period}
+          onChange={onPeriod}
+        />
       }
       empty={
         <EmptyState
