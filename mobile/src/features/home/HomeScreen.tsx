@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/Screen'
+import { NextEvent } from '@/features/events/components/NextEvent'
 import { NotificationBell } from '@/features/notifications/components/NotificationBell'
 import { useLevelQuestions } from '@/features/onboarding/levelQuestions'
 import { useAccount } from '@/hooks/useSession'
@@ -20,6 +21,7 @@ export function HomeScreen() {
       {stopped && <StoppedNotice status={status} />}
       {matched && <ActiveTandems />}
       {!stopped && profile && <AwaitingMatch profile={profile} />}
+      {status === 'active' && <NextEvent />}
       {status === 'active' && <QuickLinks />}
     </Screen>
   )

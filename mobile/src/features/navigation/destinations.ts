@@ -15,6 +15,7 @@ export const coordinatorSections = [
   { name: 'matching', href: '/coordinator/matching', icon: 'shuffle' },
   { name: 'support', href: '/coordinator/support', icon: 'life-ring' },
   { name: 'reports', href: '/coordinator/reports', icon: 'flag' },
+  { name: 'events', href: '/coordinator/events', icon: 'calendar-days' },
   { name: 'notifications', href: '/coordinator/notifications', icon: 'bell' },
 ] as const satisfies { name: string; href: string; icon: IconName }[]
 

@@ -40,7 +40,7 @@ export function describeNotification(
         text: t(`notifications.${kind}`, { title: payload.title }),
         icon: 'calendar-days',
         tone: 'warning',
-        href: '/events',
+        href: `/events/${payload.eventId}`,
       }
     case 'sheet_decided':
       return {

@@ -4,6 +4,7 @@ import { common } from './common'
 import { conversation } from './conversation'
 import { corrections } from './corrections'
 import { dashboard } from './dashboard'
+import { events } from './events'
 import { home } from './home'
 import { inbox } from './inbox'
 import { learners } from './learners'
@@ -28,6 +29,7 @@ export const en = {
   conversation,
   corrections,
   dashboard,
+  events,
   home,
   inbox,
   learners,

@@ -10,6 +10,7 @@ export const navigation = {
   learners: 'Learners',
   matching: 'Matching',
   reports: 'Reports',
+  events: 'Events',
   notifications: 'Notifications',
   more: 'More',
   signOut: 'Sign out',
