@@ -19,6 +19,8 @@ function cannotOpen(error: unknown): Refusal {
 
 /** Connects to the database that the settings name, and brings it up to date. */
 export async function openDatabase(): Promise<void> {
+  if (settings.DATABASE_URL && new URL(settings.DATABASE_URL).pathname.length <= 1)
+    throw new Refusal('invalid', "DATABASE_URL: End it with the database's name, such as /tandem.")
   try {
     connect(settings.DATABASE_URL ? { url: settings.DATABASE_URL } : { file: sqliteFile() })
   } catch (error) {
@@ -26,7 +28,7 @@ export async function openDatabase(): Promise<void> {
   }
   await migrate().catch(async (error: unknown) => {
     await disconnect()
-    throw error instanceof ConnectionError || describeError(error).code === 'ER_NO_DB_ERROR' ? cannotOpen(error) : error
+    throw error instanceof ConnectionError ? cannotOpen(error) : error
   })
 }
 

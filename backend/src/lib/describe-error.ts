@@ -6,6 +6,7 @@ const HARMLESS_MESSAGES = [
   /^Cannot (read|set) properties of (undefined|null)( \((reading|setting) '\w+'\))?/,
   /^[\w$.]+ is not (a function|a constructor|defined|iterable)/,
   /^(Invalid time value|Maximum call stack size exceeded|WHERE parameter "\w+" has invalid)/,
+  /^Migration [\w-]+ \(up\) failed/,
   // SQLite
   /^(no such (table|column|function)|(ambiguous|duplicate) column name): [\w.]+/,
   /^(table \w+ has no column named \w+|[A-Z ]+ constraint failed(: [\w., ]+)?)/,
@@ -29,8 +30,8 @@ function harmlessPartOf(error: unknown, message: string): string | undefined {
 }
 
 /** What helps to find a fault, without a password, a token or anything that a user wrote. */
-export function describeError(error: unknown) {
-  const { name, stack = '', message = '', parent, sql }: AnyError = Object(error)
+export function describeError(error: unknown): Record<string, unknown> {
+  const { name, stack = '', message = '', parent, sql, cause }: AnyError = Object(error)
   const { code, syscall, message: driverMessage }: AnyError = parent ?? Object(error)
   return {
     error: name,
@@ -41,5 +42,6 @@ export function describeError(error: unknown) {
     sql: sql?.split(/['"]/, 1)[0]?.replace(/\s+/g, ' ').slice(0, 400),
     // A message may have lines that look like frames.
     at: stack.replace(message, '').match(/(?<=^ {4}at ).*/gm) ?? undefined,
+    cause: cause instanceof Error ? describeError(cause) : undefined,
   }
 }

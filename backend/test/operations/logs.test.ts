@@ -57,6 +57,10 @@ const fromMysql = (message: string) =>
 test.each([
   [new Error(SECRET), {}],
   [SECRET, {}],
+  [
+    new Error(`Migration 009-x (up) failed: ${SECRET}`, { cause: new RangeError(SECRET) }),
+    { detail: 'Migration 009-x (up) failed', cause: { error: 'RangeError' } },
+  ],
   [thrownBy(() => JSON.parse(SECRET.slice(8))), { error: 'SyntaxError' }],
   [thrownBy(() => new RegExp(`(${SECRET}`)), { error: 'SyntaxError' }],
   [thrownBy(() => JSON.parse('{}').user.id), { detail: "Cannot read properties of undefined (reading 'id')" }],

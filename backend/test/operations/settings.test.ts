@@ -34,14 +34,16 @@ test('a setting that fails only when it is used also stops the start with its na
   writeFileSync(`${file}.txt`, 'A file, where a folder is needed')
   const deadEnd = await openLink('')
   deadEnd.goDown()
-  const mistakes = {
-    DATA_DIR: { DATA_DIR: `${file}.txt`, DATABASE_URL: '' },
-    DATABASE_URL: { DATABASE_URL: `mysql://tandem:hunter2@${new URL(deadEnd.url).host}/tandem` },
-  }
+  const databaseServer = `mysql://tandem:hunter2@${new URL(deadEnd.url).host}`
+  const mistakes = [
+    ['DATA_DIR: Cannot open', { DATA_DIR: `${file}.txt`, DATABASE_URL: '' }],
+    ['DATABASE_URL: Cannot use', { DATABASE_URL: `${databaseServer}/tandem` }],
+    ['DATABASE_URL: End it with', { DATABASE_URL: databaseServer }],
+  ]
 
-  for (const [name, mistake] of Object.entries(mistakes)) {
+  for (const [advice, mistake] of mistakes) {
     const { code, stderr } = await runTandem(['serve'], { ...environment, ...mistake })
-    expect([code, stderr]).toEqual([1, expect.stringMatching(`^error: ${name}: (?!.*hunter2).*\n$`)])
+    expect([code, stderr]).toEqual([1, expect.stringMatching(`^error: ${advice}(?!.*hunter2).*\n$`)])
   }
   deadEnd.close()
 })
