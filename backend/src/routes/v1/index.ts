@@ -1,6 +1,7 @@
 import type { Routes } from '@tandem/domain/api/routes'
 import type { RouteHandlers } from '../handlers'
 import { accountHandlers } from './accounts'
+import { attachmentHandlers } from './attachments'
 import { conversationHandlers } from './conversations'
 import { eventHandlers } from './events'
 import { learnerHandlers } from './learners'
@@ -10,11 +11,13 @@ import { notificationHandlers } from './notifications'
 import { profileHandlers } from './profiles'
 import { reportHandlers } from './reports'
 import { settingsHandlers } from './settings'
+import { sheetHandlers } from './sheets'
 import { supportHandlers } from './support'
 import { tandemHandlers } from './tandems'
 
 export const routeHandlers: RouteHandlers<Routes> = {
   ...accountHandlers,
+  ...attachmentHandlers,
   ...conversationHandlers,
   ...eventHandlers,
   ...learnerHandlers,
@@ -24,6 +27,7 @@ export const routeHandlers: RouteHandlers<Routes> = {
   ...profileHandlers,
   ...reportHandlers,
   ...settingsHandlers,
+  ...sheetHandlers,
   ...supportHandlers,
   ...tandemHandlers,
 }

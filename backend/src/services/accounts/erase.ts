@@ -9,6 +9,7 @@ import { freePlacesOf } from '../events/registrations'
 import { forgetInMatching } from '../matching/follow-changes'
 import { eraseNotebook } from '../notebook/erase'
 import { forgetBlocksOf } from '../reports/block'
+import { eraseSheetsOf } from '../sheets/write'
 import { releaseThreadsOf } from '../support/standing'
 import { endTandemsOf } from '../tandems/end'
 import { forgetInTandems } from '../tandems/forget'
@@ -32,6 +33,7 @@ export function eraseAccount(userId: string): Promise<void> {
     await forgetInMatching(userId)
     await forgetBlocksOf(userId)
     await eraseNotebook(userId)
+    await eraseSheetsOf(user)
     await ResetCodeRow.destroy(owned)
     await NotificationRow.destroy(owned)
     await MutedSubjectRow.destroy(owned)

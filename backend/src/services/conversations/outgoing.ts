@@ -9,6 +9,7 @@ import type {
 import { gapMessage } from '@tandem/domain/support/placeholders'
 import type { Actor } from '../../lib/actor'
 import { MessageRow } from '../../models/conversation'
+import { resolveAttachment } from '../attachments/attach'
 
 /** A message on its way to the database. */
 export interface Outgoing {
@@ -41,6 +42,10 @@ export async function resolveExtras(outgoing: Outgoing, side: Side): Promise<Mes
       return new Refusal('invalid', 'Only a message from your partner can be corrected.')
     extras.correction = { ...correction, original: original.body }
   }
-  if (attachment) return new Refusal('not_found', 'This attachment was not found.')
+  if (attachment) {
+    const resolved = await resolveAttachment(sender, conversationId, attachment)
+    if (resolved instanceof Refusal) return resolved
+    extras.attachment = resolved
+  }
   return extras
 }

@@ -1,5 +1,6 @@
 import type { z } from 'zod'
 import { accountRoutes } from '../accounts/contract'
+import { attachmentRoutes } from '../attachments/contract'
 import { conversationRoutes } from '../conversations/contract'
 import { eventRoutes } from '../events/contract'
 import { learnerRoutes } from '../learners/contract'
@@ -9,6 +10,7 @@ import { notificationRoutes } from '../notifications/contract'
 import { profileRoutes } from '../profiles/contract'
 import { reportRoutes } from '../reports/contract'
 import { settingsRoutes } from '../settings/contract'
+import { sheetRoutes } from '../sheets/contract'
 import { supportRoutes } from '../support/contract'
 import { tandemRoutes } from '../tandems/contract'
 
@@ -17,6 +19,7 @@ export const API_PREFIX = '/api/v1'
 /** Every HTTP route. The server, the client, OpenAPI and the access test all read this list. */
 export const routes = {
   ...accountRoutes,
+  ...attachmentRoutes,
   ...conversationRoutes,
   ...eventRoutes,
   ...learnerRoutes,
@@ -26,6 +29,7 @@ export const routes = {
   ...profileRoutes,
   ...reportRoutes,
   ...settingsRoutes,
+  ...sheetRoutes,
   ...supportRoutes,
   ...tandemRoutes,
 }

@@ -43,6 +43,12 @@ export function freeTimeOf(availability: Availability, timeZone: string, at: Dat
   return { freeSlots, utcOffset: utcOffsetOf(timeZone, at) }
 }
 
+export function isFreeAt(availability: Availability, timeZone: string, at: Date): boolean {
+  // 1 January 1970 was a Thursday.
+  const quarter = withinWeek(at.getTime() / (15 * MINUTE_MS) + 3 * DAY + utcOffsetOf(timeZone, at))
+  return availability.some((free, slot) => free && withinWeek(quarter - startOfSlot(slot)) < SLOT_QUARTERS)
+}
+
 /** Each of `slots` in one grid overlaps the slot `turn` places later in the other grid by `quarters`. */
 interface Overlap {
   slots: number

@@ -1,0 +1,16 @@
+import type { sheetRoutes } from '@tandem/domain/sheets/contract'
+import { getSheet, listSheets } from '../../services/sheets/browse'
+import { countSheets, decideOnSheet, listSheetsToModerate } from '../../services/sheets/moderate'
+import { deleteSheet, listMySheets, saveSheet } from '../../services/sheets/write'
+import type { RouteHandlers } from '../handlers'
+
+export const sheetHandlers: RouteHandlers<typeof sheetRoutes> = {
+  listSheets: ({ input }) => listSheets(input),
+  listMySheets: ({ actor, input }) => listMySheets(actor, input),
+  getSheet: ({ actor, input }) => getSheet(actor, input.sheetId),
+  saveSheet: ({ actor, input: { sheetId, ...fields } }) => saveSheet(actor, sheetId, fields),
+  deleteSheet: ({ actor, input }) => deleteSheet(actor, input.sheetId),
+  listSheetsToModerate: ({ actor, input }) => listSheetsToModerate(actor, input),
+  getSheetCounts: ({ actor }) => countSheets(actor),
+  decideOnSheet: ({ actor, input }) => decideOnSheet(actor, input),
+}

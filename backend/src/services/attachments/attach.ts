@@ -1,0 +1,51 @@
+import type { AttachmentNow, AttachmentState } from '@tandem/domain/attachments/attachment'
+import { stateOfEvent } from '@tandem/domain/attachments/fit'
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { AttachmentRequest, MessageExtras } from '@tandem/domain/conversations/message'
+import type { Actor } from '../../lib/actor'
+import { SheetRow } from '../../models/sheet'
+import { UserRow } from '../../models/user'
+import { getEvent } from '../events/visible'
+import { toSheet } from '../sheets/browse'
+
+type Reader = Pick<Actor, 'id' | 'universityId' | 'status'>
+
+/** A coordinator sees it as their university's learners do. */
+export async function getAttachment(reader: Reader, { kind, id }: AttachmentRequest): Promise<AttachmentNow> {
+  if (reader.status !== 'active') return { state: 'locked' }
+  if (kind === 'sheet') {
+    const row = await SheetRow.findByPk(id)
+    return row?.status === 'approved' ? { state: 'available', sheet: await toSheet(row) } : { state: 'gone' }
+  }
+  try {
+    const event = await getEvent(reader, id)
+    return { state: stateOfEvent(event), event }
+  } catch (error) {
+    if (error instanceof Refusal) return { state: 'gone' }
+    throw error
+  }
+}
+
+const obstacles: Record<Exclude<AttachmentState, 'available'>, string> = {
+  gone: 'This attachment is no longer available.',
+  locked: 'Only active learners can open sheets and events.',
+  cancelled: 'The attached event is cancelled.',
+  started: 'The attached event has started.',
+  full: 'The attached event is full.',
+}
+
+/** What a support message stores of its attachment, if the learner can use it. */
+export async function resolveAttachment(
+  sender: Actor,
+  learnerId: string,
+  request: AttachmentRequest,
+): Promise<MessageExtras['attachment'] | Refusal> {
+  if (sender.role !== 'coordinator')
+    return new Refusal('forbidden', 'Only a coordinator can attach a sheet or an event.')
+  const learner = await UserRow.findByPk(learnerId, { rejectOnEmpty: true })
+  const { state, event } = await getAttachment(learner, request)
+  if (state !== 'available')
+    return new Refusal(state === 'gone' ? 'not_found' : 'conflict', obstacles[state], { field: 'attachment' })
+  // A sheet's title is a learner's text. It is not copied, so that it goes when the sheet or the account does.
+  return { ...request, title: event?.title ?? '' }
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto'
+import type { PageRequest } from '@tandem/domain/common/paging'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { sheetLimits, type ActivitySheet, type SheetFields } from '@tandem/domain/sheets/sheet'
+import type { Actor } from '../../lib/actor'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
+import { SheetRow, toSkillBits } from '../../models/sheet'
+import { lockUsers } from '../accounts/users'
+import { foldName } from '../universities/universities'
+import { findSheets, sheetNotFound, toSheet } from './browse'
+
+type Author = Pick<Actor, 'id' | 'universityId'>
+
+export function announceSheets({ id, universityId }: Author): void {
+  announceChange([userRoom(id), coordinatorsRoom(universityId)], 'sheets')
+}
+
+export const listMySheets = (author: Actor, request: PageRequest) => findSheets({ authorId: author.id }, request)
+
+async function requireRoom(authorId: string): Promise<void> {
+  if ((await SheetRow.count({ where: { authorId } })) >= sheetLimits.perAuthor)
+    throw new Refusal('conflict', `You can have at most ${sheetLimits.perAuthor} sheets. Delete one to add another.`)
+}
+
+/** Any change sends the sheet back to moderation. So does saving a rejected one as it is. */
+export function saveSheet(author: Actor, id: string, { skills, ...fields }: SheetFields): Promise<ActivitySheet> {
+  return transaction(async () => {
+    // The lock keeps a sheet from outliving an account that is being deleted.
+    const [user] = await lockUsers([author.id])
+    if (user?.status !== 'active') throw new Refusal('forbidden', 'Only active learners can write sheets.')
+    const content = { ...fields, skillBits: toSkillBits(skills), foldedTitle: foldName(fields.title) }
+    const submission = { status: 'pending', reason: null, revision: randomUUID(), submittedAt: Date.now() } as const
+    let sheet = await SheetRow.findByPk(id, { lock: true })
+    if (sheet) {
+      if (sheet.authorId !== author.id) throw sheetNotFound()
+      if (sheet.set(content).changed() || sheet.status === 'rejected') await sheet.set(submission).save()
+    } else {
+      await requireRoom(user.id)
+      sheet = await SheetRow.create({
+        id,
+        authorId: user.id,
+        universityId: user.universityId,
+        ...content,
+        ...submission,
+      })
+    }
+    announceSheets(author)
+    return toSheet(sheet)
+  })
+}
+
+export async function deleteSheet(author: Actor, id: string): Promise<void> {
+  if ((await SheetRow.destroy({ where: { id, authorId: author.id } })) === 0) throw sheetNotFound()
+  announceSheets(author)
+}
+
+/** Approved sheets go too: their text may name their author, and nobody would be left to correct them. */
+export async function eraseSheetsOf(author: Author): Promise<void> {
+  if ((await SheetRow.destroy({ where: { authorId: author.id } })) > 0) announceSheets(author)
+}
