@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@tandem/domain/common/values'
 import type { Chore } from './lib/chores'
 import { recheckSockets, type SocketServer } from './realtime/sockets'
 import { removeExpiredSessions } from './services/accounts/sessions'
+import { settleOverdueCalls } from './services/calls/finish'
 import { trimChanges } from './services/matching/changes'
 import { currentNetwork } from './services/matching/network-view'
 import { lapseOldProposals } from './services/matching/proposals'
@@ -14,6 +15,7 @@ export const choresOf = (io: SocketServer): Chore[] => [
   { name: 'removing expired sessions', everyMs: HOUR_MS, run: removeExpiredSessions },
   { name: "rechecking coordinators' sockets", everyMs: 1000, run: () => recheckSockets(io, 'coordinator') },
   { name: "rechecking learners' sockets", everyMs: 15_000, run: () => recheckSockets(io, 'learner') },
+  { name: 'settling missed and lost calls', everyMs: 500, run: settleOverdueCalls },
   { name: 'working on matching runs', everyMs: 250, run: workOnRuns },
   { name: 'lapsing old proposals', everyMs: MINUTE_MS, run: lapseOldProposals },
   { name: "trimming the network's log of changes", everyMs: HOUR_MS, run: trimChanges },

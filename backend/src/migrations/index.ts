@@ -3,6 +3,7 @@ import * as tandems from './002-tandems'
 import * as conversations from './003-conversations'
 import * as matching from './004-matching'
 import * as support from './005-support'
+import * as calls from './006-calls'
 import * as notebook from './007-notebook'
 import * as reports from './009-reports'
 import * as sheets from './010-sheets'
@@ -17,6 +18,7 @@ export const migrations: Migration[] = [
   { name: '003-conversations', up: conversations.up },
   { name: '004-matching', up: matching.up },
   { name: '005-support', up: support.up },
+  { name: '006-calls', up: calls.up },
   { name: '007-notebook', up: notebook.up },
   { name: '009-reports', up: reports.up },
   { name: '010-sheets', up: sheets.up },

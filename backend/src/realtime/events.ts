@@ -4,10 +4,11 @@ import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
 import type { Actor } from '../lib/actor'
 import { asRefusal, authorise, DONE, type AnyHandler } from '../lib/dispatch'
 import { rateLimit } from '../lib/rate-limit'
+import { callEventHandlers } from './calls'
 import { conversationEventHandlers } from './conversations'
 import type { EventHandlers, SocketContext } from './handlers'
 
-const eventHandlers: EventHandlers<ClientEvents> = conversationEventHandlers
+const eventHandlers: EventHandlers<ClientEvents> = { ...callEventHandlers, ...conversationEventHandlers }
 
 // An outbox of 500 messages drains without waiting. Read marks and the like count apart, so that a partner's flood cannot stop one's own sends.
 const sends = rateLimit({ name: 'sends', uses: 600, seconds: 30, message: 'You are sending too fast.' })

@@ -2,6 +2,7 @@ import type { Routes } from '@tandem/domain/api/routes'
 import type { RouteHandlers } from '../handlers'
 import { accountHandlers } from './accounts'
 import { attachmentHandlers } from './attachments'
+import { callHandlers } from './calls'
 import { conversationHandlers } from './conversations'
 import { eventHandlers } from './events'
 import { learnerHandlers } from './learners'
@@ -18,6 +19,7 @@ import { tandemHandlers } from './tandems'
 export const routeHandlers: RouteHandlers<Routes> = {
   ...accountHandlers,
   ...attachmentHandlers,
+  ...callHandlers,
   ...conversationHandlers,
   ...eventHandlers,
   ...learnerHandlers,

@@ -5,6 +5,7 @@ import { ConversationRow } from '../../models/conversation'
 import { SeatRow } from '../../models/profile'
 import { TandemRow } from '../../models/tandem'
 import { lockUsers } from '../accounts/users'
+import { endCallsOf } from '../calls/finish'
 import { announceTandems } from './announce'
 import { activeTandemsOf, learnersOf, noSuchTandem, requireOwnTandem, withLearnerOf } from './members'
 
@@ -27,6 +28,7 @@ export function endTandems(candidates: TandemRow[], { reason, byId, note }: Endi
     )
     await SeatRow.update({ tandemId: null, looking: false, askToLookAgain: true }, { where: { tandemId: ids } })
     await ConversationRow.update({ readOnly: true }, { where: { id: ids } })
+    await endCallsOf(ids)
     await announceTandems('tandem_ended', tandems)
   })
 }

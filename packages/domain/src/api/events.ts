@@ -1,9 +1,10 @@
 import { z } from 'zod'
+import { callClientEvents, callServerEvents } from '../calls/contract'
 import { conversationClientEvents, conversationServerEvents } from '../conversations/contract'
 import { serverEvent, topics } from './declare'
 
 /** Every event that a client may emit. */
-export const clientEvents = conversationClientEvents
+export const clientEvents = { ...callClientEvents, ...conversationClientEvents }
 
 /** Every event that the server emits. */
 export const serverEvents = {
@@ -11,6 +12,7 @@ export const serverEvents = {
     summary: 'Reads that list one of these topics are out of date',
     payload: z.object({ topics: z.array(z.enum(topics)) }),
   }),
+  ...callServerEvents,
   ...conversationServerEvents,
 }
 

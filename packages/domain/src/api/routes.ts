@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 import { accountRoutes } from '../accounts/contract'
 import { attachmentRoutes } from '../attachments/contract'
+import { callRoutes } from '../calls/contract'
 import { conversationRoutes } from '../conversations/contract'
 import { eventRoutes } from '../events/contract'
 import { learnerRoutes } from '../learners/contract'
@@ -20,6 +21,7 @@ export const API_PREFIX = '/api/v1'
 export const routes = {
   ...accountRoutes,
   ...attachmentRoutes,
+  ...callRoutes,
   ...conversationRoutes,
   ...eventRoutes,
   ...learnerRoutes,

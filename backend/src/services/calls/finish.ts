@@ -1,0 +1,71 @@
+import { isOver, LOST_AFTER_MS, type CallEndReason, type LiveCall } from '@tandem/domain/calls/call'
+import { Op } from 'sequelize'
+import { select } from '../../lib/database/sql'
+import { transaction } from '../../lib/database/transaction'
+import { CallPartyRow, CallRow } from '../../models/call'
+import { notify } from '../notifications/notifier'
+import { changeOwnCall, lockCall } from './own-calls'
+import { announceCall } from './present'
+
+const events = {
+  hung_up: 'call:end',
+  declined: 'call:decline',
+  unanswered: 'call:missed',
+  lost: 'call:end',
+  tandem_ended: 'call:end',
+} as const
+
+async function finish(call: CallRow, endReason: CallEndReason, endedAt = Date.now()): Promise<void> {
+  const isMissed = endReason === 'unanswered'
+  const durationSec = call.answeredAt === null ? 0 : Math.max(Math.round((endedAt - call.answeredAt) / 1000), 1)
+  await call.update({ status: isMissed ? 'missed' : 'ended', endReason, durationSec })
+  await CallPartyRow.destroy({ where: { callId: call.id } })
+  await announceCall(call, events[endReason])
+  if (isMissed) await notify(call.calleeId, 'missed_call', { tandemId: call.tandemId })
+}
+
+const stopRinging = (call: CallRow, learnerId: string) =>
+  finish(call, learnerId === call.callerId ? 'unanswered' : 'declined')
+
+export function declineCall(learnerId: string, callId: string): Promise<LiveCall> {
+  return changeOwnCall(learnerId, callId, async (call) => call.status === 'ringing' && stopRinging(call, learnerId))
+}
+
+export function hangUp(learnerId: string, callId: string): Promise<LiveCall> {
+  return changeOwnCall(learnerId, callId, async (call) => {
+    if (call.status === 'ringing') await stopRinging(call, learnerId)
+    else if (call.status === 'connected') await finish(call, 'hung_up')
+  })
+}
+
+/** For tandems that have just ended, whose learners are locked. */
+export async function endCallsOf(tandemIds: string[]): Promise<void> {
+  const live = await select<{ id: string }>(
+    `SELECT p.callId AS id FROM tandems t JOIN callParties p ON p.userId = t.learnerAId WHERE t.id IN (:tandemIds)`,
+    { tandemIds },
+  )
+  if (live.length === 0) return
+  const calls = await CallRow.findAll({ where: { id: live.map(({ id }) => id), tandemId: tandemIds } })
+  for (const call of calls) await finish(call, 'tandem_ended')
+}
+
+// Devices cannot report to a server that is down, while their call goes on. They get the usual time to come back.
+const patientUntil = Date.now() + LOST_AFTER_MS
+
+/** For a locked call. A lost one lasted until its silent device was last heard from. */
+export async function settleIfOverdue(call: CallRow, now: number): Promise<void> {
+  if (isOver(call)) return
+  const deadline = await CallPartyRow.min<number, CallPartyRow>('deadline', { where: { callId: call.id } })
+  if (deadline > now) return
+  if (call.status === 'ringing') await finish(call, 'unanswered')
+  else if (now >= patientUntil) await finish(call, 'lost', deadline - LOST_AFTER_MS)
+}
+
+export async function settleOverdueCalls(now = Date.now()): Promise<void> {
+  const overdue = await CallPartyRow.findAll({ where: { deadline: { [Op.lte]: now } }, raw: true })
+  for (const callId of new Set(overdue.map((party) => party.callId))) {
+    await transaction(async () =>
+      settleIfOverdue(await lockCall(await CallRow.findByPk(callId, { rejectOnEmpty: true })), now),
+    )
+  }
+}

@@ -1,0 +1,52 @@
+import type { CallSession, LiveCall } from '@tandem/domain/calls/call'
+import { byId } from '../../lib/collections'
+import { announceChange, emitTo, userRoom } from '../../lib/live'
+import { toInstant } from '../../lib/time'
+import { CallPartyRow, type CallRow } from '../../models/call'
+import { UserRow } from '../../models/user'
+
+export const learnerIdsOf = ({ callerId, calleeId }: CallRow) => [callerId, calleeId]
+
+/** Gives the function that shows any of these calls from one learner's side. */
+export async function presenterOf(calls: CallRow[]) {
+  const where = { id: [...new Set(calls.flatMap(learnerIdsOf))] }
+  const users = byId(await UserRow.findAll({ where, attributes: ['id', 'displayName'], raw: true }))
+  return (call: CallRow, learnerId: string): CallSession => {
+    const { id, tandemId, callerId, calleeId, status, durationSec, endReason, carriedMedia } = call
+    const isCaller = learnerId === callerId
+    return {
+      id,
+      tandemId,
+      partnerName: users.get(isCaller ? calleeId : callerId)!.displayName,
+      direction: isCaller ? 'outgoing' : 'incoming',
+      status,
+      startedAt: toInstant(call.startedAt),
+      durationSec,
+      endReason,
+      carriedMedia,
+    }
+  }
+}
+
+export type LiveView = (learnerId: string) => LiveCall
+
+export async function liveViewOf(call: CallRow): Promise<LiveView> {
+  const present = await presenterOf([call])
+  const parties = await CallPartyRow.findAll({ where: { callId: call.id }, raw: true })
+  return (learnerId) => ({
+    ...present(call, learnerId),
+    deviceId: parties.find(({ userId }) => userId === learnerId)?.deviceId ?? null,
+    partnerTransport: parties.find(({ userId }) => userId !== learnerId)?.transport ?? null,
+    iceServers: [],
+  })
+}
+
+/** Tells every device of both learners. */
+export async function announceCall(
+  call: CallRow,
+  event: `call:${'ring' | 'accept' | 'decline' | 'end' | 'missed'}`,
+): Promise<void> {
+  const seenBy = await liveViewOf(call)
+  for (const id of learnerIdsOf(call)) emitTo([userRoom(id)], event, seenBy(id))
+  announceChange(learnerIdsOf(call).map(userRoom), 'calls')
+}

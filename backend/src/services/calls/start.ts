@@ -1,0 +1,63 @@
+import { LOST_AFTER_MS, type LiveCall } from '@tandem/domain/calls/call'
+import type { CallDevice } from '@tandem/domain/calls/contract'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { transaction } from '../../lib/database/transaction'
+import { rateLimit } from '../../lib/rate-limit'
+import { CallPartyRow, CallRow } from '../../models/call'
+import { lockUsers } from '../accounts/users'
+import { partsOf, requireOwnTandem } from '../tandems/members'
+import { settleIfOverdue } from './finish'
+import { changeOwnCall, findCurrentCall, noSuchCall } from './own-calls'
+import { announceCall, liveViewOf } from './present'
+
+/** A device, and the socket that it has now. */
+export type Line = CallDevice & { socketId: string }
+
+const RING_MS = 45_000
+const rings = rateLimit({ name: 'rings', uses: 20, seconds: 600, message: 'You have called many times.' })
+
+async function answer(call: CallRow, line: Line): Promise<void> {
+  const answeredAt = Date.now()
+  await call.update({ status: 'connected', answeredAt })
+  await CallPartyRow.update(line, { where: { userId: call.calleeId } })
+  await CallPartyRow.update({ deadline: answeredAt + LOST_AFTER_MS }, { where: { callId: call.id } })
+  await announceCall(call, 'call:accept')
+}
+
+async function ring(tandemId: string, callerId: string, calleeId: string, line: Line): Promise<CallRow> {
+  if (await CallPartyRow.findByPk(calleeId))
+    throw new Refusal('conflict', 'Your partner is in another call. Try again later, or send a message.')
+  const call = await CallRow.create({ tandemId, callerId, calleeId })
+  const shared = { callId: call.id, deadline: call.startedAt + RING_MS }
+  await CallPartyRow.bulkCreate([
+    { ...shared, userId: callerId, ...line },
+    { ...shared, userId: calleeId },
+  ])
+  await announceCall(call, 'call:ring')
+  return call
+}
+
+export async function startCall(learnerId: string, tandemId: string, line: Line): Promise<LiveCall> {
+  await rings.spend(learnerId)
+  return transaction(async () => {
+    const tandem = await requireOwnTandem(learnerId, tandemId)
+    const { partnerId } = partsOf(tandem, learnerId)
+    await lockUsers([learnerId, partnerId])
+    if ((await tandem.reload()).status !== 'active') throw new Refusal('tandem_ended', 'This tandem has ended.')
+
+    const current = await findCurrentCall(learnerId)
+    const bothCall = current?.status === 'ringing' && current.callerId === partnerId
+    if (bothCall) await answer(current, line)
+    else if (current) throw new Refusal('conflict', 'You are already in a call, perhaps on another device.')
+    const call = current ?? (await ring(tandemId, learnerId, partnerId, line))
+    return (await liveViewOf(call))(learnerId)
+  })
+}
+
+export function acceptCall(learnerId: string, callId: string, line: Line): Promise<LiveCall> {
+  return changeOwnCall(learnerId, callId, async (call) => {
+    if (call.calleeId !== learnerId) throw noSuchCall()
+    await settleIfOverdue(call, Date.now())
+    if (call.status === 'ringing') await answer(call, line)
+  })
+}
