@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
-import { useAsQuery } from '../hooks'
+import { useAsQuery, useNotebookState } from '../hooks'
+import { RefusedChanges } from './RefusedChanges'
 
 /** The screen of a list or an entry that is still loading, or has been deleted. */
 export function MissingItem({ title, back }: { title: string; back: Href }) {
   const { t } = useTranslation()
+  const refused = useNotebookState((state) => state.refused)
   return (
     <Screen title={title} back={back}>
+      {refused.length > 0 && <RefusedChanges refused={refused} />}
       <QueryState query={useAsQuery([])}>
         {() => <EmptyState icon="trash" tone="neutral" title={t('common.notFound')} message={t('notebook.missing')} />}
       </QueryState>

@@ -3,25 +3,24 @@ import { useState, type PropsWithChildren } from 'react'
 import { Keyboard, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { NoteTouchContext, type FindExcerpt } from '@/features/conversation/holding'
-import { isTouchScreen } from '../isTouchScreen'
+import { dropComingTap, isTouchScreen } from '../touch'
 import { HeldWordSheet } from './HeldWordSheet'
 
 /** One gesture serves the whole conversation. The text under the finger says what it is as the touch begins. */
 function createHold(onHeld: (excerpt: Excerpt) => void) {
-  let find: FindExcerpt | undefined
-  const note = (touched: FindExcerpt) => void (find = touched)
-  function forget() {
-    find = undefined
+  // Not a variable: the gesture's callbacks are compiled as worklets, which would capture it by value.
+  const touched: { find?: FindExcerpt } = {}
+  const note = (find: FindExcerpt) => void (touched.find = find)
+  const forget = () => {
+    touched.find = undefined
     return false
   }
   const gesture = Gesture.LongPress()
     .withTestId('hold-word')
     .runOnJS(true)
     .onStart(() => {
-      const excerpt = find?.()
-      if (!excerpt) return
-      Keyboard.dismiss()
-      onHeld(excerpt)
+      const excerpt = touched.find?.()
+      if (excerpt) onHeld(excerpt)
     })
     .onFinalize(forget)
   return { gesture, note, forget }
@@ -30,7 +29,13 @@ function createHold(onHeld: (excerpt: Excerpt) => void) {
 /** Goes around a chat's messages, so that a long press on a word offers it to the vocabulary. */
 export function WordCatcher({ language, children }: PropsWithChildren<{ language: string }>) {
   const [held, setHeld] = useState<Excerpt>()
-  const [{ gesture, note, forget }] = useState(() => createHold(setHeld))
+  const [{ gesture, note, forget }] = useState(() =>
+    createHold((excerpt) => {
+      dropComingTap()
+      Keyboard.dismiss()
+      setHeld(excerpt)
+    }),
+  )
   // Under a finger, a browser's own selection and menu would come up with the sheet. A mouse keeps both.
   const [underFinger] = useState(isTouchScreen)
 

@@ -1,1 +1,0 @@
-export const isTouchScreen = () => window.matchMedia('(pointer: coarse)').matches
