@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto'
+import { languageName } from '@tandem/domain/common/languages'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { hasPlacementTest } from '@tandem/domain/placement/bands'
+import type { Attempt, GivenAnswer } from '@tandem/domain/placement/contract'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, userRoom } from '../../lib/live'
+import { AttemptRow } from '../../models/placement'
+import { lockUsers } from '../accounts/users'
+import { recordLevel, requireSeat } from '../profiles/seats'
+import { banks } from './bank'
+import type { Bank } from './bank/item'
+import { askNext, promptsOf, toAttempt } from './progress'
+
+function requireBank(language: string): Bank {
+  if (hasPlacementTest(language)) return banks[language]
+  throw new Refusal('not_found', `There is no placement test in ${languageName(language)}. Pick your level instead.`)
+}
+
+async function latestAttempt(userId: string, language: string): Promise<AttemptRow | null> {
+  await requireSeat(userId, language)
+  return AttemptRow.findOne({ where: { userId, language } })
+}
+
+export async function findAttempt(userId: string, language: string): Promise<Attempt | null> {
+  const attempt = await latestAttempt(userId, language)
+  return attempt && toAttempt(attempt)
+}
+
+/** The learner's level stays as it is until the new attempt is over. */
+export function startAttempt(userId: string, language: string, { startOver = false } = {}): Promise<Attempt> {
+  return transaction(async () => {
+    await lockUsers([userId])
+    const latest = await latestAttempt(userId, language)
+    const resumed = latest && toAttempt(latest)
+    if (resumed?.question && !startOver) return resumed
+
+    const earlierPrompts = promptsOf(latest?.items ?? [])
+    const progress = askNext(requireBank(language), { items: [], choices: [] }, earlierPrompts)
+    const fresh = { id: randomUUID(), earlierPrompts, ...progress }
+    const attempt = await (latest ? latest.update(fresh) : AttemptRow.create({ userId, language, ...fresh }))
+    announceChange([userRoom(userId)], 'placement')
+    return toAttempt(attempt)
+  })
+}
+
+export function answerQuestion(userId: string, { language, attemptId, number, choice }: GivenAnswer): Promise<Attempt> {
+  return transaction(async () => {
+    await lockUsers([userId])
+    const attempt = await latestAttempt(userId, language)
+    if (attempt?.id !== attemptId) throw new Refusal('conflict', 'This test was started again, so that answer is not counted.')
+    const { items, choices, earlierPrompts } = attempt
+    if (number <= choices.length) return toAttempt(attempt)
+    if (number > items.length) throw new Refusal('conflict', `Answer question ${items.length} first.`)
+
+    await attempt.update(askNext(requireBank(language), { items, choices: [...choices, choice] }, earlierPrompts))
+    const answered = toAttempt(attempt)
+    if (answered.result) {
+      const { level, correct } = answered.result
+      await recordLevel(userId, language, { level, levelSource: 'tested', testScore: correct })
+    }
+    announceChange([userRoom(userId)], 'placement')
+    return answered
+  })
+}
