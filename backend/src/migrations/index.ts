@@ -5,6 +5,7 @@ import * as matching from './004-matching'
 import * as support from './005-support'
 import * as calls from './006-calls'
 import * as notebook from './007-notebook'
+import * as placement from './008-placement'
 import * as reports from './009-reports'
 import * as sheets from './010-sheets'
 import * as events from './011-events'
@@ -20,6 +21,7 @@ export const migrations: Migration[] = [
   { name: '005-support', up: support.up },
   { name: '006-calls', up: calls.up },
   { name: '007-notebook', up: notebook.up },
+  { name: '008-placement', up: placement.up },
   { name: '009-reports', up: reports.up },
   { name: '010-sheets', up: sheets.up },
   { name: '011-events', up: events.up },

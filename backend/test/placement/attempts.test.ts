@@ -137,7 +137,9 @@ test("an answer ahead of its turn, out of range, or for an old or another's atte
 
 test('there is no test in a language without a bank, or one that the learner is not learning', async () => {
   const learner = await newcomer({ targetLanguages: ['sw'] })
-  expect((await refusalOf(learner.api.startPlacement({ language: 'sw' }))).message).toMatch(/no placement test in Swahili/)
+  expect((await refusalOf(learner.api.startPlacement({ language: 'sw' }))).message).toMatch(
+    /no placement test in Swahili/,
+  )
   expect((await refusalOf(learner.api.startPlacement({ language }))).message).toMatch(/French is not among/)
 })
 

@@ -42,7 +42,9 @@ describe.each(testedLanguages)('the %s bank', (language) => {
   test('puts the right answer in each position equally often', () => {
     const draws = Array.from({ length: 6000 }, (_, n) => drawItem(banks[language], bands[n % bands.length], [], []))
     const rightOf = new Map(items.map(({ prompt, right }) => [prompt, right]))
-    expect(draws.filter(({ prompt, options, correctIndex }) => options[correctIndex] !== rightOf.get(prompt))).toEqual([])
+    expect(draws.filter(({ prompt, options, correctIndex }) => options[correctIndex] !== rightOf.get(prompt))).toEqual(
+      [],
+    )
     // The margin is nine standard deviations, so chance never fails this.
     for (const position of [0, 1, 2, 3])
       expect(draws.filter(({ correctIndex }) => correctIndex === position).length / draws.length).toBeCloseTo(0.25, 1)

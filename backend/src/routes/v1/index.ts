@@ -9,6 +9,7 @@ import { learnerHandlers } from './learners'
 import { matchingHandlers } from './matching'
 import { notebookHandlers } from './notebook'
 import { notificationHandlers } from './notifications'
+import { placementHandlers } from './placement'
 import { profileHandlers } from './profiles'
 import { reportHandlers } from './reports'
 import { settingsHandlers } from './settings'
@@ -26,6 +27,7 @@ export const routeHandlers: RouteHandlers<Routes> = {
   ...matchingHandlers,
   ...notebookHandlers,
   ...notificationHandlers,
+  ...placementHandlers,
   ...profileHandlers,
   ...reportHandlers,
   ...settingsHandlers,

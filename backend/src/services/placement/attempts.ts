@@ -48,7 +48,8 @@ export function answerQuestion(userId: string, { language, attemptId, number, ch
   return transaction(async () => {
     await lockUsers([userId])
     const attempt = await latestAttempt(userId, language)
-    if (attempt?.id !== attemptId) throw new Refusal('conflict', 'This test was started again, so that answer is not counted.')
+    if (attempt?.id !== attemptId)
+      throw new Refusal('conflict', 'This test was started again, so that answer is not counted.')
     const { items, choices, earlierPrompts } = attempt
     if (number <= choices.length) return toAttempt(attempt)
     if (number > items.length) throw new Refusal('conflict', `Answer question ${items.length} first.`)

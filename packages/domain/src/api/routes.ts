@@ -8,6 +8,7 @@ import { learnerRoutes } from '../learners/contract'
 import { matchingRoutes } from '../matching/contract'
 import { notebookRoutes } from '../notebook/contract'
 import { notificationRoutes } from '../notifications/contract'
+import { placementRoutes } from '../placement/contract'
 import { profileRoutes } from '../profiles/contract'
 import { reportRoutes } from '../reports/contract'
 import { settingsRoutes } from '../settings/contract'
@@ -28,6 +29,7 @@ export const routes = {
   ...matchingRoutes,
   ...notebookRoutes,
   ...notificationRoutes,
+  ...placementRoutes,
   ...profileRoutes,
   ...reportRoutes,
   ...settingsRoutes,
