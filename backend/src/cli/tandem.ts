@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { resolve } from 'node:path'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { Command } from 'commander'
 import dotenv from 'dotenv'
@@ -22,8 +23,15 @@ registerCoordinator(program)
 registerBackup(program)
 registerMatch(program)
 
+/** Going on without a file that is there would start an empty installation with the default settings. */
+function readEnvFile(): void {
+  const code: string | undefined = dotenv.config({ quiet: true }).error?.code
+  if (code && code !== 'ENOENT' && code !== 'EISDIR')
+    throw new Refusal('invalid', `Cannot read ${resolve('.env')} (${code}).`)
+}
+
 try {
-  dotenv.config({ quiet: true })
+  readEnvFile()
   loadSettings(process.env)
   await program.parseAsync()
 } catch (error) {

@@ -1,11 +1,12 @@
-import { readFileSync, writeFileSync } from 'node:fs'
+import { spawnSync } from 'node:child_process'
+import { readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs'
 import { homedir } from 'node:os'
 import { join } from 'node:path'
 import dotenv from 'dotenv'
 import { expect, test } from 'vitest'
 import { loadSettings, settings, Settings } from '../../src/lib/settings'
 import { openLink } from '../support/link'
-import { runTandem } from '../support/process'
+import { runTandem, TANDEM } from '../support/process'
 import { emptyInstallation } from './installation'
 
 test('.env.example lists every setting and no other, each with a value that is accepted', () => {
@@ -27,6 +28,19 @@ test.each([
   ['RATE_LIMIT_SCALE', '-3'],
 ])('%s=%s is refused by its name, and not repeated', (name, value) => {
   expect(() => loadSettings({ [name]: value })).toThrow(new RegExp(`^${name}: (?!.*(hunter2|${value}))`))
+})
+
+test('a .env file in the working folder is read, and one that cannot be read stops the start', async () => {
+  const cwd = (await emptyInstallation()).environment.DATA_DIR
+  const envFile = join(cwd, '.env')
+  const complaint = () => spawnSync(process.execPath, [TANDEM, '--help'], { cwd, env: {}, encoding: 'utf8' }).stderr
+
+  writeFileSync(envFile, 'PORT=eighty')
+  expect(complaint()).toMatch(/^error: PORT: /)
+  // A link to itself, since permissions would not stop root.
+  rmSync(envFile)
+  symlinkSync(envFile, envFile)
+  expect(complaint()).toMatch(/^error: Cannot read .*\.env/)
 })
 
 test('a setting that fails only when it is used also stops the start with its name', async () => {

@@ -4,8 +4,8 @@ import { dirname } from 'node:path'
 import { Refusal } from '@tandem/domain/common/refusal'
 import Sqlite from 'better-sqlite3'
 
-function syncToDisk(path: string): void {
-  const descriptor = openSync(path, 'r')
+function syncToDisk(path: string, flags: 'r' | 'r+'): void {
+  const descriptor = openSync(path, flags)
   fsyncSync(descriptor)
   closeSync(descriptor)
 }
@@ -30,10 +30,11 @@ export function snapshot(database: Sqlite.Database, target: string): void {
     // SQLite's backup API starts again after every write, and so never finishes on a busy server.
     database.prepare('VACUUM INTO ?').run(partial)
     checkCopy(partial)
-    syncToDisk(partial)
+    syncToDisk(partial, 'r+')
     refuseIfTaken(target)
     renameSync(partial, target)
-    syncToDisk(dirname(target))
+    // Windows cannot sync a folder.
+    if (process.platform !== 'win32') syncToDisk(dirname(target), 'r')
   } finally {
     for (const file of [partial, `${partial}-journal`]) rmSync(file, { force: true })
   }
