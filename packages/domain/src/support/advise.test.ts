@@ -125,6 +125,24 @@ test('a learner without a level is asked for it, and gets no advice for a level 
   expect(drafts.map(({ variant }) => variant)).toEqual(['no_level'])
 })
 
+test('advice about an untested level points to the placement test, in the languages that have one', () => {
+  const drafts = (language, levelSource) => {
+    const target = { language, levelSource, level: levelSource ? 'C2' : 'A0', tandemId: 't1' }
+    const { tandems } = paired({ learning: language, level: target.level, partnerLevel: 'A2' })
+    const context = learner(levelSource ? { tandems } : { status: 'pending' }, target)
+    return advise(context, NOW).map(({ body }) => body.includes('placement test'))
+  }
+  expect([drafts('fr', null), drafts('sw', null)]).toEqual([
+    [true, true],
+    [false, false],
+  ])
+  expect([drafts('fr', 'self_assessed'), drafts('fr', 'tested'), drafts('sw', 'self_assessed')].flat()).toEqual([
+    true,
+    false,
+    false,
+  ])
+})
+
 test('each cause of having no partner has its own words, and none promises a date', () => {
   const bodies = unmatchedCauses.map((cause) => draftOf(waiting(5, { cause })).body)
   expect(new Set(bodies).size).toBe(unmatchedCauses.length)

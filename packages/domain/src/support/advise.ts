@@ -32,7 +32,7 @@ export function advise(context: OwnContext, now: number): Draft[] {
   return [
     ...draftsOf([adviceOnApproval(context)], {}),
     ...context.tandems.flatMap((tandem) =>
-      draftsOf([adviceOnActivity(tandem, now), adviceOnSharedTime(tandem), adviceOnLevelGap(tandem)], {
+      draftsOf([adviceOnActivity(tandem, now), adviceOnSharedTime(tandem), adviceOnLevelGap(context, tandem)], {
         language: tandem.learning,
         tandemId: tandem.id,
       }),

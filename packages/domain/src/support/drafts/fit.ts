@@ -1,6 +1,7 @@
 import { languageName } from '../../common/languages'
+import { hasPlacementTest } from '../../placement/bands'
 import { levels } from '../../profiles/traits'
-import type { TandemContext } from '../context'
+import type { OwnContext, TandemContext } from '../context'
 import { thresholds } from '../trouble'
 import { firstName, type Advice } from './wording'
 
@@ -19,12 +20,19 @@ export function adviceOnSharedTime(tandem: TandemContext): Advice | undefined {
   }
 }
 
-export function adviceOnLevelGap(tandem: TandemContext): Advice | undefined {
+export function adviceOnLevelGap(context: OwnContext, tandem: TandemContext): Advice | undefined {
   const { level, partnerLevel } = tandem
   const lead = levels.indexOf(level) - levels.indexOf(partnerLevel)
   if (Math.abs(lead) < thresholds.levelGap) return undefined
   const partner = firstName(tandem.partner)
   const [learning, teaching] = [languageName(tandem.learning), languageName(tandem.teaching)]
+  const isEstimate = context.targets.some(
+    ({ tandemId, levelSource }) => tandemId === tandem.id && levelSource === 'self_assessed',
+  )
+  const closing =
+    isEstimate && hasPlacementTest(tandem.learning)
+      ? 'If you are unsure of your level, the placement test is under Me. Would you like to try the timer next time?'
+      : 'Would you like to try this next time?'
   return {
     kind: 'level_gap',
     variant: lead > 0 ? 'learner_ahead' : 'partner_ahead',
@@ -35,12 +43,12 @@ export function adviceOnLevelGap(tandem: TandemContext): Advice | undefined {
         ? [
             `Your ${learning} is stronger than ${partner}'s ${teaching}, so it is easy to speak ${learning} all the time.`,
             `Use a timer to give each language the same time. In the ${teaching} half, speak slowly and let ${partner} finish each sentence before you help. You do not need to explain grammar: you are a partner, not a teacher.`,
-            'Would you like to try this next time?',
+            closing,
           ]
         : [
             `${partner}'s ${teaching} is stronger than your ${learning}, so it is easy to speak ${teaching} all the time. But half of the time is yours!`,
             `Use a timer, and start with ${learning} while you are fresh. Prepare one small topic before you meet, and take turns of five minutes in each language.`,
-            'Would you like to try this next time?',
+            closing,
           ],
   }
 }

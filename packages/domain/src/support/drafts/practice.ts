@@ -1,4 +1,5 @@
 import { languageName } from '../../common/languages'
+import { hasPlacementTest } from '../../placement/bands'
 import type { Skill } from '../../profiles/traits'
 import type { OwnContext, TargetContext } from '../context'
 import { capitalised, firstName, topicOf, type Advice } from './wording'
@@ -140,7 +141,7 @@ export function adviceForBeginner(context: OwnContext, target: TargetContext): A
       reason: `No level is set in ${language}, so matching counts the learner as a complete beginner.`,
       paragraphs: [
         `You have not set your level in ${language} yet, so for now we count you as a complete beginner.`,
-        'You can set it in the app in a few minutes. It is not an exam: it only helps us to find the right partner and give you useful advice.',
+        `You can ${hasPlacementTest(target.language) ? 'take the placement test' : 'set it'} under Me in a few minutes. It is not an exam: it only helps us to find the right partner and give you useful advice.`,
         `Have you learned any ${language} before, or are you starting from zero? Both are welcome.`,
       ],
     }

@@ -1,6 +1,7 @@
 import { languageName } from '../../common/languages'
 import type { SeatDiagnosis } from '../../matching/contract-shapes'
 import type { HelpfulChange, UnmatchedCause } from '../../matching/diagnosis'
+import { hasPlacementTest } from '../../placement/bands'
 import type { OwnContext, TargetContext } from '../context'
 import { daysSince, thresholds } from '../trouble'
 import { allOf, anyOf, capitalised, counted, daysAgo, paragraph, type Advice } from './wording'
@@ -19,7 +20,7 @@ export function adviceOnApproval(context: OwnContext): Advice | undefined {
       `Thank you for signing up to learn ${languages}! We check each application first, and the app will tell you when we have decided.`,
       paragraph(
         unplaced.length > 0
-          ? `While you wait, please set your level in ${allOf(namesOf(unplaced))}, and tick every time when you could meet.`
+          ? `While you wait, please ${unplaced.every(hasPlacementTest) ? 'take the placement test' : 'set your level'} in ${allOf(namesOf(unplaced))}, and tick every time when you could meet.`
           : 'While you wait, check that your profile shows every time when you could meet.',
         'More free times make it easier to find you a partner.',
       ),
