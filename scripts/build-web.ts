@@ -8,7 +8,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib'
 
 const OUTPUT = 'dist/web'
 const STAMP = 'dist/web.sha256'
-const NOT_SOURCE = /^(\.|node_modules$|dist$|test$|expo-env)|\.test\.tsx?$/
+const NOT_SOURCE = /^(\.|node_modules$|dist$|test$|ios$|android$|expo-env)|\.test\.tsx?$/
 
 function filesIn(folder: string, skip?: RegExp): string[] {
   return readdirSync(folder, { withFileTypes: true })
