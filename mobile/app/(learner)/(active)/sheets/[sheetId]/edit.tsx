@@ -1,0 +1,1 @@
+export { EditSheetScreen as default } from '@/features/sheets/EditSheetScreen'

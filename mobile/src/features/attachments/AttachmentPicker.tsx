@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { Button, IconButton } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { ListRow } from '@/components/ListRow'
+import { QueryState } from '@/components/QueryState'
+import { SegmentedTabs } from '@/components/SegmentedTabs'
+import { Sheet } from '@/components/Sheet'
+import { Tag, TagRow } from '@/components/Tag'
+import { SearchField } from '@/components/TextField'
+import { describeSheet } from '@/features/sheets/describe'
+import { useRead } from '@/hooks/useApi'
+import { useDebounced } from '@/hooks/useDebounced'
+import { attachmentIcons, describeEvent, reasonsForEvent, reasonsForSheet, type Reason } from './describe'
+import { SheetPreview } from './SheetPreview'
+import type { Attachment } from './useAttachment'
+
+const kinds = ['sheet', 'event'] as const
+
+interface Choice extends Attachment {
+  detail: string
+  reasons: Reason[]
+}
+
+function ChoiceRow({ choice, onPress, children }: { choice: Choice; onPress: () => void; children: ReactNode }) {
+  return (
+    <View className="flex-row items-center border-t border-line pl-1 pr-2">
+      <View className="flex-1">
+        <ListRow icon={attachmentIcons[choice.kind]} tone="accent" title={choice.title} subtitle={choice.detail} onPress={onPress}>
+          <TagRow>
+            {choice.reasons.map((reason) => (
+              <Tag key={reason.label} {...reason} />
+            ))}
+          </TagRow>
+        </ListRow>
+      </View>
+      {children}
+    </View>
+  )
+}
+
+interface AttachmentPickerProps {
+  learner: { id: string; displayName: string }
+  isActive: boolean
+  onPick: (attachment: Attachment) => void
+  onClose: () => void
+}
+
+/** Best fit first, each with its reasons. One tap attaches. */
+export function AttachmentPicker({ learner, isActive, onPick, onClose }: AttachmentPickerProps) {
+  const { t } = useTranslation()
+  const [shown, setShown] = useState<Attachment['kind']>('sheet')
+  const [typed, setTyped] = useState('')
+  const [reading, setReading] = useState<Attachment>()
+  const search = useDebounced(typed.trim())
+  const query = useRead('suggestAttachments', { learnerId: learner.id, search }, { keepPrevious: true })
+  const pick = ({ kind, id, title }: Attachment) => onPick({ kind, id, title })
+  const { sheets = [], events = [] } = query.data ?? {}
+  const choices: Choice[] =
+    shown === 'sheet'
+      ? sheets.map((sheet) => ({ ...sheet, kind: shown, detail: describeSheet(sheet), reasons: reasonsForSheet(sheet) }))
+      : events.map((event) => ({ ...event, kind: shown, detail: describeEvent(event), reasons: reasonsForEvent(event) }))
+  const emptiness = !isActive ? 'inactive' : search ? 'search' : shown
+
+  return (
+    <Sheet visible scroll={false} title={t('attachments.titleFor', { name: learner.displayName })} onClose={onClose}>
+      <View className="gap-2 px-5 pb-3 pt-1">
+        <SegmentedTabs
+          label={t('attachments.kinds')}
+          options={kinds.map((value) => ({ value, label: t(`attachments.tabs.${value}`) }))}
+          value={shown}
+          onChange={setShown}
+        />
+        <SearchField label={t('attachments.search')} maxLength={100} value={typed} onChangeText={setTyped} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {choices.map((choice) => (
+          <ChoiceRow key={choice.id} choice={choice} onPress={() => pick(choice)}>
+            {shown === 'sheet' && (
+              <IconButton variant="ghost" icon="eye" label={t('attachments.preview', { title: choice.title })} onPress={() => setReading(choice)} />
+            )}
+          </ChoiceRow>
+        ))}
+        {choices.length === 0 && (
+          <View className="px-5">
+            <QueryState query={query}>
+              {() => <EmptyState icon={attachmentIcons[shown]} title={t('attachments.empty.title')} message={t(`attachments.empty.${emptiness}`)} />}
+            </QueryState>
+          </View>
+        )}
+      </ScrollView>
+      {reading && (
+        <SheetPreview
+          sheetId={reading.id}
+          onClose={() => setReading(undefined)}
+          footer={<Button icon="paperclip" label={t('attachments.attachThis')} onPress={() => pick(reading)} />}
+        />
+      )}
+    </Sheet>
+  )
+}

@@ -1,0 +1,39 @@
+import { useLocalSearchParams, useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { Screen } from '@/components/Screen'
+import { useDraft } from '@/features/conversation/hooks/useConversations'
+import { useRead } from '@/hooks/useApi'
+import { useGoBack } from '@/hooks/useGoBack'
+import { SheetForm } from './components/SheetForm'
+import { SheetState } from './components/SheetState'
+import { sheetDraftKey } from './hooks'
+
+export function NewSheetScreen() {
+  const { t } = useTranslation()
+  const router = useRouter()
+  return (
+    <SheetForm
+      title={t('sheets.create')}
+      draftKey={sheetDraftKey()}
+      onSaved={({ id }) => router.replace(`/sheets/${id}`)}
+    />
+  )
+}
+
+export function EditSheetScreen() {
+  const { t } = useTranslation()
+  const { sheetId } = useLocalSearchParams<{ sheetId: string }>()
+  const query = useRead('getSheet', { sheetId })
+  const goBack = useGoBack(`/sheets/${sheetId}`)
+  const title = t('sheets.editor.editTitle')
+  const draftKey = sheetDraftKey(sheetId)
+
+  // A draft opens also when its sheet cannot be loaded, or was deleted on another device.
+  if (useDraft(draftKey) || query.data)
+    return <SheetForm key={query.data?.revision} title={title} draftKey={draftKey} sheet={query.data} onSaved={goBack} />
+  return (
+    <Screen title={title} back="/sheets">
+      <SheetState query={query}>{() => null}</SheetState>
+    </Screen>
+  )
+}

@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next'
+import { Tile } from '@/features/dashboard/components/Tile'
+import { useSheetsWaiting } from '../hooks'
+
+export function SheetsTile() {
+  const { t } = useTranslation()
+  return (
+    <Tile label={t('sheets.moderation.waiting')} value={useSheetsWaiting() ?? '–'} icon="file-lines" tone="warning" href="/coordinator/sheets" />
+  )
+}
