@@ -27,7 +27,13 @@ function ChoiceRow({ choice, onPress, children }: { choice: Choice; onPress: () 
   return (
     <View className="flex-row items-center border-t border-line pl-1 pr-2">
       <View className="flex-1">
-        <ListRow icon={attachmentIcons[choice.kind]} tone="accent" title={choice.title} subtitle={choice.detail} onPress={onPress}>
+        <ListRow
+          icon={attachmentIcons[choice.kind]}
+          tone="accent"
+          title={choice.title}
+          subtitle={choice.detail}
+          onPress={onPress}
+        >
           <TagRow>
             {choice.reasons.map((reason) => (
               <Tag key={reason.label} {...reason} />
@@ -59,8 +65,18 @@ export function AttachmentPicker({ learner, isActive, onPick, onClose }: Attachm
   const { sheets = [], events = [] } = query.data ?? {}
   const choices: Choice[] =
     shown === 'sheet'
-      ? sheets.map((sheet) => ({ ...sheet, kind: shown, detail: describeSheet(sheet), reasons: reasonsForSheet(sheet) }))
-      : events.map((event) => ({ ...event, kind: shown, detail: describeEvent(event), reasons: reasonsForEvent(event) }))
+      ? sheets.map((sheet) => ({
+          ...sheet,
+          kind: shown,
+          detail: describeSheet(sheet),
+          reasons: reasonsForSheet(sheet),
+        }))
+      : events.map((event) => ({
+          ...event,
+          kind: shown,
+          detail: describeEvent(event),
+          reasons: reasonsForEvent(event),
+        }))
   const emptiness = !isActive ? 'inactive' : search ? 'search' : shown
 
   return (
@@ -78,14 +94,25 @@ export function AttachmentPicker({ learner, isActive, onPick, onClose }: Attachm
         {choices.map((choice) => (
           <ChoiceRow key={choice.id} choice={choice} onPress={() => pick(choice)}>
             {shown === 'sheet' && (
-              <IconButton variant="ghost" icon="eye" label={t('attachments.preview', { title: choice.title })} onPress={() => setReading(choice)} />
+              <IconButton
+                variant="ghost"
+                icon="eye"
+                label={t('attachments.preview', { title: choice.title })}
+                onPress={() => setReading(choice)}
+              />
             )}
           </ChoiceRow>
         ))}
         {choices.length === 0 && (
           <View className="px-5">
             <QueryState query={query}>
-              {() => <EmptyState icon={attachmentIcons[shown]} title={t('attachments.empty.title')} message={t(`attachments.empty.${emptiness}`)} />}
+              {() => (
+                <EmptyState
+                  icon={attachmentIcons[shown]}
+                  title={t('attachments.empty.title')}
+                  message={t(`attachments.empty.${emptiness}`)}
+                />
+              )}
             </QueryState>
           </View>
         )}

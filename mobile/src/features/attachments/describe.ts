@@ -21,7 +21,11 @@ export function reasonsForSheet({ levelGap, goals, sentBefore }: SheetSuggestion
   return [
     ...when(sentBefore, 'warning', t('attachments.fit.sentBefore')),
     ...when(levelGap === 0, 'primary', t('attachments.fit.level')),
-    ...when(levelGap, 'neutral', t(`attachments.fit.${levelGap > 0 ? 'above' : 'below'}`, { count: Math.abs(levelGap) })),
+    ...when(
+      levelGap,
+      'neutral',
+      t(`attachments.fit.${levelGap > 0 ? 'above' : 'below'}`, { count: Math.abs(levelGap) }),
+    ),
     ...when(goals.length, 'primary', t('attachments.fit.goal', { skills: goals.map(skillName).join(', ') })),
   ]
 }

@@ -3,6 +3,7 @@ import { useThreadsWaiting } from '@/features/inbox/hooks/useSupportFigures'
 import { usePendingCount } from '@/features/learners/hooks'
 import { useUnreadNotifications } from '@/features/notifications/hooks'
 import { useOpenReportCount } from '@/features/report-desk/hooks'
+import { useSheetsWaiting } from '@/features/sheets/hooks'
 import type { Destination } from './destinations'
 
 export type Badges = Partial<Record<Destination['name'], number>>
@@ -17,6 +18,7 @@ export function useCoordinatorBadges(): Badges {
     learners: usePendingCount(),
     support: useThreadsWaiting(),
     reports: useOpenReportCount(),
+    sheets: useSheetsWaiting(),
     notifications: useUnreadNotifications(),
   }
 }

@@ -16,6 +16,7 @@ export const coordinatorSections = [
   { name: 'support', href: '/coordinator/support', icon: 'life-ring' },
   { name: 'reports', href: '/coordinator/reports', icon: 'flag' },
   { name: 'events', href: '/coordinator/events', icon: 'calendar-days' },
+  { name: 'sheets', href: '/coordinator/sheets', icon: 'file-lines' },
   { name: 'notifications', href: '/coordinator/notifications', icon: 'bell' },
 ] as const satisfies { name: string; href: string; icon: IconName }[]
 

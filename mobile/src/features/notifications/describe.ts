@@ -46,7 +46,7 @@ export function describeNotification(
       return {
         ...verdictLook(payload.approved),
         text: t(`notifications.sheet_${payload.approved ? 'approved' : 'rejected'}`, { title: payload.title }),
-        href: '/sheets',
+        href: `/sheets/${payload.sheetId}`,
       }
     case 'report_filed':
     case 'report_escalated':

@@ -30,7 +30,9 @@ export function EditSheetScreen() {
 
   // A draft opens also when its sheet cannot be loaded, or was deleted on another device.
   if (useDraft(draftKey) || query.data)
-    return <SheetForm key={query.data?.revision} title={title} draftKey={draftKey} sheet={query.data} onSaved={goBack} />
+    return (
+      <SheetForm key={query.data?.revision} title={title} draftKey={draftKey} sheet={query.data} onSaved={goBack} />
+    )
   return (
     <Screen title={title} back="/sheets">
       <SheetState query={query}>{() => null}</SheetState>

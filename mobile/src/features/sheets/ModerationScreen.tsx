@@ -30,15 +30,33 @@ function Queue({ openId, onOpen }: { openId: string | undefined; onOpen: (id: st
       <Header title={t('sheets.title')} />
       <PagedList
         query={usePagedRead('listSheetsToModerate', { status })}
-        header={<SegmentedTabs label={t('sheets.moderation.statuses')} options={options} value={status} onChange={setStatus} />}
+        header={
+          <SegmentedTabs
+            label={t('sheets.moderation.statuses')}
+            options={options}
+            value={status}
+            onChange={setStatus}
+          />
+        }
         renderItem={(sheet) => (
-          <ListRow title={sheet.title} subtitle={describeSheet(sheet)} selected={sheet.id === openId} onPress={() => onOpen(sheet.id)}>
+          <ListRow
+            title={sheet.title}
+            subtitle={describeSheet(sheet)}
+            selected={sheet.id === openId}
+            onPress={() => onOpen(sheet.id)}
+          >
             <Text variant="caption" tone="muted" className="text-left">
               {t('sheets.moderation.sent', { authorName: sheet.authorName, when: timeAgo(sheet.submittedAt) })}
             </Text>
           </ListRow>
         )}
-        empty={<EmptyState icon="file-lines" title={t(`sheets.moderation.empty.${status}`)} message={t('sheets.moderation.emptyHint')} />}
+        empty={
+          <EmptyState
+            icon="file-lines"
+            title={t(`sheets.moderation.empty.${status}`)}
+            message={t('sheets.moderation.emptyHint')}
+          />
+        }
       />
     </>
   )
@@ -57,7 +75,11 @@ export function ModerationScreen() {
         list={<Queue openId={openId} onOpen={open} />}
         detail={openId && <ReviewPane key={openId} sheetId={openId} onClose={close} />}
         placeholder={
-          <EmptyState icon="file-lines" title={t('sheets.moderation.placeholder')} message={t('sheets.moderation.placeholderHint')} />
+          <EmptyState
+            icon="file-lines"
+            title={t('sheets.moderation.placeholder')}
+            message={t('sheets.moderation.placeholderHint')}
+          />
         }
       />
     </Screen>

@@ -31,13 +31,20 @@ function AuthorActions({ sheet: { id, title } }: { sheet: ActivitySheet }) {
 
   async function askToRemove() {
     const question = { title: t('sheets.remove.title', { title }), message: t('sheets.remove.message') }
-    if (await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true })) remove.mutate({ sheetId: id })
+    if (await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true }))
+      remove.mutate({ sheetId: id })
   }
 
   return (
     <>
       <IconButton icon="pen" label={t('common.edit')} onPress={() => router.push(`/sheets/${id}/edit`)} />
-      <IconButton icon="trash" tone="danger" label={t('common.delete')} loading={remove.isPending} onPress={askToRemove} />
+      <IconButton
+        icon="trash"
+        tone="danger"
+        label={t('common.delete')}
+        loading={remove.isPending}
+        onPress={askToRemove}
+      />
     </>
   )
 }

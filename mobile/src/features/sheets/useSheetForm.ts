@@ -12,7 +12,14 @@ export function useSheetForm(draftKey: string, sheet: ActivitySheet | undefined)
   const draft = useDraft(draftKey)
   const target = useAccount().profile?.targets[0]
   const [blankId] = useState(newId)
-  const { id = blankId, title = '', body = '', skills = [], language = target?.language, level = target?.level } = sheet ?? {}
+  const {
+    id = blankId,
+    title = '',
+    body = '',
+    skills = [],
+    language = target?.language,
+    level = target?.level,
+  } = sheet ?? {}
   const saved = { sheetId: id, title, language, level, skills, body }
   const form = useSchemaForm(sheetRoutes.saveSheet.input, saved)
   const { subscribe, reset } = form
@@ -22,9 +29,8 @@ export function useSheetForm(draftKey: string, sheet: ActivitySheet | undefined)
     () =>
       subscribe({
         formState: { values: true },
-        callback({ name, values }) {
-          // Only an edit names its field; a reset does not.
-          if (!name) return
+        callback({ type, values }) {
+          if (type !== 'change') return
           shown.current = JSON.stringify(values)
           drafts.set(draftKey, shown.current)
         },

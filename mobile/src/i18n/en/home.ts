@@ -51,6 +51,7 @@ export const home = {
   },
   links: {
     title: 'Quick links',
+    sheets: { title: 'Activity sheets', hint: 'Ideas for your next meeting' },
     vocabulary: { title: 'Vocabulary', hint: 'The words that you have collected' },
   },
   learn: {

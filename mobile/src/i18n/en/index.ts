@@ -1,3 +1,4 @@
+import { attachments } from './attachments'
 import { auth } from './auth'
 import { chat } from './chat'
 import { common } from './common'
@@ -19,10 +20,12 @@ import { partner } from './partner'
 import { reportDesk } from './report-desk'
 import { reports } from './reports'
 import { settings } from './settings'
+import { sheets } from './sheets'
 import { support } from './support'
 import { vocabulary } from './vocabulary'
 
 export const en = {
+  attachments,
   auth,
   chat,
   common,
@@ -44,6 +47,7 @@ export const en = {
   reportDesk,
   reports,
   settings,
+  sheets,
   support,
   vocabulary,
 }

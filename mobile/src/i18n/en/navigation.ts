@@ -11,6 +11,7 @@ export const navigation = {
   matching: 'Matching',
   reports: 'Reports',
   events: 'Events',
+  sheets: 'Sheets',
   notifications: 'Notifications',
   more: 'More',
   signOut: 'Sign out',

@@ -41,6 +41,7 @@ export const sheets = {
     statuses: 'Status',
     status: { pending: 'Pending', approved: 'Approved', rejected: 'Rejected' },
     waiting: 'Sheets to moderate',
+    waitingHint: 'Written by your learners',
     sent: '{{authorName}} · {{when}}',
     empty: {
       pending: 'Nothing to moderate',
@@ -56,6 +57,11 @@ export const sheets = {
     reasonHint: 'The author reads this, and can edit the sheet and send it again.',
     reasonFor: { reject: 'Reject “{{title}}”?', withdraw: 'Withdraw “{{title}}”?' },
     verdict: { approve: 'Approve', reject: 'Reject', withdraw: 'Withdraw', restore: 'Approve after all' },
-    done: { approve: 'Sheet approved', reject: 'Sheet rejected', withdraw: 'Sheet withdrawn', restore: 'Sheet approved' },
+    done: {
+      approve: 'Sheet approved',
+      reject: 'Sheet rejected',
+      withdraw: 'Sheet withdrawn',
+      restore: 'Sheet approved',
+    },
   },
 } as const

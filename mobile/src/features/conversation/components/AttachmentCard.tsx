@@ -1,29 +1,56 @@
-import type { MessageExtras } from '@tandem/domain/conversations/message'
+import { useRouter } from 'expo-router'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconTile } from '@/components/Icon'
+import { Tag } from '@/components/Tag'
 import { Tappable } from '@/components/Tappable'
 import { Text, UserText } from '@/components/Text'
+import { attachmentIcons, describeEvent } from '@/features/attachments/describe'
+import { SheetPreview } from '@/features/attachments/SheetPreview'
+import type { Attachment } from '@/features/attachments/useAttachment'
+import { describeSheet } from '@/features/sheets/describe'
+import { useRead } from '@/hooks/useApi'
+import { useAccount } from '@/hooks/useSession'
 
-export type Attachment = NonNullable<MessageExtras['attachment']>
-
-const icons = { sheet: 'file-lines', event: 'calendar-days' } as const
-
-export function AttachmentCard({ attachment, onOpen }: { attachment: Attachment; onOpen?: (it: Attachment) => void }) {
+/** Shows what the sheet or event is now. A learner opens either; a coordinator can read a sheet in place. */
+export function AttachmentCard({ attachment: { kind, id, title: titleWhenSent } }: { attachment: Attachment }) {
   const { t } = useTranslation()
-  const Frame = onOpen ? Tappable : View
+  const router = useRouter()
+  const isLearner = useAccount().role === 'learner'
+  const [reading, setReading] = useState(false)
+  const { state = 'available', sheet, event } = useRead('getAttachment', { kind, id }).data ?? {}
+  const title = (sheet ?? event)?.title ?? titleWhenSent
+  const detail = sheet ? describeSheet(sheet) : event && describeEvent(event)
+  const canOpen = state !== 'gone' && state !== 'locked' && (isLearner || kind === 'sheet')
+  const Frame = canOpen ? Tappable : View
+  const open = () => (isLearner ? router.push(`/${kind}s/${id}`) : setReading(true))
+
   return (
-    <Frame
-      className="my-1 flex-row items-center gap-3 rounded-xl border border-line bg-surface p-2 pr-3"
-      {...(onOpen && { role: 'link', onPress: () => onOpen(attachment) })}
-    >
-      <IconTile name={icons[attachment.kind]} tone="accent" size={36} />
-      <View className="shrink">
-        <Text variant="caption" tone="muted">
-          {t(`conversation.attachment.${attachment.kind}`)}
-        </Text>
-        <UserText variant="label">{attachment.title}</UserText>
-      </View>
-    </Frame>
+    <>
+      <Frame
+        className="my-1 flex-row items-center gap-3 rounded-xl border border-line bg-surface p-2 pr-3"
+        {...(canOpen && { role: isLearner ? 'link' : 'button', onPress: open })}
+      >
+        <IconTile name={attachmentIcons[kind]} tone={state === 'available' ? 'accent' : 'neutral'} size={36} />
+        <View className="shrink gap-0.5">
+          <Text variant="caption" tone="muted" className="text-left">
+            {t(`conversation.attachment.${kind}`)}
+          </Text>
+          {!!title && (
+            <UserText variant="label" className="text-left">
+              {title}
+            </UserText>
+          )}
+          {!!detail && (
+            <Text variant="caption" tone="muted" className="text-left">
+              {detail}
+            </Text>
+          )}
+          {state !== 'available' && <Tag tone="warning" label={t(`attachments.state.${state}`)} />}
+        </View>
+      </Frame>
+      {reading && <SheetPreview sheetId={id} onClose={() => setReading(false)} />}
+    </>
   )
 }

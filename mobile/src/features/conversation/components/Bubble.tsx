@@ -6,13 +6,12 @@ import { Text, type InkTone } from '@/components/Text'
 import { useDense, usePalette } from '@/hooks/useLook'
 import { formatTime } from '@/i18n/format'
 import type { Delivery, Row, ShownMessage } from '../rows'
-import { AttachmentCard, type Attachment } from './AttachmentCard'
+import { AttachmentCard } from './AttachmentCard'
 import { CorrectionDiff } from './CorrectionDiff'
 import { MessageText } from './MessageText'
 
 interface BubbleProps extends Pick<Row, 'at' | 'delivery' | 'startsGroup' | 'endsGroup'> {
   message: ShownMessage
-  onOpenAttachment?: (attachment: Attachment) => void
 }
 
 const marks = { queued: 'clock', failed: 'circle-exclamation', sent: 'check', read: 'check-double' } as const
@@ -58,7 +57,7 @@ function shapeOf(dense: boolean, { delivery, startsGroup }: BubbleProps): ViewSt
 }
 
 export function Bubble(props: BubbleProps) {
-  const { message, at, delivery, endsGroup, onOpenAttachment } = props
+  const { message, at, delivery, endsGroup } = props
   const { body, correction, attachment } = message
   const { t } = useTranslation()
   const dense = useDense()
@@ -80,7 +79,7 @@ export function Bubble(props: BubbleProps) {
           {!!text && <View className="my-1 h-px bg-line" />}
         </>
       )}
-      {attachment && <AttachmentCard attachment={attachment} onOpen={onOpenAttachment} />}
+      {attachment && <AttachmentCard attachment={attachment} />}
       <View className="flex-row flex-wrap items-end gap-x-2.5">
         {!!text && <MessageText text={text} tone={ink} />}
         <Stamp at={at} delivery={delivery} tone={ink ?? (delivery === 'failed' ? 'danger' : 'muted')} />

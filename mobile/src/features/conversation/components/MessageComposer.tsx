@@ -1,7 +1,7 @@
 import type { ConversationRef } from '@tandem/client/conversations/state'
 import { useTranslation } from 'react-i18next'
+import type { Attachment } from '@/features/attachments/useAttachment'
 import { useConversations } from '../hooks/useConversations'
-import type { Attachment } from './AttachmentCard'
 import { Composer, type ComposerProps } from './Composer'
 
 interface MessageComposerProps extends Partial<Pick<ComposerProps, 'ref' | 'label' | 'placeholder' | 'autoFocus'>> {

@@ -9,7 +9,6 @@ import type { MessageAction } from '../actions'
 import { useConversations } from '../hooks/useConversations'
 import { useReading } from '../hooks/useReading'
 import { isStored, type ExtraItem, type ShownMessage } from '../rows'
-import type { Attachment } from './AttachmentCard'
 import { Announcer, OlderMessages, TypingSign } from './ListEdges'
 import { MessageRow } from './MessageRow'
 import { MessageScroller } from './MessageScroller'
@@ -28,13 +27,12 @@ interface MessageListProps {
   /** What the message's sheet offers besides Copy and Discard. */
   actionsFor?: (message: ShownMessage) => MessageAction[]
   /** Keep it stable too, or every bubble is drawn again. */
-  onOpenAttachment?: (attachment: Attachment) => void
 }
 
 const noExtras: ExtraItem[] = []
 
 function OpenList(props: MessageListProps) {
-  const { conversationId: id, otherName, empty, header, extras = noExtras, actionsFor, onOpenAttachment } = props
+  const { conversationId: id, otherName, empty, header, extras = noExtras, actionsFor } = props
   const { t } = useTranslation()
   const conversations = useConversations()
   const online = useOnline()
@@ -74,12 +72,7 @@ function OpenList(props: MessageListProps) {
           label={t('conversation.messagesWith', { name: otherName })}
           rows={rows}
           renderRow={({ key: _key, ...row }) => (
-            <MessageRow
-              {...row}
-              author={authorOf(row.message)}
-              onOpenActions={setChosen}
-              onOpenAttachment={onOpenAttachment}
-            />
+            <MessageRow {...row} author={authorOf(row.message)} onOpenActions={setChosen} />
           )}
           header={hasOlder(timeline) ? <OlderMessages state={timeline.older} onRetry={loadOlder} /> : <>{header}</>}
           footer={<TypingSign conversationId={id} />}

@@ -7,14 +7,12 @@ import { Text } from '@/components/Text'
 import { usePalette } from '@/hooks/useLook'
 import { formatDay } from '@/i18n/format'
 import { isStored, type Row, type ShownMessage } from '../rows'
-import type { Attachment } from './AttachmentCard'
 import { Bubble } from './Bubble'
 
 interface MessageRowProps extends Omit<Row, 'key'> {
   /** Who wrote it, for screen readers. */
   author: string
   onOpenActions: (message: ShownMessage) => void
-  onOpenAttachment?: (attachment: Attachment) => void
 }
 
 function DayDivider({ at }: { at: string }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { QueryState } from '@/components/QueryState'
 import { ReportTile } from '@/features/report-desk/components/ReportTile'
+import { SheetsTile } from '@/features/sheets/moderation/SheetsTile'
 import { useRead } from '@/hooks/useApi'
 import { DashboardSection, Tile, TileRow } from './Tile'
 
@@ -29,6 +30,7 @@ export function LearnerTiles() {
                 {...look}
               />
             ))}
+            <SheetsTile />
           </TileRow>
         )}
       </QueryState>

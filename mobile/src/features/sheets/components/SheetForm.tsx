@@ -67,7 +67,12 @@ export function SheetForm({ title, draftKey, sheet, onSaved }: SheetFormProps) {
         control={control}
         name="skills"
         render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <MultiChips label={t('sheets.fields.skills')} options={skillOptions()} error={error?.message} {...{ value, onChange }} />
+          <MultiChips
+            label={t('sheets.fields.skills')}
+            options={skillOptions()}
+            error={error?.message}
+            {...{ value, onChange }}
+          />
         )}
       />
       <FormRichTextEditor

@@ -5,6 +5,13 @@ import { useSheetsWaiting } from '../hooks'
 export function SheetsTile() {
   const { t } = useTranslation()
   return (
-    <Tile label={t('sheets.moderation.waiting')} value={useSheetsWaiting() ?? '–'} icon="file-lines" tone="warning" href="/coordinator/sheets" />
+    <Tile
+      label={t('sheets.moderation.waiting')}
+      hint={t('sheets.moderation.waitingHint')}
+      value={useSheetsWaiting() ?? '–'}
+      icon="file-lines"
+      tone="warning"
+      href="/coordinator/sheets"
+    />
   )
 }

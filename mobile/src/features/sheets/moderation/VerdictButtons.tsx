@@ -30,7 +30,12 @@ function useDecision(onDecided: () => void, onError?: (error: Error) => unknown)
   })
 }
 
-function ReasonDialog({ sheet, verdict, onDecided, onClose }: VerdictProps & { verdict: Refusing; onClose: () => void }) {
+function ReasonDialog({
+  sheet,
+  verdict,
+  onDecided,
+  onClose,
+}: VerdictProps & { verdict: Refusing; onClose: () => void }) {
   const { t } = useTranslation()
   const form = useSchemaForm(SheetDecision, { sheetId: sheet.id, revision: sheet.revision, verdict, reason: '' })
   const decide = useDecision(onDecided, form.showRefusal)
@@ -40,7 +45,14 @@ function ReasonDialog({ sheet, verdict, onDecided, onClose }: VerdictProps & { v
       visible
       title={t(`sheets.moderation.reasonFor.${verdict}`, { title: sheet.title })}
       onClose={async () => (!form.getValues('reason') || (await confirmDiscard())) && onClose()}
-      footer={<Button tone="danger" label={t(`sheets.moderation.verdict.${verdict}`)} loading={decide.isPending} onPress={submit} />}
+      footer={
+        <Button
+          tone="danger"
+          label={t(`sheets.moderation.verdict.${verdict}`)}
+          loading={decide.isPending}
+          onPress={submit}
+        />
+      }
     >
       <Banner tone="danger" message={form.formError} />
       <FormTextField
@@ -67,7 +79,14 @@ export function VerdictButtons({ sheet, hidden, onDecided }: VerdictProps & { hi
       {open.map((verdict) => {
         const label = t(`sheets.moderation.verdict.${verdict}`)
         return isRefusing(verdict) ? (
-          <Button key={verdict} variant="outline" tone="danger" icon="xmark" label={label} onPress={() => setRefusing(verdict)} />
+          <Button
+            key={verdict}
+            variant="outline"
+            tone="danger"
+            icon="xmark"
+            label={label}
+            onPress={() => setRefusing(verdict)}
+          />
         ) : (
           <Button
             key={verdict}
@@ -78,7 +97,9 @@ export function VerdictButtons({ sheet, hidden, onDecided }: VerdictProps & { hi
           />
         )
       })}
-      {refusing && <ReasonDialog sheet={sheet} verdict={refusing} onDecided={onDecided} onClose={() => setRefusing(undefined)} />}
+      {refusing && (
+        <ReasonDialog sheet={sheet} verdict={refusing} onDecided={onDecided} onClose={() => setRefusing(undefined)} />
+      )}
     </View>
   )
 }

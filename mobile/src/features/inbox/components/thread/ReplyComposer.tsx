@@ -3,7 +3,11 @@ import { gapMessage } from '@tandem/domain/support/placeholders'
 import type { Person } from '@tandem/domain/support/thread'
 import type { Ref } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
+import { IconButton } from '@/components/Button'
+import { useAttachment } from '@/features/attachments/useAttachment'
+import { AttachmentCard } from '@/features/conversation/components/AttachmentCard'
 import type { ComposerHandle } from '@/features/conversation/components/Composer'
 import { MessageComposer } from '@/features/conversation/components/MessageComposer'
 import { useDraft } from '@/features/conversation/hooks/useConversations'
@@ -14,6 +18,7 @@ export function ReplyComposer({ ref, learner }: { ref: Ref<ComposerHandle>; lear
   const { t } = useTranslation()
   const takeCrossed = useCrossedMessages(learner.id)
   const gap = gapMessage(useDraft(learner.id))
+  const { attachment, choose, forget } = useAttachment(learner.id)
 
   function mayBeSent() {
     if (gap) return false
@@ -26,11 +31,21 @@ export function ReplyComposer({ ref, learner }: { ref: Ref<ComposerHandle>; lear
   return (
     <>
       <Banner tone="danger" message={gap} />
+      {attachment && (
+        <View className="flex-row items-center gap-1">
+          <View className="shrink">
+            <AttachmentCard attachment={attachment} />
+          </View>
+          <IconButton variant="ghost" icon="xmark" label={t('attachments.remove')} onPress={() => choose(undefined)} />
+        </View>
+      )}
       <MessageComposer
         ref={ref}
         to={{ kind: 'support', id: learner.id }}
         label={t('inbox.compose.replyTo', { name: learner.displayName })}
+        attachment={attachment}
         beforeSend={mayBeSent}
+        onSent={forget}
       />
     </>
   )

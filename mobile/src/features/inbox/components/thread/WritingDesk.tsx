@@ -6,6 +6,8 @@ import { Button, IconButton } from '@/components/Button'
 import { Tappable } from '@/components/Tappable'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
+import { AttachmentPicker } from '@/features/attachments/AttachmentPicker'
+import { useAttachment, type Attachment } from '@/features/attachments/useAttachment'
 import { Composer } from '@/features/conversation/components/Composer'
 import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { useSaveNote } from '../../hooks/useNotes'
@@ -52,13 +54,19 @@ export function WritingDesk({ detail, startingDraft }: { detail: ThreadDetail; s
   const { learner } = detail.thread
   const { composer, mode, write, addToReply } = useWriting(learner.id, startingDraft)
   const saveNote = useSaveNote(learner.id)
-  const [sheet, setSheet] = useState<'advice' | 'saved'>()
+  const { choose } = useAttachment(learner.id)
+  const [sheet, setSheet] = useState<'advice' | 'saved' | 'attach'>()
   const closeSheet = () => setSheet(undefined)
   const draftKeys = { reply: learner.id, note: noteDraftKey(learner.id) }
 
   function pick(text: string) {
     closeSheet()
     addToReply(text)
+  }
+  function attach(attachment: Attachment) {
+    closeSheet()
+    choose(attachment)
+    write('reply')
   }
   useShortcuts({
     reply: () => write('reply'),
@@ -92,6 +100,13 @@ export function WritingDesk({ detail, startingDraft }: { detail: ThreadDetail; s
           label={t('inbox.replies.title')}
           onPress={() => setSheet('saved')}
         />
+        <IconButton
+          variant="ghost"
+          tone="info"
+          icon="paperclip"
+          label={t('attachments.attach')}
+          onPress={() => setSheet('attach')}
+        />
       </View>
       {mode === 'reply' ? (
         <ReplyComposer ref={composer} learner={learner} />
@@ -108,6 +123,14 @@ export function WritingDesk({ detail, startingDraft }: { detail: ThreadDetail; s
         />
       )}
       {sheet === 'advice' && <AdviceSheet drafts={drafts} onPick={pick} onClose={closeSheet} />}
+      {sheet === 'attach' && (
+        <AttachmentPicker
+          learner={learner}
+          isActive={detail.context.status === 'active'}
+          onPick={attach}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === 'saved' && (
         <SavedRepliesSheet use={{ values: placeholderValues, onPick: pick }} onClose={closeSheet} />
       )}
