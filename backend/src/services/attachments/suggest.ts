@@ -28,7 +28,7 @@ async function findCandidates(learnerId: string, { targets, goals }: Profile, se
   const ways = targets.flatMap(({ language, level: own }): WhereOptions[][] =>
     search
       ? [[{ language }, matchesSearch('foldedTitle', search)]]
-      : [...levelsNear(own).map((level) => [{ language, level }, practisesAnyOf(goals)]), [{ language, level: own }]],
+      : levelsNear(own).flatMap((level) => [[{ language, level }, practisesAnyOf(goals)], [{ language, level }]]),
   )
   const found = await Promise.all(
     ways.map((way) =>
