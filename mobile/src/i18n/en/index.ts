@@ -17,6 +17,7 @@ import { notebook } from './notebook'
 import { notifications } from './notifications'
 import { onboarding } from './onboarding'
 import { partner } from './partner'
+import { placement } from './placement'
 import { reportDesk } from './report-desk'
 import { reports } from './reports'
 import { settings } from './settings'
@@ -44,6 +45,7 @@ export const en = {
   notifications,
   onboarding,
   partner,
+  placement,
   reportDesk,
   reports,
   settings,
