@@ -3,6 +3,7 @@ import { Refusal } from '@tandem/domain/common/refusal'
 import { MINUTE_MS } from '@tandem/domain/common/values'
 import type { Interest, Level, LevelSource, Mode, Skill } from '@tandem/domain/profiles/traits'
 import { format } from 'date-fns/format'
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict'
 import { isThisYear } from 'date-fns/isThisYear'
 import { isToday } from 'date-fns/isToday'
@@ -41,8 +42,12 @@ export function timeAgo(moment: Moment): string {
   return formatDistanceToNowStrict(moment, { addSuffix: true })
 }
 
-/** "2 days" */
-export const timeSince = (moment: Moment) => formatDistanceToNowStrict(moment)
+/** "3 hours". Never less than a minute, since seconds would promise too much and go stale on screen. */
+export const formatSpan = (ms: number, roundingMethod: 'round' | 'floor' = 'round') =>
+  formatDistanceStrict(0, Math.max(ms, MINUTE_MS), { roundingMethod })
+
+/** "2 days". Rounded down, like the days that advice counts. */
+export const timeSince = (moment: Moment) => formatSpan(Date.now() - new Date(moment).getTime(), 'floor')
 
 /** "18:05", in the viewer's zone like the formats below. */
 export const formatTime = (moment: Moment) => format(moment, 'HH:mm')

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { QueryState } from '@/components/QueryState'
 import { DashboardSection, Tile, TileRow } from '@/features/dashboard/components/Tile'
-import { formatSpan, formatWait } from '@/features/support/formatSpan'
+import { formatSpan, timeSince } from '@/i18n/format'
 import { useSupportFigures } from '../hooks/useSupportFigures'
 
 export function SupportTiles() {
@@ -20,7 +20,7 @@ export function SupportTiles() {
             />
             <Tile
               label={t('inbox.figures.longest')}
-              value={longestWaitingSince ? formatWait(longestWaitingSince) : t('inbox.figures.none')}
+              value={longestWaitingSince ? timeSince(longestWaitingSince) : t('inbox.figures.none')}
               icon="hourglass-half"
               tone={longestWaitingSince ? 'warning' : 'neutral'}
               href="/coordinator/support?filter=waiting"

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
-import { formatSpan } from '../formatSpan'
+import { formatSpan } from '@/i18n/format'
 
 interface ServiceStripProps {
   usualReplyMs: number | null | undefined

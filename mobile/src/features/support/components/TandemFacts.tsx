@@ -4,8 +4,7 @@ import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
-import { languageName, modeName } from '@/i18n/format'
-import { formatWait } from '../formatSpan'
+import { languageName, modeName, timeSince } from '@/i18n/format'
 import { Fact } from './ContextParts'
 
 const RANGES_SHOWN = 3
@@ -81,7 +80,7 @@ export function TandemFacts({ tandem, learnerName }: TandemFactsProps) {
           tone={lastActivityAt ? undefined : 'warning'}
           value={
             lastActivityAt
-              ? t('support.context.ago', { time: formatWait(lastActivityAt) })
+              ? t('support.context.ago', { time: timeSince(lastActivityAt) })
               : t('support.context.notStarted')
           }
         />

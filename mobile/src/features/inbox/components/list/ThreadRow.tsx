@@ -7,8 +7,7 @@ import { Icon, type IconName } from '@/components/Icon'
 import { Badge } from '@/components/Tag'
 import { Text, UserText, type InkTone } from '@/components/Text'
 import { useDraft, useTypists } from '@/features/conversation/hooks/useConversations'
-import { formatWait } from '@/features/support/formatSpan'
-import { formatDate, formatList, statusName, timeAgo } from '@/i18n/format'
+import { formatDate, formatList, statusName, timeAgo, timeSince } from '@/i18n/format'
 import { LearnerRow } from './LearnerRow'
 
 const isLongWait = (since: string) => Date.now() - Date.parse(since) >= 2 * DAY_MS
@@ -29,7 +28,7 @@ function When({ entry: { waitingSince, found, lastMessage } }: { entry: InboxEnt
   if (waitingSince && !found) {
     return (
       <Text variant="label" tone={isLongWait(waitingSince) ? 'danger' : 'warning'}>
-        {formatWait(waitingSince)}
+        {timeSince(waitingSince)}
       </Text>
     )
   }

@@ -7,10 +7,9 @@ import { Button } from '@/components/Button'
 import { Chip } from '@/components/Chips'
 import { fromDateValue } from '@/components/dateValue'
 import { Header } from '@/components/Screen'
-import { formatWait } from '@/features/support/formatSpan'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
 import { useWide } from '@/hooks/useLook'
-import { formatDate } from '@/i18n/format'
+import { formatDate, timeSince } from '@/i18n/format'
 import { useResolution } from '../../hooks/useResolution'
 import { useShortcuts } from '../../hooks/useShortcuts'
 import { FollowUpSheet } from './FollowUpSheet'
@@ -47,7 +46,7 @@ export function ThreadHeader({ detail: { thread, today }, onClose, onOpenContext
     <>
       <Header
         title={name}
-        subtitle={t(`inbox.state.${state}`, { time: waitingSince ? formatWait(waitingSince) : '' })}
+        subtitle={t(`inbox.state.${state}`, { time: waitingSince ? timeSince(waitingSince) : '' })}
         back={!wide && onClose}
         leading={wide && <Avatar name={name} />}
         actions={
