@@ -49,6 +49,28 @@ test('support: two coordinators see each other type, and a crossed reply is stop
   for (const page of [carla, emil]) await expect(row(page, 'Ana')).toContainText('Actually, wait')
 })
 
+test('support: a reply queued offline is stopped if it crossed with another message', async ({ server, openApp }) => {
+  const { ana, coordinatorA } = await server.pair()
+  const learner = await ana.connect()
+  await learner.sayInSupport('Can you help?')
+  const desk = await openApp(coordinatorA, threadOf(ana))
+  await expect(bubbles(desk)).toHaveCount(1)
+
+  await desk.context().setOffline(true)
+  await expect(desk.getByText("You're offline")).toBeVisible()
+  await send(replyField(desk), 'Of course')
+  await learner.sayInSupport('Never mind')
+  await desk.context().setOffline(false)
+  await expect(desk.getByText('Another message arrived before this reply went')).toBeVisible()
+  await expect(bubbles(desk)).toContainText(['Can you help?', 'Never mind', 'Of course'])
+  expect(learner.received('support:new')).toEqual([])
+
+  await button(desk, /Of course/).click()
+  await button(desk, 'Send again').click()
+  await expect.poll(() => learner.received('support:new')).toMatchObject([{ body: 'Of course' }])
+  await expect(bubbles(desk)).toHaveCount(3)
+})
+
 test('support: the queue keeps its order, is searched, and is worked by keyboard', async ({ server, openApp }) => {
   const university = await server.university()
   const carla = await server.coordinator(university)

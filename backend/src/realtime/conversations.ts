@@ -6,8 +6,8 @@ import type { EventHandlers } from './handlers'
 export const conversationEventHandlers: EventHandlers<typeof conversationClientEvents> = {
   'message:send': ({ actor, socketId, input: { tandemId, clientId, body, correction } }) =>
     sendMessage({ kind: 'tandem', conversationId: tandemId, sender: actor, clientId, body, correction, socketId }),
-  'support:send': ({ actor, socketId, input: { learnerId = actor.id, clientId, body, attachment } }) =>
-    sendMessage({ kind: 'support', conversationId: learnerId, sender: actor, clientId, body, attachment, socketId }),
+  'support:send': ({ actor, socketId, input: { learnerId = actor.id, ...message } }) =>
+    sendMessage({ kind: 'support', conversationId: learnerId, sender: actor, ...message, socketId }),
   'conversation:read': ({ actor, input }) => markRead(actor, input.conversationId, input.seq),
   'conversation:typing': ({ actor, input }) => signalTyping(actor, input.conversationId),
 }

@@ -7,6 +7,7 @@ import type {
   Side,
 } from '@tandem/domain/conversations/message'
 import { gapMessage } from '@tandem/domain/support/placeholders'
+import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { MessageRow } from '../../models/conversation'
 import { resolveAttachment } from '../attachments/attach'
@@ -20,12 +21,20 @@ export interface Outgoing {
   body: string
   correction?: CorrectionRequest
   attachment?: AttachmentRequest
+  afterSeq?: number
   /** The socket that sent it, which gets the ack in place of the event. */
   socketId?: string
 }
 
 export const hasExtras = ({ correction, attachment, sender }: Outgoing) =>
   correction !== undefined || attachment !== undefined || sender.role === 'coordinator'
+
+/** Whether someone else wrote while this reply waited on its device. */
+async function hasCrossed({ conversationId, sender, afterSeq }: Outgoing): Promise<boolean> {
+  if (afterSeq === undefined) return false
+  const where = { conversationId, seq: { [Op.gt]: afterSeq }, senderId: { [Op.ne]: sender.id } }
+  return (await MessageRow.findOne({ where, attributes: ['seq'] })) !== null
+}
 
 /** Fills in what the message refers to, from the database and never from the sender. */
 export async function resolveExtras(outgoing: Outgoing, side: Side): Promise<MessageExtras | Refusal> {
@@ -34,6 +43,11 @@ export async function resolveExtras(outgoing: Outgoing, side: Side): Promise<Mes
   if (sender.role === 'coordinator') {
     const gaps = gapMessage(outgoing.body)
     if (gaps) return new Refusal('invalid', gaps, { field: 'body' })
+    if (await hasCrossed(outgoing))
+      return new Refusal(
+        'conflict',
+        'Another message arrived before this reply went. Read it, then send again or discard.',
+      )
     extras.senderName = sender.displayName
   }
   if (correction) {

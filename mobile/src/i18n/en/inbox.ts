@@ -82,6 +82,7 @@ export const inbox = {
     notePlaceholder: 'Only coordinators see this',
     saveNote: 'Save note',
     learnerWrote: '{{name}} wrote again while you were writing. Read it, then send again.',
+    sendAgain: 'Send again',
     colleagueWrote: '{{name}} replied while you were writing. Read it, then send again.',
   },
   notes: {

@@ -156,6 +156,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
         body: parseOrRefuse(MessageBody, body),
         correction: correction && { ...correction, ...parseOrRefuse(CorrectionRequest, correction) },
         attachment,
+        afterSeq: isLearner ? undefined : replica.get(to.id).conversation?.lastSeq,
       }
       await outbox.add(entry).catch(async () => {
         // Saved history can be fetched again, so it gives way to what cannot.

@@ -27,7 +27,7 @@ export function createDelivery({ store, outbox, realtime, role, retryMs, onStore
   const pauses = new Map<string, ReturnType<typeof setTimeout>>()
   let stopped = false
 
-  function transmit({ to, clientId, body, correction, attachment }: UnsentMessage) {
+  function transmit({ to, clientId, body, correction, attachment, afterSeq }: UnsentMessage) {
     return to.kind === 'tandem'
       ? realtime.send('message:send', {
           tandemId: to.id,
@@ -40,6 +40,7 @@ export function createDelivery({ store, outbox, realtime, role, retryMs, onStore
           clientId,
           body,
           attachment: attachment && { kind: attachment.kind, id: attachment.id },
+          afterSeq,
         })
   }
 

@@ -17,6 +17,8 @@ export interface UnsentMessage extends OutgoingMessage {
   /** Its place in this device's outbox. A counter, because clocks can be set back. */
   position: number
   writtenAt: string
+  /** For a coordinator's reply, the last message that the device knew of when it was queued. */
+  afterSeq?: number
   /** Why the server refused it for good. */
   failure?: string
 }

@@ -53,6 +53,7 @@ export const conversationClientEvents = {
       clientId: Id,
       body: MessageBody,
       attachment: AttachmentRequest.optional(),
+      afterSeq: Seq.optional().describe("A coordinator's reply is refused if someone else has written since this one."),
     }),
     output: Message,
   }),

@@ -12,6 +12,7 @@ import { Sheet } from '@/components/Sheet'
 import { MessageList } from '@/features/conversation/components/MessageList'
 import { useRead } from '@/hooks/useApi'
 import { useWide } from '@/hooks/useLook'
+import { useFailedReplyActions } from '../../hooks/useFailedReplyActions'
 import { useNotes } from '../../hooks/useNotes'
 import { asTimePasses } from '../../hooks/useSupportFigures'
 import { LearnerPanel } from '../context/LearnerPanel'
@@ -31,6 +32,7 @@ interface ThreadPaneProps {
 function Messages({ learnerId, name }: { learnerId: string; name: string }) {
   const { t } = useTranslation()
   const notes = useNotes(learnerId)
+  const actionsFor = useFailedReplyActions()
   return (
     <>
       {notes.failed && (
@@ -42,6 +44,7 @@ function Messages({ learnerId, name }: { learnerId: string; name: string }) {
         conversationId={learnerId}
         otherName={name}
         extras={notes.rows}
+        actionsFor={actionsFor}
         empty={
           <EmptyState icon="comment" title={t('inbox.thread.empty', { name })} message={t('inbox.thread.emptyHint')} />
         }
