@@ -1,4 +1,4 @@
-import { campusOn } from '../backend/test/support/events'
+import { campusOn } from '../backend/test/events/campus'
 import { expect, PHONE, test } from './support/fixtures'
 
 const button = (page, name) => page.getByRole('button', { name, exact: true })

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
-import { campusOn, dayIn } from '../support/events'
+import { dayIn } from '../support/events'
 import { refusalOf, useServer } from '../support/server'
+import { campusOn } from './campus'
 import { eventNoticesOf, setToday, titlesFor } from './support'
 
 const server = useServer()

@@ -3,8 +3,9 @@ import { expect, test } from 'vitest'
 import { RegistrationRow } from '../../src/models/event'
 import { eraseAccount } from '../../src/services/accounts/erase'
 import { editUniversity } from '../../src/services/universities/universities'
-import { campusOn, dayIn } from '../support/events'
+import { dayIn } from '../support/events'
 import { refusalOf, useServer } from '../support/server'
+import { campusOn } from './campus'
 import { setToday, titlesFor } from './support'
 
 const server = useServer()
