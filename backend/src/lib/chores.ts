@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { log, logFailure } from './log'
 
@@ -11,6 +12,7 @@ export interface Chore {
 /** Runs each chore now and then again after each pause. The returned function stops them, and waits for those under way. */
 export function startChores(chores: Chore[]): () => Promise<unknown> {
   const stopping = new AbortController()
+  setMaxListeners(chores.length, stopping.signal)
   const loops = chores.map(async ({ name, everyMs, run }) => {
     // While the database is away, some would fail several times a second.
     let isFailing = false

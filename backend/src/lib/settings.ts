@@ -11,27 +11,40 @@ const isProxy = (entry: string) => Proxy.safeParse(entry).success && !entry.ends
 /** A .env file is read without a shell, so nothing has expanded its tilde. */
 const toAbsolutePath = (path: string) => resolve(path.replace(/^~(?=$|\/)/, homedir))
 
+const IceServerList = z
+  .string()
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+  .pipe(z.array(z.string().regex(/^(stun|turn)s?:[^/@]+$/, 'Write each as stun:host:port or turn:host:port.')))
+
 /** Every setting, each also described in .env.example. */
-export const Settings = z.object({
-  HOST: z
-    .union([z.hostname(), z.ipv6()], 'Give an address or a host name, without a scheme or a port.')
-    .default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  DATA_DIR: z
-    .string()
-    .transform(toAbsolutePath)
-    .default(envPaths('tandem', { suffix: '' }).data),
-  DATABASE_URL: z
-    .url({ protocol: /^(mysql|mariadb)$/, error: 'Write it as mysql://user:password@host:3306/database.' })
-    .optional(),
-  REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'Write it as redis://:password@host:6379.' }).optional(),
-  TRUST_PROXY: z
-    .string()
-    .refine((list) => list.split(/ *, */).every(isProxy), 'List addresses or subnets with commas, or loopback.')
-    .default('loopback'),
-  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('info'),
-  RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
-})
+export const Settings = z
+  .object({
+    HOST: z
+      .union([z.hostname(), z.ipv6()], 'Give an address or a host name, without a scheme or a port.')
+      .default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    DATA_DIR: z
+      .string()
+      .transform(toAbsolutePath)
+      .default(envPaths('tandem', { suffix: '' }).data),
+    DATABASE_URL: z
+      .url({ protocol: /^(mysql|mariadb)$/, error: 'Write it as mysql://user:password@host:3306/database.' })
+      .optional(),
+    REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'Write it as redis://:password@host:6379.' }).optional(),
+    TRUST_PROXY: z
+      .string()
+      .refine((list) => list.split(/ *, */).every(isProxy), 'List addresses or subnets with commas, or loopback.')
+      .default('loopback'),
+    LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('info'),
+    RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+    CALL_RING_SECONDS: z.coerce.number().positive().default(45),
+    ICE_SERVERS: IceServerList.default([]),
+    TURN_SECRET: z.string().optional(),
+  })
+  .refine(({ ICE_SERVERS, TURN_SECRET }) => TURN_SECRET || !/(^|,)turn/.test(String(ICE_SERVERS)), {
+    path: ['TURN_SECRET'],
+    message: 'TURN_SECRET is needed for a TURN server in ICE_SERVERS.',
+  })
 export type Settings = z.infer<typeof Settings>
 
 export let settings = Settings.parse({})

@@ -4,6 +4,7 @@ import { announceChange, emitTo, userRoom } from '../../lib/live'
 import { toInstant } from '../../lib/time'
 import { CallPartyRow, type CallRow } from '../../models/call'
 import { UserRow } from '../../models/user'
+import { iceServersFor } from './ice-servers'
 
 export const learnerIdsOf = ({ callerId, calleeId }: CallRow) => [callerId, calleeId]
 
@@ -37,7 +38,7 @@ export async function liveViewOf(call: CallRow): Promise<LiveView> {
     ...present(call, learnerId),
     deviceId: parties.find(({ userId }) => userId === learnerId)?.deviceId ?? null,
     partnerTransport: parties.find(({ userId }) => userId !== learnerId)?.transport ?? null,
-    iceServers: [],
+    iceServers: call.status === 'connected' ? iceServersFor(call.id) : [],
   })
 }
 

@@ -3,6 +3,7 @@ import type { CallDevice } from '@tandem/domain/calls/contract'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { transaction } from '../../lib/database/transaction'
 import { rateLimit } from '../../lib/rate-limit'
+import { settings } from '../../lib/settings'
 import { CallPartyRow, CallRow } from '../../models/call'
 import { lockUsers } from '../accounts/users'
 import { partsOf, requireOwnTandem } from '../tandems/members'
@@ -13,7 +14,6 @@ import { announceCall, liveViewOf } from './present'
 /** A device, and the socket that it has now. */
 export type Line = CallDevice & { socketId: string }
 
-const RING_MS = 45_000
 const rings = rateLimit({ name: 'rings', uses: 20, seconds: 600, message: 'You have called many times.' })
 
 async function answer(call: CallRow, line: Line): Promise<void> {
@@ -28,7 +28,7 @@ async function ring(tandemId: string, callerId: string, calleeId: string, line: 
   if (await CallPartyRow.findByPk(calleeId))
     throw new Refusal('conflict', 'Your partner is in another call. Try again later, or send a message.')
   const call = await CallRow.create({ tandemId, callerId, calleeId })
-  const shared = { callId: call.id, deadline: call.startedAt + RING_MS }
+  const shared = { callId: call.id, deadline: call.startedAt + settings.CALL_RING_SECONDS * 1000 }
   await CallPartyRow.bulkCreate([
     { ...shared, userId: callerId, ...line },
     { ...shared, userId: calleeId },
