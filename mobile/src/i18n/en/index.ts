@@ -1,5 +1,6 @@
 import { attachments } from './attachments'
 import { auth } from './auth'
+import { calls } from './calls'
 import { chat } from './chat'
 import { common } from './common'
 import { conversation } from './conversation'
@@ -28,6 +29,7 @@ import { vocabulary } from './vocabulary'
 export const en = {
   attachments,
   auth,
+  calls,
   chat,
   common,
   conversation,
