@@ -1,4 +1,6 @@
+import { storedItems } from '../../backend/test/notebook/items'
 import { numbered, storedMessages, writeHistory } from '../../backend/test/support/history'
+import { button, field } from '../notebook/screen'
 import { expect, test } from '../support/fixtures'
 import { storeSession } from '../support/session'
 import { bubble, bubbles, composer, log, openActions, savedOnDevice, send } from './screen'
@@ -99,10 +101,17 @@ test('signing out warns of unsent work, and none of it reaches the next account'
   await page.context().setOffline(true)
   await send(page, 'Queued secret')
   await composer(page).fill('Drafted secret')
-  await page.getByRole('button', { name: 'Back' }).click()
+  await button(page, 'Back').click()
+  await page.getByRole('tab', { name: 'Learn' }).click()
+  await button(page, /Journal.*practised/).click()
+  await button(page, 'New entry').click()
+  await field(page, 'Your entry').fill('Written secret')
+  await button(page, 'Save').click()
+  await expect(button(page, /Written secret/)).toBeVisible()
+  await button(page, 'Back').click()
   await page.getByRole('tab', { name: 'Me', exact: true }).click()
   await page.getByRole('button', { name: 'Sign out' }).click()
-  await expect(page.getByRole('dialog')).toContainText('2')
+  await expect(page.getByRole('dialog')).toContainText('3')
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /Sign out/ })
@@ -115,6 +124,9 @@ test('signing out warns of unsent work, and none of it reaches the next account'
   await expect(composer(page)).toHaveValue('')
   await send(page, 'Hello')
   await expect.poll(async () => (await storedMessages(ben, tandem)).map(({ body }) => body)).toEqual(['Hello'])
+  await page.goto('/journal')
+  await expect(page.getByText('No journal entries yet')).toBeVisible()
+  expect([await storedItems(ana), await storedItems(ben)]).toEqual([[], []])
 })
 
 test('messages queued when the session expires are sent after signing in again', async ({ server, openApp }) => {

@@ -1,7 +1,8 @@
 import { expect, jest, test } from '@jest/globals'
 import type { Conversation, Message } from '@tandem/domain/conversations/message'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { ChatListScreen } from '@/features/chat/ChatListScreen'
 import { ChatScreen } from '@/features/chat/ChatScreen'
 import { idOf, learner, pageOf, tandem } from './fixtures'
@@ -75,6 +76,18 @@ test("a partner's message is corrected from its sheet", async () => {
   await press('Send correction')
   expect(await screen.findByText('Queued')).toBeTruthy()
   expect(screen.getByLabelText(/Removed: à le\./)).toBeTruthy()
+})
+
+test('a long press on a word offers it with its sentence, and saves it in a new list', async () => {
+  renderChat(<ChatScreen />, [messageOf(1, 'b', 'Gut. Siehe https://parc.example, vielleicht morgen?')])
+  const word = await screen.findByText('morgen?')
+  expect(word.props.onStartShouldSetResponder()).toBe(false)
+  expect(screen.getAllByRole('link', { name: /Gut|Siehe|parc|vielleicht|morgen/ })).toHaveLength(1)
+  await act(async () => fireGestureHandler(getByGestureTestId('hold-word')))
+  expect(screen.getByLabelText('Word or phrase').props.value).toBe('morgen')
+  expect(screen.getByLabelText('Example').props.value).toBe('Siehe https://parc.example, vielleicht morgen?')
+  await press('Save')
+  expect(await screen.findByText('“morgen” is in German')).toBeTruthy()
 })
 
 test('an ended chat can be read, but not written in or corrected', async () => {

@@ -3,7 +3,8 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { eventually } from '../support/device'
 import { useServer } from '../support/server'
-import { entryFields, listFields, openNotebook, storedItems, wordFields } from './setting'
+import { openNotebook } from './device'
+import { entryFields, listFields, storedItems, wordFields } from './items'
 
 const SEED = 20270301
 const server = useServer()

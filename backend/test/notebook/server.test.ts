@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { mostItems } from '@tandem/domain/notebook/items'
 import { expect, test } from 'vitest'
+import { CallRow } from '../../src/models/call'
 import { NotebookItemRow, NotebookReceiptRow } from '../../src/models/notebook'
 import { eraseAccount } from '../../src/services/accounts/erase'
 import { writeItems } from '../../src/services/notebook/items'
 import { useServer } from '../support/server'
-import { creation, entryFields, listFields, storedItems, wordFields } from './setting'
+import { creation, entryFields, listFields, storedItems, wordFields } from './items'
 
 const server = useServer()
 const someone = async () => server.learner(await server.university())
@@ -85,6 +86,17 @@ test("the ids of one learner's items give another nothing to read, change or del
   expect(refused).toHaveLength(2)
   expect(await storedItems(ben)).toEqual([])
   expect(await storedItems(ana)).toEqual([list.item, entry.item])
+})
+
+test("a linked call must be one of the author's own", async () => {
+  const { ana, ben, tandem } = await server.pair()
+  const call = await CallRow.create({ tandemId: tandem.id, callerId: ana.id, calleeId: ben.id, status: 'ended' })
+  const linked = creation({ ...entryFields('We spoke'), callSessionId: call.id })
+  expect([await send(ana, linked), await send(ben, linked)]).toEqual([[], []])
+
+  const plain = creation(entryFields('Alone'))
+  const refused = await send(await someone(), linked, plain, edit(plain, { callSessionId: call.id }))
+  expect(refused.map(({ message }) => message)).toEqual(Array(2).fill('The linked call is not one of yours.'))
 })
 
 test('deleting the account removes its notebook', async () => {

@@ -3,7 +3,8 @@ import { NotebookItemRow } from '../../src/models/notebook'
 import { eventually } from '../support/device'
 import { numbered } from '../support/history'
 import { refusalOf, useServer } from '../support/server'
-import { entryFields, listFields, openNotebook, storedItems, wordFields } from './setting'
+import { openNotebook } from './device'
+import { entryFields, listFields, storedItems, wordFields } from './items'
 
 const server = useServer()
 

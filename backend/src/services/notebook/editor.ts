@@ -2,8 +2,10 @@ import { Refusal } from '@tandem/domain/common/refusal'
 import { applyChange, targetOf, typedTextOf, type Change } from '@tandem/domain/notebook/changes'
 import { requireRoom, type ItemKind, type StoredItem } from '@tandem/domain/notebook/items'
 import { countItems, findItems, removeWordsOf, writeItems } from './items'
+import { requireOwnCall } from './linked-calls'
 
 const listIdOf = (item: StoredItem | undefined) => (item?.kind === 'word' ? item.listId : undefined)
+const callIdOf = (item: StoredItem | undefined) => (item?.kind === 'journal' ? item.callSessionId : undefined)
 
 /** Applies one request's changes in memory, so that they take a few queries in all. */
 export async function openEditor(userId: string, changes: Change[]) {
@@ -42,6 +44,8 @@ export async function openEditor(userId: string, changes: Change[]) {
     if (change.action === 'edit' && written.length === 0 && typedTextOf(change)) {
       throw new Refusal('not_found', 'What you edited has been deleted on another device, or was never saved.')
     }
+    const callId = callIdOf(written[0])
+    if (callId && callId !== callIdOf(current)) await requireOwnCall(userId, callId)
     for (const item of written) {
       if (item.kind === 'deleted' || item.id === current?.id) continue
       if (item.kind === 'word' && items.get(item.listId)?.kind !== 'list') {

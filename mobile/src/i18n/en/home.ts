@@ -53,6 +53,7 @@ export const home = {
     title: 'Quick links',
     sheets: { title: 'Activity sheets', hint: 'Ideas for your next meeting' },
     vocabulary: { title: 'Vocabulary', hint: 'The words that you have collected' },
+    journal: { title: 'Journal', hint: 'What you practised and how it went' },
   },
   learn: {
     title: 'Between conversations',

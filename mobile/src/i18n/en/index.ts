@@ -9,6 +9,7 @@ import { dashboard } from './dashboard'
 import { events } from './events'
 import { home } from './home'
 import { inbox } from './inbox'
+import { journal } from './journal'
 import { learners } from './learners'
 import { matching } from './matching'
 import { me } from './me'
@@ -38,6 +39,7 @@ export const en = {
   events,
   home,
   inbox,
+  journal,
   learners,
   matching,
   me,

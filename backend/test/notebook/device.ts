@@ -6,30 +6,6 @@ import { expect, onTestFinished } from 'vitest'
 import { Disk, eventually, storageOn } from '../support/device'
 import { openLink } from '../support/link'
 
-export const listFields = (name = 'Words') => ({ kind: 'list', name, language: 'fr' }) as const
-
-export const wordFields = (listId: string, term: string) =>
-  ({ kind: 'word', listId, term, translation: '', example: '', mastered: false }) as const
-
-export const entryFields = (body: string) =>
-  ({ kind: 'journal', date: '2027-03-01', body, skills: [], mood: 3, callSessionId: null }) as const
-
-export const creation = (fields) => ({
-  id: randomUUID(),
-  action: 'create',
-  item: { id: randomUUID(), createdAt: new Date().toISOString(), ...fields },
-})
-
-/** Everything that the server holds for this learner, but for the marks of what was deleted. */
-export async function storedItems({ api }) {
-  const items = []
-  for (let page = { revision: 0, hasMore: true, items: [] }; page.hasMore;) {
-    page = await api.readNotebook({ afterRevision: page.revision, limit: 200 })
-    items.push(...page.items)
-  }
-  return items.filter(({ kind }) => kind !== 'deleted')
-}
-
 /** The app's notebook without its screens, behind a link of its own. It closes with its test. */
 export async function openNotebook(serverUrl: string, { token }, disk = new Disk()) {
   const link = await openLink(serverUrl)

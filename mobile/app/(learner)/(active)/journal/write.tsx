@@ -1,0 +1,1 @@
+export { WriteEntryScreen as default } from '@/features/journal/WriteEntryScreen'

@@ -1,0 +1,14 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { MissingItem } from '@/features/notebook/components/MissingItem'
+import { EntryEditor } from './components/EntryEditor'
+import { useAddressedEntry } from './hooks'
+
+export function WriteEntryScreen() {
+  const { t } = useTranslation()
+  const { entryId, entry } = useAddressedEntry()
+  // The editor keeps the entry that it opened, whatever a sync does to it meanwhile.
+  const [opened, setOpened] = useState(entry)
+  if (entry && !opened) setOpened(entry)
+  return entryId && !opened ? <MissingItem title={t('journal.edit')} back="/journal" /> : <EntryEditor entry={opened} />
+}

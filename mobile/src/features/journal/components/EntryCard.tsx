@@ -1,0 +1,20 @@
+import type { JournalEntry } from '@tandem/domain/notebook/items'
+import { useRouter } from 'expo-router'
+import { memo } from 'react'
+import { Card } from '@/components/Card'
+import { Text, UserText } from '@/components/Text'
+import { dayOf, previewOf } from '../describe'
+import { EntryTags } from './EntryTags'
+
+export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntry }) {
+  const router = useRouter()
+  return (
+    <Card onPress={() => router.push(`/journal/${entry.id}`)}>
+      <Text variant="heading" className="text-left">
+        {dayOf(entry)}
+      </Text>
+      <UserText numberOfLines={3}>{previewOf(entry)}</UserText>
+      <EntryTags entry={entry} />
+    </Card>
+  )
+})

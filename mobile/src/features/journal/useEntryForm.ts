@@ -1,0 +1,70 @@
+import { JournalFields, type JournalEntry } from '@tandem/domain/notebook/items'
+import { useEffect, useState } from 'react'
+import { toDateValue } from '@/components/dateValue'
+import { useConversations } from '@/features/conversation/hooks/useConversations'
+import { useNotebook } from '@/features/notebook/hooks'
+import { useGoBack } from '@/hooks/useGoBack'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+
+interface Draft {
+  values: JournalFields
+  /** The entry as it was when the writing began, by which the server tells an edit on two devices. */
+  seen?: JournalEntry
+}
+
+export const draftKeyOf = (entry?: JournalEntry) => `journal:${entry?.id ?? 'new'}`
+
+/** The form of a new entry or of this one. What is typed is a draft on the device until it is saved or discarded. */
+export function useEntryForm(entry?: JournalEntry) {
+  const notebook = useNotebook()
+  const { drafts, ready } = useConversations()
+  const goBack = useGoBack('/journal')
+  const [restored, setRestored] = useState<Draft>()
+  const seen = restored?.seen ?? entry
+  const key = draftKeyOf(entry)
+  const [blank] = useState(() => ({
+    date: toDateValue(new Date()),
+    body: '',
+    skills: [],
+    mood: 3 as const,
+    callSessionId: null,
+  }))
+  const form = useSchemaForm(JournalFields, entry ?? blank)
+  const { reset, subscribe, formState } = form
+  const forget = () => drafts.set(key, '')
+  const allowLeaving = useLeaveGuard(formState.isDirty, forget)
+
+  useEffect(() => {
+    void ready.then(() => {
+      const draft = JSON.parse(drafts.get(key) || 'null') as Draft | null
+      if (!draft) return
+      setRestored(draft)
+      reset(draft.values, { keepDefaultValues: true })
+    })
+  }, [ready, drafts, key, reset])
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true, isDirty: true },
+        callback({ name, values, isDirty }) {
+          // Only a change to a field has a name.
+          if (name) drafts.set(key, isDirty === false ? '' : JSON.stringify({ values, seen }))
+        },
+      }),
+    [subscribe, drafts, key, seen],
+  )
+
+  async function store(fields: JournalFields) {
+    // An entry that another device has deleted meanwhile stays deleted, and the text becomes a new one.
+    const exists = seen && notebook.store.getState().journal.some(({ id }) => id === seen.id)
+    await (exists ? notebook.edit(seen, fields) : notebook.create({ kind: 'journal', ...fields }))
+    forget()
+    allowLeaving()
+    goBack()
+  }
+
+  const save = form.handleSubmit((fields) => store(fields).catch(form.showRefusal))
+  return { form, save, isRestored: restored !== undefined }
+}
