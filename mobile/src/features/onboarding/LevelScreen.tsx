@@ -1,3 +1,4 @@
+import { hasPlacementTest } from '@tandem/domain/placement/bands'
 import type { Target } from '@tandem/domain/profiles/profile'
 import { levels, type Level } from '@tandem/domain/profiles/traits'
 import { Redirect, useLocalSearchParams } from 'expo-router'
@@ -9,10 +10,11 @@ import { HeroCard } from '@/components/Card'
 import { RadioCard } from '@/components/RadioCard'
 import { Screen } from '@/components/Screen'
 import { Heading, Text } from '@/components/Text'
+import { TestInvitation } from '@/features/placement/components/TestInvitation'
 import { useWrite } from '@/hooks/useApi'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useAccount } from '@/hooks/useSession'
-import { languageName, levelName } from '@/i18n/format'
+import { describeLevel, languageName, levelName } from '@/i18n/format'
 import { updateAccount } from '@/stores/session'
 import { showToast } from '@/stores/toast'
 
@@ -22,7 +24,8 @@ function LevelChoice({ target }: { target: Target }) {
   const { t } = useTranslation()
   const goBack = useGoBack()
   const language = languageName(target.language)
-  const [picked, setPicked] = useState(target.level === 'A0' ? undefined : target.level)
+  const [picked, setPicked] = useState(target.levelSource === 'self_assessed' ? target.level : undefined)
+  const hasTest = hasPlacementTest(target.language)
   const setLevel = useWrite('setLevel', {
     onSuccess(account, { level }) {
       updateAccount(account)
@@ -32,6 +35,15 @@ function LevelChoice({ target }: { target: Target }) {
   })
   const save = (level: Level) => setLevel.mutate({ language: target.language, level })
   const saving = setLevel.isPending ? setLevel.variables.level : undefined
+  const beginner = (
+    <Button
+      variant="outline"
+      icon="seedling"
+      label={t('onboarding.level.beginner')}
+      loading={saving === 'A0'}
+      onPress={() => save('A0')}
+    />
+  )
 
   return (
     <Screen
@@ -46,16 +58,16 @@ function LevelChoice({ target }: { target: Target }) {
           <Heading variant="title" tone="onSolid">
             {t('onboarding.level.question', { language })}
           </Heading>
-          <Text tone="onSolid">{t('onboarding.level.why')}</Text>
+          {target.levelSource && (
+            <Text variant="strong" tone="onSolid">
+              {t('placement.current', { level: describeLevel(target) })}
+            </Text>
+          )}
+          {!hasTest && <Text tone="onSolid">{t('onboarding.level.why')}</Text>}
         </View>
-        <Button
-          variant="outline"
-          icon="seedling"
-          label={t('onboarding.level.beginner')}
-          loading={saving === 'A0'}
-          onPress={() => save('A0')}
-        />
+        {hasTest ? <TestInvitation language={target.language} /> : beginner}
       </HeroCard>
+      {hasTest && beginner}
       <Heading>{t('onboarding.level.pick')}</Heading>
       <View role="radiogroup" aria-label={t('onboarding.level.pick')} className="gap-2">
         {selfAssessedLevels.map((level) => (

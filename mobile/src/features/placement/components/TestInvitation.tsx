@@ -1,0 +1,51 @@
+import { TEST_LENGTH } from '@tandem/domain/placement/next-band'
+import { useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Text } from '@/components/Text'
+import { useRead } from '@/hooks/useApi'
+import { useOnline } from '@/hooks/useOnline'
+import { confirm } from '@/stores/confirm'
+import { useStartTest } from '../hooks'
+
+/** Starts, resumes or retakes the test, from inside a hero card. */
+export function TestInvitation({ language }: { language: string }) {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const online = useOnline()
+  const attempt = useRead('getPlacement', { language }).data?.attempt
+  const start = useStartTest(language, () => router.replace(`/placement/${language}`))
+  const number = attempt?.question?.number ?? 1
+  const isUnderWay = number > 1
+  const opening = attempt?.result ? t('placement.retake') : t('placement.start')
+
+  async function startOver() {
+    const question = {
+      title: t('placement.startOver.title'),
+      message: t('placement.startOver.message'),
+      confirmLabel: t('placement.startOver.label'),
+    }
+    if (await confirm(question)) start.mutate({ language, startOver: true })
+  }
+
+  return (
+    <View className="gap-3">
+      <Text tone="onSolid">
+        {online ? t('placement.invitation', { total: TEST_LENGTH }) : t('placement.needsConnection')}
+      </Text>
+      <Button
+        variant="outline"
+        tone="primary"
+        icon="play"
+        label={isUnderWay ? t('placement.resume', { number }) : opening}
+        disabled={!online}
+        loading={start.isPending}
+        onPress={() => start.mutate({ language })}
+      />
+      {isUnderWay && online && (
+        <Button small variant="outline" icon="rotate-left" label={t('placement.startOver.label')} onPress={startOver} />
+      )}
+    </View>
+  )
+}
