@@ -95,7 +95,7 @@ test('pairing by hand says what would be given up, and shows a refusal', async (
 })
 
 test('the Tandems tab shows the last activity', async () => {
-  const tandem = { ...proposal, startedAt: moment, messageCount: 3, lastActivityAt: moment }
+  const tandem = { ...proposal, startedAt: moment, messageCount: 3, callCount: 0, lastActivityAt: moment }
   show({ tab: 'tandems' }, { listActiveTandems: pageOf(tandem) })
   expect(await screen.findByText(/^3 messages, last/)).toBeTruthy()
 })

@@ -6,6 +6,7 @@ import type { Actor } from '../../lib/actor'
 import { positionOf, toPage } from '../../lib/database/paging'
 import { matchesSearch, select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
+import { loadCallActivity } from '../calls/call-activity'
 import { learnerIdsOf, type Pair, seatsOfPair } from './check'
 import { ownFirst, presenterFor } from './present'
 
@@ -53,12 +54,14 @@ export async function listActiveTandems(coordinator: Actor, filter: TandemFilter
   })
   const page = toPage(rows, limit, (row) => [row[column], row.id])
   const present = await presenterFor(coordinator, learnerIdsOf(page.items))
+  const calls = await loadCallActivity(page.items.map(({ id }) => id))
   const items = page.items.map((row) => ({
     id: row.id,
     learners: ownFirst(seatsOfPair(row).map(present.member)),
     mode: row.mode,
     startedAt: toInstant(row.createdAt),
     messageCount: row.lastSeq,
+    callCount: calls.get(row.id)?.calls ?? 0,
     lastActivityAt: toInstant(row.lastActivityAt),
   }))
   return { ...page, items }

@@ -4,6 +4,7 @@ import type { TandemPulse } from '@tandem/domain/support/trouble'
 import { byId } from '../../lib/collections'
 import { select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
+import { loadCallActivity } from '../calls/call-activity'
 
 // The one place that says what counts as activity in a tandem. It reads no message's text.
 
@@ -16,11 +17,14 @@ export interface TandemActivity {
   lastActiveB: number | null
   recentA: number
   recentB: number
+  lastCallAt?: number
+  recentCalls?: number
 }
 
 /** By tandem id. Only the recent end of each chat is read, however long the chat is. */
 export async function loadActivity(tandemIds: string[], now: number): Promise<Map<string, TandemActivity>> {
   if (tandemIds.length === 0) return new Map()
+  const since = now - RECENT_DAYS * DAY_MS
   const rows = await select<TandemActivity>(
     `SELECT c.id, MIN(c.learnerAId) AS learnerAId, MIN(t.createdAt) AS startedAt, COUNT(p.tandemId) AS meetsInPerson,
        MIN(c.lastSentAtA) AS lastActiveA, MIN(c.lastSentAtB) AS lastActiveB,
@@ -31,23 +35,27 @@ export async function loadActivity(tandemIds: string[], now: number): Promise<Ma
      LEFT JOIN messages m ON m.conversationId = c.id AND m.sentAt >= :since AND m.seq > COALESCE(
        (SELECT seq FROM messages WHERE conversationId = c.id AND sentAt < :since ORDER BY seq DESC LIMIT 1), 0)
      WHERE c.id IN (:tandemIds) GROUP BY c.id`,
-    { tandemIds, since: now - RECENT_DAYS * DAY_MS },
+    { tandemIds, since },
   )
-  return byId(rows)
+  const calls = await loadCallActivity(tandemIds, since)
+  return byId(rows.map((row) => ({ ...row, ...calls.get(row.id) })))
 }
 
-/** The activity from one learner's side. */
+const latestOf = (...instants: (number | null | undefined)[]) => Math.max(...instants.map((at) => at ?? 0)) || null
+
+/** The activity from one learner's side. A call is a sign of both. */
 export function pulseOf(activity: TandemActivity, learnerId: string): TandemPulse {
-  const a = { lastActive: activity.lastActiveA, recent: activity.recentA }
-  const b = { lastActive: activity.lastActiveB, recent: activity.recentB }
+  const a = { lastActive: latestOf(activity.lastActiveA, activity.lastCallAt), recent: activity.recentA }
+  const b = { lastActive: latestOf(activity.lastActiveB, activity.lastCallAt), recent: activity.recentB }
   const [own, partner] = learnerId === activity.learnerAId ? [a, b] : [b, a]
   return {
     startedAt: toInstant(activity.startedAt),
     meetsInPerson: activity.meetsInPerson > 0,
-    lastActivityAt: toInstant(Math.max(a.lastActive ?? 0, b.lastActive ?? 0) || null),
+    lastActivityAt: toInstant(latestOf(a.lastActive, b.lastActive)),
     learnerLastActiveAt: toInstant(own.lastActive),
     partnerLastActiveAt: toInstant(partner.lastActive),
     sent: own.recent,
     received: partner.recent,
+    calls: activity.recentCalls ?? 0,
   }
 }

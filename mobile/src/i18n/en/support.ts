@@ -22,7 +22,7 @@ export const support = {
   seen: {
     title: 'What your coordinator sees',
     privacy:
-      'Your coordinator sees how many messages you send, to give advice that fits. They cannot read your vocabulary, your journal or your chats, except messages attached to a report.',
+      'Your coordinator sees how many messages you send and how often you call, to give advice that fits. They cannot read your vocabulary, your journal or your chats, except messages attached to a report.',
   },
   context: {
     joined: 'Joined {{date}}',
@@ -52,6 +52,8 @@ export const support = {
     ago: '{{time}} ago',
     notStarted: 'Not started',
     meetsInPerson: 'They meet in person',
+    calls: 'Calls',
+    recentCalls: '{{count}} in {{days}} days',
     recentMessages: 'Messages in the last {{days}} days',
     messagesFrom: '{{name}}: {{count}}',
     earlier: 'Earlier tandems',

@@ -100,7 +100,8 @@ export const ActiveTandem = z.object({
   mode: Mode,
   startedAt: Instant,
   messageCount: z.number(),
-  lastActivityAt: Instant.describe('The start, while there is no message.'),
+  callCount: z.number().describe('Calls that carried picture or sound.'),
+  lastActivityAt: Instant.describe('The start, while there is no message or call.'),
 })
 export type ActiveTandem = z.infer<typeof ActiveTandem>
 

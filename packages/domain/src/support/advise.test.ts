@@ -46,6 +46,7 @@ function paired(tandem = {}, fields = {}) {
     partnerLastActiveAt: ago(1),
     sent: 6,
     received: 6,
+    calls: 0,
     level: 'B1',
     partnerLevel: 'B1',
     sharedHours: 5,

@@ -8,7 +8,7 @@ import { TimeRange } from '../profiles/shared-time'
 import { Interest, Level, Mode } from '../profiles/traits'
 import { EndReason } from '../tandems/contract'
 
-/** Messages are counted over this many days. */
+/** Messages and calls are counted over this many days. */
 export const RECENT_DAYS = 14
 
 /** The context lists this many of the latest ended tandems. */
@@ -36,6 +36,7 @@ export const Activity = z.object({
   partnerLastActiveAt: Instant.nullable(),
   sent: z.number().describe(`Messages from the learner in the last ${RECENT_DAYS} days.`),
   received: z.number().describe(`Messages from the partner in the last ${RECENT_DAYS} days.`),
+  calls: z.number().describe(`Calls that carried picture or sound in the last ${RECENT_DAYS} days.`),
 })
 export type Activity = z.infer<typeof Activity>
 

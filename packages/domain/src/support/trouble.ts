@@ -42,7 +42,9 @@ function silenceOf(tandem: TandemPulse, now: number): Trouble | null {
   return lead > 0 ? 'partner_silent' : 'learner_silent'
 }
 
-function isOneSided({ sent, received }: Activity, ageDays: number): boolean {
+function isOneSided({ sent, received, calls }: Activity, ageDays: number): boolean {
+  // The chat says little about a pair who talk.
+  if (calls > 0) return false
   const { days, messages, ratio } = thresholds.oneSided
   return ageDays >= days && sent + received >= messages && Math.max(sent, received) >= ratio * Math.min(sent, received)
 }

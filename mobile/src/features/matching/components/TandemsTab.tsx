@@ -34,7 +34,16 @@ function TandemRow({
 }) {
   const { t } = useTranslation()
   const wide = useWide()
-  const { learners, messageCount: count, lastActivityAt, startedAt } = tandem
+  const { learners, messageCount, callCount, lastActivityAt, startedAt } = tandem
+  const counts = [
+    messageCount > 0 && t('matching.tandems.messages', { count: messageCount }),
+    callCount > 0 && t('matching.tandems.calls', { count: callCount }),
+  ].filter(Boolean)
+  const summary = t('matching.tandems.activity', {
+    counts: counts.join(', '),
+    count: messageCount + callCount,
+    ago: timeAgo(lastActivityAt),
+  })
   const names = namesOf(learners)
   const facts = [
     describePair(tandem),
@@ -45,9 +54,7 @@ function TandemRow({
     <View>
       <Tag
         tone={isQuiet(tandem) ? 'warning' : 'neutral'}
-        label={
-          count ? t('matching.tandems.activity', { count, ago: timeAgo(lastActivityAt) }) : t('matching.tandems.silent')
-        }
+        label={counts.length > 0 ? summary : t('matching.tandems.silent')}
       />
     </View>
   )

@@ -84,6 +84,12 @@ export function TandemFacts({ tandem, learnerName }: TandemFactsProps) {
               : t('support.context.notStarted')
           }
         />
+        {tandem.calls > 0 && (
+          <Fact
+            label={t('support.context.calls')}
+            value={t('support.context.recentCalls', { count: tandem.calls, days: RECENT_DAYS })}
+          />
+        )}
       </View>
       <Balance tandem={tandem} learnerName={learnerName} />
       {tandem.meetsInPerson && <Tag tone="primary" icon="mug-hot" label={t('support.context.meetsInPerson')} />}
