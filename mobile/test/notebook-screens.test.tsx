@@ -5,6 +5,7 @@ import { unreachable } from '@tandem/client/api'
 import { idOf, pageOf, tandem } from './fixtures'
 import { press, renderApp, typeInto } from './render'
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 jest.mock('@/providers/useStartUp', () => ({ useStartUp: () => true }))
 
 const createdAt = tandem.startedAt

@@ -1,9 +1,9 @@
 import { JournalFields, type JournalEntry } from '@tandem/domain/notebook/items'
+import { useRouter } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { toDateValue } from '@/components/dateValue'
 import { useConversations } from '@/features/conversation/hooks/useConversations'
 import { useNotebook } from '@/features/notebook/hooks'
-import { useGoBack } from '@/hooks/useGoBack'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 
@@ -19,7 +19,7 @@ export const draftKeyOf = (entry?: JournalEntry) => `journal:${entry?.id ?? 'new
 export function useEntryForm(entry?: JournalEntry) {
   const notebook = useNotebook()
   const { drafts, ready } = useConversations()
-  const goBack = useGoBack('/journal')
+  const router = useRouter()
   const [restored, setRestored] = useState<Draft>()
   const seen = restored?.seen ?? entry
   const key = draftKeyOf(entry)
@@ -62,7 +62,7 @@ export function useEntryForm(entry?: JournalEntry) {
     await (exists ? notebook.edit(seen, fields) : notebook.create({ kind: 'journal', ...fields }))
     forget()
     allowLeaving()
-    goBack()
+    router.dismissTo(exists ? `/journal/${seen.id}` : '/journal')
   }
 
   const save = form.handleSubmit((fields) => store(fields).catch(form.showRefusal))
