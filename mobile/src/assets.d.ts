@@ -3,6 +3,11 @@ declare module '*.ttf' {
   export default asset
 }
 
+declare module '*.mp4' {
+  const asset: number
+  export default asset
+}
+
 // Paper's Babel plugin has no short cut for its themes, so importing them from the index would bundle every component.
 declare module 'react-native-paper/lib/module/styles/themes' {
   export { MD3DarkTheme, MD3LightTheme } from 'react-native-paper'

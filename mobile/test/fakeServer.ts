@@ -1,5 +1,6 @@
 import { unreachable, type Api } from '@tandem/client/api'
 import type { Realtime } from '@tandem/client/realtime'
+import type { ClientEventAck, ClientEventName } from '@tandem/domain/api/events'
 import type { RouteInput, RouteName, RouteOutput } from '@tandem/domain/api/routes'
 import { Refusal } from '@tandem/domain/common/refusal'
 
@@ -10,7 +11,11 @@ export type Replies = {
 }
 
 /** Stands in for `@/services/server` in render tests. The browser tests use the real server. */
-export const server = { replies: {} as Replies }
+export const server = {
+  replies: {} as Replies,
+  /** The ack of each event that the app may send. Any other finds the server out of reach. */
+  acks: {} as { [Name in ClientEventName]?: ClientEventAck<Name> },
+}
 
 export const api = new Proxy({} as Api, {
   get: (_, name: RouteName) => async (input: unknown) => {
@@ -22,7 +27,7 @@ export const api = new Proxy({} as Api, {
 
 const realtime: Realtime = {
   connected: true,
-  send: () => Promise.reject(unreachable()),
+  send: async (name) => (server.acks[name] as never) ?? Promise.reject(unreachable()),
   on: () => () => undefined,
   onConnectionChange: () => () => undefined,
   reconnectNow() {},

@@ -8,6 +8,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('expo-camera', () => require('./fakeMedia'))
+jest.mock('expo-video', () => require('./fakeMedia'))
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }))
 jest.mock('expo-localization', () => ({ useCalendars: () => [{ timeZone: 'Europe/Paris' }] }))
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }))

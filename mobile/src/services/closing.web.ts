@@ -4,3 +4,9 @@ export function warnBeforeClosing(): () => void {
   window.addEventListener('beforeunload', ask)
   return () => window.removeEventListener('beforeunload', ask)
 }
+
+/** Calls the listener as the tab is closed or reloaded. Returns the function that stops it. */
+export function onClosing(listener: () => void): () => void {
+  window.addEventListener('pagehide', listener)
+  return () => window.removeEventListener('pagehide', listener)
+}

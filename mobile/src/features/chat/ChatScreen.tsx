@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
+import { CallButton } from '@/features/calls/components/CallButton'
 import type { MessageAction } from '@/features/conversation/actions'
 import type { ComposerHandle } from '@/features/conversation/components/Composer'
 import { MessageComposer } from '@/features/conversation/components/MessageComposer'
@@ -55,7 +56,12 @@ export function ChatScreen() {
       back="/chat"
       title={partner.displayName}
       heading={<PartnerHeading tandem={tandem} />}
-      actions={<ReportButton iconOnly tandem={tandem} />}
+      actions={
+        <>
+          {!hasEnded && <CallButton iconOnly tandem={tandem} />}
+          <ReportButton iconOnly tandem={tandem} />
+        </>
+      }
       scroll={false}
       footer={
         hasEnded ? (

@@ -5,6 +5,7 @@ import { Banner } from '@/components/Banner'
 import { PersonCard } from '@/components/PersonCard'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
+import { RecentCalls } from '@/features/calls/components/RecentCalls'
 import { useRead } from '@/hooks/useApi'
 import { formatDate, modeName } from '@/i18n/format'
 import { PartnerActions } from './components/PartnerActions'
@@ -29,6 +30,7 @@ function PartnerProfile({ tandem }: { tandem: MyTandem }) {
       {profile && <LanguagesCard profile={profile} />}
       {profile && university && <SharedTimeCard availability={profile.availability} timeZone={university.timeZone} />}
       {profile && <InterestsCard profile={profile} />}
+      <RecentCalls tandemId={tandem.id} />
     </>
   )
 }

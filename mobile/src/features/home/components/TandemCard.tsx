@@ -10,6 +10,7 @@ import { Icon } from '@/components/Icon'
 import { Tag, TagRow } from '@/components/Tag'
 import { Heading, Text } from '@/components/Text'
 import { modeIcons } from '@/components/traitIcons'
+import { CallButton } from '@/features/calls/components/CallButton'
 import { usePalette } from '@/hooks/useLook'
 import { languageName, modeName } from '@/i18n/format'
 import { useUnreadMessages } from '../hooks'
@@ -65,6 +66,7 @@ export function TandemCard({ tandem, tone = 'info' }: { tandem: MyTandem; tone?:
             onPress={() => router.push(`/chat/${id}`)}
           />
         </View>
+        <CallButton iconOnly tandem={tandem} tone={tone} />
         <IconButton
           icon="user"
           tone={tone}

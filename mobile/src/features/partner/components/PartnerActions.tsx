@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
+import { CallButton } from '@/features/calls/components/CallButton'
 import { ReportButton } from '@/features/reports/components/ReportButton'
 
 export function PartnerActions({ tandem }: { tandem: MyTandem }) {
@@ -17,7 +18,16 @@ export function PartnerActions({ tandem }: { tandem: MyTandem }) {
         label={t(active ? 'partner.message' : 'partner.readChat')}
         onPress={() => router.dismissTo(`/chat/${id}`)}
       />
-      <ReportButton tandem={tandem} />
+      <View className="flex-row gap-2">
+        {active && (
+          <View className="flex-1">
+            <CallButton tandem={tandem} />
+          </View>
+        )}
+        <View className="flex-1">
+          <ReportButton tandem={tandem} />
+        </View>
+      </View>
     </View>
   )
 }

@@ -1,0 +1,29 @@
+import { createCalls, type Calls } from '@tandem/client/calls/calls'
+import { useEffect, useState, type PropsWithChildren } from 'react'
+import { useAdmits } from '@/hooks/useAdmits'
+import { useRealtime } from '@/hooks/useSession'
+import { onClosing } from '@/services/closing'
+import { newId } from '@/services/ids'
+import { api } from '@/services/server'
+import { CallHost } from './components/CallHost'
+import { CallsContext } from './hooks'
+import { createTransport } from './media/transport'
+
+/** Runs for the whole session, so that a call rings on any screen. */
+export function CallsProvider({ children }: PropsWithChildren) {
+  const realtime = useRealtime()
+  const canCall = useAdmits()('activeLearner')
+  const [calls] = useState<Calls>(() => createCalls({ api, realtime, deviceId: newId(), createTransport }))
+
+  useEffect(() => {
+    if (!canCall) return
+    const stops = [calls.abandon, calls.start(), onClosing(calls.abandon)]
+    return () => stops.forEach((stop) => stop())
+  }, [calls, canCall])
+
+  return (
+    <CallsContext value={calls}>
+      <CallHost>{children}</CallHost>
+    </CallsContext>
+  )
+}

@@ -1,0 +1,47 @@
+import type { PropsWithChildren } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Modal, Platform, View } from 'react-native'
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { FullWindowOverlay } from 'react-native-screens'
+import { CallScreen } from '../CallScreen'
+import { minimise, useCalls, useCallState, useMinimised } from '../hooks'
+import { CallBar } from './CallBar'
+
+function OverEverything({ children }: PropsWithChildren) {
+  const { t } = useTranslation()
+  const calls = useCalls()
+  // iOS shows no second modal beside an open sheet.
+  if (Platform.OS === 'ios')
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
+
+  // Escape and Android's back button never end a conversation.
+  function stepBack() {
+    const { call } = calls.store.getState()
+    if (call?.status === 'connected') minimise(call.id)
+    else calls.leave()
+  }
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('calls.title')} onRequestClose={stepBack}>
+      {children}
+    </Modal>
+  )
+}
+
+/** Lays the call screen over the app, or a bar above it while the learner looks at something else. */
+export function CallHost({ children }: PropsWithChildren) {
+  const insets = useSafeAreaInsets()
+  const minimisedId = useMinimised((state) => state.callId)
+  const partner = useCallState((state) => state.partner)
+  const isMinimised = useCallState(({ call }) => call?.status === 'connected' && call.id === minimisedId)
+  return (
+    <View className="flex-1">
+      {isMinimised && <CallBar />}
+      <SafeAreaInsetsContext value={isMinimised ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+      {partner && !isMinimised && (
+        <OverEverything>
+          <CallScreen partner={partner} />
+        </OverEverything>
+      )}
+    </View>
+  )
+}
