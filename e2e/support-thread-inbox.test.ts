@@ -71,6 +71,20 @@ test('support: a reply queued offline is stopped if it crossed with another mess
   await expect(bubbles(desk)).toHaveCount(3)
 })
 
+test('support: a search hit opens its thread at that message, however far back', async ({ server, openApp }) => {
+  const { ana, coordinatorA } = await server.pair()
+  for (let n = 1; n <= 160; n++) await writeAt(Date.now() - DAY_MS, ana, n === 20 ? 'About my visa' : `Message ${n}`)
+  await (await coordinatorA.connect()).send('conversation:read', { conversationId: ana.id, seq: 160 })
+  const desk = await openApp(coordinatorA, threadOf(ana))
+  await expect(bubbles(desk).filter({ hasText: 'Message 160' })).toBeInViewport()
+
+  await desk.getByRole('textbox', { name: /^Search/ }).fill('visa')
+  await rows(desk).filter({ hasText: 'About my visa' }).click()
+  await expect(bubbles(desk).filter({ hasText: 'About my visa' })).toBeInViewport()
+  await send(replyField(desk), 'Found it')
+  await expect(bubbles(desk).filter({ hasText: 'Found it' })).toBeInViewport()
+})
+
 test('support: the queue keeps its order, is searched, and is worked by keyboard', async ({ server, openApp }) => {
   const university = await server.university()
   const carla = await server.coordinator(university)

@@ -5,7 +5,7 @@ import { ListDetail } from '@/components/ListDetail'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { InboxPane } from './components/list/InboxPane'
-import { ThreadPane } from './components/thread/ThreadPane'
+import { ThreadPane, type Opening } from './components/thread/ThreadPane'
 import { useInboxPlace } from './hooks/useInboxPlace'
 import { useHasShortcuts } from './hooks/useShortcuts'
 
@@ -14,11 +14,11 @@ const LIST_WIDTH = 328
 export function InboxScreen() {
   const { t } = useTranslation()
   const { view, learnerId, show, open, close } = useInboxPlace()
-  const [startingDraft, setStartingDraft] = useState<{ learnerId: string; body?: string }>()
+  const [last, setLast] = useState<{ learnerId: string; opening?: Opening }>()
   const hasShortcuts = useHasShortcuts()
 
-  function openWith(id: string, body?: string) {
-    setStartingDraft({ learnerId: id, body })
+  function openWith(id: string, opening?: Opening) {
+    setLast({ learnerId: id, opening })
     open(id)
   }
 
@@ -32,7 +32,7 @@ export function InboxScreen() {
             <ThreadPane
               key={learnerId}
               learnerId={learnerId}
-              startingDraft={startingDraft?.learnerId === learnerId ? startingDraft.body : undefined}
+              {...(last?.learnerId === learnerId && last.opening)}
               onClose={close}
             />
           )

@@ -8,6 +8,7 @@ import { useOnline } from '@/hooks/useOnline'
 import type { MessageAction } from '../actions'
 import { useConversations } from '../hooks/useConversations'
 import { useReading } from '../hooks/useReading'
+import { useSeeking } from '../hooks/useSeeking'
 import { isStored, type ExtraItem, type ShownMessage } from '../rows'
 import { Announcer, OlderMessages, TypingSign } from './ListEdges'
 import { MessageRow } from './MessageRow'
@@ -24,6 +25,8 @@ interface MessageListProps {
   header?: ReactNode
   /** Placed among the messages by date. Keep the array stable, as with `useMemo`. */
   extras?: ExtraItem[]
+  /** Opens at this message and marks it, as for a search. */
+  foundSeq?: number
   /** What the message's sheet offers besides Copy and Discard. */
   actionsFor?: (message: ShownMessage) => MessageAction[]
   /** Keep it stable too, or every bubble is drawn again. */
@@ -32,11 +35,13 @@ interface MessageListProps {
 const noExtras: ExtraItem[] = []
 
 function OpenList(props: MessageListProps) {
-  const { conversationId: id, otherName, empty, header, extras = noExtras, actionsFor } = props
+  const { conversationId: id, otherName, empty, header, extras = noExtras, foundSeq, actionsFor } = props
   const { t } = useTranslation()
   const conversations = useConversations()
   const online = useOnline()
   const { conversation, timeline, rows, scroller, isAway, onSeen } = useReading(id, extras)
+  const isSeeking = useSeeking(id, timeline, foundSeq)
+  const found = rows.find(({ message }) => message && isStored(message) && message.seq === foundSeq)
   const [chosen, setChosen] = useState<ShownMessage>()
 
   const loadOlder = () => void conversations.loadOlder(id)
@@ -49,7 +54,7 @@ function OpenList(props: MessageListProps) {
   // What is queued shows even where the history cannot be reached.
   const canShow = timeline.loaded || (timeline.error !== undefined && rows.length > 0)
 
-  if (!canShow) {
+  if (!canShow || isSeeking) {
     return (
       <View className="flex-1 justify-center p-4">
         <QueryState query={{ data: undefined, error: timeline.error ?? null, refetch: () => conversations.reload(id) }}>
@@ -71,12 +76,13 @@ function OpenList(props: MessageListProps) {
           ref={scroller}
           label={t('conversation.messagesWith', { name: otherName })}
           rows={rows}
-          renderRow={({ key: _key, ...row }) => (
-            <MessageRow {...row} author={authorOf(row.message)} onOpenActions={setChosen} />
-          )}
+          renderRow={({ key, ...row }) => {
+            const drawn = <MessageRow {...row} author={authorOf(row.message)} onOpenActions={setChosen} />
+            return key === found?.key ? <View className="bg-warning-soft pb-2">{drawn}</View> : drawn
+          }}
           header={hasOlder(timeline) ? <OlderMessages state={timeline.older} onRetry={loadOlder} /> : <>{header}</>}
           footer={<TypingSign conversationId={id} />}
-          stopAtKey={rows.find(({ startsUnread }) => startsUnread)?.key}
+          stopAtKey={(found ?? rows.find(({ startsUnread }) => startsUnread))?.key}
           onNearStart={online && timeline.older === 'idle' ? loadOlder : undefined}
           onSeen={onSeen}
         />
@@ -102,5 +108,5 @@ function OpenList(props: MessageListProps) {
 
 /** A tandem chat or a support thread. It fills its parent, and marks as read what the reader reaches. */
 export function MessageList(props: MessageListProps) {
-  return <OpenList key={props.conversationId} {...props} />
+  return <OpenList key={`${props.conversationId}:${props.foundSeq}`} {...props} />
 }

@@ -10,6 +10,7 @@ import { usePagedRead } from '@/hooks/useApi'
 import { useDismissal } from '../../hooks/useDismissal'
 import { useStepping } from '../../hooks/useStepping'
 import { situationLooks } from '../situationLooks'
+import type { Opening } from '../thread/ThreadPane'
 import { LearnerRow } from './LearnerRow'
 
 function AttentionRow({ entry, ...row }: { entry: AttentionEntry; selected: boolean; onPress: () => void }) {
@@ -55,7 +56,7 @@ function AttentionRow({ entry, ...row }: { entry: AttentionEntry; selected: bool
 
 interface AttentionListProps {
   openId: string | undefined
-  onOpen: (learnerId: string, startingDraft?: string) => void
+  onOpen: (learnerId: string, opening?: Opening) => void
 }
 
 export function AttentionList({ openId, onOpen }: AttentionListProps) {
@@ -71,7 +72,7 @@ export function AttentionList({ openId, onOpen }: AttentionListProps) {
         <AttentionRow
           entry={entry}
           selected={entry.learner.id === openId}
-          onPress={() => onOpen(entry.learner.id, entry.draft.body)}
+          onPress={() => onOpen(entry.learner.id, { startingDraft: entry.draft.body })}
         />
       )}
       empty={

@@ -11,6 +11,7 @@ import { useShortcuts } from '../../hooks/useShortcuts'
 import { hasKeyboard } from '../../keyboard'
 import { SavedRepliesSheet } from '../replies/SavedRepliesSheet'
 import { ShortcutsSheet } from '../ShortcutsSheet'
+import type { Opening } from '../thread/ThreadPane'
 import { AttentionList } from './AttentionList'
 import { ThreadList } from './ThreadList'
 import { ViewTiles } from './ViewTiles'
@@ -19,7 +20,7 @@ interface InboxPaneProps {
   view: InboxView
   openId: string | undefined
   onShow: (view: InboxView) => void
-  onOpen: (learnerId: string, startingDraft?: string) => void
+  onOpen: (learnerId: string, opening?: Opening) => void
 }
 
 export function InboxPane({ view, onShow, ...list }: InboxPaneProps) {

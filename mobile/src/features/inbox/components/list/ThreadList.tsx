@@ -5,20 +5,22 @@ import { PagedList } from '@/components/PagedList'
 import { usePagedRead } from '@/hooks/useApi'
 import { useStepping } from '../../hooks/useStepping'
 import { asTimePasses } from '../../hooks/useSupportFigures'
+import type { Opening } from '../thread/ThreadPane'
 import { ThreadRow } from './ThreadRow'
 
 interface ThreadListProps {
   filter: InboxFilter
   search?: string
   openId: string | undefined
-  onOpen: (learnerId: string) => void
+  onOpen: (learnerId: string, opening: Opening) => void
 }
 
 export function ThreadList({ filter, search, openId, onOpen }: ThreadListProps) {
   const { t } = useTranslation()
   const threads = usePagedRead('listInbox', { filter, search }, { keepPrevious: true, ...asTimePasses })
   const ids = threads.items.map(({ learner }) => learner.id)
-  useStepping(ids, openId, onOpen)
+  const open = (id: string) => onOpen(id, { foundSeq: threads.items[ids.indexOf(id)]?.found?.seq })
+  useStepping(ids, openId, open)
   const emptiness = search ? 'search' : filter
 
   return (
@@ -26,7 +28,7 @@ export function ThreadList({ filter, search, openId, onOpen }: ThreadListProps) 
       query={threads}
       keyOf={({ learner }) => learner.id}
       renderItem={(entry) => (
-        <ThreadRow entry={entry} selected={entry.learner.id === openId} onPress={() => onOpen(entry.learner.id)} />
+        <ThreadRow entry={entry} selected={entry.learner.id === openId} onPress={() => open(entry.learner.id)} />
       )}
       empty={
         <EmptyState

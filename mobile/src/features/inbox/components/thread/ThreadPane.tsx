@@ -22,14 +22,20 @@ import { WritingDesk } from './WritingDesk'
 /** The least width at which the rail, the inbox, a readable thread and the context all fit. */
 const THREE_PANES = 1240
 
-interface ThreadPaneProps {
-  learnerId: string
+/** What a row of a list brings along to the thread that it opens. */
+export interface Opening {
   /** Put into the reply, unless one is being written already. */
-  startingDraft: string | undefined
+  startingDraft?: string
+  /** The message that a search found. */
+  foundSeq?: number
+}
+
+interface ThreadPaneProps extends Opening {
+  learnerId: string
   onClose: () => void
 }
 
-function Messages({ learnerId, name }: { learnerId: string; name: string }) {
+function Messages({ learnerId, name, foundSeq }: { learnerId: string; name: string; foundSeq?: number }) {
   const { t } = useTranslation()
   const notes = useNotes(learnerId)
   const actionsFor = useFailedReplyActions()
@@ -44,6 +50,7 @@ function Messages({ learnerId, name }: { learnerId: string; name: string }) {
         conversationId={learnerId}
         otherName={name}
         extras={notes.rows}
+        foundSeq={foundSeq}
         actionsFor={actionsFor}
         empty={
           <EmptyState icon="comment" title={t('inbox.thread.empty', { name })} message={t('inbox.thread.emptyHint')} />
@@ -53,7 +60,13 @@ function Messages({ learnerId, name }: { learnerId: string; name: string }) {
   )
 }
 
-function OpenThread({ detail, learnerId, startingDraft, onClose }: ThreadPaneProps & { detail: ThreadDetail }) {
+function OpenThread({
+  detail,
+  learnerId,
+  startingDraft,
+  foundSeq,
+  onClose,
+}: ThreadPaneProps & { detail: ThreadDetail }) {
   const { t } = useTranslation()
   const contextBeside = useWindowDimensions().width >= THREE_PANES
   const [contextOpen, setContextOpen] = useState(false)
@@ -68,7 +81,7 @@ function OpenThread({ detail, learnerId, startingDraft, onClose }: ThreadPanePro
           onClose={onClose}
           onOpenContext={contextBeside ? undefined : () => setContextOpen(true)}
         />
-        <Messages learnerId={learnerId} name={name} />
+        <Messages learnerId={learnerId} name={name} foundSeq={foundSeq} />
         <WritingDesk detail={detail} startingDraft={startingDraft} />
       </View>
       {contextBeside ? (
