@@ -83,7 +83,7 @@ test("a coordinator enters a start with the phone's pickers, and says which of a
   renderScreen(<OrganisedEventsScreen />, { account: coordinator, replies })
   await press('New event')
   await typeInto('Title', 'Night walk')
-  await typeInto('Place', 'Main gate')
+  await typeInto('Where to meet', 'Main gate')
   await pick(/^Day/, 'date', (day) => day.setFullYear(2027, 9, 31))
   await pick(/^Start time: 18:00/, 'time', (time) => time.setHours(time.getHours() - 16, 30))
   await press('Publish')
