@@ -14,6 +14,8 @@ import { prepareShutdown } from './shutdown'
 
 // Node's 511 would turn most apps away when all reconnect at once.
 const WAITING_CONNECTIONS = 4096
+// Longer than clients and proxies keep an idle connection, so that none sends a request on one that is being closed.
+const KEEP_ALIVE_MS = 65_000
 
 export interface RunningServer {
   url: string
@@ -23,7 +25,7 @@ export interface RunningServer {
 /** Serves the API, the socket and the web build on one port. The database must be open. */
 export async function startServer(webFolder?: string): Promise<RunningServer> {
   log.level = settings.LOG_LEVEL
-  const http = createServer(createApp(webFolder))
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(webFolder))
   const io = createSocketServer(http)
   const shutDown = prepareShutdown(http, io)
   const cluster = settings.REDIS_URL ? await joinCluster(settings.REDIS_URL, io) : undefined
