@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { createCalls } from '@tandem/client/calls/calls'
 import { ALL_ON, NO_CALL } from '@tandem/client/calls/state'
+import { topics } from '@tandem/domain/api/declare'
 import { expect, test, vi } from 'vitest'
+import { announceChange, userRoom } from '../../src/lib/live'
+import { CallPartyRow, CallRow } from '../../src/models/call'
 import { useServer } from '../support/server'
 
 const server = useServer()
@@ -52,4 +55,17 @@ test('hanging up before the camera opens rings nobody', async () => {
   await ringing
   expect(caller.state()).toEqual(NO_CALL)
   expect((await ben.api.listMyCalls({})).items).toEqual([])
+})
+
+test('a ring whose end was lost between servers stops when the app is told to catch up', async () => {
+  const { ana, ben, tandem } = await server.pair()
+  const [caller, callee] = [await openCalls(ana, tandem), await openCalls(ben, tandem)]
+  await caller.ring()
+  await expect.poll(callee.status).toBe('ringing')
+  const { id } = callee.state().call
+  await CallRow.update({ status: 'missed' }, { where: { id } })
+  await CallPartyRow.destroy({ where: { callId: id } })
+
+  announceChange([userRoom(ben.id)], ...topics)
+  await expect.poll(callee.state).toEqual(NO_CALL)
 })

@@ -1,3 +1,4 @@
+import { topics } from '@tandem/domain/api/declare'
 import { isOver, type CallStatus, type LiveCall } from '@tandem/domain/calls/call'
 import type { CallDevice } from '@tandem/domain/calls/contract'
 import { createStore } from 'zustand/vanilla'
@@ -126,6 +127,8 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
         realtime.on('call:signal', ({ callId, signal }) => {
           if (callId === store.getState().call?.id) line?.receive(signal)
         }),
+        // Every topic at once is how the server says that events were lost.
+        realtime.on('data:changed', (changed) => void (changed.topics.length === topics.length && catchUp())),
         realtime.onConnectionChange((connected) => void (connected && catchUp())),
       ]
       if (realtime.connected) void catchUp()
