@@ -22,7 +22,8 @@ export async function up(): Promise<void> {
   await createIndex('sheets', ['authorId', 'submittedAt'])
   await createIndex('sheets', ['universityId', 'status', 'submittedAt'])
   // The columns after the id let a filter pass over sheets without reading their long rows.
-  await createIndex('sheets', ['status', 'submittedAt', 'id', 'level', 'skillBits'])
+  await createIndex('sheets', ['status', 'submittedAt', 'id', 'skillBits'])
+  await createIndex('sheets', ['status', 'level', 'submittedAt', 'id', 'skillBits'])
   await createIndex('sheets', ['status', 'language', 'submittedAt', 'id', 'skillBits', 'foldedTitle'])
   await createIndex('sheets', ['status', 'language', 'level', 'submittedAt', 'id', 'skillBits'])
 }

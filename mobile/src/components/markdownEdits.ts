@@ -15,7 +15,9 @@ const surround =
     const words = selected.trim()
     const from = start + selected.length - selected.trimStart().length
     const [before, after] = [text.slice(0, from), text.slice(from + words.length)]
-    const marked = before.endsWith(mark) && after.startsWith(mark)
+    // Two stars are bold, not italic twice over; three are both.
+    const isBoldOnly = mark === '*' && before.endsWith('**') && !before.endsWith('***')
+    const marked = before.endsWith(mark) && after.startsWith(mark) && !isBoldOnly
     const head = marked ? before.slice(0, -mark.length) : before + mark
     const tail = marked ? after.slice(mark.length) : mark + after
     // Nor does a mark reach from one paragraph or list item to the next.
@@ -55,7 +57,8 @@ function link({ text, start, end }: Edit): Edit {
 
 export const markdownEdits = {
   bold: surround('**'),
-  italic: surround('_'),
+  // An underscore would do nothing inside a word, or in Chinese.
+  italic: surround('*'),
   heading: prefixLines(/^#+ /, () => '## '),
   bullets: prefixLines(/^[-*] /, () => '- '),
   numbers: prefixLines(/^\d+\. /, (index) => `${index + 1}. `),
