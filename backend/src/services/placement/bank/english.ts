@@ -31,7 +31,7 @@ export const english: Bank = {
     ['Pool closed until Friday for cleaning. The gym is open as usual.\nWhat can you do on Wednesday?', 'Use the gym', 'Have a swim', 'Use both', 'Nothing'],
   ],
   B1: [
-    ['I have lived in this town ___ 2019.', 'since', 'for', 'from', 'while'],
+    ['I have lived in this town ___ 2019.', 'since', 'for', 'ago', 'while'],
     ['If I ___ more time, I would learn the piano.', 'had', 'have', 'will have', 'am having'],
     ['The bridge ___ in 1932.', 'was built', 'has built', 'is building', 'built'],
     ['That’s the woman ___ son won the prize.', 'whose', 'who', 'which', 'whom'],

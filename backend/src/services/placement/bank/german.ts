@@ -68,7 +68,7 @@ export const german: Bank = {
     ['Der neue Entwurf trägt den Bedenken der Anwohner ___.', 'Rechnung', 'Achtung', 'Geltung', 'Rücksicht'],
     ['___ ausreichender Beweise wurde er freigesprochen: Man konnte ihm nichts nachweisen.', 'Mangels', 'Mittels', 'Zwecks', 'Kraft'],
     ['Der Vorschlag ___ auf heftigen Widerstand.', 'stieß', 'schlug', 'griff', 'zog'],
-    ['Man sollte die Risiken nicht außer ___ lassen.', 'Acht', 'Obacht', 'Achtung', 'Vorsicht'],
+    ['Man sollte die Risiken nicht außer ___ lassen.', 'Acht', 'Sorge', 'Achtung', 'Vorsicht'],
     ['Der Bericht hütet sich, den Direktor zu beschuldigen, doch wer zwischen den Zeilen liest, weiß, wo der Fehler lag.\nWas tut der Bericht?', 'Er deutet die Schuld des Direktors an.', 'Er klagt den Direktor offen an.', 'Er entlastet den Direktor.', 'Er lobt die Arbeit des Direktors.'],
     ['Vordergründig ein Reisebericht, entpuppt sich das Buch als Abrechnung mit den einstigen Kollegen.\nWorum geht es in dem Buch eigentlich?', 'Um scharfe Kritik', 'Um ferne Länder', 'Um Reisekosten', 'Um Dankbarkeit'],
   ],

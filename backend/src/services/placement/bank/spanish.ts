@@ -63,7 +63,7 @@ export const spanish: Bank = {
     ['Digan lo que ___, no pienso cambiar de idea.', 'digan', 'dirán', 'dirían', 'dijeron'],
     ['Apenas llovió este año; de ___ que hayan subido los precios.', 'ahí', 'eso', 'tal', 'así'],
     ['Iré a la reunión, aun a ___ de que no servirá de nada.', 'sabiendas', 'tientas', 'expensas', 'hurtadillas'],
-    ['Llévate un abrigo, no ___ a ser que refresque.', 'vaya', 'venga', 'haya', 'fuese'],
+    ['Llévate un abrigo, no ___ a ser que refresque.', 'vaya', 'venga', 'haya', 'iría'],
     ['La ministra hizo ___ en la necesidad de ahorrar agua.', 'hincapié', 'traspié', 'puntapié', 'tentempié'],
     ['El conductor hizo caso ___ de las advertencias.', 'omiso', 'remiso', 'sumiso', 'conciso'],
     ['El informe pone en tela de ___ la versión oficial.', 'juicio', 'pleito', 'sentencia', 'criterio'],
