@@ -1,8 +1,8 @@
 import { callingDevice } from '../backend/test/support/calls'
 import { DESKTOP, expect, test } from './support/fixtures'
+import { button } from './support/locators'
 
 const ALLOWED = { permissions: ['camera', 'microphone'] }
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const callScreen = (page) => page.getByRole('dialog', { name: 'Video call' })
 const callsOf = async (learner) => (await learner.api.listMyCalls({})).items
 

@@ -1,7 +1,7 @@
 import { campusOn } from '../backend/test/events/campus'
 import { expect, PHONE, test } from './support/fixtures'
+import { button } from './support/locators'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const card = (page, title) => page.getByRole('button', { name: new RegExp(title) })
 const field = (page, label) => page.getByLabel(label, { exact: true })
 

@@ -1,12 +1,11 @@
 import { DESKTOP, expect, PHONE, test } from './support/fixtures'
+import { button, inSheet } from './support/locators'
 import { chooseLevel, signIn, signUp } from './support/sign-up'
 
 const LEARNERS = '/coordinator/learners'
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) })
 const rows = (page) => page.getByRole('checkbox', { name: /^Select / })
 const show = (page, view) => page.getByRole('radio', { name: new RegExp(`^${view}`) }).click()
-const inSheet = (page, name) => button(page.getByRole('dialog').last(), name)
 
 async function campus(server) {
   const university = await server.university()

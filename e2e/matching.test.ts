@@ -2,13 +2,12 @@ import AxeBuilder from '@axe-core/playwright'
 import { BlockRow } from '../backend/src/models/tandem'
 import { freeAt } from '../backend/test/support/people'
 import { expect, PHONE, test } from './support/fixtures'
+import { button, inSheet } from './support/locators'
 import { chooseLevel, signUp } from './support/sign-up'
 
 const MATCHING = '/coordinator/matching'
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const row = (page, name) => page.getByRole('button', { name: new RegExp(`\\b${name}\\b.*(→|⇄|·)`) })
 const tab = (page, name) => page.getByRole('tablist', { name: 'Matching views' }).getByRole('tab', { name })
-const inSheet = (page, name) => button(page.getByRole('dialog').last(), name)
 
 async function runMatching(page) {
   await button(page, 'Run matching').click()

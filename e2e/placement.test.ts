@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { testedLanguages } from '@tandem/domain/placement/bands'
 import { fifteenOfTwenty, itemsOf, keyTo } from '../backend/test/support/placement'
 import { DESKTOP, expect, test } from './support/fixtures'
-import { button } from './support/inbox'
+import { button } from './support/locators'
 import { signUp } from './support/sign-up'
 
 const atQuestion = (page, number) => expect(page.getByText(`Question ${number} of 20`)).toBeVisible()

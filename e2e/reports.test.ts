@@ -3,9 +3,7 @@ import { file } from '../backend/test/reports/support'
 import { writeHistory } from '../backend/test/support/history'
 import { openActions } from './chat/screen'
 import { expect, PHONE, test } from './support/fixtures'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
-const sheet = (page) => page.getByRole('dialog').last()
+import { button, inSheet, topSheet } from './support/locators'
 
 test('acceptance 10: a report across universities is escalated, and blocking ends the tandem', async ({
   server,
@@ -46,7 +44,7 @@ test('acceptance 10: a report across universities is escalated, and blocking end
   for (const secret of ['A private word', ana.email]) await expect(desk.getByText(secret)).toHaveCount(0)
 
   await button(phone, 'Block partner').click()
-  await button(sheet(phone), 'Block').click()
+  await inSheet(phone, 'Block').click()
   await expect(phone.getByText('You have blocked Ben.')).toBeVisible()
   await expect(desk.getByText('Tandem ended')).toBeVisible()
   await button(phone, 'Done').click()
@@ -76,9 +74,9 @@ test('reports: a coordinator writes, notes and resolves, and the reporter follow
   const desk = await openApp(coordinatorA, '/coordinator/reports')
   async function takeStep(opener, field, text, confirm = opener) {
     await button(desk, opener).click()
-    await sheet(desk).getByLabel(field, { exact: true }).fill(text)
+    await topSheet(desk).getByLabel(field, { exact: true }).fill(text)
     if (opener === 'Resolve') await desk.getByRole('checkbox', { name: 'End their tandem too' }).click()
-    await button(sheet(desk), confirm).click()
+    await inSheet(desk, confirm).click()
     await expect(desk.getByRole('dialog')).toHaveCount(0)
   }
   await desk.getByRole('button', { name: /No-show/ }).click()
@@ -109,14 +107,14 @@ test('reports: every way to approve warns of an address that was reported before
   const page = await openApp(coordinatorB, '/coordinator', { viewport: PHONE })
   await expect(page.getByRole('button', { name: /Reported before/ })).toContainText('Benoît')
   await button(page, 'Approve Benoît').click()
-  await expect(sheet(page)).toContainText('although reported before')
+  await expect(topSheet(page)).toContainText('although reported before')
   await button(page, 'Cancel').click()
 
   await page.goto('/coordinator/learners?status=pending')
   await button(page, 'Select all').click()
   await button(page, 'Approve (2)').click()
-  await expect(sheet(page)).toContainText(/Left out.*Benoît/)
-  await button(sheet(page), 'Approve').click()
+  await expect(topSheet(page)).toContainText(/Left out.*Benoît/)
+  await inSheet(page, 'Approve').click()
   await expect(page.getByText('Approved Cleo')).toBeVisible()
   await page.getByRole('button', { name: /Reported before/ }).click()
   await button(page, 'See the reports').click()

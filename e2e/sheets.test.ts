@@ -1,7 +1,8 @@
 import { dateIn } from '../backend/test/support-thread/desk'
 import { publishSheet, sheetFields } from '../backend/test/support/sheets'
 import { expect, test } from './support/fixtures'
-import { bubbles, button, replyField, tab, threadOf } from './support/inbox'
+import { bubbles, replyField, tab, threadOf } from './support/inbox'
+import { button } from './support/locators'
 
 const link = (page, name) => page.getByRole('link', { name })
 const field = (page, name) => page.getByRole('textbox', { name })

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@tandem/domain/common/values'
 import { asOf } from '../backend/src/demo/clock'
 import { expect, test } from './support/fixtures'
-import { bubbles, button, contextOf, replyField, row, rows, tab, threadOf } from './support/inbox'
+import { bubbles, contextOf, replyField, row, rows, tab, threadOf } from './support/inbox'
+import { button } from './support/locators'
 
 test('support: a saved reply is made, found, filled, held back for a gap, edited and deleted', async ({
   server,

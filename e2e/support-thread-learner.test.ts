@@ -4,7 +4,6 @@ import { replySample } from '@tandem/domain/support/reply-time'
 import { expect, test } from './support/fixtures'
 import {
   bubbles,
-  button,
   contextOf,
   learnerField,
   noteField,
@@ -15,6 +14,7 @@ import {
   threadOf,
   writeAt,
 } from './support/inbox'
+import { button } from './support/locators'
 
 test('support: a pending learner asks from a topic, and is read, approved and advised', async ({ server, openApp }) => {
   const university = await server.university()

@@ -1,7 +1,8 @@
 import { storedItems } from '../../backend/test/notebook/items'
 import { numbered, storedMessages, writeHistory } from '../../backend/test/support/history'
-import { button, field } from '../notebook/screen'
+
 import { expect, test } from '../support/fixtures'
+import { button, field } from '../support/locators'
 import { storeSession } from '../support/session'
 import { bubble, bubbles, composer, log, openActions, savedOnDevice, send } from './screen'
 

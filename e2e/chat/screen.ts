@@ -1,6 +1,7 @@
 import { expect } from '../support/fixtures'
+import { field } from '../support/locators'
 
-export const composer = (page) => page.getByRole('textbox', { name: 'Message', exact: true })
+export const composer = (page) => field(page, 'Message')
 export const log = (page) => page.getByRole('log')
 export const bubbles = (page) => log(page).getByTestId('bubble')
 export const bubble = (page, text: string) => bubbles(page).filter({ has: page.getByText(text, { exact: true }) })

@@ -2,7 +2,8 @@ import { CallRow } from '../../backend/src/models/call'
 import { creation, entryFields, storedItems } from '../../backend/test/notebook/items'
 import { savedOnDevice } from '../chat/screen'
 import { expect, test } from '../support/fixtures'
-import { button, deleteWith, field } from './screen'
+import { button, field } from '../support/locators'
+import { deleteWith } from './screen'
 
 const body = (page) => field(page, 'Your entry')
 

@@ -1,8 +1,7 @@
 import { bubbles } from '../chat/screen'
 import { expect } from '../support/fixtures'
+import { button } from '../support/locators'
 
-export const button = (page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
-export const field = (page, name: string) => page.getByRole('textbox', { name, exact: true })
 export const wordSheet = (page) => page.getByRole('dialog', { name: 'Add to vocabulary' })
 
 /** The middle of these letters, in the last bubble that shows them. */

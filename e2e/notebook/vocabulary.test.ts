@@ -3,7 +3,8 @@ import { creation, listFields, storedItems } from '../../backend/test/notebook/i
 import { writeHistory } from '../../backend/test/support/history'
 import { bubbles } from '../chat/screen'
 import { DESKTOP, expect, test } from '../support/fixtures'
-import { button, deleteWith, field, holdWithFinger, holdWithMouse, wordSheet } from './screen'
+import { button, field } from '../support/locators'
+import { deleteWith, holdWithFinger, holdWithMouse, wordSheet } from './screen'
 
 const term = (page) => field(page, 'Word or phrase')
 

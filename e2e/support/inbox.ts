@@ -5,7 +5,6 @@ import type { Actor } from '../../backend/src/lib/actor'
 import { appendMessages } from '../../backend/src/services/conversations/append'
 import { expect } from './fixtures'
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
 export const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name, exact: true })
 export const rows = (page: Page) => page.locator('[id^="inbox-row-"]')
 export const row = (page: Page, name: string) => rows(page).filter({ hasText: name })

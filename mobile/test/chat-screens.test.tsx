@@ -6,7 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { ChatListScreen } from '@/features/chat/ChatListScreen'
 import { ChatScreen } from '@/features/chat/ChatScreen'
 import { idOf, learner, pageOf, tandem } from './fixtures'
-import { renderScreen } from './render'
+import { press, renderScreen } from './render'
 
 const messageOf = (seq: number, side: Message['side'], body: string): Message => ({
   id: idOf(100 + seq),
@@ -42,8 +42,6 @@ function renderChat(element: React.ReactElement, messages: Message[], status = t
     },
   })
 }
-
-const press = async (name: string | RegExp, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
 
 test('the Chat tab shows the last message and what is unread', async () => {
   renderChat(<ChatListScreen />, exchange)

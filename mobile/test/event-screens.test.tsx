@@ -1,21 +1,14 @@
 import { expect, jest, test } from '@jest/globals'
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { DAY_MS } from '@tandem/domain/common/values'
 import type { LearnerEvent } from '@tandem/domain/events/event'
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { Platform } from 'react-native'
+import type { DateMode } from '@/components/dateValue'
 import { EventScreen } from '@/features/events/EventScreen'
 import { EventsScreen } from '@/features/events/EventsScreen'
 import { OrganisedEventsScreen } from '@/features/events/OrganisedEventsScreen'
 import { coordinator, idOf, pageOf } from './fixtures'
-import { press, renderScreen, typeInto } from './render'
-
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}))
+import { openPicker, press, renderScreen, typeInto } from './render'
 
 const cafe: LearnerEvent = {
   id: idOf(70),
@@ -56,12 +49,9 @@ test('a full event cannot be registered for', async () => {
 })
 
 /** Opens the phone's picker of a field, lets `change` alter the date that it shows, and confirms. */
-async function pick(field: RegExp, mode: string, change: (shown: Date) => unknown) {
+async function pick(field: RegExp, mode: DateMode, change: (shown: Date) => unknown) {
   await press(field)
-  const picker =
-    Platform.OS === 'android'
-      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
-      : screen.UNSAFE_getByProps({ mode, themeVariant: 'light' }).props
+  const picker = openPicker(mode)
   expect(picker.mode).toBe(mode)
   const chosen = new Date(picker.value)
   change(chosen)

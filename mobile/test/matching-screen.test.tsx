@@ -1,12 +1,12 @@
 import { expect, test } from '@jest/globals'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Fit, Proposal, Run, SeatDiagnosis, SeatHolder } from '@tandem/domain/matching/contract-shapes'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { MyDiagnosis } from '@/features/matching/components/MyDiagnosis'
 import { MatchingScreen } from '@/features/matching/MatchingScreen'
 import type { Replies } from './fakeServer'
 import { coordinator, idOf, pageOf, weekOf } from './fixtures'
-import { renderScreen } from './render'
+import { press, renderScreen } from './render'
 
 const moment = '2027-01-05T10:00:00.000Z'
 const camille: SeatHolder = {
@@ -58,7 +58,6 @@ function show(params: Record<string, string>, replies: Replies) {
   }
   renderScreen(<MatchingScreen />, { account: coordinator, params, replies: { ...usual, ...replies } })
 }
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }))
 
 test('a run under way shows its progress', async () => {
   show({}, { getLatestRun: { run } })

@@ -1,12 +1,9 @@
-import { expect, jest, test } from '@jest/globals'
+import { expect, test } from '@jest/globals'
 import type { StoredItem } from '@tandem/domain/notebook/items'
 import { screen } from '@testing-library/react-native'
 import { unreachable } from '@tandem/client/api'
 import { idOf, pageOf, tandem } from './fixtures'
 import { press, renderApp, typeInto } from './render'
-
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
-jest.mock('@/providers/useStartUp', () => ({ useStartUp: () => true }))
 
 const createdAt = tandem.startedAt
 const items: StoredItem[] = [

@@ -1,8 +1,11 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import type { Account } from '@tandem/domain/accounts/account'
 import { fireEventAsync, screen } from '@testing-library/react-native'
 import { Slot } from 'expo-router'
 import { renderRouter } from 'expo-router/testing-library'
 import type { ReactElement } from 'react'
+import { Platform } from 'react-native'
+import type { DateMode } from '@/components/dateValue'
 import { DenseContext } from '@/hooks/useLook'
 import { AppProviders } from '@/providers/AppProviders'
 import { SignedIn } from '@/providers/SignedIn'
@@ -10,7 +13,7 @@ import { useSessionStore } from '@/stores/session'
 import { server, type Replies } from './fakeServer'
 import { learner } from './fixtures'
 
-export interface RenderOptions {
+interface RenderOptions {
   /** An active learner unless told; null is signed out. */
   account?: Account | null
   replies?: Replies
@@ -50,6 +53,13 @@ export function renderApp(path: string, options: RenderOptions = {}) {
 
 export async function press(name: string | RegExp, role = 'button') {
   await fireEventAsync.press(await screen.findByRole(role, { name }))
+}
+
+/** The props of the date or time picker that was opened last, on either platform. */
+export function openPicker(mode: DateMode) {
+  return Platform.OS === 'android'
+    ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
+    : screen.UNSAFE_getByProps({ mode, display: mode === 'date' ? 'inline' : 'spinner', themeVariant: 'light' }).props
 }
 
 export async function typeInto(label: string, text: string) {

@@ -1,13 +1,10 @@
-import { expect, jest, test } from '@jest/globals'
+import { expect, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { MeScreen } from '@/features/me/MeScreen'
 import { useUnsentWork } from '@/hooks/useUnsentWork'
 import { openAccountStorage } from '@/services/accountStorage'
 import { coordinator, idOf, learner, pageOf, university } from './fixtures'
 import { press, renderApp, renderScreen } from './render'
-
-// Starting up would read the device's storage over the session that each test arranges.
-jest.mock('@/providers/useStartUp', () => ({ useStartUp: () => true }))
 
 const tabNames = async () => (await screen.findAllByRole('tab')).map(({ props }) => props.accessibilityLabel)
 

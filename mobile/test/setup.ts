@@ -8,12 +8,19 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
 jest.mock('expo-camera', () => require('./fakeMedia'))
 jest.mock('expo-video', () => require('./fakeMedia'))
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }))
 jest.mock('expo-localization', () => ({ useCalendars: () => [{ timeZone: 'Europe/Paris' }] }))
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }))
 jest.mock('@/services/server', () => require('./fakeServer'))
+// Starting up would read the device's storage over the session that each test arranges.
+jest.mock('@/providers/useStartUp', () => ({ useStartUp: () => true }))
 jest.mock('../global.css', () => ({}))
 
 configure({ asyncUtilTimeout: 10_000 })

@@ -1,19 +1,17 @@
 import { expect, jest, test } from '@jest/globals'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Learner } from '@tandem/domain/learners/contract'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import { DashboardScreen } from '@/features/dashboard/DashboardScreen'
 import { LearnersScreen } from '@/features/learners/LearnersScreen'
 import type { Replies } from './fakeServer'
 import { coordinator, idOf, learner, pageOf, profile } from './fixtures'
-import { renderScreen } from './render'
+import { press, renderScreen } from './render'
 
 const camille: Learner = { ...learner, profile, openReports: 0, earlierReports: 0 }
 const applicant: Learner = { ...camille, id: idOf(9), displayName: 'José Ruiz', status: 'pending' }
 const getLearnerCounts = { pending: 1, active: 12, rejected: 0, suspended: 0, unmatched: 3 }
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }))
 
 function renderLearners(replies: Replies, params?: Record<string, string>) {
   renderScreen(<LearnersScreen />, { account: coordinator, params, replies: { getLearnerCounts, ...replies } })

@@ -1,22 +1,14 @@
 import { expect, jest, test } from '@jest/globals'
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import type { Draft } from '@tandem/domain/support/advice'
 import type { LearnerContext } from '@tandem/domain/support/context'
 import type { ThreadDetail } from '@tandem/domain/support/contract'
 import { starterTopics, type Thread } from '@tandem/domain/support/thread'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { Platform } from 'react-native'
 import { InboxScreen } from '@/features/inbox/InboxScreen'
 import { SupportScreen } from '@/features/support/SupportScreen'
 import type { Replies } from './fakeServer'
 import { coordinator, idOf, learner, pageOf, profile, target, university } from './fixtures'
-import { renderScreen } from './render'
-
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}))
+import { openPicker, press, renderScreen } from './render'
 
 const { id, displayName, email, createdAt, status } = learner
 const context: LearnerContext = {
@@ -77,7 +69,6 @@ const noMessages = (side: 'a' | 'b'): Replies['listMessages'] => ({
   messages: [],
 })
 
-const press = async (name: string | RegExp, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
 const replyField = () => screen.findByLabelText('Reply to Camille Roux')
 
 function renderInbox(params: Record<string, string>, replies: Replies = {}) {
@@ -126,10 +117,7 @@ test("a follow-up date comes from the platform's picker", async () => {
   renderInbox({ learner: id }, { setFollowUp })
   await press('Follow up')
   await press('Another day: Choose a day')
-  const picker =
-    Platform.OS === 'android'
-      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
-      : screen.UNSAFE_getByProps({ display: 'inline' }).props
+  const picker = openPicker('date')
   act(() => picker.onValueChange({}, new Date(2027, 2, 28, 23, 30)))
   await press('Set date')
   await waitFor(() => expect(setFollowUp).toHaveBeenCalledWith({ learnerId: id, date: '2027-03-28' }))
