@@ -18,6 +18,7 @@ export function watchFile(file: string) {
   const descriptor = openSync(file, 'r')
   const identities = [file, `${file}-wal`].map((path) => ({ path, identity: identityOf(path) }))
   let loss: Loss | undefined
+  let isOpen = true
 
   function look(): Loss | undefined {
     if (identities.some(({ path, identity }) => identityOf(path) !== identity)) return 'removed'
@@ -26,8 +27,8 @@ export function watchFile(file: string) {
     return byte[0] === WRITE_AHEAD ? undefined : 'overwritten'
   }
 
-  /** A loss is final. */
-  const findLoss = () => (loss ??= look())
+  /** A loss is final. Once the database is closed, its files may go. */
+  const findLoss = () => (isOpen ? (loss ??= look()) : loss)
 
   return {
     findLoss,
@@ -37,6 +38,9 @@ export function watchFile(file: string) {
     assertNoKnownLoss(): void {
       if (loss) throw new DatabaseLost()
     },
-    close: () => closeSync(descriptor),
+    close(): void {
+      isOpen = false
+      closeSync(descriptor)
+    },
   }
 }
