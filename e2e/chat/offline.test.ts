@@ -1,6 +1,5 @@
 import { storedItems } from '../../backend/test/notebook/items'
 import { numbered, storedMessages, writeHistory } from '../../backend/test/support/history'
-
 import { expect, test } from '../support/fixtures'
 import { button, field } from '../support/locators'
 import { storeSession } from '../support/session'

@@ -5,7 +5,7 @@ import { Linking } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { ChatListScreen } from '@/features/chat/ChatListScreen'
 import { ChatScreen } from '@/features/chat/ChatScreen'
-import { idOf, learner, pageOf, tandem } from './fixtures'
+import { farUniversity, idOf, learner, pageOf, tandem } from './fixtures'
 import { press, renderScreen } from './render'
 
 const messageOf = (seq: number, side: Message['side'], body: string): Message => ({
@@ -56,6 +56,12 @@ test('a chat shows read marks and the new-messages line, and opens a link', asyn
   expect(screen.getByLabelText('Read')).toBeTruthy()
   fireEvent.press(screen.getByText('https://parc.example'))
   expect(openURL).toHaveBeenCalledWith('https://parc.example')
+})
+
+test('a chat opens on a device that does not know the time zone of the partner', async () => {
+  const listMyTandems = pageOf({ ...tandem, partner: { ...tandem.partner, university: farUniversity } })
+  renderScreen(<ChatScreen />, { params: { tandemId: tandem.id }, replies: { listMyTandems } })
+  expect(await screen.findByRole('heading', { name: 'Jonas Weber' })).toBeTruthy()
 })
 
 test('a starter is sent from an empty chat, and waits as queued', async () => {

@@ -20,6 +20,9 @@ export const university: University = {
   isPartner: true,
 }
 
+/** In a zone that this engine does not know, as Hermes on iOS does not know some real ones. */
+export const farUniversity: University = { ...university, id: idOf(6), timeZone: 'Asia/Far_Away' }
+
 export const target: Target = {
   language: 'de',
   level: 'B1',

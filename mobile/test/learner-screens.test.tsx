@@ -3,6 +3,7 @@ import type { Account } from '@tandem/domain/accounts/account'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Target } from '@tandem/domain/profiles/profile'
 import { screen, waitFor } from '@testing-library/react-native'
+import { ResetPasswordScreen } from '@/features/auth/ResetPasswordScreen'
 import { SignInScreen } from '@/features/auth/SignInScreen'
 import { WelcomeScreen } from '@/features/auth/WelcomeScreen'
 import { HomeScreen } from '@/features/home/HomeScreen'
@@ -12,7 +13,7 @@ import { LevelScreen } from '@/features/onboarding/LevelScreen'
 import { PreferencesScreen } from '@/features/onboarding/PreferencesScreen'
 import { SignUpScreen } from '@/features/onboarding/SignUpScreen'
 import { PartnerScreen } from '@/features/partner/PartnerScreen'
-import { idOf, learner, pageOf, profile, tandem, target, university } from './fixtures'
+import { farUniversity, idOf, learner, pageOf, profile, tandem, target, university } from './fixtures'
 import { press, renderScreen, typeInto } from './render'
 
 const signedOut = { account: null, replies: { listUniversities: pageOf(university) } }
@@ -34,6 +35,16 @@ test("Sign-in shows the server's refusal", async () => {
   await typeInto('Password', 'wrong')
   await press('Sign in')
   expect(await screen.findByText('That password is not right.')).toBeTruthy()
+})
+
+test("a password reset shows the server's refusal beside the code", async () => {
+  const resetPassword = () => Promise.reject(new Refusal('invalid', 'That code has expired.', { field: 'code' }))
+  renderScreen(<ResetPasswordScreen />, { account: null, replies: { resetPassword } })
+  await typeInto('University e-mail', learner.email)
+  await typeInto('Code', 'K7QD-2MXH-9TRA')
+  await typeInto('New password', 'a long password')
+  await press('Set password and sign in')
+  expect(await screen.findByText('That code has expired.')).toBeTruthy()
 })
 
 test('Sign-up stops at a wrong domain, and goes on once it is mended', async () => {
@@ -70,6 +81,12 @@ test('the partner profile shows only the time that both have', async () => {
   renderScreen(<PartnerScreen />, { params: { tandemId: tandem.id }, replies: { getMyTandem: tandem } })
   expect(await screen.findByText('Mon 17:00–22:00')).toBeTruthy()
   expect(screen.queryByText(/(Tue|Wed) 17:00/)).toBeNull()
+})
+
+test('the partner profile opens on a device that does not know the time zone of the partner', async () => {
+  const getMyTandem = { ...tandem, partner: { ...tandem.partner, university: farUniversity } }
+  renderScreen(<PartnerScreen />, { params: { tandemId: tandem.id }, replies: { getMyTandem } })
+  expect(await screen.findByText(/cannot convert between your time zones/)).toBeTruthy()
 })
 
 test('preferences refuse a bio that is too long, and keep it', async () => {

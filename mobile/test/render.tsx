@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals'
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import type { Account } from '@tandem/domain/accounts/account'
 import { fireEventAsync, screen } from '@testing-library/react-native'

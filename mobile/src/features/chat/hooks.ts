@@ -1,7 +1,8 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { MINUTE_MS } from '@tandem/domain/common/values'
+import { wallTimeAt } from '@tandem/domain/common/zones'
+import { isTimeZone } from '@tandem/domain/profiles/traits'
 import type { MyTandem } from '@tandem/domain/tandems/contract'
-import { formatInTimeZone } from 'date-fns-tz'
 import { useEffect, useState } from 'react'
 import { useConversationsState } from '@/features/conversation/hooks/useConversations'
 import { usePagedRead, useRead } from '@/hooks/useApi'
@@ -26,13 +27,13 @@ export function useTandem(tandemId: string) {
   return { ...query, data: listed ?? (isRefused ? undefined : query.data) }
 }
 
-/** The time in that zone, kept current. Nothing where it is the viewer's own. */
+/** The time in that zone, kept current. Nothing where it is the viewer's own, or unknown to this device. */
 export function useLocalTime(timeZone: string | undefined): string | undefined {
   const [now, setNow] = useState(Date.now)
   useEffect(() => {
     const timer = setTimeout(() => setNow(Date.now()), MINUTE_MS - (now % MINUTE_MS))
     return () => clearTimeout(timer)
   }, [now])
-  const there = timeZone && formatInTimeZone(now, timeZone, 'HH:mm')
+  const there = timeZone && isTimeZone(timeZone) ? wallTimeAt(now, timeZone).time : undefined
   return there === formatTime(now) ? undefined : there
 }

@@ -16,5 +16,6 @@ export const partner = {
     zone: 'In your time ({{zone}})',
     range: '{{day}} {{from}}–{{to}}',
     none: 'Your free times do not overlap. Messages work at any hour, or ask each other for a time that could suit.',
+    unknownZone: 'This device cannot convert between your time zones. Ask each other for a time that could suit.',
   },
 } as const

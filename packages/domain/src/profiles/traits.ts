@@ -33,7 +33,8 @@ export const Availability = z
   .describe('Index = day × 3 + part, with Monday 0. Parts are 07–12, 12–17 and 17–22 at the university.')
 export type Availability = z.infer<typeof Availability>
 
-function isTimeZone(timeZone: string): boolean {
+/** Whether this engine knows the zone. Hermes on iOS does not know some real ones. */
+export function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone })
     return true
