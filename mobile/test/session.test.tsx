@@ -1,8 +1,11 @@
 import { expect, test } from '@jest/globals'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { MeScreen } from '@/features/me/MeScreen'
 import { useUnsentWork } from '@/hooks/useUnsentWork'
 import { openAccountStorage } from '@/services/accountStorage'
+import { confirm } from '@/stores/confirm'
+import { expireSession } from '@/stores/session'
+import { showToast } from '@/stores/toast'
 import { coordinator, idOf, learner, pageOf, university } from './fixtures'
 import { press, renderApp, renderScreen } from './render'
 
@@ -29,6 +32,21 @@ test('a coordinator on a phone finds the other sections under More', async () =>
   })
   await press('More, 2 new', 'tab')
   expect(await screen.findByRole('button', { name: 'Notifications, 2 new' })).toBeTruthy()
+})
+
+test('a toast and a question go with the session that they were shown in', async () => {
+  renderApp('/coordinator', { account: coordinator, replies: { listUniversities: pageOf(university) } })
+  await tabNames()
+  let answer: Promise<boolean> | undefined
+  await act(async () => {
+    showToast('Resolved for José Ruiz')
+    answer = confirm({ title: 'Approve José Ruiz?', confirmLabel: 'Approve' })
+  })
+  expect(screen.getAllByText(/José Ruiz/, { includeHiddenElements: true })).toHaveLength(2)
+
+  await act(async () => expireSession('token'))
+  expect(screen.queryAllByText(/José Ruiz/, { includeHiddenElements: true })).toEqual([])
+  expect(await answer).toBe(false)
 })
 
 test('signing out asks about unsent work, then wipes that account alone', async () => {

@@ -1,16 +1,14 @@
 import { useEffect } from 'react'
 import { Snackbar } from 'react-native-paper'
 import { usePalette } from '@/hooks/useLook'
-import { useToastStore } from '@/stores/toast'
-
-const dismiss = () => useToastStore.setState({ toast: null })
+import { dismissToast, useToastStore } from '@/stores/toast'
 
 export function Toast() {
   const toast = useToastStore((state) => state.toast)
   const palette = usePalette()
   useEffect(() => {
     if (!toast) return
-    const timer = setTimeout(dismiss, toast.isError || toast.action ? 8000 : 3500)
+    const timer = setTimeout(dismissToast, toast.isError || toast.action ? 8000 : 3500)
     return () => clearTimeout(timer)
   }, [toast])
   if (!toast) return null
@@ -21,7 +19,7 @@ export function Toast() {
       visible
       role={toast.isError ? 'alert' : 'status'}
       duration={Infinity}
-      onDismiss={dismiss}
+      onDismiss={dismissToast}
       action={toast.action}
       // It stays clear of the tab bar and of a footer's button, and lets taps through unless it has one of its own.
       wrapperStyle={{ bottom: 84, alignItems: 'center', paddingHorizontal: 16 }}

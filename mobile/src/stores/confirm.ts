@@ -13,9 +13,11 @@ export const useConfirmStore = create<{ asked: (Question & { answer: (yes: boole
   asked: null,
 }))
 
+export const dismissQuestion = () => useConfirmStore.getState().asked?.answer(false)
+
 /** Asks in a sheet, on every platform. Dismissing it answers no. */
 export function confirm(question: Question): Promise<boolean> {
-  useConfirmStore.getState().asked?.answer(false)
+  dismissQuestion()
   return new Promise((resolve) => {
     const answer = (yes: boolean) => {
       useConfirmStore.setState({ asked: null })

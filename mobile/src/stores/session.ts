@@ -3,6 +3,8 @@ import type { Account, SignedIn } from '@tandem/domain/accounts/account'
 import { create } from 'zustand'
 import { wipeAccountStorage } from '@/services/accountStorage'
 import { tokenStorage } from '@/services/tokenStorage'
+import { dismissQuestion } from './confirm'
+import { dismissToast } from './toast'
 
 const ACCOUNT_KEY = 'session-account'
 
@@ -15,6 +17,13 @@ interface SessionState {
 }
 
 export const useSessionStore = create<SessionState>(() => ({ restored: false, session: null, expired: false }))
+
+// A question, or a toast with its Undo, names people and acts for the account that it was shown to.
+useSessionStore.subscribe(({ session }, before) => {
+  if (session?.token === before.session?.token) return
+  dismissQuestion()
+  dismissToast()
+})
 
 // Full or locked storage costs only staying signed in across restarts, so the session goes on in memory.
 const tolerate = (error: unknown) => console.warn('The session could not be read or saved.', error)

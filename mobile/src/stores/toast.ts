@@ -13,5 +13,7 @@ export const useToastStore = create<{ toast: Toast | null; hosts: string[] }>(()
 export const showToast = (message: string, action?: Toast['action']) =>
   useToastStore.setState({ toast: { message, action } })
 
+export const dismissToast = () => useToastStore.setState({ toast: null })
+
 export const showError = (error: unknown) =>
   useToastStore.setState({ toast: { message: errorMessage(error), isError: true } })
