@@ -1,5 +1,4 @@
-const UNTRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@shopify|nativewind|marked|github-slugger|uuid'
+const UNTRANSPILED = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|nativewind|marked|uuid'
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react'
 import { Text as Span, View } from 'react-native'
-import type { Token, Tokens } from 'react-native-marked'
+import type { Token, Tokens } from 'marked'
 import { readMarkdown } from './markdown'
 import { Text, UserText, useTextStyle } from './Text'
 import { isRightToLeft } from './textDirection'

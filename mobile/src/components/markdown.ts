@@ -1,4 +1,4 @@
-import { MarkedLexer, MarkedTokenizer, type Token } from 'react-native-marked'
+import { Lexer, Tokenizer, type Token } from 'marked'
 
 const MAX_DEPTH = 12
 /** In characters scanned. 20,000 characters with marks on every line use about half of it. */
@@ -10,7 +10,7 @@ const STEP = 75
  * Leaves HTML, tables, link definitions and indented lines as text. It also counts its work and throws past a limit,
  * because marked takes seconds over thousands of unclosed marks, and overflows the stack on deep nesting.
  */
-class BoundedTokenizer extends MarkedTokenizer {
+class BoundedTokenizer extends Tokenizer {
   private depth = 0
   private work = 0
 
@@ -64,7 +64,7 @@ class BoundedTokenizer extends MarkedTokenizer {
 /** A text that is too intricate to format comes back as one plain block. */
 export function readMarkdown(text: string): Token[] {
   try {
-    return MarkedLexer(text, { gfm: true, breaks: true, tokenizer: new BoundedTokenizer() })
+    return Lexer.lex(text, { gfm: true, breaks: true, tokenizer: new BoundedTokenizer() })
   } catch {
     return [{ type: 'text', raw: text, text }]
   }

@@ -1,6 +1,6 @@
 import type { CallSession } from '@tandem/domain/calls/call'
 import type { JournalEntry } from '@tandem/domain/notebook/items'
-import type { Token } from 'react-native-marked'
+import type { Token } from 'marked'
 import { fromDateValue } from '@/components/dateValue'
 import type { IconName } from '@/components/Icon'
 import { readMarkdown } from '@/components/markdown'
