@@ -1,6 +1,7 @@
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
+import { type Control, type FieldValues, type Path } from 'react-hook-form'
 import { View } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
+import { useField } from '@/hooks/useSchemaForm'
 import { DateInput } from './DateInput'
 import type { DateInputProps } from './dateValue'
 import { Field, type FieldProps } from './Field'
@@ -30,6 +31,6 @@ export function FormDateField<Values extends FieldValues, Output>({
   name,
   ...props
 }: FormDateFieldProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name })
-  return <DateField value={field.value ?? ''} onChange={field.onChange} error={fieldState.error?.message} {...props} />
+  const field = useField(control, name)
+  return <DateField {...field} value={field.value ?? ''} {...props} />
 }

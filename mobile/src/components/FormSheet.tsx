@@ -10,7 +10,7 @@ interface FormSheetProps extends PropsWithChildren {
   submitLabel: string
   tone?: Tone
   submitting: boolean
-  /** A refusal that names no field. */
+  /** Shown by the button, where it cannot be scrolled out of view. */
   error?: string
   /** Closing then asks first. */
   hasUnsavedText?: boolean
@@ -27,10 +27,14 @@ export function FormSheet(props: FormSheetProps) {
       visible
       title={title}
       onClose={leave}
-      footer={<Button tone={tone} label={submitLabel} loading={submitting} onPress={onSubmit} />}
+      footer={
+        <>
+          <Banner tone="danger" message={error} />
+          <Button tone={tone} label={submitLabel} loading={submitting} onPress={onSubmit} />
+        </>
+      }
     >
       {children}
-      <Banner tone="danger" message={error} />
     </Sheet>
   )
 }

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { Refusal } from '@tandem/domain/common/refusal'
-import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form'
+import { useController, useForm, type Control, type DefaultValues, type FieldValues, type Path } from 'react-hook-form'
 import type { z } from 'zod'
+import { i18n } from '@/i18n'
 import { errorMessage } from '@/i18n/format'
 
 /** A form checked by one of the domain's schemas, the same one that the server uses. */
@@ -19,5 +20,23 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     return field
   }
 
-  return { ...form, showRefusal, formError: form.formState.errors.root?.message }
+  const { errors } = form.formState
+  const formError = errors.root?.message
+  const hasErrors = Object.keys(errors).length > 0
+  return {
+    ...form,
+    showRefusal,
+    formError,
+    /** For the footer of a long form, whose field at fault may be scrolled out of view. */
+    problem: formError ?? (hasErrors ? i18n.t('common.checkFields') : undefined),
+  }
+}
+
+/** One field as the props of a picker or a group of chips. */
+export function useField<Values extends FieldValues, Name extends Path<Values>, Output>(
+  control: Control<Values, unknown, Output>,
+  name: Name,
+) {
+  const { field, fieldState } = useController({ control, name })
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message }
 }

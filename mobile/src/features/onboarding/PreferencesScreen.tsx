@@ -41,11 +41,9 @@ export function PreferencesScreen() {
       goBack()
     },
   })
-  // The field at fault may be far out of view.
-  const hasErrors = Object.keys(form.formState.errors).length > 0
   const footer = (
     <>
-      {hasErrors && <Banner tone="danger" message={form.formError ?? t('onboarding.preferences.fixErrors')} />}
+      <Banner tone="danger" message={form.problem} />
       <Button
         label={t('common.save')}
         loading={edit.isPending}

@@ -1,10 +1,9 @@
 import { NewReport, type MyReport } from '@tandem/domain/reports/report'
 import { useEffect } from 'react'
-import { useController } from 'react-hook-form'
 import { useConversations, useDraft } from '@/features/conversation/hooks/useConversations'
 import { useWrite } from '@/hooks/useApi'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { useField, useSchemaForm } from '@/hooks/useSchemaForm'
 
 /** The description is a draft on the device, since nobody should have to write it twice. */
 export function useReportForm(tandemId: string, firstSeq: number | undefined, onSent: (report: MyReport) => void) {
@@ -28,12 +27,12 @@ export function useReportForm(tandemId: string, firstSeq: number | undefined, on
       onSent(report)
     },
   })
-  const reason = useController({ control, name: 'reason' }).field
-  const seqs = useController({ control, name: 'messageSeqs' }).field
+  const reason = useField(control, 'reason')
+  const messages = useField(control, 'messageSeqs')
   return {
-    reason: { value: reason.value, onChange: reason.onChange, error: errors.reason?.message },
+    reason,
     description: { value: description, onChangeText: setDescription, error: errors.description?.message },
-    messages: { value: seqs.value ?? [], onChange: seqs.onChange, error: errors.messageSeqs?.message },
+    messages: { ...messages, value: messages.value ?? [] },
     /** Shown by the button too, since the field at fault may be scrolled out of view. */
     problem: form.formError ?? (errors.reason ?? errors.description ?? errors.messageSeqs)?.message,
     isSending: write.isPending,

@@ -8,7 +8,7 @@ export const common = {
   edit: 'Edit',
   save: 'Save',
   saved: 'Saved',
-  search: 'Search',
+  checkFields: 'Not saved yet. Check the fields marked in red.',
   clearSearch: 'Clear search',
   retry: 'Try again',
   loading: 'Loading',
@@ -31,6 +31,7 @@ export const common = {
   notFound: 'There is nothing here',
   notFoundHint: 'The link may be old or mistyped.',
   goHome: 'Go to the start',
+  selection: { one: 'Select {{name}}', count: '{{count}} selected', clear: 'Clear the selection' },
   discard: {
     title: 'Discard your changes?',
     message: 'They have not been saved.',

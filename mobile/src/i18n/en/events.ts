@@ -70,7 +70,6 @@ export const events = {
     description: 'Description (optional)',
     notice_one: 'A new time or place notifies the one learner registered.',
     notice_other: 'A new time or place notifies the {{count}} learners registered.',
-    check: 'Not saved yet. Check the fields marked in red.',
     publish: 'Publish',
     published: 'The event is published',
   },

@@ -51,6 +51,5 @@ export const onboarding = {
     languages: 'Languages',
     goals: 'Goals and interests',
     availability: 'Free time',
-    fixErrors: 'Not saved yet. Check the fields marked in red.',
   },
 } as const

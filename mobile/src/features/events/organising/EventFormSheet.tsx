@@ -1,12 +1,10 @@
 import { eventLimits, type CommunityEvent, type OrganisedEvent } from '@tandem/domain/events/event'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
-import { Button } from '@/components/Button'
-import { Sheet } from '@/components/Sheet'
+import { FormSheet } from '@/components/FormSheet'
 import { FormTextField } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { confirmDiscard } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
 import { PlaceInputs } from './PlaceInputs'
 import { StartInputs } from './StartInputs'
@@ -22,7 +20,7 @@ interface EventFormSheetProps {
 export function EventFormSheet({ event, onClose, onCreated }: EventFormSheetProps) {
   const { t } = useTranslation()
   const form = useEventForm(event)
-  const { isDirty, errors } = form.formState
+  const { isDirty } = form.formState
   useLeaveGuard(isDirty)
 
   const outcomes = {
@@ -39,24 +37,16 @@ export function EventFormSheet({ event, onClose, onCreated }: EventFormSheetProp
     event ? edit.mutate({ ...fields, eventId: event.id }) : create.mutate(fields),
   )
 
-  async function leave() {
-    if (!isDirty || (await confirmDiscard())) onClose()
-  }
-
-  // On a phone the field at fault may be scrolled out of view.
-  const problem = form.formError ?? (Object.keys(errors).length > 0 ? t('events.form.check') : undefined)
-  const footer = (
-    <>
-      <Banner tone="danger" message={problem} />
-      <Button
-        label={t(event ? 'common.save' : 'events.form.publish')}
-        loading={create.isPending || edit.isPending}
-        onPress={submit}
-      />
-    </>
-  )
   return (
-    <Sheet visible title={t(event ? 'events.form.edit' : 'events.organising.create')} onClose={leave} footer={footer}>
+    <FormSheet
+      title={t(event ? 'events.form.edit' : 'events.organising.create')}
+      submitLabel={t(event ? 'common.save' : 'events.form.publish')}
+      submitting={create.isPending || edit.isPending}
+      error={form.problem}
+      hasUnsavedText={isDirty}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <Banner message={event?.placesTaken ? t('events.form.notice', { count: event.placesTaken }) : undefined} />
       <FormTextField control={form.control} name="title" label={t('events.form.title')} />
       <StartInputs form={form} />
@@ -69,6 +59,6 @@ export function EventFormSheet({ event, onClose, onCreated }: EventFormSheetProp
         label={t('events.form.description')}
         limit={eventLimits.description}
       />
-    </Sheet>
+    </FormSheet>
   )
 }

@@ -1,15 +1,15 @@
-import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ChoiceChips } from '@/components/Chips'
 import { FormTextField } from '@/components/TextField'
+import { useField } from '@/hooks/useSchemaForm'
 import { useAccount } from '@/hooks/useSession'
 import type { EventForm } from './useEventForm'
 
 export function PlaceInputs({ form: { control } }: { form: EventForm }) {
   const { t } = useTranslation()
   const { isPartner } = useAccount().university
-  const { field, fieldState } = useController({ control, name: 'online' })
-  const online = field.value
+  const kind = useField(control, 'online')
+  const online = kind.value
   return (
     <>
       <ChoiceChips
@@ -19,9 +19,7 @@ export function PlaceInputs({ form: { control } }: { form: EventForm }) {
           { value: true, icon: 'video', label: t('events.online') },
         ]}
         hint={t(online && isPartner ? 'events.form.openTo.partners' : 'events.form.openTo.own')}
-        error={fieldState.error?.message}
-        value={online}
-        onChange={field.onChange}
+        {...kind}
       />
       <FormTextField
         control={control}

@@ -1,6 +1,4 @@
 import { JOURNAL_LIMIT, moods, type JournalEntry } from '@tandem/domain/notebook/items'
-import { skills } from '@tandem/domain/profiles/traits'
-import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
@@ -8,8 +6,8 @@ import { ChoiceChips, MultiChips } from '@/components/Chips'
 import { FormDateField } from '@/components/DateField'
 import { FormRichTextEditor } from '@/components/RichTextEditor'
 import { Screen } from '@/components/Screen'
-import { skillIcons } from '@/components/traitIcons'
-import { skillName } from '@/i18n/format'
+import { skillOptions } from '@/components/traitOptions'
+import { useField } from '@/hooks/useSchemaForm'
 import { moodIcons, moodName } from '../describe'
 import { useEntryForm } from '../useEntryForm'
 import { CallPicker } from './LinkedCall'
@@ -18,9 +16,6 @@ export function EntryEditor({ entry }: { entry?: JournalEntry }) {
   const { t } = useTranslation()
   const { form, save, isRestored } = useEntryForm(entry)
   const { control, formState } = form
-  const mood = useController({ control, name: 'mood' }).field
-  const practised = useController({ control, name: 'skills' }).field
-  const call = useController({ control, name: 'callSessionId' }).field
 
   return (
     <Screen
@@ -46,16 +41,10 @@ export function EntryEditor({ entry }: { entry?: JournalEntry }) {
       <ChoiceChips
         label={t('journal.mood')}
         options={moods.map((value) => ({ value, label: moodName(value), icon: moodIcons[value] }))}
-        value={mood.value}
-        onChange={mood.onChange}
+        {...useField(control, 'mood')}
       />
-      <MultiChips
-        label={t('journal.skills')}
-        options={skills.map((value) => ({ value, label: skillName(value), icon: skillIcons[value] }))}
-        value={practised.value}
-        onChange={practised.onChange}
-      />
-      <CallPicker value={call.value} onChange={call.onChange} />
+      <MultiChips label={t('journal.skills')} options={skillOptions()} {...useField(control, 'skills')} />
+      <CallPicker {...useField(control, 'callSessionId')} />
     </Screen>
   )
 }

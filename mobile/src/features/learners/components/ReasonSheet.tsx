@@ -1,13 +1,10 @@
 import { LearnerDecision, REASON_LIMIT, type Learner } from '@tandem/domain/learners/contract'
 import type { Decision } from '@tandem/domain/learners/decisions'
 import { useTranslation } from 'react-i18next'
-import { Banner } from '@/components/Banner'
-import { Button } from '@/components/Button'
-import { Sheet } from '@/components/Sheet'
+import { FormSheet } from '@/components/FormSheet'
 import { Text } from '@/components/Text'
 import { FormTextField } from '@/components/TextField'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
-import { confirmDiscard } from '@/stores/confirm'
 import { batchesOf, type ActionName } from '../actions'
 import { describeWho, listNames } from '../describe'
 import { useLearnerAction } from '../hooks'
@@ -30,25 +27,17 @@ export function ReasonSheet({ action, decision, learners, onClose, onDone }: Rea
       onDone?.()
     },
   })
-  const submit = form.handleSubmit(({ reason }) => write.mutate({ action, learners, reason }))
-
-  async function leave() {
-    if (!form.getValues('reason')?.trim() || (await confirmDiscard())) onClose()
-  }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t(`learners.actions.${action}.title`, { who: describeWho(learners) })}
-      onClose={leave}
-      footer={
-        <Button
-          tone="danger"
-          label={t(`learners.actions.${action}.label`)}
-          loading={write.isPending}
-          onPress={submit}
-        />
-      }
+      tone="danger"
+      submitLabel={t(`learners.actions.${action}.label`)}
+      submitting={write.isPending}
+      error={form.formError}
+      hasUnsavedText={form.formState.isDirty}
+      onSubmit={form.handleSubmit(({ reason }) => write.mutate({ action, learners, reason }))}
+      onClose={onClose}
     >
       {learners.length > 1 && <Text variant="strong">{listNames(learners)}</Text>}
       <Text tone="muted">{t(`learners.actions.${action}.message`)}</Text>
@@ -61,7 +50,6 @@ export function ReasonSheet({ action, decision, learners, onClose, onDone }: Rea
         hint={t('learners.reason.hint')}
         limit={REASON_LIMIT}
       />
-      <Banner tone="danger" message={form.formError} />
-    </Sheet>
+    </FormSheet>
   )
 }

@@ -1,6 +1,6 @@
 import { BIO_LIMIT, LANGUAGE_LIMIT, type ProfileFields } from '@tandem/domain/profiles/profile'
-import { interests, skills } from '@tandem/domain/profiles/traits'
-import { useController, useFormContext } from 'react-hook-form'
+import { interests } from '@tandem/domain/profiles/traits'
+import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AvailabilityGrid } from '@/components/AvailabilityGrid'
@@ -8,15 +8,16 @@ import { MultiChips } from '@/components/Chips'
 import { IconTile } from '@/components/Icon'
 import { LanguagesPicker } from '@/components/LanguagePicker'
 import { RadioCard } from '@/components/RadioCard'
-import { interestIcons, modeIcons, skillIcons } from '@/components/traitIcons'
+import { interestIcons, modeIcons } from '@/components/traitIcons'
 import { FormTextField } from '@/components/TextField'
-import { interestName, modeName, skillName } from '@/i18n/format'
+import { skillOptions } from '@/components/traitOptions'
+import { useField } from '@/hooks/useSchemaForm'
+import { interestName, modeName } from '@/i18n/format'
 
 // These inputs serve sign-up and the preferences alike, from inside either's FormProvider.
 
 function useProfileField<Name extends keyof ProfileFields>(name: Name) {
-  const { field, fieldState } = useController<ProfileFields, Name>({ name })
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message }
+  return useField(useFormContext<ProfileFields>().control, name)
 }
 
 export function NameInput() {
@@ -77,11 +78,7 @@ export function GoalInputs() {
   const { t } = useTranslation()
   return (
     <>
-      <MultiChips
-        {...useProfileField('goals')}
-        label={t('onboarding.fields.goals')}
-        options={skills.map((value) => ({ value, label: skillName(value), icon: skillIcons[value] }))}
-      />
+      <MultiChips {...useProfileField('goals')} label={t('onboarding.fields.goals')} options={skillOptions()} />
       <MultiChips
         {...useProfileField('interests')}
         label={t('onboarding.fields.interests')}

@@ -5,7 +5,7 @@ import { Chip, ChoiceChips, type Option } from '@/components/Chips'
 import { LanguagePicker } from '@/components/LanguagePicker'
 import { Sheet } from '@/components/Sheet'
 import { TagRow } from '@/components/Tag'
-import { levelOptions, skillOptions } from './options'
+import { levelOptions, skillOptions } from '@/components/traitOptions'
 
 interface FilterChipProps<Value> {
   label: string

@@ -1,5 +1,4 @@
 import { sheetLimits, type ActivitySheet } from '@tandem/domain/sheets/sheet'
-import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
@@ -10,12 +9,13 @@ import { FormRichTextEditor } from '@/components/RichTextEditor'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { FormTextField } from '@/components/TextField'
+import { levelOptions, skillOptions } from '@/components/traitOptions'
 import { useWrite } from '@/hooks/useApi'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
+import { useField } from '@/hooks/useSchemaForm'
 import { confirmDiscard } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
 import { useSheetForm } from '../useSheetForm'
-import { levelOptions, skillOptions } from './options'
 
 interface SheetFormProps {
   title: string
@@ -49,32 +49,9 @@ export function SheetForm({ title, draftKey, sheet, onSaved }: SheetFormProps) {
       {sheet?.status === 'approved' && <Banner tone="warning" message={t('sheets.editor.approvedNote')} />}
       <Banner tone="warning" title={t('sheets.status.rejected')} message={sheet?.reason ?? undefined} />
       <FormTextField control={control} name="title" label={t('sheets.fields.title')} limit={sheetLimits.title} />
-      <Controller
-        control={control}
-        name="language"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <LanguagePicker label={t('sheets.fields.language')} error={error?.message} {...{ value, onChange }} />
-        )}
-      />
-      <Controller
-        control={control}
-        name="level"
-        render={({ field: { value, onChange } }) => (
-          <ChoiceChips label={t('sheets.fields.level')} options={levelOptions} {...{ value, onChange }} />
-        )}
-      />
-      <Controller
-        control={control}
-        name="skills"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <MultiChips
-            label={t('sheets.fields.skills')}
-            options={skillOptions()}
-            error={error?.message}
-            {...{ value, onChange }}
-          />
-        )}
-      />
+      <LanguagePicker label={t('sheets.fields.language')} {...useField(control, 'language')} />
+      <ChoiceChips label={t('sheets.fields.level')} options={levelOptions} {...useField(control, 'level')} />
+      <MultiChips label={t('sheets.fields.skills')} options={skillOptions()} {...useField(control, 'skills')} />
       <FormRichTextEditor
         control={control}
         name="body"

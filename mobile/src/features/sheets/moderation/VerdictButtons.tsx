@@ -2,13 +2,11 @@ import { SheetDecision, sheetLimits, Verdict, verdicts, type ActivitySheet } fro
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
-import { Sheet } from '@/components/Sheet'
+import { FormSheet } from '@/components/FormSheet'
 import { FormTextField } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
-import { confirmDiscard } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
 
 type Refusing = Extract<Verdict, 'reject' | 'withdraw'>
@@ -30,7 +28,7 @@ function useDecision(onDecided: () => void, onError?: (error: Error) => unknown)
   })
 }
 
-function ReasonDialog({
+function ReasonSheet({
   sheet,
   verdict,
   onDecided,
@@ -39,22 +37,17 @@ function ReasonDialog({
   const { t } = useTranslation()
   const form = useSchemaForm(SheetDecision, { sheetId: sheet.id, revision: sheet.revision, verdict, reason: '' })
   const decide = useDecision(onDecided, form.showRefusal)
-  const submit = form.handleSubmit((decision) => decide.mutate(decision))
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t(`sheets.moderation.reasonFor.${verdict}`, { title: sheet.title })}
-      onClose={async () => (!form.getValues('reason') || (await confirmDiscard())) && onClose()}
-      footer={
-        <Button
-          tone="danger"
-          label={t(`sheets.moderation.verdict.${verdict}`)}
-          loading={decide.isPending}
-          onPress={submit}
-        />
-      }
+      tone="danger"
+      submitLabel={t(`sheets.moderation.verdict.${verdict}`)}
+      submitting={decide.isPending}
+      error={form.formError}
+      hasUnsavedText={form.formState.isDirty}
+      onSubmit={form.handleSubmit((decision) => decide.mutate(decision))}
+      onClose={onClose}
     >
-      <Banner tone="danger" message={form.formError} />
       <FormTextField
         control={form.control}
         name="reason"
@@ -64,7 +57,7 @@ function ReasonDialog({
         multiline
         autoFocus
       />
-    </Sheet>
+    </FormSheet>
   )
 }
 
@@ -98,7 +91,7 @@ export function VerdictButtons({ sheet, hidden, onDecided }: VerdictProps & { hi
         )
       })}
       {refusing && (
-        <ReasonDialog sheet={sheet} verdict={refusing} onDecided={onDecided} onClose={() => setRefusing(undefined)} />
+        <ReasonSheet sheet={sheet} verdict={refusing} onDecided={onDecided} onClose={() => setRefusing(undefined)} />
       )}
     </View>
   )

@@ -1,11 +1,12 @@
 import { fold } from '@tandem/domain/common/text'
 import type { ListFields, WordFields } from '@tandem/domain/notebook/items'
 import { useMemo } from 'react'
-import { useController, useWatch, type Control } from 'react-hook-form'
+import { useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { LanguagePicker } from '@/components/LanguagePicker'
 import { FormTextField } from '@/components/TextField'
 import { useNotebookState } from '@/features/notebook/hooks'
+import { useField } from '@/hooks/useSchemaForm'
 
 interface InputsProps<Fields extends ListFields | WordFields> {
   control: Control<Fields, unknown, Fields>
@@ -53,7 +54,6 @@ export function WordInputs(props: InputsProps<WordFields> & { listId?: string; w
 
 export function ListInputs({ control, focus, onSubmit }: InputsProps<ListFields>) {
   const { t } = useTranslation()
-  const { field, fieldState } = useController({ control, name: 'language' })
   return (
     <>
       <FormTextField
@@ -64,12 +64,7 @@ export function ListInputs({ control, focus, onSubmit }: InputsProps<ListFields>
         returnKeyType="done"
         onSubmitEditing={onSubmit}
       />
-      <LanguagePicker
-        label={t('vocabulary.list.language')}
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
+      <LanguagePicker label={t('vocabulary.list.language')} {...useField(control, 'language')} />
     </>
   )
 }

@@ -1,6 +1,6 @@
 import { levels, skills } from '@tandem/domain/profiles/traits'
-import { skillIcons } from '@/components/traitIcons'
 import { skillName } from '@/i18n/format'
+import { skillIcons } from './traitIcons'
 
 export const levelOptions = levels.map((value) => ({ value, label: value }))
 
