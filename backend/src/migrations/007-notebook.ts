@@ -11,6 +11,7 @@ export async function up(): Promise<void> {
      content MEDIUMTEXT NOT NULL,
      PRIMARY KEY (userId, id),
      FOREIGN KEY (userId) REFERENCES users (id)`,
+    { longRows: true },
   )
   await createIndex('notebookItems', ['userId', 'revision'], { unique: true })
   await createIndex('notebookItems', ['userId', 'kind', 'listId'])

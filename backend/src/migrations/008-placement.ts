@@ -12,5 +12,6 @@ export async function up(): Promise<void> {
      earlierPrompts TEXT NOT NULL,
      PRIMARY KEY (userId, language),
      FOREIGN KEY (userId, language) REFERENCES seats (userId, language) ON DELETE CASCADE`,
+    { longRows: true },
   )
 }

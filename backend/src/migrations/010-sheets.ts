@@ -3,7 +3,7 @@ import { createIndex, createTable } from './schema'
 export async function up(): Promise<void> {
   await createTable(
     'sheets',
-    `id CHAR(36) PRIMARY KEY,
+    `id CHAR(36) NOT NULL PRIMARY KEY,
      authorId CHAR(36) NOT NULL,
      universityId CHAR(36) NOT NULL,
      status VARCHAR(16) NOT NULL,
@@ -18,9 +18,10 @@ export async function up(): Promise<void> {
      body TEXT NOT NULL,
      FOREIGN KEY (authorId) REFERENCES users (id),
      FOREIGN KEY (universityId) REFERENCES universities (id)`,
+    { longRows: true },
   )
   await createIndex('sheets', ['authorId', 'submittedAt'])
-  await createIndex('sheets', ['universityId', 'status', 'submittedAt'])
+  await createIndex('sheets', ['universityId', 'status', 'submittedAt', 'id'])
   // The columns after the id let a filter pass over sheets without reading their long rows.
   await createIndex('sheets', ['status', 'submittedAt', 'id', 'skillBits'])
   await createIndex('sheets', ['status', 'level', 'submittedAt', 'id', 'skillBits'])

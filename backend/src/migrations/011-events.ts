@@ -3,7 +3,7 @@ import { createIndex, createTable } from './schema'
 export async function up(): Promise<void> {
   await createTable(
     'events',
-    `id CHAR(36) PRIMARY KEY,
+    `id CHAR(36) NOT NULL PRIMARY KEY,
      universityId CHAR(36) NOT NULL,
      title TEXT NOT NULL,
      description TEXT NOT NULL,
@@ -13,9 +13,11 @@ export async function up(): Promise<void> {
      capacity INT NOT NULL,
      status VARCHAR(16) NOT NULL,
      FOREIGN KEY (universityId) REFERENCES universities (id)`,
+    { longRows: true },
   )
-  await createIndex('events', ['startsAt'])
-  await createIndex('events', ['universityId', 'startsAt'])
+  // The columns after the id let a learner's list pass over other universities' events without reading them.
+  await createIndex('events', ['startsAt', 'id', 'status', 'online', 'universityId'])
+  await createIndex('events', ['universityId', 'startsAt', 'id'])
   await createTable(
     'registrations',
     `eventId CHAR(36) NOT NULL,

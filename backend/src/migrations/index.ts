@@ -10,6 +10,7 @@ import * as reports from './009-reports'
 import * as sheets from './010-sheets'
 import * as events from './011-events'
 import * as settings from './012-settings'
+import * as seatsByLanguage from './013-seats-by-language'
 import type { Migration } from './schema'
 
 /** Once released, a migration never changes: add a new one at the end. */
@@ -26,4 +27,5 @@ export const migrations: Migration[] = [
   { name: '010-sheets', up: sheets.up },
   { name: '011-events', up: events.up },
   { name: '012-settings', up: settings.up },
+  { name: '013-seats-by-language', up: seatsByLanguage.up },
 ]

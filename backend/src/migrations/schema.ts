@@ -8,10 +8,14 @@ export interface Migration {
   up(): Promise<void>
 }
 
-/** The table is stored in the order of its primary key, in both dialects. */
-export async function createTable(table: string, definition: string): Promise<void> {
+/**
+ * The table is stored in the order of its primary key, in both dialects. SQLite then reads the whole of each row that a
+ * lookup passes, so a table whose rows often exceed a kilobyte has `longRows`, and keeps its key in an index.
+ */
+export async function createTable(table: string, definition: string, { longRows = false } = {}): Promise<void> {
+  const sqliteOptions = longRows ? '' : 'WITHOUT ROWID'
   // MySQL's default collation would equate rené with rene.
-  const options = isSqlite() ? 'WITHOUT ROWID' : 'ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_bin'
+  const options = isSqlite() ? sqliteOptions : 'ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_bin'
   await sequelize.query(`CREATE TABLE IF NOT EXISTS ${table} (${definition}) ${options}`)
 }
 

@@ -18,6 +18,9 @@ export function execute(sql: string, replacements?: Values): Promise<number> {
 /** Ends a SELECT whose rows must not change until the commit. SQLite has one writer, and needs no lock. */
 export const forUpdate = () => (isSqlite() ? '' : 'FOR UPDATE')
 
+/** A condition for which no index is chosen, so that a list is read in its order and only until its page is full. */
+export const asFilterOnly = (condition: string) => literal(`CASE WHEN ${condition} THEN 1 END = 1`)
+
 /** A condition: the folded column holds every word of the search. */
 export function matchesSearch(foldedColumn: string, search: string) {
   const words = fold(search).split(' ')

@@ -1,5 +1,6 @@
 import { existsSync, truncateSync, writeFileSync } from 'node:fs'
 import Sqlite from 'better-sqlite3'
+import { createCheckpoints } from './checkpoints'
 import { watchFile } from './file-watch'
 import { snapshot } from './snapshot'
 
@@ -20,8 +21,8 @@ class Handle {
     this.sqlite.pragma('foreign_keys = ON')
     // Otherwise what a user deletes stays readable in the file's free space.
     this.sqlite.pragma('secure_delete = ON')
-    // In pages, so 16 MB. A busy conversation rewrites the same few, and a checkpoint copies only the last of each.
-    this.sqlite.pragma('wal_autocheckpoint = 4000')
+    // A statement that writes many rows would keep its undo log in a temporary file.
+    this.sqlite.pragma('temp_store = MEMORY')
   }
 
   /** Kept for good, so the SQL must hold no values. */
@@ -78,6 +79,13 @@ export function createSqliteDriver(file: string) {
     })
   }
 
+  const checkpoints = createCheckpoints({ writer: writer.sqlite, takeTurn, isLost: () => !!watch.findLoss() })
+
+  function afterWrite(): void {
+    watch.assertInPlace()
+    if (!writer.sqlite.inTransaction) checkpoints.startIfDue()
+  }
+
   class Database {
     /** Set while this connection's transaction has the writer. */
     endTurn?: () => void
@@ -91,7 +99,7 @@ export function createSqliteDriver(file: string) {
       if (this.endTurn) return answer(writer, sql, parameters, callback)
       if (/^\s*(SELECT|WITH|PRAGMA|EXPLAIN)\b/i.test(sql)) return answer(forReading(), sql, parameters, callback)
       void takeTurn().then((endTurn) => {
-        answer(writer, sql, parameters, callback, watch.assertInPlace)
+        answer(writer, sql, parameters, callback, afterWrite)
         if (writer.sqlite.inTransaction) this.endTurn = endTurn
         else endTurn()
       })
@@ -105,7 +113,7 @@ export function createSqliteDriver(file: string) {
 
     commit(): void {
       writer.prepared('COMMIT').run()
-      watch.assertInPlace()
+      afterWrite()
     }
 
     /** Rolls back what was not committed, and passes the writer on. */
@@ -140,6 +148,7 @@ export function createSqliteDriver(file: string) {
     copyTo: (target: string) => snapshot(reader.sqlite, target),
     async close() {
       await lastTurn
+      await checkpoints.close()
       reader.sqlite.close()
       // The log of a lost file must be emptied, or SQLite would apply it to the file that has taken its name.
       if (watch.findLoss() === 'removed') writer.sqlite.pragma('wal_checkpoint(TRUNCATE)')

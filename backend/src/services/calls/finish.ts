@@ -1,5 +1,4 @@
 import { isOver, LOST_AFTER_MS, type CallEndReason, type LiveCall } from '@tandem/domain/calls/call'
-import { Op } from 'sequelize'
 import { select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { CallPartyRow, CallRow } from '../../models/call'
@@ -62,7 +61,7 @@ export async function settleIfOverdue(call: CallRow, now: number): Promise<void>
 }
 
 export async function settleOverdueCalls(now = Date.now()): Promise<void> {
-  const overdue = await CallPartyRow.findAll({ where: { deadline: { [Op.lte]: now } }, raw: true })
+  const overdue = await select<{ callId: string }>('SELECT callId FROM callParties WHERE deadline <= :now', { now })
   for (const callId of new Set(overdue.map((party) => party.callId))) {
     await transaction(async () =>
       settleIfOverdue(await lockCall(await CallRow.findByPk(callId, { rejectOnEmpty: true })), now),

@@ -5,6 +5,7 @@ import { literal, Op, type WhereOptions } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { sequelize } from '../../lib/database/connection'
 import { findPage } from '../../lib/database/paging'
+import { asFilterOnly } from '../../lib/database/sql'
 import { EventRow } from '../../models/event'
 import { toLearnerEvent, toLearnerEvents } from './present'
 
@@ -16,15 +17,13 @@ export const eventNotFound = () => new Refusal('not_found', 'This event was not 
 function openTo({ universityId }: Learner) {
   const own = sequelize.escape(universityId)
   const partners = '(SELECT id FROM universities WHERE isPartner)'
-  return literal(`(universityId = ${own} OR (online AND universityId IN ${partners} AND ${own} IN ${partners}))`)
+  return `(universityId = ${own} OR (online AND universityId IN ${partners} AND ${own} IN ${partners}))`
 }
 
-const joinedBy = ({ id }: Learner) =>
-  literal(`id IN (SELECT eventId FROM registrations WHERE userId = ${sequelize.escape(id)})`)
+const joinedBy = ({ id }: Learner) => `id IN (SELECT eventId FROM registrations WHERE userId = ${sequelize.escape(id)})`
 
-const upcomingFor = (learner: Learner, now: number): WhereOptions => ({
-  [Op.and]: [{ status: 'scheduled', startsAt: { [Op.gt]: now } }, openTo(learner)],
-})
+const upcomingFor = (learner: Learner, now: number) =>
+  `(status = 'scheduled' AND startsAt > ${now} AND ${openTo(learner)})`
 
 const notLongBegun = (now: number) => ({ startsAt: { [Op.gt]: now - LISTED_AFTER_START_MS } })
 
@@ -45,28 +44,28 @@ async function findSoonest(learner: Learner, where: WhereOptions, request: PageR
 
 /** The events to come that are open to this learner and not cancelled, soonest first. Some may be full. */
 export function findUpcomingEvents(learner: Learner, request: PageRequest): Promise<Page<LearnerEvent>> {
-  return findSoonest(learner, upcomingFor(learner, Date.now()), request)
+  const now = Date.now()
+  return findSoonest(learner, { [Op.and]: [notLongBegun(now), asFilterOnly(upcomingFor(learner, now))] }, request)
 }
 
 /** The upcoming events, and with them the learner's own that are cancelled or have just begun. */
 export function listEvents(learner: Learner, request: PageRequest): Promise<Page<LearnerEvent>> {
   const now = Date.now()
-  return findSoonest(
-    learner,
-    { ...notLongBegun(now), [Op.or]: [upcomingFor(learner, now), joinedBy(learner)] },
-    request,
-  )
+  const listed = asFilterOnly(`${upcomingFor(learner, now)} OR ${joinedBy(learner)}`)
+  return findSoonest(learner, { [Op.and]: [notLongBegun(now), listed] }, request)
 }
 
 export async function findNextEvent(learner: Learner): Promise<LearnerEvent | null> {
-  const joined = { [Op.and]: [{ status: 'scheduled', ...notLongBegun(Date.now()) }, joinedBy(learner)] }
+  const joined = { [Op.and]: [{ status: 'scheduled', ...notLongBegun(Date.now()) }, literal(joinedBy(learner))] }
   const [own] = (await findSoonest(learner, joined, { limit: 1 })).items
   return own ?? (await findUpcomingEvents(learner, { limit: 1 })).items[0] ?? null
 }
 
 /** Past and cancelled events too, since notifications and advice link to them. */
 export async function requireVisibleEvent(learner: Learner, id: string): Promise<EventRow> {
-  const event = await EventRow.findOne({ where: { id, [Op.or]: [openTo(learner), joinedBy(learner)] } })
+  const event = await EventRow.findOne({
+    where: { id, [Op.and]: asFilterOnly(`${openTo(learner)} OR ${joinedBy(learner)}`) },
+  })
   if (!event) throw eventNotFound()
   return event
 }

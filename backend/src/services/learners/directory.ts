@@ -1,11 +1,11 @@
 import type { Page } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Learner, LearnerFilter } from '@tandem/domain/learners/contract'
-import { literal, Op, type WhereOptions } from 'sequelize'
+import { Op, type WhereOptions } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { sequelize } from '../../lib/database/connection'
 import { findPage } from '../../lib/database/paging'
-import { matchesSearch, select } from '../../lib/database/sql'
+import { asFilterOnly, matchesSearch, select } from '../../lib/database/sql'
 import { SeatRow } from '../../models/profile'
 import { UserRow } from '../../models/user'
 import { toAccountFields } from '../accounts/users'
@@ -16,7 +16,11 @@ const learnersOf = ({ universityId }: Actor) => ({ universityId, role: 'learner'
 
 /** A coordinator acts on their own university's learners only; any other is refused as if there were none. */
 export async function requireOwnLearners(coordinator: Actor, ids: string[]): Promise<UserRow[]> {
-  const learners = await UserRow.findAll({ where: { id: ids, ...learnersOf(coordinator) } })
+  // Asked for the university too, SQLite would go through all of its learners in place of looking up each id.
+  const learners = (await UserRow.findAll({ where: { id: ids } })).filter(
+    ({ universityId, role, status }) =>
+      universityId === coordinator.universityId && role === 'learner' && status !== 'deleted',
+  )
   if (learners.length < new Set(ids).size)
     throw new Refusal('not_found', 'This learner was not found at your university.')
   return learners
@@ -42,15 +46,18 @@ export async function getLearner(coordinator: Actor, id: string): Promise<Learne
   return learner!
 }
 
+function hasSeat({ universityId }: Actor, { language, unmatched }: LearnerFilter) {
+  const inLanguage = language ? `AND language = ${sequelize.escape(language)}` : ''
+  const open = unmatched ? 'AND waitingSince IS NOT NULL' : ''
+  const seats = `SELECT userId FROM seats WHERE universityId = ${sequelize.escape(universityId)} ${inLanguage} ${open}`
+  return asFilterOnly(`users.id IN (${seats})`)
+}
+
 export async function listLearners(coordinator: Actor, filter: LearnerFilter): Promise<Page<Learner>> {
   const { search, status, language, unmatched } = filter
   const conditions: WhereOptions[] = [{ ...learnersOf(coordinator), ...(status && { status }) }]
   if (search) conditions.push({ [Op.or]: [matchesSearch('foldedName', search), matchesSearch('email', search)] })
-  if (language || unmatched) {
-    const inLanguage = language ? `AND language = ${sequelize.escape(language)}` : ''
-    const open = unmatched ? 'AND waitingSince IS NOT NULL' : ''
-    conditions.push(literal(`EXISTS (SELECT 1 FROM seats WHERE seats.userId = users.id ${inLanguage} ${open})`))
-  }
+  if (language || unmatched) conditions.push(hasSeat(coordinator, filter))
   const page = await findPage(
     UserRow,
     {

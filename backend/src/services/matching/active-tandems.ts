@@ -38,20 +38,19 @@ export async function listActiveTandems(coordinator: Actor, filter: TandemFilter
     cursor && `(${column}, t.id) ${beyond} (:afterTime, :afterId)`,
   ]
   const firstRows = (id: string) => `ORDER BY ${column} ${direction}, ${id} ${direction} LIMIT :rows`
-  // One query for each side, since an index serves either in order but not both.
+  // One query for each side, since an index serves either in order but not both. Only the page's tandems are read whole.
   const sides = ['universityAId', 'universityBId'].map(
     (side) => `SELECT * FROM (
-      SELECT t.id, t.learnerAId, t.learnerBId, languageA, languageB, mode, createdAt, lastSeq, lastActivityAt
-      FROM tandems t JOIN conversations c ON c.id = t.id
+      SELECT t.id, ${column} FROM tandems t JOIN conversations c ON c.id = t.id
       WHERE t.${side} = :universityId AND ${conditions.filter(Boolean).join(' AND ')} ${firstRows('t.id')}) AS side`,
   )
-  const rows = await select<Row>(`${sides.join(' UNION ')} ${firstRows('id')}`, {
-    universityId: coordinator.universityId,
-    language,
-    afterTime,
-    afterId,
-    rows: limit + 1,
-  })
+  const rows = await select<Row>(
+    `SELECT t.id, t.learnerAId, t.learnerBId, languageA, languageB, mode, t.createdAt, lastSeq, c.lastActivityAt
+     FROM (${sides.join(' UNION ')} ${firstRows('id')}) AS page
+     JOIN tandems t ON t.id = page.id JOIN conversations c ON c.id = page.id
+     ORDER BY page.${column} ${direction}, page.id ${direction}`,
+    { universityId: coordinator.universityId, language, afterTime, afterId, rows: limit + 1 },
+  )
   const page = toPage(rows, limit, (row) => [row[column], row.id])
   const present = await presenterFor(coordinator, learnerIdsOf(page.items))
   const calls = await loadCallActivity(page.items.map(({ id }) => id))

@@ -17,15 +17,12 @@ function balanceOf(language: string, learners: SeatState[], network: Network, un
   circles.delete(null)
 
   const [own, partners] = [new Set<string>(), new Set<string>()]
-  for (const [wanted, { open, taken }] of network.speakersOf(language)) {
+  for (const [wanted, { waiting }] of network.speakersOf(language)) {
     const isOffered = offers.has(wanted)
-    const count = ({ isWaiting, seat }: SeatState) => {
-      if (!isWaiting) return
+    for (const { seat } of waiting) {
       if (seat.universityId === universityId) own.add(seat.learnerId)
       else if (isOffered && circles.has(onlineCircleOf(seat))) partners.add(seat.learnerId)
     }
-    open.forEach(count)
-    taken.forEach(count)
   }
   return {
     language,

@@ -59,7 +59,7 @@ export async function listCandidates(coordinator: Actor, seat: SeatId, request: 
   const after = request.cursor ? (positionOf(request.cursor, 2) as Rank) : undefined
   const ranked = (await currentNetwork())
     .reciprocalTo(own)
-    .flatMap(({ open, taken }) => [...open, ...taken])
+    .flatMap(({ waiting }) => [...waiting])
     .filter((other) => !obstacleByHand(own, other, bars?.get(other.userId)))
     .map((other) => ({ other, rank: [pointsOf(own.seat, other.seat), keyOf(other)] as Rank }))
     .filter(({ rank }) => !after || compareRanks(rank, after) > 0)

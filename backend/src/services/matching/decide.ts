@@ -7,7 +7,7 @@ import { byId } from '../../lib/collections'
 import { transaction } from '../../lib/database/transaction'
 import { ProposalRow, RejectedPairRow } from '../../models/matching'
 import { lockUsers } from '../accounts/users'
-import { withLearnerOf } from '../tandems/members'
+import { hasLearnerOf } from '../tandems/members'
 import { startTandems } from '../tandems/start'
 import { inBatches } from './batches'
 import { checkPairs, learnerIdsOf, obstacleMessages, proposalColumns, type Refused, tandemColumns } from './check'
@@ -74,7 +74,7 @@ const rejection: Decision = async (open) => {
 }
 
 async function requireProposals({ universityId }: Actor, ids: string[]): Promise<ProposalRow[]> {
-  const proposals = await ProposalRow.findAll({ where: { id: ids, ...withLearnerOf(universityId) } })
+  const proposals = (await ProposalRow.findAll({ where: { id: ids } })).filter(hasLearnerOf(universityId))
   if (proposals.length < new Set(ids).size) throw new Refusal('not_found', 'This proposal was not found.')
   return proposals
 }

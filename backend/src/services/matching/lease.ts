@@ -1,5 +1,6 @@
 import type { RunSummary } from '@tandem/domain/matching/contract-shapes'
 import { type Attributes, Op, UniqueConstraintError } from 'sequelize'
+import { select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { stopSignal } from '../../lib/drain'
 import { RunRow } from '../../models/matching'
@@ -66,7 +67,11 @@ export class Lease {
 
 /** Takes the oldest queued run, unless a run is under way on any server. */
 export async function takeLease(): Promise<Lease | undefined> {
-  const unfinished = await RunRow.findAll({ where: { status: ['queued', 'running'] }, order: ['createdAt'] })
+  // Asked four times a second, so without the cost of a model.
+  const unfinished = await select<Pick<RunRow, 'id' | 'universityId' | 'status' | 'attempts' | 'leaseEndsAt'>>(
+    `SELECT id, universityId, status, attempts, leaseEndsAt FROM matchingRuns
+     WHERE status IN ('queued', 'running') ORDER BY createdAt`,
+  )
   const running = unfinished.find(({ status }) => status === 'running')
   if (running) {
     if (running.leaseEndsAt! < Date.now())

@@ -4,7 +4,11 @@ import type { SeatId, SeatState } from './seat-states'
 export interface SeatGroup {
   open: Set<SeatState>
   taken: Set<SeatState>
+  /** The open seats, and those of the taken that are only proposed. */
+  waiting: Set<SeatState>
 }
+
+const emptyGroup = (): SeatGroup => ({ open: new Set(), taken: new Set(), waiting: new Set() })
 
 function entryOf<Value>(map: Map<string, Value>, key: string, create: () => NoInfer<Value>): Value {
   if (!map.has(key)) map.set(key, create())
@@ -51,10 +55,10 @@ export class Network {
   }
 
   private setsOf({ seat, isOpen, isWaiting }: SeatState): Set<SeatState>[] {
-    const sets = seat.nativeLanguages.map((spoken) => {
+    const sets = seat.nativeLanguages.flatMap((spoken) => {
       const groups = entryOf(this.groupsBySpoken, spoken, () => new Map<string, SeatGroup>())
-      const group = entryOf(groups, seat.language, (): SeatGroup => ({ open: new Set(), taken: new Set() }))
-      return isOpen ? group.open : group.taken
+      const group = entryOf(groups, seat.language, emptyGroup)
+      return [isOpen ? group.open : group.taken, ...(isWaiting ? [group.waiting] : [])]
     })
     return isWaiting ? [...sets, entryOf(this.waitingByUniversity, seat.universityId, () => new Set())] : sets
   }

@@ -1,8 +1,8 @@
 import { addAbortListener } from 'node:events'
-import { Worker } from 'node:worker_threads'
 import type { MatchedPair } from '@tandem/domain/matching/cohort'
 import type { ProgressListener } from '@tandem/domain/matching/solve'
 import { stopSignal } from '../../lib/drain'
+import { startWorker } from '../../lib/workers'
 import { ProposalRow } from '../../models/matching'
 import { allUniversities } from '../universities/universities'
 import { barsOf } from './bars'
@@ -11,10 +11,6 @@ import type { CohortPart, SolveRequest, WorkerReply } from './matching.worker'
 import { currentNetwork } from './network-view'
 import { openAt } from './proposals'
 import { matchingMoment } from './seat-states'
-
-// A worker cannot load TypeScript, so the server's sources use the built one too.
-const builtFolder = import.meta.url.endsWith('.ts') ? '../../../../dist/' : './'
-const WORKER_FILE = new URL(`${builtFolder}matching.worker.js`, import.meta.url)
 
 /** The network's open seats, and those in the proposals that this run replaces. */
 async function sendCohort(universityId: string, send: (message: CohortPart | SolveRequest) => void): Promise<void> {
@@ -34,7 +30,7 @@ async function sendCohort(universityId: string, send: (message: CohortPart | Sol
 
 /** The pairs to propose for one university, solved in a worker thread. */
 export async function solveRun(universityId: string, onProgress: ProgressListener): Promise<MatchedPair[]> {
-  const worker = new Worker(WORKER_FILE, { execArgv: [] })
+  const worker = startWorker('matching')
   const solved = new Promise<MatchedPair[]>((resolve, reject) => {
     worker.on('message', (reply: WorkerReply) => ('pairs' in reply ? resolve(reply.pairs) : onProgress(reply.progress)))
     worker.on('error', reject)

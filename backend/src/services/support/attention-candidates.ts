@@ -53,7 +53,7 @@ export async function findCandidates(universityId: string, after: Place, limit: 
        FROM ${from} LEFT JOIN conversations c ON c.id = ${learnerId} ${contactJoins}
        WHERE ${where} AND ${since} BETWEEN :since AND :latest AND (${since} > :since OR ${learnerId} > :learnerId)
          AND NOT EXISTS (SELECT 1 FROM dismissals WHERE learnerId = ${learnerId} AND dismissedAt > :rested)
-         AND (c.lastSeq = 0 OR c.lastActivityAt <= :rested)
+         AND (c.lastSeq = 0 OR c.lastActivityAt <= :rested) AND (t.state IS NULL OR t.state <> 'waiting')
        ORDER BY ${since}, ${learnerId} LIMIT :limit`,
       { ...after, universityId, limit, now, latest: now - days * DAY_MS, rested: now - thresholds.restDays * DAY_MS },
     )

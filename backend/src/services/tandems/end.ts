@@ -7,7 +7,7 @@ import { TandemRow } from '../../models/tandem'
 import { lockUsers } from '../accounts/users'
 import { endCallsOf } from '../calls/finish'
 import { announceTandems } from './announce'
-import { activeTandemsOf, learnersOf, noSuchTandem, requireOwnTandem, withLearnerOf } from './members'
+import { activeTandemsOf, hasLearnerOf, learnersOf, noSuchTandem, requireOwnTandem } from './members'
 
 export interface Ending {
   reason: EndReason
@@ -42,7 +42,7 @@ export async function leaveTandem(learner: Actor, tandemId: string, note: string
 }
 
 export async function endTandemsAsCoordinator(coordinator: Actor, tandemIds: string[], note: string): Promise<void> {
-  const tandems = await TandemRow.findAll({ where: { id: tandemIds, ...withLearnerOf(coordinator.universityId) } })
+  const tandems = (await TandemRow.findAll({ where: { id: tandemIds } })).filter(hasLearnerOf(coordinator.universityId))
   if (tandems.length < new Set(tandemIds).size) throw noSuchTandem()
   await endTandems(tandems, { reason: 'coordinator', byId: coordinator.id, note })
 }

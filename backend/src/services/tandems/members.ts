@@ -10,6 +10,10 @@ export const withLearnerOf = (universityId: string) => ({
   [Op.or]: [{ universityAId: universityId }, { universityBId: universityId }],
 })
 
+/** For pairs that were found by id. `withLearnerOf` would have SQLite go through all of the university's. */
+export const hasLearnerOf = (universityId: string) => (pair: { universityAId: string; universityBId: string }) =>
+  pair.universityAId === universityId || pair.universityBId === universityId
+
 export function activeTandemsOf(learnerIds: string[]): Promise<TandemRow[]> {
   return TandemRow.findAll({ where: { status: 'active', ...withLearner(learnerIds) } })
 }
