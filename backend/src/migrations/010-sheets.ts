@@ -22,9 +22,9 @@ export async function up(): Promise<void> {
   )
   await createIndex('sheets', ['authorId', 'submittedAt'])
   await createIndex('sheets', ['universityId', 'status', 'submittedAt', 'id'])
-  // The columns after the id let a filter pass over sheets without reading their long rows.
+  // The columns after the id serve filters and suggestions without reading the long rows.
   await createIndex('sheets', ['status', 'submittedAt', 'id', 'skillBits'])
-  await createIndex('sheets', ['status', 'level', 'submittedAt', 'id', 'skillBits'])
+  await createIndex('sheets', ['status', 'level', 'submittedAt', 'id', 'skillBits', 'authorId', 'title'])
   await createIndex('sheets', ['status', 'language', 'submittedAt', 'id', 'skillBits', 'foldedTitle'])
   await createIndex('sheets', ['status', 'language', 'level', 'submittedAt', 'id', 'skillBits'])
 }

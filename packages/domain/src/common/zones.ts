@@ -1,8 +1,17 @@
 import { formatInTimeZone, getTimezoneOffset } from 'date-fns-tz'
 import { DAY_MS } from './values'
 
+// Asking Intl is slow, and every list of events asks about the same moments.
+const knownOffsets = new Map<string, string>()
+const MOST_KNOWN = 10_000
+
 /** Such as "+02:00". It can stand for the zone in all of these functions, which then need no Intl. */
-export const offsetTextAt = (at: number, timeZone: string) => formatInTimeZone(at, timeZone, 'xxx')
+export function offsetTextAt(at: number, timeZone: string): string {
+  const key = `${at} ${timeZone}`
+  if (knownOffsets.size === MOST_KNOWN) knownOffsets.clear()
+  if (!knownOffsets.has(key)) knownOffsets.set(key, formatInTimeZone(at, timeZone, 'xxx'))
+  return knownOffsets.get(key)!
+}
 
 /** Milliseconds by which a zone's clocks are ahead of UTC at that moment. */
 export function utcOffsetAt(at: number, timeZone: string): number {

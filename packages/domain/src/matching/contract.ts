@@ -28,7 +28,7 @@ export const TandemFilter = MatchingFilter.extend({
 export type TandemFilter = z.infer<typeof TandemFilter>
 
 /** Starting a tandem costs several writes, and nobody's message should wait behind hundreds of them. */
-export const DECISION_BATCH = 20
+export const DECISION_BATCH = 10
 
 export const ClearProposals = LanguageFilter.extend({
   proposedBy: Instant.optional().describe('Leaves out proposals made later, which the coordinator has not seen.'),
