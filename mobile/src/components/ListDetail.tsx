@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
 import { useWide } from '@/hooks/useLook'
+import { useSystemBack } from '@/hooks/useSystemBack'
+import { Header } from './Screen'
 
 interface ListDetailProps {
   list: ReactNode
@@ -28,5 +30,22 @@ export function ListDetail({ list, detail, placeholder, listWidth = 380 }: ListD
         wide && <View className="flex-1 items-center justify-center p-8">{placeholder}</View>
       )}
     </View>
+  )
+}
+
+type DetailHeaderProps = Omit<ComponentProps<typeof Header>, 'back'> & { onClose: () => void }
+
+/** Heads the detail pane. Android's back button closes the pane, and so does an arrow where it hides the list. */
+export function DetailHeader({ onClose, ...header }: DetailHeaderProps) {
+  useSystemBack(onClose)
+  return <Header {...header} back={!useWide() && onClose} />
+}
+
+/** The detail pane's cards, at a readable width. */
+export function DetailBody({ children }: PropsWithChildren) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <View className="w-full max-w-[760px] gap-3 p-4">{children}</View>
+    </ScrollView>
   )
 }

@@ -29,21 +29,29 @@ interface PagedListProps<Item> {
 const idOf = (item: unknown) => (item as { id: string }).id
 const Gap = () => <View className="h-3" />
 
+/** The button for the next page, while there is one. A PagedList has its own. */
+export function ShowMore({ query }: { query: PagedQuery<unknown> }) {
+  const { t } = useTranslation()
+  if (!query.hasNextPage) return null
+  return (
+    <Button
+      small
+      variant="ghost"
+      label={t('common.loadMore')}
+      loading={query.isFetchingNextPage}
+      onPress={() => query.fetchNextPage()}
+    />
+  )
+}
+
 /** Scrolls by itself, so it goes in a `<Screen scroll={false}>`. */
 export function PagedList<Item>({ query, renderItem, keyOf = idOf, empty, header, layout }: PagedListProps<Item>) {
-  const { t } = useTranslation()
   const dense = useDense()
   const rows = layout ? layout === 'rows' : dense
   const inset = rows ? 'p-4' : ''
   const more = (
     <View className="items-center p-3">
-      <Button
-        small
-        variant="ghost"
-        label={t('common.loadMore')}
-        loading={query.isFetchingNextPage}
-        onPress={() => query.fetchNextPage()}
-      />
+      <ShowMore query={query} />
     </View>
   )
   return (

@@ -14,6 +14,9 @@ export interface Loadable<Data> {
   refetch: () => unknown
 }
 
+/** What the server now refuses must not linger on screen. */
+export const isRefused = ({ error }: Loadable<unknown>) => error instanceof Refusal && !error.isTemporary
+
 export function Spinner() {
   const { t } = useTranslation()
   return (
@@ -27,8 +30,7 @@ export function Spinner() {
 export function QueryState<Data>({ query, children }: { query: Loadable<Data>; children: (data: Data) => ReactNode }) {
   const { t } = useTranslation()
   const online = useOnline()
-  // What the server now refuses must not linger on screen.
-  const refused = query.error instanceof Refusal && !query.error.isTemporary
+  const refused = isRefused(query)
   if (query.data !== undefined && !refused) return children(query.data)
   if (!online && !refused)
     return <EmptyState icon="wifi" tone="warning" title={t('common.offline')} message={t('common.offlineHint')} />

@@ -1,7 +1,7 @@
 import { routes, type RouteInput, type RouteName, type RouteOutput } from '@tandem/domain/api/routes'
 import type { Page } from '@tandem/domain/common/paging'
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 import { pagedReadKey, readKey, reloadTopics } from '@/services/queries'
 import { api } from '@/services/server'
 import { showError } from '@/stores/toast'
@@ -53,6 +53,19 @@ export function usePagedRead<Name extends PagedRouteName>(name: Name, ...[input,
     [query.data],
   )
   return { ...query, items }
+}
+
+type Pages = Pick<ReturnType<typeof usePagedRead>, 'hasNextPage' | 'isFetching' | 'error'> & {
+  items: unknown[]
+  fetchNextPage: () => unknown
+}
+
+/** Loads page after page for as long as more is wanted. It stops at a failure. */
+export function useReadOn({ items, hasNextPage, isFetching, error, fetchNextPage }: Pages, wantsMore = true): void {
+  const isDue = wantsMore && hasNextPage && !isFetching && !error
+  useEffect(() => {
+    if (isDue) void fetchNextPage()
+  }, [isDue, items.length, fetchNextPage])
 }
 
 interface WriteOptions<Name extends RouteName> {

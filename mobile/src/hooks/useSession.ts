@@ -2,9 +2,9 @@ import type { Realtime } from '@tandem/client/realtime'
 import type { DeviceStorage } from '@tandem/client/storage'
 import type { Account } from '@tandem/domain/accounts/account'
 import type { ServerEventName, ServerEventPayload } from '@tandem/domain/api/events'
-import { createContext, use, useEffect, useEffectEvent } from 'react'
+import { createContext, use, useEffect, useEffectEvent, type Context } from 'react'
 
-export interface Session {
+interface Session {
   account: Account
   storage: DeviceStorage
   realtime: Realtime
@@ -12,11 +12,14 @@ export interface Session {
 
 export const SessionContext = createContext<Session | null>(null)
 
-function useSession(): Session {
-  const session = use(SessionContext)
-  if (!session) throw new Error('This hook works only on signed-in screens.')
-  return session
+/** The value of a context that is provided for a whole session. */
+export function useSignedInContext<Value>(context: Context<Value | null>): Value {
+  const value = use(context)
+  if (!value) throw new Error('This hook works only on signed-in screens.')
+  return value
 }
+
+const useSession = () => useSignedInContext(SessionContext)
 
 /** The signed-in account, kept current. */
 export const useAccount = () => useSession().account

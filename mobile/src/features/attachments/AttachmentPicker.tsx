@@ -11,7 +11,7 @@ import { Tag, TagRow } from '@/components/Tag'
 import { SearchField } from '@/components/TextField'
 import { describeSheet } from '@/features/sheets/describe'
 import { useRead } from '@/hooks/useApi'
-import { useDebounced } from '@/hooks/useDebounced'
+import { useSearch } from '@/hooks/useSearch'
 import { attachmentIcons, describeEvent, reasonsForEvent, reasonsForSheet, type Reason } from './describe'
 import { SheetPreview } from './SheetPreview'
 import type { Attachment } from './useAttachment'
@@ -57,9 +57,8 @@ interface AttachmentPickerProps {
 export function AttachmentPicker({ learner, isActive, onPick, onClose }: AttachmentPickerProps) {
   const { t } = useTranslation()
   const [shown, setShown] = useState<Attachment['kind']>('sheet')
-  const [typed, setTyped] = useState('')
   const [reading, setReading] = useState<Attachment>()
-  const search = useDebounced(typed.trim())
+  const { search, field } = useSearch()
   const query = useRead('suggestAttachments', { learnerId: learner.id, search }, { keepPrevious: true })
   const pick = ({ kind, id, title }: Attachment) => onPick({ kind, id, title })
   const { sheets = [], events = [] } = query.data ?? {}
@@ -88,7 +87,7 @@ export function AttachmentPicker({ learner, isActive, onPick, onClose }: Attachm
           value={shown}
           onChange={setShown}
         />
-        <SearchField label={t('attachments.search')} maxLength={100} value={typed} onChangeText={setTyped} />
+        <SearchField label={t('attachments.search')} {...field} />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled">
         {choices.map((choice) => (

@@ -1,15 +1,12 @@
 import type { Calls } from '@tandem/client/calls/calls'
 import type { CallState } from '@tandem/client/calls/state'
-import { createContext, use } from 'react'
+import { createContext } from 'react'
 import { create, useStore } from 'zustand'
+import { useSignedInContext } from '@/hooks/useSession'
 
 export const CallsContext = createContext<Calls | null>(null)
 
-export function useCalls(): Calls {
-  const calls = use(CallsContext)
-  if (!calls) throw new Error('This hook works only on signed-in screens.')
-  return calls
-}
+export const useCalls = () => useSignedInContext(CallsContext)
 
 export const useCallState = <Part>(select: (state: CallState) => Part) => useStore(useCalls().store, select)
 

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
-import { useEffect } from 'react'
 import { useNotebookState } from '@/features/notebook/hooks'
-import { usePagedRead } from '@/hooks/useApi'
+import { usePagedRead, useReadOn } from '@/hooks/useApi'
 import { i18n } from '@/i18n'
 import { callName } from './describe'
 
@@ -15,11 +14,8 @@ export const useAnsweredCalls = () => usePagedRead('listMyCalls', { answered: tr
 
 /** Reads back through the learner's calls until it meets this one. */
 export function useCallName(callId: string): string {
-  const { items, hasNextPage, isFetching, error, fetchNextPage } = useAnsweredCalls()
-  const call = items.find(({ id }) => id === callId)
-  const shouldReadOn = !call && hasNextPage && !isFetching && !error
-  useEffect(() => {
-    if (shouldReadOn) void fetchNextPage()
-  }, [shouldReadOn, items.length, fetchNextPage])
+  const calls = useAnsweredCalls()
+  const call = calls.items.find(({ id }) => id === callId)
+  useReadOn(calls, !call)
   return call ? callName(call) : i18n.t('journal.call.unnamed')
 }

@@ -2,12 +2,11 @@ import { Language } from '@tandem/domain/common/languages'
 import { Id } from '@tandem/domain/common/values'
 import type { LearnerFilter } from '@tandem/domain/learners/contract'
 import { useLocalSearchParams, useRouter } from 'expo-router'
-import { useState } from 'react'
 import { z } from 'zod'
-import { useDebounced } from '@/hooks/useDebounced'
+import { useSearch } from '@/hooks/useSearch'
 
 export const views = ['all', 'pending', 'unmatched', 'active', 'suspended', 'rejected'] as const
-export type LearnerView = (typeof views)[number]
+type LearnerView = (typeof views)[number]
 
 export type Filter = Omit<LearnerFilter, 'cursor' | 'limit'>
 
@@ -27,21 +26,19 @@ function filterOf(view: LearnerView): Filter {
 export function useLearnerQuery() {
   const router = useRouter()
   const { status: view, language, learner: openId } = Address.parse(useLocalSearchParams())
-  const [search, setSearch] = useState('')
-  const wanted = useDebounced(search.trim())
-  const filter: Filter = { ...filterOf(view), language, search: wanted || undefined }
+  const { search, field: searchField, clear: clearSearch } = useSearch()
+  const filter: Filter = { ...filterOf(view), language, search: search || undefined }
 
   return {
     view,
     filter,
-    search,
+    searchField,
     openId,
-    setSearch,
     setView: (chosen: LearnerView) => router.setParams({ status: chosen === 'all' ? undefined : chosen }),
     setLanguage: (chosen?: string) => router.setParams({ language: chosen }),
     open: (learner?: string) => router.setParams({ learner }),
     showEveryone() {
-      setSearch('')
+      clearSearch()
       router.setParams({ status: undefined, language: undefined })
     },
   }

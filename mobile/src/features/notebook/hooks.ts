@@ -1,21 +1,18 @@
 import type { Notebook, NotebookState } from '@tandem/client/notebook/notebook'
 import type { Change } from '@tandem/domain/notebook/changes'
-import { createContext, use } from 'react'
+import { createContext } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { useOnline } from '@/hooks/useOnline'
+import { useSignedInContext } from '@/hooks/useSession'
 import { confirm } from '@/stores/confirm'
 import { showError } from '@/stores/toast'
 
 export const NotebookContext = createContext<Notebook | null>(null)
 
 /** The session's vocabulary and journal: `create`, `edit` and `remove`. */
-export function useNotebook(): Notebook {
-  const notebook = use(NotebookContext)
-  if (!notebook) throw new Error('This hook works only on signed-in screens.')
-  return notebook
-}
+export const useNotebook = () => useSignedInContext(NotebookContext)
 
 export function useNotebookState<Part>(select: (state: NotebookState) => Part): Part {
   return useStore(useNotebook().store, useShallow(select))

@@ -10,7 +10,6 @@ import { Header, Screen } from '@/components/Screen'
 import { SegmentedTabs } from '@/components/SegmentedTabs'
 import { Text } from '@/components/Text'
 import { usePagedRead } from '@/hooks/useApi'
-import { useSystemBack } from '@/hooks/useSystemBack'
 import { timeAgo } from '@/i18n/format'
 import { describeSheet } from './describe'
 import { useSheetsWaiting } from './hooks'
@@ -67,13 +66,12 @@ export function ModerationScreen() {
   const router = useRouter()
   const openId = useLocalSearchParams<{ sheet?: string }>().sheet || undefined
   const open = (sheet?: string) => router.setParams({ sheet })
-  const close = () => open(undefined)
-  useSystemBack(openId ? close : undefined)
+
   return (
     <Screen scroll={false}>
       <ListDetail
         list={<Queue openId={openId} onOpen={open} />}
-        detail={openId && <ReviewPane key={openId} sheetId={openId} onClose={close} />}
+        detail={openId && <ReviewPane key={openId} sheetId={openId} onClose={() => open(undefined)} />}
         placeholder={
           <EmptyState
             icon="file-lines"

@@ -28,10 +28,7 @@ export const learners = {
   },
   placeholder: { title: 'Choose a learner', message: 'Open one to see their profile, or tick several to act on them.' },
   selection: {
-    one: 'Select {{name}}',
     all: 'Select all',
-    count: '{{count}} selected',
-    clear: 'Clear the selection',
     action: '{{action}} ({{count}})',
   },
   who_one: '{{name}}',

@@ -21,12 +21,7 @@ export const matching = {
     left_other: '{{count}} are left',
     summary: '{{withPartner}}, {{left}}.',
   },
-  selection: {
-    one: 'Select {{names}}',
-    all: 'Select all shown',
-    count: '{{count}} selected',
-    clear: 'Clear the selection',
-  },
+  selection: { all: 'Select all shown' },
   fit: {
     title: 'Why this pair',
     score: 'Score {{score}}',

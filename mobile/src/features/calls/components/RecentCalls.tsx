@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
+import { ShowMore } from '@/components/PagedList'
 import { usePagedRead } from '@/hooks/useApi'
 import { formatDateTime } from '@/i18n/format'
 import { describeCall } from '../describe'
@@ -9,11 +9,11 @@ import { describeCall } from '../describe'
 /** Nothing until the pair has had a call. */
 export function RecentCalls({ tandemId }: { tandemId: string }) {
   const { t } = useTranslation()
-  const { items, hasNextPage, isFetchingNextPage, fetchNextPage } = usePagedRead('listMyCalls', { tandemId, limit: 5 })
-  if (items.length === 0) return null
+  const calls = usePagedRead('listMyCalls', { tandemId, limit: 5 })
+  if (calls.items.length === 0) return null
   return (
     <Card flush title={t('calls.recent')}>
-      {items.map((call) => (
+      {calls.items.map((call) => (
         <ListRow
           key={call.id}
           icon={call.status === 'missed' || call.endReason === 'declined' ? 'phone-slash' : 'video'}
@@ -22,9 +22,7 @@ export function RecentCalls({ tandemId }: { tandemId: string }) {
           subtitle={t(`calls.record.${call.direction}`, { when: formatDateTime(call.startedAt) })}
         />
       ))}
-      {hasNextPage && (
-        <Button variant="ghost" label={t('common.loadMore')} loading={isFetchingNextPage} onPress={fetchNextPage} />
-      )}
+      <ShowMore query={calls} />
     </Card>
   )
 }

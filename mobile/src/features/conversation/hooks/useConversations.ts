@@ -1,17 +1,14 @@
 import type { Conversations } from '@tandem/client/conversations/conversations'
 import type { ConversationsState, Typist } from '@tandem/client/conversations/state'
-import { createContext, use } from 'react'
+import { createContext } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
+import { useSignedInContext } from '@/hooks/useSession'
 
 export const ConversationsContext = createContext<Conversations | null>(null)
 
 /** The session's conversations: `send`, `discard`, `drafts.set` and the rest. */
-export function useConversations(): Conversations {
-  const conversations = use(ConversationsContext)
-  if (!conversations) throw new Error('This hook works only on signed-in screens.')
-  return conversations
-}
+export const useConversations = () => useSignedInContext(ConversationsContext)
 
 export function useConversationsState<Part>(select: (state: ConversationsState) => Part): Part {
   return useStore(useConversations().store, useShallow(select))

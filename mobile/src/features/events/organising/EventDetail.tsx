@@ -3,25 +3,21 @@ import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
+import { DetailHeader } from '@/components/ListDetail'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { QueryState } from '@/components/QueryState'
-import { Header } from '@/components/Screen'
 import { Heading, Text } from '@/components/Text'
 import { MessageText } from '@/features/conversation/components/MessageText'
 import { usePagedRead, useRead } from '@/hooks/useApi'
-import { useWide } from '@/hooks/useLook'
-import { useSystemBack } from '@/hooks/useSystemBack'
 import { timeAgo } from '@/i18n/format'
 import { EventFacts } from '../components/EventFacts'
 import { EventActions } from './EventActions'
 
 export function EventDetail({ eventId, onClose }: { eventId: string; onClose: () => void }) {
   const { t } = useTranslation()
-  const wide = useWide()
   const query = useRead('getOrganisedEvent', { eventId })
   const registrants = usePagedRead('listRegistrants', { eventId })
-  useSystemBack(onClose)
 
   const summary = (
     <QueryState query={query}>
@@ -40,7 +36,7 @@ export function EventDetail({ eventId, onClose }: { eventId: string; onClose: ()
   )
   return (
     <>
-      <Header title={query.data?.title ?? t('events.one')} back={!wide && onClose} />
+      <DetailHeader title={query.data?.title ?? t('events.one')} onClose={onClose} />
       <View className="w-full max-w-[760px] flex-1">
         {query.data ? (
           <PagedList

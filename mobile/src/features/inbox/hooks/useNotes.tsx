@@ -1,20 +1,16 @@
-import { useEffect, useMemo, useRef } from 'react'
+import { useMemo, useRef } from 'react'
 import { useConversationsState } from '@/features/conversation/hooks/useConversations'
 import type { ExtraItem } from '@/features/conversation/rows'
-import { usePagedRead, useWrite } from '@/hooks/useApi'
+import { usePagedRead, useReadOn, useWrite } from '@/hooks/useApi'
 import { newId } from '@/services/ids'
 import { NoteCard } from '../components/thread/NoteCard'
 
 /** A thread's private notes as rows for its message list, loaded as far back as its messages are. */
 export function useNotes(learnerId: string) {
-  const { items, error, hasNextPage, isFetching, fetchNextPage, refetch } = usePagedRead('listSupportNotes', {
-    learnerId,
-  })
+  const notes = usePagedRead('listSupportNotes', { learnerId })
+  const { items, error, refetch } = notes
   const firstSeq = useConversationsState(({ timelines }) => timelines[learnerId]?.messages[0]?.seq ?? 0)
-  const needsOlder = hasNextPage && !isFetching && !error && (items.at(-1)?.afterSeq ?? 0) >= firstSeq - 1
-  useEffect(() => {
-    if (needsOlder) void fetchNextPage()
-  }, [needsOlder, fetchNextPage])
+  useReadOn(notes, (items.at(-1)?.afterSeq ?? 0) >= firstSeq - 1)
 
   const rows = useMemo(
     (): ExtraItem[] =>

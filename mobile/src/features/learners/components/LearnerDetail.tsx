@@ -1,19 +1,17 @@
 import type { Learner } from '@tandem/domain/learners/contract'
 import { useRouter } from 'expo-router'
-import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Platform, ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
+import { DetailBody, DetailHeader } from '@/components/ListDetail'
 import { QueryState } from '@/components/QueryState'
-import { Header } from '@/components/Screen'
 import { Tag, TagRow } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { ReportFlags } from '@/features/report-desk/components/ReportFlags'
 import { useRead } from '@/hooks/useApi'
-import { useWide } from '@/hooks/useLook'
 import { formatDate, statusName } from '@/i18n/format'
 import { statusTones } from '../describe'
 import { ActionButton } from './ActionButton'
@@ -55,47 +53,35 @@ function Standing({ learner }: { learner: Learner }) {
 
 export function LearnerDetail({ learnerId, onClose }: { learnerId: string; onClose: () => void }) {
   const { t } = useTranslation()
-  const wide = useWide()
   const query = useRead('getLearner', { learnerId })
   const { displayName, email } = query.data ?? {}
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
-      return true
-    })
-    return () => listener.remove()
-  }, [onClose])
-
   return (
     <>
-      <Header
+      <DetailHeader
         title={displayName ?? t('learners.detail.title')}
         subtitle={email}
-        back={!wide && onClose}
+        onClose={onClose}
         leading={!!displayName && <Avatar name={displayName} />}
       />
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <View className="w-full max-w-[760px] gap-3 p-4">
-          <QueryState query={query}>
-            {(learner) => (
-              <>
-                <Standing learner={learner} />
-                <LearnerSeats learner={learner} />
-                <LearnerProfile profile={learner.profile} />
-                <Card title={t('learners.detail.account')}>
-                  <TagRow>
-                    <ResetCodeButton learner={learner} />
-                    <ActionButton action="suspend" among={[learner]} />
-                    {learner.status === 'rejected' && <RemoveButton learner={learner} onRemoved={onClose} />}
-                  </TagRow>
-                </Card>
-              </>
-            )}
-          </QueryState>
-        </View>
-      </ScrollView>
+      <DetailBody>
+        <QueryState query={query}>
+          {(learner) => (
+            <>
+              <Standing learner={learner} />
+              <LearnerSeats learner={learner} />
+              <LearnerProfile profile={learner.profile} />
+              <Card title={t('learners.detail.account')}>
+                <TagRow>
+                  <ResetCodeButton learner={learner} />
+                  <ActionButton action="suspend" among={[learner]} />
+                  {learner.status === 'rejected' && <RemoveButton learner={learner} onRemoved={onClose} />}
+                </TagRow>
+              </Card>
+            </>
+          )}
+        </QueryState>
+      </DetailBody>
     </>
   )
 }

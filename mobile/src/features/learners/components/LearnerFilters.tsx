@@ -19,7 +19,7 @@ export function LearnerFilters({ query }: { query: LearnerQuery }) {
   })
   return (
     <View className="gap-2">
-      <SearchField label={t('learners.search')} maxLength={100} value={query.search} onChangeText={query.setSearch} />
+      <SearchField label={t('learners.search')} {...query.searchField} />
       <ChoiceChips hideLabel label={t('learners.show')} options={options} value={query.view} onChange={query.setView} />
       <LanguagePicker
         hideLabel

@@ -1,13 +1,12 @@
 import type { Learner } from '@tandem/domain/learners/contract'
 import type { ComponentProps } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Header } from '@/components/Screen'
 import { Tag } from '@/components/Tag'
-import { Checkbox } from '@/components/Toggles'
+import { TickableRow } from '@/components/TickableRow'
 import { describeExchange, standingOf } from '../describe'
 import type { LearnerQuery } from '../useLearnerQuery'
 import type { Selection } from '../useSelection'
@@ -21,27 +20,18 @@ interface LearnerListProps {
 }
 
 function LearnerRow({ learner, query, selection }: { learner: Learner } & Omit<LearnerListProps, 'learners'>) {
-  const { t } = useTranslation()
   const { id, displayName: name } = learner
   const isOpen = id === query.openId
   return (
-    <View className={`flex-row items-center pl-1.5 ${isOpen ? 'bg-info-soft' : 'bg-transparent'}`}>
-      <Checkbox
-        hideLabel
-        label={t('learners.selection.one', { name })}
-        value={selection.has(id)}
-        onChange={() => selection.toggle(learner)}
+    <TickableRow name={name} ticked={selection.has(id)} onToggle={() => selection.toggle(learner)} isOpen={isOpen}>
+      <ListRow
+        title={name}
+        subtitle={describeExchange(learner)}
+        trailing={<Tag {...standingOf(learner)} />}
+        selected={isOpen}
+        onPress={() => query.open(id)}
       />
-      <View className="flex-1">
-        <ListRow
-          title={name}
-          subtitle={describeExchange(learner)}
-          trailing={<Tag {...standingOf(learner)} />}
-          selected={isOpen}
-          onPress={() => query.open(id)}
-        />
-      </View>
-    </View>
+    </TickableRow>
   )
 }
 

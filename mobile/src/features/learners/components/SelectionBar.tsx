@@ -11,9 +11,9 @@ export function SelectionBar({ selection: { learners, clear } }: { selection: Se
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <View className="grow flex-row items-center gap-1">
-        <IconButton variant="ghost" icon="xmark" label={t('learners.selection.clear')} onPress={clear} />
+        <IconButton variant="ghost" icon="xmark" label={t('common.selection.clear')} onPress={clear} />
         <Text variant="strong" role="status">
-          {t('learners.selection.count', { count: learners.length })}
+          {t('common.selection.count', { count: learners.length })}
         </Text>
       </View>
       <View className="shrink flex-row flex-wrap gap-2">

@@ -2,10 +2,8 @@ import type { Proposal } from '@tandem/domain/matching/contract-shapes'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { Button } from '@/components/Button'
-import { Header } from '@/components/Screen'
+import { DetailHeader } from '@/components/ListDetail'
 import { Text } from '@/components/Text'
-import { useWide } from '@/hooks/useLook'
-import { useSystemBack } from '@/hooks/useSystemBack'
 import { timeAgo } from '@/i18n/format'
 import { describePair, namesOf } from '../describe'
 import type { Decisions } from '../useDecisions'
@@ -15,12 +13,14 @@ import { FitDetail } from './FitDetail'
 export function ProposalDetail({ proposal, decisions }: { proposal: Proposal; decisions: Decisions }) {
   const { t } = useTranslation()
   const { openProposal, openSeat } = useMatchingAddress()
-  const close = useWide() ? undefined : () => openProposal(undefined)
-  useSystemBack(close)
 
   return (
     <>
-      <Header title={namesOf(proposal.learners)} subtitle={describePair(proposal)} back={close} />
+      <DetailHeader
+        title={namesOf(proposal.learners)}
+        subtitle={describePair(proposal)}
+        onClose={() => openProposal(undefined)}
+      />
       <ScrollView contentContainerStyle={{ padding: 16, gap: 4 }}>
         <FitDetail fit={proposal} learners={proposal.learners} />
         {proposal.learners

@@ -8,13 +8,14 @@ import { ListDetail } from '@/components/ListDetail'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { TagRow } from '@/components/Tag'
+import { TickableRow } from '@/components/TickableRow'
 import { usePagedRead, useRead } from '@/hooks/useApi'
 import { describePair, namesOf } from '../describe'
 import { type Decisions, useDecisions } from '../useDecisions'
 import { useMatchingAddress } from '../useMatchingAddress'
 import { type Ticked, useTicked } from '../useTicked'
 import { WarningTags } from './FitDetail'
-import { LIST_WIDTH, type TabProps, TickableRow, TickAll, TickedBar } from './lists'
+import { LIST_WIDTH, type TabProps, TickAll, TickedBar } from './lists'
 import { ProposalDetail } from './ProposalDetail'
 import { Refusals } from './Refusals'
 import { ScoreMark } from './ScoreBar'
@@ -24,7 +25,7 @@ function ProposalRow({ proposal, ticked }: { proposal: Proposal; ticked: Ticked<
   const names = namesOf(proposal.learners)
   const isOpen = proposal.id === proposalId
   return (
-    <TickableRow ticked={ticked} item={proposal} names={names} isOpen={isOpen}>
+    <TickableRow name={names} ticked={ticked.has(proposal)} onToggle={() => ticked.toggle(proposal)} isOpen={isOpen}>
       <ListRow
         title={names}
         subtitle={describePair(proposal)}

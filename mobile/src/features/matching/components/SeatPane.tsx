@@ -6,14 +6,12 @@ import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
+import { DetailHeader } from '@/components/ListDetail'
 import { PagedList } from '@/components/PagedList'
 import { QueryState } from '@/components/QueryState'
-import { Header } from '@/components/Screen'
 import { TagRow } from '@/components/Tag'
 import { Heading, Text } from '@/components/Text'
 import { usePagedRead, useRead } from '@/hooks/useApi'
-import { useWide } from '@/hooks/useLook'
-import { useSystemBack } from '@/hooks/useSystemBack'
 import { languageName, levelName } from '@/i18n/format'
 import type { SeatAddress } from '../useMatchingAddress'
 import { CandidateRow } from './CandidateRow'
@@ -58,15 +56,14 @@ export function SeatPane({ seat, onClose }: { seat: SeatAddress; onClose: () => 
   const { t } = useTranslation()
   const query = useRead('getSeat', seat)
   const candidates = usePagedRead('listCandidates', { ...seat, limit: 20 })
-  const back = useWide() ? undefined : onClose
-  useSystemBack(back)
+
   const learner = query.data?.learner
   const learning =
     learner && t('matching.byHand.learning', { language: languageName(seat.language), level: levelName(learner.level) })
 
   return (
     <>
-      <Header title={learner?.displayName ?? t('matching.byHand.title')} subtitle={learning} back={back} />
+      <DetailHeader title={learner?.displayName ?? t('matching.byHand.title')} subtitle={learning} onClose={onClose} />
       <QueryState query={query}>
         {(detail) => (
           <PagedList

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/Sheet'
 import { SearchField } from '@/components/TextField'
 import { describeExchange } from '@/features/learners/describe'
 import { usePagedRead } from '@/hooks/useApi'
-import { useDebounced } from '@/hooks/useDebounced'
+import { useSearch } from '@/hooks/useSearch'
 import { confirm } from '@/stores/confirm'
 import { namesOf } from '../describe'
 import { usePairByHand } from '../usePairByHand'
@@ -25,10 +25,13 @@ interface SomeoneElseSheetProps {
 /** For a partner whom the coordinator has in mind. If they are no candidate, the server says by which rule. */
 export function SomeoneElseSheet({ learner, onClose, onPaired }: SomeoneElseSheetProps) {
   const { t } = useTranslation()
-  const [search, setSearch] = useState('')
+  const { search, field } = useSearch()
   const [names, setNames] = useState('')
-  const wanted = useDebounced(search.trim()) || undefined
-  const learners = usePagedRead('listLearners', { status: 'active', search: wanted }, { keepPrevious: true })
+  const learners = usePagedRead(
+    'listLearners',
+    { status: 'active', search: search || undefined },
+    { keepPrevious: true },
+  )
   const { pairWith, refusal } = usePairByHand(learner, onPaired)
 
   async function choose(partner: Learner) {
@@ -49,7 +52,7 @@ export function SomeoneElseSheet({ learner, onClose, onPaired }: SomeoneElseShee
   return (
     <Sheet visible scroll={false} title={t('matching.byHand.someoneElse')} onClose={onClose}>
       <View className="gap-2 px-4 pb-2 pt-1">
-        <SearchField label={t('matching.byHand.search')} maxLength={100} value={search} onChangeText={setSearch} />
+        <SearchField label={t('matching.byHand.search')} {...field} />
         <Banner tone="danger" title={t('matching.byHand.refused', { names })} message={refusal} />
       </View>
       <PagedList

@@ -11,14 +11,15 @@ import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Tag } from '@/components/Tag'
 import { SearchField } from '@/components/TextField'
+import { TickableRow } from '@/components/TickableRow'
 import { usePagedRead } from '@/hooks/useApi'
-import { useDebounced } from '@/hooks/useDebounced'
 import { useWide } from '@/hooks/useLook'
+import { useSearch } from '@/hooks/useSearch'
 import { formatDate, timeAgo } from '@/i18n/format'
 import { describePair, namesOf } from '../describe'
 import { type Ticked, useTicked } from '../useTicked'
 import { EndTandemsSheet } from './EndTandemsSheet'
-import { type TabProps, TickableRow, TickAll, TickedBar } from './lists'
+import { type TabProps, TickAll, TickedBar } from './lists'
 
 const LONG_SILENCE_MS = 14 * DAY_MS
 const isQuiet = ({ lastActivityAt }: ActiveTandem) => Date.now() - Date.parse(lastActivityAt) > LONG_SILENCE_MS
@@ -71,7 +72,7 @@ function TandemRow({
     </View>
   )
   return (
-    <TickableRow ticked={ticked} item={tandem} names={names}>
+    <TickableRow name={names} ticked={ticked.has(tandem)} onToggle={() => ticked.toggle(tandem)}>
       <ListRow title={names} subtitle={facts.join(' · ')} trailing={trailing}>
         {!wide && activity}
       </ListRow>
@@ -81,9 +82,9 @@ function TandemRow({
 
 export function TandemsTab({ language, filter }: TabProps) {
   const { t } = useTranslation()
-  const [search, setSearch] = useState('')
+  const { search, field } = useSearch()
   const [order, setOrder] = useState<TandemFilter['order']>('newest')
-  const wanted = useDebounced(search.trim()) || undefined
+  const wanted = search || undefined
   const tandems = usePagedRead('listActiveTandems', { language, order, search: wanted }, { keepPrevious: true })
   const ticked = useTicked(tandems.items)
   const [ending, setEnding] = useState<ActiveTandem[]>()
@@ -98,7 +99,7 @@ export function TandemsTab({ language, filter }: TabProps) {
     <View className="flex-1 bg-surface">
       <View className="flex-row flex-wrap items-center gap-x-6 gap-y-2 px-4 pt-2">
         <View className="w-[428px] max-w-full">
-          <SearchField label={t('matching.tandems.search')} maxLength={100} value={search} onChangeText={setSearch} />
+          <SearchField label={t('matching.tandems.search')} {...field} />
         </View>
         <ChoiceChips
           hideLabel

@@ -20,24 +20,6 @@ interface TickProps<Item extends { id: string }> extends PropsWithChildren {
   ticked: Ticked<Item>
 }
 
-export function TickableRow<Item extends { id: string }>(
-  props: TickProps<Item> & { item: Item; names: string; isOpen?: boolean },
-) {
-  const { ticked, item, names, isOpen, children } = props
-  const { t } = useTranslation()
-  return (
-    <View className={`flex-row items-center pl-1.5 ${isOpen ? 'bg-info-soft' : 'bg-transparent'}`}>
-      <Checkbox
-        hideLabel
-        label={t('matching.selection.one', { names })}
-        value={ticked.has(item)}
-        onChange={() => ticked.toggle(item)}
-      />
-      <View className="flex-1">{children}</View>
-    </View>
-  )
-}
-
 /** Heads a list of tickable rows, in line with their boxes. Children go to the right of the caption. */
 export function TickAll<Item extends { id: string }>(props: TickProps<Item> & { caption: string }) {
   const { ticked, caption, children } = props
@@ -61,11 +43,11 @@ export function TickedBar<Item extends { id: string }>({ ticked, children }: Tic
       <IconButton
         variant="ghost"
         icon="xmark"
-        label={t('matching.selection.clear')}
+        label={t('common.selection.clear')}
         onPress={() => ticked.tickAll(false)}
       />
       <Text variant="strong" role="status" className="grow">
-        {t('matching.selection.count', { count: ticked.items.length })}
+        {t('common.selection.count', { count: ticked.items.length })}
       </Text>
       {children}
     </View>

@@ -1,9 +1,9 @@
 import type { ReportStep } from '@tandem/domain/reports/steps'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { IconTile } from '@/components/Icon'
+import { ShowMore } from '@/components/PagedList'
 import { QueryState } from '@/components/QueryState'
 import { Text, UserText } from '@/components/Text'
 import { usePagedRead } from '@/hooks/useApi'
@@ -45,14 +45,7 @@ export function History({ reportId }: { reportId: string }) {
           )
         }
       </QueryState>
-      {steps.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('common.loadMore')}
-          loading={steps.isFetchingNextPage}
-          onPress={() => steps.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={steps} />
     </Card>
   )
 }

@@ -1,17 +1,15 @@
 import type { Report } from '@tandem/domain/reports/report'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Card } from '@/components/Card'
+import { DetailBody, DetailHeader } from '@/components/ListDetail'
 import { QueryState } from '@/components/QueryState'
-import { Header } from '@/components/Screen'
 import { Tag, TagRow } from '@/components/Tag'
 import { UserText } from '@/components/Text'
 import { StatusTag } from '@/features/reports/components/StatusTag'
 import { useRead } from '@/hooks/useApi'
-import { useWide } from '@/hooks/useLook'
-import { useSystemBack } from '@/hooks/useSystemBack'
 import { formatDateTime } from '@/i18n/format'
 import type { WrittenAction } from '../looks'
 import { Evidence } from './Evidence'
@@ -62,22 +60,19 @@ function OpenReport({ report }: { report: Report }) {
 
 export function ReportDetail({ reportId, onClose }: { reportId: string; onClose: () => void }) {
   const { t } = useTranslation()
-  const wide = useWide()
   const query = useRead('getReport', { reportId })
   const { data } = query
-  useSystemBack(onClose)
+
   return (
     <>
-      <Header
+      <DetailHeader
         title={data ? t(`reports.reasons.${data.reason}`) : t('reportDesk.detail.title')}
         subtitle={data && formatDateTime(data.createdAt)}
-        back={!wide && onClose}
+        onClose={onClose}
       />
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <View className="w-full max-w-[760px] gap-3 p-4">
-          <QueryState query={query}>{(report) => <OpenReport report={report} />}</QueryState>
-        </View>
-      </ScrollView>
+      <DetailBody>
+        <QueryState query={query}>{(report) => <OpenReport report={report} />}</QueryState>
+      </DetailBody>
     </>
   )
 }

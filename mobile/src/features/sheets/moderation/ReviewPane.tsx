@@ -5,10 +5,9 @@ import { ScrollView, View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { Header } from '@/components/Screen'
+import { DetailHeader } from '@/components/ListDetail'
 import { Tag } from '@/components/Tag'
 import { useRead } from '@/hooks/useApi'
-import { useWide } from '@/hooks/useLook'
 import { isGone, SheetState } from '../components/SheetState'
 import { SheetText, statusLooks } from '../components/SheetText'
 import { VerdictButtons } from './VerdictButtons'
@@ -48,9 +47,9 @@ export function ReviewPane({ sheetId, onClose }: { sheetId: string; onClose: () 
   const sheet = isGone(query) ? undefined : query.data
   return (
     <>
-      <Header
+      <DetailHeader
         title={t('sheets.one')}
-        back={!useWide() && onClose}
+        onClose={onClose}
         actions={sheet && <Tag label={t(`sheets.moderation.status.${sheet.status}`)} {...statusLooks[sheet.status]} />}
       />
       {sheet ? (

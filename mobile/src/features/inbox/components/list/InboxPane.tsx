@@ -4,8 +4,8 @@ import { View, type TextInput } from 'react-native'
 import { IconButton } from '@/components/Button'
 import { Header } from '@/components/Screen'
 import { SearchField } from '@/components/TextField'
-import { useDebounced } from '@/hooks/useDebounced'
 import { useWide } from '@/hooks/useLook'
+import { useSearch } from '@/hooks/useSearch'
 import type { InboxView } from '../../hooks/useInboxPlace'
 import { useShortcuts } from '../../hooks/useShortcuts'
 import { hasKeyboard } from '../../keyboard'
@@ -27,15 +27,14 @@ export function InboxPane({ view, onShow, ...list }: InboxPaneProps) {
   const { t } = useTranslation()
   const wide = useWide()
   const searchField = useRef<TextInput>(null)
-  const [typed, setTyped] = useState('')
-  const settled = useDebounced(typed.trim())
-  const search = typed ? settled : ''
+  const { search: settled, field, clear } = useSearch()
+  const search = field.value ? settled : ''
   const [sheet, setSheet] = useState<'replies' | 'shortcuts'>()
   const closeSheet = () => setSheet(undefined)
   useShortcuts({ search: () => searchField.current?.focus(), help: () => setSheet('shortcuts') })
 
   function show(next: InboxView) {
-    setTyped('')
+    clear()
     onShow(next)
   }
 
@@ -53,13 +52,7 @@ export function InboxPane({ view, onShow, ...list }: InboxPaneProps) {
         }
       />
       <View className="gap-2 border-b border-line p-2">
-        <SearchField
-          ref={searchField}
-          label={t('inbox.search')}
-          maxLength={100}
-          value={typed}
-          onChangeText={setTyped}
-        />
+        <SearchField ref={searchField} label={t('inbox.search')} {...field} />
         <ViewTiles value={search ? undefined : view} onChange={show} />
       </View>
       {search ? (

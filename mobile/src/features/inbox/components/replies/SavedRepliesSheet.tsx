@@ -11,8 +11,8 @@ import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
 import { SearchField } from '@/components/TextField'
 import { usePagedRead } from '@/hooks/useApi'
-import { useDebounced } from '@/hooks/useDebounced'
 import { useWide } from '@/hooks/useLook'
+import { useSearch } from '@/hooks/useSearch'
 import { formatList } from '@/i18n/format'
 import { SavedReplyEditor } from './SavedReplyEditor'
 
@@ -53,14 +53,13 @@ function ReplyRow({
 export function SavedRepliesSheet({ use, onClose }: SavedRepliesSheetProps) {
   const { t } = useTranslation()
   const wide = useWide()
-  const [typed, setTyped] = useState('')
-  const search = useDebounced(typed.trim())
+  const { search, isSettled, field } = useSearch()
   const replies = usePagedRead('listSavedReplies', { search }, { keepPrevious: true })
   const [editing, setEditing] = useState<SavedReply | 'new'>()
 
   function pickFirst() {
     const [first] = replies.items
-    const isCurrent = search === typed.trim() && !replies.isPlaceholderData
+    const isCurrent = isSettled && !replies.isPlaceholderData
     if (first && isCurrent) use?.onPick(fillPlaceholders(first.body, use.values))
   }
 
@@ -77,9 +76,7 @@ export function SavedRepliesSheet({ use, onClose }: SavedRepliesSheetProps) {
           label={t('inbox.replies.search')}
           autoFocus={wide}
           blurOnSubmit={false}
-          maxLength={100}
-          value={typed}
-          onChangeText={setTyped}
+          {...field}
           onSubmitEditing={pickFirst}
         />
       </View>

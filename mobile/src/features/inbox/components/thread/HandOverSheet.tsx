@@ -2,9 +2,9 @@ import type { Thread } from '@tandem/domain/support/thread'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
-import { Button } from '@/components/Button'
 import { Icon } from '@/components/Icon'
 import { ListRow } from '@/components/ListRow'
+import { ShowMore } from '@/components/PagedList'
 import { QueryState } from '@/components/QueryState'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
@@ -40,9 +40,7 @@ export function HandOverSheet({ thread, onClose }: { thread: Thread; onClose: ()
                 {...choice(id)}
               />
             ))}
-            {colleagues.hasNextPage && (
-              <Button variant="ghost" label={t('common.loadMore')} onPress={colleagues.fetchNextPage} />
-            )}
+            <ShowMore query={colleagues} />
             <ListRow
               icon="user-slash"
               tone="neutral"

@@ -1,4 +1,3 @@
-import { Refusal } from '@tandem/domain/common/refusal'
 import type { ThreadDetail } from '@tandem/domain/support/contract'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
-import { QueryState } from '@/components/QueryState'
+import { isRefused, QueryState } from '@/components/QueryState'
 import { Header } from '@/components/Screen'
 import { Sheet } from '@/components/Sheet'
 import { MessageList } from '@/features/conversation/components/MessageList'
@@ -103,9 +102,7 @@ export function ThreadPane(props: ThreadPaneProps) {
   const { t } = useTranslation()
   const wide = useWide()
   const detail = useRead('getSupportThread', { learnerId: props.learnerId }, asTimePasses)
-  // A learner who has deleted their account must not linger on screen.
-  const isGone = detail.error instanceof Refusal && !detail.error.isTemporary
-  if (detail.data && !isGone) return <OpenThread detail={detail.data} {...props} />
+  if (detail.data && !isRefused(detail)) return <OpenThread detail={detail.data} {...props} />
   return (
     <>
       {!wide && <Header title={t('inbox.title')} back={props.onClose} />}
