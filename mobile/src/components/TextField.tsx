@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon'
 import { Text, useTextStyle } from './Text'
 import { directionStyle } from './textDirection'
 
-export interface TextFieldProps extends TextInputProps, FieldProps {
+interface TextFieldProps extends TextInputProps, FieldProps {
   label: string
   /** Keeps the label as the accessible name only. */
   hideLabel?: boolean

@@ -1,4 +1,5 @@
 import type { Status } from '@tandem/domain/accounts/account'
+import { languageName } from '@tandem/domain/common/languages'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { MINUTE_MS } from '@tandem/domain/common/values'
 import type { Interest, Level, LevelSource, Mode, Skill } from '@tandem/domain/profiles/traits'
@@ -10,7 +11,7 @@ import { isToday } from 'date-fns/isToday'
 import { isYesterday } from 'date-fns/isYesterday'
 import { i18n } from '.'
 
-export { languageName } from '@tandem/domain/common/languages'
+export { languageName }
 
 type Moment = string | number | Date
 
@@ -35,6 +36,11 @@ export function formatList(items: readonly string[]): string {
   if (items.length < 2) return items.join('')
   return i18n.t('common.listPair', { first: items.slice(0, -1).join(', '), last: items.at(-1)! })
 }
+
+export const languageNames = (languages: readonly string[]) => formatList(languages.map(languageName))
+
+/** "@uni.example, @students.uni.example" */
+export const formatDomains = (domains: readonly string[]) => domains.map((domain) => `@${domain}`).join(', ')
 
 /** "2 days ago", or "in 3 hours" */
 export function timeAgo(moment: Moment): string {

@@ -5,7 +5,7 @@ import { i18n } from '@/i18n'
 export const formatClock = (seconds: number) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
 
 /** "40 s" or "12 min" */
-export const formatDuration = (seconds: number) =>
+const formatDuration = (seconds: number) =>
   seconds < 60
     ? i18n.t('calls.seconds', { count: seconds })
     : i18n.t('calls.minutes', { count: Math.round(seconds / 60) })

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Screen } from '@/components/Screen'
-import { SupportTiles } from '@/features/inbox/components/SupportTiles'
 import { useAccount } from '@/hooks/useSession'
 import { Applications } from './components/Applications'
 import { LearnerTiles } from './components/LearnerTiles'
+import { SupportTiles } from './components/SupportTiles'
 
 export function DashboardScreen() {
   const { t } = useTranslation()

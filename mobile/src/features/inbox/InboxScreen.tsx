@@ -6,14 +6,14 @@ import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { InboxPane } from './components/list/InboxPane'
 import { ThreadPane, type Opening } from './components/thread/ThreadPane'
-import { useInboxPlace } from './hooks/useInboxPlace'
+import { useInboxAddress } from './hooks/useInboxAddress'
 import { useHasShortcuts } from './hooks/useShortcuts'
 
 const LIST_WIDTH = 328
 
 export function InboxScreen() {
   const { t } = useTranslation()
-  const { view, learnerId, show, open, close } = useInboxPlace()
+  const { view, learnerId, show, open, close } = useInboxAddress()
   const [last, setLast] = useState<{ learnerId: string; opening?: Opening }>()
   const hasShortcuts = useHasShortcuts()
 

@@ -8,8 +8,6 @@ export const formatScore = (score: number) => score.toFixed(2)
 export const namesOf = (learners: readonly Pick<Member, 'displayName'>[]) =>
   formatList(learners.map(({ displayName }) => displayName))
 
-export const languageNames = (languages: readonly string[]) => formatList(languages.map(languageName))
-
 /** "French ⇄ English · Online" */
 export function describePair({ learners, mode }: { learners: readonly Member[]; mode: Mode }): string {
   const [a = '', b = ''] = learners.map(({ language }) => languageName(language))

@@ -10,7 +10,7 @@ import { MyReportsLink } from '@/features/reports/components/MyReportsLink'
 import { useAdmits } from '@/hooks/useAdmits'
 import { useAccount } from '@/hooks/useSession'
 import { useSignOut } from '@/hooks/useSignOut'
-import { formatList, languageName } from '@/i18n/format'
+import { languageNames } from '@/i18n/format'
 import { TargetRow } from './components/TargetRow'
 
 export function MeScreen() {
@@ -31,11 +31,7 @@ export function MeScreen() {
       </PersonCard>
       {canEdit && profile && (
         <Card flush title={t('partner.languages')}>
-          <ListRow
-            icon="comment"
-            title={formatList(profile.nativeLanguages.map(languageName))}
-            subtitle={t('partner.native')}
-          />
+          <ListRow icon="comment" title={languageNames(profile.nativeLanguages)} subtitle={t('partner.native')} />
           {profile.targets.map((target) => (
             <TargetRow key={target.language} target={target} />
           ))}

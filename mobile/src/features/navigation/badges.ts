@@ -6,7 +6,7 @@ import { useOpenReportCount } from '@/features/report-desk/hooks'
 import { useSheetsWaiting } from '@/features/sheets/hooks'
 import type { Destination } from './destinations'
 
-export type Badges = Partial<Record<Destination['name'], number>>
+type Badges = Partial<Record<Destination['name'], number>>
 
 export function useLearnerBadges(): Badges {
   const unread = useUnreadMessages()

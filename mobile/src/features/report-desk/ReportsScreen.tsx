@@ -4,16 +4,16 @@ import { ListDetail } from '@/components/ListDetail'
 import { Screen } from '@/components/Screen'
 import { ReportDetail } from './components/ReportDetail'
 import { ReportList } from './components/ReportList'
-import { useReportsPlace } from './hooks'
+import { useReportsAddress } from './hooks'
 
 export function ReportsScreen() {
   const { t } = useTranslation()
-  const place = useReportsPlace()
-  const { openId, open } = place
+  const address = useReportsAddress()
+  const { openId, open } = address
   return (
     <Screen scroll={false}>
       <ListDetail
-        list={<ReportList place={place} />}
+        list={<ReportList address={address} />}
         detail={openId && <ReportDetail key={openId} reportId={openId} onClose={() => open(undefined)} />}
         placeholder={
           <EmptyState

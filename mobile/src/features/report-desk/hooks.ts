@@ -17,7 +17,7 @@ const Address = z.object({
 })
 
 /** Which reports are listed and which is open. It is all in the address, so that a notification can link to it. */
-export function useReportsPlace() {
+export function useReportsAddress() {
   const router = useRouter()
   const { view, learner: learnerId, report: openId } = Address.parse(useLocalSearchParams())
   return {
@@ -28,7 +28,7 @@ export function useReportsPlace() {
     open: (report?: string) => router.setParams({ report }),
   }
 }
-export type ReportsPlace = ReturnType<typeof useReportsPlace>
+export type ReportsAddress = ReturnType<typeof useReportsAddress>
 
 export function useTakeStep({ onDone, onError }: { onDone?: () => void; onError?: (error: Error) => unknown } = {}) {
   return useWrite('takeReportStep', {

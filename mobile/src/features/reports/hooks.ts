@@ -39,4 +39,3 @@ export function useAttachable(conversationId: string, firstSeq: number | undefin
   const known = new Map<number, Message>([...first, ...items].map((message) => [message.seq, message]))
   return { ...query, items, find: (seq: number) => known.get(seq) }
 }
-export type Attachable = ReturnType<typeof useAttachable>

@@ -29,7 +29,6 @@ interface MessageListProps {
   foundSeq?: number
   /** What the message's sheet offers besides Copy and Discard. */
   actionsFor?: (message: ShownMessage) => MessageAction[]
-  /** Keep it stable too, or every bubble is drawn again. */
 }
 
 const noExtras: ExtraItem[] = []

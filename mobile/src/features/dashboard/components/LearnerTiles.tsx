@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { QueryState } from '@/components/QueryState'
-import { ReportTile } from '@/features/report-desk/components/ReportTile'
-import { SheetsTile } from '@/features/sheets/moderation/SheetsTile'
+import { useOpenReportCount } from '@/features/report-desk/hooks'
+import { useSheetsWaiting } from '@/features/sheets/hooks'
 import { useRead } from '@/hooks/useApi'
 import { DashboardSection, Tile, TileRow } from './Tile'
 
@@ -14,12 +14,21 @@ const tiles = [
 
 export function LearnerTiles() {
   const { t } = useTranslation()
+  const openReports = useOpenReportCount()
+  const sheetsWaiting = useSheetsWaiting()
   return (
     <DashboardSection title={t('dashboard.learners.title')}>
       <QueryState query={useRead('getLearnerCounts')}>
         {(counts) => (
           <TileRow>
-            <ReportTile />
+            <Tile
+              label={t('reportDesk.tile.label')}
+              hint={t('reportDesk.tile.hint')}
+              value={openReports}
+              icon="flag"
+              tone="danger"
+              href="/coordinator/reports"
+            />
             {tiles.map(({ view, ...look }) => (
               <Tile
                 key={view}
@@ -30,7 +39,14 @@ export function LearnerTiles() {
                 {...look}
               />
             ))}
-            <SheetsTile />
+            <Tile
+              label={t('sheets.moderation.waiting')}
+              hint={t('sheets.moderation.waitingHint')}
+              value={sheetsWaiting}
+              icon="file-lines"
+              tone="warning"
+              href="/coordinator/sheets"
+            />
           </TileRow>
         )}
       </QueryState>

@@ -9,7 +9,8 @@ import { Heading, Text } from '@/components/Text'
 
 interface TileProps {
   label: string
-  value: number | string
+  /** Undefined until it has loaded. */
+  value: number | string | undefined
   hint?: string
   icon: IconName
   /** A count of zero is always neutral, so that colour marks where there is work. */
@@ -20,19 +21,20 @@ interface TileProps {
 
 export function Tile({ label, value, hint, icon, tone = 'info', href }: TileProps) {
   const { t } = useTranslation()
+  const shown = value ?? '–'
   const router = useRouter()
   return (
     <Card
       role="link"
-      aria-label={t('dashboard.tile', { label, value })}
+      aria-label={t('dashboard.tile', { label, value: shown })}
       onPress={() => router.navigate(href)}
       className="grow basis-[150px] web:hover:border-info"
     >
       <View className="flex-row items-center justify-between gap-2">
         <Text variant="display" className="shrink">
-          {value}
+          {shown}
         </Text>
-        <IconTile name={icon} tone={value === 0 ? 'neutral' : tone} />
+        <IconTile name={icon} tone={value ? tone : 'neutral'} />
       </View>
       <View>
         <Text variant="strong">{label}</Text>
@@ -48,7 +50,6 @@ export function Tile({ label, value, hint, icon, tone = 'info', href }: TileProp
 
 export const TileRow = ({ children }: PropsWithChildren) => <View className="flex-row flex-wrap gap-3">{children}</View>
 
-/** A feature's part of the Dashboard: a TileRow, usually inside a QueryState. */
 export function DashboardSection({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <View className="gap-2">

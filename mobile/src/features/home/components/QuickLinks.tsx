@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { IconTile } from '@/components/Icon'
 import { Heading, Text } from '@/components/Text'
-import { quickLinks } from '../links'
+import { studyLinks } from '../links'
 
 export function QuickLinks() {
   const { t } = useTranslation()
@@ -13,7 +13,7 @@ export function QuickLinks() {
     <View className="gap-3">
       <Heading>{t('home.links.title')}</Heading>
       <View className="flex-row flex-wrap gap-3">
-        {quickLinks.map(({ name, icon, tone }) => (
+        {studyLinks.map(({ name, icon, tone }) => (
           <Card key={name} className="grow basis-2/5" onPress={() => router.push(`/${name}`)}>
             <IconTile name={icon} tone={tone} />
             <Text variant="strong">{t(`home.links.${name}.title`)}</Text>

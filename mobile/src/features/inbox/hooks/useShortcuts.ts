@@ -17,7 +17,7 @@ export const shortcutKeys = {
   handOver: ['h'],
   help: ['?'],
 }
-export type Shortcut = keyof typeof shortcutKeys
+type Shortcut = keyof typeof shortcutKeys
 export const shortcuts = Object.keys(shortcutKeys) as Shortcut[]
 
 /** Single keys get in the way of speech input, so a device can turn them off. */

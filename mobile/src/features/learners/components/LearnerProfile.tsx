@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Text, UserText } from '@/components/Text'
 import { WeekGrid } from '@/components/WeekGrid'
-import { formatList, interestName, languageName, modeName, skillName } from '@/i18n/format'
+import { formatList, interestName, languageNames, modeName, skillName } from '@/i18n/format'
 
 function Fact({ label, value }: { label: string; value: string }) {
   const { t } = useTranslation()
@@ -27,7 +27,7 @@ export function LearnerProfile({ profile }: { profile: Profile }) {
     <>
       <Card title={t('learners.detail.profile')}>
         <View className="gap-1.5">
-          <Fact label={t('learners.detail.speaks')} value={formatList(profile.nativeLanguages.map(languageName))} />
+          <Fact label={t('learners.detail.speaks')} value={languageNames(profile.nativeLanguages)} />
           <Fact label={t('learners.detail.mode')} value={modeName(profile.mode)} />
           <Fact label={t('learners.detail.goals')} value={formatList(profile.goals.map(skillName))} />
           <Fact label={t('learners.detail.interests')} value={formatList(profile.interests.map(interestName))} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { useAccount } from '@/hooks/useSession'
+import { formatDomains } from '@/i18n/format'
 import type { LearnerQuery } from '../useLearnerQuery'
 
 export function NoLearners({ query: { view, filter, showEveryone } }: { query: LearnerQuery }) {
@@ -9,7 +10,7 @@ export function NoLearners({ query: { view, filter, showEveryone } }: { query: L
   const { university } = useAccount()
   const narrowed = !!(filter.search || filter.language)
   if (view === 'all' && !narrowed) {
-    const domains = university.emailDomains.map((domain) => `@${domain}`).join(', ')
+    const domains = formatDomains(university.emailDomains)
     return (
       <EmptyState
         icon="user-plus"

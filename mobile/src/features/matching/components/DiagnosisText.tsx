@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { i18n } from '@/i18n'
-import { formatList, languageName } from '@/i18n/format'
+import { languageName, languageNames } from '@/i18n/format'
 
 interface DiagnosisTextProps {
   diagnosis: Diagnosis & { isProposed?: boolean }
@@ -46,7 +46,7 @@ export function DiagnosisText({ diagnosis, language, reader }: DiagnosisTextProp
         {t(`matching.diagnosis.${reader}.${cause}`, {
           count: diagnosis[countedBy[cause]],
           language: languageName(language),
-          wanted: formatList(speakersWant.map(languageName)),
+          wanted: languageNames(speakersWant),
         })}
       </Text>
       {bestChange && (

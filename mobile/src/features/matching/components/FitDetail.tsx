@@ -8,8 +8,8 @@ import { Tag, TagRow } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { interestIcons } from '@/components/traitIcons'
 import { WeekGrid } from '@/components/WeekGrid'
-import { interestName, languageName, levelName } from '@/i18n/format'
-import { formatScore, languageNames } from '../describe'
+import { interestName, languageName, languageNames, levelName } from '@/i18n/format'
+import { formatScore } from '../describe'
 import { ScoreBreakdown } from './ScoreBar'
 
 function LearnerCard({ learner }: { learner: SeatHolder }) {

@@ -1,8 +1,7 @@
 import type { Proposal } from '@tandem/domain/matching/contract-shapes'
 import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
-import { Button } from '@/components/Button'
+import { ScrollView } from 'react-native'
 import { EmptyState } from '@/components/EmptyState'
 import { ListDetail } from '@/components/ListDetail'
 import { ListRow } from '@/components/ListRow'
@@ -11,11 +10,12 @@ import { TagRow } from '@/components/Tag'
 import { TickableRow } from '@/components/TickableRow'
 import { usePagedRead, useRead } from '@/hooks/useApi'
 import { describePair, namesOf } from '../describe'
-import { type Decisions, useDecisions } from '../useDecisions'
+import { useDecisions } from '../useDecisions'
 import { useMatchingAddress } from '../useMatchingAddress'
 import { type Ticked, useTicked } from '../useTicked'
 import { WarningTags } from './FitDetail'
-import { LIST_WIDTH, type TabProps, TickAll, TickedBar } from './lists'
+import { LIST_WIDTH, type TabProps, TickAll } from './lists'
+import { ProposalActions } from './ProposalActions'
 import { ProposalDetail } from './ProposalDetail'
 import { Refusals } from './Refusals'
 import { ScoreMark } from './ScoreBar'
@@ -38,56 +38,6 @@ function ProposalRow({ proposal, ticked }: { proposal: Proposal; ticked: Ticked<
         </TagRow>
       </ListRow>
     </TickableRow>
-  )
-}
-
-function ListActions({
-  ticked,
-  decisions,
-  language,
-}: {
-  ticked: Ticked<Proposal>
-  decisions: Decisions
-  language?: string
-}) {
-  const { t } = useTranslation()
-  const counts = useRead('getMatchingCounts', { language }).data
-  const count = ticked.items.length
-  if (count > 0) {
-    return (
-      <TickedBar ticked={ticked}>
-        <Button
-          variant="outline"
-          tone="danger"
-          label={t('matching.proposals.rejectSelected', { count })}
-          loading={decisions.isRejecting}
-          onPress={() => decisions.reject(ticked.items)}
-        />
-        <Button
-          label={t('matching.proposals.confirmSelected', { count })}
-          loading={decisions.isConfirming}
-          onPress={() => decisions.confirmMany(ticked.items)}
-        />
-      </TickedBar>
-    )
-  }
-  if (!counts?.withoutWarning) return null
-  const { withoutWarning, lastProposedAt } = counts
-  return (
-    <View className="border-t border-line px-4 py-2">
-      <Button
-        variant="outline"
-        tone="primary"
-        icon="check-double"
-        label={
-          decisions.isConfirmingClear
-            ? t('matching.proposals.confirming', { done: decisions.confirmedSoFar })
-            : t('matching.proposals.confirmClear', { count: withoutWarning })
-        }
-        loading={decisions.isConfirmingClear}
-        onPress={() => decisions.confirmClear(withoutWarning, { language, proposedBy: lastProposedAt ?? undefined })}
-      />
-    </View>
   )
 }
 
@@ -127,7 +77,7 @@ export function ProposalsTab({ language, filter }: TabProps) {
           />
         }
       />
-      <ListActions ticked={ticked} decisions={decisions} language={language} />
+      <ProposalActions ticked={ticked} decisions={decisions} language={language} />
     </>
   )
   return (

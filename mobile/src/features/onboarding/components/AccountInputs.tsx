@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next'
 import { FormTextField } from '@/components/TextField'
 import { ContactNote } from '@/features/auth/components/ContactNote'
 import { inputs } from '@/features/auth/inputs'
+import { formatDomains } from '@/i18n/format'
 import { NameInput } from './ProfileInputs'
 
 export function AccountInputs({ university, onDone }: { university: University; onDone: () => void }) {
   const { t } = useTranslation()
   const { control, setFocus, formState } = useFormContext<SignUp>()
-  const domains = university.emailDomains.map((domain) => `@${domain}`).join(', ')
+  const domains = formatDomains(university.emailDomains)
   return (
     <>
       <NameInput />

@@ -6,7 +6,7 @@ import { Tag, TagRow } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { interestIcons, skillIcons } from '@/components/traitIcons'
 import { useAccount } from '@/hooks/useSession'
-import { describeLevel, formatList, interestName, languageName, skillName } from '@/i18n/format'
+import { describeLevel, formatList, interestName, languageName, languageNames, skillName } from '@/i18n/format'
 
 type Props = { profile: NonNullable<MyTandem['partner']['profile']> }
 
@@ -14,11 +14,7 @@ export function LanguagesCard({ profile }: Props) {
   const { t } = useTranslation()
   return (
     <Card flush title={t('partner.languages')}>
-      <ListRow
-        icon="comment"
-        title={formatList(profile.nativeLanguages.map(languageName))}
-        subtitle={t('partner.native')}
-      />
+      <ListRow icon="comment" title={languageNames(profile.nativeLanguages)} subtitle={t('partner.native')} />
       {profile.targets.map((target) => (
         <ListRow
           key={target.language}

@@ -9,9 +9,9 @@ import { SegmentedTabs } from '@/components/SegmentedTabs'
 import { StatusTag } from '@/features/reports/components/StatusTag'
 import { usePagedRead } from '@/hooks/useApi'
 import { timeAgo } from '@/i18n/format'
-import { useOpenReportCount, views, type ReportsPlace } from '../hooks'
+import { useOpenReportCount, views, type ReportsAddress } from '../hooks'
 
-function Filter({ place: { view, learnerId, show } }: { place: ReportsPlace }) {
+function Filter({ address: { view, learnerId, show } }: { address: ReportsAddress }) {
   const { t } = useTranslation()
   const openCount = useOpenReportCount()
   if (learnerId) {
@@ -29,15 +29,15 @@ function Filter({ place: { view, learnerId, show } }: { place: ReportsPlace }) {
   return <SegmentedTabs label={t('reportDesk.show')} options={options} value={view} onChange={show} />
 }
 
-export function ReportList({ place }: { place: ReportsPlace }) {
+export function ReportList({ address }: { address: ReportsAddress }) {
   const { t } = useTranslation()
-  const { view, learnerId, openId, open } = place
+  const { view, learnerId, openId, open } = address
   return (
     <>
       <Header title={t('navigation.reports')} />
       <PagedList
         query={usePagedRead('listReports', { resolved: view === 'resolved', learnerId })}
-        header={<Filter place={place} />}
+        header={<Filter address={address} />}
         empty={
           <EmptyState
             icon="flag"

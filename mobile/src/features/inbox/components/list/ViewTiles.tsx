@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
 import { usePagedRead } from '@/hooks/useApi'
-import { inboxViews, type InboxView } from '../../hooks/useInboxPlace'
+import { inboxViews, type InboxView } from '../../hooks/useInboxAddress'
 import { useSupportFigures } from '../../hooks/useSupportFigures'
 
 const asksForWork: InboxView[] = ['waiting', 'attention', 'follow_up']

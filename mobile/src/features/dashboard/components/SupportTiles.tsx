@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { QueryState } from '@/components/QueryState'
-import { DashboardSection, Tile, TileRow } from '@/features/dashboard/components/Tile'
+import { useSupportFigures } from '@/features/inbox/hooks/useSupportFigures'
 import { formatSpan, timeSince } from '@/i18n/format'
-import { useSupportFigures } from '../hooks/useSupportFigures'
+import { DashboardSection, Tile, TileRow } from './Tile'
 
 export function SupportTiles() {
   const { t } = useTranslation()

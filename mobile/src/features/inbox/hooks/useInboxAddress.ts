@@ -6,7 +6,7 @@ export const inboxViews = ['waiting', 'attention', 'follow_up', 'mine', 'resolve
 export type InboxView = (typeof inboxViews)[number]
 
 /** The view and the open thread live in the address, so that other screens can link to them and a reload keeps them. */
-export function useInboxPlace() {
+export function useInboxAddress() {
   const router = useRouter()
   const { filter, learner } = useLocalSearchParams<{ filter?: string; learner?: string }>()
   const close = () => router.setParams({ learner: undefined })
