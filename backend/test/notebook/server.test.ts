@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { mostItems } from '@tandem/domain/notebook/items'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { CallRow } from '../../src/models/call'
 import { NotebookItemRow, NotebookReceiptRow } from '../../src/models/notebook'
 import { eraseAccount } from '../../src/services/accounts/erase'
@@ -111,4 +111,25 @@ test('the server finds the words of a sentence without spaces', async () => {
   const text = '我喜欢学习中文'
   const { words } = await (await someone()).api.splitWords({ text })
   expect(words.map(({ start, end }) => text.slice(start, end))).toEqual(['我', '喜欢', '学习', '中文'])
+})
+
+test("a list's deletion reaches a device that has its words, though the server's clock is behind", async () => {
+  const ana = await someone()
+  const list = creation(listFields())
+  await send(ana, list)
+  const ahead = vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000)
+  onTestFinished(() => ahead.mockRestore())
+  await send(ana, creation(wordFields(list.item.id, 'chat')))
+  ahead.mockRestore()
+  const { revision } = await ana.api.readNotebook({})
+
+  await send(ana, deletion(list))
+  const { items } = await ana.api.readNotebook({ afterRevision: revision })
+  expect(items).toEqual([{ id: list.item.id, kind: 'deleted' }])
+})
+
+test('a time of creation cannot be padded with digits', async () => {
+  const ana = await someone()
+  const padded = creation({ ...listFields(), createdAt: `2027-03-01T10:00:00.${'0'.repeat(500_000)}Z` })
+  expect(await send(ana, padded)).toEqual([{ id: padded.id, message: expect.stringContaining('createdAt') }])
 })

@@ -30,6 +30,7 @@ export async function openEditor(userId: string, changes: Change[]) {
     counts.set(kind, count + 1)
   }
 
+  /** The list's mark is saved first, so that its revision is above those of the words that go. */
   async function emptyList(listId: string) {
     await save()
     await removeWordsOf(userId, listId)
@@ -54,13 +55,13 @@ export async function openEditor(userId: string, changes: Change[]) {
       if (items.has(item.id)) throw new Refusal('conflict', 'The id of this change is taken.')
       await makeRoomFor(item.kind)
     }
-    if (change.action === 'delete') {
-      counts.clear()
-      if (current?.kind === 'list') await emptyList(current.id)
-    }
     for (const item of written) {
       items.set(item.id, item)
       unsaved.set(item.id, item)
+    }
+    if (change.action === 'delete') {
+      counts.clear()
+      if (current?.kind === 'list') await emptyList(current.id)
     }
   }
 

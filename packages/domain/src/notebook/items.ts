@@ -33,7 +33,8 @@ export const JournalFields = z.object({
 })
 export type JournalFields = z.infer<typeof JournalFields>
 
-const origin = { id: Id.describe('Chosen by the device.'), createdAt: Instant }
+// An instant may have any number of decimals, and this one is stored as it comes.
+const origin = { id: Id.describe('Chosen by the device.'), createdAt: Instant.max(30) }
 
 export const VocabList = ListFields.extend({ ...origin, kind: z.literal('list') })
 export type VocabList = z.infer<typeof VocabList>
