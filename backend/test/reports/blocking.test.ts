@@ -71,3 +71,18 @@ test('a new account with a reported address is flagged, and is never paired with
   await coordinatorB.api.takeReportStep({ ...about, action: 'suspend', text: 'Code of conduct' })
   expect(await again.api.getMe({})).toMatchObject({ status: 'suspended' })
 })
+
+test('an address that was reported before is not approved along with others', async () => {
+  const { uniB, ben, coordinatorB } = await reportedPair(server)
+  await eraseAccount(ben.id)
+  const again = await server.learner(uniB, { email: ben.email, status: 'pending' })
+  const cleo = await server.learner(uniB, { status: 'pending' })
+  const approve = (...learners) =>
+    coordinatorB.api.decideOnLearners({ learnerIds: learners.map(({ id }) => id), decision: 'approve' })
+
+  expect(await approve(again, cleo)).toEqual({ changed: 1 })
+  // A retry must not let through what the first request left out.
+  expect(await approve(again, cleo)).toEqual({ changed: 0 })
+  expect([(await again.api.getMe()).status, (await cleo.api.getMe()).status]).toEqual(['pending', 'active'])
+  expect(await approve(again)).toEqual({ changed: 1 })
+})

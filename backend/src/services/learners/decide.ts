@@ -10,8 +10,16 @@ import { lockUsers } from '../accounts/users'
 import { freePlacesOf } from '../events/registrations'
 import { notifyEach } from '../notifications/notifier'
 import { refreshSeats } from '../profiles/seats'
+import { loadReportCounts } from '../reports/addresses'
 import { endTandemsOf } from '../tandems/end'
 import { requireOwnLearner, requireOwnLearners } from './directory'
+
+/** An address that was reported before takes a decision of its own, and is left out of a crowd's approval. */
+async function approvableAmong(learnerIds: string[]): Promise<string[]> {
+  const reportCountsOf = await loadReportCounts(learnerIds)
+  const unreported = learnerIds.filter((id) => reportCountsOf(id).earlierReports === 0)
+  return unreported.length > 0 ? unreported : learnerIds
+}
 
 /** Gives the number of learners whose status changed. */
 export function decideOnLearners(
@@ -20,7 +28,8 @@ export function decideOnLearners(
 ): Promise<number> {
   return transaction(async () => {
     await requireOwnLearners(coordinator, learnerIds)
-    const learners = (await lockUsers(learnerIds)).filter(({ status }) => appliesTo(decision, status))
+    const chosenIds = decision === 'approve' ? await approvableAmong(learnerIds) : learnerIds
+    const learners = (await lockUsers(chosenIds)).filter(({ status }) => appliesTo(decision, status))
     const ids = learners.map(({ id }) => id)
     const status = statusOfDecision[decision]
     await UserRow.update({ status, statusReason: needsReason(decision) ? reason : null }, { where: { id: ids } })

@@ -12,7 +12,11 @@ import { Decision, needsReason } from './decisions'
 export const Learner = Account.omit({ role: true, university: true }).extend({
   profile: Profile,
   openReports: z.number().describe('Reports by or about the learner that the university has not resolved.'),
-  earlierReports: z.number().describe('Reports about a deleted account that had the same address.'),
+  earlierReports: z
+    .number()
+    .describe(
+      'Reports about a deleted account that had the same address. Such a learner is not approved along with others.',
+    ),
 })
 export type Learner = z.infer<typeof Learner>
 
