@@ -73,3 +73,11 @@ test('a saved reply that names the partner of a learner who has none cannot go o
   expect(sent).toMatchObject({ seq: 1, body: 'Hi Ana, how is French with your class?' })
   expect((await (await ana.connect()).sayInSupport('Who is {{partner}}?')).body).toBe('Who is {{partner}}?')
 })
+
+test('a list goes on after a title that folding makes three times as long', async () => {
+  const { carla } = await openDesk(server)
+  const titles = ['한'.repeat(80), '힘']
+  for (const title of titles) await carla.api.addSavedReply({ title, body: 'Hello' })
+  const { nextCursor: cursor } = await carla.api.listSavedReplies({ limit: 1 })
+  expect((await carla.api.listSavedReplies({ cursor })).items).toMatchObject([{ title: '힘' }])
+})

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 export const PageRequest = z.object({
-  cursor: z.string().max(1000).optional().describe('The `nextCursor` of the page before.'),
+  cursor: z.string().max(2000).optional().describe('The `nextCursor` of the page before.'),
   limit: z.coerce.number<number>().int().min(1).max(200).default(50),
 })
 export type PageRequest = z.infer<typeof PageRequest>
