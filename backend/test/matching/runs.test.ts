@@ -1,7 +1,10 @@
+import { DAY_MS } from '@tandem/domain/common/values'
 import { beforeEach, expect, test } from 'vitest'
 import { select } from '../../src/lib/database/sql'
-import { RunRow } from '../../src/models/matching'
+import { transaction } from '../../src/lib/database/transaction'
+import { ProposalRow, RunRow } from '../../src/models/matching'
 import { Lease } from '../../src/services/matching/lease'
+import { lapseOldProposals } from '../../src/services/matching/proposals'
 import { saveRun } from '../../src/services/matching/save-run'
 import { solveRun } from '../../src/services/matching/solve-run'
 import { createPeople, freeAt } from '../support/people'
@@ -142,4 +145,19 @@ test('runs and confirmations at once on two servers never give a seat two tandem
   )
   expect(seats).toHaveLength(32)
   expect(new Set(seats.map(({ id }) => id)).size).toBe(32)
+})
+
+test('clearing old proposals waits for no lock on a fresh one, and removes those long closed', async () => {
+  const [{ id }] = await runMatching((await twoUniversities(server)).carla)
+  let onLocked
+  const cleared = new Promise((locked) => (onLocked = locked)).then(lapseOldProposals)
+  await transaction(async () => {
+    await ProposalRow.findAll({ lock: true })
+    onLocked()
+    await cleared
+  })
+
+  await ProposalRow.update({ proposedAt: Date.now() - 45 * DAY_MS }, { where: { id } })
+  await lapseOldProposals()
+  expect(await ProposalRow.findByPk(id)).toBeNull()
 })

@@ -3,7 +3,7 @@ import { DAY_MS } from '@tandem/domain/common/values'
 import type { Obstacle } from '@tandem/domain/matching/contract-shapes'
 import { type Attributes, Op } from 'sequelize'
 import { groupBy } from '../../lib/collections'
-import { insertRows } from '../../lib/database/by-key'
+import { deleteByKeys, insertRows } from '../../lib/database/by-key'
 import { execute, select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
@@ -106,5 +106,11 @@ export async function lapseOldProposals(): Promise<void> {
     raw: true,
   })
   await inBatches(expired, PAIR_BATCH, (batch) => closeProposals(batch, 'expired'))
-  await ProposalRow.destroy({ where: olderThan(PROPOSAL_LIFE_MS + CLOSED_KEPT_MS) })
+  // By key, since on MySQL deleting a range also locks the proposal after it, which can deadlock with a run.
+  const old = await ProposalRow.findAll({
+    where: olderThan(PROPOSAL_LIFE_MS + CLOSED_KEPT_MS),
+    attributes: ['id'],
+    raw: true,
+  })
+  await inBatches(old, PAIR_BATCH, (batch) => deleteByKeys('proposals', batch))
 }
