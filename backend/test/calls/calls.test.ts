@@ -130,7 +130,7 @@ test('a call ends when one device falls silent, and lasted until it was last hea
   expect(await caller.ring(world.tandem)).toMatchObject({ status: 'ringing' })
 })
 
-test.each([
+const endings = [
   ['leaving', ({ ben, tandem }) => ben.api.leaveTandem({ tandemId: tandem.id }), 'Ben'],
   [
     'suspension',
@@ -138,8 +138,11 @@ test.each([
       coordinatorB.api.decideOnLearners({ learnerIds: [ben.id], decision: 'suspend', reason: 'Conduct' }),
     'Ben',
   ],
+  ['a block', ({ ben, tandem }) => ben.api.blockPartner({ tandemId: tandem.id }), 'Ben'],
   ['deletion', ({ ben }) => eraseAccount(ben.id), 'Deleted user'],
-])('%s ends the call, and no other can start', async (_name, endTandem, partnerName) => {
+] as const
+
+test.each(endings)('%s ends the call, and no other can start', async (_name, endTandem, partnerName) => {
   const world = await server.pair()
   const { caller, call } = await connectedCall(world)
   await endTandem(world)
@@ -147,6 +150,17 @@ test.each([
   expect(await refusalOf(caller.signal(call, offer))).toMatchObject({ code: 'not_found' })
   expect(await refusalOf(caller.ring(world.tandem))).toMatchObject({ code: 'tandem_ended' })
   expect(await callsOf(world.ana)).toMatchObject([{ status: 'ended', partnerName }])
+})
+
+test.each(endings)('%s stops a ring on both sides, and leaves no missed call', async (_name, endTandem) => {
+  const world = await server.pair()
+  const [caller, callee] = [await callingDevice(world.ben), await callingDevice(world.ana)]
+  const call = await caller.ring(world.tandem)
+  await endTandem(world)
+  for (const device of [caller, callee])
+    await expect.poll(() => device.received('call:end')).toMatchObject([{ endReason: 'tandem_ended' }])
+  expect(await callee.accept(call)).toMatchObject({ status: 'ended', durationSec: 0 })
+  expect((await world.ana.api.listNotifications({})).items.map(({ kind }) => kind)).not.toContain('missed_call')
 })
 
 test('a learner cannot ring without end', async () => {

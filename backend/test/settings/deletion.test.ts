@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { sequelize } from '../../src/lib/database/connection'
 import { select } from '../../src/lib/database/sql'
+import { creation, entryFields, listFields, wordFields } from '../notebook/items'
+import { connectedCall } from '../support/calls'
 import { eventFields } from '../support/events'
 import { PASSWORD } from '../support/people'
 import { refusalOf, useServer } from '../support/server'
@@ -24,12 +25,6 @@ async function placesOf(text) {
   return [...places].sort()
 }
 
-const created = (item) => ({
-  id: randomUUID(),
-  action: 'create' as const,
-  item: { id: randomUUID(), createdAt: new Date().toISOString(), ...item },
-})
-
 /** A learner who has used every feature, and has both filed a report and been reported. */
 async function busyLearner() {
   const [here, abroad] = [await server.university(), await server.university()]
@@ -46,11 +41,14 @@ async function busyLearner() {
   await desk.sayInSupport(`Dear ${NAME}`, leaver)
   await coordinator.api.addSupportNote({ learnerId: leaver.id, body: `${NAME} is ${PRIVATE}` })
   await coordinator.api.issueResetCode({ learnerId: leaver.id })
-  const list = created({ kind: 'list', name: PRIVATE, language: 'fr' })
+  const { id: attemptId } = await leaver.api.startPlacement({ language: 'fr' })
+  await leaver.api.answerPlacement({ language: 'fr', attemptId, number: 1, choice: 0 })
+  const { call } = await connectedCall({ ana: leaver, ben: partner, tandem })
+  const list = creation(listFields(PRIVATE))
   const changes = [
     list,
-    created({ kind: 'word', listId: list.item.id, term: PRIVATE, translation: '', example: '', mastered: false }),
-    created({ kind: 'journal', date: '2027-03-01', body: PRIVATE, skills: [], mood: 3, callSessionId: null }),
+    creation(wordFields(list.item.id, PRIVATE)),
+    creation({ ...entryFields(PRIVATE), callSessionId: call.id }),
   ]
   expect(await leaver.api.changeNotebook({ changes })).toEqual({ refused: [] })
   await publishSheet(leaver, coordinator, { title: `By ${NAME}`, body: PRIVATE })
@@ -59,6 +57,7 @@ async function busyLearner() {
   await leaver.api.fileReport({ tandemId, reason: 'no_show', description: 'Never came.' })
   const report = await partner.api.fileReport({ tandemId, reason: 'harassment', description: 'Rude', messageSeqs: [1] })
   await leaver.api.leaveTandem({ tandemId, note: PRIVATE })
+  await leaver.api.blockPartner({ tandemId })
   return { leaver, partner, coordinator, tandem, report }
 }
 
@@ -77,4 +76,24 @@ test("a deleted account's name and address are only in reports and other people'
   expect(messages).toMatchObject([{ body: 'Where do you live?' }])
   expect((await partner.api.getMyTandem({ tandemId: tandem.id })).partner.displayName).toBe('Deleted user')
   expect(await refusalOf(leaver.api.getMe())).toMatchObject({ code: 'unauthenticated' })
+})
+
+test("of a deleted account only what it shares with a partner is left, under a name that is nobody's", async () => {
+  const { leaver, partner } = await busyLearner()
+  expect(await placesOf(leaver.id)).toContain('placementAttempts.userId')
+
+  await leaver.api.deleteAccount({ password: PASSWORD })
+
+  expect(await placesOf(leaver.id)).toEqual([
+    'calls.callerId',
+    'conversations.learnerAId',
+    'messages.senderId',
+    'networkChanges.learnerIds',
+    'reports.reportedId',
+    'reports.reporterId',
+    'tandems.endedById',
+    'tandems.learnerAId',
+    'users.id',
+  ])
+  expect((await partner.api.listMyCalls({})).items).toMatchObject([{ partnerName: 'Deleted user' }])
 })
