@@ -1,16 +1,29 @@
 import { palettes } from '@tandem/theme/colors'
 import { createContext, use } from 'react'
-import { useColorScheme, useWindowDimensions } from 'react-native'
+import { Appearance, useWindowDimensions } from 'react-native'
+import { create } from 'zustand'
 
 const WIDE_WINDOW = 900
+const NARROW_WINDOW = 350
 
 /** True under the coordinator's layout, where shared components take their calm, dense form. */
 export const DenseContext = createContext(false)
 export const useDense = () => use(DenseContext)
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light')
+// Not useColorScheme: it asks the browser on every render, and Chromium sends no event for a change that was already
+// asked about. Text would then keep its dark colours on a light page.
+const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }))
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }))
+
+export const useScheme = () => useAppearance(({ colorScheme }) => (colorScheme === 'dark' ? 'dark' : 'light'))
 
 /** The colours, for where a class cannot be used. */
 export const usePalette = () => palettes[useScheme()]
 
 export const useWide = () => useWindowDimensions().width >= WIDE_WINDOW
+
+/** True on a small phone, or with large text, where a picture beside a name would leave it no room. */
+export function useCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions()
+  return width / fontScale < NARROW_WINDOW
+}
