@@ -16,6 +16,8 @@
       }
       body {
         overflow: hidden;
+        /* Heavy text asks for bold only for the sake of its fallback fonts. */
+        font-synthesis: style;
         background: var(--color-page);
       }
       #root {

@@ -1,12 +1,15 @@
 import { View } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
 import { Text } from './Text'
+import { isRightToLeft } from './textDirection'
 
 const avatarTones = ['info', 'primary', 'warning', 'accent'] as const
 
 function initialsOf(name: string): string {
   const letters = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? [])
-  return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase()
+  // Arabic initials would join up into a word.
+  const gap = isRightToLeft(name) ? '\u200c' : ''
+  return [letters[0], letters.slice(1).at(-1)].join(gap).toUpperCase()
 }
 
 /** Initials, on a tint that the name picks. */

@@ -24,7 +24,9 @@ export function RadioCard({ title, hint, leading, selected, onPress }: RadioCard
     >
       {leading}
       <View className="flex-1">
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" className="text-left">
+          {title}
+        </Text>
         {!!hint && (
           <Text variant="small" tone="muted">
             {hint}

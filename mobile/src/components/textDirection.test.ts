@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals'
+import { i18n } from '@/i18n'
 import { isRightToLeft } from './textDirection'
 
 test.each([
@@ -9,4 +10,10 @@ test.each([
   ['', false],
 ])('"%s" takes the direction of its first letter', (text, expected) => {
   expect(isRightToLeft(text)).toBe(expected)
+})
+
+test('a sentence isolates a right-to-left name, and leaves any other as typed', () => {
+  const typing = (names: string) => i18n.t('conversation.typing', { names, count: 1 })
+  expect(typing('ليلى')).toBe('\u200e\u2068ليلى\u2069 is typing…')
+  expect(typing("O'Neil <李雷>")).toBe("O'Neil <李雷> is typing…")
 })

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
+import { inEnglishText } from '@/components/textDirection'
 import { en } from './en'
 
 declare module 'i18next' {
@@ -14,6 +15,6 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // React shows text as text, so escaping would only garble names such as O'Neil.
-  interpolation: { escapeValue: false },
+  // React shows text as text, so values need no HTML escaping, only a guard on their direction.
+  interpolation: { escape: inEnglishText },
 })

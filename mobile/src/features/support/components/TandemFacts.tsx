@@ -27,10 +27,10 @@ function Balance({ tandem: { sent, received, partner }, learnerName }: TandemFac
         <View className="bg-accent" style={{ flexGrow: received }} />
       </View>
       <View className="flex-row justify-between gap-3">
-        <Text variant="label" tone="info" className="shrink">
+        <Text variant="label" tone="info" className="flex-1">
           {t('support.context.messagesFrom', { name: learnerName, count: sent })}
         </Text>
-        <Text variant="label" tone="accent" className="shrink text-right">
+        <Text variant="label" tone="accent" className="flex-1 text-right">
           {t('support.context.messagesFrom', { name: partner.displayName, count: received })}
         </Text>
       </View>
@@ -61,8 +61,10 @@ export function TandemFacts({ tandem, learnerName }: TandemFactsProps) {
       <View className="flex-row items-center gap-2">
         <Avatar name={partner.displayName} size={32} />
         <View className="flex-1">
-          <Text variant="label">{partner.displayName}</Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="label" className="text-left">
+            {partner.displayName}
+          </Text>
+          <Text variant="caption" tone="muted" className="text-left">
             {partner.universityName}
           </Text>
         </View>

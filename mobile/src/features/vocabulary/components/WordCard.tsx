@@ -21,7 +21,7 @@ export const WordCard = memo(function WordCard({ word, onOpen }: WordCardProps) 
   const { id, term, translation, example, mastered } = word
   return (
     <Card flush className="flex-row items-center">
-      <Tappable className="flex-1 gap-0.5 px-4 py-3 web:hover:bg-sunken" onPress={() => onOpen(word)}>
+      <Tappable className="flex-1 items-start gap-0.5 px-4 py-3 web:hover:bg-sunken" onPress={() => onOpen(word)}>
         <UserText variant="strong">{term}</UserText>
         <UserText tone={translation ? 'ink' : 'info'}>{translation || t('vocabulary.word.untranslated')}</UserText>
         {!!example && (
