@@ -25,8 +25,13 @@ test('approval, a match and its end all arrive live', async ({ server, openApp }
 
   await page.getByRole('button', { name: 'Notifications, 3 new' }).click()
   await expect(page.getByText('Your tandem with Ben has ended')).toBeVisible()
+  const unread = page.getByRole('img', { name: 'New', exact: true })
+  await page.getByText('Your tandem with Ben has ended').click()
+  await expect(page.getByText('This tandem has ended')).toBeVisible()
+  await page.getByRole('button', { name: 'Back' }).click()
+  await expect(unread).toHaveCount(2)
   await page.getByRole('button', { name: 'Mark all as read' }).click()
-  await expect(page.getByText('New', { exact: true })).toHaveCount(0)
+  await expect(unread).toHaveCount(0)
 })
 
 test("a suspension closes the partner's profile at once and gives its reason", async ({ server, openApp }) => {

@@ -1,13 +1,13 @@
 import type { Notification } from '@tandem/domain/notifications/notification'
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { IconButton } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
-import { Tag } from '@/components/Tag'
 import { useAdmits } from '@/hooks/useAdmits'
 import { usePagedRead, useWrite } from '@/hooks/useApi'
 import { timeAgo } from '@/i18n/format'
@@ -29,13 +29,19 @@ export function NotificationsScreen() {
   const partnerIn = (tandemId: string) =>
     tandems.items.find(({ id }) => id === tandemId)?.partner.displayName ?? t('notifications.yourPartner')
 
+  /** Back leads to this list again, except from a tab. Chats, events and sheets are closed to a suspended learner. */
+  function show(href: string) {
+    if (href === '/' || href === '/support') router.dismissTo(href)
+    else if (isLearner && !admits('activeLearner')) router.dismissTo('/')
+    else router.navigate(href)
+  }
+
   function renderRow(notification: Notification) {
     const { id, read, createdAt } = notification
     const { text, href, ...look } = describeNotification(notification, partnerIn)
     function open() {
       if (!read) markRead.mutate({ ids: [id] })
-      if (isLearner) router.dismissTo(href)
-      else router.navigate(href)
+      show(href)
     }
     return (
       <Card flush>
@@ -43,7 +49,16 @@ export function NotificationsScreen() {
           {...look}
           title={text}
           subtitle={timeAgo(createdAt)}
-          trailing={!read && <Tag tone="info" label={t('notifications.unread')} />}
+          trailing={
+            !read && (
+              <View
+                accessible
+                role="img"
+                aria-label={t('notifications.unread')}
+                className="h-3 w-3 rounded-full bg-info"
+              />
+            )
+          }
           onPress={open}
         />
       </Card>

@@ -24,7 +24,7 @@ export function describeNotification(
       return {
         ...tandemLooks[kind],
         text: t(`notifications.${kind}`, { name: partnerIn(payload.tandemId) }),
-        href: kind === 'tandem_ended' ? '/' : `/chat/${payload.tandemId}`,
+        href: `/chat/${payload.tandemId}`,
       }
     case 'support_reply':
       return { text: t('notifications.support_reply'), icon: 'life-ring', tone: 'info', href: '/support' }

@@ -14,11 +14,13 @@ export function TestInvitation({ language }: { language: string }) {
   const { t } = useTranslation()
   const router = useRouter()
   const online = useOnline()
-  const attempt = useRead('getPlacement', { language }).data?.attempt
+  const { data, isLoading } = useRead('getPlacement', { language })
+  const attempt = data?.attempt
   const start = useStartTest(language, () => router.replace(`/placement/${language}`))
   const number = attempt?.question?.number ?? 1
   const isUnderWay = number > 1
   const opening = attempt?.result ? t('placement.retake') : t('placement.start')
+  const action = isUnderWay ? t('placement.resume', { number }) : opening
 
   async function startOver() {
     const question = {
@@ -38,9 +40,9 @@ export function TestInvitation({ language }: { language: string }) {
         variant="outline"
         tone="primary"
         icon="play"
-        label={isUnderWay ? t('placement.resume', { number }) : opening}
+        label={isLoading ? t('common.loading') : action}
         disabled={!online}
-        loading={start.isPending}
+        loading={isLoading || start.isPending}
         onPress={() => start.mutate({ language })}
       />
       {isUnderWay && online && (
