@@ -95,7 +95,7 @@ test('with no connection the app opens signed in, and catches up afterwards', as
 
   await (await ben.connect()).say(tandem, 'Salut !')
   await page.context().setOffline(false)
-  await expect(page.getByRole('button', { name: 'Read 1 new message' })).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Message, 1 new' })).toBeVisible()
   await expect(page.getByText("You're offline")).toBeHidden()
 })
 

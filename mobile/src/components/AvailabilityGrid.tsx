@@ -6,7 +6,7 @@ import { Field, type FieldProps } from './Field'
 import { Icon } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
-import { allFree, isWeekend, slots, toggleSlots, type Slot } from './week'
+import { allFree, GRID_TEXT_SCALE, isWeekend, slots, toggleSlots, type Slot } from './week'
 
 const presets = [
   { name: 'weekdayEvenings', inGroup: (slot: Slot) => slot.part === 'evening' && !isWeekend(slot) },
@@ -47,10 +47,10 @@ export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGrid
             onPress={toggle((slot) => slot.part === part)}
             className="min-h-11 flex-1 items-center justify-center"
           >
-            <Text variant="label" tone="info" numberOfLines={1}>
+            <Text variant="label" tone="info" maxFontSizeMultiplier={GRID_TEXT_SCALE} numberOfLines={1}>
               {t(`names.dayPart.${part}`)}
             </Text>
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
               {t(`names.dayPartHours.${part}`)}
             </Text>
           </Tappable>
@@ -63,7 +63,7 @@ export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGrid
             onPress={toggle((slot) => slot.day === day)}
             className="w-14 justify-center"
           >
-            <Text variant="label" tone="info">
+            <Text variant="label" tone="info" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
               {t(`names.weekdayShort.${day}`)}
             </Text>
           </Tappable>

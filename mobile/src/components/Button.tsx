@@ -17,6 +17,8 @@ interface ButtonProps extends Omit<PressableProps, 'children' | 'style' | 'onPre
   icon?: IconName
   small?: boolean
   loading?: boolean
+  /** A count of what is new behind it. */
+  badge?: number
 }
 
 const EDGE = 3
@@ -30,10 +32,11 @@ function colorsOf(palette: Palette, variant: Variant, tone: Tone, disabled: bool
   return { face: shades.solid, border: shades.solid, edge: shades.edge, ink: palette.onSolid }
 }
 
-function BaseButton(props: ButtonProps & { iconOnly?: boolean; badge?: number }) {
+function BaseButton(props: ButtonProps & { iconOnly?: boolean }) {
   const { label, onPress, variant = 'solid', tone, icon, small, loading, disabled, iconOnly, badge, ...rest } = props
   const dense = useDense()
   const colors = colorsOf(usePalette(), variant, tone ?? (variant === 'solid' ? 'primary' : 'info'), !!disabled)
+  const name = useCountedLabel(label, badge)
   const compact = dense || small || iconOnly
   const edge = dense || variant === 'ghost' ? 0 : EDGE
   const borderRadius = dense ? 10 : iconOnly ? 16 : 28
@@ -41,7 +44,7 @@ function BaseButton(props: ButtonProps & { iconOnly?: boolean; badge?: number })
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={name}
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => void onPress?.()}
@@ -89,15 +92,8 @@ function BaseButton(props: ButtonProps & { iconOnly?: boolean; badge?: number })
 export const Button: (props: ButtonProps) => React.JSX.Element = BaseButton
 
 /** `label` is its accessible name. */
-export function IconButton({ variant = 'outline', tone, ...props }: ButtonProps & { icon: IconName; badge?: number }) {
-  const label = useCountedLabel(props.label, props.badge)
+export function IconButton({ variant = 'outline', tone, ...props }: ButtonProps & { icon: IconName }) {
   return (
-    <BaseButton
-      {...props}
-      label={label}
-      variant={variant}
-      tone={tone ?? (variant === 'solid' ? 'primary' : 'neutral')}
-      iconOnly
-    />
+    <BaseButton {...props} variant={variant} tone={tone ?? (variant === 'solid' ? 'primary' : 'neutral')} iconOnly />
   )
 }

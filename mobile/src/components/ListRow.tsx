@@ -39,11 +39,11 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" numberOfLines={3} className="text-left">
+        <Text variant="strong" numberOfLines={dense ? 3 : undefined} className="text-left">
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="small" tone="muted" numberOfLines={2} className="text-left">
+          <Text variant="small" tone="muted" numberOfLines={dense ? 2 : 4} className="text-left">
             {subtitle}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react'
 import { View } from 'react-native'
+import { useCramped } from '@/hooks/useLook'
 import { Avatar } from './Avatar'
 import { Card } from './Card'
 import { Heading, Text, UserText } from './Text'
@@ -15,14 +16,14 @@ interface PersonCardProps extends PropsWithChildren {
 export function PersonCard({ name, details, bio, children }: PersonCardProps) {
   return (
     <Card>
-      <View className="flex-row items-center gap-4">
+      <View className={`gap-4 ${useCramped() ? '' : 'flex-row items-center'}`}>
         <Avatar name={name} size={72} />
-        <View className="flex-1">
+        <View className="shrink grow">
           <Heading variant="title" className="text-left">
             {name}
           </Heading>
           {details.filter(Boolean).map((line) => (
-            <Text key={line} variant="small" tone="muted">
+            <Text key={line} variant="small" tone="muted" className="text-left">
               {line}
             </Text>
           ))}

@@ -1,13 +1,14 @@
 import type { Href } from 'expo-router'
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
 import { useDense } from '@/hooks/useLook'
 import { OfflineBanner } from './Banner'
 import { IconButton } from './Button'
+import { Scroller } from './Scroller'
 import { Heading, Text } from './Text'
 
 /** True where a tab bar already keeps the screen clear of the home bar. */
@@ -63,7 +64,7 @@ export function Header({ title, subtitle, back, leading, heading, actions }: Hea
               {title}
             </Heading>
             {!!subtitle && (
-              <Text variant="small" tone="muted" numberOfLines={1}>
+              <Text variant="small" tone="muted" numberOfLines={1} className="text-left">
                 {subtitle}
               </Text>
             )}
@@ -89,9 +90,9 @@ export function Screen({ scroll = true, footer, children, ...header }: ScreenPro
         {hasHeader && <Header {...header} />}
         <OfflineBanner />
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+          <Scroller contentContainerStyle={{ flexGrow: 1 }}>
             <View className={`grow gap-4 p-4 pb-6 ${column}`}>{children}</View>
-          </ScrollView>
+          </Scroller>
         ) : (
           <View className={`flex-1 ${column}`}>{children}</View>
         )}

@@ -23,7 +23,7 @@ function Segment({
   selected: boolean
   onPress: () => void
 }) {
-  const shape = useDense() ? 'min-h-9 rounded-lg' : 'min-h-10 rounded-full'
+  const shape = useDense() ? 'min-h-9 rounded-lg' : 'min-h-11 rounded-full'
   return (
     <Tappable
       role="tab"

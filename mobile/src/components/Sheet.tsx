@@ -1,11 +1,12 @@
 import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, Modal, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDense, useWide } from '@/hooks/useLook'
 import { useConfirmStore } from '@/stores/confirm'
 import { useToastStore } from '@/stores/toast'
 import { Button, IconButton } from './Button'
+import { Scroller } from './Scroller'
 import { Heading, Text } from './Text'
 import { Toast } from './Toast'
 
@@ -57,13 +58,15 @@ function Frame({
             style={{ paddingBottom: wide ? 0 : insets.bottom }}
           >
             <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
-              <Heading className="flex-1">{title}</Heading>
+              <Heading numberOfLines={3} className="flex-1 text-left">
+                {title}
+              </Heading>
               <IconButton variant="ghost" icon="xmark" label={t('common.close')} onPress={onClose} />
             </View>
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled">
+              <Scroller>
                 <View className="gap-4 px-5 pb-5 pt-1">{children}</View>
-              </ScrollView>
+              </Scroller>
             ) : (
               <View className="flex-1">{children}</View>
             )}

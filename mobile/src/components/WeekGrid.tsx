@@ -5,7 +5,7 @@ import { useDense } from '@/hooks/useLook'
 import { formatList } from '@/i18n/format'
 import { Icon } from './Icon'
 import { Text } from './Text'
-import { slots } from './week'
+import { GRID_TEXT_SCALE, slots } from './week'
 
 interface WeekGridProps {
   label: string
@@ -33,16 +33,29 @@ export function WeekGrid({ label, value, highlight }: WeekGridProps) {
       aria-label={`${label}: ${formatList(spoken) || t('common.week.nothing')}`}
       className="max-w-md gap-1"
     >
-      <View className="flex-row gap-1 pl-[68px]">
+      <View className="flex-row gap-1 pl-[76px]">
         {weekdays.map((day) => (
-          <Text key={day} variant="caption" tone="muted" numberOfLines={1} className="flex-1 text-center">
+          <Text
+            key={day}
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={GRID_TEXT_SCALE}
+            numberOfLines={1}
+            className="flex-1 text-center"
+          >
             {t(`names.weekdayShort.${day}`)}
           </Text>
         ))}
       </View>
       {dayParts.map((part) => (
         <View key={part} className="flex-row items-center gap-1">
-          <Text variant="caption" tone="muted" numberOfLines={1} className="w-16">
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={GRID_TEXT_SCALE}
+            numberOfLines={1}
+            className="w-[72px]"
+          >
             {t(`names.dayPart.${part}`)}
           </Text>
           {slots

@@ -15,3 +15,6 @@ export function toggleSlots(week: Availability, inGroup: (slot: Slot) => boolean
   const value = allFree(week, inGroup) ? 0 : 1
   return slots.map((slot) => (inGroup(slot) ? value : (week[slot.index] ?? 0)))
 }
+
+/** A week's headings grow with the system's text size only as far as their cells hold them. */
+export const GRID_TEXT_SCALE = 1.2

@@ -4,7 +4,7 @@ import { Card } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
-import { Text, UserText } from '@/components/Text'
+import { Heading, Text, UserText } from '@/components/Text'
 import { useAdmits } from '@/hooks/useAdmits'
 import { usePagedRead } from '@/hooks/useApi'
 import { formatDate } from '@/i18n/format'
@@ -20,12 +20,14 @@ function MyReportCard({ report }: { report: MyReport }) {
     messageCount > 0 && t('reports.messages.count', { count: messageCount }),
   ]
   return (
-    <Card title={name} action={<StatusTag status={status} />}>
+    <Card>
+      <StatusTag status={status} />
+      <Heading className="text-left">{name}</Heading>
       <Text variant="small" tone="muted">
         {facts.filter(Boolean).join(' · ')}
       </Text>
       <UserText>{description}</UserText>
-      <Text variant="small" tone="info">
+      <Text variant="small" tone="muted">
         {t(`reports.statusHints.${status}`)}
       </Text>
       {block === 'made' && <Text variant="label">{t('reports.block.made', { name })}</Text>}

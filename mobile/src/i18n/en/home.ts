@@ -38,8 +38,6 @@ export const home = {
     youLearn: 'You learn',
     youTeach: 'You teach',
     message: 'Message',
-    unread_one: 'Read {{count}} new message',
-    unread_other: 'Read {{count}} new messages',
     profileOf: "{{name}}'s profile",
   },
   stopped: {

@@ -5,12 +5,14 @@ import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Tappable } from '@/components/Tappable'
 import { Heading, Text } from '@/components/Text'
+import { useCramped } from '@/hooks/useLook'
 import { languageName } from '@/i18n/format'
 import { useLocalTime } from '../hooks'
 
 export function PartnerHeading({ tandem: { id, status, partner, learning, teaching } }: { tandem: MyTandem }) {
   const { t } = useTranslation()
   const router = useRouter()
+  const cramped = useCramped()
   const time = useLocalTime(status === 'active' ? partner.university?.timeZone : undefined)
   const subtitle = time
     ? t('chat.localTime', { time })
@@ -23,7 +25,7 @@ export function PartnerHeading({ tandem: { id, status, partner, learning, teachi
       className="min-h-11 flex-1 flex-row items-center gap-3 rounded-2xl"
       onPress={() => router.navigate(`/partner/${id}`)}
     >
-      <Avatar name={partner.displayName} size={44} />
+      {!cramped && <Avatar name={partner.displayName} size={44} />}
       <View className="flex-1">
         <Heading level={1} numberOfLines={1} className="text-left">
           {partner.displayName}

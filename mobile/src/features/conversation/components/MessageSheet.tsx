@@ -15,7 +15,7 @@ import { isStored, type ShownMessage } from '../rows'
 
 interface MessageSheetProps {
   message: ShownMessage
-  /** Listed before Copy. */
+  /** Listed before Copy, or after it if destructive. */
   actions: MessageAction[]
   onClose: () => void
 }
@@ -28,7 +28,11 @@ export function MessageSheet({ message, actions, onClose }: MessageSheetProps) {
   const failure = isStored(message) ? undefined : message.failure
 
   const copy = () => copyText([message.body, message.correction?.note].filter(Boolean).join('\n'))
-  const all: MessageAction[] = [...actions, { label: t('conversation.copy'), icon: 'copy', run: copy }]
+  const all: MessageAction[] = [
+    ...actions.filter(({ destructive }) => !destructive),
+    { label: t('conversation.copy'), icon: 'copy', run: copy },
+    ...actions.filter(({ destructive }) => destructive),
+  ]
   if (failure) {
     const run = () => conversations.discard(message.clientId)
     all.push({ label: t('conversation.discard'), icon: 'trash', destructive: true, run })

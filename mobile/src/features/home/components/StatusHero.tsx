@@ -31,7 +31,7 @@ export function StatusHero({ stage }: { stage: keyof typeof stages }) {
         {steps.map((name, index) => (
           <View key={name} className="flex-1 gap-1.5">
             <View className={`h-2.5 rounded-full ${index <= step ? 'bg-on-solid' : 'bg-info-edge'}`} />
-            <Text variant={index === step ? 'label' : 'small'} tone="onSolid">
+            <Text variant={index === step ? 'label' : 'small'} tone="onSolid" maxFontSizeMultiplier={1.3}>
               {t(`home.awaiting.steps.${name}`)}
             </Text>
           </View>

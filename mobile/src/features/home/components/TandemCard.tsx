@@ -43,10 +43,10 @@ export function TandemCard({ tandem, tone = 'info' }: { tandem: MyTandem; tone?:
       <View className="flex-row items-center gap-3">
         <Avatar name={partner.displayName} size={60} />
         <View className="flex-1">
-          <Heading variant="title" tone="onSolid" className="text-left">
+          <Heading variant="title" tone="onSolid" numberOfLines={3} className="text-left">
             {partner.displayName}
           </Heading>
-          <Text variant="small" tone="onSolid">
+          <Text variant="small" tone="onSolid" className="text-left">
             {partner.university?.name}
           </Text>
         </View>
@@ -62,7 +62,8 @@ export function TandemCard({ tandem, tone = 'info' }: { tandem: MyTandem; tone?:
             variant="outline"
             tone={tone}
             icon="comment"
-            label={unread ? t('home.tandem.unread', { count: unread }) : t('home.tandem.message')}
+            label={t('home.tandem.message')}
+            badge={unread}
             onPress={() => router.push(`/chat/${id}`)}
           />
         </View>

@@ -26,7 +26,8 @@ export function ReportForm({ tandem, firstSeq, onSent }: ReportFormProps) {
   return (
     <Screen
       back
-      title={t('reports.actionOn', { name })}
+      title={t('reports.action')}
+      subtitle={name}
       footer={
         <>
           <Banner tone="danger" message={problem} />
