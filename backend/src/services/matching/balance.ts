@@ -16,20 +16,18 @@ function balanceOf(language: string, learners: SeatState[], network: Network, un
   }
   circles.delete(null)
 
-  const [own, partners] = [new Set<string>(), new Set<string>()]
-  for (const [wanted, { waiting }] of network.speakersOf(language)) {
-    const isOffered = offers.has(wanted)
-    for (const { seat } of waiting) {
-      if (seat.universityId === universityId) own.add(seat.learnerId)
-      else if (isOffered && circles.has(onlineCircleOf(seat))) partners.add(seat.learnerId)
-    }
+  let [own, partners] = [0, 0]
+  for (const tally of network.waitingSpeakersOf(language)) {
+    if (tally.universityId === universityId) own += tally.learners
+    else if (circles.has(tally.circle) && tally.languages.some((wanted) => offers.has(wanted)))
+      partners += tally.learners
   }
   return {
     language,
     learners: learners.length,
-    ownSpeakers: own.size,
-    partnerSpeakers: partners.size,
-    shortage: Math.max(learners.length - own.size - partners.size, 0),
+    ownSpeakers: own,
+    partnerSpeakers: partners,
+    shortage: Math.max(learners.length - own - partners, 0),
     offered: [...offers]
       .sort(([, a], [, b]) => b - a)
       .slice(0, OFFERED_SHOWN)

@@ -5,19 +5,25 @@ import { transaction } from '../../lib/database/transaction'
 import { TandemRow } from '../../models/tandem'
 import { openTandemChats } from '../conversations/open'
 import { announceTandems } from './announce'
+import { learnersOf } from './members'
+
+async function takeSeats(tandems: TandemRow[]): Promise<void> {
+  const ofSeat = `FROM tandems WHERE id IN (:ids) AND (learnerAId = seats.userId AND languageA = seats.language
+    OR learnerBId = seats.userId AND languageB = seats.language)`
+  const seated = await execute(
+    `UPDATE seats SET tandemId = (SELECT MIN(id) ${ofSeat}), askToLookAgain = FALSE
+     WHERE userId IN (:userIds) AND tandemId IS NULL AND (SELECT COUNT(*) ${ofSeat}) > 0`,
+    { ids: tandems.map(({ id }) => id), userIds: tandems.flatMap(learnersOf).map(({ id }) => id) },
+  )
+  if (seated !== 2 * tandems.length)
+    throw new Refusal('conflict', 'One of these learners has a tandem in this language already.')
+}
 
 /** Starts tandems for pairs that the caller has checked against the matching rules, under `lockUsers`. */
 export function startTandems(pairs: CreationAttributes<TandemRow>[]): Promise<TandemRow[]> {
   return transaction(async () => {
     const tandems = await TandemRow.bulkCreate(pairs)
-    for (const { id, learnerAId, languageA, learnerBId, languageB } of tandems) {
-      const seated = await execute(
-        `UPDATE seats SET tandemId = :id, askToLookAgain = FALSE WHERE tandemId IS NULL
-         AND (userId = :learnerAId AND language = :languageA OR userId = :learnerBId AND language = :languageB)`,
-        { id, learnerAId, languageA, learnerBId, languageB },
-      )
-      if (seated !== 2) throw new Refusal('conflict', 'One of these learners has a tandem in this language already.')
-    }
+    await takeSeats(tandems)
     await openTandemChats(tandems)
     await announceTandems('tandem_started', tandems)
     return tandems

@@ -92,8 +92,8 @@ export function sharedQuarters(a: FreeTime, b: FreeTime): number {
 /** Real hours a week in which both are free. */
 export const sharedHours = (a: FreeTime, b: FreeTime): number => sharedQuarters(a, b) / HOUR
 
-/** For each quarter of the viewer's week, whether both are free. */
-function sharedWeek(a: FreeTime, b: FreeTime, viewerZone: string, at: Date): boolean[] {
+/** For each quarter of the viewer's week, 1 if both are free. */
+function sharedWeek(a: FreeTime, b: FreeTime, viewerZone: string, at: Date): Uint8Array {
   const viewerOffset = utcOffsetOf(viewerZone, at)
   const freePeople = new Uint8Array(WEEK)
   for (const { freeSlots, utcOffset } of [a, b]) {
@@ -102,7 +102,7 @@ function sharedWeek(a: FreeTime, b: FreeTime, viewerZone: string, at: Date): boo
       for (let quarter = start; quarter < start + SLOT_QUARTERS; quarter++) freePeople[withinWeek(quarter)]!++
     }
   }
-  return Array.from(freePeople, (count) => count === 2)
+  return freePeople.map((count) => Number(count === 2))
 }
 
 /** The slots of the viewer's week grid that hold any shared time. The viewer's night is in no slot. */
@@ -110,7 +110,7 @@ export function sharedSlots(a: FreeTime, b: FreeTime, viewerZone: string, at: Da
   const shared = sharedWeek(a, b, viewerZone, at)
   return slotIndexes
     .map(startOfSlot)
-    .map((start) => (shared.slice(start, start + SLOT_QUARTERS).includes(true) ? 1 : 0))
+    .map((start) => (shared.subarray(start, start + SLOT_QUARTERS).includes(1) ? 1 : 0))
 }
 
 export const TimeRange = z.object({
@@ -127,10 +127,12 @@ const clockTime = (quarter: number) =>
 /** The shared time on the viewer's clock, from Monday on, with neighbouring slots joined. */
 export function sharedRanges(a: FreeTime, b: FreeTime, viewerZone: string, at: Date): TimeRange[] {
   const shared = sharedWeek(a, b, viewerZone, at)
-  return shared.flatMap((isShared, start) => {
-    if (!isShared || shared[withinWeek(start - 1)]) return []
+  const ranges: TimeRange[] = []
+  for (let start = 0; start < WEEK; start++) {
+    if (!shared[start] || shared[withinWeek(start - 1)]) continue
     let end = start
     while (shared[withinWeek(end)]) end++
-    return { day: weekdays[Math.floor(start / DAY)]!, from: clockTime(start), to: clockTime(end) }
-  })
+    ranges.push({ day: weekdays[Math.floor(start / DAY)]!, from: clockTime(start), to: clockTime(end) })
+  }
+  return ranges
 }
