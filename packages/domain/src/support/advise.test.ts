@@ -194,8 +194,8 @@ test.each(['lastMessageAt', 'dismissedAt'])('%s keeps a learner off Needs attent
 test('placeholders get values only where the context has them', () => {
   const coordinator = { displayName: 'Carla' }
   expect(placeholderValuesOf(paired(), coordinator)).toMatchObject({
-    learner: 'Ana',
-    partner: 'Ben',
+    learner: 'Ana Silva',
+    partner: 'Ben Roux',
     language: 'French',
     shared_time: 'Tuesday between 17:00 and 22:00',
   })

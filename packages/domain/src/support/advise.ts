@@ -4,7 +4,7 @@ import { adviceOnActivity } from './drafts/activity'
 import { adviceOnLevelGap, adviceOnSharedTime } from './drafts/fit'
 import { adviceForBeginner, adviceOnGoals } from './drafts/practice'
 import { adviceOnApproval, adviceOnIdleSeat, adviceOnOpenSeat } from './drafts/waiting'
-import { firstName, type Advice } from './drafts/wording'
+import { type Advice } from './drafts/wording'
 
 export function toDraft(
   context: OwnContext,
@@ -17,7 +17,7 @@ export function toDraft(
     variant: variant ?? null,
     language,
     tandemId,
-    body: [`Hi ${firstName(context)},`, ...paragraphs].join('\n\n'),
+    body: [`Hi ${context.displayName},`, ...paragraphs].join('\n\n'),
   }
 }
 

@@ -1,6 +1,6 @@
 import { languageName } from '../common/languages'
 import type { OwnContext } from './context'
-import { allOf, firstName, timeInWords } from './drafts/wording'
+import { allOf, timeInWords } from './drafts/wording'
 import type { PlaceholderValues } from './placeholders'
 
 /** Partner, language and level all describe one seat: the first with a tandem, or else the first. */
@@ -9,8 +9,8 @@ export function placeholderValuesOf(context: OwnContext, coordinator: { displayN
   const target = targets.find((seat) => seat.tandemId) ?? targets[0]
   const tandem = tandems.find(({ id }) => id === target?.tandemId)
   const values: PlaceholderValues = {
-    learner: firstName(context),
-    partner: tandem && firstName(tandem.partner),
+    learner: context.displayName,
+    partner: tandem?.partner.displayName,
     language: target && languageName(target.language),
     level: target?.levelSource ? target.level : undefined,
     native_language: tandem ? languageName(tandem.teaching) : allOf(context.nativeLanguages.map(languageName)),

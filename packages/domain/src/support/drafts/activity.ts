@@ -1,7 +1,7 @@
 import { languageName } from '../../common/languages'
 import { RECENT_DAYS, type TandemContext } from '../context'
 import { daysSince, silencesOf, troubleOf, type Trouble } from '../trouble'
-import { counted, daysAgo, firstName, paragraph, topicOf, whenBothAreFree, type Advice } from './wording'
+import { counted, daysAgo, paragraph, topicOf, whenBothAreFree, type Advice } from './wording'
 
 export const mayMeetInPerson = ({ mode }: TandemContext) => mode !== 'online'
 
@@ -112,5 +112,5 @@ const writers: Record<Trouble, Writer> = {
 
 export function adviceOnActivity(tandem: TandemContext, now: number): Advice | undefined {
   const kind = troubleOf(tandem, now)
-  return kind ? { kind, ...writers[kind](tandem, firstName(tandem.partner), now) } : undefined
+  return kind ? { kind, ...writers[kind](tandem, tandem.partner.displayName, now) } : undefined
 }

@@ -3,11 +3,11 @@ import { hasPlacementTest } from '../../placement/bands'
 import { levels } from '../../profiles/traits'
 import type { OwnContext, TandemContext } from '../context'
 import { thresholds } from '../trouble'
-import { firstName, type Advice } from './wording'
+import { type Advice } from './wording'
 
 export function adviceOnSharedTime(tandem: TandemContext): Advice | undefined {
   if (tandem.sharedHours > 0 || tandem.meetsInPerson) return undefined
-  const partner = firstName(tandem.partner)
+  const partner = tandem.partner.displayName
   return {
     kind: 'no_shared_time',
     title: 'No time in common',
@@ -24,7 +24,7 @@ export function adviceOnLevelGap(context: OwnContext, tandem: TandemContext): Ad
   const { level, partnerLevel } = tandem
   const lead = levels.indexOf(level) - levels.indexOf(partnerLevel)
   if (Math.abs(lead) < thresholds.levelGap) return undefined
-  const partner = firstName(tandem.partner)
+  const partner = tandem.partner.displayName
   const [learning, teaching] = [languageName(tandem.learning), languageName(tandem.teaching)]
   const isEstimate = context.targets.some(
     ({ tandemId, levelSource }) => tandemId === tandem.id && levelSource === 'self_assessed',

@@ -2,7 +2,7 @@ import { languageName } from '../../common/languages'
 import { hasPlacementTest } from '../../placement/bands'
 import type { Skill } from '../../profiles/traits'
 import type { OwnContext, TargetContext } from '../context'
-import { capitalised, firstName, topicOf, type Advice } from './wording'
+import { capitalised, topicOf, type Advice } from './wording'
 
 type Band = 'A' | 'B' | 'C'
 const bandNames: Record<Band, string> = { A: 'A0–A2', B: 'B1–B2', C: 'C1–C2' }
@@ -19,7 +19,7 @@ function factsOf(context: OwnContext, { language, tandemId }: TargetContext): Fa
   return {
     language: languageName(language),
     topic: topicOf(tandem?.sharedInterests[0] ?? context.interests[0]) ?? 'student life',
-    partner: tandem && firstName(tandem.partner),
+    partner: tandem?.partner.displayName,
   }
 }
 

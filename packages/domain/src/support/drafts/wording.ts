@@ -6,8 +6,6 @@ import type { TandemContext } from '../context'
 /** A situation with what to say about it: what is the case, one or two steps, and a question. */
 export type Advice = Pick<Draft, 'kind' | 'title' | 'reason'> & { variant?: string; paragraphs: string[] }
 
-export const firstName = ({ displayName }: { displayName: string }) => displayName.split(' ')[0]!
-
 export const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1)
 
 /** "1 day", "3 days" */
