@@ -3,7 +3,8 @@ import { View } from 'react-native'
 import { Screen } from '@/components/Screen'
 import { useAccount } from '@/hooks/useSession'
 import { Applications } from './components/Applications'
-import { LearnerTiles } from './components/LearnerTiles'
+import { StandingTiles, WaitingTiles } from './components/LearnerTiles'
+import { OpenReports } from './components/OpenReports'
 import { SupportTiles } from './components/SupportTiles'
 
 export function DashboardScreen() {
@@ -12,9 +13,11 @@ export function DashboardScreen() {
   return (
     <Screen title={t('navigation.dashboard')} subtitle={university.name}>
       <View className="w-full max-w-[1100px] gap-6">
-        <LearnerTiles />
+        <OpenReports />
+        <WaitingTiles />
         <SupportTiles />
         <Applications />
+        <StandingTiles />
       </View>
     </Screen>
   )

@@ -4,16 +4,20 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AboveTabBarContext } from '@/components/Screen'
 import { Sheet } from '@/components/Sheet'
+import { PasswordSheet } from '@/features/settings/components/PasswordSheet'
 import { DenseContext, useWide } from '@/hooks/useLook'
 import { SignedIn } from '@/providers/SignedIn'
 import { useCoordinatorBadges } from './badges'
-import { AccountFooter, RailItem, SideRail } from './components/SideRail'
+import { AccountFooter, RailItem, SideRail, type AccountActions } from './components/SideRail'
 import { Tab, TabBar, type NavigationItemProps } from './components/TabBar'
-import { coordinatorSections, destinationAt } from './destinations'
+import { coordinatorSections, destinationAt, type Destination } from './destinations'
 
-const TABS_ON_A_PHONE = 4
+/** Reports cannot wait, so they have a tab. Matching is weekly work, and goes under More. */
+const PHONE_TABS: Destination['name'][] = ['dashboard', 'learners', 'support', 'reports']
 
-function useSectionItems(): NavigationItemProps[] {
+type SectionItem = NavigationItemProps & { hasTab: boolean }
+
+function useSectionItems(): SectionItem[] {
   const { t } = useTranslation()
   const router = useRouter()
   const badges = useCoordinatorBadges()
@@ -22,21 +26,28 @@ function useSectionItems(): NavigationItemProps[] {
     label: t(`navigation.${name}`),
     icon,
     selected: name === current?.name,
+    hasTab: PHONE_TABS.includes(name),
     badge: badges[name],
     onPress: () => router.navigate(href),
   }))
 }
 
-function PhoneBar({ items }: { items: NavigationItemProps[] }) {
+function PhoneBar({ items, onChangePassword }: AccountActions & { items: SectionItem[] }) {
   const { t } = useTranslation()
   const [moreOpen, setMoreOpen] = useState(false)
-  const more = items.slice(TABS_ON_A_PHONE)
+  const more = items.filter(({ hasTab }) => !hasTab)
+  const closingMore = (action: () => void) => () => {
+    setMoreOpen(false)
+    action()
+  }
   return (
     <>
       <TabBar>
-        {items.slice(0, TABS_ON_A_PHONE).map((item) => (
-          <Tab key={item.label} {...item} />
-        ))}
+        {items
+          .filter(({ hasTab }) => hasTab)
+          .map((item) => (
+            <Tab key={item.label} {...item} />
+          ))}
         <Tab
           label={t('navigation.more')}
           icon="ellipsis"
@@ -48,17 +59,10 @@ function PhoneBar({ items }: { items: NavigationItemProps[] }) {
       <Sheet visible={moreOpen} title={t('navigation.more')} onClose={() => setMoreOpen(false)}>
         <View>
           {more.map((item) => (
-            <RailItem
-              key={item.label}
-              {...item}
-              onPress={() => {
-                setMoreOpen(false)
-                item.onPress()
-              }}
-            />
+            <RailItem key={item.label} {...item} onPress={closingMore(item.onPress)} />
           ))}
         </View>
-        <AccountFooter />
+        <AccountFooter onChangePassword={closingMore(onChangePassword)} />
       </Sheet>
     </>
   )
@@ -67,10 +71,12 @@ function PhoneBar({ items }: { items: NavigationItemProps[] }) {
 function Workspace() {
   const wide = useWide()
   const items = useSectionItems()
+  const [changingPassword, setChangingPassword] = useState(false)
+  const changePassword = () => setChangingPassword(true)
   return (
     <View className={`flex-1 bg-page ${wide ? 'flex-row' : ''}`}>
       {wide && (
-        <SideRail>
+        <SideRail onChangePassword={changePassword}>
           {items.map((item) => (
             <RailItem key={item.label} {...item} />
           ))}
@@ -81,7 +87,8 @@ function Workspace() {
           <Slot />
         </AboveTabBarContext>
       </View>
-      {!wide && <PhoneBar items={items} />}
+      {!wide && <PhoneBar items={items} onChangePassword={changePassword} />}
+      {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
     </View>
   )
 }

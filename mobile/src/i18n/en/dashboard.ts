@@ -1,11 +1,13 @@
 export const dashboard = {
   tile: '{{label}}: {{value}}',
+  waiting: 'Waiting for you',
+  reports: { title: 'Reports to handle', all: 'See all {{count}} reports' },
   learners: {
     title: 'Learners',
     pending: 'Pending approval',
     pendingHint: 'Cannot be matched yet',
     unmatched: 'Unmatched',
-    unmatchedHint: 'Looking for a partner',
+    unmatchedHint: 'No tandem started',
     active: 'Active',
     activeHint: 'In the programme',
     suspended: 'Suspended',

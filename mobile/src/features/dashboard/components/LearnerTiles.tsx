@@ -5,21 +5,34 @@ import { useSheetsWaiting } from '@/features/sheets/hooks'
 import { useRead } from '@/hooks/useApi'
 import { DashboardSection, Tile, TileRow } from './Tile'
 
-const tiles = [
-  { view: 'pending', icon: 'user-clock', tone: 'warning' },
-  { view: 'unmatched', icon: 'hourglass-half', tone: 'info' },
-  { view: 'active', icon: 'user-check', tone: 'primary' },
-  { view: 'suspended', icon: 'user-lock', tone: 'danger' },
-] as const
+const looks = {
+  pending: { icon: 'user-clock', tone: 'warning' },
+  unmatched: { icon: 'hourglass-half', tone: 'info' },
+  active: { icon: 'user-check', tone: 'primary' },
+  suspended: { icon: 'user-lock', tone: 'danger' },
+} as const
 
-export function LearnerTiles() {
+function LearnerTile({ view, count }: { view: keyof typeof looks; count: number }) {
+  const { t } = useTranslation()
+  return (
+    <Tile
+      label={t(`dashboard.learners.${view}`)}
+      hint={t(`dashboard.learners.${view}Hint`)}
+      value={count}
+      href={`/coordinator/learners?status=${view}`}
+      {...looks[view]}
+    />
+  )
+}
+
+export function WaitingTiles() {
   const { t } = useTranslation()
   const openReports = useOpenReportCount()
   const sheetsWaiting = useSheetsWaiting()
   return (
-    <DashboardSection title={t('dashboard.learners.title')}>
+    <DashboardSection title={t('dashboard.waiting')}>
       <QueryState query={useRead('getLearnerCounts')}>
-        {(counts) => (
+        {({ pending, unmatched }) => (
           <TileRow>
             <Tile
               label={t('reportDesk.tile.label')}
@@ -29,16 +42,8 @@ export function LearnerTiles() {
               tone="danger"
               href="/coordinator/reports"
             />
-            {tiles.map(({ view, ...look }) => (
-              <Tile
-                key={view}
-                label={t(`dashboard.learners.${view}`)}
-                hint={t(`dashboard.learners.${view}Hint`)}
-                value={counts[view]}
-                href={`/coordinator/learners?status=${view}`}
-                {...look}
-              />
-            ))}
+            <LearnerTile view="pending" count={pending} />
+            <LearnerTile view="unmatched" count={unmatched} />
             <Tile
               label={t('sheets.moderation.waiting')}
               hint={t('sheets.moderation.waitingHint')}
@@ -50,6 +55,21 @@ export function LearnerTiles() {
           </TileRow>
         )}
       </QueryState>
+    </DashboardSection>
+  )
+}
+
+/** Figures that ask for nothing. `WaitingTiles` says when they failed to load. */
+export function StandingTiles() {
+  const { t } = useTranslation()
+  const counts = useRead('getLearnerCounts').data
+  if (!counts) return null
+  return (
+    <DashboardSection title={t('dashboard.learners.title')}>
+      <TileRow>
+        <LearnerTile view="active" count={counts.active} />
+        <LearnerTile view="suspended" count={counts.suspended} />
+      </TileRow>
     </DashboardSection>
   )
 }

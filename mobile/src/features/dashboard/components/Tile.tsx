@@ -2,7 +2,7 @@ import type { Tone } from '@tandem/theme/colors'
 import { useRouter, type Href } from 'expo-router'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Card } from '@/components/Card'
 import { IconTile, type IconName } from '@/components/Icon'
 import { Heading, Text } from '@/components/Text'
@@ -23,12 +23,14 @@ export function Tile({ label, value, hint, icon, tone = 'info', href }: TileProp
   const { t } = useTranslation()
   const shown = value ?? '–'
   const router = useRouter()
+  // With large text, two tiles abreast would break their words.
+  const basis = useWindowDimensions().fontScale > 1.3 ? 'basis-[280px]' : 'basis-[150px]'
   return (
     <Card
       role="link"
       aria-label={t('dashboard.tile', { label, value: shown })}
       onPress={() => router.navigate(href)}
-      className="grow basis-[150px] web:hover:border-info"
+      className={`grow web:hover:border-info ${basis}`}
     >
       <View className="flex-row items-center justify-between gap-2">
         <Text variant="display" className="shrink">

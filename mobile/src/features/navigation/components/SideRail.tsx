@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react'
+import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -7,7 +7,6 @@ import { Logo } from '@/components/Logo'
 import { Badge, useCountedLabel } from '@/components/Tag'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
-import { PasswordSheet } from '@/features/settings/components/PasswordSheet'
 import { useAccount } from '@/hooks/useSession'
 import { useSignOut } from '@/hooks/useSignOut'
 import type { NavigationItemProps } from './TabBar'
@@ -32,12 +31,15 @@ export function RailItem({ label, icon, selected, badge, onPress }: NavigationIt
   )
 }
 
+export interface AccountActions {
+  onChangePassword: () => void
+}
+
 /** Who is signed in, and the way out. */
-export function AccountFooter() {
+export function AccountFooter({ onChangePassword }: AccountActions) {
   const { t } = useTranslation()
   const { displayName, university } = useAccount()
   const signOut = useSignOut()
-  const [changingPassword, setChangingPassword] = useState(false)
   return (
     <View className="gap-1 border-t border-line pt-3">
       <View className="px-3">
@@ -48,14 +50,13 @@ export function AccountFooter() {
           {university.name}
         </Text>
       </View>
-      <RailItem label={t('settings.password.title')} icon="key" onPress={() => setChangingPassword(true)} />
-      {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
+      <RailItem label={t('settings.password.title')} icon="key" onPress={onChangePassword} />
       <RailItem label={t('navigation.signOut')} icon="right-from-bracket" onPress={signOut} />
     </View>
   )
 }
 
-export function SideRail({ children }: PropsWithChildren) {
+export function SideRail({ children, onChangePassword }: PropsWithChildren<AccountActions>) {
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
   return (
@@ -70,7 +71,7 @@ export function SideRail({ children }: PropsWithChildren) {
         <Text variant="title">{t('navigation.appName')}</Text>
       </View>
       <ScrollView contentContainerStyle={{ gap: 2, padding: 3 }}>{children}</ScrollView>
-      <AccountFooter />
+      <AccountFooter onChangePassword={onChangePassword} />
     </View>
   )
 }

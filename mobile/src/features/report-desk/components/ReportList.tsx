@@ -2,14 +2,12 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
-import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Header } from '@/components/Screen'
 import { SegmentedTabs } from '@/components/SegmentedTabs'
-import { StatusTag } from '@/features/reports/components/StatusTag'
 import { usePagedRead } from '@/hooks/useApi'
-import { timeAgo } from '@/i18n/format'
 import { useOpenReportCount, views, type ReportsAddress } from '../hooks'
+import { ReportRow } from './ReportRow'
 
 function Filter({ address: { view, learnerId, show } }: { address: ReportsAddress }) {
   const { t } = useTranslation()
@@ -45,14 +43,8 @@ export function ReportList({ address }: { address: ReportsAddress }) {
             message={t('reportDesk.empty.hint')}
           />
         }
-        renderItem={({ id, reported, reporter, reason, status, createdAt }) => (
-          <ListRow
-            title={t('reportDesk.rowTitle', { name: reported.displayName, reason: t(`reports.reasons.${reason}`) })}
-            subtitle={t('reportDesk.row', { name: reporter.displayName, time: timeAgo(createdAt) })}
-            trailing={<StatusTag status={status} />}
-            selected={id === openId}
-            onPress={() => open(id)}
-          />
+        renderItem={(report) => (
+          <ReportRow report={report} selected={report.id === openId} onPress={() => open(report.id)} />
         )}
       />
     </>
