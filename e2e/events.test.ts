@@ -98,3 +98,29 @@ test('Paris publishes, moves and cancels an event, and Tokyo sees each on its ow
   await expect(phone.getByText('Cancelled', { exact: true })).toBeVisible()
   await expect(button(phone, 'Cancel registration')).toHaveCount(0)
 })
+
+test("the browser's Back closes a phone's open event, and loses nothing typed", async ({ server, openApp }) => {
+  const { coordinator, publish } = await campusOn(server)
+  await publish()
+  const phone = await openApp(coordinator, '/coordinator', { viewport: PHONE })
+  await phone.getByRole('tab', { name: 'More' }).click()
+  await button(phone, 'Events').click()
+  // A Back that the page holds never ends in a navigation, which goBack would wait for.
+  const pressBack = () => void phone.goBack().catch(() => undefined)
+
+  await card(phone, 'Language café').click()
+  await expect(phone.getByText('Nobody is registered.')).toBeVisible()
+  pressBack()
+  await button(phone, 'New event').click()
+  await field(phone, 'Title').fill('Film club')
+  pressBack()
+  await button(phone, 'Keep editing').click()
+
+  await phone.reload()
+  await button(phone, 'New event').click()
+  await expect(field(phone, 'Title')).toHaveValue('Film club')
+  await phone.keyboard.press('Escape')
+  await button(phone, 'Discard').click()
+  await button(phone, 'New event').click()
+  await expect(field(phone, 'Title')).toHaveValue('')
+})

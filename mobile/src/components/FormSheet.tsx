@@ -1,5 +1,6 @@
 import type { Tone } from '@tandem/theme/colors'
 import type { PropsWithChildren } from 'react'
+import { useSystemBack } from '@/hooks/useSystemBack'
 import { confirmDiscard } from '@/stores/confirm'
 import { Banner } from './Banner'
 import { Button } from './Button'
@@ -22,6 +23,7 @@ interface FormSheetProps extends PropsWithChildren {
 export function FormSheet(props: FormSheetProps) {
   const { title, submitLabel, tone, submitting, error, hasUnsavedText, onSubmit, onClose, children } = props
   const leave = async () => (!hasUnsavedText || (await confirmDiscard())) && onClose()
+  useSystemBack(leave)
   return (
     <Sheet
       visible

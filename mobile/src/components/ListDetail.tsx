@@ -35,10 +35,11 @@ export function ListDetail({ list, detail, placeholder, listWidth = 380 }: ListD
 
 type DetailHeaderProps = Omit<ComponentProps<typeof Header>, 'back'> & { onClose: () => void }
 
-/** Heads the detail pane. Android's back button closes the pane, and so does an arrow where it hides the list. */
+/** Heads the detail pane. Where it hides the list, an arrow closes it, and so does the system's Back. */
 export function DetailHeader({ onClose, ...header }: DetailHeaderProps) {
-  useSystemBack(onClose)
-  return <Header {...header} back={!useWide() && onClose} />
+  const back = useWide() ? undefined : onClose
+  useSystemBack(back)
+  return <Header {...header} back={back} />
 }
 
 /** The detail pane's cards, at a readable width. */

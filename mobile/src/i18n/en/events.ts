@@ -70,6 +70,7 @@ export const events = {
     description: 'Description (optional)',
     notice_one: 'A new time or place notifies the one learner registered.',
     notice_other: 'A new time or place notifies the {{count}} learners registered.',
+    restored: 'This is what you had typed and not saved.',
     publish: 'Publish',
     published: 'The event is published',
   },

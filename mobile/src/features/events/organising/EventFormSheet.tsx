@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { FormSheet } from '@/components/FormSheet'
 import { FormTextField } from '@/components/TextField'
+import { useFormDraft } from '@/features/conversation/hooks/useFormDraft'
 import { useWrite } from '@/hooks/useApi'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { showToast } from '@/stores/toast'
 import { PlaceInputs } from './PlaceInputs'
 import { StartInputs } from './StartInputs'
@@ -21,13 +21,18 @@ export function EventFormSheet({ event, onClose, onCreated }: EventFormSheetProp
   const { t } = useTranslation()
   const form = useEventForm(event)
   const { isDirty } = form.formState
-  useLeaveGuard(isDirty)
+  const { wasRestored, forgetDraft } = useFormDraft(form, `event:${event?.id ?? 'new'}`)
+
+  function close() {
+    forgetDraft()
+    onClose()
+  }
 
   const outcomes = {
     onError: form.showRefusal,
     onSuccess(saved: CommunityEvent) {
       showToast(t(event ? 'common.saved' : 'events.form.published'))
-      onClose()
+      close()
       onCreated?.(saved)
     },
   }
@@ -45,8 +50,9 @@ export function EventFormSheet({ event, onClose, onCreated }: EventFormSheetProp
       error={form.problem}
       hasUnsavedText={isDirty}
       onSubmit={submit}
-      onClose={onClose}
+      onClose={close}
     >
+      <Banner icon="pen" message={wasRestored ? t('events.form.restored') : undefined} />
       <Banner message={event?.placesTaken ? t('events.form.notice', { count: event.placesTaken }) : undefined} />
       <FormTextField control={form.control} name="title" label={t('events.form.title')} />
       <StartInputs form={form} />

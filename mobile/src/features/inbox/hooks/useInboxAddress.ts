@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
+import { useWide } from '@/hooks/useLook'
 import { useSystemBack } from '@/hooks/useSystemBack'
 
 /** The inbox's filters and Needs attention, in the order shown. */
@@ -10,7 +11,8 @@ export function useInboxAddress() {
   const router = useRouter()
   const { filter, learner } = useLocalSearchParams<{ filter?: string; learner?: string }>()
   const close = () => router.setParams({ learner: undefined })
-  useSystemBack(learner ? close : undefined)
+  const wide = useWide()
+  useSystemBack(learner && !wide ? close : undefined)
 
   return {
     view: inboxViews.find((view) => view === filter) ?? 'waiting',
