@@ -78,6 +78,7 @@ export const inbox = {
     reply: 'Reply',
     note: 'Note',
     replyTo: 'Reply to {{name}}',
+    replyPlaceholder: 'Write a reply',
     noteLabel: 'Private note',
     notePlaceholder: 'Only coordinators see this',
     saveNote: 'Save note',

@@ -10,7 +10,7 @@ function Fact({ label, value }: { label: string; value: string }) {
   const { t } = useTranslation()
   return (
     <View className="flex-row items-baseline gap-3">
-      <Text variant="small" tone="muted" className="w-[72px]">
+      <Text variant="small" tone="muted" className="min-w-[72px]">
         {label}
       </Text>
       <UserText tone={value ? 'ink' : 'muted'} className="flex-1">

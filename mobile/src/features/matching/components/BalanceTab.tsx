@@ -94,7 +94,7 @@ function BalanceChart({ items }: { items: LanguageBalance[] }) {
 
 export function BalanceTab() {
   return (
-    <ScrollView contentContainerStyle={{ padding: 16 }}>
+    <ScrollView tabIndex={0} contentContainerStyle={{ padding: 16 }}>
       <QueryState query={useRead('getLanguageBalance')}>{({ items }) => <BalanceChart items={items} />}</QueryState>
     </ScrollView>
   )

@@ -21,7 +21,7 @@ export function ProposalDetail({ proposal, decisions }: { proposal: Proposal; de
         subtitle={describePair(proposal)}
         onClose={() => openProposal(undefined)}
       />
-      <ScrollView contentContainerStyle={{ padding: 16, gap: 4 }}>
+      <ScrollView tabIndex={0} contentContainerStyle={{ padding: 16, gap: 4 }}>
         <FitDetail fit={proposal} learners={proposal.learners} />
         {proposal.learners
           .filter(({ isOwn }) => isOwn)
@@ -34,8 +34,8 @@ export function ProposalDetail({ proposal, decisions }: { proposal: Proposal; de
             />
           ))}
       </ScrollView>
-      <View className="flex-row items-center gap-2 border-t border-line bg-surface px-4 py-2">
-        <Text variant="small" tone="muted" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-2 border-t border-line bg-surface px-4 py-2">
+        <Text variant="small" tone="muted" className="grow basis-[120px]">
           {t('matching.proposals.lapses', { when: timeAgo(proposal.lapsesAt) })}
         </Text>
         <Button

@@ -4,7 +4,7 @@ import { Text } from '@/components/Text'
 /** One entry of a chart's legend. `fill` is a background class. */
 export function Swatch({ fill, label }: { fill: string; label: string }) {
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="max-w-full flex-row items-center gap-1.5">
       <View className={`h-2.5 w-2.5 rounded-sm ${fill}`} />
       <Text variant="small" tone="muted" className="shrink">
         {label}

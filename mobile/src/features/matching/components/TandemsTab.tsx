@@ -36,13 +36,15 @@ export function TandemsTab({ language, filter }: TabProps) {
         <View className="w-[428px] max-w-full">
           <SearchField label={t('matching.tandems.search')} {...field} />
         </View>
-        <ChoiceChips
-          hideLabel
-          label={t('matching.tandems.orderBy')}
-          options={tandemOrders.map((value) => ({ value, label: t(`matching.tandems.order.${value}`) }))}
-          value={order}
-          onChange={setOrder}
-        />
+        <View className="max-w-full">
+          <ChoiceChips
+            hideLabel
+            label={t('matching.tandems.orderBy')}
+            options={tandemOrders.map((value) => ({ value, label: t(`matching.tandems.order.${value}`) }))}
+            value={order}
+            onChange={setOrder}
+          />
+        </View>
       </View>
       <TickAll ticked={ticked} caption={t('matching.selection.all')}>
         {filter}

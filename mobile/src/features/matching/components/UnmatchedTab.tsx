@@ -44,8 +44,8 @@ export function UnmatchedTab({ language, filter }: TabProps) {
   const count = useRead('getMatchingCounts', { language }).data?.unmatched
   const list = (
     <>
-      <View className="min-h-12 flex-row items-center gap-4 border-b border-line px-4 py-1">
-        <Text variant="small" tone="muted" className="flex-1">
+      <View className="min-h-12 flex-row flex-wrap items-center gap-x-4 border-b border-line px-4 py-1">
+        <Text variant="small" tone="muted" className="grow">
           {!!count && t('matching.unmatched.count', { count })}
         </Text>
         {filter}

@@ -25,9 +25,9 @@ export function TickAll<Item extends { id: string }>(props: TickProps<Item> & { 
   const { ticked, caption, children } = props
   const { t } = useTranslation()
   return (
-    <View className="flex-row items-center gap-4 border-b border-line py-0.5 pl-1.5 pr-4">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-4 border-b border-line py-0.5 pl-1.5 pr-4">
       <Checkbox hideLabel label={t('matching.selection.all')} value={ticked.isEverything} onChange={ticked.tickAll} />
-      <Text variant="small" tone="muted" className="flex-1">
+      <Text variant="small" tone="muted" className="grow">
         {caption}
       </Text>
       {children}

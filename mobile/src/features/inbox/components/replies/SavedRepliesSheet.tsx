@@ -63,6 +63,9 @@ export function SavedRepliesSheet({ use, onClose }: SavedRepliesSheetProps) {
     if (first && isCurrent) use?.onPick(fillPlaceholders(first.body, use.values))
   }
 
+  if (editing)
+    return <SavedReplyEditor reply={editing === 'new' ? undefined : editing} onClose={() => setEditing(undefined)} />
+
   return (
     <Sheet
       visible
@@ -91,9 +94,6 @@ export function SavedRepliesSheet({ use, onClose }: SavedRepliesSheetProps) {
           />
         }
       />
-      {editing && (
-        <SavedReplyEditor reply={editing === 'new' ? undefined : editing} onClose={() => setEditing(undefined)} />
-      )}
     </Sheet>
   )
 }

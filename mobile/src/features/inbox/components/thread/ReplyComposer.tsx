@@ -43,6 +43,7 @@ export function ReplyComposer({ ref, learner }: { ref: Ref<ComposerHandle>; lear
         ref={ref}
         to={{ kind: 'support', id: learner.id }}
         label={t('inbox.compose.replyTo', { name: learner.displayName })}
+        placeholder={t('inbox.compose.replyPlaceholder')}
         attachment={attachment}
         beforeSend={mayBeSent}
         onSent={forget}

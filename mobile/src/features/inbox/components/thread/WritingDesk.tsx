@@ -80,8 +80,8 @@ export function WritingDesk({ detail, startingDraft }: { detail: ThreadDetail; s
       className={`gap-1 border-t px-3 pb-3 pt-1 ${mode === 'note' ? 'border-warning bg-warning-soft' : 'border-line bg-surface'}`}
     >
       {mode === 'reply' && <Suggestions detail={detail} onPick={pick} />}
-      <View className="flex-row items-center">
-        <View role="tablist" aria-label={t('inbox.compose.mode')} className="flex-1 flex-row gap-1">
+      <View className="flex-row flex-wrap items-center justify-end">
+        <View role="tablist" aria-label={t('inbox.compose.mode')} className="grow flex-row gap-1">
           {(['reply', 'note'] as const).map((each) => (
             <ModeTab
               key={each}
