@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals'
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 import { SettingsScreen } from '@/features/settings/SettingsScreen'
 import { learner, pageOf, tandem } from './fixtures'
 import { press, renderScreen, typeInto } from './render'
@@ -12,7 +12,7 @@ test('Settings shows the choices, and ends a tandem with a note', async () => {
   expect(await screen.findByRole('switch', { name: 'Changes to my events', checked: false })).toBeTruthy()
   await press(/End tandem with/)
   await typeInto('What happened? (optional)', 'No time')
-  await press('End tandem')
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'End tandem' }).at(-1)!)
   await waitFor(() => expect(leaveTandem).toHaveBeenCalledWith({ tandemId: tandem.id, note: 'No time' }))
 })
 
