@@ -1,5 +1,6 @@
 import type { Obstacle, Run, RunSummary } from '@tandem/domain/matching/contract-shapes'
 import { column, defineTable } from '../lib/database/table'
+import { pairColumns } from './pair'
 
 export const RunRow = defineTable('matchingRuns', {
   id: column.id(),
@@ -22,13 +23,7 @@ export type RunRow = InstanceType<typeof RunRow>
 /** While it is open, its two seats are in `proposedSeats`, whose key allows a seat one proposal. */
 export const ProposalRow = defineTable('proposals', {
   id: column.id(),
-  learnerAId: column.text(),
-  learnerBId: column.text(),
-  universityAId: column.text(),
-  universityBId: column.text(),
-  languageA: column.text(),
-  languageB: column.text(),
-  score: column.number(),
+  ...pairColumns,
   hasWarning: column.flag(),
   /** Null while open. A closed proposal is kept a while, to tell a late confirmation why not. */
   closedBecause: column.text<Obstacle>().nullable(),

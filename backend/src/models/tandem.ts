@@ -1,18 +1,13 @@
 import type { Mode } from '@tandem/domain/profiles/traits'
 import type { EndReason } from '@tandem/domain/tandems/contract'
 import { column, defineTable } from '../lib/database/table'
+import { pairColumns } from './pair'
 
-/** A confirmed pair. `languageA` is the language that learner A is learning. */
+/** A confirmed pair. */
 export const TandemRow = defineTable('tandems', {
   id: column.id(),
-  learnerAId: column.text(),
-  learnerBId: column.text(),
-  universityAId: column.text(),
-  universityBId: column.text(),
-  languageA: column.text(),
-  languageB: column.text(),
+  ...pairColumns,
   mode: column.text<Mode>(),
-  score: column.number(),
   status: column.text<'active' | 'ended'>().default('active'),
   createdAt: column.createdAt(),
   endedAt: column.instant().nullable(),

@@ -1,5 +1,6 @@
+import type { Refusal } from '@tandem/domain/common/refusal'
 import Sqlite from 'better-sqlite3'
-import { BaseError } from 'sequelize'
+import { BaseError, UniqueConstraintError } from 'sequelize'
 import { DatabaseLost } from './file-watch'
 
 /** The driver's own error, which Sequelize wraps and a prepared statement does not. */
@@ -25,3 +26,10 @@ export const isStorageFailure = (error: unknown) =>
 export const isOutage = (error: unknown) =>
   (error instanceof BaseError || error instanceof Sqlite.SqliteError || error instanceof DatabaseLost) &&
   !isRejectedRow(error)
+
+/** For `catch`: gives this refusal when a unique value is taken, and passes any other error on. */
+export const ifTaken =
+  (refusal: () => Refusal) =>
+  (error: unknown): never => {
+    throw error instanceof UniqueConstraintError ? refusal() : error
+  }

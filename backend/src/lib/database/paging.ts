@@ -22,10 +22,16 @@ export function toPage<Row>(rows: Row[], limit: number, position: (row: Row) => 
   return { items, nextCursor: last ? Buffer.from(JSON.stringify(position(last))).toString('base64url') : null }
 }
 
+type Direction = 'ASC' | 'DESC'
+
+/** An order in which every column runs the same way. */
+export const orderBy = <Column extends string>(direction: Direction, ...columns: Column[]) =>
+  columns.map((column): [Column, Direction] => [column, direction])
+
 interface Listing<Row extends Model> {
   where: WhereOptions<Attributes<Row>>
   /** Columns that are never null, ending in a unique one. */
-  order: [keyof Attributes<Row> & string, 'ASC' | 'DESC'][]
+  order: [keyof Attributes<Row> & string, Direction][]
 }
 
 /** Pages by position and not by offset, so that a list which changes meanwhile repeats and skips nothing. */

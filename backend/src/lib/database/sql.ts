@@ -21,6 +21,9 @@ export const forUpdate = () => (isSqlite() ? '' : 'FOR UPDATE')
 /** A condition for which no index is chosen, so that a list is read in its order and only until its page is full. */
 export const asFilterOnly = (condition: string) => literal(`CASE WHEN ${condition} THEN 1 END = 1`)
 
+/** For an indexed column, which has a length. Folding can lengthen a text many times over. */
+export const foldName = (name: string) => Array.from(fold(name)).slice(0, 240).join('')
+
 /** A condition: the folded column holds every word of the search. */
 export function matchesSearch(foldedColumn: string, search: string) {
   const words = fold(search).split(' ')

@@ -1,5 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { UniqueConstraintError } from 'sequelize'
+import { ifTaken } from '../../lib/database/errors'
 import { hashPassword } from '../../lib/secrets'
 import { UserRow } from '../../models/user'
 import { eraseAccount } from './erase'
@@ -17,12 +17,8 @@ export async function addCoordinator(
   passwordHash: string,
 ): Promise<string> {
   const row = { ...fields, ...nameColumns(displayName), passwordHash, role: 'coordinator', status: 'active' } as const
-  const coordinator = await UserRow.create(row).catch((error: unknown) => {
-    throw error instanceof UniqueConstraintError
-      ? new Refusal('conflict', `${fields.email} has an account already.`)
-      : error
-  })
-  return coordinator.id
+  const taken = () => new Refusal('conflict', `${fields.email} has an account already.`)
+  return (await UserRow.create(row).catch(ifTaken(taken))).id
 }
 
 async function findCoordinator(email: string): Promise<UserRow> {

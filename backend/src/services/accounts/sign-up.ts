@@ -1,7 +1,7 @@
 import { domainMismatch, type SignedIn } from '@tandem/domain/accounts/account'
 import type { SignUp } from '@tandem/domain/accounts/contract'
 import { Refusal } from '@tandem/domain/common/refusal'
-import { UniqueConstraintError } from 'sequelize'
+import { ifTaken } from '../../lib/database/errors'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { hashPassword } from '../../lib/secrets'
@@ -28,13 +28,12 @@ export async function registerLearner(application: Omit<SignUp, 'password'>, pas
   const mismatch = domainMismatch(email, university)
   if (mismatch) throw new Refusal('invalid', mismatch, { field: 'email' })
 
+  const advice = `Sign in, or write to ${university.contactEmail} if you did not create it.`
+  const taken = () => new Refusal('invalid', `This address has an account already. ${advice}`, { field: 'email' })
+
   return transaction(async () => {
     const fields = { role: 'learner', status: 'pending', universityId, email, passwordHash } as const
-    const learner = await UserRow.create({ ...fields, ...nameColumns(displayName) }).catch((error: unknown) => {
-      if (!(error instanceof UniqueConstraintError)) throw error
-      const advice = `Sign in, or write to ${university.contactEmail} if you did not create it.`
-      throw new Refusal('invalid', `This address has an account already. ${advice}`, { field: 'email' })
-    })
+    const learner = await UserRow.create({ ...fields, ...nameColumns(displayName) }).catch(ifTaken(taken))
     await keepFromReporters(learner)
     await createProfile(learner, profile)
     await openSupportThread(learner)

@@ -1,8 +1,11 @@
 import type { Account } from '@tandem/domain/accounts/account'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { byId } from '../../lib/collections'
+import { foldName, select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { UserRow } from '../../models/user'
 import { loadProfiles } from '../profiles/profiles'
-import { findUniversity, foldName } from '../universities/universities'
+import { findUniversity } from '../universities/universities'
 
 export const nameColumns = (displayName: string) => ({ displayName, foldedName: foldName(displayName) })
 
@@ -12,6 +15,27 @@ export const nameColumns = (displayName: string) => ({ displayName, foldedName: 
  */
 export function lockUsers(ids: string[]): Promise<UserRow[]> {
   return UserRow.findAll({ where: { id: ids }, order: ['id'], lock: true })
+}
+
+/** For a write that must not follow a suspension or a deletion which has come since the request was admitted. */
+export async function lockActiveLearner(id: string, refusal: string): Promise<void> {
+  const [user] = await lockUsers([id])
+  if (user?.status !== 'active') throw new Refusal('forbidden', refusal)
+}
+
+interface Named {
+  id: string
+  displayName: string
+  universityId: string
+  universityName: string
+}
+
+/** By user id. It holds no address, so another university may see it. */
+export async function loadNames(ids: string[]): Promise<Map<string, Named>> {
+  if (ids.length === 0) return new Map()
+  const sql = `SELECT users.id, displayName, universityId, universities.name AS universityName
+    FROM users JOIN universities ON universities.id = users.universityId WHERE users.id IN (:ids)`
+  return byId(await select<Named>(sql, { ids }))
 }
 
 export async function coordinatorIdsOf(universityId: string): Promise<string[]> {

@@ -3,7 +3,7 @@ import type { CallFilter } from '@tandem/domain/calls/contract'
 import type { Page } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { Op } from 'sequelize'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { transaction } from '../../lib/database/transaction'
 import { CallPartyRow, CallRow } from '../../models/call'
 import { lockUsers } from '../accounts/users'
@@ -13,9 +13,12 @@ const withLearner = (learnerId: string) => ({ [Op.or]: [{ callerId: learnerId },
 
 export const noSuchCall = () => new Refusal('not_found', 'This call was not found.')
 
+export const findOwnCall = (learnerId: string, callId: string) =>
+  CallRow.findOne({ where: { id: callId, ...withLearner(learnerId) } })
+
 /** Someone else's call is refused just like one that does not exist. */
-export async function requireOwnCall(learnerId: string, callId: string): Promise<CallRow> {
-  const call = await CallRow.findOne({ where: { id: callId, ...withLearner(learnerId) } })
+async function requireOwnCall(learnerId: string, callId: string): Promise<CallRow> {
+  const call = await findOwnCall(learnerId, callId)
   if (!call) throw noSuchCall()
   return call
 }
@@ -59,10 +62,7 @@ export async function listMyCalls(learnerId: string, filter: CallFilter): Promis
         ...(tandemId && { tandemId }),
         ...(answered !== undefined && { answeredAt: { [answered ? Op.not : Op.is]: null } }),
       },
-      order: [
-        ['startedAt', 'DESC'],
-        ['id', 'DESC'],
-      ],
+      order: orderBy('DESC', 'startedAt', 'id'),
     },
     filter,
   )

@@ -29,7 +29,7 @@ export async function presenterOf(calls: CallRow[]) {
   }
 }
 
-export type LiveView = (learnerId: string) => LiveCall
+type LiveView = (learnerId: string) => LiveCall
 
 export async function liveViewOf(call: CallRow): Promise<LiveView> {
   const present = await presenterOf([call])

@@ -3,14 +3,14 @@ import type { MessageRange } from '@tandem/domain/conversations/contract'
 import { otherSide, type Conversation, type Side } from '@tandem/domain/conversations/message'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { ConversationRow, MessageRow, type StoredMessage } from '../../models/conversation'
 import { withLearner } from '../tandems/members'
 import { columnsOf, requireSide, sideOf } from './participants'
 import { toMessage } from './to-message'
 
 /** By conversation id. */
-export async function lastMessagesOf(
+async function lastMessagesOf(
   conversations: Pick<ConversationRow, 'id' | 'lastSeq'>[],
 ): Promise<Map<string, StoredMessage>> {
   const where = { [Op.or]: conversations.map(({ id, lastSeq }) => ({ conversationId: id, seq: lastSeq })) }
@@ -33,17 +33,7 @@ function toConversation(row: ConversationRow, side: Side, lastMessage: StoredMes
 
 export async function listConversations(learner: Actor, request: PageRequest): Promise<Page<Conversation>> {
   const where = learner.status === 'active' ? withLearner(learner.id) : { id: learner.id }
-  const page = await findPage(
-    ConversationRow,
-    {
-      where,
-      order: [
-        ['lastActivityAt', 'DESC'],
-        ['id', 'DESC'],
-      ],
-    },
-    request,
-  )
+  const page = await findPage(ConversationRow, { where, order: orderBy('DESC', 'lastActivityAt', 'id') }, request)
   const lastMessages = await lastMessagesOf(page.items)
   return {
     ...page,

@@ -10,7 +10,7 @@ import { describeStart } from '@tandem/domain/events/schedule'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { EventRow, RegistrationRow } from '../../models/event'
@@ -38,10 +38,7 @@ export async function listOrganisedEvents(
     EventRow,
     {
       where: { universityId, startsAt: { [side]: Date.now() - LISTED_AFTER_START_MS } },
-      order: [
-        ['startsAt', direction],
-        ['id', direction],
-      ],
+      order: orderBy(direction, 'startsAt', 'id'),
     },
     request,
   )
@@ -55,13 +52,7 @@ export async function listRegistrants(
   await requireOwnEvent(coordinator, eventId)
   const page = await findPage(
     RegistrationRow,
-    {
-      where: { eventId },
-      order: [
-        ['createdAt', 'ASC'],
-        ['userId', 'ASC'],
-      ],
-    },
+    { where: { eventId }, order: orderBy('ASC', 'createdAt', 'userId') },
     request,
   )
   if (page.items.length === 0) return { ...page, items: [] }

@@ -6,7 +6,7 @@ import { select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { EventRow, RegistrationRow } from '../../models/event'
-import { lockUsers } from '../accounts/users'
+import { lockActiveLearner } from '../accounts/users'
 import { toLearnerEvent } from './present'
 import { getEvent, requireVisibleEvent } from './visible'
 
@@ -21,8 +21,7 @@ const announceTo = (learner: Actor, organiserId: string) =>
 
 export function register(learner: Actor, eventId: string): Promise<LearnerEvent> {
   return transaction(async () => {
-    const [user] = await lockUsers([learner.id])
-    if (user?.status !== 'active') throw new Refusal('forbidden', 'Only active learners can register.')
+    await lockActiveLearner(learner.id, 'Only active learners can register.')
     await EventRow.findByPk(eventId, { attributes: ['id'], lock: true })
     const event = await getEvent(learner, eventId)
     const phase = phaseOf(event)

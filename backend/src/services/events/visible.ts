@@ -4,7 +4,7 @@ import { LISTED_AFTER_START_MS, type LearnerEvent } from '@tandem/domain/events/
 import { literal, Op, type WhereOptions } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { sequelize } from '../../lib/database/connection'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { asFilterOnly } from '../../lib/database/sql'
 import { EventRow } from '../../models/event'
 import { toLearnerEvent, toLearnerEvents } from './present'
@@ -28,17 +28,7 @@ const upcomingFor = (learner: Learner, now: number) =>
 const notLongBegun = (now: number) => ({ startsAt: { [Op.gt]: now - LISTED_AFTER_START_MS } })
 
 async function findSoonest(learner: Learner, where: WhereOptions, request: PageRequest): Promise<Page<LearnerEvent>> {
-  const page = await findPage(
-    EventRow,
-    {
-      where,
-      order: [
-        ['startsAt', 'ASC'],
-        ['id', 'ASC'],
-      ],
-    },
-    request,
-  )
+  const page = await findPage(EventRow, { where, order: orderBy('ASC', 'startsAt', 'id') }, request)
   return { ...page, items: await toLearnerEvents(learner.id, page.items) }
 }
 

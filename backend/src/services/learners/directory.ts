@@ -4,7 +4,7 @@ import type { Learner, LearnerFilter } from '@tandem/domain/learners/contract'
 import { Op, type WhereOptions } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { sequelize } from '../../lib/database/connection'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { asFilterOnly, matchesSearch, select } from '../../lib/database/sql'
 import { SeatRow } from '../../models/profile'
 import { UserRow } from '../../models/user'
@@ -60,13 +60,7 @@ export async function listLearners(coordinator: Actor, filter: LearnerFilter): P
   if (language || unmatched) conditions.push(hasSeat(coordinator, filter))
   const page = await findPage(
     UserRow,
-    {
-      where: { [Op.and]: conditions },
-      order: [
-        ['foldedName', 'ASC'],
-        ['id', 'ASC'],
-      ],
-    },
+    { where: { [Op.and]: conditions }, order: orderBy('ASC', 'foldedName', 'id') },
     filter,
   )
   return { ...page, items: await toLearners(page.items) }

@@ -43,7 +43,7 @@ export function obstacleByHand(a: SeatState, b: SeatState, bar: Bar | undefined)
 const obstacleToProposal: typeof obstacleByHand = (a, b, bar) =>
   obstacleByHand(a, b, bar) ?? bar ?? (reachesThreshold(a.seat, b.seat) ? null : 'low_score')
 
-export interface Allowed<Of> {
+interface Allowed<Of> {
   pair: Of
   a: SeatState
   b: SeatState

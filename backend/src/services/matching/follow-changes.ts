@@ -1,7 +1,8 @@
+import { inBatches } from '../../lib/collections'
 import { transaction } from '../../lib/database/transaction'
 import { ProposalRow, RejectedPairRow } from '../../models/matching'
 import { withLearner } from '../tandems/members'
-import { inBatches, PAIR_BATCH } from './batches'
+import { PAIR_BATCH } from './batches'
 import { logChange } from './changes'
 import { closeProposals, openAt, openProposalsOf, reviewProposals } from './proposals'
 

@@ -3,7 +3,7 @@ import type { MatchingFilter } from '@tandem/domain/matching/contract'
 import type { Proposal, UnmatchedSeat } from '@tandem/domain/matching/contract-shapes'
 import { literal, Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { ProposalRow } from '../../models/matching'
 import { SeatRow } from '../../models/profile'
@@ -51,11 +51,7 @@ export async function listUnmatched(coordinator: Actor, filter: MatchingFilter):
     SeatRow,
     {
       where: unmatchedAt(coordinator.universityId, filter.language),
-      order: [
-        ['waitingSince', 'ASC'],
-        ['userId', 'ASC'],
-        ['language', 'ASC'],
-      ],
+      order: orderBy('ASC', 'waitingSince', 'userId', 'language'),
     },
     filter,
   )

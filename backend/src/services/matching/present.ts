@@ -3,32 +3,15 @@ import { tandemMode, warningsOf } from '@tandem/domain/matching/rules'
 import { scoreOf, scorePartsOf } from '@tandem/domain/matching/score'
 import { sharedHours, sharedSlots } from '@tandem/domain/profiles/shared-time'
 import type { Actor } from '../../lib/actor'
-import { byId } from '../../lib/collections'
-import { select } from '../../lib/database/sql'
+import { loadNames } from '../accounts/users'
 import { findUniversity } from '../universities/universities'
 import { matchingMoment, type SeatId, type SeatState } from './seat-states'
-
-interface Named {
-  id: string
-  displayName: string
-  universityId: string
-  universityName: string
-}
-
-async function readNames(ids: string[]): Promise<Named[]> {
-  if (ids.length === 0) return []
-  return select<Named>(
-    `SELECT users.id, displayName, universityId, universities.name AS universityName
-     FROM users JOIN universities ON universities.id = users.universityId WHERE users.id IN (:ids)`,
-    { ids },
-  )
-}
 
 export const ownFirst = <One extends Member>(learners: One[]) => learners.sort((a, b) => +b.isOwn - +a.isOwn)
 
 /** Shows these learners, and pairs of them, as one coordinator may see them. */
 export async function presenterFor(coordinator: Actor, learnerIds: string[]) {
-  const names = byId(await readNames(learnerIds))
+  const names = await loadNames(learnerIds)
   const { timeZone } = await findUniversity(coordinator.universityId)
   const at = matchingMoment()
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { DAY_MS } from '@tandem/domain/common/values'
 import type { Obstacle } from '@tandem/domain/matching/contract-shapes'
 import { type Attributes, Op } from 'sequelize'
-import { groupBy } from '../../lib/collections'
+import { groupBy, inBatches } from '../../lib/collections'
 import { deleteByKeys, insertRows } from '../../lib/database/by-key'
 import { execute, select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
@@ -10,11 +10,11 @@ import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { ProposalRow } from '../../models/matching'
 import { lockUsers } from '../accounts/users'
 import { withLearnerOf } from '../tandems/members'
-import { inBatches, PAIR_BATCH } from './batches'
+import { PAIR_BATCH } from './batches'
 import { logChange } from './changes'
 import { checkPairs, learnerIdsOf, type Pair, proposalColumns, type Refused, seatsOfPair } from './check'
 
-export type StoredProposal = Attributes<ProposalRow>
+type StoredProposal = Attributes<ProposalRow>
 
 export const PROPOSAL_LIFE_MS = 14 * DAY_MS
 const CLOSED_KEPT_MS = 30 * DAY_MS

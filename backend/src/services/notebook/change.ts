@@ -3,15 +3,14 @@ import { Change } from '@tandem/domain/notebook/changes'
 import type { RefusedChange } from '@tandem/domain/notebook/contract'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, userRoom } from '../../lib/live'
-import { lockUsers } from '../accounts/users'
+import { lockActiveLearner } from '../accounts/users'
 import { openEditor } from './editor'
 import { addReceipts, findReceipts } from './receipts'
 
 /** Applies changes in order, each once however often it is sent. Gives those that were refused. */
 export function changeNotebook(userId: string, sent: { id: string }[]): Promise<{ refused: RefusedChange[] }> {
   return transaction(async () => {
-    const [user] = await lockUsers([userId])
-    if (user?.status !== 'active') throw new Refusal('forbidden', 'Your account is not active.')
+    await lockActiveLearner(userId, 'Your account is not active.')
 
     const refused: RefusedChange[] = []
     async function attempt(id: string, work: () => unknown) {

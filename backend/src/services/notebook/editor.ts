@@ -1,8 +1,8 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { applyChange, targetOf, typedTextOf, type Change } from '@tandem/domain/notebook/changes'
 import { requireRoom, type ItemKind, type StoredItem } from '@tandem/domain/notebook/items'
+import { findOwnCall } from '../calls/own-calls'
 import { countItems, findItems, removeWordsOf, writeItems } from './items'
-import { requireOwnCall } from './linked-calls'
 
 const listIdOf = (item: StoredItem | undefined) => (item?.kind === 'word' ? item.listId : undefined)
 const callIdOf = (item: StoredItem | undefined) => (item?.kind === 'journal' ? item.callSessionId : undefined)
@@ -46,7 +46,9 @@ export async function openEditor(userId: string, changes: Change[]) {
       throw new Refusal('not_found', 'What you edited has been deleted on another device, or was never saved.')
     }
     const callId = callIdOf(written[0])
-    if (callId && callId !== callIdOf(current)) await requireOwnCall(userId, callId)
+    if (callId && callId !== callIdOf(current) && !(await findOwnCall(userId, callId))) {
+      throw new Refusal('invalid', 'The linked call is not one of yours.')
+    }
     for (const item of written) {
       if (item.kind === 'deleted' || item.id === current?.id) continue
       if (item.kind === 'word' && items.get(item.listId)?.kind !== 'list') {

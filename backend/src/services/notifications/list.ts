@@ -1,7 +1,7 @@
 import type { PageRequest } from '@tandem/domain/common/paging'
 import type { Notification } from '@tandem/domain/notifications/notification'
 import { selectByKeys, updateRows } from '../../lib/database/by-key'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { NotificationRow } from '../../models/notification'
 import { announceNotices } from './notifier'
@@ -9,13 +9,7 @@ import { announceNotices } from './notifier'
 export async function listNotifications(userId: string, request: PageRequest) {
   const page = await findPage(
     NotificationRow,
-    {
-      where: { userId },
-      order: [
-        ['createdAt', 'DESC'],
-        ['id', 'DESC'],
-      ],
-    },
+    { where: { userId }, order: orderBy('DESC', 'createdAt', 'id') },
     request,
   )
   return {

@@ -2,7 +2,7 @@ import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import type { MyReport } from '@tandem/domain/reports/report'
 import { statusForReporter } from '@tandem/domain/reports/status'
 import { byId } from '../../lib/collections'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { ReportRow } from '../../models/report'
 import { BlockRow } from '../../models/tandem'
@@ -34,16 +34,6 @@ export async function toMyReports(reporterId: string, reports: ReportRow[]): Pro
 }
 
 export async function listMyReports(reporterId: string, request: PageRequest): Promise<Page<MyReport>> {
-  const page = await findPage(
-    ReportRow,
-    {
-      where: { reporterId },
-      order: [
-        ['createdAt', 'DESC'],
-        ['id', 'DESC'],
-      ],
-    },
-    request,
-  )
+  const page = await findPage(ReportRow, { where: { reporterId }, order: orderBy('DESC', 'createdAt', 'id') }, request)
   return { ...page, items: await toMyReports(reporterId, page.items) }
 }

@@ -5,7 +5,7 @@ import { statusForUniversity } from '@tandem/domain/reports/status'
 import { actionsIn } from '@tandem/domain/reports/steps'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { ReportMessageRow, ReportRow, ReportShareRow } from '../../models/report'
 import { BlockRow } from '../../models/tandem'
@@ -35,10 +35,7 @@ export async function listReports(coordinator: Actor, filter: ReportFilter): Pro
     ReportShareRow,
     {
       where: { universityId: coordinator.universityId, ...chosen },
-      order: [
-        ['createdAt', direction],
-        ['reportId', direction],
-      ],
+      order: orderBy(direction, 'createdAt', 'reportId'),
     },
     filter,
   )

@@ -5,30 +5,24 @@ import type { SheetFilter } from '@tandem/domain/sheets/contract'
 import type { ActivitySheet } from '@tandem/domain/sheets/sheet'
 import { literal, Op, type WhereOptions } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { byId } from '../../lib/collections'
-import { findPage } from '../../lib/database/paging'
-import { select } from '../../lib/database/sql'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { SheetRow, toSkillBits, toSkills } from '../../models/sheet'
+import { loadNames } from '../accounts/users'
 
 export const sheetNotFound = () => new Refusal('not_found', 'This sheet is no longer available.')
 
 export const practisesAnyOf = (skills: readonly Skill[]) => literal(`(skillBits & ${toSkillBits(skills)}) > 0`)
 
-export async function toSheets(rows: SheetRow[]): Promise<ActivitySheet[]> {
-  if (rows.length === 0) return []
-  const authors = byId(
-    await select<{ id: string; authorName: string; universityName: string }>(
-      `SELECT users.id, displayName AS authorName, universities.name AS universityName
-       FROM users JOIN universities ON universities.id = universityId WHERE users.id IN (:ids)`,
-      { ids: rows.map(({ authorId }) => authorId) },
-    ),
-  )
+async function toSheets(rows: SheetRow[]): Promise<ActivitySheet[]> {
+  const authors = await loadNames(rows.map(({ authorId }) => authorId))
   return rows.map((row) => {
     const { skillBits, submittedAt, universityId, foldedTitle, ...fields } = row.get({ plain: true })
+    const { displayName: authorName, universityName } = authors.get(row.authorId)!
     return {
-      ...authors.get(row.authorId)!,
       ...fields,
+      authorName,
+      universityName,
       skills: toSkills(skillBits),
       submittedAt: toInstant(submittedAt),
     }
@@ -37,22 +31,12 @@ export async function toSheets(rows: SheetRow[]): Promise<ActivitySheet[]> {
 
 export const toSheet = async (row: SheetRow) => (await toSheets([row]))[0]!
 
-export function findSheetRows(where: WhereOptions, request: PageRequest, direction: 'ASC' | 'DESC' = 'DESC') {
-  return findPage(
-    SheetRow,
-    {
-      where,
-      order: [
-        ['submittedAt', direction],
-        ['id', direction],
-      ],
-    },
-    request,
-  )
-}
-
-export async function findSheets(...search: Parameters<typeof findSheetRows>): Promise<Page<ActivitySheet>> {
-  const page = await findSheetRows(...search)
+export async function findSheets(
+  where: WhereOptions,
+  request: PageRequest,
+  direction: 'ASC' | 'DESC' = 'DESC',
+): Promise<Page<ActivitySheet>> {
+  const page = await findPage(SheetRow, { where, order: orderBy(direction, 'submittedAt', 'id') }, request)
   return { ...page, items: await toSheets(page.items) }
 }
 

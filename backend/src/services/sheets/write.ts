@@ -3,11 +3,11 @@ import type { PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { sheetLimits, type ActivitySheet, type SheetFields } from '@tandem/domain/sheets/sheet'
 import type { Actor } from '../../lib/actor'
+import { foldName } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { SheetRow, toSkillBits } from '../../models/sheet'
-import { lockUsers } from '../accounts/users'
-import { foldName } from '../universities/universities'
+import { lockActiveLearner } from '../accounts/users'
 import { findSheets, sheetNotFound, toSheet } from './browse'
 
 type Author = Pick<Actor, 'id' | 'universityId'>
@@ -27,8 +27,7 @@ async function requireRoom(authorId: string): Promise<void> {
 export function saveSheet(author: Actor, id: string, { skills, ...fields }: SheetFields): Promise<ActivitySheet> {
   return transaction(async () => {
     // The lock keeps a sheet from outliving an account that is being deleted.
-    const [user] = await lockUsers([author.id])
-    if (user?.status !== 'active') throw new Refusal('forbidden', 'Only active learners can write sheets.')
+    await lockActiveLearner(author.id, 'Only active learners can write sheets.')
     const content = { ...fields, skillBits: toSkillBits(skills), foldedTitle: foldName(fields.title) }
     const submission = { status: 'pending', reason: null, revision: randomUUID(), submittedAt: Date.now() } as const
     let sheet = await SheetRow.findByPk(id, { lock: true })
@@ -36,11 +35,11 @@ export function saveSheet(author: Actor, id: string, { skills, ...fields }: Shee
       if (sheet.authorId !== author.id) throw sheetNotFound()
       if (sheet.set(content).changed() || sheet.status === 'rejected') await sheet.set(submission).save()
     } else {
-      await requireRoom(user.id)
+      await requireRoom(author.id)
       sheet = await SheetRow.create({
         id,
-        authorId: user.id,
-        universityId: user.universityId,
+        authorId: author.id,
+        universityId: author.universityId,
         ...content,
         ...submission,
       })

@@ -8,7 +8,7 @@ import { loadCallActivity } from '../calls/call-activity'
 
 // The one place that says what counts as activity in a tandem. It reads no message's text.
 
-export interface TandemActivity {
+interface TandemActivity {
   id: string
   learnerAId: string
   startedAt: number

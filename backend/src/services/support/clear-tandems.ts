@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tandem/domain/common/values'
 import { thresholds, troubleOf } from '@tandem/domain/support/trouble'
+import { inBatches } from '../../lib/collections'
 import { execute, select } from '../../lib/database/sql'
-import { inBatches } from '../matching/batches'
 import { loadActivity, pulseOf } from './activity'
 
 export const CLEARING_PAUSE_MS = 15 * MINUTE_MS

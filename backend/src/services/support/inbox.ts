@@ -5,7 +5,7 @@ import { replySample, usualReplyMs } from '@tandem/domain/support/reply-time'
 import { inboxFilters, type InboxEntry, type InboxFilter, type Person } from '@tandem/domain/support/thread'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { FirstReplyRow, ThreadRow } from '../../models/support'
 import { UserRow } from '../../models/user'
@@ -32,10 +32,7 @@ export async function listInbox(coordinator: Actor, request: InboxRequest): Prom
     ThreadRow,
     {
       where: conditionsOf(coordinator, today)[filter],
-      order: [
-        [filter === 'follow_up' ? 'followUpOn' : 'place', 'ASC'],
-        ['learnerId', 'ASC'],
-      ],
+      order: orderBy('ASC', filter === 'follow_up' ? 'followUpOn' : 'place', 'learnerId'),
     },
     request,
   )
@@ -71,13 +68,7 @@ export async function getSupportFigures(coordinator: Actor): Promise<SupportFigu
 export function listColleagues({ universityId }: Actor, request: PageRequest): Promise<Page<Person>> {
   return findPage(
     UserRow,
-    {
-      where: { universityId, role: 'coordinator', status: 'active' },
-      order: [
-        ['foldedName', 'ASC'],
-        ['id', 'ASC'],
-      ],
-    },
+    { where: { universityId, role: 'coordinator', status: 'active' }, order: orderBy('ASC', 'foldedName', 'id') },
     request,
   )
 }

@@ -4,7 +4,7 @@ import { Refusal } from '@tandem/domain/common/refusal'
 import type { Note, Person } from '@tandem/domain/support/thread'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
-import { findPage } from '../../lib/database/paging'
+import { findPage, orderBy } from '../../lib/database/paging'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { toInstant } from '../../lib/time'
@@ -19,17 +19,7 @@ function toNote({ id, body, afterSeq, createdAt }: NoteRow, author: Person): Not
 
 export async function listNotes(coordinator: Actor, learnerId: string, request: PageRequest): Promise<Page<Note>> {
   await requireSide(coordinator, learnerId)
-  const page = await findPage(
-    NoteRow,
-    {
-      where: { learnerId },
-      order: [
-        ['createdAt', 'DESC'],
-        ['id', 'DESC'],
-      ],
-    },
-    request,
-  )
+  const page = await findPage(NoteRow, { where: { learnerId }, order: orderBy('DESC', 'createdAt', 'id') }, request)
   const authors = byId(await UserRow.findAll({ where: { id: page.items.map(({ authorId }) => authorId) } }))
   return { ...page, items: page.items.map((note) => toNote(note, authors.get(note.authorId)!)) }
 }

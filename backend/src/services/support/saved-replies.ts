@@ -4,11 +4,10 @@ import { fold } from '@tandem/domain/common/text'
 import type { SavedReply, SavedReplyFields } from '@tandem/domain/support/thread'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { findPage } from '../../lib/database/paging'
-import { matchesSearch } from '../../lib/database/sql'
+import { findPage, orderBy } from '../../lib/database/paging'
+import { foldName, matchesSearch } from '../../lib/database/sql'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { SavedReplyRow } from '../../models/support'
-import { foldName } from '../universities/universities'
 
 function columnsOf({ title, body }: SavedReplyFields) {
   return { title, body, foldedTitle: foldName(title), foldedText: fold(`${title} ${body}`) }
@@ -29,13 +28,7 @@ export function listSavedReplies(
   const matching = request.search ? [matchesSearch('foldedText', request.search)] : []
   return findPage(
     SavedReplyRow,
-    {
-      where: { [Op.and]: [{ universityId }, ...matching] },
-      order: [
-        ['foldedTitle', 'ASC'],
-        ['id', 'ASC'],
-      ],
-    },
+    { where: { [Op.and]: [{ universityId }, ...matching] }, order: orderBy('ASC', 'foldedTitle', 'id') },
     request,
   )
 }

@@ -1,9 +1,10 @@
 import type { University, UniversityFields } from '@tandem/domain/accounts/account'
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
-import { fold } from '@tandem/domain/common/text'
-import { Op, UniqueConstraintError } from 'sequelize'
+import { Op } from 'sequelize'
+import { ifTaken } from '../../lib/database/errors'
 import { findPage } from '../../lib/database/paging'
+import { foldName } from '../../lib/database/sql'
 import { UniversityRow } from '../../models/university'
 import { followUniversityChange } from '../matching/follow-changes'
 
@@ -12,14 +13,7 @@ export function toUniversity(row: UniversityRow): University {
   return university
 }
 
-// Folding can lengthen a text many times over, and the column is indexed.
-export const foldName = (name: string) => Array.from(fold(name)).slice(0, 240).join('')
-
-function refuseSecondOfName(error: unknown): never {
-  throw error instanceof UniqueConstraintError
-    ? new Refusal('conflict', 'A university of this name exists already.')
-    : error
-}
+const refuseSecondOfName = ifTaken(() => new Refusal('conflict', 'A university of this name exists already.'))
 
 export async function addUniversity(fields: UniversityFields): Promise<University> {
   return toUniversity(

@@ -5,7 +5,7 @@ import type { CallState } from './state'
 import type { CallTransport, Switches } from './transport'
 
 /** After this long without picture or sound, the screen says so. */
-export const MEDIA_PATIENCE_MS = 10_000
+const MEDIA_PATIENCE_MS = 10_000
 
 interface LineOptions {
   transport: CallTransport

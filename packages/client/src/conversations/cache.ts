@@ -1,6 +1,6 @@
 import type { Conversation, Message } from '@tandem/domain/conversations/message'
-import type { DeviceStorage } from '../storage'
-import { createSerialQueue, ignore, readJson } from './stored'
+import { readJson, type DeviceStorage } from '../storage'
+import { createSerialQueue, ignore } from '../tasks'
 
 const LIST_KEY = 'conversations'
 const PREFIX = 'timeline:'

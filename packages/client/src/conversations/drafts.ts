@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 import type { DeviceStorage } from '../storage'
+import { createSerialQueue, ignore } from '../tasks'
 import { without } from './state'
-import { createSerialQueue, ignore } from './stored'
 
 const PREFIX = 'draft:'
 

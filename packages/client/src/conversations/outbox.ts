@@ -1,6 +1,6 @@
-import type { DeviceStorage } from '../storage'
+import { readJson, type DeviceStorage } from '../storage'
+import { createSerialQueue, ignore } from '../tasks'
 import type { ConversationsStore, UnsentMessage } from './state'
-import { createSerialQueue, ignore, readJson } from './stored'
 
 const PREFIX = 'outbox:'
 

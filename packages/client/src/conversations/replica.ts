@@ -11,7 +11,7 @@ interface Change {
 }
 
 const lastActivity = ({ lastMessage }: Conversation) => lastMessage?.sentAt ?? ''
-export const latestFirst = (a: Conversation, b: Conversation) => lastActivity(b).localeCompare(lastActivity(a))
+const latestFirst = (a: Conversation, b: Conversation) => lastActivity(b).localeCompare(lastActivity(a))
 
 export type Replica = ReturnType<typeof createReplica>
 

@@ -1,6 +1,6 @@
 import type { Realtime } from '../realtime'
+import { ignore } from '../tasks'
 import { without, type ConversationsStore, type Typist } from './state'
-import { ignore } from './stored'
 
 const ANNOUNCE_EVERY_MS = 3000
 const SHOWN_FOR_MS = 5000

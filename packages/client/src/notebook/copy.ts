@@ -1,7 +1,7 @@
 import type { NotebookPage } from '@tandem/domain/notebook/contract'
 import type { StoredItem } from '@tandem/domain/notebook/items'
-import { ignore, readJson } from '../conversations/stored'
-import type { DeviceStorage } from '../storage'
+import { readJson, type DeviceStorage } from '../storage'
+import { ignore } from '../tasks'
 
 // The copy is saved in sixteen parts, by the first digit of each id, so that one change rewrites a small value. Each
 // part says up to which revision it is complete, so any mix of parts, from any tab or an interrupted save, is sound.

@@ -1,6 +1,5 @@
 import type { Change } from '@tandem/domain/notebook/changes'
-import { readJson } from '../conversations/stored'
-import type { DeviceStorage } from '../storage'
+import { readJson, type DeviceStorage } from '../storage'
 
 /** A change that the server has not taken. */
 export interface QueuedChange {

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { route } from '../api/declare'
-import { optionalText } from '../common/text'
+import { Search } from '../common/text'
 import { Id } from '../common/values'
 import { AttachmentRequest } from '../conversations/message'
 import { AttachmentNow, EventSuggestion, SheetSuggestion } from './attachment'
@@ -14,7 +14,7 @@ export const attachmentRoutes = {
     topics: ['sheets', 'events', 'learners'],
     input: z.object({
       learnerId: Id,
-      search: optionalText('The search', 100).optional().describe('Words of a title. It finds sheets of any level.'),
+      search: Search.describe('Words of a title. It finds sheets of any level.'),
     }),
     output: z.object({ sheets: z.array(SheetSuggestion), events: z.array(EventSuggestion) }),
   }),

@@ -43,9 +43,10 @@ export function optionalText(label: string, max: number) {
       `${label} can have at most ${max.toLocaleString('en')} characters.`,
     )
     .meta({ maxLength: max })
-    .meta({ maxLength: max })
 }
 
 export function requiredText(label: string, max: number) {
   return optionalText(label, max).min(1, `${label} cannot be empty.`)
 }
+
+export const Search = optionalText('The search', 100).optional()

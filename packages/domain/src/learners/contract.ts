@@ -3,7 +3,7 @@ import { Account, Status } from '../accounts/account'
 import { route } from '../api/declare'
 import { Language } from '../common/languages'
 import { PageRequest, pageOf, QueryFlag } from '../common/paging'
-import { optionalText } from '../common/text'
+import { optionalText, Search } from '../common/text'
 import { Done, Id, IdList, Instant, Nothing } from '../common/values'
 import { Profile } from '../profiles/profile'
 import { Decision, needsReason } from './decisions'
@@ -21,7 +21,7 @@ export const Learner = Account.omit({ role: true, university: true }).extend({
 export type Learner = z.infer<typeof Learner>
 
 export const LearnerFilter = PageRequest.extend({
-  search: optionalText('The search', 100).optional(),
+  search: Search,
   status: Status.exclude(['deleted']).optional(),
   language: Language.optional().describe('A language that the learner is learning.'),
   unmatched: QueryFlag.optional().describe('Only learners with an open seat.'),

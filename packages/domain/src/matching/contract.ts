@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { route } from '../api/declare'
 import { Language } from '../common/languages'
 import { PageRequest, pageOf } from '../common/paging'
-import { optionalText } from '../common/text'
+import { Search } from '../common/text'
 import { Id, IdList, Instant, Nothing } from '../common/values'
 import {
   ActiveTandem,
@@ -22,7 +22,7 @@ export type MatchingFilter = z.infer<typeof MatchingFilter>
 
 export const tandemOrders = ['newest', 'quietest'] as const
 export const TandemFilter = MatchingFilter.extend({
-  search: optionalText('The search', 100).optional(),
+  search: Search,
   order: z.enum(tandemOrders).default('newest').describe('The quietest has been silent the longest.'),
 })
 export type TandemFilter = z.infer<typeof TandemFilter>

@@ -7,7 +7,7 @@ import { Skill } from '../profiles/traits'
 
 // A learner's notebook holds their vocabulary and their journal, which one sync serves.
 
-export const TERM_LIMIT = 200
+const TERM_LIMIT = 200
 export const EXAMPLE_LIMIT = 500
 export const JOURNAL_LIMIT = 10_000
 
@@ -54,7 +54,7 @@ export type NotebookItem = z.infer<typeof NotebookItem>
 export type ItemKind = NotebookItem['kind']
 
 /** All that stays of a deleted item. A list's also stands for its words. */
-export const DeletedItem = z.object({ id: Id, kind: z.literal('deleted') })
+const DeletedItem = z.object({ id: Id, kind: z.literal('deleted') })
 export const StoredItem = z.discriminatedUnion('kind', [VocabList, VocabEntry, JournalEntry, DeletedItem])
 export type StoredItem = z.infer<typeof StoredItem>
 

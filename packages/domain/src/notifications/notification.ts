@@ -6,7 +6,7 @@ const AboutEvent = z.object({ eventId: Id, title: z.string() })
 const AboutReport = z.object({ reportId: Id })
 
 // Payloads hold no names and no message text, so that deleting an account leaves nothing behind in them.
-export const notificationPayloads = {
+const notificationPayloads = {
   new_message: AboutTandem,
   missed_call: AboutTandem,
   tandem_started: AboutTandem,

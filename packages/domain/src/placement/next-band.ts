@@ -4,7 +4,7 @@ import { placedLevel, scoreBands, type Answer, type BandScore } from './score'
 
 export const TEST_LENGTH = 20
 /** With fewer, a lucky guess or two would pass a band. */
-export const FEWEST_IN_BAND = 3
+const FEWEST_IN_BAND = 3
 export const MOST_IN_BAND = 10
 
 const openingBands: readonly Band[] = ['A1', 'A2', 'B1']

@@ -7,7 +7,7 @@ import { ReportStatus } from './status'
 import { ReportAction } from './steps'
 
 export const DESCRIPTION_LIMIT = 1000
-export const ATTACHED_LIMIT = 100
+const ATTACHED_LIMIT = 100
 
 export const ReportReason = z.enum(['harassment', 'inappropriate_content', 'no_show', 'other'], 'Choose a reason.')
 export type ReportReason = z.infer<typeof ReportReason>

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { route } from '../api/declare'
 import { PageRequest, pageOf } from '../common/paging'
-import { optionalText } from '../common/text'
+import { Search } from '../common/text'
 import { Done, Id, Instant, Nothing } from '../common/values'
 import { Seq } from '../conversations/message'
 import { AttentionEntry, Draft, Situation } from './advice'
@@ -21,7 +21,6 @@ import {
 } from './thread'
 
 const OneLearner = z.object({ learnerId: Id })
-const Search = optionalText('The search', 100).optional()
 const ReplyTime = z.number().nullable().describe('The median of recent first replies. Null while there are too few.')
 const forCoordinators = { access: 'coordinator', topics: ['support'] } as const
 const forSavedReplies = { access: 'coordinator', topics: ['savedReplies'] } as const

@@ -1,4 +1,4 @@
-import { formatInTimeZone } from 'date-fns-tz'
+import { wallTimeAt } from '../common/zones'
 import type { Side } from '../conversations/message'
 import type { ThreadState } from './thread'
 
@@ -13,7 +13,7 @@ export interface Standing {
 
 export const untouched: Standing = { state: 'empty', waitingSince: null, coordinatorId: null, followUpOn: null }
 
-export const calendarDateAt = (at: number, timeZone: string) => formatInTimeZone(at, timeZone, 'yyyy-MM-dd')
+export const calendarDateAt = (at: number, timeZone: string) => wallTimeAt(at, timeZone).date
 
 export const isFollowUpDue = (followUpOn: string | null, today: string) => followUpOn !== null && followUpOn <= today
 
