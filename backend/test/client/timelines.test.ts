@@ -57,6 +57,8 @@ test('a conversation never opened is readable offline, and a mark made there rea
   const phone = await device(ana)
   await writeHistory(chat, [ben], numbered(3))
   await eventually(() => expect(phone.bodies(chat)).toEqual(numbered(3)))
+  // The events can overtake the first fetch, and only what has been fetched is saved.
+  await eventually(() => expect(phone.state().timelines[chat.id].loaded).toBe(true))
   await phone.goOffline()
   await phone.client.save()
 
