@@ -16,8 +16,6 @@
       }
       body {
         overflow: hidden;
-        /* Heavy text asks for bold only for the sake of its fallback fonts. */
-        font-synthesis: style;
         background: var(--color-page);
       }
       #root {

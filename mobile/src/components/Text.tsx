@@ -11,16 +11,13 @@ export function inkOf(palette: Palette, tone: InkTone): string {
   return typeof color === 'string' ? color : color.ink
 }
 
-/** Nunito has no Arabic or Chinese, and a browser would fall back to a serif face that is never bold. */
-const fontOf = (weight: keyof typeof fonts): TextStyle =>
-  Platform.OS === 'web'
-    ? { fontFamily: `${fonts[weight]}, system-ui, sans-serif`, fontWeight: weight === 'heavy' ? 'bold' : 'normal' }
-    : { fontFamily: fonts[weight] }
+// Nunito has no Arabic or Chinese, and a browser would fall back to a serif face.
+const fallback = Platform.OS === 'web' ? ', system-ui, sans-serif' : ''
 
 /** The font, size and colour of a variant, for text that `Text` cannot draw, such as an input's. */
 export function useTextStyle(variant: TextVariant = 'body', tone: InkTone = 'ink'): TextStyle {
   const { weight, ...size } = typeScales[useDense() ? 'dense' : 'playful'][variant]
-  return { ...size, ...fontOf(weight), color: inkOf(usePalette(), tone) }
+  return { ...size, fontFamily: fonts[weight] + fallback, color: inkOf(usePalette(), tone) }
 }
 
 export interface TextProps extends NativeTextProps {

@@ -27,10 +27,10 @@ function Balance({ tandem: { sent, received, partner }, learnerName }: TandemFac
         <View className="bg-accent" style={{ flexGrow: received }} />
       </View>
       <View className="flex-row justify-between gap-3">
-        <Text variant="label" tone="info" className="flex-1">
+        <Text variant="label" tone="info" className="min-w-0 flex-1">
           {t('support.context.messagesFrom', { name: learnerName, count: sent })}
         </Text>
-        <Text variant="label" tone="accent" className="flex-1 text-right">
+        <Text variant="label" tone="accent" className="min-w-0 flex-1 text-right">
           {t('support.context.messagesFrom', { name: partner.displayName, count: received })}
         </Text>
       </View>
