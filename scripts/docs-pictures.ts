@@ -38,6 +38,10 @@ try {
   await photograph(phone, 'learner-chat', 'Correction')
 
   const desk = await signIn('helen', 1280, 800)
+  await photograph(desk, 'dashboard', 'Reports to handle')
+  await press(desk, /Harassment/)
+  await photograph(desk, 'report', 'Attached messages')
+
   await desk.goto('/coordinator/learners?status=pending')
   await press(desk, /^Amara/)
   await photograph(desk, 'approving', 'Availability')
