@@ -1,7 +1,7 @@
 import type { Tone } from '@tandem/theme/colors'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { View } from 'react-native'
-import { useDense } from '@/hooks/useLook'
+import { useCramped, useDense } from '@/hooks/useLook'
 import { Icon, IconTile, type IconName } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
@@ -34,6 +34,8 @@ export function ListRow({
   ...aria
 }: ListRowProps) {
   const dense = useDense()
+  // A coordinator's rows end in wide tags, which would leave a name a few letters a line.
+  const stacked = useCramped() && dense
   const classes = `flex-row items-center gap-3 px-4 ${dense ? 'min-h-12 py-2' : 'min-h-16 py-3'} ${selected ? 'bg-info-soft' : 'bg-transparent'}`
   const content = (
     <>
@@ -48,8 +50,9 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {stacked && !!trailing && <View className="items-start">{trailing}</View>}
       </View>
-      {trailing ? <View>{trailing}</View> : onPress && !dense && <Icon name="chevron-right" size={14} />}
+      {trailing ? !stacked && <View>{trailing}</View> : onPress && !dense && <Icon name="chevron-right" size={14} />}
     </>
   )
   if (!onPress) return <View className={classes}>{content}</View>

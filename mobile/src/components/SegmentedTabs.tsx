@@ -46,7 +46,7 @@ export function SegmentedTabs<Value>({ label, options, value, onChange }: Segmen
     <View
       role="tablist"
       aria-label={label}
-      className={`flex-row bg-sunken p-1 ${useDense() ? 'rounded-xl' : 'rounded-full'}`}
+      className={`flex-row bg-sunken p-1 ${useDense() ? 'flex-wrap rounded-xl' : 'rounded-full'}`}
     >
       {options.map((option) => (
         <Segment

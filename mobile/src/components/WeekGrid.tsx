@@ -41,7 +41,7 @@ export function WeekGrid({ label, value, highlight }: WeekGridProps) {
             tone="muted"
             maxFontSizeMultiplier={GRID_TEXT_SCALE}
             numberOfLines={1}
-            className="flex-1 text-center"
+            className="-mx-0.5 flex-1 text-center"
           >
             {t(`names.weekdayShort.${day}`)}
           </Text>

@@ -2,10 +2,11 @@ import type { Tone } from '@tandem/theme/colors'
 import { useRouter, type Href } from 'expo-router'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { IconTile, type IconName } from '@/components/Icon'
 import { Heading, Text } from '@/components/Text'
+import { useCramped } from '@/hooks/useLook'
 
 interface TileProps {
   label: string
@@ -23,8 +24,8 @@ export function Tile({ label, value, hint, icon, tone = 'info', href }: TileProp
   const { t } = useTranslation()
   const shown = value ?? '–'
   const router = useRouter()
-  // With large text, two tiles abreast would break their words.
-  const basis = useWindowDimensions().fontScale > 1.3 ? 'basis-[280px]' : 'basis-[150px]'
+  // On a small phone or with large text, two tiles abreast would break their words.
+  const basis = useCramped() ? 'basis-[280px]' : 'basis-[150px]'
   return (
     <Card
       role="link"

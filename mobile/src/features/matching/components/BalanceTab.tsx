@@ -1,9 +1,10 @@
 import type { LanguageBalance } from '@tandem/domain/matching/contract-shapes'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryState } from '@/components/QueryState'
+import { Scroller } from '@/components/Scroller'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { useRead } from '@/hooks/useApi'
@@ -94,8 +95,8 @@ function BalanceChart({ items }: { items: LanguageBalance[] }) {
 
 export function BalanceTab() {
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={{ padding: 16 }}>
+    <Scroller contentContainerStyle={{ padding: 16 }}>
       <QueryState query={useRead('getLanguageBalance')}>{({ items }) => <BalanceChart items={items} />}</QueryState>
-    </ScrollView>
+    </Scroller>
   )
 }

@@ -1,8 +1,9 @@
 import type { Proposal } from '@tandem/domain/matching/contract-shapes'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { DetailHeader } from '@/components/ListDetail'
+import { Scroller } from '@/components/Scroller'
 import { Text } from '@/components/Text'
 import { timeAgo } from '@/i18n/format'
 import { describePair, namesOf } from '../describe'
@@ -21,7 +22,7 @@ export function ProposalDetail({ proposal, decisions }: { proposal: Proposal; de
         subtitle={describePair(proposal)}
         onClose={() => openProposal(undefined)}
       />
-      <ScrollView tabIndex={0} contentContainerStyle={{ padding: 16, gap: 4 }}>
+      <Scroller contentContainerStyle={{ padding: 16, gap: 4 }}>
         <FitDetail fit={proposal} learners={proposal.learners} />
         {proposal.learners
           .filter(({ isOwn }) => isOwn)
@@ -33,7 +34,7 @@ export function ProposalDetail({ proposal, decisions }: { proposal: Proposal; de
               onPress={() => openSeat({ learnerId: id, language })}
             />
           ))}
-      </ScrollView>
+      </Scroller>
       <View className="flex-row flex-wrap items-center justify-end gap-2 border-t border-line bg-surface px-4 py-2">
         <Text variant="small" tone="muted" className="grow basis-[120px]">
           {t('matching.proposals.lapses', { when: timeAgo(proposal.lapsesAt) })}
