@@ -33,7 +33,7 @@ export const settings = {
     title: 'Delete account',
     question: 'Delete your account?',
     removed:
-      'Your profile, vocabulary, journal and support thread are removed, and your tandems end. This cannot be undone.',
+      'Your profile, vocabulary, journal, sheets and support thread are removed, and your tandems end. This cannot be undone.',
     kept: 'Your chat messages stay with your partners, from “Deleted user”. Any report about you is kept.',
     password: 'Your password',
     submit: 'Delete my account for good',

@@ -23,16 +23,16 @@ export function ProposalActions({
     return (
       <TickedBar ticked={ticked}>
         <Button
+          label={t('matching.proposals.confirmSelected', { count })}
+          loading={decisions.isConfirming}
+          onPress={() => decisions.confirmMany(ticked.items)}
+        />
+        <Button
           variant="outline"
           tone="danger"
           label={t('matching.proposals.rejectSelected', { count })}
           loading={decisions.isRejecting}
           onPress={() => decisions.reject(ticked.items)}
-        />
-        <Button
-          label={t('matching.proposals.confirmSelected', { count })}
-          loading={decisions.isConfirming}
-          onPress={() => decisions.confirmMany(ticked.items)}
         />
       </TickedBar>
     )

@@ -40,17 +40,17 @@ export function ProposalDetail({ proposal, decisions }: { proposal: Proposal; de
           {t('matching.proposals.lapses', { when: timeAgo(proposal.lapsesAt) })}
         </Text>
         <Button
+          icon="check"
+          label={t('matching.proposals.confirm')}
+          loading={decisions.isConfirming}
+          onPress={() => decisions.confirmOne(proposal)}
+        />
+        <Button
           variant="outline"
           tone="danger"
           label={t('matching.proposals.reject')}
           loading={decisions.isRejecting}
           onPress={() => decisions.reject([proposal])}
-        />
-        <Button
-          icon="check"
-          label={t('matching.proposals.confirm')}
-          loading={decisions.isConfirming}
-          onPress={() => decisions.confirmOne(proposal)}
         />
       </View>
     </>
