@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest'
+import { FEW_SEATS } from '../../src/services/learners/directory'
+import { readAll } from '../support-thread/desk'
 import { PASSWORD, profileFields } from '../support/people'
 import { refusalOf, useServer } from '../support/server'
 
@@ -38,6 +40,17 @@ test('pages repeat and skip nobody while the list changes', async () => {
   expect([...names(first), ...names(second)]).toEqual(['B', 'C', 'C', 'C', 'D'])
   expect(second.nextCursor).toBeNull()
   expect(await refusalOf(api.listLearners({ cursor: 'nonsense' }))).toMatchObject({ field: 'cursor' })
+})
+
+test.each([3, FEW_SEATS + 1])('the language filter finds the %i own learners of it, in order', async (count) => {
+  await campus({ displayName: 'Abroad' })
+  const german = { displayName: 'German', targetLanguages: ['de'] }
+  const { api, university } = await campus(german)
+  const expected = Array.from({ length: count }, (_, index) => `Learner ${1000 + index}`)
+  for (const displayName of expected.toReversed()) await server.learner(university, { displayName })
+
+  expect(names(await readAll(api.listLearners, { language: 'fr' }, 200))).toEqual(expected)
+  expect(names(await api.listLearners({ language: 'fr', status: 'pending' }))).toEqual([])
 })
 
 test('approval opens the seats, skips those it does not apply to, and tells the learner', async () => {

@@ -1,7 +1,7 @@
 import type { Page } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Learner, LearnerFilter } from '@tandem/domain/learners/contract'
-import { Op, type WhereOptions } from 'sequelize'
+import { literal, Op, type WhereOptions } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { sequelize } from '../../lib/database/connection'
 import { findPage, orderBy } from '../../lib/database/paging'
@@ -11,6 +11,8 @@ import { UserRow } from '../../models/user'
 import { toAccountFields } from '../accounts/users'
 import { loadProfiles } from '../profiles/profiles'
 import { loadReportCounts } from '../reports/addresses'
+
+export const FEW_SEATS = 200
 
 const learnersOf = ({ universityId }: Actor) => ({ universityId, role: 'learner', status: { [Op.ne]: 'deleted' } })
 
@@ -46,18 +48,21 @@ export async function getLearner(coordinator: Actor, id: string): Promise<Learne
   return learner!
 }
 
-function hasSeat({ universityId }: Actor, { language, unmatched }: LearnerFilter) {
+/** Few seats are looked up and sorted. With many, reading the learners in order fills a page sooner. */
+async function learnersWithSeat(coordinator: Actor, { language, unmatched }: LearnerFilter): Promise<WhereOptions> {
   const inLanguage = language ? `AND language = ${sequelize.escape(language)}` : ''
   const open = unmatched ? 'AND waitingSince IS NOT NULL' : ''
-  const seats = `SELECT userId FROM seats WHERE universityId = ${sequelize.escape(universityId)} ${inLanguage} ${open}`
-  return asFilterOnly(`users.id IN (${seats})`)
+  const seats = `universityId = ${sequelize.escape(coordinator.universityId)} ${inLanguage} ${open}`
+  const hasSeat = `users.id IN (SELECT userId FROM seats WHERE ${seats})`
+  const areFew = (await SeatRow.count({ where: literal(seats) })) <= FEW_SEATS
+  return areFew ? literal(hasSeat) : { [Op.and]: [learnersOf(coordinator), asFilterOnly(hasSeat)] }
 }
 
 export async function listLearners(coordinator: Actor, filter: LearnerFilter): Promise<Page<Learner>> {
   const { search, status, language, unmatched } = filter
-  const conditions: WhereOptions[] = [{ ...learnersOf(coordinator), ...(status && { status }) }]
+  const conditions = [language || unmatched ? await learnersWithSeat(coordinator, filter) : learnersOf(coordinator)]
+  if (status) conditions.push({ status })
   if (search) conditions.push({ [Op.or]: [matchesSearch('foldedName', search), matchesSearch('email', search)] })
-  if (language || unmatched) conditions.push(hasSeat(coordinator, filter))
   const page = await findPage(
     UserRow,
     { where: { [Op.and]: conditions }, order: orderBy('ASC', 'foldedName', 'id') },
