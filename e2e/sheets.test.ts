@@ -1,5 +1,5 @@
 import { dateIn } from '../backend/test/support-thread/desk'
-import { publishSheet, sheetFields } from '../backend/test/support/sheets'
+import { publishSheet, sheetFields, writeSheet } from '../backend/test/support/sheets'
 import { expect, test } from './support/fixtures'
 import { bubbles, replyField, tab, threadOf } from './support/inbox'
 import { button } from './support/locators'
@@ -75,6 +75,24 @@ test('acceptance 12: others do not see a new sheet until a coordinator approves 
   await tab(author, 'My sheets').click()
   await expect(author.getByText('You have written no sheets')).toBeVisible()
   await expect(button(author, 'Create sheet')).toBeVisible()
+})
+
+test('sheets: an old draft replaces a newer version only when its author says so', async ({ server, openApp }) => {
+  const { ana } = await server.pair()
+  const { id: sheetId } = await writeSheet(ana)
+  const phone = await openApp(ana, `/sheets/${sheetId}/edit`)
+  await field(phone, 'Instructions').fill('From the phone.')
+  await ana.api.saveSheet({ sheetId, ...sheetFields({ body: 'From the laptop.' }) })
+  await phone.reload()
+  await expect(field(phone, 'Instructions')).toHaveValue('From the phone.')
+
+  await button(phone, 'Send to moderation').click()
+  await button(phone, 'Keep editing').click()
+  expect(await ana.api.getSheet({ sheetId })).toMatchObject({ body: 'From the laptop.' })
+  await button(phone, 'Send to moderation').click()
+  await button(phone, 'Replace it').click()
+  await expect(phone).toHaveURL(`/sheets/${sheetId}`)
+  expect(await ana.api.getSheet({ sheetId })).toMatchObject({ body: 'From the phone.' })
 })
 
 test('support: advice attaches a sheet and an event, which say when they are gone', async ({ server, openApp }) => {

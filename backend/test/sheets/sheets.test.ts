@@ -54,6 +54,18 @@ test('a decision is refused once the text has changed, or a colleague has decide
   expect(await refusalOf(judge(coordinatorA, again))).toMatchObject({ message: 'This sheet is rejected already.' })
 })
 
+test('an edit of an older revision is refused, but the retry of one that was saved is not', async () => {
+  const { ana } = await server.pair()
+  const sheet = await writeSheet(ana)
+  const fromLaptop = { basedOn: sheet.revision, body: 'From the laptop.' }
+  const saved = await edit(ana, sheet, fromLaptop)
+  expect(await edit(ana, sheet, fromLaptop)).toEqual(saved)
+
+  const fromPhone = edit(ana, sheet, { basedOn: sheet.revision, body: 'From the phone.' })
+  expect(await refusalOf(fromPhone)).toMatchObject({ code: 'conflict', field: 'basedOn' })
+  expect(await ana.api.getSheet({ sheetId: sheet.id })).toEqual(saved)
+})
+
 test('an edit that races an approval always ends up pending', async () => {
   const { ana, coordinatorA } = await server.pair()
   for (let round = 0; round < 10; round++) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
-import { sheetLimits, type ActivitySheet, type SheetFields } from '@tandem/domain/sheets/sheet'
+import { sheetLimits, type ActivitySheet, type SheetEdit } from '@tandem/domain/sheets/sheet'
 import type { Actor } from '../../lib/actor'
 import { foldName } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
@@ -24,7 +24,11 @@ async function requireRoom(authorId: string): Promise<void> {
 }
 
 /** Any change sends the sheet back to moderation. So does saving a rejected one as it is. */
-export function saveSheet(author: Actor, id: string, { skills, ...fields }: SheetFields): Promise<ActivitySheet> {
+export function saveSheet(
+  author: Actor,
+  id: string,
+  { skills, basedOn, ...fields }: SheetEdit,
+): Promise<ActivitySheet> {
   return transaction(async () => {
     // The lock keeps a sheet from outliving an account that is being deleted.
     await lockActiveLearner(author.id, 'Only active learners can write sheets.')
@@ -33,7 +37,10 @@ export function saveSheet(author: Actor, id: string, { skills, ...fields }: Shee
     let sheet = await SheetRow.findByPk(id, { lock: true })
     if (sheet) {
       if (sheet.authorId !== author.id) throw sheetNotFound()
-      if (sheet.set(content).changed() || sheet.status === 'rejected') await sheet.set(submission).save()
+      const isChanged = sheet.set(content).changed()
+      if (isChanged && basedOn && basedOn !== sheet.revision)
+        throw new Refusal('conflict', 'You have since changed this sheet somewhere else.', { field: 'basedOn' })
+      if (isChanged || sheet.status === 'rejected') await sheet.set(submission).save()
     } else {
       await requireRoom(author.id)
       sheet = await SheetRow.create({

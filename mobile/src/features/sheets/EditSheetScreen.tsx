@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/Screen'
 import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { useRead } from '@/hooks/useApi'
-import { useGoBack } from '@/hooks/useGoBack'
 import { SheetForm } from './components/SheetForm'
 import { SheetState } from './components/SheetState'
 import { sheetDraftKey } from './hooks'
@@ -24,14 +23,15 @@ export function EditSheetScreen() {
   const { t } = useTranslation()
   const { sheetId } = useLocalSearchParams<{ sheetId: string }>()
   const query = useRead('getSheet', { sheetId })
-  const goBack = useGoBack(`/sheets/${sheetId}`)
+  const router = useRouter()
+  const showSheet = () => router.dismissTo(`/sheets/${sheetId}`)
   const title = t('sheets.editor.editTitle')
   const draftKey = sheetDraftKey(sheetId)
 
   // A draft opens also when its sheet cannot be loaded, or was deleted on another device.
   if (useDraft(draftKey) || query.data)
     return (
-      <SheetForm key={query.data?.revision} title={title} draftKey={draftKey} sheet={query.data} onSaved={goBack} />
+      <SheetForm key={query.data?.revision} title={title} draftKey={draftKey} sheet={query.data} onSaved={showSheet} />
     )
   return (
     <Screen title={title} back="/sheets">

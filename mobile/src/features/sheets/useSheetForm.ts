@@ -17,7 +17,7 @@ export function useSheetForm(draftKey: string, sheet: ActivitySheet | undefined)
     language = target?.language,
     level = target?.level,
   } = sheet ?? {}
-  const saved = { sheetId: id, title, language, level, skills, body }
+  const saved = { sheetId: id, title, language, level, skills, body, basedOn: sheet?.revision }
   const form = useSchemaForm(sheetRoutes.saveSheet.input, saved)
   const { hasDraft, forgetDraft } = useFormDraft(form, draftKey)
 

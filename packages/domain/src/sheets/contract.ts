@@ -4,7 +4,7 @@ import { Language } from '../common/languages'
 import { PageRequest, pageOf } from '../common/paging'
 import { Done, Id, Nothing } from '../common/values'
 import { Level, Skill } from '../profiles/traits'
-import { ActivitySheet, SheetDecision, SheetFields, SheetStatus, SheetSummary } from './sheet'
+import { ActivitySheet, SheetDecision, SheetEdit, SheetStatus, SheetSummary } from './sheet'
 
 export const SheetFilter = z.object({ language: Language, level: Level, skill: Skill }).partial()
 export type SheetFilter = z.infer<typeof SheetFilter>
@@ -45,7 +45,7 @@ export const sheetRoutes = {
     path: '/sheets/:sheetId',
     access: 'activeLearner',
     topics: ['sheets'],
-    input: SheetFields.extend(OneSheet.shape),
+    input: SheetEdit.extend(OneSheet.shape),
     output: ActivitySheet,
   }),
   deleteSheet: route({

@@ -18,6 +18,11 @@ export const SheetFields = z.object({
 })
 export type SheetFields = z.infer<typeof SheetFields>
 
+export const SheetEdit = SheetFields.extend({
+  basedOn: Id.optional().describe('The revision that was edited. If the sheet has changed since, the save is refused.'),
+})
+export type SheetEdit = z.infer<typeof SheetEdit>
+
 export const SheetSummary = z.object({
   id: Id,
   title: z.string(),

@@ -1,3 +1,4 @@
+import { Refusal } from '@tandem/domain/common/refusal'
 import { sheetLimits, type ActivitySheet } from '@tandem/domain/sheets/sheet'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -13,7 +14,7 @@ import { levelOptions, skillOptions } from '@/components/traitOptions'
 import { useWrite } from '@/hooks/useApi'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
 import { useField } from '@/hooks/useSchemaForm'
-import { confirmDiscard } from '@/stores/confirm'
+import { confirm, confirmDiscard } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
 import { useSheetForm } from '../useSheetForm'
 
@@ -24,12 +25,14 @@ interface SheetFormProps {
   onSaved: (sheet: ActivitySheet) => void
 }
 
+const isOutdated = (error: Error) => error instanceof Refusal && error.details.field === 'basedOn'
+
 export function SheetForm({ title, draftKey, sheet, onSaved }: SheetFormProps) {
   const { t } = useTranslation()
   const { form, hasDraft, forgetDraft, discardDraft } = useSheetForm(draftKey, sheet)
   const { control } = form
   const save = useWrite('saveSheet', {
-    onError: form.showRefusal,
+    onError: (error) => (isOutdated(error) ? void offerToReplace() : form.showRefusal(error)),
     onSuccess(saved) {
       forgetDraft()
       if (saved.status === 'pending') showToast(t('sheets.editor.sent'))
@@ -37,6 +40,18 @@ export function SheetForm({ title, draftKey, sheet, onSaved }: SheetFormProps) {
     },
   })
   const submit = form.handleSubmit((fields) => save.mutate(fields))
+
+  async function offerToReplace(): Promise<void> {
+    const replaces = await confirm({
+      title: t('sheets.editor.outdated.title'),
+      message: t('sheets.editor.outdated.message'),
+      confirmLabel: t('sheets.editor.outdated.replace'),
+      cancelLabel: t('common.discard.keep'),
+      destructive: true,
+    })
+    if (replaces) await form.handleSubmit(({ basedOn, ...fields }) => save.mutate(fields))()
+  }
+
   const footer = !useKeyboardOpen() && (
     <>
       <Banner tone="danger" message={form.formError} />
