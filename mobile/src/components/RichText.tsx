@@ -2,18 +2,17 @@ import { useMemo, type ReactNode } from 'react'
 import { Text as Span, View } from 'react-native'
 import type { Token, Tokens } from 'marked'
 import { readMarkdown } from './markdown'
-import { Text, UserText, useTextStyle } from './Text'
+import { fontStyle, Text, UserText } from './Text'
 import { isRightToLeft } from './textDirection'
 import { WebLink } from './WebLink'
 
 const childrenOf = (token: Token): Token[] | undefined => ('tokens' in token ? token.tokens : undefined)
 
 function Run({ token }: { token: Token }): ReactNode {
-  const { fontFamily } = useTextStyle('strong')
   const inner = childrenOf(token)?.map((child, index) => <Run key={index} token={child} />)
   switch (token.type) {
     case 'strong':
-      return <Span style={{ fontFamily }}>{inner}</Span>
+      return <Span style={fontStyle('heavy')}>{inner}</Span>
     case 'em':
       return <Span className="italic">{inner}</Span>
     case 'del':

@@ -9,7 +9,7 @@ import { useDense } from '@/hooks/useLook'
 import { OfflineBanner } from './Banner'
 import { IconButton } from './Button'
 import { Scroller } from './Scroller'
-import { Heading, Text } from './Text'
+import { HEADER_TEXT_SCALE, Heading, Text } from './Text'
 
 /** True where a tab bar already keeps the screen clear of the home bar. */
 export const AboveTabBarContext = createContext(false)
@@ -59,12 +59,19 @@ export function Header({ title, subtitle, back, leading, heading, actions }: Hea
               level={1}
               variant={back ? 'heading' : 'title'}
               numberOfLines={subtitle ? 1 : 2}
+              maxFontSizeMultiplier={HEADER_TEXT_SCALE}
               className="text-left"
             >
               {title}
             </Heading>
             {!!subtitle && (
-              <Text variant="small" tone="muted" numberOfLines={1} className="text-left">
+              <Text
+                variant="small"
+                tone="muted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+                className="text-left"
+              >
                 {subtitle}
               </Text>
             )}

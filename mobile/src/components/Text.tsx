@@ -11,13 +11,19 @@ export function inkOf(palette: Palette, tone: InkTone): string {
   return typeof color === 'string' ? color : color.ink
 }
 
-// Nunito has no Arabic or Chinese, and a browser would fall back to a serif face.
-const fallback = Platform.OS === 'web' ? ', system-ui, sans-serif' : ''
+/** Nunito has no Arabic or Chinese, and a browser would fall back to a serif face of normal weight. */
+export function fontStyle(weight: keyof typeof fonts): TextStyle {
+  if (Platform.OS !== 'web') return { fontFamily: fonts[weight] }
+  return { fontFamily: `${fonts[weight]}, system-ui, sans-serif`, fontWeight: weight === 'heavy' ? 'bold' : 'normal' }
+}
+
+/** A header has a fixed share of the screen, so its text grows less than the rest. */
+export const HEADER_TEXT_SCALE = 1.3
 
 /** The font, size and colour of a variant, for text that `Text` cannot draw, such as an input's. */
 export function useTextStyle(variant: TextVariant = 'body', tone: InkTone = 'ink'): TextStyle {
   const { weight, ...size } = typeScales[useDense() ? 'dense' : 'playful'][variant]
-  return { ...size, fontFamily: fonts[weight] + fallback, color: inkOf(usePalette(), tone) }
+  return { ...size, ...fontStyle(weight), color: inkOf(usePalette(), tone) }
 }
 
 export interface TextProps extends NativeTextProps {

@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { iconFont } from '@/components/Icon'
+import { declareBoldFont } from '@/services/boldFont'
 import { watchNetwork } from '@/services/network'
 import { keepOfflineCopy } from '@/services/offlineCopy'
 import { tokenStorage } from '@/services/tokenStorage'
@@ -28,6 +29,7 @@ export function useStartUp(): boolean {
   const ready = restored && (fontsLoaded || fontError !== null)
   useEffect(() => {
     if (!ready) return
+    declareBoldFont()
     SplashScreen.hide()
     void keepOfflineCopy()
   }, [ready])

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Tappable } from '@/components/Tappable'
-import { Heading, Text } from '@/components/Text'
+import { HEADER_TEXT_SCALE, Heading, Text } from '@/components/Text'
 import { useCramped } from '@/hooks/useLook'
 import { languageName } from '@/i18n/format'
 import { useLocalTime } from '../hooks'
@@ -27,10 +27,10 @@ export function PartnerHeading({ tandem: { id, status, partner, learning, teachi
     >
       {!cramped && <Avatar name={partner.displayName} size={44} />}
       <View className="flex-1">
-        <Heading level={1} numberOfLines={1} className="text-left">
+        <Heading level={1} numberOfLines={1} maxFontSizeMultiplier={HEADER_TEXT_SCALE} className="text-left">
           {partner.displayName}
         </Heading>
-        <Text variant="small" tone="muted" numberOfLines={1}>
+        <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
           {subtitle}
         </Text>
       </View>

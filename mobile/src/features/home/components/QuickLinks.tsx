@@ -10,7 +10,7 @@ import { studyLinks } from '../links'
 export function QuickLinks() {
   const { t } = useTranslation()
   const router = useRouter()
-  const shape = useCramped() ? 'basis-full flex-row items-center' : 'flex-1 items-center px-1'
+  const shape = useCramped() ? 'basis-full flex-row items-center' : 'flex-1 items-center px-2'
   return (
     <View className="gap-3">
       <Heading>{t('home.links.title')}</Heading>
