@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { HintedLabel } from './HintedLabel'
 import { Icon } from './Icon'
 import { Tappable } from './Tappable'
-import { Text } from './Text'
 
 interface RadioCardProps {
   title: string
@@ -23,16 +23,7 @@ export function RadioCard({ title, hint, leading, selected, onPress }: RadioCard
       className={`min-h-14 flex-row items-center gap-3 rounded-[20px] border-2 border-b-4 px-4 py-3 ${colors}`}
     >
       {leading}
-      <View className="flex-1">
-        <Text variant="strong" className="text-left">
-          {title}
-        </Text>
-        {!!hint && (
-          <Text variant="small" tone="muted">
-            {hint}
-          </Text>
-        )}
-      </View>
+      <HintedLabel label={title} hint={hint} className="flex-1" />
       <View
         className={`h-6 w-6 items-center justify-center rounded-full border-2 ${selected ? 'border-info bg-info' : 'border-outline bg-surface'}`}
       >

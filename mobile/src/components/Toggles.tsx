@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react'
 import { View } from 'react-native'
+import { HintedLabel } from './HintedLabel'
 import { Icon } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
@@ -44,14 +45,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: ToggleProp
       onPress={() => onChange(!value)}
       className="min-h-11 flex-row items-center gap-3"
     >
-      <View className="flex-1">
-        <Text variant="strong">{label}</Text>
-        {!!hint && (
-          <Text variant="small" tone="muted">
-            {hint}
-          </Text>
-        )}
-      </View>
+      <HintedLabel label={label} hint={hint} className="flex-1" />
       <View
         className={`w-[52px] rounded-full p-1 ${value ? 'items-end bg-primary' : 'items-start bg-outline'} ${disabled ? 'opacity-50' : ''}`}
       >

@@ -4,6 +4,7 @@ import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/Card'
+import { HintedLabel } from '@/components/HintedLabel'
 import { IconTile, type IconName } from '@/components/Icon'
 import { Heading, Text } from '@/components/Text'
 import { useCramped } from '@/hooks/useLook'
@@ -39,14 +40,7 @@ export function Tile({ label, value, hint, icon, tone = 'info', href }: TileProp
         </Text>
         <IconTile name={icon} tone={value ? tone : 'neutral'} />
       </View>
-      <View>
-        <Text variant="strong">{label}</Text>
-        {!!hint && (
-          <Text variant="small" tone="muted">
-            {hint}
-          </Text>
-        )}
-      </View>
+      <HintedLabel label={label} hint={hint} />
     </Card>
   )
 }
