@@ -8,8 +8,8 @@ import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
 import { useDense } from '@/hooks/useLook'
 import { OfflineBanner } from './Banner'
 import { IconButton } from './Button'
+import { HeaderTitle } from './HeaderTitle'
 import { Scroller } from './Scroller'
-import { HEADER_TEXT_SCALE, Heading, Text } from './Text'
 
 /** True where a tab bar already keeps the screen clear of the home bar. */
 export const AboveTabBarContext = createContext(false)
@@ -53,30 +53,7 @@ export function Header({ title, subtitle, back, leading, heading, actions }: Hea
           />
         )}
         {leading}
-        {heading ?? (
-          <View className="flex-1">
-            <Heading
-              level={1}
-              variant={back ? 'heading' : 'title'}
-              numberOfLines={subtitle ? 1 : 2}
-              maxFontSizeMultiplier={HEADER_TEXT_SCALE}
-              className="text-left"
-            >
-              {title}
-            </Heading>
-            {!!subtitle && (
-              <Text
-                variant="small"
-                tone="muted"
-                numberOfLines={1}
-                maxFontSizeMultiplier={HEADER_TEXT_SCALE}
-                className="text-left"
-              >
-                {subtitle}
-              </Text>
-            )}
-          </View>
-        )}
+        {heading ?? <HeaderTitle title={title} subtitle={subtitle} variant={back ? 'heading' : 'title'} />}
         {actions && <View className="flex-row items-center gap-2">{actions}</View>}
       </View>
     </View>

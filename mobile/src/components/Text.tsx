@@ -17,9 +17,6 @@ export function fontStyle(weight: keyof typeof fonts): TextStyle {
   return { fontFamily: `${fonts[weight]}, system-ui, sans-serif`, fontWeight: weight === 'heavy' ? 'bold' : 'normal' }
 }
 
-/** A header has a fixed share of the screen, so its text grows less than the rest. */
-export const HEADER_TEXT_SCALE = 1.3
-
 /** The font, size and colour of a variant, for text that `Text` cannot draw, such as an input's. */
 export function useTextStyle(variant: TextVariant = 'body', tone: InkTone = 'ink'): TextStyle {
   const { weight, ...size } = typeScales[useDense() ? 'dense' : 'playful'][variant]

@@ -1,10 +1,9 @@
 import type { MyTandem } from '@tandem/domain/tandems/contract'
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
+import { HeaderTitle } from '@/components/HeaderTitle'
 import { Tappable } from '@/components/Tappable'
-import { HEADER_TEXT_SCALE, Heading, Text } from '@/components/Text'
 import { useCramped } from '@/hooks/useLook'
 import { languageName } from '@/i18n/format'
 import { useLocalTime } from '../hooks'
@@ -26,14 +25,7 @@ export function PartnerHeading({ tandem: { id, status, partner, learning, teachi
       onPress={() => router.navigate(`/partner/${id}`)}
     >
       {!cramped && <Avatar name={partner.displayName} size={44} />}
-      <View className="flex-1">
-        <Heading level={1} numberOfLines={1} maxFontSizeMultiplier={HEADER_TEXT_SCALE} className="text-left">
-          {partner.displayName}
-        </Heading>
-        <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
-          {subtitle}
-        </Text>
-      </View>
+      <HeaderTitle title={partner.displayName} subtitle={subtitle} variant="heading" />
     </Tappable>
   )
 }

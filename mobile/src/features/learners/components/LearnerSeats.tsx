@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
+import { HintedLabel } from '@/components/HintedLabel'
 import { Divider } from '@/components/ListRow'
 import { Tag, TagRow } from '@/components/Tag'
-import { Text } from '@/components/Text'
 import { useWrite } from '@/hooks/useApi'
 import { describeLevel, languageName } from '@/i18n/format'
 import { actions } from '../actions'
@@ -52,12 +52,7 @@ export function LearnerSeats({ learner: { id, status, profile } }: { learner: Le
         <Fragment key={target.language}>
           {index > 0 && <Divider />}
           <View className="flex-row items-start gap-3">
-            <View className="flex-1">
-              <Text variant="strong">{languageName(target.language)}</Text>
-              <Text variant="small" tone="muted">
-                {describeLevel(target)}
-              </Text>
-            </View>
+            <HintedLabel label={languageName(target.language)} hint={describeLevel(target)} className="flex-1" />
             {active && <Tag {...standingIn([target])} />}
           </View>
           {active && !target.tandemId && <SearchControls learnerId={id} target={target} />}

@@ -1,0 +1,27 @@
+import type { TextVariant } from '@tandem/theme/typography'
+import { View } from 'react-native'
+import { Heading, Text } from './Text'
+
+// A header has a fixed share of the screen, so its text grows less than the rest.
+const headerText = { maxFontSizeMultiplier: 1.3, className: 'text-left' }
+
+interface HeaderTitleProps {
+  title?: string
+  subtitle?: string
+  variant: TextVariant
+}
+
+export function HeaderTitle({ title, subtitle, variant }: HeaderTitleProps) {
+  return (
+    <View className="flex-1">
+      <Heading level={1} variant={variant} numberOfLines={subtitle ? 1 : 2} {...headerText}>
+        {title}
+      </Heading>
+      {!!subtitle && (
+        <Text variant="small" tone="muted" numberOfLines={1} {...headerText}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  )
+}
