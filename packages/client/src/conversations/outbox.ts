@@ -1,16 +1,16 @@
-import { readJson, type DeviceStorage } from '../storage'
+import type { DeviceStorage } from '../storage'
+import { createStoredQueue, queueKey } from '../stored-queue'
 import { createSerialQueue, ignore } from '../tasks'
 import type { ConversationsStore, UnsentMessage } from './state'
 
 const PREFIX = 'outbox:'
-
-// One key a message: browser tabs share the storage, and would overwrite each other's changes to a single list.
-const keyOf = ({ position, clientId }: UnsentMessage) => `${PREFIX}${String(position).padStart(12, '0')}:${clientId}`
+const keyOf = ({ position, clientId }: UnsentMessage) => queueKey(PREFIX, position, clientId)
 
 export type Outbox = ReturnType<typeof createOutbox>
 
 /** The unsent messages on the device. The store's copy follows the disk, never the other way round. */
 export function createOutbox(storage: DeviceStorage, store: ConversationsStore) {
+  const queue = createStoredQueue(storage, PREFIX, keyOf)
   const inTurn = createSerialQueue()
   const entries = () => store.getState().outbox
 
@@ -18,23 +18,15 @@ export function createOutbox(storage: DeviceStorage, store: ConversationsStore) 
     store.setState({ outbox: entries().flatMap((entry) => (entry.clientId === clientId ? (next ?? []) : entry)) })
   }
 
-  async function readAll(): Promise<UnsentMessage[]> {
-    const known = new Map(entries().map((entry) => [keyOf(entry), entry]))
-    const keys = (await storage.listKeys(PREFIX)).sort()
-    const found = await Promise.all(keys.map((key) => known.get(key) ?? readJson<UnsentMessage>(storage, key)))
-    return found.filter((entry) => entry !== null)
-  }
-
   return {
     /** Picks up what an earlier run or another tab left. */
-    reload: () => inTurn(async () => store.setState({ outbox: await readAll() })).catch(ignore),
+    reload: () => inTurn(async () => store.setState({ outbox: await queue.read(entries()) })).catch(ignore),
 
     /** Resolves once the message is on disk, and rejects if the device would not store it. */
     add: (message: Omit<UnsentMessage, 'position'>) =>
       inTurn(async () => {
-        const before = await readAll()
-        const entry = { ...message, position: (before.at(-1)?.position ?? 0) + 1 }
-        await storage.setItem(keyOf(entry), JSON.stringify(entry))
+        const before = await queue.read(entries())
+        const entry = await queue.add(message.clientId, ({ position }) => ({ ...message, position }), before)
         store.setState({ outbox: [...before, entry] })
       }),
 
@@ -44,7 +36,7 @@ export function createOutbox(storage: DeviceStorage, store: ConversationsStore) 
         for (const entry of entries()) {
           if (entry.to.id !== conversationId || entry.failure) continue
           // Another tab may have sent, failed or discarded it.
-          const stored = await readJson<UnsentMessage>(storage, keyOf(entry))
+          const stored = await queue.reread(entry)
           if (stored && !stored.failure) return entry
           replace(entry.clientId, stored)
         }
@@ -56,7 +48,7 @@ export function createOutbox(storage: DeviceStorage, store: ConversationsStore) 
         if (!entries().some(({ clientId }) => clientId === entry.clientId)) return
         const failed = { ...entry, failure }
         // If this is not stored, the next run sends the message again and is told the same.
-        await storage.setItem(keyOf(failed), JSON.stringify(failed)).catch(ignore)
+        await queue.put(failed).catch(ignore)
         replace(entry.clientId, failed)
       }),
 
@@ -64,7 +56,7 @@ export function createOutbox(storage: DeviceStorage, store: ConversationsStore) 
       inTurn(async () => {
         const entry = entries().find((each) => each.clientId === clientId)
         if (!entry) return
-        await storage.removeItem(keyOf(entry)).catch(ignore)
+        await queue.remove(entry).catch(ignore)
         replace(clientId, null)
       }),
   }
