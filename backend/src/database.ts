@@ -9,7 +9,7 @@ import { migrate } from './migrations/migrate'
 export const sqliteFile = () => join(settings.DATA_DIR, 'tandem.sqlite')
 
 /** Names the setting to look at. The URL is left out, since it holds a password. */
-function cannotOpen(error: unknown): Refusal {
+export function cannotOpen(error: unknown): Refusal {
   const { code, error: name } = describeError(error)
   const what = settings.DATABASE_URL
     ? 'DATABASE_URL: Cannot use this database'

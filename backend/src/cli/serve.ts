@@ -6,6 +6,7 @@ import { log } from '../lib/log'
 import { settings } from '../lib/settings'
 import { startServer } from '../server'
 import { hasAnyCoordinator } from '../services/accounts/coordinators'
+import { asOnlyServer } from './only-server'
 import { refuseIfDatabaseLost, whenToStop } from './stopping'
 import { withDatabase } from './with-database'
 
@@ -42,16 +43,14 @@ export async function serveUntilStopped(onListening: (url: string) => Promise<vo
   refuseIfDatabaseLost()
 }
 
+async function printWelcome(url: string): Promise<void> {
+  const firstSteps = (await hasAnyCoordinator()) ? '' : `\n${FIRST_STEPS}`
+  console.log(`Tandem is running at ${url}${firstSteps}`)
+}
+
 export function registerServe(program: Command): void {
   program
     .command('serve')
     .description('run the server and the web app')
-    .action(() =>
-      withDatabase(() =>
-        serveUntilStopped(async (url) => {
-          const firstSteps = (await hasAnyCoordinator()) ? '' : `\n${FIRST_STEPS}`
-          console.log(`Tandem is running at ${url}${firstSteps}`)
-        }),
-      ),
-    )
+    .action(() => asOnlyServer(() => withDatabase(() => serveUntilStopped(printWelcome))))
 }

@@ -1,10 +1,11 @@
 import { audienceOf } from '@tandem/domain/accounts/account'
 import { admits } from '@tandem/domain/api/access'
 import type { Operation } from '@tandem/domain/api/declare'
-import { Refusal } from '@tandem/domain/common/refusal'
+import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
 import type { Done } from '@tandem/domain/common/values'
 import type { z } from 'zod'
 import type { Actor } from './actor'
+import { refuseOversized } from './input-size'
 import { logFailure } from './log'
 
 // What HTTP routes and socket events have in common.
@@ -39,6 +40,11 @@ export function authorise({ access }: Operation, actor: Actor | undefined): void
   if (admits(access, audience)) return
   if (audience === 'stranger') throw signInNeeded()
   throw new Refusal('forbidden', denials[access === 'coordinator' ? 'active' : audience])
+}
+
+export function parseInput(operation: Operation, input: unknown): unknown {
+  refuseOversized(input)
+  return parseOrRefuse(operation.input, input)
 }
 
 export function asRefusal(error: unknown, during: string): Refusal {

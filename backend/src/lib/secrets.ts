@@ -1,17 +1,9 @@
 import { createHash } from 'node:crypto'
 import { hash, verify } from '@node-rs/argon2'
-import { Refusal } from '@tandem/domain/common/refusal'
-import pLimit from 'p-limit'
+import { takingTurns } from './turns'
 
 // More at once would take the whole thread pool, and with it file and DNS work.
-const twoAtATime = pLimit(2)
-const LONGEST_QUEUE = 1000
-
-function queued<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (twoAtATime.pendingCount >= LONGEST_QUEUE)
-    throw new Refusal('unavailable', 'The server is busy. Try again in a minute.')
-  return twoAtATime(work)
-}
+const queued = takingTurns(2)
 
 // Keyboards differ in how they spell an accent, and the same password must work on each.
 export const hashPassword = (password: string) => queued(() => hash(password.normalize('NFKC')))

@@ -1,8 +1,8 @@
 import type { Operation } from '@tandem/domain/api/declare'
 import { clientEvents, type ClientEventName, type ClientEvents } from '@tandem/domain/api/events'
-import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
+import { Refusal } from '@tandem/domain/common/refusal'
 import type { Actor } from '../lib/actor'
-import { asRefusal, authorise, DONE, type AnyHandler } from '../lib/dispatch'
+import { asRefusal, authorise, DONE, parseInput, type AnyHandler } from '../lib/dispatch'
 import { rateLimit } from '../lib/rate-limit'
 import { callEventHandlers } from './calls'
 import { conversationEventHandlers } from './conversations'
@@ -22,7 +22,7 @@ export async function answerEvent(name: string, payload: unknown, actor: Actor, 
     const event: Operation = clientEvents[name as ClientEventName]
     authorise(event, actor)
     const handle = eventHandlers[name as ClientEventName] as AnyHandler<SocketContext>
-    return (await handle({ input: parseOrRefuse(event.input, payload), actor, socketId })) ?? DONE
+    return (await handle({ input: parseInput(event, payload), actor, socketId })) ?? DONE
   } catch (error) {
     return asRefusal(error, Object.hasOwn(clientEvents, name) ? name : 'an unknown event').toBody()
   }

@@ -1,9 +1,10 @@
 import { hasBody, type Route } from '@tandem/domain/api/declare'
 import { routes, type RouteName } from '@tandem/domain/api/routes'
-import { parseOrRefuse } from '@tandem/domain/common/refusal'
-import express, { Router, type RequestHandler } from 'express'
-import { authorise, DONE, type AnyHandler } from '../lib/dispatch'
+import { Refusal } from '@tandem/domain/common/refusal'
+import express, { Router, type Request, type RequestHandler } from 'express'
+import { authorise, DONE, parseInput, type AnyHandler } from '../lib/dispatch'
 import { rateLimit } from '../lib/rate-limit'
+import { takingTurns } from '../lib/turns'
 import { authenticate } from '../services/accounts/sessions'
 import type { RequestContext } from './handlers'
 import { openApiDocument } from './openapi'
@@ -13,15 +14,26 @@ const message = 'Too many requests.'
 const requestsOfAccount = rateLimit({ name: 'requests', uses: 1200, seconds: 60, message })
 const requestsOfStrangers = rateLimit({ name: 'stranger-requests', uses: 6000, seconds: 60, message })
 
+// A rush on one route, such as registering for an event, must leave database connections for everything else.
+const WRITES_AT_ONCE_PER_ROUTE = 4
+
+function bodyOf(request: Request): object | undefined {
+  const isOtherType = request.is('json') === false && request.headers['content-length'] !== '0'
+  if (isOtherType || Array.isArray(request.body))
+    throw new Refusal('malformed', 'Send a JSON object, with the header Content-Type: application/json.')
+  return request.body
+}
+
 function serve(route: Route, handle: AnyHandler<RequestContext>): RequestHandler {
+  const inTurn = takingTurns(route.method === 'get' ? Infinity : WRITES_AT_ONCE_PER_ROUTE)
   return async (request, response) => {
     const address = request.ip ?? ''
     const token = request.headers.authorization?.replace(/^Bearer /i, '')
     const actor = route.access === 'anyone' ? undefined : await authenticate(token)
     await (actor ? requestsOfAccount.spend(actor.id) : requestsOfStrangers.spend(address))
     authorise(route, actor)
-    const input = parseOrRefuse(route.input, { ...(hasBody(route) ? request.body : request.query), ...request.params })
-    const output = await handle({ input, actor, address })
+    const input = parseInput(route, { ...(hasBody(route) ? bodyOf(request) : request.query), ...request.params })
+    const output = await inTurn(() => handle({ input, actor, address }))
     // Parsing drops every field that the contract does not declare, so none leaks by accident.
     response.json(route.output.parse(output ?? DONE))
   }

@@ -39,7 +39,7 @@ function connectMysql(url: string): Sequelize {
   sqlite = undefined
   return new Sequelize(url.replace(/^mariadb:/, 'mysql:'), {
     ...commonOptions,
-    pool: { max: 10, acquire: 20_000 },
+    pool: { max: 20, acquire: 20_000 },
     dialectOptions: { charset: 'utf8mb4_bin', decimalNumbers: true, maxPreparedStatements: 200, flags: 'FOUND_ROWS' },
     hooks: {
       afterConnect: async (connection) => {

@@ -4,11 +4,14 @@ import { BaseError, UniqueConstraintError } from 'sequelize'
 import { DatabaseLost } from './file-watch'
 
 /** The driver's own error, which Sequelize wraps and a prepared statement does not. */
-function driverErrorOf(error: unknown): { code?: string; sqlState?: string } {
+function driverErrorOf(error: unknown): { code?: string; errno?: number; sqlState?: string } {
   return Object((error as { parent?: unknown } | undefined)?.parent ?? error)
 }
 
 export const isDeadlock = (error: unknown) => driverErrorOf(error).code === 'ER_LOCK_DEADLOCK'
+
+/** How MariaDB and MySQL answer NOWAIT when the row is taken. */
+export const isLockBusy = (error: unknown) => [1205, 3572].includes(driverErrorOf(error).errno ?? 0)
 
 /** A constraint or trigger refused a row, and would refuse it again. */
 export function isRejectedRow(error: unknown): boolean {

@@ -3,7 +3,7 @@ import { Refusal } from '@tandem/domain/common/refusal'
 import { Op, type Attributes, type Model, type ModelStatic, type WhereOptions } from 'sequelize'
 import { z } from 'zod'
 
-const Position = z.array(z.union([z.string(), z.number(), z.boolean()]))
+const Position = z.array(z.union([z.string().regex(/^[^\0\ud800-\udfff]*$/u), z.number(), z.boolean()]))
 export type Position = z.infer<typeof Position>
 
 /** The sort values of the last row of the page before. */

@@ -5,9 +5,13 @@ import { sequelize, sqlite } from './connection'
 import { isDeadlock } from './errors'
 import { noteFailedWrite } from './health'
 import type { SqliteDriver } from './sqlite-driver'
+import { UserBusy, UserLocks, type LockMode } from './user-locks'
 
 interface Scope {
   transaction?: Transaction | null
+  /** Unset on SQLite, whose one writer needs no locks. */
+  userLocks?: UserLocks
+  beforeCommit: (() => Promise<unknown>)[]
   afterCommit: (() => void)[]
 }
 
@@ -45,30 +49,46 @@ async function onSqlite<Result>(driver: SqliteDriver, scope: Scope, work: () => 
 }
 
 async function attemptOnce<Result>(scope: Scope, work: () => Promise<Result>): Promise<Result> {
+  async function allSteps() {
+    if (scope.userLocks) await scope.userLocks.waitForAll()
+    const result = await work()
+    for (const step of scope.beforeCommit) await step()
+    return result
+  }
   openScopes++
   try {
-    return await scopes.run(scope, () => (sqlite ? onSqlite(sqlite, scope, work) : sequelize.transaction(work)))
+    return await scopes.run(scope, () => (sqlite ? onSqlite(sqlite, scope, allSteps) : sequelize.transaction(allSteps)))
   } finally {
     // While it is on, the storage slows every promise and socket write of the process. `run` turns it on again.
     if (--openScopes === 0) scopes.disable()
   }
 }
 
-/** Runs `work` atomically, or as part of the transaction around it. After a deadlock it is run again. */
+/** Runs `work` atomically, or as part of the transaction around it. On MySQL it may be rolled back and run again. */
 export async function transaction<Result>(work: () => Promise<Result>): Promise<Result> {
   if (currentTransaction()) return work()
-  for (let attempt = 0; ; attempt++) {
-    const scope: Scope = { afterCommit: [] }
+  const userLocks = sqlite ? undefined : new UserLocks()
+  for (let deadlocks = 0; ;) {
+    const scope: Scope = { userLocks, beforeCommit: [], afterCommit: [] }
     try {
       const result = await attemptOnce(scope, work)
       scope.afterCommit.forEach(runEffect)
       return result
     } catch (error) {
+      if (error instanceof UserBusy) continue
       noteFailedWrite(error)
-      if (!isDeadlock(error) || attempt === DEADLOCK_RETRIES) throw error
+      if (!isDeadlock(error) || ++deadlocks > DEADLOCK_RETRIES) throw error
     }
   }
 }
+
+/** Locks these users until the transaction around it ends. It may be called at any point of the transaction. */
+export const holdUsers = (ids: string[], mode: LockMode): Promise<void> | undefined =>
+  currentTransaction() && scopes.getStore()?.userLocks?.add(ids, mode)
+
+/** Makes a step the last of the transaction around it. For a row that every transaction wants, and so locks last. */
+export const beforeCommit = (step: () => Promise<unknown>): Promise<void> =>
+  transaction(async () => void scopes.getStore()!.beforeCommit.push(step))
 
 function runEffect(effect: () => void): void {
   try {

@@ -2,6 +2,7 @@ import type { Account } from '@tandem/domain/accounts/account'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { byId } from '../../lib/collections'
 import { foldName, select } from '../../lib/database/sql'
+import { holdUsers } from '../../lib/database/transaction'
 import { toInstant } from '../../lib/time'
 import { UserRow } from '../../models/user'
 import { loadProfiles } from '../profiles/profiles'
@@ -13,8 +14,9 @@ export const nameColumns = (displayName: string) => ({ displayName, foldedName: 
  * Every change to a learner's status, languages, tandems or blocks takes this lock first, inside its transaction,
  * so that none of them acts on what another has just outdated.
  */
-export function lockUsers(ids: string[]): Promise<UserRow[]> {
-  return UserRow.findAll({ where: { id: ids }, order: ['id'], lock: true })
+export async function lockUsers(ids: string[]): Promise<UserRow[]> {
+  await holdUsers(ids, 'exclusive')
+  return UserRow.findAll({ where: { id: ids }, order: ['id'] })
 }
 
 /** For a write that must not follow a suspension or a deletion which has come since the request was admitted. */

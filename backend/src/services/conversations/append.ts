@@ -3,7 +3,7 @@ import { Refusal } from '@tandem/domain/common/refusal'
 import type { ConversationKind, Message } from '@tandem/domain/conversations/message'
 import { byId } from '../../lib/collections'
 import { insertRows, selectByKeys } from '../../lib/database/by-key'
-import { transaction } from '../../lib/database/transaction'
+import { holdUsers, transaction } from '../../lib/database/transaction'
 import { emitTo } from '../../lib/live'
 import type { StoredMessage } from '../../models/conversation'
 import { notifyEach } from '../notifications/notifier'
@@ -32,6 +32,10 @@ async function findAlreadyStored(group: Outgoing[]): Promise<Map<string, Message
 /** Stores a group of messages in one commit, and then delivers them. A refusal of one leaves the others alone. */
 export function appendMessages(group: Outgoing[], sentAt = Date.now()): Promise<(Message | Refusal)[]> {
   return transaction(async () => {
+    await holdUsers(
+      group.map(({ sender }) => sender.id),
+      'shared',
+    )
     const conversations = await lockConversations(group)
     const stored = await findAlreadyStored(group)
     const rows: StoredMessage[] = []

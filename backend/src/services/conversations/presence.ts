@@ -4,7 +4,7 @@ import { otherSide, type Side } from '@tandem/domain/conversations/message'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { updateRows } from '../../lib/database/by-key'
-import { transaction } from '../../lib/database/transaction'
+import { holdUsers, transaction } from '../../lib/database/transaction'
 import { groupCommit } from '../../lib/group-commit'
 import { announceChange, emitTo, userRoom } from '../../lib/live'
 import { MessageRow, type ConversationRow } from '../../models/conversation'
@@ -39,6 +39,10 @@ function announceMark(conversation: Participants & Pick<ConversationRow, 'readOn
 
 function moveReadMarks(group: Reading[]): Promise<(ReadMark | Refusal)[]> {
   return transaction(async () => {
+    await holdUsers(
+      group.map(({ actor }) => actor.id),
+      'shared',
+    )
     const conversations = await findConversations(group, readColumns, { lock: true })
     const moved = new Set<string>()
     const caughtUp: { userId: string; conversationId: string }[] = []

@@ -1,5 +1,5 @@
 import { execute, select } from '../../lib/database/sql'
-import { transaction } from '../../lib/database/transaction'
+import { beforeCommit } from '../../lib/database/transaction'
 
 /** A server that falls further behind than this reads the whole network again. */
 const CHANGES_KEPT = 5000
@@ -15,7 +15,7 @@ export async function networkVersion(): Promise<number> {
  */
 export async function logChange(learnerIds: string[]): Promise<void> {
   if (learnerIds.length === 0) return
-  await transaction(async () => {
+  await beforeCommit(async () => {
     await execute('UPDATE networkVersion SET version = version + 1')
     await execute('INSERT INTO networkChanges (version, learnerIds) SELECT version, :ids FROM networkVersion', {
       ids: learnerIds.join(),

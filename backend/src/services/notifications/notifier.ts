@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { NotificationKind, NotificationPayload } from '@tandem/domain/notifications/notification'
 import { deleteByKeys, insertRows } from '../../lib/database/by-key'
-import { transaction } from '../../lib/database/transaction'
+import { holdUsers, transaction } from '../../lib/database/transaction'
 import { announceChange } from '../../lib/live'
 import { onlyWanted } from './choices'
 
@@ -41,6 +41,10 @@ const noticesRoom = (userId: string) => `notices:${userId}`
 export const announceNotices = (userIds: string[]) => announceChange(userIds.map(noticesRoom), 'notifications')
 
 async function addToLists(notices: Notice[]): Promise<void> {
+  await holdUsers(
+    notices.map(({ userId }) => userId),
+    'shared',
+  )
   const wanted = await onlyWanted(notices)
   const replaced = wanted.flatMap(({ userId, conversationId }) => (conversationId ? [{ userId, conversationId }] : []))
   await deleteByKeys('notifications', replaced)
