@@ -1,10 +1,10 @@
 import { routes, type RouteInput, type RouteName, type RouteOutput } from '@tandem/domain/api/routes'
 import type { Page } from '@tandem/domain/common/paging'
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useEffect, useMemo } from 'react'
-import { pagedReadKey, readKey, reloadTopics } from '@/services/queries'
+import { pagedReadKey, readKey } from '@/services/queries'
 import { api } from '@/services/server'
-import { showError } from '@/stores/toast'
+import { useAction, type ActionOptions } from './useAction'
 
 interface ReadOptions {
   enabled?: boolean
@@ -68,20 +68,10 @@ export function useReadOn({ items, hasNextPage, isFetching, error, fetchNextPage
   }, [isDue, items.length, fetchNextPage])
 }
 
-interface WriteOptions<Name extends RouteName> {
-  onSuccess?: (output: RouteOutput<Name>, input: RouteInput<Name>) => unknown
-  /** Replaces the toast that shows the server's message. */
-  onError?: (error: Error) => unknown
-}
-
-/** A write, which reloads the reads that share its route's topics. */
-export function useWrite<Name extends RouteName>(name: Name, { onSuccess, onError }: WriteOptions<Name> = {}) {
-  const client = useQueryClient()
-  return useMutation<RouteOutput<Name>, Error, RouteInput<Name>>({
-    mutationFn: (input) => call(name, input),
-    onSuccess: (output, input) => onSuccess?.(output, input),
-    onError: (error) => (onError ?? showError)(error),
-    // Also after a refusal, which often means that the screen was out of date.
-    onSettled: () => reloadTopics(client, routes[name].topics),
-  })
+/** The action of calling one route that writes. */
+export function useWrite<Name extends RouteName>(
+  name: Name,
+  options?: ActionOptions<RouteOutput<Name>, RouteInput<Name>>,
+) {
+  return useAction((input: RouteInput<Name>) => call(name, input), routes[name].topics, options)
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand'
+import { i18n } from '@/i18n'
 import { errorMessage } from '@/i18n/format'
 
 export interface Toast {
@@ -17,3 +18,9 @@ export const dismissToast = () => useToastStore.setState({ toast: null })
 
 export const showError = (error: unknown) =>
   useToastStore.setState({ toast: { message: errorMessage(error), isError: true } })
+
+/** For a write that fails after its author has left the screen. */
+export function showLateError(error: unknown): void {
+  const message = i18n.t('saving.lateFailure', { reason: errorMessage(error) })
+  useToastStore.setState({ toast: { message, isError: true } })
+}

@@ -1,11 +1,10 @@
 import { routes } from '@tandem/domain/api/routes'
 import type { Learner } from '@tandem/domain/learners/contract'
-import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useAction } from '@/hooks/useAction'
 import { useRead } from '@/hooks/useApi'
 import { i18n } from '@/i18n'
-import { reloadTopics } from '@/services/queries'
 import { api } from '@/services/server'
-import { showError, showToast } from '@/stores/toast'
+import { showToast } from '@/stores/toast'
 import { actions, batchesOf, type ActionName } from './actions'
 import { agreedLearners } from './agreement'
 import { describeWho } from './describe'
@@ -42,16 +41,13 @@ interface Callbacks {
 }
 
 /** Acts on any number of learners, and says how it went. */
-export function useLearnerAction({ onDone, onError = showError }: Callbacks = {}) {
-  const client = useQueryClient()
-  const mutation = useMutation({
-    mutationFn: carryOut,
+export function useLearnerAction({ onDone, onError }: Callbacks = {}) {
+  const mutation = useAction(carryOut, routes.decideOnLearners.topics, {
     onSuccess(changed, order) {
       report(changed, order)
       onDone?.()
     },
-    onError: (error) => onError(error),
-    onSettled: () => reloadTopics(client, routes.decideOnLearners.topics),
+    onError,
   })
 
   /** Acts once any question that the action calls for has been answered. */

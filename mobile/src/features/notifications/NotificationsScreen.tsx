@@ -23,7 +23,7 @@ export function NotificationsScreen() {
   const tandems = usePagedRead('listMyTandems', {}, { enabled: admits('activeLearner') })
   const markAllRead = useWrite('markNotificationsRead')
   // If this fails the entry stays unread, which is no reason to interrupt the screen that it opened.
-  const markRead = useWrite('markNotificationsRead', { onError: () => undefined })
+  const markRead = useWrite('markNotificationsRead', { quiet: true })
   const unread = useUnreadNotifications()
 
   const partnerIn = (tandemId: string) =>

@@ -22,6 +22,7 @@ import { partner } from './partner'
 import { placement } from './placement'
 import { reportDesk } from './report-desk'
 import { reports } from './reports'
+import { saving } from './saving'
 import { settings } from './settings'
 import { sheets } from './sheets'
 import { support } from './support'
@@ -52,6 +53,7 @@ export const en = {
   placement,
   reportDesk,
   reports,
+  saving,
   settings,
   sheets,
   support,
