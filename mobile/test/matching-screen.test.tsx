@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals'
+import { expect, jest, test } from '@jest/globals'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Fit, Proposal, Run, SeatDiagnosis, SeatHolder } from '@tandem/domain/matching/contract-shapes'
 import { screen } from '@testing-library/react-native'
@@ -27,6 +27,7 @@ const fit: Fit = {
   sharedHours: 15,
   sharedSlots: weekOf(2, 5, 8),
   warnings: ['both_beginners'],
+  reportedIds: [],
 }
 const proposal: Proposal = {
   ...fit,
@@ -73,6 +74,24 @@ test('a proposal explains its score, and a refused confirmation says why', async
   expect(await screen.findByText('0.10 of 0.30')).toBeTruthy()
   await press('Confirm')
   expect(await screen.findByText('Camille and Jonas: No way.')).toBeTruthy()
+})
+
+test('an open report is named before the proposal is confirmed despite it', async () => {
+  const confirmProposals = jest.fn((_input: unknown) => ({ done: 1, refused: [] }))
+  const reported: Proposal = { ...proposal, warnings: ['open_report'], reportedIds: [camille.id] }
+  show({}, { listProposals: pageOf(reported), confirmProposals })
+  await press(/Camille and Jonas/)
+  expect(await screen.findByText(/A report of misconduct about Camille is open/)).toBeTruthy()
+  await press('Confirm')
+  expect(confirmProposals.mock.calls).toEqual([[{ proposalIds: [proposal.id], despiteReport: [proposal.id] }]])
+})
+
+test('a proposal that the other university decides on cannot be confirmed', async () => {
+  const held: Proposal = { ...proposal, warnings: ['other_university_decides'] }
+  show({}, { listProposals: pageOf(held) })
+  await press(/Camille and Jonas/)
+  expect(await screen.findByRole('button', { name: 'Confirm' })).toBeDisabled()
+  expect(screen.queryByText(/report/i)).toBeNull()
 })
 
 test('pairing by hand says what would be given up, and shows a refusal', async () => {

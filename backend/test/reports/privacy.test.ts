@@ -1,21 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
-import { announceChange, userRoom } from '../../src/lib/live'
 import { everythingReadBy } from '../support/reads'
 import { refusalOf, useServer } from '../support/server'
-import { file, reportedPair } from './support'
+import { file, framesDuring, reportedPair } from './support'
 
 const server = useServer()
 const MARKER = 'xylophone'
-
-/** The frames that reach a learner during `work`. One more is sent after it, to know that all have arrived. */
-async function framesDuring(learner, work) {
-  const live = await learner.connect()
-  await work()
-  announceChange([userRoom(learner.id)], 'savedReplies')
-  await expect.poll(() => live.frames.at(-1)?.payload).toEqual({ topics: ['savedReplies'] })
-  return live.frames.slice(0, -1)
-}
 
 test('being reported changes no response, notice or frame of the reported learner', async () => {
   const world = await server.pair()

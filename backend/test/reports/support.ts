@@ -1,3 +1,5 @@
+import { expect } from 'vitest'
+import { announceChange, userRoom } from '../../src/lib/live'
 import { writeHistory } from '../support/history'
 
 export const file = ({ ana, tandem }, fields = {}) =>
@@ -17,3 +19,12 @@ export const noticesOf = async ({ api }) =>
   (await api.listNotifications({})).items.map(({ kind, payload }) => ({ kind, ...payload }))
 
 export const statusFor = async ({ api }) => (await api.listMyReports({})).items[0].status
+
+/** The frames that reach a learner during `work`. One more is sent after it, to know that all have arrived. */
+export async function framesDuring(learner, work) {
+  const live = await learner.connect()
+  await work()
+  announceChange([userRoom(learner.id)], 'savedReplies')
+  await expect.poll(() => live.frames.at(-1)?.payload).toEqual({ topics: ['savedReplies'] })
+  return live.frames.slice(0, -1)
+}

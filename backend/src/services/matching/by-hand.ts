@@ -17,6 +17,7 @@ import { checkPairs, learnerIdsOf, obstacleByHand, obstacleMessages, seatsOfPair
 import { diagnoseSeats } from './diagnosis'
 import { currentNetwork } from './network-view'
 import { presenterFor } from './present'
+import { loadReportedLearners } from './reported-learners'
 import { keyOf, readSeatStates, type SeatId, type SeatState } from './seat-states'
 
 async function requireOwnSeat(coordinator: Actor, { userId, language }: SeatId): Promise<SeatState> {
@@ -84,13 +85,22 @@ export async function listCandidates(coordinator: Actor, seat: SeatId, request: 
 
 /** Starts a tandem, and gives its id. Any other proposal for its seats lapses. */
 export function pairByHand(coordinator: Actor, chosen: HandPair): Promise<string> {
-  const { learnerId, language, partnerId, partnerLanguage } = chosen
+  const { learnerId, language, partnerId, partnerLanguage, despiteReport = false } = chosen
   return transaction(async () => {
     await requireOwnLearner(coordinator, learnerId)
     await lockUsers([learnerId, partnerId])
     const pair = { learnerAId: learnerId, languageA: language, learnerBId: partnerId, languageB: partnerLanguage }
     const { allowed, refused } = await checkPairs([pair], obstacleByHand)
     if (refused[0]) throw new Refusal('conflict', obstacleMessages[refused[0].obstacle])
+    const { a, b } = allowed[0]!
+    const obstacle = (await loadReportedLearners(coordinator)).obstacleTo([a, b], despiteReport)
+    if (obstacle) {
+      throw new Refusal(
+        'conflict',
+        obstacleMessages[obstacle],
+        obstacle === 'open_report' ? { field: 'despiteReport' } : {},
+      )
+    }
     const [tandem] = await startTandems(allowed.map(tandemColumns))
     return tandem!.id
   })

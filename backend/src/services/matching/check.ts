@@ -20,6 +20,8 @@ export const obstacleMessages: Record<Obstacle, string> = {
   languages: 'Their languages do not fit: each must be a native speaker of the language that the other is learning.',
   mode: 'They have no way to meet: in person needs the same university, and online needs both to allow it at partner universities.',
   blocked: 'There is a block between these two learners.',
+  open_report: 'A report of misconduct about one of your learners is open. Read it before you pair them.',
+  other_university_decides: 'For now, the other university decides on each tandem of its learner itself.',
   inactive: 'One of them is not an active learner: pending, suspended or deleted.',
   has_tandem: 'One of them already has a tandem in this language.',
   not_looking: 'One of them is not looking for a partner in this language.',

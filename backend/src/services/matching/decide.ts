@@ -1,7 +1,8 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { type ClearProposals, DECISION_BATCH } from '@tandem/domain/matching/contract'
+import { type ChosenProposals, type ClearProposals, DECISION_BATCH } from '@tandem/domain/matching/contract'
 import type { Decided } from '@tandem/domain/matching/contract-shapes'
-import { Op } from 'sequelize'
+import { ReportWarning } from '@tandem/domain/matching/rules'
+import { literal, Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { byId, inBatches } from '../../lib/collections'
 import { transaction } from '../../lib/database/transaction'
@@ -11,6 +12,7 @@ import { hasLearnerOf } from '../tandems/members'
 import { startTandems } from '../tandems/start'
 import { checkPairs, learnerIdsOf, obstacleMessages, proposalColumns, type Refused, tandemColumns } from './check'
 import { closeProposals, hasExpired, lapseProposals, openAt, openProposalsOf, reviewProposals } from './proposals'
+import { HAS_NO_WARNING, loadReportedLearners } from './reported-learners'
 
 type Decision = (open: ProposalRow[]) => Promise<{ done: number; refused: Refused<ProposalRow>[] }>
 
@@ -25,7 +27,10 @@ function decideLocked(batch: ProposalRow[], decision: Decision): Promise<Decided
     })
     const outcome = await decision(proposals.filter((proposal) => !late.some(({ pair }) => pair === proposal)))
     const refused = [...late, ...outcome.refused]
-    await lapseProposals(refused.filter(({ pair }) => !pair.closedBecause))
+    // A proposal that a report holds back stays open, for the coordinator who may confirm it.
+    await lapseProposals(
+      refused.filter(({ pair, obstacle }) => !pair.closedBecause && !(obstacle in ReportWarning.enum)),
+    )
     return {
       done: outcome.done,
       refused: refused.map(({ pair, obstacle }) => ({
@@ -47,12 +52,22 @@ async function decide(proposals: ProposalRow[], decision: Decision): Promise<Dec
 }
 
 const confirmation =
-  ({ despiteWarnings }: { despiteWarnings: boolean }): Decision =>
+  (
+    coordinator: Actor,
+    { despiteWarnings, despiteReport = [] }: { despiteWarnings: boolean; despiteReport?: string[] },
+  ): Decision =>
   async (open) => {
     const { allowed, refused } = await checkPairs(open)
     const held = despiteWarnings ? [] : allowed.filter((checked) => proposalColumns(checked).hasWarning)
     await reviewProposals(held.map(({ pair }) => pair))
-    const confirmed = allowed.filter((checked) => !held.includes(checked))
+    const reported = await loadReportedLearners(coordinator)
+    const confirmed: typeof allowed = []
+    for (const checked of allowed.filter((one) => !held.includes(one))) {
+      const { pair, a, b } = checked
+      const obstacle = reported.obstacleTo([a, b], despiteReport.includes(pair.id))
+      if (obstacle) refused.push({ pair, obstacle })
+      else confirmed.push(checked)
+    }
     await closeProposals(
       confirmed.map(({ pair }) => pair),
       'confirmed',
@@ -78,21 +93,24 @@ async function requireProposals({ universityId }: Actor, ids: string[]): Promise
   return proposals
 }
 
-export async function confirmProposals(coordinator: Actor, ids: string[]): Promise<Decided> {
-  return decide(await requireProposals(coordinator, ids), confirmation({ despiteWarnings: true }))
+export async function confirmProposals(
+  coordinator: Actor,
+  { proposalIds, despiteReport }: ChosenProposals,
+): Promise<Decided> {
+  const proposals = await requireProposals(coordinator, proposalIds)
+  return decide(proposals, confirmation(coordinator, { despiteWarnings: true, despiteReport }))
 }
 
 export async function rejectProposals(coordinator: Actor, ids: string[]): Promise<Decided> {
   return decide(await requireProposals(coordinator, ids), rejection)
 }
 
-export async function confirmClearProposals({ universityId }: Actor, { language, proposedBy }: ClearProposals) {
+export async function confirmClearProposals(coordinator: Actor, { language, proposedBy }: ClearProposals) {
   const where = {
-    ...openAt(universityId, language),
-    hasWarning: false,
+    [Op.and]: [openAt(coordinator.universityId, language), literal(HAS_NO_WARNING)],
     ...(proposedBy && { proposedAt: { [Op.lte]: Date.parse(proposedBy) } }),
   }
   const proposals = await ProposalRow.findAll({ where, limit: DECISION_BATCH })
-  const decided = await decide(proposals, confirmation({ despiteWarnings: false }))
+  const decided = await decide(proposals, confirmation(coordinator, { despiteWarnings: false }))
   return { ...decided, remaining: await ProposalRow.count({ where }) }
 }

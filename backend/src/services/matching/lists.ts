@@ -12,6 +12,7 @@ import { causesOf } from './diagnosis'
 import { currentNetwork } from './network-view'
 import { ownFirst, presenterFor } from './present'
 import { openAt, PROPOSAL_LIFE_MS } from './proposals'
+import { HAS_NO_WARNING } from './reported-learners'
 
 export async function listProposals(coordinator: Actor, filter: MatchingFilter): Promise<Page<Proposal>> {
   const page = await findPage(
@@ -73,7 +74,7 @@ export async function countMatching({ universityId }: Actor, language?: string) 
     where: openAt(universityId, language),
     attributes: [
       [literal('COUNT(*)'), 'proposals'],
-      [literal('COUNT(NULLIF(hasWarning, TRUE))'), 'withoutWarning'],
+      [literal(`COUNT(NULLIF(${HAS_NO_WARNING}, FALSE))`), 'withoutWarning'],
       [literal('MAX(proposedAt)'), 'last'],
     ],
     raw: true,

@@ -5,6 +5,7 @@ import { sharedHours, sharedSlots } from '@tandem/domain/profiles/shared-time'
 import type { Actor } from '../../lib/actor'
 import { loadNames } from '../accounts/users'
 import { findUniversity } from '../universities/universities'
+import { loadReportedLearners } from './reported-learners'
 import { matchingMoment, type SeatId, type SeatState } from './seat-states'
 
 export const ownFirst = <One extends Member>(learners: One[]) => learners.sort((a, b) => +b.isOwn - +a.isOwn)
@@ -13,6 +14,7 @@ export const ownFirst = <One extends Member>(learners: One[]) => learners.sort((
 export async function presenterFor(coordinator: Actor, learnerIds: string[]) {
   const names = await loadNames(learnerIds)
   const { timeZone } = await findUniversity(coordinator.universityId)
+  const reported = await loadReportedLearners(coordinator)
   const at = matchingMoment()
 
   function member({ userId, language }: SeatId): Member {
@@ -34,7 +36,8 @@ export async function presenterFor(coordinator: Actor, learnerIds: string[]) {
     sharedInterests: a.learner.interests.filter((interest) => b.learner.interests.includes(interest)),
     sharedHours: sharedHours(a.seat, b.seat),
     sharedSlots: sharedSlots(a.seat, b.seat, timeZone, at),
-    warnings: warningsOf(a.seat, b.seat),
+    warnings: [...reported.warningsOf([a, b]), ...warningsOf(a.seat, b.seat)],
+    reportedIds: reported.ownIn([a, b]),
   })
 
   return { member, holder, fit }

@@ -14,7 +14,7 @@ import { lockUsers } from '../accounts/users'
 import { toMessage } from '../conversations/to-message'
 import { partsOf, requireOwnTandem } from '../tandems/members'
 import { toMyReports } from './my-reports'
-import { alertCoordinators, announceToCoordinators } from './shares'
+import { alertCoordinators, announceProposalWarnings, announceToCoordinators } from './shares'
 
 const filings = rateLimit({
   name: 'reports',
@@ -67,6 +67,7 @@ async function store(reporter: Actor, reported: UserRow, filed: NewReport): Prom
     await alertCoordinators(share, share.universityId === reporter.universityId ? 'report_filed' : 'report_escalated')
   }
   announceToCoordinators(shares)
+  await announceProposalWarnings(report)
   announceChange([userRoom(reporter.id)], 'reports')
   return report
 }

@@ -1,9 +1,11 @@
 import { Refusal } from '@tandem/domain/common/refusal'
+import { misconductReasons } from '@tandem/domain/reports/report'
 import type { Actor } from '../../lib/actor'
 import { groupBy } from '../../lib/collections'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { ReportRow, ReportShareRow } from '../../models/report'
 import { coordinatorIdsOf } from '../accounts/users'
+import { openProposalsOf } from '../matching/proposals'
 import { notifyEach } from '../notifications/notifier'
 
 /** By report id. */
@@ -31,4 +33,12 @@ export async function alertCoordinators(
 export function announceToCoordinators(universities: { universityId: string }[]): void {
   const rooms = universities.map(({ universityId }) => coordinatorsRoom(universityId))
   announceChange(rooms, 'reports', 'learners')
+}
+
+/** For a report that has opened or closed. Only coordinators hear of it: the learners must notice nothing. */
+export async function announceProposalWarnings({ reason, reportedId }: ReportRow): Promise<void> {
+  if (!misconductReasons.includes(reason)) return
+  const proposals = await openProposalsOf([reportedId])
+  const universityIds = proposals.flatMap(({ universityAId, universityBId }) => [universityAId, universityBId])
+  announceChange(universityIds.map(coordinatorsRoom), 'matching')
 }

@@ -1,4 +1,4 @@
-import type { Member } from '@tandem/domain/matching/contract-shapes'
+import type { Fit, Member } from '@tandem/domain/matching/contract-shapes'
 import type { Mode } from '@tandem/domain/profiles/traits'
 import { i18n } from '@/i18n'
 import { formatList, languageName, modeName } from '@/i18n/format'
@@ -13,3 +13,10 @@ export function describePair({ learners, mode }: { learners: readonly Member[]; 
   const [a = '', b = ''] = learners.map(({ language }) => languageName(language))
   return `${i18n.t('matching.exchange', { a, b })} · ${modeName(mode)}`
 }
+
+export const hasOpenReport = ({ warnings }: Fit) => warnings.includes('open_report')
+
+export const mayStart = ({ warnings }: Fit) => !warnings.includes('other_university_decides')
+
+export const reportedAmong = (learners: Member[], { reportedIds }: Fit) =>
+  learners.filter(({ id }) => reportedIds.includes(id))

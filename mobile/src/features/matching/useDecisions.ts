@@ -1,5 +1,5 @@
 import { routes } from '@tandem/domain/api/routes'
-import type { ClearProposals } from '@tandem/domain/matching/contract'
+import type { ChosenProposals, ClearProposals } from '@tandem/domain/matching/contract'
 import type { Decided, Proposal } from '@tandem/domain/matching/contract-shapes'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
@@ -9,6 +9,7 @@ import { reloadTopics } from '@/services/queries'
 import { api } from '@/services/server'
 import { confirm } from '@/stores/confirm'
 import { showError, showToast } from '@/stores/toast'
+import { hasOpenReport, namesOf, reportedAmong } from './describe'
 
 /** The server takes a few at a time. */
 async function confirmEveryClear(which: ClearProposals, onProgress: (done: number) => void): Promise<Decided> {
@@ -23,6 +24,12 @@ async function confirmEveryClear(which: ClearProposals, onProgress: (done: numbe
 }
 
 const idsOf = (proposals: Proposal[]) => ({ proposalIds: proposals.map(({ id }) => id) })
+
+/** The server holds back a proposal whose report was filed after these were shown. */
+function withSeenReports(proposals: Proposal[]): ChosenProposals {
+  const seen = proposals.filter(hasOpenReport).map(({ id }) => id)
+  return { ...idsOf(proposals), ...(seen.length > 0 && { despiteReport: seen }) }
+}
 
 /** Confirms and rejects proposals, and keeps the server's refusals until they have been read. */
 export function useDecisions(onDecided: () => void) {
@@ -44,11 +51,16 @@ export function useDecisions(onDecided: () => void) {
     onSettled: () => reloadTopics(client, routes.confirmClearProposals.topics),
   })
 
-  function askToStart(count: number, warned = 0) {
-    const warning = warned > 0 ? `${t('matching.proposals.confirmWarned', { count: warned })} ` : ''
+  function askToStart(count: number, warned: Proposal[] = []) {
+    const reported = warned.filter(hasOpenReport).flatMap((proposal) => reportedAmong(proposal.learners, proposal))
+    const sentences = [
+      warned.length > 0 && t('matching.proposals.confirmWarned', { count: warned.length }),
+      reported.length > 0 && t('matching.proposals.confirmReported', { names: namesOf(reported) }),
+      t('matching.proposals.confirmMessage'),
+    ]
     return confirm({
       title: t('matching.proposals.confirmTitle', { count }),
-      message: warning + t('matching.proposals.confirmMessage'),
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('matching.proposals.confirm'),
     })
   }
@@ -60,10 +72,10 @@ export function useDecisions(onDecided: () => void) {
     isRejecting: rejecting.isPending,
     confirmedSoFar,
     isConfirmingClear: confirmingClear.isPending,
-    confirmOne: (proposal: Proposal) => confirming.mutate(idsOf([proposal])),
+    confirmOne: (proposal: Proposal) => confirming.mutate(withSeenReports([proposal])),
     async confirmMany(proposals: Proposal[]) {
       const warned = proposals.filter(({ warnings }) => warnings.length > 0)
-      if (await askToStart(proposals.length, warned.length)) confirming.mutate(idsOf(proposals))
+      if (await askToStart(proposals.length, warned)) confirming.mutate(withSeenReports(proposals))
     },
     async confirmClear(count: number, which: ClearProposals) {
       if (await askToStart(count)) confirmingClear.mutate(which)

@@ -3,7 +3,7 @@ import { Language } from '../common/languages'
 import { Id, Instant } from '../common/values'
 import { Availability, Interest, Level, Mode } from '../profiles/traits'
 import { Diagnosis, UnmatchedCause } from './diagnosis'
-import { ForbiddenReason, PairWarning } from './rules'
+import { ForbiddenReason, PairWarning, ReportWarning } from './rules'
 import { ScoreParts } from './score'
 
 export const SeatDiagnosis = Diagnosis.extend({
@@ -34,6 +34,7 @@ export const Fit = z.object({
   sharedHours: z.number().describe('A week.'),
   sharedSlots: Availability.describe("The time in common, on the clock of the coordinator's university."),
   warnings: z.array(PairWarning),
+  reportedIds: z.array(Id).describe("Those of the university's own learners whom `open_report` is about."),
 })
 export type Fit = z.infer<typeof Fit>
 
@@ -49,6 +50,7 @@ export type Proposal = z.infer<typeof Proposal>
 /** Why a pair cannot be made, or why a proposal is no longer open. */
 export const Obstacle = z.enum([
   ...ForbiddenReason.options,
+  ...ReportWarning.options,
   'inactive',
   'has_tandem',
   'not_looking',

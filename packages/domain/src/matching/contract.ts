@@ -35,9 +35,19 @@ export const ClearProposals = LanguageFilter.extend({
 })
 export type ClearProposals = z.infer<typeof ClearProposals>
 
+export const ChosenProposals = z.object({
+  proposalIds: IdList,
+  despiteReport: IdList.optional().describe('Those of them whose `open_report` warning the coordinator has seen.'),
+})
+export type ChosenProposals = z.infer<typeof ChosenProposals>
+
 const OneSeat = z.object({ learnerId: Id, language: Language })
 
-export const HandPair = OneSeat.extend({ partnerId: Id, partnerLanguage: Language })
+export const HandPair = OneSeat.extend({
+  partnerId: Id,
+  partnerLanguage: Language,
+  despiteReport: z.boolean().optional().describe('The coordinator has seen the `open_report` warning.'),
+})
 export type HandPair = z.infer<typeof HandPair>
 
 const read = { method: 'get', access: 'coordinator', topics: ['matching'] } as const
@@ -95,7 +105,7 @@ export const matchingRoutes = {
     ...pairing,
     summary: 'Start a tandem for each proposal that still passes the rules, and say why not for the others',
     path: '/matching/proposals/confirm',
-    input: z.object({ proposalIds: IdList }),
+    input: ChosenProposals,
     output: Decided,
   }),
   confirmClearProposals: route({

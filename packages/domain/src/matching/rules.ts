@@ -36,7 +36,11 @@ export function whyForbidden(a: Seat, b: Seat, isBlocked = false): ForbiddenReas
   return isBlocked ? 'blocked' : null
 }
 
-export const PairWarning = z.enum(['no_shared_time', 'both_beginners'])
+/** One report, as the reported learner's own university and as any other sees it. */
+export const ReportWarning = z.enum(['open_report', 'other_university_decides'])
+export type ReportWarning = z.infer<typeof ReportWarning>
+
+export const PairWarning = z.enum([...ReportWarning.options, 'no_shared_time', 'both_beginners'])
 export type PairWarning = z.infer<typeof PairWarning>
 
 /** What a coordinator should know before confirming a pair that the rules allow. */

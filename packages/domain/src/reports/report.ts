@@ -12,6 +12,9 @@ const ATTACHED_LIMIT = 100
 export const ReportReason = z.enum(['harassment', 'inappropriate_content', 'no_show', 'other'], 'Choose a reason.')
 export type ReportReason = z.infer<typeof ReportReason>
 
+/** While a report for one of these is open, the reported learner is not paired unseen. */
+export const misconductReasons: ReportReason[] = ['harassment', 'inappropriate_content']
+
 export const NewReport = z.object({
   tandemId: Id,
   reason: ReportReason,

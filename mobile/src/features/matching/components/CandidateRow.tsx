@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ListRow'
 import { Sheet } from '@/components/Sheet'
 import { Tag, TagRow } from '@/components/Tag'
 import { modeName } from '@/i18n/format'
-import { formatScore, namesOf } from '../describe'
+import { formatScore, hasOpenReport, mayStart, namesOf } from '../describe'
 import { usePairByHand } from '../usePairByHand'
 import { FitDetail, WarningTags } from './FitDetail'
 import { ScoreMark } from './ScoreBar'
@@ -42,7 +42,8 @@ function CandidateSheet({ detail, candidate, onPaired, onClose }: CandidateProps
       <Button
         label={t('matching.byHand.pair')}
         loading={isPending}
-        onPress={() => pairWith(partner.id, partner.language)}
+        disabled={!mayStart(candidate)}
+        onPress={() => pairWith(partner.id, partner.language, hasOpenReport(candidate))}
       />
     </>
   )

@@ -1,15 +1,18 @@
 import type { Fit, SeatHolder } from '@tandem/domain/matching/contract-shapes'
+import type { PairWarning } from '@tandem/domain/matching/rules'
+import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Tag, TagRow } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { interestIcons } from '@/components/traitIcons'
 import { WeekGrid } from '@/components/WeekGrid'
 import { interestName, languageName, languageNames, levelName } from '@/i18n/format'
-import { formatScore } from '../describe'
+import { formatScore, namesOf, reportedAmong } from '../describe'
 import { ScoreBreakdown } from './ScoreBar'
 
 function LearnerCard({ learner }: { learner: SeatHolder }) {
@@ -36,6 +39,35 @@ function LearnerCard({ learner }: { learner: SeatHolder }) {
   )
 }
 
+const toneOf = (warning: PairWarning) => (warning === 'open_report' ? 'danger' : 'warning')
+
+function Warning({ warning, fit, learners }: { warning: PairWarning; fit: Fit; learners: SeatHolder[] }) {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const reported = warning === 'open_report' ? reportedAmong(learners, fit) : []
+  const university = learners.find(({ isOwn }) => !isOwn)?.universityName ?? ''
+  return (
+    <Banner
+      tone={toneOf(warning)}
+      title={t(`matching.fit.warning.${warning}`)}
+      message={t(`matching.fit.warningHint.${warning}`, { names: namesOf(reported), university })}
+    >
+      {reported.length > 0 && (
+        <TagRow>
+          {reported.map(({ id, displayName: name }) => (
+            <Button
+              key={id}
+              variant="outline"
+              label={t('matching.fit.reportsOf', { name })}
+              onPress={() => router.navigate(`/coordinator/reports?learner=${id}`)}
+            />
+          ))}
+        </TagRow>
+      )}
+    </Banner>
+  )
+}
+
 /** Why two learners suit each other, for a proposal and for pairing by hand. */
 export function FitDetail({ fit, learners }: { fit: Fit; learners: SeatHolder[] }) {
   const { t } = useTranslation()
@@ -43,12 +75,7 @@ export function FitDetail({ fit, learners }: { fit: Fit; learners: SeatHolder[] 
   return (
     <View className="gap-3">
       {fit.warnings.map((warning) => (
-        <Banner
-          key={warning}
-          tone="warning"
-          title={t(`matching.fit.warning.${warning}`)}
-          message={t(`matching.fit.warningHint.${warning}`)}
-        />
+        <Warning key={warning} warning={warning} fit={fit} learners={learners} />
       ))}
       <View className="flex-row flex-wrap gap-3">
         {learners.map((learner) => (
@@ -86,6 +113,11 @@ export function FitDetail({ fit, learners }: { fit: Fit; learners: SeatHolder[] 
 export function WarningTags({ fit }: { fit: Fit }) {
   const { t } = useTranslation()
   return fit.warnings.map((warning) => (
-    <Tag key={warning} tone="warning" icon="triangle-exclamation" label={t(`matching.fit.warning.${warning}`)} />
+    <Tag
+      key={warning}
+      tone={toneOf(warning)}
+      icon="triangle-exclamation"
+      label={t(`matching.fit.warning.${warning}`)}
+    />
   ))
 }

@@ -6,7 +6,7 @@ import { DetailHeader } from '@/components/ListDetail'
 import { Scroller } from '@/components/Scroller'
 import { Text } from '@/components/Text'
 import { timeAgo } from '@/i18n/format'
-import { describePair, namesOf } from '../describe'
+import { describePair, mayStart, namesOf } from '../describe'
 import type { Decisions } from '../useDecisions'
 import { useMatchingAddress } from '../useMatchingAddress'
 import { FitDetail } from './FitDetail'
@@ -43,6 +43,7 @@ export function ProposalDetail({ proposal, decisions }: { proposal: Proposal; de
           icon="check"
           label={t('matching.proposals.confirm')}
           loading={decisions.isConfirming}
+          disabled={!mayStart(proposal)}
           onPress={() => decisions.confirmOne(proposal)}
         />
         <Button
