@@ -29,6 +29,7 @@ export const NoteRow = defineTable('supportNotes', {
   authorId: column.text(),
   clientId: column.text(),
   body: column.text(),
+  folded: column.text().nullable(),
   afterSeq: column.number(),
   createdAt: column.createdAt(),
 })

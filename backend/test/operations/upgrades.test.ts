@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { brotliDecompressSync } from 'node:zlib'
 import { admits } from '@tandem/domain/api/access'
 import { routes } from '@tandem/domain/api/routes'
+import { fold, searchable } from '@tandem/domain/common/search'
 import Sqlite from 'better-sqlite3'
 import { expect, onTestFinished, test } from 'vitest'
 import { closeDatabase, openDatabase } from '../../src/database'
@@ -44,11 +45,23 @@ async function recreateOnMysql(url: string, tables) {
   await closeDatabase()
 }
 
+/** The copies of text that searches read, as today's rule makes them. */
+const refolded = {
+  universities: ({ name }) => ({ foldedName: fold(name) }),
+  users: ({ displayName }) => ({ foldedName: searchable(displayName) }),
+  sheets: ({ title }) => ({ foldedTitle: searchable(title) }),
+  savedReplies: ({ title, body }) => ({ foldedTitle: searchable(title), foldedText: searchable(`${title} ${body}`) }),
+  supportTexts: ({ learnerId, seq }, { messages }) => ({
+    folded: searchable(messages.find((row) => row.conversationId === learnerId && row.seq === seq).body),
+  }),
+}
+
 async function expectEveryRowKept(tables) {
   for (const [table, rows] of Object.entries(tables)) {
     if (rows.length === 0) continue
     const kept = await select(`SELECT ${Object.keys(rows[0]).join(', ')} FROM ${table}`)
-    expect(kept, table).toEqual(expect.arrayContaining(rows))
+    const expected = rows.map((row) => ({ ...row, ...refolded[table]?.(row, tables) }))
+    expect(kept, table).toEqual(expect.arrayContaining(expected))
   }
 }
 

@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto'
 import { fillPlaceholders } from '@tandem/domain/support/placeholders'
 import { expect, test } from 'vitest'
+import { sqlite } from '../../src/lib/database/connection'
+import { appendMessages } from '../../src/services/conversations/append'
+import { onMysql } from '../operations/installation'
 import { refusalOf, useServer } from '../support/server'
 import { chatIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './desk'
 
@@ -80,4 +84,71 @@ test('a list goes on after a title that folding makes three times as long', asyn
   for (const title of titles) await carla.api.addSavedReply({ title, body: 'Hello' })
   const { nextCursor: cursor } = await carla.api.listSavedReplies({ limit: 1 })
   expect((await carla.api.listSavedReplies({ cursor })).items).toMatchObject([{ title: '힘' }])
+})
+
+test.each([
+  ['מִטְבָּח', 'מטבח'],
+  ['Jörg', 'joerg'],
+  ['Marie Claire', 'marie-claire'],
+  ['Visa', '"visa"'],
+  ['علی', 'علي'],
+])('every search finds %s by %s', async (text, search) => {
+  const { ana, learner, carla } = await openDesk(server)
+  await learner(text)
+  await writeIn(ana, ana, `About ${text} again`)
+  await carla.api.addSavedReply({ title: 'Advice', body: text })
+
+  expect((await carla.api.listInbox({ search })).items).toMatchObject([
+    { learner: { displayName: text }, found: null },
+    { learner: { displayName: 'Ana' }, found: { before: 'About ' } },
+  ])
+  expect((await carla.api.listLearners({ search })).items).toMatchObject([{ displayName: text }])
+  expect((await carla.api.listSavedReplies({ search })).items).toMatchObject([{ body: text }])
+})
+
+test('a name and a word find the thread that has both', async () => {
+  const { ana, learner, carla } = await openDesk(server)
+  const bo = await learner('Bo')
+  for (const writer of [ana, bo]) await writeIn(writer, writer, 'My visa is late')
+  await writeIn(ana, ana, 'Thanks')
+
+  expect((await carla.api.listInbox({ search: 'ana visa' })).items).toMatchObject([
+    { learner: { id: ana.id }, found: { seq: 1, match: 'visa' } },
+  ])
+})
+
+test('a tandem is found by the names of both partners', async () => {
+  const { ana, ben, coordinatorA, tandem } = await server.pair()
+  const search = `${ana.displayName}, ${ben.displayName}`
+  expect((await coordinatorA.api.listActiveTandems({ search })).items).toMatchObject([{ id: tandem.id }])
+})
+
+test("a note is found by its university's coordinators, until it is deleted", async () => {
+  const { ana, carla, dan, aboutAna } = await openDesk(server)
+  const outsider = await server.coordinator(await server.university())
+  const found = async ({ api }, search) => (await api.listInbox({ search })).items.map((entry) => entry.found)
+  await writeIn(ana, ana, 'My exam is soon', daysAgo(1))
+  const { id: noteId } = await carla.api.addSupportNote({ ...aboutAna, body: 'Ask about the exam in Köln' })
+
+  for (const search of ['koeln', 'ana köln'])
+    expect(await found(dan, search)).toMatchObject([{ noteId, seq: 1, match: 'Köln' }])
+  expect(await found(dan, 'exam')).toMatchObject([{ noteId }])
+  expect(await found(outsider, 'koeln')).toEqual([])
+  await carla.api.deleteSupportNote({ ...aboutAna, noteId })
+  expect(await found(dan, 'exam')).toMatchObject([{ noteId: null, seq: 1 }])
+})
+
+test.skipIf(onMysql)('a search looks at each message of a long thread once', async () => {
+  const { ana, carla } = await openDesk(server)
+  const bodies = Array.from({ length: 400 }, (_, index) => (index < 200 ? 'visa' : 'thanks'))
+  await appendMessages(
+    bodies.map((body) => ({ kind: 'support', conversationId: ana.id, sender: ana.actor, clientId: randomUUID(), body })),
+  )
+  let looks = 0
+  const { database } = sqlite.prepared('SELECT 1', { inTransaction: false })
+  database.function('instr', (text, part) => (looks++, text?.indexOf(part) + 1))
+
+  expect((await carla.api.listInbox({ search: 'visa' })).items).toMatchObject([{ found: { seq: 200 } }])
+  expect(looks).toBeGreaterThanOrEqual(200)
+  expect(looks).toBeLessThan(2 * bodies.length)
 })

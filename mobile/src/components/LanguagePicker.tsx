@@ -1,5 +1,5 @@
-import { languageCodes, languageName, languageOwnName } from '@tandem/domain/common/languages'
-import { fold } from '@tandem/domain/common/text'
+import { findLanguages } from '@tandem/domain/common/language-search'
+import { languageName, languageOwnName } from '@tandem/domain/common/languages'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
@@ -11,13 +11,6 @@ import { Tappable } from './Tappable'
 import { Text } from './Text'
 import { SearchField } from './TextField'
 
-const OFTEN_CHOSEN = ['en', 'es', 'fr', 'de', 'zh', 'it', 'ar', 'pt', 'ja', 'ko', 'ru']
-const byName = [...languageCodes].sort((a, b) => (languageName(a) < languageName(b) ? -1 : 1))
-const languages = [...new Set([...OFTEN_CHOSEN, ...byName])].map((code) => ({
-  code,
-  names: fold(`${languageName(code)} ${languageOwnName(code)}`),
-}))
-
 interface LanguageListProps {
   exclude?: readonly string[]
   onPick: (language: string) => void
@@ -26,8 +19,7 @@ interface LanguageListProps {
 function LanguageList({ exclude = [], onPick }: LanguageListProps) {
   const { t } = useTranslation()
   const [search, setSearch] = useState('')
-  const wanted = fold(search)
-  const found = languages.filter(({ code, names }) => !exclude.includes(code) && names.includes(wanted))
+  const found = findLanguages(search).filter((code) => !exclude.includes(code))
   return (
     <>
       <View className="px-5 pb-2 pt-1">
@@ -36,12 +28,12 @@ function LanguageList({ exclude = [], onPick }: LanguageListProps) {
           value={search}
           onChangeText={setSearch}
           autoFocus={useWide()}
-          onSubmitEditing={() => wanted && found[0] && onPick(found[0].code)}
+          onSubmitEditing={() => search.trim() && found[0] && onPick(found[0])}
         />
       </View>
       <FlatList
         data={found}
-        keyExtractor={({ code }) => code}
+        keyExtractor={(code) => code}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
         ListEmptyComponent={
@@ -49,7 +41,7 @@ function LanguageList({ exclude = [], onPick }: LanguageListProps) {
             {t('common.languages.none')}
           </Text>
         }
-        renderItem={({ item: { code } }) => (
+        renderItem={({ item: code }) => (
           <Tappable
             aria-label={languageName(code)}
             onPress={() => onPick(code)}

@@ -1,4 +1,4 @@
-import { fold } from '@tandem/domain/common/text'
+import { searchable, searchTerms } from '@tandem/domain/common/search'
 import { literal, QueryTypes } from 'sequelize'
 import { isSqlite, sequelize } from './connection'
 
@@ -21,11 +21,24 @@ export const forUpdate = () => (isSqlite() ? '' : 'FOR UPDATE')
 /** A condition for which no index is chosen, so that a list is read in its order and only until its page is full. */
 export const asFilterOnly = (condition: string) => literal(`CASE WHEN ${condition} THEN 1 END = 1`)
 
-/** For an indexed column, which has a length. Folding can lengthen a text many times over. */
-export const foldName = (name: string) => Array.from(fold(name)).slice(0, 240).join('')
+/** An indexed column has a length, and folding can lengthen a text many times over. */
+export const fitToIndex = (folded: string) => Array.from(folded).slice(0, 240).join('')
 
-/** A condition: the folded column holds every word of the search. */
-export function matchesSearch(foldedColumn: string, search: string) {
-  const words = fold(search).split(' ')
-  return literal(words.map((word) => `INSTR(${foldedColumn}, ${sequelize.escape(word)}) > 0`).join(' AND '))
+/** For a column that is both searched and sorted by. */
+export const foldName = (name: string) => fitToIndex(searchable(name))
+
+function termConditions(columns: string[], search: string): string[] {
+  const holding = (spelling: string) => columns.map((column) => `INSTR(${column}, ${sequelize.escape(spelling)}) > 0`)
+  return searchTerms(search).map((spellings) => `(${spellings.flatMap(holding).join(' OR ')})`)
 }
+
+/** SQL: each word of the search is in one of these columns, which hold what `searchable` gave. */
+export const holdsEveryTerm = (columns: string[], search: string) =>
+  `(${termConditions(columns, search).join(' AND ') || '1 = 1'})`
+
+export const holdsAnyTerm = (column: string, search: string) =>
+  `(${termConditions([column], search).join(' OR ') || '1 = 0'})`
+
+/** `holdsEveryTerm`, for a model's `where`. */
+export const matchesSearch = (columns: string | string[], search: string) =>
+  literal(holdsEveryTerm([columns].flat(), search))

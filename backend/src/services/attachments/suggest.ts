@@ -1,5 +1,5 @@
 import { levelsNear, rankEvents, rankSheets, SUGGESTION_LIMIT } from '@tandem/domain/attachments/fit'
-import { fold } from '@tandem/domain/common/text'
+import { searchable, searchFor } from '@tandem/domain/common/search'
 import type { MessageExtras } from '@tandem/domain/conversations/message'
 import type { Profile } from '@tandem/domain/profiles/profile'
 import { Op, type WhereOptions } from 'sequelize'
@@ -52,8 +52,8 @@ export async function suggestAttachments(coordinator: Actor, learnerId: string, 
   const { id: universityId, timeZone } = await findUniversity(coordinator.universityId)
   const advisee = { profile, timeZone, sent: await findSent(learnerId) }
   const { items } = await findUpcomingEvents({ id: learnerId, universityId }, { limit: EVENTS_LOOKED_AT })
-  const words = fold(search).split(' ')
-  const events = items.filter(({ title }) => words.every((word) => fold(title).includes(word)))
+  const isFound = searchFor(search)
+  const events = items.filter(({ title }) => isFound(searchable(title)))
   return {
     sheets: rankSheets(await findCandidates(learnerId, profile, search), advisee),
     events: rankEvents(events, advisee),

@@ -62,7 +62,7 @@ export async function listLearners(coordinator: Actor, filter: LearnerFilter): P
   const { search, status, language, unmatched } = filter
   const conditions = [language || unmatched ? await learnersWithSeat(coordinator, filter) : learnersOf(coordinator)]
   if (status) conditions.push({ status })
-  if (search) conditions.push({ [Op.or]: [matchesSearch('foldedName', search), matchesSearch('email', search)] })
+  if (search) conditions.push(matchesSearch(['foldedName', 'email'], search))
   const page = await findPage(
     UserRow,
     { where: { [Op.and]: conditions }, order: orderBy('ASC', 'foldedName', 'id') },

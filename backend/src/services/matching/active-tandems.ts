@@ -4,7 +4,7 @@ import type { ActiveTandem } from '@tandem/domain/matching/contract-shapes'
 import type { Mode } from '@tandem/domain/profiles/traits'
 import type { Actor } from '../../lib/actor'
 import { positionOf, toPage } from '../../lib/database/paging'
-import { matchesSearch, select } from '../../lib/database/sql'
+import { holdsEveryTerm, select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { loadCallActivity } from '../calls/call-activity'
 import { learnerIdsOf, type Pair, seatsOfPair } from './check'
@@ -19,8 +19,8 @@ interface Row extends Pair {
 }
 
 const namedLike = (search: string) =>
-  `EXISTS (SELECT 1 FROM users WHERE users.id IN (t.learnerAId, t.learnerBId)
-     AND ${String(matchesSearch('foldedName', search).val)})`
+  `EXISTS (SELECT 1 FROM users a, users b WHERE a.id = t.learnerAId AND b.id = t.learnerBId
+     AND ${holdsEveryTerm(['a.foldedName', 'b.foldedName'], search)})`
 
 const orders = {
   newest: { column: 'createdAt', direction: 'DESC', beyond: '<' },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
+import { searchable } from '@tandem/domain/common/search'
 import type { Note, Person } from '@tandem/domain/support/thread'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
@@ -35,7 +36,7 @@ export function addNote(coordinator: Actor, { learnerId, body, clientId = random
     const { conversation } = await requireSide(coordinator, learnerId, { lock: true })
     const where = { learnerId, authorId: coordinator.id, clientId }
     const note =
-      (await NoteRow.findOne({ where })) ?? (await NoteRow.create({ ...where, body, afterSeq: conversation.lastSeq }))
+      (await NoteRow.findOne({ where })) ?? (await NoteRow.create({ ...where, body, folded: searchable(body), afterSeq: conversation.lastSeq }))
     // A note answers nobody, but a thread that holds one should be in the inbox.
     await changeStanding(conversation, (thread) => thread)
     return toNote(note, coordinator)

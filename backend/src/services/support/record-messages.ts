@@ -1,4 +1,4 @@
-import { fold } from '@tandem/domain/common/text'
+import { searchable } from '@tandem/domain/common/search'
 import { afterMessage, openWaitOf } from '@tandem/domain/support/state'
 import { insertRows } from '../../lib/database/by-key'
 import type { StoredMessage } from '../../models/conversation'
@@ -23,6 +23,6 @@ export async function recordSupportMessages(universityId: string, messages: Stor
   await insertRows('firstReplies', firstReplies)
   await insertRows(
     'supportTexts',
-    messages.map((message) => ({ ...keyOf(message), folded: fold(message.body) })),
+    messages.map((message) => ({ ...keyOf(message), folded: searchable(message.body) })),
   )
 }

@@ -1,6 +1,6 @@
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
-import { fold } from '@tandem/domain/common/text'
+import { searchable } from '@tandem/domain/common/search'
 import type { SavedReply, SavedReplyFields } from '@tandem/domain/support/thread'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
@@ -10,7 +10,7 @@ import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { SavedReplyRow } from '../../models/support'
 
 function columnsOf({ title, body }: SavedReplyFields) {
-  return { title, body, foldedTitle: foldName(title), foldedText: fold(`${title} ${body}`) }
+  return { title, body, foldedTitle: foldName(title), foldedText: searchable(`${title} ${body}`) }
 }
 
 const announce = ({ universityId }: Actor) => announceChange([coordinatorsRoom(universityId)], 'savedReplies')

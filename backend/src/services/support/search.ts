@@ -1,50 +1,59 @@
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
+import { searchTerms } from '@tandem/domain/common/search'
 import { snippetOf } from '@tandem/domain/support/snippet'
 import type { InboxEntry } from '@tandem/domain/support/thread'
-import { Op } from 'sequelize'
-import { byId } from '../../lib/collections'
+import { literal, Op } from 'sequelize'
 import { positionOf, toPage, type Position } from '../../lib/database/paging'
-import { matchesSearch, select } from '../../lib/database/sql'
+import { holdsAnyTerm, holdsEveryTerm, select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { MessageRow } from '../../models/conversation'
+import { NoteRow } from '../../models/support'
 import { describeThreads } from './threads'
 
-/** A learner found by name, where `seq` is 0 and the key is the name, or by a message, where the key is its time. */
+/** A learner found by name, where the key is the name, or by a message or note, where the key is its time. */
 interface Hit {
   id: string
+  source: 'name' | 'message' | 'note'
   seq: number
   sortKey: string | number
 }
 
 interface Query {
   universityId: string
-  matches(column: string): string
+  search: string
   after: Position | undefined
   limit: number
 }
 
-function findNames({ universityId, matches, after, limit }: Query): Promise<Hit[]> {
+function findNames({ universityId, search, after, limit }: Query): Promise<Hit[]> {
   const [, sortKey, id] = after ?? []
   return select<Hit>(
-    `SELECT id, 0 AS seq, foldedName AS sortKey FROM users
-     WHERE universityId = :universityId AND role = 'learner' AND ${matches('foldedName')} AND status <> 'deleted'
-       ${after ? 'AND foldedName >= :sortKey AND (foldedName > :sortKey OR id > :id)' : ''}
+    `SELECT id, 'name' AS source, 0 AS seq, foldedName AS sortKey FROM users
+     WHERE universityId = :universityId AND role = 'learner' AND ${holdsEveryTerm(['foldedName'], search)}
+       AND status <> 'deleted' ${after ? 'AND foldedName >= :sortKey AND (foldedName > :sortKey OR id > :id)' : ''}
      ORDER BY foldedName, id LIMIT :limit`,
     { universityId, sortKey, id, limit },
   )
 }
 
-// The table is stored by university and time, so this reads one stretch of it, and stops at a full page.
-function findMessages({ universityId, matches, after, limit }: Query): Promise<Hit[]> {
+// A university's texts are stored together, and each is read once. CROSS JOIN keeps SQLite to this order of tables.
+function findTexts({ universityId, search, after, limit }: Query): Promise<Hit[]> {
   const [, sortKey, id] = after ?? []
+  const canUseName = searchTerms(search).length > 1
+  const matches = `${holdsAnyTerm('folded', search)} AND ${holdsEveryTerm(['folded', 'foldedName'], search)}`
   return select<Hit>(
-    `SELECT learnerId AS id, seq, sentAt AS sortKey FROM supportTexts t
-     WHERE universityId = :universityId AND ${matches('folded')}
-       ${after ? 'AND sentAt <= :sortKey AND (sentAt < :sortKey OR learnerId < :id)' : ''}
-       AND seq = (SELECT latest.seq FROM supportTexts latest
-                  WHERE latest.learnerId = t.learnerId AND ${matches('latest.folded')} ORDER BY latest.seq DESC LIMIT 1)
-       AND NOT (SELECT ${matches('foldedName')} FROM users WHERE users.id = t.learnerId)
-     ORDER BY sentAt DESC, learnerId DESC LIMIT :limit`,
+    `SELECT id, CASE WHEN noteAt = sortKey THEN 'note' ELSE 'message' END AS source, seq, sortKey FROM (
+       SELECT learnerId, MAX(seq) AS seq, MAX(sentAt) AS sortKey, MAX(noteAt) AS noteAt FROM (
+         SELECT learnerId, seq, sentAt, NULL AS noteAt
+         FROM supportTexts t ${canUseName ? 'CROSS JOIN users ON users.id = t.learnerId' : ''}
+         WHERE t.universityId = :universityId AND ${canUseName ? matches : holdsAnyTerm('folded', search)}
+         UNION ALL
+         SELECT learnerId, 0, n.createdAt, n.createdAt FROM users CROSS JOIN supportNotes n ON n.learnerId = users.id
+         WHERE users.universityId = :universityId AND role = 'learner' AND ${matches}
+       ) AS texts GROUP BY learnerId
+     ) AS latest CROSS JOIN users ON users.id = latest.learnerId
+     WHERE NOT ${holdsEveryTerm(['foldedName'], search)} ${after ? 'AND (sortKey, id) < (:sortKey, :id)' : ''}
+     ORDER BY sortKey DESC, id DESC LIMIT :limit`,
     { universityId, sortKey, id, limit },
   )
 }
@@ -52,14 +61,43 @@ function findMessages({ universityId, matches, after, limit }: Query): Promise<H
 async function findHits(universityId: string, search: string, { cursor, limit }: PageRequest): Promise<Page<Hit>> {
   const after = cursor ? positionOf(cursor, 3) : undefined
   const isPastNames = Boolean(after?.[0])
-  const query = { universityId, matches: (column: string) => String(matchesSearch(column, search).val) }
+  const query = { universityId, search }
   const hits = isPastNames ? [] : await findNames({ ...query, after, limit: limit + 1 })
   const room = limit + 1 - hits.length
-  if (room > 0) hits.push(...(await findMessages({ ...query, after: isPastNames ? after : undefined, limit: room })))
-  return toPage(hits, limit, ({ seq, sortKey, id }) => [seq, sortKey, id])
+  if (room > 0) hits.push(...(await findTexts({ ...query, after: isPastNames ? after : undefined, limit: room })))
+  return toPage(hits, limit, ({ source, sortKey, id }) => [source !== 'name', sortKey, id])
 }
 
-/** Each learner once: those whose name holds every word, then those with a message that does, latest first. */
+/** The message or note of each hit, by learner. */
+async function quoteHits(hits: Hit[], search: string): Promise<Map<string, InboxEntry['found']>> {
+  const from = (source: Hit['source']) => hits.filter((hit) => hit.source === source)
+  const messages = await MessageRow.findAll({
+    where: { [Op.or]: from('message').map(({ id, seq }) => ({ conversationId: id, seq })) },
+    raw: true,
+  })
+  const notes = await NoteRow.findAll({
+    where: {
+      [Op.or]: from('note').map(({ id, sortKey }) => ({ learnerId: id, createdAt: sortKey })),
+      [Op.and]: literal(holdsAnyTerm('folded', search)),
+    },
+    raw: true,
+  })
+  const quote = (body: string, seq: number, at: number, noteId: string | null = null) => ({
+    ...snippetOf(body, search),
+    seq,
+    sentAt: toInstant(at),
+    noteId,
+  })
+  return new Map([
+    ...messages.map((row) => [row.conversationId, quote(row.body, row.seq, row.sentAt)] as const),
+    ...notes.map((row) => [row.learnerId, quote(row.body, row.afterSeq, row.createdAt, row.id)] as const),
+  ])
+}
+
+/**
+ * Each learner once: those whose name holds every word, then those with a message or note that holds the words which
+ * their name lacks, latest first.
+ */
 export async function searchInbox(
   universityId: string,
   search: string,
@@ -67,16 +105,7 @@ export async function searchInbox(
   today: string,
 ): Promise<Page<InboxEntry>> {
   const page = await findHits(universityId, search, request)
-  const inMessages = page.items.filter(({ seq }) => seq > 0).map(({ id, seq }) => ({ conversationId: id, seq }))
-  const messages = await MessageRow.findAll({ where: { [Op.or]: inMessages }, raw: true })
-  const found = byId(
-    messages.map(({ conversationId: id, seq, sentAt, body }) => ({
-      id,
-      seq,
-      sentAt: toInstant(sentAt),
-      ...snippetOf(body, search),
-    })),
-  )
+  const found = await quoteHits(page.items, search)
   const threads = await describeThreads(
     page.items.map(({ id }) => id),
     today,

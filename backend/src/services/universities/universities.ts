@@ -1,10 +1,11 @@
 import type { University, UniversityFields } from '@tandem/domain/accounts/account'
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
+import { fold } from '@tandem/domain/common/search'
 import { Op } from 'sequelize'
 import { ifTaken } from '../../lib/database/errors'
 import { findPage } from '../../lib/database/paging'
-import { foldName } from '../../lib/database/sql'
+import { fitToIndex } from '../../lib/database/sql'
 import { UniversityRow } from '../../models/university'
 import { followUniversityChange } from '../matching/follow-changes'
 
@@ -13,26 +14,28 @@ export function toUniversity(row: UniversityRow): University {
   return university
 }
 
+const keyOfName = (name: string) => fitToIndex(fold(name))
+
 const refuseSecondOfName = ifTaken(() => new Refusal('conflict', 'A university of this name exists already.'))
 
 export async function addUniversity(fields: UniversityFields): Promise<University> {
   return toUniversity(
-    await UniversityRow.create({ ...fields, foldedName: foldName(fields.name) }).catch(refuseSecondOfName),
+    await UniversityRow.create({ ...fields, foldedName: keyOfName(fields.name) }).catch(refuseSecondOfName),
   )
 }
 
 export async function editUniversity(id: string, changes: Partial<UniversityFields>): Promise<University> {
   const row = await UniversityRow.findByPk(id, { rejectOnEmpty: true })
-  row.set(changes).set({ foldedName: foldName(row.name) })
+  if (row.set(changes).changed('name')) row.set({ foldedName: keyOfName(row.name) })
   await row.save().catch(refuseSecondOfName)
   await followUniversityChange(id)
   return toUniversity(row)
 }
 
 export async function findUniversity(idOrName: string): Promise<University> {
-  const row = await UniversityRow.findOne({
-    where: { [Op.or]: [{ id: idOrName }, { foldedName: foldName(idOrName) }] },
-  })
+  const row = 
+    (await UniversityRow.findOne({ where: { [Op.or]: [{ id: idOrName }, { name: idOrName }] } })) ??
+    (await UniversityRow.findOne({ where: { foldedName: keyOfName(idOrName) } }))
   if (!row) throw new Refusal('not_found', `There is no university "${idOrName}".`)
   return toUniversity(row)
 }

@@ -1,4 +1,4 @@
-import { fold } from '@tandem/domain/common/text'
+import { searchable, searchFor } from '@tandem/domain/common/search'
 import type { VocabEntry, VocabList } from '@tandem/domain/notebook/items'
 import { useMemo } from 'react'
 import { useNotebookState } from '@/features/notebook/hooks'
@@ -27,11 +27,17 @@ export function useListsByUse(): ListSummary[] {
   }, [lists, words])
 }
 
-/** A list's words that hold the search in their term or translation, whatever its case and accents. */
+/** A list's words that hold the search in their term or translation. */
 export function useWordsIn(listId: string, search: string): VocabEntry[] {
   const words = useNotebookState((state) => state.words.filter((word) => word.listId === listId))
+  const isSearching = search !== ''
+  // Folded once, not at each key.
+  const texts = useMemo(
+    () => (isSearching ? words.map(({ term, translation }) => searchable(`${term} ${translation}`)) : undefined),
+    [words, isSearching],
+  )
   return useMemo(() => {
-    const wanted = fold(search)
-    return wanted ? words.filter(({ term, translation }) => fold(`${term} ${translation}`).includes(wanted)) : words
-  }, [words, search])
+    const isFound = searchFor(search)
+    return texts ? words.filter((_, index) => isFound(texts[index]!)) : words
+  }, [words, texts, search])
 }

@@ -1,5 +1,5 @@
 import { languageName, languageOwnName } from '../common/languages'
-import { fold } from '../common/text'
+import { fold } from '../common/search'
 import { phaseOf, type LearnerEvent } from '../events/event'
 import type { Profile } from '../profiles/profile'
 import { isFreeAt } from '../profiles/shared-time'

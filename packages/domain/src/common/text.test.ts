@@ -1,6 +1,5 @@
-import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { fold, requiredText } from './text'
+import { requiredText, spellingOf } from './text'
 
 const Note = requiredText('A note', 5)
 
@@ -13,10 +12,8 @@ test('half a surrogate pair is refused', () => {
   expect(Note.safeParse('😀'.slice(0, 1)).success).toBe(false)
 })
 
-test('composed and decomposed text fold alike', () => {
-  fc.assert(
-    fc.property(fc.string({ unit: 'grapheme' }), (text) => fold(text.normalize('NFC')) === fold(text.normalize('NFD'))),
-    { seed: 1 },
-  )
-  expect(fold('  İSTANBUL   Œuvre ')).toBe('istanbul oeuvre')
+test('a word is the same in any case and composition, but not with other accents', () => {
+  expect(spellingOf(' SCHO\u0308\u00adN ')).toBe(spellingOf('schön'))
+  expect(spellingOf('l’eau')).toBe(spellingOf("l'eau"))
+  expect(spellingOf('schön')).not.toBe(spellingOf('schon'))
 })

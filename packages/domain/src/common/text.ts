@@ -5,28 +5,10 @@ export function countCharacters(value: string): number {
   return Array.from(value).length
 }
 
-// Letters that carry their accent in themselves, so that Unicode decomposition leaves them alone.
-const plainLetters: Record<string, string> = {
-  ß: 'ss',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  æ: 'ae',
-  œ: 'oe',
-  ς: 'σ',
-  '’': "'",
-}
-
-/** The form in which text is searched: no case, accents or repeated spaces. */
-export function fold(value: string): string {
-  return value
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\u064b-\u0652]/g, '')
-    .replace(/[ßøłđıæœς’]/g, (letter) => plainLetters[letter] ?? letter)
-    .replace(/\s+/g, ' ')
-    .trim()
+/** Tells whether two texts are the same word. Accents count: schön is not schon. */
+export function spellingOf(word: string): string {
+  const visible = word.replace(/\p{Cf}/gu, '').replace(/[’ʼ´`]/g, "'")
+  return visible.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim()
 }
 
 // NUL and half a surrogate pair do not survive a database round trip.

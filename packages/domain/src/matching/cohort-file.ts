@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { Language } from '../common/languages'
 import { Refusal } from '../common/refusal'
-import { fold, optionalText, requiredText } from '../common/text'
+import { fold } from '../common/search'
+import { optionalText, requiredText } from '../common/text'
 import { setOf } from '../common/values'
 import { Availability, Level, Mode, TimeZone } from '../profiles/traits'
 import { LANGUAGE_LIMIT, languageClash } from '../profiles/profile'
@@ -25,7 +26,7 @@ const Learner = z.object({
   availability: Availability,
   mode: z
     .string()
-    .overwrite((mode) => fold(mode).replace(/[ -]/, '_'))
+    .overwrite((mode) => fold(mode).replace(/^in ?person$/, 'in_person'))
     .pipe(Mode),
 })
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { fold } from '../common/text'
+import { fold } from '../common/search'
 import { fillPlaceholders, findGaps } from './placeholders'
 import { usualReplyMs } from './reply-time'
 import { previewOf, snippetOf } from './snippet'
@@ -33,6 +33,10 @@ test.each([
   ['Die Straße zum Café ist lang', 'strasse  zum', 'Straße zum'],
   ['Die Straße zum Café ist lang', 'lang die', 'lang'],
   ['😀 cafe\u0301\n\nnoir', 'café', 'cafe\u0301'],
+  ['Grüße an Jörg!', 'joerg', 'Jörg'],
+  ['Das „Visum“ ist da', 'ana "visum"', 'Visum'],
+  ['Ask Marie-Claire today', 'marie-claire', 'Marie-Claire'],
+  ['זה מִטְבָּח גדול', 'מטבח', 'מִטְבָּח'],
   ['我喜欢学习中文', '学习', '学习'],
 ])('in %j, a search for %j marks %j', (body, search, match) => {
   expect(snippetOf(body, search).match).toBe(match)

@@ -40,9 +40,13 @@ export const Snippet = z
 export type Snippet = z.infer<typeof Snippet>
 
 export const InboxEntry = Thread.extend({
-  found: Snippet.extend({ seq: Seq, sentAt: Instant })
+  found: Snippet.extend({
+    seq: Seq.describe('For a note, that of the message before it.'),
+    sentAt: Instant,
+    noteId: Id.nullable(),
+  })
     .nullable()
-    .describe('In a search, the latest message that matches. Null when the name does.'),
+    .describe('In a search, the latest message or note that matches. Null when the name does.'),
 })
 export type InboxEntry = z.infer<typeof InboxEntry>
 

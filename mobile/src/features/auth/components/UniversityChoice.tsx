@@ -1,5 +1,5 @@
 import type { University } from '@tandem/domain/accounts/account'
-import { fold } from '@tandem/domain/common/text'
+import { searchable, searchFor } from '@tandem/domain/common/search'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -16,7 +16,8 @@ export function UniversityChoice({ universities }: { universities: University[] 
   const { t } = useTranslation()
   const chosenId = useChosenUniversity(({ university }) => university?.id)
   const [search, setSearch] = useState('')
-  const found = universities.filter(({ name, country }) => fold(`${name} ${country}`).includes(fold(search)))
+  const isFound = searchFor(search)
+  const found = universities.filter(({ name, country }) => isFound(searchable(`${name} ${country}`)))
 
   if (universities.length === 0) {
     return <EmptyState icon="building-columns" title={t('auth.welcome.empty')} message={t('auth.welcome.emptyHint')} />

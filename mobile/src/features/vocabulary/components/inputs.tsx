@@ -1,4 +1,4 @@
-import { fold } from '@tandem/domain/common/text'
+import { spellingOf } from '@tandem/domain/common/text'
 import type { ListFields, WordFields } from '@tandem/domain/notebook/items'
 import { useMemo } from 'react'
 import { useWatch, type Control } from 'react-hook-form'
@@ -19,8 +19,8 @@ export function WordInputs(props: InputsProps<WordFields> & { listId?: string; w
   const { control, focus, onSubmit, listId, wordId } = props
   const { t } = useTranslation()
   const others = useNotebookState(({ words }) => words.filter((word) => word.listId === listId && word.id !== wordId))
-  const terms = useMemo(() => new Set(others.map(({ term }) => fold(term))), [others])
-  const isRepeat = terms.has(fold(useWatch({ control, name: 'term' })))
+  const terms = useMemo(() => new Set(others.map(({ term }) => spellingOf(term))), [others])
+  const isRepeat = terms.has(spellingOf(useWatch({ control, name: 'term' })))
   const oneLine = { control, autoCapitalize: 'none', returnKeyType: 'done', onSubmitEditing: onSubmit } as const
 
   return (
