@@ -25,21 +25,19 @@ function toPlainDigit(digit: string): string {
 }
 
 export function fold(text: string): string {
-  return (
-    text
-      .replaceAll('´', '')
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(JOINERS, '')
-      .replace(INVISIBLE, '')
-      .replace(OPTIONAL_MARKS, '')
-      .replace(VARIED_LETTERS, (letter) => plainLetters[letter]!)
-      .replace(KATAKANA, toHiragana)
-      .replace(OTHER_DIGITS, toPlainDigit)
-      .replace(/\s+/g, ' ')
-      .trim()
-      .normalize('NFC')
-  )
+  return text
+    .replaceAll('´', '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(JOINERS, '')
+    .replace(INVISIBLE, '')
+    .replace(OPTIONAL_MARKS, '')
+    .replace(VARIED_LETTERS, (letter) => plainLetters[letter]!)
+    .replace(KATAKANA, toHiragana)
+    .replace(OTHER_DIGITS, toPlainDigit)
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC')
 }
 
 const twoLetters: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa', đ: 'dj' }
@@ -56,4 +54,3 @@ export function searchable(text: string): string {
   const spelledOut = new Set(foldSpelledOut(text).split(' '))
   return [folded, ...[...spelledOut].filter((word) => !words.has(word))].join('\n')
 }
-

@@ -11,6 +11,7 @@ import * as sheets from './010-sheets'
 import * as events from './011-events'
 import * as settings from './012-settings'
 import * as seatsByLanguage from './013-seats-by-language'
+import * as searchRule from './014-search-rule'
 import type { Migration } from './schema'
 
 /** Once released, a migration never changes: add a new one at the end. */
@@ -28,4 +29,5 @@ export const migrations: Migration[] = [
   { name: '011-events', up: events.up },
   { name: '012-settings', up: settings.up },
   { name: '013-seats-by-language', up: seatsByLanguage.up },
+  { name: '014-search-rule', up: searchRule.up },
 ]

@@ -25,3 +25,8 @@ export async function createIndex(table: string, columns: string[], { unique = f
   if (existing.some((index) => index.name === name)) return
   await sequelize.query(`CREATE ${unique ? 'UNIQUE ' : ''}INDEX ${name} ON ${table} (${columns.join(', ')})`)
 }
+
+export async function addColumn(table: string, column: string, definition: string): Promise<void> {
+  if (column in (await sequelize.getQueryInterface().describeTable(table))) return
+  await sequelize.query(`ALTER TABLE ${table} ADD COLUMN ${column} ${definition}`)
+}

@@ -9,7 +9,7 @@ import { openDesk } from '../support-thread/desk'
 import { useServer } from '../support/server'
 
 const server = useServer()
-const TEXT = "Jörg’s מִטְבָّח E-Mail ١٢ علی コーヒー $1 :id ?"
+const TEXT = 'Jörg’s מִטְבָّח E-Mail ١٢ علی コーヒー $1 :id ?'
 const foldedColumns = [
   ['users', 'foldedName'],
   ['sheets', 'foldedTitle'],

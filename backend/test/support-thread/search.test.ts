@@ -142,7 +142,13 @@ test.skipIf(onMysql)('a search looks at each message of a long thread once', asy
   const { ana, carla } = await openDesk(server)
   const bodies = Array.from({ length: 400 }, (_, index) => (index < 200 ? 'visa' : 'thanks'))
   await appendMessages(
-    bodies.map((body) => ({ kind: 'support', conversationId: ana.id, sender: ana.actor, clientId: randomUUID(), body })),
+    bodies.map((body) => ({
+      kind: 'support',
+      conversationId: ana.id,
+      sender: ana.actor,
+      clientId: randomUUID(),
+      body,
+    })),
   )
   let looks = 0
   const { database } = sqlite.prepared('SELECT 1', { inTransaction: false })

@@ -36,7 +36,8 @@ export function addNote(coordinator: Actor, { learnerId, body, clientId = random
     const { conversation } = await requireSide(coordinator, learnerId, { lock: true })
     const where = { learnerId, authorId: coordinator.id, clientId }
     const note =
-      (await NoteRow.findOne({ where })) ?? (await NoteRow.create({ ...where, body, folded: searchable(body), afterSeq: conversation.lastSeq }))
+      (await NoteRow.findOne({ where })) ??
+      (await NoteRow.create({ ...where, body, folded: searchable(body), afterSeq: conversation.lastSeq }))
     // A note answers nobody, but a thread that holds one should be in the inbox.
     await changeStanding(conversation, (thread) => thread)
     return toNote(note, coordinator)

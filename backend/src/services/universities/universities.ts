@@ -33,7 +33,7 @@ export async function editUniversity(id: string, changes: Partial<UniversityFiel
 }
 
 export async function findUniversity(idOrName: string): Promise<University> {
-  const row = 
+  const row =
     (await UniversityRow.findOne({ where: { [Op.or]: [{ id: idOrName }, { name: idOrName }] } })) ??
     (await UniversityRow.findOne({ where: { foldedName: keyOfName(idOrName) } }))
   if (!row) throw new Refusal('not_found', `There is no university "${idOrName}".`)

@@ -50,7 +50,7 @@ export const UniversityFields = z.object({
 })
 export type UniversityFields = z.infer<typeof UniversityFields>
 
-export const University = UniversityFields.extend({ id: Id })
+export const University = UniversityFields.extend({ id: Id, name: z.string(), country: z.string() })
 export type University = z.infer<typeof University>
 
 /** The message for an address outside the university's domains, if it is. A subdomain has to be listed too. */

@@ -33,9 +33,12 @@ test.each([
   expect([finds(one, other), finds(other, one)]).toEqual([true, true])
 })
 
-test.each(['"visa"', '„Visa“', '« visa »', '「visa」', 'visa?', '¿visa ?', '(visa), my'])('%s finds a word', (search) => {
-  expect(finds(search, 'My visa came')).toBe(true)
-})
+test.each(['"visa"', '„Visa“', '« visa »', '「visa」', 'visa?', '¿visa ?', '(visa), my'])(
+  '%s finds a word',
+  (search) => {
+    expect(finds(search, 'My visa came')).toBe(true)
+  },
+)
 
 test.each([
   ['joe', 'John'],

@@ -17,3 +17,14 @@ test('a word is the same in any case and composition, but not with other accents
   expect(spellingOf('l’eau')).toBe(spellingOf("l'eau"))
   expect(spellingOf('schön')).not.toBe(spellingOf('schon'))
 })
+
+test.each(['\u200b', ' \u2060\u00ad ', '\u3164', '\u2800', '\u200f\ufe0f'])(
+  '%j is empty, since nothing shows',
+  (text) => {
+    expect(Note.safeParse(text).error.issues).toMatchObject([{ message: 'A note cannot be empty.' }])
+  },
+)
+
+test('invisible characters beside visible ones are kept', () => {
+  for (const text of ['👩\u200d🎓', 'a\u200cb', '❤\ufe0f']) expect(Note.parse(text)).toBe(text)
+})

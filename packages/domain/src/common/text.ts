@@ -27,8 +27,15 @@ export function optionalText(label: string, max: number) {
     .meta({ maxLength: max })
 }
 
+// Not a space, a control or format character, a variation selector, or a filler that is drawn blank.
+const VISIBLE = /[^\ufe00-\ufe0f\s\u034f\p{Cc}\u{e0100}-\u{e01ef}\p{Cf}\u115f\u1160\u2800\u3164\uffa0]/u
+
+/** For input only: a reply must also carry what was stored under older rules. */
 export function requiredText(label: string, max: number) {
-  return optionalText(label, max).min(1, `${label} cannot be empty.`)
+  const empty = `${label} cannot be empty.`
+  return optionalText(label, max)
+    .min(1, empty)
+    .refine((value) => value === '' || VISIBLE.test(value), empty)
 }
 
 export const Search = optionalText('The search', 100).optional()

@@ -55,7 +55,12 @@ export type ItemKind = NotebookItem['kind']
 
 /** All that stays of a deleted item. A list's also stands for its words. */
 const DeletedItem = z.object({ id: Id, kind: z.literal('deleted') })
-export const StoredItem = z.discriminatedUnion('kind', [VocabList, VocabEntry, JournalEntry, DeletedItem])
+export const StoredItem = z.discriminatedUnion('kind', [
+  VocabList.extend({ name: z.string() }),
+  VocabEntry.extend({ term: z.string() }),
+  JournalEntry.extend({ body: z.string().describe('Markdown.') }),
+  DeletedItem,
+])
 export type StoredItem = z.infer<typeof StoredItem>
 
 export const mostItems: Record<ItemKind, number> = { list: 200, word: 10_000, journal: 2000 }

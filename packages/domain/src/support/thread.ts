@@ -68,7 +68,7 @@ export const SavedReplyFields = z.object({
 })
 export type SavedReplyFields = z.infer<typeof SavedReplyFields>
 
-export const SavedReply = SavedReplyFields.extend({ id: Id })
+export const SavedReply = z.object({ id: Id, title: z.string(), body: z.string() })
 export type SavedReply = z.infer<typeof SavedReply>
 
 export const starterTopics = ['finding_partner', 'partner_silent', 'what_to_practise', 'my_level', 'other'] as const
