@@ -3,27 +3,9 @@ import { routes } from '@tandem/domain/api/routes'
 import { expect, test, vi } from 'vitest'
 import { useServer } from '../support/server'
 import { outsiders } from './outsiders'
+import { cases, makeWorld } from './world'
 
-// Each case says who, besides its `owner`, may make a call about the owner's records:
-//   owner     the name of someone in the world below, for whom the call must succeed
-//   input     makes what the call needs in the world, and returns the input; `caller` is who will send it
-//   alsoOpenTo  the outsiders who may make the call too
-const cases = Object.assign({}, ...Object.values(import.meta.glob('./cases/*.ts', { eager: true, import: 'default' })))
 const server = useServer()
-
-async function makeWorld() {
-  const world = await server.pair()
-  return {
-    ...world,
-    server,
-    stranger: { api: server.apiFor() },
-    anotherLearner: await server.learner(world.uniA),
-    pending: await server.learner(world.uniA, { status: 'pending' }),
-    rejected: await server.learner(world.uniA, { status: 'rejected' }),
-    suspended: await server.learner(world.uniA, { status: 'suspended' }),
-    anotherCoordinator: await server.coordinator(await server.university()),
-  }
-}
 
 async function attempt(name, caller, input) {
   if (name in clientEvents && !caller.token) return 'denied'
@@ -47,7 +29,7 @@ test('a stranger cannot open a socket, and so sends no event', async () => {
 
 test.each(Object.keys(cases))('access to %s', async (name) => {
   const { owner, input = () => ({}), alsoOpenTo = [] } = cases[name]
-  const world = await makeWorld()
+  const world = await makeWorld(server)
   const denied = outsiders.filter((outsider) => outsider !== owner && !alsoOpenTo.includes(outsider))
   const outcomes = {}
   const sharedInput = await input(world, world[owner])

@@ -1,12 +1,19 @@
 import { createApi } from '@tandem/client/api'
 import { connectRealtime, type Realtime } from '@tandem/client/realtime'
 import { expireSession, useSessionStore } from '@/stores/session'
+import { openAccountStorage } from './accountStorage'
+import { newId } from './ids'
 import { serverUrl } from './serverUrl'
 
 export const api = createApi({
   serverUrl,
   getToken: () => useSessionStore.getState().session?.token ?? null,
   onUnauthenticated: expireSession,
+  newId,
+  openStorage() {
+    const { session } = useSessionStore.getState()
+    return session ? openAccountStorage(session.account.id) : undefined
+  },
 })
 
 let open: { token: string; realtime: Realtime } | undefined

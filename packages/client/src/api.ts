@@ -1,7 +1,9 @@
-import { hasBody, type Route } from '@tandem/domain/api/declare'
+import { hasBody, IDEMPOTENCY_HEADER, takesReceipt, type Route } from '@tandem/domain/api/declare'
 import { API_PREFIX, routes, type RouteInput, type RouteName, type RouteOutput } from '@tandem/domain/api/routes'
 import { Refusal, RefusalBody } from '@tandem/domain/common/refusal'
 import axios, { isAxiosError } from 'axios'
+import type { DeviceStorage } from './storage'
+import { createWriteKeys, type WriteKeys } from './write-keys'
 
 const READ_TIMEOUT_MS = 10_000
 // Sign-in may wait behind other people's password hashing, and a write is not retried.
@@ -12,7 +14,13 @@ export interface ApiOptions {
   getToken: () => string | null
   /** The server no longer accepts this token. */
   onUnauthenticated?: (token: string) => void
+  /** Makes a random UUID, where there is no global `crypto`. */
+  newId?: () => string
+  /** The signed-in account's storage, so that a write can be tried again safely after a restart. */
+  openStorage?: () => DeviceStorage | undefined
 }
+
+type Fields = Record<string, unknown>
 
 type Arguments<Name extends RouteName> =
   Record<string, never> extends RouteInput<Name> ? [input?: RouteInput<Name>] : [input: RouteInput<Name>]
@@ -23,21 +31,28 @@ export type Api = { [Name in RouteName]: (...input: Arguments<Name>) => Promise<
 export const unreachable = () =>
   new Refusal('unavailable', 'The server could not be reached. Check your connection and try again.')
 
-export function createApi({ serverUrl, getToken, onUnauthenticated }: ApiOptions): Api {
+export function createApi({
+  serverUrl,
+  getToken,
+  onUnauthenticated,
+  newId = () => crypto.randomUUID(),
+  openStorage,
+}: ApiOptions): Api {
   const http = axios.create({ baseURL: serverUrl + API_PREFIX })
 
-  async function request(route: Route, input: Record<string, unknown> = {}): Promise<unknown> {
+  let session: { token: string | null; keys: WriteKeys } | undefined
+
+  async function request(route: Route, input: Fields, token: string | null, key?: string): Promise<unknown> {
     const rest = { ...input }
     const url = route.path.replace(/:(\w+)/g, (_, name: string) => {
       delete rest[name]
       return encodeURIComponent(String(input[name]))
     })
-    const token = route.access === 'anyone' ? null : getToken()
     try {
       const response = await http.request({
         method: route.method,
         url,
-        headers: token ? { Authorization: `Bearer ${token}` } : {},
+        headers: { Authorization: token && `Bearer ${token}`, [IDEMPOTENCY_HEADER]: key },
         timeout: route.method === 'get' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
         ...(hasBody(route) ? { data: rest } : { params: rest }),
       })
@@ -52,7 +67,23 @@ export function createApi({ serverUrl, getToken, onUnauthenticated }: ApiOptions
     }
   }
 
+  async function call(name: string, route: Route, input: Fields = {}): Promise<unknown> {
+    const token = route.access === 'anyone' ? null : getToken()
+    if (!takesReceipt(route)) return request(route, input, token)
+    if (session?.token !== token) session = { token, keys: createWriteKeys(newId, openStorage?.()) }
+    const { keys } = session
+    const key = await keys.keyFor(name, input)
+    try {
+      const reply = await request(route, input, token, key)
+      await keys.markAnswered(name, key)
+      return reply
+    } catch (error) {
+      if (error instanceof Refusal && !error.isTemporary) await keys.markAnswered(name, key)
+      throw error
+    }
+  }
+
   return Object.fromEntries(
-    Object.entries(routes).map(([name, route]) => [name, (input?: Record<string, unknown>) => request(route, input)]),
+    Object.entries(routes).map(([name, route]) => [name, (input?: Fields) => call(name, route, input)]),
   ) as unknown as Api
 }

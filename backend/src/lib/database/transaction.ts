@@ -7,12 +7,16 @@ import { noteFailedWrite } from './health'
 import type { SqliteDriver } from './sqlite-driver'
 import { UserBusy, UserLocks, type LockMode } from './user-locks'
 
+type Extension = (work: () => Promise<unknown>) => Promise<unknown>
+
 interface Scope {
   transaction?: Transaction | null
   /** Unset on SQLite, whose one writer needs no locks. */
   userLocks?: UserLocks
   beforeCommit: (() => Promise<unknown>)[]
   afterCommit: (() => void)[]
+  /** Awaits the next transaction. */
+  extension?: Extension
 }
 
 const scopes = new AsyncLocalStorage<Scope>()
@@ -55,9 +59,13 @@ async function attemptOnce<Result>(scope: Scope, work: () => Promise<Result>): P
     for (const step of scope.beforeCommit) await step()
     return result
   }
+  return inScope(scope, () => (sqlite ? onSqlite(sqlite, scope, allSteps) : sequelize.transaction(allSteps)))
+}
+
+async function inScope<Result>(scope: Scope, work: () => Promise<Result>): Promise<Result> {
   openScopes++
   try {
-    return await scopes.run(scope, () => (sqlite ? onSqlite(sqlite, scope, allSteps) : sequelize.transaction(allSteps)))
+    return await scopes.run(scope, work)
   } finally {
     // While it is on, the storage slows every promise and socket write of the process. `run` turns it on again.
     if (--openScopes === 0) scopes.disable()
@@ -67,6 +75,12 @@ async function attemptOnce<Result>(scope: Scope, work: () => Promise<Result>): P
 /** Runs `work` atomically, or as part of the transaction around it. On MySQL it may be rolled back and run again. */
 export async function transaction<Result>(work: () => Promise<Result>): Promise<Result> {
   if (currentTransaction()) return work()
+  const outer = scopes.getStore()
+  if (outer?.extension) {
+    const { extension } = outer
+    outer.extension = undefined
+    return transaction(() => extension(work) as Promise<Result>)
+  }
   const userLocks = sqlite ? undefined : new UserLocks()
   for (let deadlocks = 0; ;) {
     const scope: Scope = { userLocks, beforeCommit: [], afterCommit: [] }
@@ -80,6 +94,12 @@ export async function transaction<Result>(work: () => Promise<Result>): Promise<
       if (!isDeadlock(error) || ++deadlocks > DEADLOCK_RETRIES) throw error
     }
   }
+}
+
+/** Runs `work` outside any transaction. The first one that it begins does its job through `extension`. */
+export function extendNextTransaction<Result>(extension: Extension, work: () => Promise<Result>): Promise<Result> {
+  const scope: Scope = { extension, beforeCommit: [], afterCommit: [] }
+  return inScope(scope, work).finally(() => (scope.extension = undefined))
 }
 
 /** Locks these users until the transaction around it ends. It may be called at any point of the transaction. */

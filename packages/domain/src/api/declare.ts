@@ -23,6 +23,13 @@ export interface Route extends Operation {
   input: z.ZodObject
   /** What a GET depends on, or what any other method changes. */
   topics: readonly Topic[]
+  /**
+   * A write runs in one transaction with the receipt that makes it safe to repeat. The exceptions:
+   * - `inOwnTransaction`: it does slow work first, such as hashing, and then one transaction that returns its output.
+   * - `afterwards`: it commits in batches, and skips what is done already.
+   * - `none`: running it again changes nothing and gives the same reply.
+   */
+  receipt?: 'inOwnTransaction' | 'afterwards' | 'none'
 }
 
 export const route = <const Declared extends Route>(declared: Declared) => declared
@@ -36,5 +43,9 @@ export interface ServerEvent {
 }
 
 export const serverEvent = <const Declared extends ServerEvent>(declared: Declared) => declared
+
+export const IDEMPOTENCY_HEADER = 'Idempotency-Key'
+
+export const takesReceipt = ({ method, receipt }: Route) => method !== 'get' && receipt !== 'none'
 
 export const hasBody = ({ method }: Route) => method !== 'get' && method !== 'delete'

@@ -99,6 +99,7 @@ export const learnerRoutes = {
     path: '/learners/:learnerId/reset-code',
     access: 'coordinator',
     topics: [],
+    receipt: 'inOwnTransaction',
     input: OneLearner,
     output: z.object({ code: z.string(), email: z.string(), expiresAt: Instant }),
   }),

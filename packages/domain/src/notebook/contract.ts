@@ -35,6 +35,7 @@ export const notebookRoutes = {
     path: '/me/notebook/changes',
     access: 'activeLearner',
     topics: ['notebook'],
+    receipt: 'none',
     input: z.object({
       changes: z
         .array(z.union([Change, z.looseObject({ id: Id }).describe('A malformed change, which is refused alone.')]))
@@ -48,6 +49,7 @@ export const notebookRoutes = {
     path: '/words/split',
     access: 'activeLearner',
     topics: [],
+    receipt: 'none',
     input: z.object({ text: z.string().max(2 * EXAMPLE_LIMIT) }),
     output: z.object({
       words: z.array(z.object({ start: z.number(), end: z.number() })).describe('Offsets in UTF-16 code units.'),
