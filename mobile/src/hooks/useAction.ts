@@ -1,5 +1,5 @@
 import type { Topic } from '@tandem/domain/api/declare'
-import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useMutation, useQueryClient, type MutateOptions } from '@tanstack/react-query'
 import { useNavigation } from 'expo-router'
 import { useCallback, useEffect, useRef } from 'react'
 import { reloadTopics } from '@/services/queries'
@@ -69,17 +69,18 @@ export function useAction<Output, Input>(
     onSettled: () => reloadTopics(client, topics),
   })
 
+  type Callbacks = MutateOptions<Output, Error, Input>
   const start = mutation.mutateAsync
   const last = useRef<Attempt<Output>>(undefined)
   const mutateAsync = useCallback(
-    (input: Input) => {
+    (input: Input, callbacks?: Callbacks) => {
       const text = JSON.stringify(input)
       if (!last.current || last.current.input !== text || !absorbsRepeat(last.current))
-        last.current = beginAttempt(text, start(input))
+        last.current = beginAttempt(text, start(input, callbacks))
       return last.current.result
     },
     [start],
   )
-  const mutate = useCallback((input: Input) => void mutateAsync(input), [mutateAsync])
+  const mutate = useCallback((input: Input, callbacks?: Callbacks) => void mutateAsync(input, callbacks), [mutateAsync])
   return { ...mutation, mutate, mutateAsync }
 }
