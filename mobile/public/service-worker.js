@@ -1,6 +1,7 @@
 // Lets the web app open with no connection. It keeps the app's own files and never sees a reply of the API.
 const CACHE = 'app'
 const PAGE = '/'
+const PAGE_TIMEOUT_MS = 2000
 const isBuildFile = (url) => url.origin === self.location.origin && /^\/(_expo|assets)\//.test(url.pathname)
 
 /** Keeps exactly the page and the files that it has loaded, so that an old release is dropped. */
@@ -14,10 +15,11 @@ async function keep(urls) {
 
 const saved = (request) => caches.match(request, { ignoreVary: true })
 
-/** The server's page whenever it answers, so that a new release shows at once. */
+/** The server's page whenever it answers in time, so that a new release shows at once. */
 async function openPage(request) {
-  const fresh = await fetch(request).catch(() => Response.error())
-  const unreachable = fresh.type === 'error' || fresh.status >= 500
+  const fresh = fetch(request).catch(() => Response.error())
+  const inTime = await Promise.race([fresh, new Promise((resolve) => setTimeout(resolve, PAGE_TIMEOUT_MS))])
+  const unreachable = !inTime || inTime.type === 'error' || inTime.status >= 500
   return (unreachable && (await saved(PAGE))) || fresh
 }
 

@@ -77,6 +77,24 @@ test('a seat that changed while the run was solving is not proposed', async () =
   expect(await carla.api.getMatchingCounts()).toMatchObject({ proposals: 0 })
 })
 
+test('a run that a confirmation overtakes knows that it has to solve again', async () => {
+  const { here, abroad, ben, carla } = await twoUniversities(server)
+  await ben.api.editProfile({ interests: [] })
+  const [anaAndBen] = await runMatching(carla)
+  await server.learner(here, { displayName: 'Cleo', interests: ['music'], mode: 'online' })
+  const zoe = await server.learner(abroad, { displayName: 'Zoé', ...frenchSpeaker, interests: ['music'] })
+  expect(namesIn(await runMatching(carla)).sort()).toEqual(['Ana + Ben', 'Cleo + Zoé'])
+  await zoe.api.editProfile({ interests: ['travel'] })
+
+  const lease = await runUnderWay(here)
+  const swapped = await solveRun(here.id, ignore)
+  await carla.api.confirmProposals({ proposalIds: [anaAndBen.id] })
+  expect(await saveRun(lease, swapped, ignore)).toEqual({ wasOvertaken: true })
+  expect(await saveRun(lease, await solveRun(here.id, ignore), ignore)).toEqual({ wasOvertaken: false })
+  await lease.finish()
+  expect(namesIn(await proposalsOf(carla))).toEqual(['Cleo + Zoé'])
+})
+
 test('a run waits for the one under way, and asking twice gives one run', async () => {
   const { abroad, carla } = await twoUniversities(server)
   const lease = await runUnderWay(abroad)

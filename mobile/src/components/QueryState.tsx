@@ -35,6 +35,8 @@ export function QueryState<Data>({ query, children }: { query: Loadable<Data>; c
   if (!online && !refused)
     return <EmptyState icon="wifi" tone="warning" title={t('common.offline')} message={t('common.offlineHint')} />
   if (!query.error) return <Spinner />
+  if (query.error instanceof Refusal && query.error.code === 'not_found')
+    return <EmptyState icon="ban" tone="neutral" title={t('common.gone')} message={errorMessage(query.error)} />
   return (
     <EmptyState
       icon="triangle-exclamation"

@@ -5,10 +5,9 @@ import { type Attributes, Op } from 'sequelize'
 import { groupBy, inBatches } from '../../lib/collections'
 import { deleteByKeys, insertRows } from '../../lib/database/by-key'
 import { execute, select } from '../../lib/database/sql'
-import { transaction } from '../../lib/database/transaction'
+import { holdUsers, transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { ProposalRow } from '../../models/matching'
-import { lockUsers } from '../accounts/users'
 import { withLearnerOf } from '../tandems/members'
 import { PAIR_BATCH } from './batches'
 import { logChange } from './changes'
@@ -50,12 +49,12 @@ async function recordChange(proposals: StoredProposal[]): Promise<void> {
   announceProposals(proposals)
 }
 
-/** Proposes those of the pairs that pass the rules now, and whose seats are both in no other proposal. */
-export function propose(pairs: Pair[]): Promise<void> {
+/** Proposes those of the pairs that pass the rules now, and whose seats are both in no other proposal. Gives their number. */
+export function propose(pairs: Pair[]): Promise<number> {
   return transaction(async () => {
-    await lockUsers(learnerIdsOf(pairs))
+    await holdUsers(learnerIdsOf(pairs), 'exclusive')
     const free = (await checkPairs(pairs)).allowed.filter(({ a, b }) => a.isOpen && b.isOpen)
-    if (free.length === 0) return
+    if (free.length === 0) return 0
     const proposals = free.map((pair): StoredProposal => ({
       id: randomUUID(),
       ...proposalColumns(pair),
@@ -68,6 +67,7 @@ export function propose(pairs: Pair[]): Promise<void> {
       proposals.flatMap((one) => seatsOfPair(one).map((seat) => ({ ...seat, proposalId: one.id }))),
     )
     await recordChange(proposals)
+    return proposals.length
   })
 }
 
@@ -76,6 +76,7 @@ export async function closeProposals(proposals: StoredProposal[], because: Obsta
   if (proposals.length === 0) return
   const ids = proposals.map(({ id }) => id)
   await transaction(async () => {
+    await holdUsers(learnerIdsOf(proposals), 'exclusive')
     await ProposalRow.update({ closedBecause: because }, { where: { id: ids, closedBecause: null } })
     await execute('DELETE FROM proposedSeats WHERE proposalId IN (:ids)', { ids })
     await recordChange(proposals)
@@ -93,6 +94,7 @@ export async function lapseProposals(refused: Refused<StoredProposal>[]): Promis
 
 /** Lapses those of the proposals that now fail a rule, and brings the others' scores and warnings up to date. */
 export async function reviewProposals(proposals: ProposalRow[]): Promise<void> {
+  await holdUsers(learnerIdsOf(proposals), 'exclusive')
   const { allowed, refused } = await checkPairs(proposals)
   await lapseProposals(refused)
   for (const checked of allowed) await checked.pair.update(proposalColumns(checked))

@@ -1,9 +1,10 @@
 import type { RunSummary } from '@tandem/domain/matching/contract-shapes'
 import type { ProgressListener } from '@tandem/domain/matching/solve'
 import { inBatches } from '../../lib/collections'
+import { holdUsers } from '../../lib/database/transaction'
 import { ProposalRow } from '../../models/matching'
 import { PAIR_BATCH } from './batches'
-import { type Pair, seatsOfPair } from './check'
+import { learnerIdsOf, type Pair, seatsOfPair } from './check'
 import type { Lease } from './lease'
 import { currentNetwork } from './network-view'
 import { closeProposals, openAt, propose } from './proposals'
@@ -14,13 +15,17 @@ const pairKey = (pair: Pair) => seatsOfPair(pair).map(keyOf).sort().join()
 /**
  * Replaces the university's proposals with these pairs, in short transactions.
  * A pair that is proposed already keeps its id, so a coordinator who is looking at it can still confirm it.
+ * The run was overtaken if it broke up proposals for pairs whose seats were taken while it was solving.
  */
-export async function saveRun(lease: Lease, pairs: Pair[], onProgress: ProgressListener): Promise<void> {
+export async function saveRun(lease: Lease, pairs: Pair[], onProgress: ProgressListener) {
   const standing = await ProposalRow.findAll({ where: openAt(lease.universityId), raw: true })
   const unsaved = new Map(pairs.map((pair) => [pairKey(pair), pair]))
+  let replaced = 0
   await inBatches(standing, PAIR_BATCH, async (batch) => {
     const kept = batch.filter((proposal) => unsaved.delete(pairKey(proposal)))
+    replaced += batch.length - kept.length
     await lease.guard(async () => {
+      await holdUsers(learnerIdsOf(batch), 'exclusive')
       await ProposalRow.update({ proposedAt: Date.now() }, { where: { id: kept.map(({ id }) => id) } })
       await closeProposals(
         batch.filter((proposal) => !kept.includes(proposal)),
@@ -30,10 +35,13 @@ export async function saveRun(lease: Lease, pairs: Pair[], onProgress: ProgressL
   })
   // In the order of their keys, each transaction rewrites fewer pages of the indexes.
   const fresh = [...unsaved.keys()].sort().map((key) => unsaved.get(key)!)
-  await inBatches(fresh, PAIR_BATCH, (batch, fractionDone) => {
+  const counts = await inBatches(fresh, PAIR_BATCH, async (batch, fractionDone) => {
     onProgress(fractionDone)
-    return lease.guard(() => propose(batch))
+    let saved = 0
+    await lease.guard(async () => (saved = await propose(batch)))
+    return saved
   })
+  return { wasOvertaken: replaced > 0 && counts.reduce((sum, count) => sum + count, 0) < fresh.length }
 }
 
 export async function summariseRun(universityId: string): Promise<RunSummary> {

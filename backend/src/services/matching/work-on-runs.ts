@@ -8,14 +8,19 @@ import { solveRun } from './solve-run'
 const RENEW_EVERY_MS = 400
 /** The part of the progress bar that solving fills; saving fills the rest. */
 const SOLVING_SHARE = 0.7
+const MOST_ROUNDS = 3
+
+async function solveAndSave(lease: Lease) {
+  const pairs = await solveRun(lease.universityId, (solved) => (lease.progress = solved * SOLVING_SHARE))
+  return saveRun(lease, pairs, (saved) => (lease.progress = SOLVING_SHARE + saved * (1 - SOLVING_SHARE)))
+}
 
 async function perform(lease: Lease): Promise<void> {
   const renew = () => lease.renew().catch((error: unknown) => logFailure('renewing a matching run', error))
   const renewing = setInterval(renew, RENEW_EVERY_MS)
   try {
     await lapseOldProposals()
-    const pairs = await solveRun(lease.universityId, (solved) => (lease.progress = solved * SOLVING_SHARE))
-    await saveRun(lease, pairs, (saved) => (lease.progress = SOLVING_SHARE + saved * (1 - SOLVING_SHARE)))
+    for (let round = 1; round <= MOST_ROUNDS; round++) if (!(await solveAndSave(lease)).wasOvertaken) break
     await lease.finish(await summariseRun(lease.universityId))
   } catch (error) {
     if (stopSignal().aborted) return await lease.handBack()

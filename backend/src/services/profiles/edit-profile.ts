@@ -8,6 +8,7 @@ import { ProfileRow, SeatRow } from '../../models/profile'
 import type { UserRow } from '../../models/user'
 import { lockUsers, nameColumns } from '../accounts/users'
 import { activeTandemsOf, partsOf } from '../tandems/members'
+import { updateTandemModes } from '../tandems/modes'
 import { refreshSeats } from './seats'
 
 type Languages = Pick<ProfileFields, 'nativeLanguages' | 'targetLanguages'>
@@ -65,6 +66,7 @@ export function editProfile(
     await profile.update(traits)
     await setTargets(learner, languages.targetLanguages, seats)
     await refreshSeats([learner])
+    await updateTandemModes(userId)
     announceChange([userId, ...tandems.map(({ partnerId }) => partnerId)].map(userRoom), 'tandems')
   })
 }

@@ -25,6 +25,7 @@ export const common = {
   offlineBanner: "You're offline. Reconnecting…",
   offlineHint: 'This will load as soon as you are connected again.',
   failed: "That didn't load",
+  gone: 'This is no longer here',
   unexpected: 'Something went wrong. Please try again.',
   crashed: 'Something went wrong',
   crashedHint: 'Your messages and saved work are safe.',

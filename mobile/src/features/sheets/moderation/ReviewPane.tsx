@@ -53,7 +53,8 @@ export function ReviewPane({ sheetId, onClose }: { sheetId: string; onClose: () 
         actions={sheet && <Tag label={t(`sheets.moderation.status.${sheet.status}`)} {...statusLooks[sheet.status]} />}
       />
       {sheet ? (
-        <Review latest={sheet} onDecided={onClose} />
+        // A copy from an earlier visit gives way to the one that is being fetched.
+        <Review key={String(query.isFetchedAfterMount)} latest={sheet} onDecided={onClose} />
       ) : (
         <View className="p-4">
           <SheetState query={query}>{() => null}</SheetState>
