@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { useOnline } from '@/hooks/useOnline'
 import { errorMessage } from '@/i18n/format'
+import { isRefused } from '@/services/queries'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
 
@@ -13,9 +14,6 @@ export interface Loadable<Data> {
   error: Error | null
   refetch: () => unknown
 }
-
-/** What the server now refuses must not linger on screen. */
-export const isRefused = ({ error }: Loadable<unknown>) => error instanceof Refusal && !error.isTemporary
 
 export function Spinner() {
   const { t } = useTranslation()

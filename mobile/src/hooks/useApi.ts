@@ -1,8 +1,10 @@
+import type { Topic } from '@tandem/domain/api/declare'
 import { routes, type RouteInput, type RouteName, type RouteOutput } from '@tandem/domain/api/routes'
 import type { Page } from '@tandem/domain/common/paging'
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
-import { useEffect, useMemo } from 'react'
-import { pagedReadKey, readKey } from '@/services/queries'
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
+import { useEffect, useMemo, useState } from 'react'
+import { isRefused, pagedReadKey, readKey } from '@/services/queries'
 import { api } from '@/services/server'
 import { useAction, type ActionOptions } from './useAction'
 
@@ -26,15 +28,28 @@ function call<Name extends RouteName>(name: Name, input: unknown) {
   return (api[name] as (input: unknown) => Promise<unknown>)(input) as Promise<RouteOutput<Name>>
 }
 
-/** One read, reloaded whenever a topic of its route changes. */
+// Anyone in the network can change these, and the server does not tell every learner each time.
+const unannounced: readonly Topic[] = ['events', 'sheets', 'matching']
+const ASK_AGAIN_MS = 15_000
+
+/** A read rests while its screen is covered, and is made again when the screen comes back into view. */
+function useFreshness(name: RouteName) {
+  const { access, topics } = routes[name]
+  const mustAsk = access !== 'coordinator' && topics.some((topic) => unannounced.includes(topic))
+  return { subscribed: useIsFocused(), refetchInterval: mustAsk && ASK_AGAIN_MS }
+}
+
+/** One read, reloaded whenever a topic of its route changes. Once the server refuses it, its old data is gone. */
 export function useRead<Name extends RouteName>(name: Name, ...[input, options]: ReadArguments<Name>) {
   const { keepPrevious, ...rest } = options ?? {}
-  return useQuery<RouteOutput<Name>>({
+  const query = useQuery<RouteOutput<Name>>({
     queryKey: readKey(name, input),
     queryFn: () => call(name, input),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...useFreshness(name),
     ...rest,
   })
+  return isRefused(query) ? { ...query, data: undefined } : query
 }
 
 /** A paged read. `items` holds every page loaded so far. */
@@ -46,6 +61,7 @@ export function usePagedRead<Name extends PagedRouteName>(name: Name, ...[input,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...useFreshness(name),
     ...rest,
   })
   const items = useMemo(
@@ -53,6 +69,17 @@ export function usePagedRead<Name extends PagedRouteName>(name: Name, ...[input,
     [query.data],
   )
   return { ...query, items }
+}
+
+/** Makes every read that is in view again. */
+export function useRefreshScreen() {
+  const client = useQueryClient()
+  const [refreshing, setRefreshing] = useState(false)
+  function refresh() {
+    setRefreshing(true)
+    void client.refetchQueries({ type: 'active' }).finally(() => setRefreshing(false))
+  }
+  return { refreshing, refresh }
 }
 
 type Pages = Pick<ReturnType<typeof usePagedRead>, 'hasNextPage' | 'isFetching' | 'error'> & {

@@ -25,6 +25,9 @@ export function createQueryClient(): QueryClient {
   })
 }
 
+/** What the server now refuses must not linger on screen. */
+export const isRefused = ({ error }: { error: Error | null }) => error instanceof Refusal && !error.isTemporary
+
 /** The topics of the route that a query's key starts with. */
 export function topicsOf({ queryKey: [name] }: Pick<Query, 'queryKey'>): readonly Topic[] {
   return typeof name === 'string' && name in routes ? routes[name as RouteName].topics : []

@@ -3,7 +3,6 @@ import { wallTimeAt } from '@tandem/domain/common/zones'
 import { isTimeZone } from '@tandem/domain/profiles/traits'
 import type { MyTandem } from '@tandem/domain/tandems/contract'
 import { useEffect, useState } from 'react'
-import { isRefused } from '@/components/QueryState'
 import { useConversationsState } from '@/features/conversation/hooks/useConversations'
 import { usePagedRead, useRead } from '@/hooks/useApi'
 import { formatTime } from '@/i18n/format'
@@ -23,7 +22,7 @@ export function useChats() {
 export function useTandem(tandemId: string) {
   const listed = usePagedRead('listMyTandems', {}, { staleTime: MINUTE_MS }).items.find(({ id }) => id === tandemId)
   const query = useRead('getMyTandem', { tandemId }, { enabled: !listed })
-  return { ...query, data: listed ?? (isRefused(query) ? undefined : query.data) }
+  return { ...query, data: listed ?? query.data }
 }
 
 /** The time in that zone, kept current. Nothing where it is the viewer's own, or unknown to this device. */

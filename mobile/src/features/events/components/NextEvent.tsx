@@ -1,5 +1,4 @@
-import { useFocusEffect, useRouter } from 'expo-router'
-import { useCallback } from 'react'
+import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
@@ -13,9 +12,7 @@ import { EventCard } from './EventCard'
 export function NextEvent() {
   const { t } = useTranslation()
   const router = useRouter()
-  const { data, refetch } = useRead('getNextEvent')
-  // Home stays mounted, and a new event is not announced to every learner of the network.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
+  const { data } = useRead('getNextEvent')
   const openEvents = () => router.push('/events')
 
   if (!data?.event) {

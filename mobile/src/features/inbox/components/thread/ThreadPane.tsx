@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
-import { isRefused, QueryState } from '@/components/QueryState'
+import { QueryState } from '@/components/QueryState'
 import { Header } from '@/components/Screen'
 import { Sheet } from '@/components/Sheet'
 import { MessageList } from '@/features/conversation/components/MessageList'
@@ -102,7 +102,7 @@ export function ThreadPane(props: ThreadPaneProps) {
   const { t } = useTranslation()
   const wide = useWide()
   const detail = useRead('getSupportThread', { learnerId: props.learnerId }, asTimePasses)
-  if (detail.data && !isRefused(detail)) return <OpenThread detail={detail.data} {...props} />
+  if (detail.data) return <OpenThread detail={detail.data} {...props} />
   return (
     <>
       {!wide && <Header title={t('inbox.title')} back={props.onClose} />}
