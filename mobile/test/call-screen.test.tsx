@@ -22,6 +22,7 @@ const ringing: LiveCall = {
   carriedMedia: false,
   deviceId: null,
   partnerTransport: 'webrtc',
+  ringsForMs: 45_000,
   iceServers: [],
 }
 

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto'
 import { createCalls } from '@tandem/client/calls/calls'
 import { ALL_ON, NO_CALL } from '@tandem/client/calls/state'
 import { topics } from '@tandem/domain/api/declare'
-import { expect, test, vi } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { announceChange, userRoom } from '../../src/lib/live'
+import { settings } from '../../src/lib/settings'
 import { CallPartyRow, CallRow } from '../../src/models/call'
 import { useServer } from '../support/server'
 
@@ -16,7 +17,14 @@ async function openCalls(learner, tandem, camera = Promise.resolve(ALL_ON)) {
   const calls = createCalls({ api: learner.api, realtime, deviceId: randomUUID(), createTransport: () => transport })
   calls.start()
   const ring = () => calls.ring({ tandemId: tandem.id, partnerName: 'Partner' })
-  return { ...calls, ring, transport, state: calls.store.getState, status: () => calls.store.getState().call?.status }
+  return {
+    ...calls,
+    ring,
+    transport,
+    realtime,
+    state: calls.store.getState,
+    status: () => calls.store.getState().call?.status,
+  }
 }
 
 test('partners who press Call together are connected, and only one makes the offer', async () => {
@@ -67,5 +75,20 @@ test('a ring whose end was lost between servers stops when the app is told to ca
   await CallPartyRow.destroy({ where: { callId: id } })
 
   announceChange([userRoom(ben.id)], ...topics)
+  await expect.poll(callee.state).toEqual(NO_CALL)
+})
+
+test('a ring stops in time on both devices when neither has a network', async () => {
+  const { CALL_RING_SECONDS } = settings
+  onTestFinished(() => void Object.assign(settings, { CALL_RING_SECONDS }))
+  Object.assign(settings, { CALL_RING_SECONDS: 2 })
+  const { ana, ben, tandem } = await server.pair()
+  const [caller, callee] = [await openCalls(ana, tandem), await openCalls(ben, tandem)]
+  await caller.ring()
+  await expect.poll(callee.status).toBe('ringing')
+  for (const { realtime } of [caller, callee]) realtime.close()
+
+  await expect.poll(caller.status, { timeout: 5000 }).toBe('missed')
+  expect(caller.transport.close).toHaveBeenCalled()
   await expect.poll(callee.state).toEqual(NO_CALL)
 })

@@ -1,6 +1,8 @@
 import { isOver, LOST_AFTER_MS, type CallEndReason, type LiveCall } from '@tandem/domain/calls/call'
+import { clockSteadySince } from '../../lib/clock-steps'
 import { select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
+import { settings } from '../../lib/settings'
 import { CallPartyRow, CallRow } from '../../models/call'
 import { notify } from '../notifications/notifier'
 import { changeOwnCall, lockCall } from './own-calls'
@@ -48,23 +50,38 @@ export async function endCallsOf(tandemIds: string[]): Promise<void> {
   for (const call of calls) await finish(call, 'tandem_ended')
 }
 
-// Devices cannot report to a server that is down, while their call goes on. They get the usual time to come back.
-const patientUntil = Date.now() + LOST_AFTER_MS
+/** No deadline is later than this unless the clock went back. It leaves room for servers whose clocks differ. */
+const latestDeadline = (now: number) => now + Math.max(settings.CALL_RING_SECONDS * 1000, LOST_AFTER_MS) + LOST_AFTER_MS
+
+/** Moves a call's times back with the clock, so that it can still be lost, and keeps its duration. */
+async function followClockBack(call: CallRow, deadline: number, now: number): Promise<void> {
+  const renewed = now + LOST_AFTER_MS
+  await CallPartyRow.update({ deadline: renewed }, { where: { callId: call.id } })
+  if (call.answeredAt !== null) await call.update({ answeredAt: call.answeredAt - (deadline - renewed) })
+}
 
 /** For a locked call. A lost one lasted until its silent device was last heard from. */
-export async function settleIfOverdue(call: CallRow, now: number): Promise<void> {
+export async function settleIfOverdue(call: CallRow, now: number, steadySince = clockSteadySince()): Promise<void> {
   if (isOver(call)) return
-  const deadline = await CallPartyRow.min<number, CallPartyRow>('deadline', { where: { callId: call.id } })
-  if (deadline > now) return
+  const parties = await CallPartyRow.findAll({ where: { callId: call.id }, raw: true })
+  const deadlines = parties.map(({ deadline }) => deadline)
+  const [first, last] = [Math.min(...deadlines), Math.max(...deadlines)]
+  if (last > latestDeadline(now)) return followClockBack(call, last, now)
+  if (first > now) return
   if (call.status === 'ringing') await finish(call, 'unanswered')
-  else if (now >= patientUntil) await finish(call, 'lost', deadline - LOST_AFTER_MS)
+  // Devices cannot report while the server is down, or in time that its clock skips. They get the usual time afresh.
+  else if (now >= steadySince + LOST_AFTER_MS) await finish(call, 'lost', first - LOST_AFTER_MS)
 }
 
 export async function settleOverdueCalls(now = Date.now()): Promise<void> {
-  const overdue = await select<{ callId: string }>('SELECT callId FROM callParties WHERE deadline <= :now', { now })
+  const steadySince = clockSteadySince()
+  const overdue = await select<{ callId: string }>(
+    'SELECT callId FROM callParties WHERE deadline <= :now OR deadline > :latest',
+    { now, latest: latestDeadline(now) },
+  )
   for (const callId of new Set(overdue.map((party) => party.callId))) {
     await transaction(async () =>
-      settleIfOverdue(await lockCall(await CallRow.findByPk(callId, { rejectOnEmpty: true })), now),
+      settleIfOverdue(await lockCall(await CallRow.findByPk(callId, { rejectOnEmpty: true })), now, steadySince),
     )
   }
 }

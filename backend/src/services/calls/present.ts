@@ -1,6 +1,7 @@
 import type { CallSession, LiveCall } from '@tandem/domain/calls/call'
 import { byId } from '../../lib/collections'
 import { announceChange, emitTo, userRoom } from '../../lib/live'
+import { settings } from '../../lib/settings'
 import { toInstant } from '../../lib/time'
 import { CallPartyRow, type CallRow } from '../../models/call'
 import { UserRow } from '../../models/user'
@@ -34,10 +35,12 @@ type LiveView = (learnerId: string) => LiveCall
 export async function liveViewOf(call: CallRow): Promise<LiveView> {
   const present = await presenterOf([call])
   const parties = await CallPartyRow.findAll({ where: { callId: call.id }, raw: true })
+  const ringsUntil = call.status === 'ringing' ? parties[0]?.deadline : undefined
   return (learnerId) => ({
     ...present(call, learnerId),
     deviceId: parties.find(({ userId }) => userId === learnerId)?.deviceId ?? null,
     partnerTransport: parties.find(({ userId }) => userId !== learnerId)?.transport ?? null,
+    ringsForMs: Math.min(Math.max((ringsUntil ?? 0) - Date.now(), 0), settings.CALL_RING_SECONDS * 1000),
     iceServers: call.status === 'connected' ? iceServersFor(call.id) : [],
   })
 }

@@ -74,8 +74,11 @@ export async function takeLease(): Promise<Lease | undefined> {
   )
   const running = unfinished.find(({ status }) => status === 'running')
   if (running) {
-    if (running.leaseEndsAt! < Date.now())
-      await new Lease(running.id, running.universityId, running.attempts).revokeIfOver()
+    const lease = new Lease(running.id, running.universityId, running.attempts)
+    const leftMs = running.leaseEndsAt! - Date.now()
+    if (leftMs < 0) await lease.revokeIfOver()
+    // The clock went back. Renewing shortens the lease, so that a dead server's does not hold up every run.
+    else if (leftMs > 2 * LEASE_MS) await lease.renew()
     return undefined
   }
   if (!unfinished[0]) return undefined

@@ -16,6 +16,8 @@ interface CallsOptions {
 }
 
 const CALL_EVENTS = ['call:ring', 'call:accept', 'call:decline', 'call:end', 'call:missed'] as const
+/** Time for an answer at the last moment to arrive. */
+const LATE_ANSWER_MS = 500
 const progress: Record<CallStatus, number> = { ringing: 0, connected: 1, missed: 2, ended: 2 }
 
 /** One device's calls. The server decides what a call's state is, and this follows it. */
@@ -24,6 +26,7 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
   /** Acks and events can overtake each other, and a late one must not make these ring again. */
   const passed = new Set<string>()
   let line: Line | undefined
+  let ringTimer: ReturnType<typeof setTimeout> | undefined
 
   function closeLine() {
     line?.close()
@@ -61,6 +64,16 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
     else if (passed.has(call.id)) return
     else if (isOnThisDevice && isBeingMade) followShown(call)
     else if (ringsHere({ call }) && !isBeingMade) show({ partner: call, call })
+  }
+
+  /** The server ends a ring that nobody answers, but a device with no network never hears of it. */
+  function timeRing({ call }: CallState, before: CallState) {
+    if (call === before.call) return
+    clearTimeout(ringTimer)
+    if (call?.status !== 'ringing') return
+    const giveUp = () =>
+      followShown({ ...call, status: 'missed', endReason: realtime.connected ? 'unanswered' : 'lost' })
+    ringTimer = setTimeout(giveUp, call.ringsForMs + LATE_ANSWER_MS)
   }
 
   async function catchUp() {
@@ -123,6 +136,8 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
     /** Listens for calls. Returns the function that stops it. */
     start() {
       const stops = [
+        store.subscribe(timeRing),
+        () => clearTimeout(ringTimer),
         ...CALL_EVENTS.map((name) => realtime.on(name, follow)),
         realtime.on('call:signal', ({ callId, signal }) => {
           if (callId === store.getState().call?.id) line?.receive(signal)

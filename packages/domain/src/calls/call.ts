@@ -42,6 +42,7 @@ export type IceServer = z.infer<typeof IceServer>
 export const LiveCall = CallSession.extend({
   deviceId: Id.nullable().describe("Which of the learner's own devices is in the call."),
   partnerTransport: TransportKind.nullable(),
+  ringsForMs: z.number().describe('How much longer it rings, so that a device with no network can stop in time.'),
   iceServers: z.array(IceServer).describe('Given while the call is connected.'),
 })
 export type LiveCall = z.infer<typeof LiveCall>
