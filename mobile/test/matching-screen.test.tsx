@@ -16,6 +16,7 @@ const camille: SeatHolder = {
   isOwn: true,
   language: 'de',
   level: 'B1',
+  isLevelSet: true,
   nativeLanguages: ['fr'],
 }
 const jonas = { ...camille, id: idOf(11), displayName: 'Jonas', isOwn: false, language: 'fr', nativeLanguages: ['de'] }
@@ -49,12 +50,21 @@ const diagnosis: SeatDiagnosis = {
   openCandidates: 0,
   speakersWant: [],
   bestChange: { kind: 'add_mode', mode: 'online', candidates: 2 },
+  suggestions: [{ changes: [{ kind: 'add_mode', mode: 'online' }], candidates: 2 }],
 }
+const findings = { privateCause: null, canPairByHand: true }
 
 function show(params: Record<string, string>, replies: Replies) {
   const usual: Replies = {
     getLatestRun: { run: null },
-    getMatchingCounts: { proposals: 1, withoutWarning: 0, lastProposedAt: moment, unmatched: 1 },
+    getMatchingCounts: {
+      proposals: 1,
+      withoutWarning: 0,
+      lastProposedAt: moment,
+      unmatched: 1,
+      unmatchedLearners: 1,
+      waitingLearners: 2,
+    },
     listProposals: pageOf(proposal),
   }
   renderScreen(<MatchingScreen />, { account: coordinator, params, replies: { ...usual, ...replies } })
@@ -100,8 +110,14 @@ test('pairing by hand says what would be given up, and shows a refusal', async (
   show(
     { pair: camille.id, language: 'de' },
     {
-      listUnmatched: pageOf({ learner: camille, waitingSince: moment, cause: 'mode' as const }),
-      getSeat: { learner: camille, hasTandem: false, diagnosis, givesUp: null },
+      listUnmatched: pageOf({ learner: camille, waitingSince: moment, cause: 'mode' as const, ...findings }),
+      getSeat: {
+        learner: camille,
+        isActive: true,
+        hasTandem: false,
+        diagnosis: { ...diagnosis, ...findings },
+        givesUp: null,
+      },
       listCandidates: pageOf({ ...fit, partner: jonas, isProposed: false, givesUp, history: null }),
       pairByHand,
     },

@@ -14,7 +14,9 @@ const server = useServer()
 /** The learner's own diagnosis, after checking that the quick search for a page gives the same cause. */
 async function diagnosisOf(learner) {
   const [diagnosis] = (await learner.api.getMyDiagnoses()).items
-  expect(await causesOf([{ userId: learner.id, language: diagnosis.language }])).toEqual([diagnosis.cause])
+  expect(await causesOf([{ userId: learner.id, language: diagnosis.language }])).toMatchObject([
+    { cause: diagnosis.cause },
+  ])
   return diagnosis
 }
 

@@ -1,7 +1,7 @@
 import type { matchingRoutes } from '@tandem/domain/matching/contract'
 import { listActiveTandems } from '../../services/matching/active-tandems'
 import { languageBalance } from '../../services/matching/balance'
-import { getSeat, listCandidates, pairByHand } from '../../services/matching/by-hand'
+import { getSeat, listCandidates, pairByHand, previewPair } from '../../services/matching/by-hand'
 import { confirmClearProposals, confirmProposals, rejectProposals } from '../../services/matching/decide'
 import { diagnoseLearner } from '../../services/matching/diagnosis'
 import { countMatching, listProposals, listUnmatched } from '../../services/matching/lists'
@@ -21,6 +21,8 @@ export const matchingHandlers: RouteHandlers<typeof matchingRoutes> = {
   getSeat: ({ actor, input }) => getSeat(actor, { userId: input.learnerId, language: input.language }),
   listCandidates: ({ actor, input }) =>
     listCandidates(actor, { userId: input.learnerId, language: input.language }, input),
+  previewPair: ({ actor, input }) =>
+    previewPair(actor, { userId: input.learnerId, language: input.language }, input.partnerId),
   pairByHand: async ({ actor, input }) => ({ tandemId: await pairByHand(actor, input) }),
   getLanguageBalance: async ({ actor }) => ({ items: await languageBalance(actor.universityId) }),
   listActiveTandems: ({ actor, input }) => listActiveTandems(actor, input),

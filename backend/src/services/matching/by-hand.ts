@@ -3,6 +3,7 @@ import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { HandPair } from '@tandem/domain/matching/contract'
 import type { Candidate, GivenUp, SeatDetail } from '@tandem/domain/matching/contract-shapes'
+import { canTeach } from '@tandem/domain/matching/rules'
 import { pointsOf } from '@tandem/domain/matching/score'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
@@ -12,7 +13,7 @@ import { ProposalRow } from '../../models/matching'
 import { lockUsers } from '../accounts/users'
 import { requireOwnLearner } from '../learners/directory'
 import { startTandems } from '../tandems/start'
-import { barsOf } from './bars'
+import { type Bar, barsOf } from './bars'
 import { checkPairs, learnerIdsOf, obstacleByHand, obstacleMessages, seatsOfPair, tandemColumns } from './check'
 import { diagnoseSeats } from './diagnosis'
 import { currentNetwork } from './network-view'
@@ -47,7 +48,8 @@ export async function getSeat(coordinator: Actor, seat: SeatId): Promise<SeatDet
   const state = await requireOwnSeat(coordinator, seat)
   const present = await presenterWithProposals(coordinator, [state])
   const [diagnosis = null] = await diagnoseSeats([seat])
-  return { learner: present.holder(state), hasTandem: state.hasTandem, diagnosis, givesUp: present.givesUp(state) }
+  const { isActive, hasTandem } = state
+  return { learner: present.holder(state), isActive, hasTandem, diagnosis, givesUp: present.givesUp(state) }
 }
 
 type Rank = [points: number, key: string]
@@ -68,8 +70,26 @@ export async function listCandidates(coordinator: Actor, seat: SeatId, request: 
   const page = toPage(ranked, request.limit, ({ rank }) => rank)
 
   const others = page.items.map(({ other }) => other)
+  return { ...page, items: await toCandidates(coordinator, own, others, bars) }
+}
+
+/** Of the partner's languages that the learner can teach, this tries the best one in which the partner is waiting. */
+export async function previewPair(coordinator: Actor, seat: SeatId, partnerId: string) {
+  const own = await requireOwnSeat(coordinator, seat)
+  await requireOwnLearner(coordinator, partnerId)
+  const bars = (await barsOf([own.userId])).get(own.userId)
+  const [other] = (await readSeatStates([partnerId]))
+    .filter((state) => canTeach(own.seat, state.seat))
+    .sort((a, b) => +b.isWaiting - +a.isWaiting || pointsOf(own.seat, b.seat) - pointsOf(own.seat, a.seat))
+  const obstacle = other && obstacleByHand(own, other, bars?.get(partnerId))
+  if (!other || obstacle) return { candidate: null, refusal: obstacleMessages[obstacle ?? 'languages'] }
+  const [candidate] = await toCandidates(coordinator, own, [other], bars)
+  return { candidate: candidate!, refusal: null }
+}
+
+async function toCandidates(coordinator: Actor, own: SeatState, others: SeatState[], bars?: Map<string, Bar>) {
   const present = await presenterWithProposals(coordinator, others)
-  const items = others.map((other): Candidate => {
+  return others.map((other): Candidate => {
     const isProposed = own.proposalId !== null && own.proposalId === other.proposalId
     const bar = bars?.get(other.userId)
     return {
@@ -80,7 +100,6 @@ export async function listCandidates(coordinator: Actor, seat: SeatId, request: 
       history: bar === 'rejected' || bar === 'ended' ? bar : null,
     }
   })
-  return { ...page, items }
 }
 
 /** Starts a tandem, and gives its id. Any other proposal for its seats lapses. */

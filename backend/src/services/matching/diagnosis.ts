@@ -2,28 +2,31 @@ import type { SeatDiagnosis } from '@tandem/domain/matching/contract-shapes'
 import {
   diagnoseSeat,
   type OtherSeat,
+  type PrivateFindings,
   stagesPassed,
   type UnmatchedCause,
   unmatchedCauses,
 } from '@tandem/domain/matching/diagnosis'
+import { LANGUAGE_LIMIT } from '@tandem/domain/profiles/profile'
 import { SeatRow } from '../../models/profile'
-import { barsOf } from './bars'
+import { type Bar, barsOf } from './bars'
 import type { Network } from './network'
 import { currentNetwork } from './network-view'
+import { findPrivately, nameApplicants } from './private-findings'
 import type { SeatId, SeatState } from './seat-states'
 
-type Explain<Result> = (state: SeatState, network: Network, barred: Set<string>) => Result
+type Explain<Result> = (state: SeatState, network: Network, bars: ReadonlyMap<string, Bar>) => Result
 
 async function explainEach<Result>(seats: SeatId[], explain: Explain<Result>): Promise<(Result | null)[]> {
   const bars = await barsOf(seats.map(({ userId }) => userId))
   const network = await currentNetwork()
   return seats.map((seat) => {
     const state = network.find(seat)
-    return state?.isWaiting ? explain(state, network, new Set(bars.get(seat.userId)?.keys())) : null
+    return state?.isWaiting ? explain(state, network, bars.get(seat.userId) ?? new Map()) : null
   })
 }
 
-const diagnose: Explain<SeatDiagnosis> = ({ seat, proposalId }, network, barred) => {
+const diagnose: Explain<SeatDiagnosis> = ({ userId, learner, seat, proposalId }, network, bars) => {
   const others: OtherSeat[] = []
   for (const { open, taken } of network.speakersOf(seat.language).values()) {
     for (const other of open) others.push(other)
@@ -31,12 +34,16 @@ const diagnose: Explain<SeatDiagnosis> = ({ seat, proposalId }, network, barred)
     for (const other of taken)
       others.push(proposalId && other.proposalId === proposalId ? { ...other, isOpen: true } : other)
   }
-  return { ...diagnoseSeat(seat, others, barred), language: seat.language, isProposed: proposalId !== null }
+  const mayAddNative = (language: string) =>
+    learner.nativeLanguages.length < LANGUAGE_LIMIT && !network.find({ userId, language })
+  const diagnosis = diagnoseSeat(seat, others, new Set(bars.keys()), mayAddNative)
+  return { ...diagnosis, language: seat.language, isProposed: proposalId !== null }
 }
 
 /** The cause is set by whoever gets furthest through the rules, so the search stops once nobody can get further. */
-const findCause: Explain<UnmatchedCause> = (state, network, barred) => {
+const findCause: Explain<UnmatchedCause> = (state, network, bars) => {
   if (state.proposalId) return 'awaiting_run'
+  const barred = new Set(bars.keys())
   const reciprocal = network.reciprocalTo(state)
   const speakers = [...network.speakersOf(state.language).values()]
   const searches: [UnmatchedCause, Set<SeatState>[]][] = [
@@ -57,14 +64,27 @@ const findCause: Explain<UnmatchedCause> = (state, network, barred) => {
   return unmatchedCauses[furthest]!
 }
 
-/** Why each seat has no partner, in the order given. Null for a seat that is not waiting for one. */
-export const diagnoseSeats = (seats: SeatId[]) => explainEach(seats, diagnose)
+/** Adds what only coordinators may know to each explanation. */
+async function explainFully<Result extends { cause: UnmatchedCause }>(
+  seats: SeatId[],
+  explain: Explain<Result>,
+): Promise<((Result & PrivateFindings) | null)[]> {
+  const explained = await explainEach(seats, (state, network, bars) => {
+    const result = explain(state, network, bars)
+    return { result, found: findPrivately(state, result.cause, network, bars) }
+  })
+  const named = await nameApplicants(explained.flatMap((one) => one?.found ?? []))
+  return explained.map((one) => one && { ...one.result, ...named(one.found) })
+}
 
-/** The `cause` of `diagnoseSeats` alone. It counts nobody, so it suits a whole page of seats. */
-export const causesOf = (seats: SeatId[]) => explainEach(seats, findCause)
+/** For coordinators: why each seat has no partner, in the order given. Null for a seat that is not waiting for one. */
+export const diagnoseSeats = (seats: SeatId[]) => explainFully(seats, diagnose)
+
+/** The causes of `diagnoseSeats` alone. It counts nobody, so it suits a whole page of seats. */
+export const causesOf = (seats: SeatId[]) => explainFully(seats, (...about) => ({ cause: findCause(...about) }))
 
 /** One diagnosis for each language in which the learner is waiting. */
 export async function diagnoseLearner(userId: string): Promise<SeatDiagnosis[]> {
   const seats = await SeatRow.findAll({ where: { userId }, order: ['position'] })
-  return (await diagnoseSeats(seats)).filter((diagnosis) => diagnosis !== null)
+  return (await explainEach(seats, diagnose)).filter((diagnosis) => diagnosis !== null)
 }

@@ -25,6 +25,7 @@ export async function presenterFor(coordinator: Actor, learnerIds: string[]) {
   const holder = (state: SeatState): SeatHolder => ({
     ...member(state),
     level: state.target.level,
+    isLevelSet: state.seat.isLevelSet,
     nativeLanguages: [...state.learner.nativeLanguages],
   })
 

@@ -26,6 +26,7 @@ export default {
   listUnmatched: ownRecordsOnly,
   getSeat: anaInFrench,
   listCandidates: anaInFrench,
+  previewPair: { owner, input: (world) => ({ ...anaInFrench.input(world), partnerId: world.anotherLearner.id }) },
   pairByHand: { owner, input: onePair },
   getLanguageBalance: ownRecordsOnly,
   listActiveTandems: ownRecordsOnly,

@@ -1,12 +1,14 @@
-import type { Fit, Member } from '@tandem/domain/matching/contract-shapes'
+import type { Fit, Member, SeatHolder } from '@tandem/domain/matching/contract-shapes'
 import type { Mode } from '@tandem/domain/profiles/traits'
 import { i18n } from '@/i18n'
-import { formatList, languageName, modeName } from '@/i18n/format'
+import { formatList, languageName, levelName, levelSourceName, modeName } from '@/i18n/format'
 
 export const formatScore = (score: number) => score.toFixed(2)
 
 export const namesOf = (learners: readonly Pick<Member, 'displayName'>[]) =>
   formatList(learners.map(({ displayName }) => displayName))
+
+export const levelOf = ({ level, isLevelSet }: SeatHolder) => (isLevelSet ? levelName(level) : levelSourceName(null))
 
 /** "French ⇄ English · Online" */
 export function describePair({ learners, mode }: { learners: readonly Member[]; mode: Mode }): string {

@@ -36,17 +36,22 @@ export function useDecisions(onDecided: () => void) {
   const { t } = useTranslation()
   const client = useQueryClient()
   const [refused, setRefused] = useState<Decided['refused']>([])
+  const [changedMeanwhile, setChangedMeanwhile] = useState(0)
   const [confirmedSoFar, setConfirmedSoFar] = useState(0)
   const report = (outcome: 'confirmed' | 'rejected') => (decided: Decided) => {
     setRefused(decided.refused)
+    setChangedMeanwhile(0)
     if (decided.done > 0) showToast(t(`matching.proposals.${outcome}`, { count: decided.done }))
     onDecided()
   }
   const confirming = useWrite('confirmProposals', { onSuccess: report('confirmed') })
   const rejecting = useWrite('rejectProposals', { onSuccess: report('rejected') })
   const confirmingClear = useMutation({
-    mutationFn: (which: ClearProposals) => confirmEveryClear(which, setConfirmedSoFar),
-    onSuccess: report('confirmed'),
+    mutationFn: ({ which }: { which: ClearProposals; seen: number }) => confirmEveryClear(which, setConfirmedSoFar),
+    onSuccess(decided, { seen }) {
+      report('confirmed')(decided)
+      setChangedMeanwhile(Math.max(seen - decided.done - decided.refused.length, 0))
+    },
     onError: showError,
     onSettled: () => reloadTopics(client, routes.confirmClearProposals.topics),
   })
@@ -67,7 +72,12 @@ export function useDecisions(onDecided: () => void) {
 
   return {
     refused,
-    dismissRefused: () => setRefused([]),
+    /** How many of the proposals that "Confirm all" counted were gone, or had a warning, by the time it ran. */
+    changedMeanwhile,
+    dismissRefused() {
+      setRefused([])
+      setChangedMeanwhile(0)
+    },
     isConfirming: confirming.isPending,
     isRejecting: rejecting.isPending,
     confirmedSoFar,
@@ -78,7 +88,7 @@ export function useDecisions(onDecided: () => void) {
       if (await askToStart(proposals.length, warned)) confirming.mutate(withSeenReports(proposals))
     },
     async confirmClear(count: number, which: ClearProposals) {
-      if (await askToStart(count)) confirmingClear.mutate(which)
+      if (await askToStart(count)) confirmingClear.mutate({ which, seen: count })
     },
     async reject(proposals: Proposal[]) {
       const isSure = await confirm({

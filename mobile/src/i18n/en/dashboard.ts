@@ -7,7 +7,7 @@ export const dashboard = {
     pending: 'Pending approval',
     pendingHint: 'Cannot be matched yet',
     unmatched: 'Unmatched',
-    unmatchedHint: 'No tandem started',
+    unmatchedHint: 'Learners waiting in a language',
     active: 'Active',
     activeHint: 'In the programme',
     suspended: 'Suspended',

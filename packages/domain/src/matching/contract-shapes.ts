@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { Language } from '../common/languages'
 import { Id, Instant } from '../common/values'
 import { Availability, Interest, Level, Mode } from '../profiles/traits'
-import { Diagnosis, UnmatchedCause } from './diagnosis'
+import { Diagnosis, PrivateFindings, UnmatchedCause } from './diagnosis'
 import { ForbiddenReason, PairWarning, ReportWarning } from './rules'
 import { ScoreParts } from './score'
 
@@ -11,6 +11,9 @@ export const SeatDiagnosis = Diagnosis.extend({
   isProposed: z.boolean().describe('A partner has been proposed, and a coordinator has yet to confirm.'),
 })
 export type SeatDiagnosis = z.infer<typeof SeatDiagnosis>
+
+/** For the learner's coordinators only. */
+export const FullDiagnosis = SeatDiagnosis.extend(PrivateFindings.shape)
 
 /** All that a coordinator learns of a learner who may be another university's. */
 export const Member = z.object({
@@ -22,7 +25,11 @@ export const Member = z.object({
 })
 export type Member = z.infer<typeof Member>
 
-export const SeatHolder = Member.extend({ level: Level, nativeLanguages: z.array(Language) })
+export const SeatHolder = Member.extend({
+  level: Level,
+  isLevelSet: z.boolean().describe('Until it is, the level counts as A0.'),
+  nativeLanguages: z.array(Language),
+})
 export type SeatHolder = z.infer<typeof SeatHolder>
 
 /** Why two seats suit each other, and how well. */
@@ -87,14 +94,29 @@ export type Candidate = z.infer<typeof Candidate>
 
 export const SeatDetail = z.object({
   learner: SeatHolder,
+  isActive: z.boolean(),
   hasTandem: z.boolean(),
-  diagnosis: SeatDiagnosis.nullable().describe('Null unless the learner is waiting for a partner.'),
+  diagnosis: FullDiagnosis.nullable().describe('Null unless the learner is waiting for a partner.'),
   givesUp: GivenUp.nullable(),
 })
 export type SeatDetail = z.infer<typeof SeatDetail>
 
-export const UnmatchedSeat = z.object({ learner: SeatHolder, waitingSince: Instant, cause: UnmatchedCause })
+export const UnmatchedSeat = PrivateFindings.extend({
+  learner: SeatHolder,
+  waitingSince: Instant,
+  cause: UnmatchedCause,
+})
 export type UnmatchedSeat = z.infer<typeof UnmatchedSeat>
+
+export const MatchingCounts = z.object({
+  proposals: z.number(),
+  withoutWarning: z.number(),
+  lastProposedAt: Instant.nullable(),
+  unmatched: z.number().describe('Open seats that are in no proposal. A learner has a seat for each language.'),
+  unmatchedLearners: z.number().describe('The learners who have those seats.'),
+  waitingLearners: z.number().describe('Learners with an open seat, whether or not it is in a proposal.'),
+})
+export type MatchingCounts = z.infer<typeof MatchingCounts>
 
 export const ActiveTandem = z.object({
   id: Id,
@@ -110,12 +132,12 @@ export type ActiveTandem = z.infer<typeof ActiveTandem>
 export const LanguageBalance = z.object({
   language: Language,
   learners: z.number().describe("The university's learners who are waiting for a partner in it."),
-  ownSpeakers: z.number().describe('Native speakers here who are waiting for a partner.'),
-  partnerSpeakers: z
-    .number()
-    .describe('Those waiting at partner universities who meet online, and learn a language that these learners speak.'),
+  ownSpeakers: z.number().describe('Waiting native speakers here with whom one of these learners could be paired.'),
+  partnerSpeakers: z.number().describe('The same, at partner universities.'),
   shortage: z.number().describe('How many more speakers it would take, at the least.'),
-  offered: z.array(Language).describe('What these learners can teach, most common first.'),
+  offered: z
+    .array(Language)
+    .describe('What the learners left over can teach, or all of them if none is. Most common first.'),
 })
 export type LanguageBalance = z.infer<typeof LanguageBalance>
 
@@ -123,6 +145,7 @@ export const RunSummary = z.object({
   pairs: z.number(),
   withPartner: z.number().describe("The university's waiting learners who are in a proposal."),
   left: z.number().describe('Those who are in none.'),
+  partly: z.number().optional().describe('Those in a proposal who have none in another language, if there are any.'),
 })
 export type RunSummary = z.infer<typeof RunSummary>
 

@@ -9,6 +9,7 @@ import {
   Candidate,
   Decided,
   LanguageBalance,
+  MatchingCounts,
   Proposal,
   Run,
   SeatDetail,
@@ -31,7 +32,7 @@ export type TandemFilter = z.infer<typeof TandemFilter>
 export const DECISION_BATCH = 10
 
 export const ClearProposals = LanguageFilter.extend({
-  proposedBy: Instant.optional().describe('Leaves out proposals made later, which the coordinator has not seen.'),
+  proposedBy: Instant.optional().describe('Leaves out pairs first proposed later, which the coordinator has not seen.'),
 })
 export type ClearProposals = z.infer<typeof ClearProposals>
 
@@ -84,15 +85,10 @@ export const matchingRoutes = {
   }),
   getMatchingCounts: route({
     ...read,
-    summary: "Counts of the university's proposals and unmatched seats",
+    summary: "Counts of the university's proposals, unmatched seats and waiting learners",
     path: '/matching/counts',
     input: LanguageFilter,
-    output: z.object({
-      proposals: z.number(),
-      withoutWarning: z.number(),
-      lastProposedAt: Instant.nullable(),
-      unmatched: z.number().describe('Open seats that are in no proposal.'),
-    }),
+    output: MatchingCounts,
   }),
   listProposals: route({
     ...read,
@@ -142,6 +138,13 @@ export const matchingRoutes = {
     path: '/matching/seats/:learnerId/:language/candidates',
     input: PageRequest.extend(OneSeat.shape),
     output: pageOf(Candidate),
+  }),
+  previewPair: route({
+    ...read,
+    summary: "This seat's pair with another of the university's learners, or the rule that forbids it",
+    path: '/matching/seats/:learnerId/:language/candidates/:partnerId',
+    input: OneSeat.extend({ partnerId: Id }),
+    output: z.object({ candidate: Candidate.nullable(), refusal: z.string().nullable() }),
   }),
   pairByHand: route({
     ...pairing,

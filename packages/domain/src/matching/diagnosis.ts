@@ -1,8 +1,10 @@
 import { z } from 'zod'
-import { dayParts, weekdays } from '../profiles/traits'
+import { Id } from '../common/values'
+import { countLearners, mostCommon } from './counting'
 import { canTeach, tandemMode } from './rules'
 import { reachesThreshold } from './score'
 import type { Seat } from './seat'
+import { bestSingleChange, HelpfulChange, Suggestion, suggestLanguages, suggestModeAndTimes } from './suggestions'
 
 /** In the order of the rules: each cause means that someone got past the one before. */
 export const unmatchedCauses = [
@@ -15,14 +17,6 @@ export const unmatchedCauses = [
 ] as const
 export const UnmatchedCause = z.enum(unmatchedCauses)
 export type UnmatchedCause = z.infer<typeof UnmatchedCause>
-
-const candidates = z.number().describe('How many more open candidates the change would bring.')
-
-export const HelpfulChange = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('add_mode'), mode: z.enum(['online', 'in_person']), candidates }),
-  z.object({ kind: z.literal('add_slot'), day: z.enum(weekdays), part: z.enum(dayParts), candidates }),
-])
-export type HelpfulChange = z.infer<typeof HelpfulChange>
 
 const WANTED_LANGUAGES_SHOWN = 3
 
@@ -37,9 +31,31 @@ export const Diagnosis = z.object({
   speakersWant: z
     .array(z.string())
     .describe('Codes of the languages that the speakers learn instead, most wanted first.'),
-  bestChange: HelpfulChange.nullable(),
+  bestChange: HelpfulChange.nullable().describe('The one change of mode or time that brings the most.'),
+  suggestions: z
+    .array(Suggestion)
+    .describe('While no candidate is open: the smallest sets of changes that bring one. Each works by itself.'),
 })
 export type Diagnosis = z.infer<typeof Diagnosis>
+
+export const PrivateCause = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('awaiting_approval'),
+    applicant: z.object({ id: Id, displayName: z.string() }),
+    wouldBeCandidate: z.boolean().describe('Approval alone would make them an open candidate.'),
+  }),
+  z.object({ kind: z.enum(['rejected', 'ended', 'blocked']) }),
+])
+export type PrivateCause = z.infer<typeof PrivateCause>
+
+/** What only the learner's coordinators may know of a wait. */
+export const PrivateFindings = z.object({
+  privateCause: PrivateCause.nullable().describe(
+    'Set when a speaker whom the counts leave out would get further through the rules than anyone in them.',
+  ),
+  canPairByHand: z.boolean().describe('The list of candidates is not empty.'),
+})
+export type PrivateFindings = z.infer<typeof PrivateFindings>
 
 export interface OtherSeat {
   seat: Seat
@@ -47,11 +63,11 @@ export interface OtherSeat {
   isOpen: boolean
 }
 
-const countLearners = (others: readonly OtherSeat[]) => new Set(others.map(({ seat }) => seat.learnerId)).size
-const inEitherMode = (seat: Seat): Seat => ({ ...seat, mode: 'both' })
-
 const couldEverMeet = (a: Seat, b: Seat) =>
   a.universityId === b.universityId || (a.atPartnerUniversity && b.atPartnerUniversity)
+
+/** What an open candidate passes. */
+export const ALL_STAGES = unmatchedCauses.length - 1
 
 /** How far `other` gets through the rules. The furthest that anyone gets is the index of the seat's cause. */
 export function stagesPassed(seat: Seat, { seat: other, isOpen }: OtherSeat, excluded: ReadonlySet<string>): number {
@@ -65,53 +81,48 @@ export function stagesPassed(seat: Seat, { seat: other, isOpen }: OtherSeat, exc
 
 /**
  * `others` needs every seat of the active native speakers of the seat's language. Any further seats are ignored, and
- * so are the learners with whom this one is never proposed: no count may give a block away.
+ * so are the learners with whom this one is never proposed: no count may give a block away. `mayAddNative` tells which
+ * further native languages the learner's profile would accept.
  */
 export function diagnoseSeat(
   seat: Seat,
   others: readonly OtherSeat[],
   excludedLearnerIds: ReadonlySet<string> = new Set(),
+  mayAddNative: (language: string) => boolean = () => false,
 ): Diagnosis {
   const stages = others.map((other) => stagesPassed(seat, other, excludedLearnerIds))
-  const passing = (count: number) => others.filter((_, index) => stages[index]! >= count)
-  const [speakers, reciprocal, reachable, fitting, open] = [passing(1), passing(2), passing(3), passing(4), passing(5)]
-  return {
-    cause: unmatchedCauses[stages.reduce((a, b) => Math.max(a, b), 0)]!,
-    speakers: countLearners(speakers),
-    reciprocal: countLearners(reciprocal),
-    reachable: countLearners(reachable),
-    candidates: countLearners(fitting),
-    openCandidates: countLearners(open),
-    speakersWant: mostWanted(others.filter((_, index) => stages[index] === 1)),
-    bestChange: bestChange(seat, reciprocal, open),
+  const seatsWhere = (isWanted: (stage: number, isOpen: boolean) => boolean) =>
+    others.filter(({ isOpen }, index) => isWanted(stages[index]!, isOpen)).map((other) => other.seat)
+  const passing = (count: number) => countLearners(seatsWhere((stage) => stage >= count))
+  const cause = unmatchedCauses[stages.reduce((a, b) => Math.max(a, b), 0)]!
+  const missed = seatsWhere((stage, isOpen) => isOpen && stage >= 2)
+  const counted = new Set(seatsWhere((stage) => stage === ALL_STAGES).map(({ learnerId }) => learnerId))
+  const bestChange = bestSingleChange(
+    seat,
+    missed.filter(({ learnerId }) => !counted.has(learnerId)),
+  )
+
+  function suggest(): Suggestion[] {
+    if (cause === 'awaiting_run') return []
+    const anyoneCanFollow = suggestModeAndTimes(seat, missed, bestChange)
+    if (anyoneCanFollow.length > 0) return anyoneCanFollow
+    return suggestLanguages(
+      seat,
+      seatsWhere((stage, isOpen) => isOpen && stage === 1),
+      mayAddNative,
+    )
   }
-}
 
-function mostWanted(others: readonly OtherSeat[]): string[] {
-  const counts = new Map<string, number>()
-  for (const { seat } of others) counts.set(seat.language, (counts.get(seat.language) ?? 0) + 1)
-  return [...counts]
-    .sort(([a, countA], [b, countB]) => countB - countA || a.localeCompare(b))
-    .slice(0, WANTED_LANGUAGES_SHOWN)
-    .map(([language]) => language)
-}
-
-/** Tries the rules on the seat as each change would leave it. A tie goes to the mode, then to the earliest slot. */
-function bestChange(seat: Seat, reciprocal: OtherSeat[], openCandidates: OtherSeat[]): HelpfulChange | null {
-  const counted = new Set(openCandidates.map((other) => other.seat.learnerId))
-  const missed = reciprocal.filter((other) => other.isOpen && !counted.has(other.seat.learnerId))
-  const gainOf = (changed: Seat) =>
-    countLearners(missed.filter((other) => tandemMode(changed, other.seat) && reachesThreshold(changed, other.seat)))
-
-  const changes: HelpfulChange[] = [
-    { kind: 'add_mode', mode: seat.mode === 'online' ? 'in_person' : 'online', candidates: gainOf(inEitherMode(seat)) },
-    ...weekdays.flatMap((day, dayIndex) =>
-      dayParts.map((part, partIndex): HelpfulChange => {
-        const freeSlots = seat.freeSlots | (1 << (dayIndex * dayParts.length + partIndex))
-        return { kind: 'add_slot', day, part, candidates: gainOf({ ...seat, freeSlots }) }
-      }),
-    ),
-  ]
-  const best = changes.reduce((best, change) => (change.candidates > best.candidates ? change : best))
-  return best.candidates > 0 ? best : null
+  const wanted = seatsWhere((stage) => stage === 1).map(({ language }) => language)
+  return {
+    cause,
+    speakers: passing(1),
+    reciprocal: passing(2),
+    reachable: passing(3),
+    candidates: passing(4),
+    openCandidates: counted.size,
+    speakersWant: mostCommon(wanted).slice(0, WANTED_LANGUAGES_SHOWN),
+    bestChange,
+    suggestions: suggest(),
+  }
 }

@@ -4,7 +4,7 @@ import type { Mode } from '../profiles/traits'
 import type { Seat } from './seat'
 
 /** Whether `speaker` is a native speaker of the language that `seat` is for. */
-export const canTeach = (speaker: Seat, seat: Seat): boolean => speaker.nativeLanguages.includes(seat.language)
+export const canTeach = (speaker: Seat, seat: Seat): boolean => speaker.teaches.includes(seat.language)
 
 /** Two learners can meet in person when they have the same campus. */
 export const campusOf = (seat: Seat): string | null => (seat.mode === 'online' ? null : seat.universityId)
@@ -40,13 +40,14 @@ export function whyForbidden(a: Seat, b: Seat, isBlocked = false): ForbiddenReas
 export const ReportWarning = z.enum(['open_report', 'other_university_decides'])
 export type ReportWarning = z.infer<typeof ReportWarning>
 
-export const PairWarning = z.enum([...ReportWarning.options, 'no_shared_time', 'both_beginners'])
+export const PairWarning = z.enum([...ReportWarning.options, 'no_shared_time', 'both_beginners', 'level_not_set'])
 export type PairWarning = z.infer<typeof PairWarning>
 
 /** What a coordinator should know before confirming a pair that the rules allow. */
 export function warningsOf(a: Seat, b: Seat): PairWarning[] {
   const warnings: PairWarning[] = []
   if (sharedHours(a, b) === 0) warnings.push('no_shared_time')
-  if (a.levelRank === 0 && b.levelRank === 0) warnings.push('both_beginners')
+  if (a.levelRank === 0 && b.levelRank === 0)
+    warnings.push(a.isLevelSet && b.isLevelSet ? 'both_beginners' : 'level_not_set')
   return warnings
 }

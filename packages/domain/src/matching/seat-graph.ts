@@ -1,20 +1,15 @@
 import type { Biclique, DenseGraph } from '../graph/dense-graph'
 import type { Cohort } from './cohort'
+import { addTo } from './counting'
 import { campusOf, onlineCircleOf } from './rules'
 import { FULL_POINTS, pointsOf, THRESHOLD_POINTS } from './score'
 import type { Seat } from './seat'
 
-function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
-  const group = groups.get(key)
-  if (group) group.push(value)
-  else groups.set(key, [value])
-}
-
 /** For each two languages, the seats that learn one and speak the other, facing those that do the reverse. */
 function byLanguages(seats: readonly Seat[]): Biclique[] {
   const groups = new Map<string, number[]>()
-  seats.forEach(({ language, nativeLanguages }, index) => {
-    for (const spoken of nativeLanguages) addTo(groups, `${language} ${spoken}`, index)
+  seats.forEach(({ language, teaches }, index) => {
+    for (const spoken of teaches) addTo(groups, `${language} ${spoken}`, index)
   })
   return [...groups].flatMap(([key, left]) => {
     const [learned, spoken] = key.split(' ') as [string, string]

@@ -1,5 +1,6 @@
 import { type FreeTime, freeTimeOf } from '../profiles/shared-time'
-import { type Availability, interests, type Level, levels, type Mode } from '../profiles/traits'
+import { type Availability, interests, type Level, levels, type LevelSource, type Mode } from '../profiles/traits'
+import { teachableBy } from './teachable'
 
 export interface MatchUniversity {
   id: string
@@ -20,12 +21,15 @@ export interface MatchLearner {
 export interface MatchTarget {
   language: string
   level: Level
+  /** Null while the learner has set no level, which then counts as A0. */
+  levelSource?: LevelSource | null
 }
 
 /** One learner's one target language, packed so that scoring a pair takes a few machine operations. */
 export interface Seat extends FreeTime {
   /** A0 is 0 and C2 is 6. */
   readonly levelRank: number
+  readonly isLevelSet: boolean
   readonly interestCount: number
   /** Bit i is set for the app's interest i. */
   readonly interestBits: number
@@ -33,7 +37,8 @@ export interface Seat extends FreeTime {
   readonly otherInterests: readonly string[]
   readonly learnerId: string
   readonly language: string
-  readonly nativeLanguages: readonly string[]
+  /** The native languages, under every code that they go by. */
+  readonly teaches: readonly string[]
   readonly mode: Mode
   readonly universityId: string
   readonly atPartnerUniversity: boolean
@@ -56,12 +61,13 @@ export function seatOf(learner: MatchLearner, target: MatchTarget, university: M
     freeSlots,
     utcOffset,
     levelRank: levels.indexOf(target.level),
+    isLevelSet: target.levelSource !== null,
     interestCount: learner.interests.length,
     interestBits,
     otherInterests,
     learnerId: learner.id,
     language: target.language,
-    nativeLanguages: learner.nativeLanguages,
+    teaches: teachableBy(learner.nativeLanguages, target.language),
     mode: learner.mode,
     universityId: university.id,
     atPartnerUniversity: university.isPartner,

@@ -59,7 +59,7 @@ function paired(tandem = {}, fields = {}) {
 
 function waiting(daysWaiting, diagnosis = {}) {
   const counts = { speakers: 3, reciprocal: 3, reachable: 3, candidates: 3, openCandidates: 0 }
-  const found = { cause: 'no_speakers', ...counts, speakersWant: ['ja'], bestChange: null, ...diagnosis }
+  const found = { cause: 'no_speakers', ...counts, speakersWant: ['ja'], suggestions: [], ...diagnosis }
   return learner({}, { waitingSince: ago(daysWaiting), daysWaiting, diagnosis: found })
 }
 
@@ -151,8 +151,8 @@ test('each cause of having no partner has its own words, and none promises a dat
 })
 
 test('the change that would help most is in the reason and in the draft', () => {
-  const bestChange = { kind: 'add_slot', day: 'tuesday', part: 'evening', candidates: 2 }
-  const { reason, body } = draftOf(waiting(5, { cause: 'low_score', bestChange }))
+  const suggestions = [{ changes: [{ kind: 'add_slot', day: 'tuesday', part: 'evening' }], candidates: 2 }]
+  const { reason, body } = draftOf(waiting(5, { cause: 'low_score', suggestions }))
   expect(reason).toContain('Tuesday evening: 2 candidates')
   expect(body).toMatch(/Tuesday evening.*2 possible partners/)
 })

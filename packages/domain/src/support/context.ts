@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { Status } from '../accounts/account'
 import { Language } from '../common/languages'
 import { Id, Instant } from '../common/values'
-import { SeatDiagnosis } from '../matching/contract-shapes'
+import { FullDiagnosis, SeatDiagnosis } from '../matching/contract-shapes'
 import { Profile, Target } from '../profiles/profile'
 import { TimeRange } from '../profiles/shared-time'
 import { Interest, Level, Mode } from '../profiles/traits'
@@ -64,7 +64,7 @@ export const Ending = z.object({
 })
 export type Ending = z.infer<typeof Ending>
 
-/** What a learner may see of their own context. Advice is written from this alone. */
+/** What a learner may see of their own context. What a draft says to them is written from this alone. */
 export const OwnContext = Profile.omit({ targets: true, bio: true }).extend({
   displayName: z.string(),
   universityName: z.string(),
@@ -83,6 +83,7 @@ export type OwnContext = z.infer<typeof OwnContext>
 
 export const LearnerContext = OwnContext.extend({
   email: z.string(),
+  targets: z.array(TargetContext.extend({ diagnosis: FullDiagnosis.nullable() })),
   earlierTandems: z.array(EarlierTandem.extend({ ending: Ending })).describe('Latest first.'),
 })
 export type LearnerContext = z.infer<typeof LearnerContext>

@@ -21,7 +21,7 @@ interface CandidateProps {
   onPaired: () => void
 }
 
-function CandidateSheet({ detail, candidate, onPaired, onClose }: CandidateProps & { onClose: () => void }) {
+export function CandidateSheet({ detail, candidate, onPaired, onClose }: CandidateProps & { onClose: () => void }) {
   const { t } = useTranslation()
   const { learner } = detail
   const { partner } = candidate

@@ -1,21 +1,23 @@
-import type { Diagnosis, HelpfulChange, UnmatchedCause } from '@tandem/domain/matching/diagnosis'
+import type { Diagnosis, PrivateCause, PrivateFindings, UnmatchedCause } from '@tandem/domain/matching/diagnosis'
+import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Icon } from '@/components/Icon'
+import { Button } from '@/components/Button'
 import { Text } from '@/components/Text'
 import { i18n } from '@/i18n'
 import { languageName, languageNames } from '@/i18n/format'
+import { type Reader, SuggestionLine } from './SuggestionLine'
 
 interface DiagnosisTextProps {
-  diagnosis: Diagnosis & { isProposed?: boolean }
+  diagnosis: Diagnosis & Partial<PrivateFindings> & { isProposed?: boolean }
   /** The language that the learner is waiting in. */
   language: string
-  /** The learner is addressed as "you". */
-  reader: 'learner' | 'coordinator'
+  reader: Reader
 }
 
-/** A few words, for a tag or a list row. */
-export const causeName = (cause: UnmatchedCause) => i18n.t(`matching.diagnosis.cause.${cause}`)
+/** A few words, for a coordinator's tag or list row. */
+export const causeName = ({ cause, privateCause }: { cause: UnmatchedCause; privateCause?: PrivateCause | null }) =>
+  i18n.t(`matching.diagnosis.cause.${privateCause?.kind ?? cause}`)
 
 /** The learners whom each cause is about: those who got furthest through the rules. */
 const countedBy = {
@@ -27,36 +29,42 @@ const countedBy = {
   awaiting_run: 'openCandidates',
 } as const satisfies Record<UnmatchedCause, keyof Diagnosis>
 
-function changeName(change: HelpfulChange): string {
-  if (change.kind === 'add_mode') return i18n.t(`matching.diagnosis.change.${change.mode}`)
-  return i18n.t('matching.diagnosis.change.slot', {
-    day: i18n.t(`names.weekday.${change.day}`),
-    part: i18n.t(`names.dayPart.${change.part}`).toLowerCase(),
-  })
+function explain({ diagnosis, language: code, reader }: DiagnosisTextProps): string {
+  const { cause, privateCause, speakersWant, isProposed } = diagnosis
+  const language = languageName(code)
+  if (isProposed) return i18n.t(`matching.diagnosis.${reader}.proposed`)
+  if (privateCause?.kind === 'awaiting_approval') {
+    const key = privateCause.wouldBeCandidate ? 'awaiting_approval' : 'awaiting_approval_only'
+    return i18n.t(`matching.diagnosis.coordinator.${key}`, { language, name: privateCause.applicant.displayName })
+  }
+  if (privateCause) return i18n.t(`matching.diagnosis.coordinator.${privateCause.kind}`, { language })
+  const count = diagnosis[countedBy[cause]]
+  return i18n.t(`matching.diagnosis.${reader}.${cause}`, { count, language, wanted: languageNames(speakersWant) })
 }
 
-/** Why a seat has no partner, and the one change that would help most. */
-export function DiagnosisText({ diagnosis, language, reader }: DiagnosisTextProps) {
+/** Why a seat has no partner, and what would help. */
+export function DiagnosisText(props: DiagnosisTextProps) {
   const { t } = useTranslation()
-  const { cause, bestChange, speakersWant, isProposed } = diagnosis
-  if (isProposed) return <Text variant="small">{t(`matching.diagnosis.${reader}.proposed`)}</Text>
+  const router = useRouter()
+  const { cause, privateCause, canPairByHand, suggestions } = props.diagnosis
   return (
     <View className="gap-2">
       <Text variant="small">
-        {t(`matching.diagnosis.${reader}.${cause}`, {
-          count: diagnosis[countedBy[cause]],
-          language: languageName(language),
-          wanted: languageNames(speakersWant),
-        })}
+        {explain(props)}
+        {canPairByHand && cause !== 'awaiting_run' && ` ${t('matching.diagnosis.coordinator.byHand')}`}
       </Text>
-      {bestChange && (
-        <View className="flex-row items-baseline gap-2">
-          <Icon name="lightbulb" size={13} tone="info" />
-          <Text variant="small" tone="info" className="flex-1">
-            {t(`matching.diagnosis.change.${reader}`, { count: bestChange.candidates, change: changeName(bestChange) })}
-          </Text>
+      {privateCause?.kind === 'awaiting_approval' && (
+        <View className="flex-row">
+          <Button
+            icon="user-clock"
+            label={t('matching.diagnosis.coordinator.openApplication')}
+            onPress={() => router.navigate(`/coordinator/learners?status=pending&learner=${privateCause.applicant.id}`)}
+          />
         </View>
       )}
+      {suggestions.map((suggestion, index) => (
+        <SuggestionLine key={index} suggestion={suggestion} reader={props.reader} />
+      ))}
     </View>
   )
 }

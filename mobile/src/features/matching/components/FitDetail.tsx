@@ -11,8 +11,8 @@ import { Tag, TagRow } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { interestIcons } from '@/components/traitIcons'
 import { WeekGrid } from '@/components/WeekGrid'
-import { interestName, languageName, languageNames, levelName } from '@/i18n/format'
-import { formatScore, namesOf, reportedAmong } from '../describe'
+import { interestName, languageName, languageNames } from '@/i18n/format'
+import { formatScore, levelOf, namesOf, reportedAmong } from '../describe'
 import { ScoreBreakdown } from './ScoreBar'
 
 function LearnerCard({ learner }: { learner: SeatHolder }) {
@@ -32,7 +32,7 @@ function LearnerCard({ learner }: { learner: SeatHolder }) {
         <Text variant="small">{t('matching.fit.speaks', { languages: languageNames(learner.nativeLanguages) })}</Text>
         <Text variant="small">{t('matching.fit.learns', { language: languageName(learner.language) })}</Text>
         <Text variant="small" tone="muted">
-          {levelName(learner.level)}
+          {levelOf(learner)}
         </Text>
       </View>
     </Card>

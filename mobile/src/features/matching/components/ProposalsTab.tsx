@@ -9,6 +9,7 @@ import { PagedList } from '@/components/PagedList'
 import { TagRow } from '@/components/Tag'
 import { TickableRow } from '@/components/TickableRow'
 import { usePagedRead, useRead } from '@/hooks/useApi'
+import { languageName } from '@/i18n/format'
 import { describePair, namesOf } from '../describe'
 import { useDecisions } from '../useDecisions'
 import { useMatchingAddress } from '../useMatchingAddress'
@@ -45,7 +46,7 @@ export function ProposalsTab({ language, filter }: TabProps) {
   const { t } = useTranslation()
   const { proposalId, openProposal } = useMatchingAddress()
   const proposals = usePagedRead('listProposals', { language })
-  const count = useRead('getMatchingCounts', { language }).data?.proposals
+  const { proposals: count, unmatched } = useRead('getMatchingCounts', { language }).data ?? {}
   const ticked = useTicked(proposals.items)
   const decisions = useDecisions(() => openProposal(undefined))
   const open = proposals.items.find(({ id }) => id === proposalId)
@@ -61,7 +62,7 @@ export function ProposalsTab({ language, filter }: TabProps) {
       <TickAll ticked={ticked} caption={count === undefined ? '' : t('matching.proposals.count', { count })}>
         {filter}
       </TickAll>
-      {decisions.refused.length > 0 && (
+      {decisions.refused.length + decisions.changedMeanwhile > 0 && (
         <ScrollView style={{ maxHeight: 240, flexGrow: 0, flexShrink: 0 }} contentContainerStyle={{ padding: 12 }}>
           <Refusals decisions={decisions} />
         </ScrollView>
@@ -72,8 +73,12 @@ export function ProposalsTab({ language, filter }: TabProps) {
         empty={
           <EmptyState
             icon="shuffle"
-            title={t('matching.proposals.empty')}
-            message={t('matching.proposals.emptyHint')}
+            title={
+              language
+                ? t('matching.proposals.emptyIn', { language: languageName(language) })
+                : t('matching.proposals.empty')
+            }
+            message={t(unmatched === 0 ? 'matching.proposals.nobodyToPair' : 'matching.proposals.emptyHint')}
           />
         }
       />

@@ -4,10 +4,12 @@ import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { ProgressBar } from '@/components/ProgressBar'
 import { Text } from '@/components/Text'
+import { useRead } from '@/hooks/useApi'
 import { timeAgo } from '@/i18n/format'
 
 export function RunStatus({ run }: { run: Run | null }) {
   const { t } = useTranslation()
+  const never = useRead('getMatchingCounts', {}, { enabled: !run }).data?.proposals ? 'onlyElsewhere' : 'never'
   if (run?.status === 'failed') return <Banner tone="danger" message={t('matching.run.failed')} />
   if (run?.summary) {
     return (
@@ -15,7 +17,8 @@ export function RunStatus({ run }: { run: Run | null }) {
         <Text variant="small" tone="muted">
           {t('matching.run.last', { ago: timeAgo(run.finishedAt ?? run.startedAt) })}{' '}
         </Text>
-        {t('matching.run.summary', {
+        {t(run.summary.partly ? 'matching.run.summaryPartly' : 'matching.run.summary', {
+          partly: run.summary.partly ?? 0,
           withPartner: t('matching.run.withPartner', { count: run.summary.withPartner }),
           left: t('matching.run.left', { count: run.summary.left }),
         })}
@@ -25,7 +28,7 @@ export function RunStatus({ run }: { run: Run | null }) {
   return (
     <View className="gap-1">
       <Text variant="small" tone="muted" role="status">
-        {t(!run ? 'matching.run.never' : run.status === 'queued' ? 'matching.run.queued' : 'matching.run.running')}
+        {t(`matching.run.${!run ? never : run.status === 'queued' ? 'queued' : 'running'}`)}
       </Text>
       {run && <ProgressBar tone="info" value={run.progress} label={t('matching.run.progress')} />}
     </View>

@@ -12,23 +12,25 @@ import { QueryState } from '@/components/QueryState'
 import { TagRow } from '@/components/Tag'
 import { Heading, Text } from '@/components/Text'
 import { usePagedRead, useRead } from '@/hooks/useApi'
-import { languageName, levelName } from '@/i18n/format'
+import { languageName } from '@/i18n/format'
+import { levelOf } from '../describe'
 import type { SeatAddress } from '../useMatchingAddress'
 import { CandidateRow } from './CandidateRow'
 import { causeName, DiagnosisText } from './DiagnosisText'
 import { SomeoneElseSheet } from './SomeoneElseSheet'
 
 function Standing({ detail, onPaired }: { detail: SeatDetail; onPaired: () => void }) {
-  const { learner, diagnosis, hasTandem } = detail
+  const { learner, diagnosis, hasTandem, isActive } = detail
+  const whyNotWaiting = hasTandem ? 'hasTandem' : isActive ? 'notWaiting' : 'notActive'
   const { t } = useTranslation()
   const router = useRouter()
   const [isSearching, setSearching] = useState(false)
   return (
-    <Card title={diagnosis && !diagnosis.isProposed ? causeName(diagnosis.cause) : undefined}>
+    <Card title={diagnosis && !diagnosis.isProposed ? causeName(diagnosis) : undefined}>
       {diagnosis ? (
         <DiagnosisText reader="coordinator" diagnosis={diagnosis} language={learner.language} />
       ) : (
-        <Text variant="small">{t(hasTandem ? 'matching.byHand.hasTandem' : 'matching.byHand.notWaiting')}</Text>
+        <Text variant="small">{t(`matching.byHand.${whyNotWaiting}`)}</Text>
       )}
       <TagRow>
         <Button
@@ -46,7 +48,7 @@ function Standing({ detail, onPaired }: { detail: SeatDetail; onPaired: () => vo
           />
         )}
       </TagRow>
-      {isSearching && <SomeoneElseSheet learner={learner} onClose={() => setSearching(false)} onPaired={onPaired} />}
+      {isSearching && <SomeoneElseSheet detail={detail} onClose={() => setSearching(false)} onPaired={onPaired} />}
     </Card>
   )
 }
@@ -59,7 +61,7 @@ export function SeatPane({ seat, onClose }: { seat: SeatAddress; onClose: () => 
 
   const learner = query.data?.learner
   const learning =
-    learner && t('matching.byHand.learning', { language: languageName(seat.language), level: levelName(learner.level) })
+    learner && t('matching.byHand.learning', { language: languageName(seat.language), level: levelOf(learner) })
 
   return (
     <>

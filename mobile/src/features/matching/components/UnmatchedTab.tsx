@@ -1,4 +1,4 @@
-import type { UnmatchedSeat } from '@tandem/domain/matching/contract-shapes'
+import type { MatchingCounts, UnmatchedSeat } from '@tandem/domain/matching/contract-shapes'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
@@ -15,10 +15,11 @@ import { causeName } from './DiagnosisText'
 import { LIST_WIDTH, type TabProps } from './lists'
 import { SeatPane } from './SeatPane'
 
-function UnmatchedRow({ learner, waitingSince, cause }: UnmatchedSeat) {
+function UnmatchedRow({ learner, waitingSince, cause, privateCause }: UnmatchedSeat) {
   const { t } = useTranslation()
   const { seat, openSeat } = useMatchingAddress()
   const { id, language, displayName, nativeLanguages } = learner
+  const canActNow = cause === 'awaiting_run' || privateCause?.kind === 'awaiting_approval'
   return (
     <ListRow
       leading={<Avatar name={displayName} />}
@@ -32,8 +33,38 @@ function UnmatchedRow({ learner, waitingSince, cause }: UnmatchedSeat) {
       selected={seat?.learnerId === id && seat.language === language}
       onPress={() => openSeat({ learnerId: id, language })}
     >
-      <Tag tone={cause === 'awaiting_run' ? 'primary' : 'neutral'} label={causeName(cause)} />
+      <Tag tone={canActNow ? 'primary' : 'neutral'} label={causeName({ cause, privateCause })} />
     </ListRow>
+  )
+}
+
+/** The list has a row for each language. With those whom it leaves out, the learners add up to the Dashboard's figure. */
+function UnmatchedCount({ unmatched, unmatchedLearners, waitingLearners }: MatchingCounts) {
+  const { t } = useTranslation()
+  const learners = t('matching.unmatched.learners', { count: unmatchedLearners })
+  const proposed = waitingLearners - unmatchedLearners
+  return [
+    unmatched > unmatchedLearners
+      ? t('matching.unmatched.countByLanguage', { learners, rows: unmatched })
+      : t('matching.unmatched.count', { learners }),
+    proposed > 0 && ` ${t('matching.unmatched.proposed', { count: proposed })}`,
+  ]
+}
+
+function NobodyUnmatched({ language, areProposed }: { language?: string; areProposed: boolean }) {
+  const { t } = useTranslation()
+  const who = areProposed ? 'allProposed' : 'nobody'
+  return (
+    <EmptyState
+      icon="circle-check"
+      tone="primary"
+      title={
+        language
+          ? t(`matching.unmatched.${who}In`, { language: languageName(language) })
+          : t(`matching.unmatched.${who}`)
+      }
+      message={t('matching.unmatched.emptyHint')}
+    />
   )
 }
 
@@ -41,12 +72,12 @@ export function UnmatchedTab({ language, filter }: TabProps) {
   const { t } = useTranslation()
   const { seat, openSeat } = useMatchingAddress()
   const unmatched = usePagedRead('listUnmatched', { language })
-  const count = useRead('getMatchingCounts', { language }).data?.unmatched
+  const counts = useRead('getMatchingCounts', { language }).data
   const list = (
     <>
       <View className="min-h-12 flex-row flex-wrap items-center gap-x-4 border-b border-line px-4 py-1">
-        <Text variant="small" tone="muted" className="grow">
-          {!!count && t('matching.unmatched.count', { count })}
+        <Text variant="small" tone="muted" className="grow basis-[180px]">
+          {!!counts?.unmatched && <UnmatchedCount {...counts} />}
         </Text>
         {filter}
       </View>
@@ -54,14 +85,7 @@ export function UnmatchedTab({ language, filter }: TabProps) {
         query={unmatched}
         keyOf={({ learner }) => learner.id + learner.language}
         renderItem={(item) => <UnmatchedRow {...item} />}
-        empty={
-          <EmptyState
-            icon="circle-check"
-            tone="primary"
-            title={t('matching.unmatched.empty')}
-            message={t('matching.unmatched.emptyHint')}
-          />
-        }
+        empty={<NobodyUnmatched language={language} areProposed={!!counts?.waitingLearners} />}
       />
     </>
   )

@@ -1,6 +1,7 @@
 import { languageName } from '../../common/languages'
 import type { SeatDiagnosis } from '../../matching/contract-shapes'
-import type { HelpfulChange, UnmatchedCause } from '../../matching/diagnosis'
+import type { PrivateCause, PrivateFindings, UnmatchedCause } from '../../matching/diagnosis'
+import type { ProfileChange, Suggestion } from '../../matching/suggestions'
 import { hasPlacementTest } from '../../placement/bands'
 import type { OwnContext, TargetContext } from '../context'
 import { daysSince, thresholds } from '../trouble'
@@ -36,69 +37,97 @@ interface Wait {
   diagnosis: SeatDiagnosis
 }
 
-/** For each cause: the reason for the coordinator, and the same for the learner. */
+/**
+ * For each cause: the reason for the coordinator, and the same for the learner. The learner's is about the speakers
+ * whom "we could offer", which stays true, and reads the same, when another is kept from them.
+ */
 const explanations: Record<UnmatchedCause, (wait: Wait) => [string, string]> = {
   no_speakers: ({ language }) => [
-    `Nobody in the network speaks ${language}.`,
-    `At the moment, no native speaker of ${language} has joined.`,
+    `No approved learner within reach speaks ${language}.`,
+    `At the moment, we have no native speaker of ${language} to offer you.`,
   ],
   speakers_want_other: ({ language, spoken, diagnosis: { speakers, speakersWant } }) => [
-    `${counted(speakers, `${language} speaker`)}, learning ${anyOf(namesOf(speakersWant))} and not ${spoken}.`,
-    `At the moment, the ${language} speakers here want to learn ${anyOf(namesOf(speakersWant))}, not ${spoken}.`,
+    `${counted(speakers, `${language} speaker`)}, not learning ${spoken}. Most wanted: ${allOf(namesOf(speakersWant))}.`,
+    `At the moment, the ${language} speakers we could offer you are not learning ${spoken}.`,
   ],
-  mode: ({ language, spoken, inPersonOnly, diagnosis }) => [
+  mode: ({ language, inPersonOnly, diagnosis }) => [
     `${counted(diagnosis.reciprocal, 'learner')} with the right languages, but no way of meeting in common.`,
     inPersonOnly
-      ? `You chose to meet in person, and at the moment no ${language} speaker who learns ${spoken} can meet on your campus.`
-      : `At the moment, the ${language} speakers who learn ${spoken} only want to meet in person.`,
+      ? `You chose to meet in person, and at the moment we have no ${language} partner for you who can meet on your campus.`
+      : `At the moment, the ${language} partners we could offer you only want to meet in person, on their own campus.`,
   ],
-  low_score: ({ language, spoken, diagnosis }) => [
-    `${counted(diagnosis.reachable, 'learner')} with the right languages, but too little time or interests in common.`,
-    `At the moment, the ${language} speakers who learn ${spoken} have different free times and interests from yours.`,
+  low_score: ({ language, diagnosis }) => [
+    `${counted(diagnosis.reachable, 'learner')} with the right languages and a way to meet, but too low a score.`,
+    `At the moment, the ${language} partners we could offer you have too little free time in common with you.`,
   ],
   paired_elsewhere: ({ language, diagnosis }) => [
-    `${counted(diagnosis.candidates, 'candidate')}, but paired elsewhere or not looking.`,
+    `${counted(diagnosis.candidates, 'candidate')}, but paired or proposed elsewhere, or not looking.`,
     `At the moment, the ${language} speakers who would suit you are not free for a new tandem.`,
   ],
-  awaiting_run: ({ language, diagnosis }) => [
-    diagnosis.isProposed
-      ? 'A partner is proposed: confirm or reject the pair under Matching.'
-      : `${counted(diagnosis.openCandidates, 'free candidate')}: run matching, or pair by hand.`,
-    `The good news is that your profile fits ${counted(diagnosis.openCandidates, `${language} speaker`)}, so I will look at this in the next round of matching.`,
-  ],
+  awaiting_run: ({ language, diagnosis: { isProposed, openCandidates } }) =>
+    isProposed
+      ? [
+          'A partner is proposed: confirm or reject the pair under Matching.',
+          'The good news is that we have found a possible partner. The match still has to be confirmed.',
+        ]
+      : [
+          `${counted(openCandidates, 'free candidate')}: run matching, or pair by hand.`,
+          `The good news is that your profile fits ${counted(openCandidates, `${language} speaker`)}, so I will look at this in the next round of matching.`,
+        ],
 }
 
-function changeInWords(change: HelpfulChange) {
-  if (change.kind === 'add_slot') {
-    const slot = `${capitalised(change.day)} ${change.part}`
-    return { label: slot, step: `added ${slot} to your free times`, question: `Would ${slot} work for you?` }
-  }
-  const mode = change.mode === 'online' ? 'online' : 'in person'
-  return {
-    label: `${capitalised(mode)} too`,
-    step: `also allowed meeting ${mode}`,
-    question: `Would you like to try that, or do you prefer to wait?`,
-  }
+const keptApartBy = {
+  rejected: 'a coordinator rejected the pair',
+  ended: 'their earlier tandem ended',
+  blocked: 'there is a block between them',
 }
 
-function nextStep({ language, diagnosis: { cause, bestChange, speakersWant } }: Wait): [string, string] {
+/** For the coordinator only. */
+function privateReason(cause: PrivateCause, language: string): string {
+  return cause.kind === 'awaiting_approval'
+    ? `${cause.applicant.displayName} speaks ${language}, and awaits your approval under Learners.`
+    : `The ${language} speaker who comes closest is not proposed: ${keptApartBy[cause.kind]}.`
+}
+
+function nameOfChange(change: ProfileChange): string {
+  if (change.kind === 'add_slot') return `${capitalised(change.day)} ${change.part}`
+  if (change.kind === 'add_native_language') return `${languageName(change.language)} as a native language`
+  return change.mode === 'online' ? 'meeting online' : 'meeting in person'
+}
+
+const verbs = { add_native_language: 'added', add_mode: 'also allowed', add_slot: 'were free on' }
+
+/** "also allowed meeting online and were free on Monday evening" */
+const changesInWords = (changes: ProfileChange[]) =>
+  allOf(
+    Object.entries(verbs).flatMap(([kind, verb]) => {
+      const names = changes.filter((change) => change.kind === kind).map(nameOfChange)
+      return names.length > 0 ? `${verb} ${allOf(names)}` : []
+    }),
+  )
+
+const suggestionInShort = ({ changes, candidates }: Suggestion) =>
+  `${capitalised(allOf(changes.map(nameOfChange)))}: ${counted(candidates, 'candidate')}.`
+
+function nextStep({ language, diagnosis: { cause, suggestions } }: Wait): [string, string] {
   if (cause === 'awaiting_run')
     return [
       'You do not need to change anything. The app will tell you when you have a partner.',
       'Are the free times in your profile still right?',
     ]
-  if (bestChange) {
-    const { step, question } = changeInWords(bestChange)
-    const gain = counted(bestChange.candidates, 'possible partner')
-    return [`One change in your profile could help. If you ${step}, you would have ${gain}.`, question]
-  }
-  const meanwhile = `While you wait, you can practise with the activity sheets under Learn.`
-  const keepWaiting = 'Would you like to keep waiting, or add another language to learn?'
-  if (cause === 'speakers_want_other') {
-    const wanted = anyOf(namesOf(speakersWant))
-    return [`If you also speak ${wanted} like a native speaker, add it to your profile. ${meanwhile}`, keepWaiting]
-  }
-  return [`If you know a student who speaks ${language}, invite them to sign up. ${meanwhile}`, keepWaiting]
+  if (!suggestions[0])
+    return [
+      `If you know a student who speaks ${language}, invite them to sign up. While you wait, you can practise with the activity sheets under Learn.`,
+      'Would you like to keep waiting, or add another language to learn?',
+    ]
+  const { changes, candidates } = suggestions[0]
+  const added = changes.find((change) => change.kind === 'add_native_language')
+  return [
+    `${changes.length === 1 ? 'One change' : 'A few changes'} in your profile could help. If you ${changesInWords(changes)}, you would have ${counted(candidates, 'possible partner')}.`,
+    added
+      ? `Do you speak ${languageName(added.language)} like a native speaker, or would you prefer to wait?`
+      : 'Would that work for you, or do you prefer to wait?',
+  ]
 }
 
 export function adviceOnOpenSeat(context: OwnContext, target: TargetContext): Advice | undefined {
@@ -109,16 +138,16 @@ export function adviceOnOpenSeat(context: OwnContext, target: TargetContext): Ad
   const wait = { language, spoken, inPersonOnly: context.mode === 'in_person', diagnosis }
   const [reason, explanation] = explanations[diagnosis.cause](wait)
   const [step, question] = nextStep(wait)
-  const { bestChange } = diagnosis
+  const { privateCause, canPairByHand }: SeatDiagnosis & Partial<PrivateFindings> = diagnosis
   return {
     kind: 'no_partner',
     variant: diagnosis.cause,
     title: `No partner for ${language}`,
     reason: paragraph(
       `Waiting for ${counted(daysWaiting, 'day')}.`,
-      reason,
-      !!bestChange &&
-        `${changeInWords(bestChange).label}: ${counted(bestChange.candidates, diagnosis.openCandidates > 0 ? 'more candidate' : 'candidate')}.`,
+      privateCause ? privateReason(privateCause, language) : reason,
+      canPairByHand && diagnosis.cause !== 'awaiting_run' && 'You can pair by hand.',
+      ...diagnosis.suggestions.map(suggestionInShort),
     ),
     paragraphs: [
       paragraph(
