@@ -10,6 +10,12 @@ export type Done = z.infer<typeof Done>
 
 export const Nothing = z.object({})
 
+const Scalar = z.union([z.string(), z.number(), z.boolean(), z.null()])
+
+/** What one field of a form can hold. */
+export const FieldValue = z.union([Scalar, z.array(Scalar).max(100)])
+export type FieldValue = z.infer<typeof FieldValue>
+
 export const MINUTE_MS = 60_000
 export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS

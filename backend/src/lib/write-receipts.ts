@@ -1,0 +1,72 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { DAY_MS } from '@tandem/domain/common/values'
+import { inBatches } from './collections'
+import { deleteByKeys, insertRows, selectByKeys, updateRows } from './database/by-key'
+import { select } from './database/sql'
+import { DONE } from './dispatch'
+import { seal, unseal } from './sealing'
+import { digest } from './secrets'
+
+// A receipt says that a write was made, and holds its reply for a repeat. A reply can hold a token or a reset code,
+// so it is encrypted with the request's key and token, neither of which the server stores.
+
+const KEPT_MS = DAY_MS
+const REMOVAL_BATCH = 200
+const UUIDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g
+
+interface KeyedWrite {
+  key: string
+  token: string | undefined
+  actorId: string | undefined
+}
+
+export function receiptFor({ key, token = '', actorId = '' }: KeyedWrite) {
+  const id = digest(`id ${key} ${token}`)
+  const secretFor = (request: string) => `reply ${key} ${token} ${request}`
+
+  return {
+    async find() {
+      const [row] = await selectByKeys<{ sealedReply: string | null }>('SELECT sealedReply FROM writeReceipts', [
+        { id },
+      ])
+      return row && { replyTo: (request: string) => openReply(row.sealedReply, secretFor(request)) }
+    },
+
+    /** Makes the write and stores its receipt, inside the caller's transaction. */
+    async storeWith(request: string, write: () => Promise<unknown>): Promise<unknown> {
+      // Inserted first, so that a repeat which arrives meanwhile waits on this key and then fails, having done nothing.
+      await insertRows('writeReceipts', [{ id, createdAt: Date.now() }])
+      const reply = await write()
+      const text = JSON.stringify(reply)
+      await updateRows('writeReceipts', [{ id, sealedReply: seal(text, secretFor(request)) }])
+      const mentioned = text === JSON.stringify(DONE) ? [] : `${actorId} ${request} ${text}`.match(UUIDS)
+      const mentions = [...new Set(mentioned)].map((mentionedId) => ({ receiptId: id, mentionedId }))
+      await insertRows('writeReceiptMentions', mentions)
+      return reply
+    },
+  }
+}
+export type Receipt = ReturnType<typeof receiptFor>
+
+function openReply(sealedReply: string | null, secret: string): unknown {
+  if (sealedReply === null) throw new Refusal('conflict', 'This was done, and the account has since been deleted.')
+  const text = unseal(sealedReply, secret)
+  if (text === undefined) throw new Refusal('invalid', 'This Idempotency-Key was used for another request.')
+  return JSON.parse(text)
+}
+
+/** Empties the replies to and about this user. Their receipts stay, so that a repeat still does nothing. */
+export async function eraseRepliesAbout(userId: string): Promise<void> {
+  const mention = [{ mentionedId: userId }]
+  const rows = await selectByKeys<{ receiptId: string }>('SELECT receiptId FROM writeReceiptMentions', mention)
+  await updateRows(
+    'writeReceipts',
+    rows.map(({ receiptId }) => ({ id: receiptId, sealedReply: null })),
+  )
+  await deleteByKeys('writeReceiptMentions', mention)
+}
+
+export async function removeOldWriteReceipts(now = Date.now()): Promise<void> {
+  const old = await select('SELECT id FROM writeReceipts WHERE createdAt < :before', { before: now - KEPT_MS })
+  await inBatches(old, REMOVAL_BATCH, (keys) => deleteByKeys('writeReceipts', keys))
+}
