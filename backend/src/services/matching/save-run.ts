@@ -1,4 +1,5 @@
 import type { RunSummary } from '@tandem/domain/matching/contract-shapes'
+import { countLearners } from '@tandem/domain/matching/counting'
 import type { ProgressListener } from '@tandem/domain/matching/solve'
 import { inBatches } from '../../lib/collections'
 import { holdUsers } from '../../lib/database/transaction'
@@ -47,10 +48,14 @@ export async function saveRun(lease: Lease, pairs: Pair[], onProgress: ProgressL
 export async function summariseRun(universityId: string): Promise<RunSummary> {
   const waiting = (await currentNetwork()).waitingAt(universityId)
   const proposed = waiting.filter(({ proposalId }) => proposalId !== null)
-  const withPartner = new Set(proposed.map(({ userId }) => userId)).size
+  const learnersIn = (states: typeof waiting) => countLearners(states.map(({ seat }) => seat))
+  const withPartner = learnersIn(proposed)
+  const left = learnersIn(waiting) - withPartner
+  const partly = learnersIn(waiting.filter(({ isOpen }) => isOpen)) - left
   return {
     pairs: new Set(proposed.map(({ proposalId }) => proposalId)).size,
     withPartner,
-    left: new Set(waiting.map(({ userId }) => userId)).size - withPartner,
+    left,
+    ...(partly > 0 && { partly }),
   }
 }

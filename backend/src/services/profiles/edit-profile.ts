@@ -1,5 +1,6 @@
 import { languageName } from '@tandem/domain/common/languages'
 import { Refusal } from '@tandem/domain/common/refusal'
+import { teachableBy } from '@tandem/domain/matching/teachable'
 import { languageClash, type ProfileFields } from '@tandem/domain/profiles/profile'
 import { transaction } from '../../lib/database/transaction'
 import { signInNeeded } from '../../lib/dispatch'
@@ -18,8 +19,8 @@ function refuseClash(languages: Languages): void {
   if (clash) throw new Refusal('invalid', clash, { field: 'targetLanguages' })
 }
 
-function refuseRemoval(language: string, field: keyof Languages, languages: Languages): void {
-  if (languages[field].includes(language)) return
+function refuseRemoval(language: string, field: keyof Languages, kept: readonly string[]): void {
+  if (kept.includes(language)) return
   throw new Refusal(
     'invalid',
     `You have an active tandem in ${languageName(language)}. End it before you remove the language.`,
@@ -40,6 +41,7 @@ export async function createProfile(learner: UserRow, fields: Omit<ProfileFields
   const { targetLanguages, ...traits } = fields
   await ProfileRow.create({ userId: learner.id, ...traits })
   await setTargets(learner, targetLanguages, [])
+  await refreshSeats([learner])
 }
 
 export function editProfile(
@@ -58,8 +60,8 @@ export function editProfile(
     refuseClash(languages)
     const tandems = (await activeTandemsOf([userId])).map((tandem) => partsOf(tandem, userId))
     for (const { learning, teaching } of tandems) {
-      refuseRemoval(learning, 'targetLanguages', languages)
-      refuseRemoval(teaching, 'nativeLanguages', languages)
+      refuseRemoval(learning, 'targetLanguages', languages.targetLanguages)
+      refuseRemoval(teaching, 'nativeLanguages', teachableBy(languages.nativeLanguages, learning))
     }
 
     if (displayName) await learner.update(nameColumns(displayName))
