@@ -33,7 +33,7 @@ const items: StoredItem[] = [
 /** The server takes no change, so what the screens show of one comes from the device. */
 function open(path: string) {
   const changeNotebook = () => Promise.reject(unreachable())
-  const readNotebook = { items, revision: 3, hasMore: false }
+  const readNotebook = { items, itemRevisions: [1, 2, 3], revision: 3, hasMore: false }
   renderApp(path, { replies: { readNotebook, changeNotebook, listMyCalls: pageOf() } })
 }
 

@@ -12,6 +12,7 @@ import * as events from './011-events'
 import * as settings from './012-settings'
 import * as seatsByLanguage from './013-seats-by-language'
 import * as searchRule from './014-search-rule'
+import * as notebookWrites from './020-notebook-writes'
 import type { Migration } from './schema'
 
 /** Once released, a migration never changes: add a new one at the end. */
@@ -30,4 +31,5 @@ export const migrations: Migration[] = [
   { name: '012-settings', up: settings.up },
   { name: '013-seats-by-language', up: seatsByLanguage.up },
   { name: '014-search-rule', up: searchRule.up },
+  { name: '020-notebook-writes', up: notebookWrites.up },
 ]

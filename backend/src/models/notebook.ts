@@ -19,3 +19,11 @@ export const NotebookReceiptRow = defineTable('notebookReceipts', {
   changeId: column.text().key(),
   createdAt: column.createdAt(),
 })
+
+/** The notebook's history, without its content: what a device's bookmark points at. */
+export const NotebookWriteRow = defineTable('notebookWrites', {
+  userId: column.text().key(),
+  /** The highest that the write gave out. */
+  revision: column.number().key(),
+  id: column.text(),
+})

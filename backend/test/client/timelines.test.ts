@@ -81,7 +81,7 @@ test('what the device stores stays bounded', async () => {
   await phone.loadAll(chat)
   await phone.client.save()
   expect(phone.disk.get(`timeline:${chat.id}`)).toContain('long  400')
-  expect(phone.disk.used).toBeLessThan(1.2 * CACHE_LIMITS.charactersEach)
+  expect(phone.disk.used).toBeLessThan(1.2 * CACHE_LIMITS.bytesEach)
 })
 
 test('a coordinator keeps few threads in memory, and none on the disk', async () => {

@@ -10,6 +10,8 @@ import { openLink } from '../support/link'
 export async function openNotebook(serverUrl: string, { token }, disk = new Disk()) {
   const link = await openLink(serverUrl)
   let losesNextReply = false
+  /** The size of each page that was read. */
+  const pageBytes: number[] = []
 
   function launch() {
     let isRunning = true
@@ -22,9 +24,14 @@ export async function openNotebook(serverUrl: string, { token }, disk = new Disk
       link.goDown()
       throw new Error('The reply was lost.')
     }
+    async function readNotebook(input) {
+      const page = await api.readNotebook(input)
+      pageBytes.push(Buffer.byteLength(JSON.stringify(page)))
+      return page
+    }
     const storage = storageOn(disk, () => isRunning)
     const client = createNotebook({
-      api: { ...api, changeNotebook },
+      api: { ...api, changeNotebook, readNotebook },
       realtime,
       storage,
       newId: randomUUID,
@@ -51,6 +58,7 @@ export async function openNotebook(serverUrl: string, { token }, disk = new Disk
   return {
     link,
     disk,
+    pageBytes,
     state,
     close,
     get client() {

@@ -58,6 +58,9 @@ async function play(steps) {
   }
 
   for (const device of devices) await device.settle()
+  for (const { client, state } of devices) {
+    for (const asked of state().refused) if (asked.change.action === 'delete') await client.insist(asked)
+  }
   const stored = await eventually(async () => {
     for (const device of devices) await device.settle()
     const items = inIdOrder(await storedItems(ana))

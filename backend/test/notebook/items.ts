@@ -23,3 +23,5 @@ export async function storedItems({ api }) {
   }
   return items.filter(({ kind }) => kind !== 'deleted')
 }
+
+export const textsOf = (items) => items.map(({ name, term, body }) => name ?? term ?? body).sort()

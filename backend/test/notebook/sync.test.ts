@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest'
-import { NotebookItemRow } from '../../src/models/notebook'
+import { writeItems } from '../../src/services/notebook/items'
 import { eventually } from '../support/device'
 import { numbered } from '../support/history'
 import { refusalOf, useServer } from '../support/server'
 import { openNotebook } from './device'
-import { entryFields, listFields, storedItems, wordFields } from './items'
+import { creation, entryFields, listFields, storedItems, textsOf, wordFields } from './items'
 
 const server = useServer()
 
@@ -114,9 +114,102 @@ test('on a full device the saved copy gives way, and after that saving says so',
   expect(phone.state().words.map(({ term }) => term)).toEqual(['tient', 'école'])
 })
 
-test('after the server is restored from a backup, the device follows it', async () => {
-  const { ana, phone, entry } = await twoDevices()
-  await NotebookItemRow.destroy({ where: { userId: ana.id, id: entry.id } })
+test('an offline edit of a word leaves a newer text in place, and is kept until the learner chooses', async () => {
+  const { ana, phone, laptop, word } = await twoDevices()
+  await phone.client.edit(word, { translation: 'older', example: 'À l’école' })
+  await laptop.client.edit(word, { translation: 'newer' })
+  await laptop.settle()
+  phone.loseNextReply()
   await phone.settle()
-  await eventually(() => expect(phone.items().map(({ kind }) => kind)).toEqual(['list', 'word']))
+  expect(await storedItems(ana)).toContainEqual({ ...word, translation: 'newer', example: 'À l’école' })
+
+  await phone.restart()
+  expect(phone.state().refused.map(({ change }) => change.fields)).toEqual([{ translation: 'older' }])
+  await phone.client.insist(phone.state().refused[0])
+  await phone.settle()
+  expect(await storedItems(ana)).toContainEqual({ ...word, translation: 'older', example: 'À l’école' })
+  expect(await phone.client.countUnsent()).toBe(0)
+})
+
+test("a device's own edits stand in the way of neither its next edit nor its deletion", async () => {
+  const { ana, phone, list, word } = await twoDevices()
+  await phone.client.edit(word, { translation: 'scool' })
+  await phone.client.edit(phone.state().words[0], { translation: 'school' })
+  await phone.client.create(wordFields(list.id, 'vélo'))
+  await phone.client.remove(list.id)
+  await phone.settle()
+  expect(phone.state().refused).toEqual([])
+  expect(await storedItems(ana)).toMatchObject([{ kind: 'journal' }])
+})
+
+test('a deletion takes nothing that another device has written since, until the learner insists', async () => {
+  const { ana, phone, laptop, list, entry, syncInTurn } = await twoDevices()
+  await phone.client.create(wordFields(list.id, 'vélo'))
+  await phone.client.edit(entry, { body: 'An hour of work' })
+  await laptop.client.remove(list.id)
+  await laptop.client.remove(entry.id)
+  await syncInTurn()
+  expect(textsOf(await storedItems(ana))).toEqual(['An hour of work', 'Words', 'vélo', 'école'])
+
+  const [ofList, ofEntry] = laptop.state().refused
+  await laptop.client.insist(ofList)
+  await laptop.client.discard(ofEntry)
+  await laptop.settle()
+  expect(textsOf(await storedItems(ana))).toEqual(['An hour of work'])
+})
+
+test('work on a list or an entry that another device has deleted is kept in one step each', async () => {
+  const { ana, phone, laptop, list, word, entry, syncInTurn } = await twoDevices()
+  await phone.client.remove(list.id)
+  await phone.client.remove(entry.id)
+  await laptop.client.edit(word, { translation: 'school' })
+  for (const term of ['vélo', 'train']) await laptop.client.create(wordFields(list.id, term))
+  await laptop.client.edit(
+    laptop.state().words.find(({ term }) => term === 'train'),
+    { term: 'le train' },
+  )
+  await laptop.client.edit(entry, { body: 'An hour of work' })
+  await syncInTurn()
+
+  await laptop.restart()
+  const { refused } = laptop.state()
+  await Promise.all([refused[0], refused[0], refused.at(-1)].map(laptop.client.insist))
+  await laptop.settle()
+  expect(await laptop.client.countUnsent()).toBe(0)
+  const stored = await storedItems(ana)
+  expect(textsOf(stored)).toEqual(['An hour of work', 'Words', 'le train', 'vélo', 'école'])
+  expect(stored).toContainEqual(expect.objectContaining({ term: 'école', translation: 'school' }))
+})
+
+test('a long journal comes in small pages, and a later start fetches entries only when they are wanted', async () => {
+  const ana = await server.learner(await server.university())
+  const entries = numbered(500, 'word '.repeat(1975)).map((body) => creation(entryFields(body)).item)
+  await writeItems(ana.id, entries)
+  const phone = await openNotebook(server.url(), ana)
+  await phone.settle()
+  expect(phone.state().journal).toHaveLength(500)
+  expect.soft(Math.max(...phone.pageBytes)).toBeLessThan(110_000)
+
+  await phone.restart()
+  phone.pageBytes.length = 0
+  await phone.settle()
+  expect(phone.pageBytes.reduce((sum, bytes) => sum + bytes)).toBeLessThan(10_000)
+
+  const { notLoaded, journal } = phone.state()
+  phone.client.loadEntries([notLoaded.at(-1)])
+  await eventually(() => expect(phone.state().journal).toHaveLength(journal.length + 1))
+  phone.client.loadEntries(notLoaded)
+  await eventually(() => expect(phone.state().journal.length).toBe(500))
+  expect(textsOf(phone.items())).toEqual(textsOf(entries))
+})
+
+test('the saved copy is limited in bytes, whatever the script', async () => {
+  const ana = await server.learner(await server.university())
+  await writeItems(
+    ana.id,
+    numbered(250, '学'.repeat(9900)).map((body) => creation(entryFields(body)).item),
+  )
+  const phone = await openNotebook(server.url(), ana)
+  await phone.settle()
+  expect(Buffer.byteLength([...phone.disk.values()].join())).toBeLessThan(2_700_000)
 })

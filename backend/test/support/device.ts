@@ -4,7 +4,7 @@ import { createApi } from '@tandem/client/api'
 import { createConversations } from '@tandem/client/conversations/conversations'
 import { hasOlder } from '@tandem/client/conversations/timeline'
 import { connectRealtime } from '@tandem/client/realtime'
-import type { DeviceStorage } from '@tandem/client/storage'
+import { makingRoom, type DeviceStorage } from '@tandem/client/storage'
 import { expect, vi } from 'vitest'
 import { openLink } from './link'
 
@@ -20,16 +20,17 @@ export class Disk extends Map<string, string> {
 /** Each call takes a turn of the event loop, so that tabs interleave. A run that has ended changes nothing more. */
 export function storageOn(disk: Disk, isRunning: () => boolean): DeviceStorage {
   const later = <Result>(task: () => Result) => setImmediate().then(task)
-  return {
+  return makingRoom({
     getItem: (key) => later(() => disk.get(key) ?? null),
     listKeys: (prefix) => later(() => [...disk.keys()].filter((key) => key.startsWith(prefix))),
     removeItem: (key) => later(() => void (isRunning() && disk.delete(key))),
     setItem: (key, value) =>
       later(() => {
-        if (disk.capacity < Infinity && disk.used + value.length > disk.capacity) throw new Error('The disk is full.')
+        const growth = value.length - (disk.get(key)?.length ?? 0)
+        if (disk.capacity < Infinity && disk.used + growth > disk.capacity) throw new Error('The disk is full.')
         if (isRunning()) disk.set(key, value)
       }),
-  }
+  })
 }
 
 export const eventually = <Result>(check: () => Result, timeout = 30_000) =>

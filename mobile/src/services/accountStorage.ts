@@ -1,30 +1,54 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import type { DeviceStorage } from '@tandem/client/storage'
+import { accountPrefix, isCopy, makingRoom, type DeviceStorage } from '@tandem/client/storage'
+import { ignore } from '@tandem/client/tasks'
 
-const prefixOf = (accountId: string) => `account:${accountId}:`
+const asyncStorage: DeviceStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  setItem: (key, value) => AsyncStorage.setItem(key, value),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+  listKeys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+}
+
+/** For what belongs to no account. */
+export const deviceStorage = makingRoom(asyncStorage)
 
 /** How often each account was wiped, so that a delayed save cannot bring its data back. */
 const wipes = new Map<string, number>()
 
-async function keysStartingWith(prefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix))
+let persistence: Promise<unknown> | undefined
+
+/** Otherwise a browser may clear the storage. Firefox asks the user, so this waits until there is something to lose. */
+function askToPersist() {
+  // Phones need none, and a page without HTTPS has none.
+  persistence ??= globalThis.navigator?.storage?.persist().catch(ignore)
 }
 
 export function openAccountStorage(accountId: string): DeviceStorage {
-  const prefix = prefixOf(accountId)
+  const prefix = accountPrefix(accountId)
   const wipesWhenOpened = wipes.get(accountId)
-  return {
-    getItem: (key) => AsyncStorage.getItem(prefix + key),
+  const storage = makingRoom({
+    ...asyncStorage,
     async setItem(key, value) {
-      if (wipes.get(accountId) === wipesWhenOpened) await AsyncStorage.setItem(prefix + key, value)
+      if (wipes.get(accountId) === wipesWhenOpened) await asyncStorage.setItem(key, value)
     },
-    removeItem: (key) => AsyncStorage.removeItem(prefix + key),
-    listKeys: async (start) => (await keysStartingWith(prefix + start)).map((key) => key.slice(prefix.length)),
+  })
+  return {
+    getItem: (key) => storage.getItem(prefix + key),
+    setItem(key, value) {
+      if (!isCopy(key)) askToPersist()
+      return storage.setItem(prefix + key, value)
+    },
+    removeItem: (key) => storage.removeItem(prefix + key),
+    listKeys: async (start) => (await storage.listKeys(prefix + start)).map((key) => key.slice(prefix.length)),
   }
+}
+
+export async function storedAccountIds(): Promise<string[]> {
+  return [...new Set((await asyncStorage.listKeys('account:')).map((key) => key.split(':')[1]!))]
 }
 
 export async function wipeAccountStorage(accountId: string): Promise<void> {
   wipes.set(accountId, (wipes.get(accountId) ?? 0) + 1)
-  const keys = await keysStartingWith(prefixOf(accountId))
+  const keys = await asyncStorage.listKeys(accountPrefix(accountId))
   if (keys.length > 0) await AsyncStorage.multiRemove(keys)
 }

@@ -1,3 +1,4 @@
+import { deviceStorage } from './accountStorage'
 import type { tokenStorage as nativeStorage } from './tokenStorage'
 
 const KEY = 'session-token'
@@ -5,7 +6,7 @@ const KEY = 'session-token'
 /** A browser has no keychain. The server's content security policy keeps foreign scripts away from this. */
 export const tokenStorage: typeof nativeStorage = {
   read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
+  write: (token) => deviceStorage.setItem(KEY, token),
   clear: async () => localStorage.removeItem(KEY),
   onChangeElsewhere(listener) {
     window.addEventListener('storage', ({ key }) => (key === KEY || key === null) && listener())

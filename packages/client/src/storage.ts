@@ -1,3 +1,6 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { createSerialQueue } from './tasks'
+
 /** The device's storage, already narrowed to one account. */
 export interface DeviceStorage {
   getItem(key: string): Promise<string | null>
@@ -13,5 +16,56 @@ export async function readJson<Value>(storage: DeviceStorage, key: string): Prom
     return JSON.parse((await storage.getItem(key)) ?? 'null') as Value | null
   } catch {
     return null
+  }
+}
+
+/** The keys of what can be fetched again, in the order in which it gives way. Whatever has another key is never removed. */
+const COPIES = [/^reads$/, /^timeline:/, /^notebook:copy:/, /^conversations$/]
+
+export const accountPrefix = (accountId: string) => `account:${accountId}:`
+const ownerOf = (key: string) => /^account:[^:]+:/.exec(key)?.[0] ?? ''
+const copyRankOf = (key: string) => COPIES.findIndex((pattern) => pattern.test(key.slice(ownerOf(key).length)))
+export const isCopy = (key: string) => copyRankOf(key) >= 0
+
+// As browsers, Android's SQLite and iOS's file system put it.
+const isFull = (error: unknown) => /quota|disk is full|Code=640|No space left/i.test(String(error))
+
+/**
+ * Wraps the storage of the whole device. When a write finds it full, copies give way one at a time, other accounts'
+ * first. A copy displaces only those of other accounts. A write that still fails rejects with a Refusal.
+ */
+export function makingRoom(storage: DeviceStorage): DeviceStorage {
+  const inTurn = createSerialQueue()
+
+  const fits = (key: string, value: string) =>
+    storage.setItem(key, value).then(
+      () => true,
+      (error: unknown) => {
+        if (isFull(error)) return false
+        throw new Refusal(
+          'invalid',
+          'This device would not save that. Check that the app may store data, then try again.',
+        )
+      },
+    )
+
+  async function displaceCopies(key: string, value: string) {
+    const isOwn = (other: string) => ownerOf(other) === ownerOf(key)
+    const copies = (await storage.listKeys(''))
+      .filter((other) => isCopy(other) && !(isCopy(key) && isOwn(other)))
+      .sort((a, b) => Number(isOwn(a)) - Number(isOwn(b)) || copyRankOf(a) - copyRankOf(b))
+    while (!(await fits(key, value))) {
+      const next = copies.shift()
+      if (!next)
+        throw new Refusal('too_large', 'This device has no room to save that. Free some space, then try again.')
+      await storage.removeItem(next)
+    }
+  }
+
+  return {
+    ...storage,
+    async setItem(key, value) {
+      if (!(await fits(key, value))) await inTurn(() => displaceCopies(key, value))
+    },
   }
 }

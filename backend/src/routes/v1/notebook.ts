@@ -1,11 +1,11 @@
 import type { notebookRoutes } from '@tandem/domain/notebook/contract'
 import { findWordsByDictionary } from '@tandem/domain/notebook/words'
 import { changeNotebook } from '../../services/notebook/change'
-import { readNotebook } from '../../services/notebook/items'
+import { readNotebook } from '../../services/notebook/read'
 import type { RouteHandlers } from '../handlers'
 
 export const notebookHandlers: RouteHandlers<typeof notebookRoutes> = {
-  readNotebook: ({ actor, input }) => readNotebook(actor.id, input.afterRevision, input.limit),
-  changeNotebook: ({ actor, input }) => changeNotebook(actor.id, input.changes),
+  readNotebook: ({ actor, input }) => readNotebook(actor.id, input),
+  changeNotebook: ({ actor, input }) => changeNotebook(actor.id, input.changes, input.bookmark),
   splitWords: async ({ input }) => ({ words: findWordsByDictionary(input.text) }),
 }

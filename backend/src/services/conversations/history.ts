@@ -1,3 +1,5 @@
+import { requireBookmark } from '@tandem/domain/common/bookmark'
+import { firstThatFit, lastThatFit } from '@tandem/domain/common/bytes'
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import type { MessageRange } from '@tandem/domain/conversations/contract'
 import { otherSide, type Conversation, type Side } from '@tandem/domain/conversations/message'
@@ -41,18 +43,25 @@ export async function listConversations(learner: Actor, request: PageRequest): P
   }
 }
 
-export async function listMessages(actor: Actor, { conversationId, afterSeq, beforeSeq, limit }: MessageRange) {
+export async function listMessages(actor: Actor, range: MessageRange) {
+  const { conversationId, afterSeq, beforeSeq, limit, maxBytes, bookmark } = range
   const { conversation, side } = await requireSide(actor, conversationId)
   // Seq has no gaps, so a page is a range. It stops at lastSeq, so that it agrees with the state sent beside it.
   const end = Math.min(conversation.lastSeq, (beforeSeq ?? Infinity) - 1)
   const after = afterSeq ?? end - limit
-  const messages = await MessageRow.findAll({
+  const rows = await MessageRow.findAll({
     where: { conversationId, seq: { [Op.gt]: after, [Op.lte]: Math.min(end, after + limit) } },
     order: ['seq'],
     raw: true,
   })
+  const last = (await lastMessagesOf([conversation])).get(conversationId)
+  await requireBookmark(bookmark, async (seq) =>
+    seq === last?.seq ? last.id : (await MessageRow.findOne({ where: { conversationId, seq }, raw: true }))?.id,
+  )
+  const messages = rows.map((message) => toMessage(message, conversation.kind))
+  const thatFit = afterSeq === undefined ? lastThatFit : firstThatFit
   return {
-    conversation: toConversation(conversation, side, (await lastMessagesOf([conversation])).get(conversationId)),
-    messages: messages.map((message) => toMessage(message, conversation.kind)),
+    conversation: toConversation(conversation, side, last),
+    messages: maxBytes ? thatFit(messages, maxBytes) : messages,
   }
 }

@@ -1,16 +1,22 @@
 import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
-import { Change } from '@tandem/domain/notebook/changes'
+import { Change, CHANGED_ELSEWHERE } from '@tandem/domain/notebook/changes'
 import type { RefusedChange } from '@tandem/domain/notebook/contract'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, userRoom } from '../../lib/live'
 import { lockActiveLearner } from '../accounts/users'
 import { openEditor } from './editor'
+import { requireNotebookBookmark } from './read'
 import { addReceipts, findReceipts } from './receipts'
 
 /** Applies changes in order, each once however often it is sent. Gives those that were refused. */
-export function changeNotebook(userId: string, sent: { id: string }[]): Promise<{ refused: RefusedChange[] }> {
+export function changeNotebook(
+  userId: string,
+  sent: { id: string }[],
+  bookmark?: string,
+): Promise<{ refused: RefusedChange[] }> {
   return transaction(async () => {
     await lockActiveLearner(userId, 'Your account is not active.')
+    await requireNotebookBookmark(userId, bookmark)
 
     const refused: RefusedChange[] = []
     async function attempt(id: string, work: () => unknown) {
@@ -34,14 +40,16 @@ export function changeNotebook(userId: string, sent: { id: string }[]): Promise<
       if (seen.has(change.id)) continue
       seen.add(change.id)
       await attempt(change.id, async () => {
-        await editor.apply(change)
-        applied.push(change.id)
+        const fields = await editor.apply(change)
+        // With no receipt, a repeat is told of the same conflict.
+        if (fields.length > 0) refused.push({ id: change.id, message: CHANGED_ELSEWHERE, fields })
+        else applied.push(change.id)
       })
     }
 
     await editor.save()
     await addReceipts(userId, applied)
-    if (applied.length > 0) announceChange([userRoom(userId)], 'notebook')
+    if (applied.length > 0 || refused.some(({ fields }) => fields)) announceChange([userRoom(userId)], 'notebook')
     return { refused }
   })
 }

@@ -1,8 +1,15 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { applyChange, targetOf, typedTextOf, type Change } from '@tandem/domain/notebook/changes'
+import {
+  applyChange,
+  conflictsOf,
+  fingerprintOf,
+  targetOf,
+  typedTextOf,
+  type Change,
+} from '@tandem/domain/notebook/changes'
 import { requireRoom, type ItemKind, type StoredItem } from '@tandem/domain/notebook/items'
 import { findOwnCall } from '../calls/own-calls'
-import { countItems, findItems, removeWordsOf, writeItems } from './items'
+import { countItems, findItems, findWordsOf, removeWordsOf, writeItems } from './items'
 
 const listIdOf = (item: StoredItem | undefined) => (item?.kind === 'word' ? item.listId : undefined)
 const callIdOf = (item: StoredItem | undefined) => (item?.kind === 'journal' ? item.callSessionId : undefined)
@@ -37,9 +44,18 @@ export async function openEditor(userId: string, changes: Change[]) {
     for (const item of items.values()) if (listIdOf(item) === listId) items.delete(item.id)
   }
 
-  /** Rejects with a Refusal, and then nothing has changed. */
-  async function apply(change: Change) {
+  async function requireAllSeen(item: StoredItem, seen: Set<number>) {
+    if (item.kind === 'deleted') return
+    if (item.kind === 'list') await save()
+    const going = item.kind === 'list' ? [item, ...(await findWordsOf(userId, item.id))] : [item]
+    if (going.every((each) => seen.has(fingerprintOf(each)))) return
+    throw new Refusal('conflict', 'It holds text from another device that you had not seen here.')
+  }
+
+  /** Gives the fields of an edit that were left as they are. Rejects with a Refusal, and then nothing has changed. */
+  async function apply(change: Change): Promise<string[]> {
     const current = items.get(targetOf(change))
+    if (current && change.action === 'delete' && change.seen) await requireAllSeen(current, new Set(change.seen))
     const written = applyChange(current, change)
     // A tick on something that is gone is not worth a word; typed text is.
     if (change.action === 'edit' && written.length === 0 && typedTextOf(change)) {
@@ -65,6 +81,7 @@ export async function openEditor(userId: string, changes: Change[]) {
       counts.clear()
       if (current?.kind === 'list') await emptyList(current.id)
     }
+    return conflictsOf(current, change)
   }
 
   return { apply, save }

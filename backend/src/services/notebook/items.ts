@@ -1,31 +1,24 @@
-import type { NotebookPage } from '@tandem/domain/notebook/contract'
+import { randomUUID } from 'node:crypto'
 import type { ItemKind, StoredItem } from '@tandem/domain/notebook/items'
 import { byId } from '../../lib/collections'
 import { deleteByKeys, insertRows, selectByKeys } from '../../lib/database/by-key'
 import { select } from '../../lib/database/sql'
-import { NotebookItemRow } from '../../models/notebook'
+import { NotebookItemRow, NotebookWriteRow } from '../../models/notebook'
 
-const toItem = ({ content }: { content: string }) => JSON.parse(content) as StoredItem
+export const toItem = ({ content }: { content: string }) => JSON.parse(content) as StoredItem
 
-async function latestRevision(userId: string): Promise<number> {
+export async function latestRevision(userId: string): Promise<number> {
   return Number(await NotebookItemRow.max('revision', { where: { userId } })) || 0
-}
-
-export async function readNotebook(userId: string, afterRevision: number, limit: number): Promise<NotebookPage> {
-  const rows = await select<{ revision: number; content: string }>(
-    `SELECT revision, content FROM notebookItems WHERE userId = :userId AND revision > :afterRevision
-     ORDER BY revision LIMIT :most`,
-    { userId, afterRevision, most: limit + 1 },
-  )
-  const page = rows.slice(0, limit)
-  // The device is ahead only when the database was restored from a backup.
-  const revision = page.at(-1)?.revision ?? Math.min(afterRevision, await latestRevision(userId))
-  return { items: page.map(toItem), revision, hasMore: rows.length > limit }
 }
 
 export async function findItems(userId: string, ids: string[]): Promise<Map<string, StoredItem>> {
   const keys = [...new Set(ids)].map((id) => ({ userId, id }))
   return byId((await selectByKeys<{ content: string }>('SELECT content FROM notebookItems', keys)).map(toItem))
+}
+
+export async function findWordsOf(userId: string, listId: string): Promise<StoredItem[]> {
+  const sql = "SELECT content FROM notebookItems WHERE userId = :userId AND kind = 'word' AND listId = :listId"
+  return (await select<{ content: string }>(sql, { userId, listId })).map(toItem)
 }
 
 export const countItems = (userId: string, kind: ItemKind) => NotebookItemRow.count({ where: { userId, kind } })
@@ -50,6 +43,7 @@ export async function writeItems(userId: string, items: StoredItem[]): Promise<v
       content: JSON.stringify(item),
     })),
   )
+  await insertRows('notebookWrites', [{ userId, revision: first + items.length - 1, id: randomUUID() }])
 }
 
 /** They need no marks of their own: a device drops the words of a list that is deleted. */

@@ -21,8 +21,8 @@ export function EntryScreen() {
   const goBack = useGoBack('/journal')
   const remove = useRemoval()
   const { drafts } = useConversations()
-  const { entry } = useAddressedEntry()
-  if (!entry) return <MissingItem title={t('journal.title')} back="/journal" />
+  const { entryId, entry } = useAddressedEntry()
+  if (!entry) return <MissingItem id={entryId} title={t('journal.title')} back="/journal" />
 
   const removeEntry = async () => {
     if (!(await remove(entry.id, t('journal.deleteTitle')))) return

@@ -1,18 +1,29 @@
 import { useRouter } from 'expo-router'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
-import { RefusedChanges } from '@/features/notebook/components/RefusedChanges'
-import { useAsQuery, useNotebookState, useRefusedIn } from '@/features/notebook/hooks'
+import { useAsQuery, useNotebook, useNotebookState } from '@/features/notebook/hooks'
+import { useSyncNotices } from '@/features/notebook/useSyncNotices'
 import { EntryCard } from './components/EntryCard'
 
 export function JournalScreen() {
   const { t } = useTranslation()
   const router = useRouter()
-  const query = useAsQuery(useNotebookState(({ journal }) => journal))
-  const refused = useRefusedIn('journal')
+  const { loadEntries } = useNotebook()
+  const { journal, hasMore } = useNotebookState(({ journal, notLoaded }) => ({
+    journal,
+    hasMore: notLoaded.length > 0,
+  }))
+  const query = useAsQuery(journal, { hasMore })
+  const notices = useSyncNotices('journal', query.items)
+
+  // On a full device even the latest entries may be among those that it has no room for.
+  useEffect(() => {
+    if (hasMore) loadEntries()
+  }, [hasMore, loadEntries])
 
   return (
     <Screen
@@ -24,7 +35,7 @@ export function JournalScreen() {
     >
       <PagedList
         query={query}
-        header={refused.length > 0 ? <RefusedChanges refused={refused} /> : undefined}
+        header={notices}
         empty={
           <EmptyState
             icon="feather-pointed"

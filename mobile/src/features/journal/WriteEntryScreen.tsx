@@ -10,5 +10,9 @@ export function WriteEntryScreen() {
   // The editor keeps the entry that it opened, whatever a sync does to it meanwhile.
   const [opened, setOpened] = useState(entry)
   if (entry && !opened) setOpened(entry)
-  return entryId && !opened ? <MissingItem title={t('journal.edit')} back="/journal" /> : <EntryEditor entry={opened} />
+  return entryId && !opened ? (
+    <MissingItem id={entryId} title={t('journal.edit')} back="/journal" />
+  ) : (
+    <EntryEditor entry={opened} />
+  )
 }

@@ -18,20 +18,31 @@ export function useNotebookState<Part>(select: (state: NotebookState) => Part): 
   return useStore(useNotebook().store, useShallow(select))
 }
 
+/** Why the notebook is not up to date, unless it is just that the device is offline. */
+export function useSyncFailure(): Error | null {
+  const online = useOnline()
+  return useNotebookState(({ error }) => (online ? error : null))
+}
+
 /** Some of the notebook's items, in the shape that `PagedList` and `QueryState` take. */
-export function useAsQuery<Item>(items: Item[]) {
-  const { sync } = useNotebook()
-  const { isKnown, error } = useNotebookState(({ isKnown, error }) => ({ isKnown, error }))
-  const canShow = isKnown || items.length > 0
+export function useAsQuery<Item>(items: Item[], { hasMore = false } = {}) {
+  const { sync, loadEntries } = useNotebook()
+  const { isKnown, isLoading, error } = useNotebookState(({ isKnown, isLoading, error }) => ({
+    isKnown,
+    isLoading,
+    error,
+  }))
+  const isComplete = useSyncFailure() === null && isKnown && !hasMore && !isLoading
+  const canShow = isComplete || items.length > 0
   return {
     items,
     data: canShow ? items : undefined,
     error: canShow ? null : error,
     refetch: sync,
-    fetchNextPage: sync,
-    hasNextPage: false,
-    isFetching: false,
-    isFetchingNextPage: false,
+    fetchNextPage: () => loadEntries(),
+    hasNextPage: hasMore,
+    isFetching: isLoading,
+    isFetchingNextPage: isLoading,
   }
 }
 
@@ -41,7 +52,7 @@ export function useIsHeldUp(id: string): boolean {
   return useNotebookState(({ unsynced, error }) => unsynced.has(id) && (!online || error !== null))
 }
 
-type Section = 'vocabulary' | 'journal'
+export type Section = 'vocabulary' | 'journal'
 
 function belongsIn(section: Section, change: Change): boolean {
   if (change.action === 'delete') return true

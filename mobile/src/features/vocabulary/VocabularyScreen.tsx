@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
 import { HeldUpTag } from '@/features/notebook/components/HeldUpTag'
-import { RefusedChanges } from '@/features/notebook/components/RefusedChanges'
-import { useAsQuery, useRefusedIn } from '@/features/notebook/hooks'
+import { useAsQuery } from '@/features/notebook/hooks'
+import { useSyncNotices } from '@/features/notebook/useSyncNotices'
 import { ListSheet } from './components/ListSheet'
 import { describeList } from './describe'
 import { useListsByUse } from './hooks'
@@ -18,7 +18,7 @@ export function VocabularyScreen() {
   const { t } = useTranslation()
   const router = useRouter()
   const query = useAsQuery(useListsByUse())
-  const refused = useRefusedIn('vocabulary')
+  const notices = useSyncNotices('vocabulary', query.items)
   const [adding, setAdding] = useState(false)
 
   return (
@@ -30,7 +30,7 @@ export function VocabularyScreen() {
     >
       <PagedList
         query={query}
-        header={refused.length > 0 ? <RefusedChanges refused={refused} /> : undefined}
+        header={notices}
         empty={
           <EmptyState
             icon="spell-check"

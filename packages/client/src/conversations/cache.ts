@@ -1,3 +1,4 @@
+import { lastThatFit } from '@tandem/domain/common/bytes'
 import type { Conversation, Message } from '@tandem/domain/conversations/message'
 import { readJson, type DeviceStorage } from '../storage'
 import { createSerialQueue, ignore } from '../tasks'
@@ -5,8 +6,8 @@ import { createSerialQueue, ignore } from '../tasks'
 const LIST_KEY = 'conversations'
 const PREFIX = 'timeline:'
 
-/** Together about a million characters at worst, a fifth of what a browser allows. */
-export const CACHE_LIMITS = { conversations: 20, messages: 100, charactersEach: 48_000 }
+/** Together about 1 MB at worst, a fifth of what a browser allows. */
+export const CACHE_LIMITS = { conversations: 20, messages: 100, bytesEach: 48_000 }
 
 interface SavedTimeline {
   conversation: Conversation
@@ -14,11 +15,8 @@ interface SavedTimeline {
   savedAt: number
 }
 
-function tailThatFits(messages: Message[]): Message[] {
-  let room = CACHE_LIMITS.charactersEach
-  const newestFirst = messages.slice(-CACHE_LIMITS.messages).reverse()
-  return newestFirst.filter((message) => (room -= JSON.stringify(message).length) >= 0).reverse()
-}
+const tailThatFits = (messages: Message[]) =>
+  lastThatFit(messages.slice(-CACHE_LIMITS.messages), CACHE_LIMITS.bytesEach)
 
 export type Cache = ReturnType<typeof createCache>
 

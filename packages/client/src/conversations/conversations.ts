@@ -1,5 +1,5 @@
 import type { Account } from '@tandem/domain/accounts/account'
-import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
+import { parseOrRefuse } from '@tandem/domain/common/refusal'
 import type { ReadMark } from '@tandem/domain/conversations/contract'
 import { CorrectionRequest, MessageBody, type Conversation, type Message } from '@tandem/domain/conversations/message'
 import type { Api } from '../api'
@@ -12,6 +12,7 @@ import { createDrafts } from './drafts'
 import { createList } from './list'
 import { createOutbox } from './outbox'
 import { createReplica } from './replica'
+import { createRestores } from './restores'
 import { createConversationsStore, type ConversationRef, type OutgoingMessage } from './state'
 import { withMessage, withReadMark } from './summary'
 import { endOf, withNewer } from './timeline'
@@ -30,9 +31,6 @@ export interface ConversationsOptions {
 
 export type Conversations = ReturnType<typeof createConversations>
 
-const deviceFull = () =>
-  new Refusal('too_large', 'This device has no room to save your message. Free some space, then send it again.')
-
 /** One account's tandem chats and support threads on one device. Screens read `store` and `drafts.store`. */
 export function createConversations({ account, api, realtime, storage, newId, retryMs = 2000 }: ConversationsOptions) {
   const isLearner = account.role === 'learner'
@@ -42,8 +40,17 @@ export function createConversations({ account, api, realtime, storage, newId, re
   const outbox = createOutbox(storage, store)
   const replica = createReplica(store, cache, isLearner)
   const typing = createTyping(store, realtime)
-  const delivery = createDelivery({ store, outbox, realtime, role: account.role, retryMs, onStored: receive })
-  const fetching = { api, cache, replica, retryMs, isConnected: () => realtime.connected, onFetched: reconcile }
+  const restores = createRestores({ accountId: account.id, api, store, cache, replica, outbox, onForgotten: reload })
+  const delivery = createDelivery({ store, outbox, realtime, restores, role: account.role, retryMs, onStored: receive })
+  const fetching = {
+    api,
+    cache,
+    replica,
+    restores,
+    retryMs,
+    isConnected: () => realtime.connected,
+    onFetched: reconcile,
+  }
   const timelines = createTimelines(fetching)
   const list = isLearner ? createList({ ...fetching, store, timelines }) : undefined
 
@@ -57,6 +64,10 @@ export function createConversations({ account, api, realtime, storage, newId, re
   function receive(message: Message) {
     const id = message.conversationId
     const known = replica.get(id).conversation
+    if (known && restores.contradicts(message)) {
+      restores.doubt(known)
+      reload(id)
+    }
     replica.update(id, ({ conversation, timeline }) => ({
       conversation: conversation && withMessage(conversation, message),
       timeline: timeline && withNewer(timeline, [message]),
@@ -74,14 +85,20 @@ export function createConversations({ account, api, realtime, storage, newId, re
     }))
   }
 
-  const sendMark = (conversationId: string, seq: number) =>
-    void realtime.send('conversation:read', { conversationId, seq }).catch(ignore)
+  function sendMark(conversationId: string, seq: number) {
+    if (!restores.isInDoubt(conversationId)) realtime.send('conversation:read', { conversationId, seq }).catch(ignore)
+  }
 
   /** A read mark needs no queue: whenever the server turns out to be behind the device, it is told again. */
   function reconcile(snapshot: Conversation, messages: Message[] = []) {
     const readSeq = replica.get(snapshot.id).conversation?.readSeq ?? 0
     if (readSeq > snapshot.readSeq) sendMark(snapshot.id, readSeq)
     settle(messages)
+  }
+
+  function reload(id: string): void {
+    list?.refresh()
+    timelines.refresh(id)
   }
 
   function refresh() {
@@ -93,9 +110,10 @@ export function createConversations({ account, api, realtime, storage, newId, re
   const catchUp = () => (list ? list.refresh() : timelines.refreshAll())
 
   const sendListeners = new Set<(to: ConversationRef) => void>()
-  const ready = Promise.all([outbox.reload(), drafts.restore(), list?.restore()]).then(ignore)
+  const ready = Promise.all([outbox.reload(), drafts.restore(), list?.restore()]).then(restores.doubtAll)
 
   function resume() {
+    restores.doubtAll()
     void ready.then(delivery.restart).then(refresh)
   }
 
@@ -158,11 +176,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
         attachment,
         afterSeq: isLearner ? undefined : replica.get(to.id).conversation?.lastSeq,
       }
-      await outbox.add(entry).catch(async () => {
-        // Saved history can be fetched again, so it gives way to what cannot.
-        await cache.keepOnly([])
-        await outbox.add(entry).catch(() => Promise.reject(deviceFull()))
-      })
+      await outbox.add(entry)
       typing.rearm()
       sendListeners.forEach((listener) => listener(to))
       delivery.flush()

@@ -3,12 +3,14 @@ import { Refusal } from '@tandem/domain/common/refusal'
 import type { Message } from '@tandem/domain/conversations/message'
 import type { Realtime } from '../realtime'
 import type { Outbox } from './outbox'
+import type { Restores } from './restores'
 import type { ConversationsStore, UnsentMessage } from './state'
 
 interface DeliveryOptions {
   store: ConversationsStore
   outbox: Outbox
   realtime: Realtime
+  restores: Restores
   role: Role
   retryMs: number
   onStored: (message: Message) => void
@@ -22,7 +24,7 @@ const isFinal = (error: unknown): error is Refusal =>
  * Empties the outbox. Each conversation sends one message at a time and waits for its ack, which is what keeps the
  * order through lost acks, rate limits and a second tab sending the same queue.
  */
-export function createDelivery({ store, outbox, realtime, role, retryMs, onStored }: DeliveryOptions) {
+export function createDelivery({ store, outbox, realtime, restores, role, retryMs, onStored }: DeliveryOptions) {
   const draining = new Set<string>()
   const pauses = new Map<string, ReturnType<typeof setTimeout>>()
   let stopped = false
@@ -56,6 +58,8 @@ export function createDelivery({ store, outbox, realtime, role, retryMs, onStore
     const entry = await outbox.next(conversationId)
     if (!entry || stopped) return
     try {
+      // A correction names its original by position, which a restore may have given to another message.
+      if (entry.correction && restores.isInDoubt(conversationId)) return await restores.check(conversationId)
       onStored(await transmit(entry))
       await outbox.remove(entry.clientId)
     } catch (error) {

@@ -1,3 +1,6 @@
+import { toBookmark } from '@tandem/domain/common/bookmark'
+import { PAGE_BYTES } from '@tandem/domain/common/bytes'
+import type { MessageRange } from '@tandem/domain/conversations/contract'
 import type { Conversation, Message } from '@tandem/domain/conversations/message'
 import type { Api } from '../api'
 import { endOf } from './timeline'
@@ -10,15 +13,17 @@ const CATCH_UP_LIMIT = 1000
 export interface Stretch {
   conversation: Conversation
   messages: Message[]
-  /** The server no longer has what the device holds, as after a restore from backup. */
-  diverged?: boolean
 }
+
+export const bookmarkOf = ({ seq, id }: Message) => toBookmark({ position: seq, id })
+
+export const fetchPage = (api: Api, range: MessageRange) => api.listMessages({ ...range, maxBytes: PAGE_BYTES })
 
 async function fetchToEnd(api: Api, conversationId: string, start: Stretch): Promise<Stretch> {
   let { conversation, messages } = start
   const target = conversation.lastSeq
   while (endOf({ messages }) < target) {
-    const page = await api.listMessages({ conversationId, afterSeq: endOf({ messages }), limit: LARGEST_PAGE })
+    const page = await fetchPage(api, { conversationId, afterSeq: endOf({ messages }), limit: LARGEST_PAGE })
     if (page.messages.length === 0) break
     conversation = page.conversation
     messages = [...messages, ...page.messages]
@@ -28,22 +33,31 @@ async function fetchToEnd(api: Api, conversationId: string, start: Stretch): Pro
 
 /** The last page, reaching back to the first unread message if that is near enough. */
 async function fetchEnd(api: Api, conversationId: string): Promise<Stretch> {
-  const last = await api.listMessages({ conversationId, limit: PAGE_SIZE })
+  const last = await fetchPage(api, { conversationId, limit: PAGE_SIZE })
   const { readSeq, lastSeq, unread } = last.conversation
   const unreadBefore = unread > 0 && readSeq + 1 < (last.messages[0]?.seq ?? 0)
   if (!unreadBefore || lastSeq - readSeq > CATCH_UP_LIMIT) return last
   const afterSeq = Math.max(0, readSeq - 10)
-  return fetchToEnd(api, conversationId, await api.listMessages({ conversationId, afterSeq, limit: LARGEST_PAGE }))
+  return fetchToEnd(api, conversationId, await fetchPage(api, { conversationId, afterSeq, limit: LARGEST_PAGE }))
 }
 
-/** Whatever follows the last message that the device holds. */
+/** The last message that the device holds, and whatever follows it. Rejects if the server has lost that message. */
 export async function fetchLatest(api: Api, conversationId: string, lastHeld?: Message): Promise<Stretch> {
   if (!lastHeld) return fetchEnd(api, conversationId)
-  // Asking for the held message too shows whether both still agree on it.
-  const first = await api.listMessages({ conversationId, afterSeq: lastHeld.seq - 1, limit: LARGEST_PAGE })
-  if (first.messages[0]?.id !== lastHeld.id) return { ...(await fetchEnd(api, conversationId)), diverged: true }
+  const bookmark = bookmarkOf(lastHeld)
+  const first = await fetchPage(api, { conversationId, afterSeq: lastHeld.seq - 1, bookmark, limit: LARGEST_PAGE })
   const farBehind = first.conversation.lastSeq - lastHeld.seq > CATCH_UP_LIMIT
   return farBehind ? fetchEnd(api, conversationId) : fetchToEnd(api, conversationId, first)
+}
+
+/** Those of the held messages that the server does not have: all from the first on which the two differ. */
+export async function findLost(api: Api, conversationId: string, held: Message[]): Promise<Message[]> {
+  if (!held[0]) return []
+  const { messages } = await fetchPage(api, { conversationId, afterSeq: held[0].seq - 1, limit: LARGEST_PAGE })
+  const agreed = held.filter(({ id }, index) => id === messages[index]?.id).length
+  return agreed > 0 && agreed === messages.length
+    ? findLost(api, conversationId, held.slice(agreed))
+    : held.slice(agreed)
 }
 
 export async function fetchConversations(api: Api): Promise<Conversation[]> {

@@ -1,10 +1,12 @@
+import { isRestore } from '@tandem/domain/common/bookmark'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Conversation, Message } from '@tandem/domain/conversations/message'
 import { unreachable, type Api } from '../api'
 import { createRefresher } from '../refresher'
 import { CACHE_LIMITS, type Cache } from './cache'
-import { fetchLatest, PAGE_SIZE } from './history'
+import { fetchLatest, fetchPage, PAGE_SIZE } from './history'
 import type { Replica } from './replica'
+import type { Restores } from './restores'
 import type { Timeline } from './state'
 import { withSnapshot } from './summary'
 import { emptyTimeline, endOf, hasOlder, withOlder, withStretch } from './timeline'
@@ -16,6 +18,7 @@ interface TimelinesOptions {
   api: Api
   cache: Cache
   replica: Replica
+  restores: Restores
   retryMs: number
   isConnected: () => boolean
   onFetched: (snapshot: Conversation, messages: Message[]) => void
@@ -24,7 +27,7 @@ interface TimelinesOptions {
 export type Timelines = ReturnType<typeof createTimelines>
 
 /** Loads the conversations that are open or were lately, and keeps them level with the server. */
-export function createTimelines({ api, cache, replica, retryMs, isConnected, onFetched }: TimelinesOptions) {
+export function createTimelines({ api, cache, replica, restores, retryMs, isConnected, onFetched }: TimelinesOptions) {
   /** How many screens show each; least recently opened first. */
   const viewers = new Map<string, number>()
   const refresher = createRefresher(refresh, retryMs)
@@ -41,16 +44,26 @@ export function createTimelines({ api, cache, replica, retryMs, isConnected, onF
     }))
   }
 
+  async function fetchNew(id: string, saved: Message[] | undefined) {
+    await restores.check(id)
+    const { timeline } = replica.get(id)
+    // Messages that came live may have joined the saved ones, and would vouch for them.
+    const lastHeld = (timeline?.loaded ? saved?.at(-1) : undefined) ?? timeline?.messages.at(-1)
+    try {
+      return await fetchLatest(api, id, lastHeld)
+    } catch (error) {
+      if (!isRestore(error)) throw error
+      await restores.recover(id)
+      return fetchLatest(api, id)
+    }
+  }
+
   async function refresh(id: string): Promise<boolean> {
     if (!viewers.has(id)) return true
-    if (!replica.get(id).timeline?.loaded) {
-      const saved = await cache.readTimeline(id)
-      if (saved) apply(id, saved.conversation, saved.messages)
-    }
+    const saved = replica.get(id).timeline?.loaded ? null : await cache.readTimeline(id)
+    if (saved) apply(id, saved.conversation, saved.messages)
     try {
-      const lastHeld = replica.get(id).timeline?.messages.at(-1)
-      const { conversation, messages, diverged } = await fetchLatest(api, id, lastHeld)
-      if (diverged) replica.forget(id)
+      const { conversation, messages } = await fetchNew(id, saved?.messages)
       apply(id, conversation, messages)
       onFetched(conversation, messages)
       return !isBehind(id)
@@ -125,7 +138,7 @@ export function createTimelines({ api, cache, replica, retryMs, isConnected, onF
       change(id, (each) => ({ ...each, older: 'loading' }))
       try {
         const beforeSeq = timeline.messages[0]!.seq
-        const { messages } = await api.listMessages({ conversationId: id, beforeSeq, limit: PAGE_SIZE })
+        const { messages } = await fetchPage(api, { conversationId: id, beforeSeq, limit: PAGE_SIZE })
         change(id, (each) => ({ ...withOlder(each, messages), older: 'idle' }))
       } catch {
         change(id, (each) => ({ ...each, older: 'failed' }))

@@ -1,5 +1,6 @@
 import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
-import { Change } from '@tandem/domain/notebook/changes'
+import { Change, editFrom } from '@tandem/domain/notebook/changes'
+import { IDS_PER_REQUEST } from '@tandem/domain/notebook/contract'
 import { requireRoom, type NotebookItem } from '@tandem/domain/notebook/items'
 import { createStore } from 'zustand/vanilla'
 import type { Api } from '../api'
@@ -8,8 +9,9 @@ import { createRefresher } from '../refresher'
 import type { DeviceStorage } from '../storage'
 import { createSerialQueue, ignore } from '../tasks'
 import { createCopy } from './copy'
-import { exchange } from './exchange'
+import { createExchange, type Exchange } from './exchange'
 import { createQueue, type QueuedChange } from './queue'
+import { deletionOf, insistOn } from './refused'
 import { viewOf, type NotebookView } from './view'
 
 export interface NotebookOptions {
@@ -24,6 +26,8 @@ export interface NotebookOptions {
 export interface NotebookState extends NotebookView {
   /** False until this device has heard from the server once, so that "nothing yet" is not said too early. */
   isKnown: boolean
+  /** More items are on their way. */
+  isLoading: boolean
   /** Why the last sync failed. */
   error: Error | null
 }
@@ -33,41 +37,44 @@ type NewItem<Item = NotebookItem> = Item extends NotebookItem ? Omit<Item, 'id' 
 
 const viewNames = { list: 'lists', word: 'words', journal: 'journal' } as const
 
-const deviceFull = () =>
-  new Refusal('too_large', 'This device has no room to save that. Free some space, then try again.')
-
 /** One learner's vocabulary and journal on one device. A change is saved there first, and synced when it can be. */
 export function createNotebook({ api, realtime, storage, newId, retryMs = 5000 }: NotebookOptions) {
   const copy = createCopy(storage)
   const queue = createQueue(storage)
   const inTurn = createSerialQueue()
-  const store = createStore<NotebookState>(() => ({ ...viewOf(copy.items, []), isKnown: false, error: null }))
+  const store = createStore<NotebookState>(() => ({
+    ...viewOf(copy, []),
+    isKnown: false,
+    isLoading: false,
+    error: null,
+  }))
+  const wanted = new Set<string>()
   let queued: QueuedChange[] = []
   let refresher: ReturnType<typeof createRefresher> | undefined
   const sync = () => refresher?.request()
 
   function show(changes: QueuedChange[], status?: Partial<NotebookState>) {
     queued = changes
-    store.setState({ ...viewOf(copy.items, queued), ...status })
+    store.setState({ ...viewOf(copy, queued), ...status })
   }
 
-  const restore = async () => {
-    const isKnown = await copy.restore()
+  const load = async () => {
+    const isKnown = await copy.load()
     show(await queue.read(), { isKnown })
   }
-  const ready = inTurn(restore).catch(ignore)
+  const ready = inTurn(load).catch(ignore)
 
   /** Adds what other tabs queued. What they sent stays, since this tab's copy may not have it yet. */
   async function showOtherTabs(error: Error) {
     const known = new Set(queued.map(({ key }) => key))
-    show([...queued, ...(await queue.read()).filter(({ key }) => !known.has(key))], { error })
+    show([...queued, ...(await queue.read()).filter(({ key }) => !known.has(key))], { error, isLoading: false })
   }
 
-  async function syncOnce(isRunning: () => boolean): Promise<boolean> {
+  async function syncOnce(exchange: Exchange, isRunning: () => boolean): Promise<boolean> {
     try {
       await ready
-      const hasMore = await exchange({ api, copy, queue, isRunning })
-      await inTurn(async () => show(await queue.read(), { isKnown: true, error: null }))
+      const hasMore = await exchange(wanted)
+      await inTurn(async () => show(await queue.read(), { isKnown: true, isLoading: false, error: null }))
       if (hasMore) sync()
       return true
     } catch (error) {
@@ -81,10 +88,7 @@ export function createNotebook({ api, realtime, storage, newId, retryMs = 5000 }
   async function record(input: object): Promise<void> {
     const change = parseOrRefuse(Change, { id: newId(), ...input })
     await inTurn(async () => {
-      const added = await queue.add(change).catch(async () => {
-        await copy.evict()
-        return queue.add(change).catch(() => Promise.reject(deviceFull()))
-      })
+      const added = await queue.add({ change })
       show([...queued, added])
     })
     sync()
@@ -98,7 +102,10 @@ export function createNotebook({ api, realtime, storage, newId, retryMs = 5000 }
 
     /** Follows the server, until the function that it returns is called. */
     start() {
-      const own: ReturnType<typeof createRefresher> = createRefresher(() => syncOnce(() => refresher === own), retryMs)
+      const isRunning = (): boolean => refresher === own
+      const onProgress = () => show(queued, { isLoading: true, error: null })
+      const exchange = createExchange({ api, copy, queue, newId, isRunning, onProgress })
+      const own = createRefresher(() => syncOnce(exchange, isRunning), retryMs)
       refresher = own
       const stops = [
         realtime.on('data:changed', ({ topics }) => topics.includes('notebook') && sync()),
@@ -122,17 +129,36 @@ export function createNotebook({ api, realtime, storage, newId, retryMs = 5000 }
 
     /** `seen` is the item as it was when the learner began to edit. Only what differs from it is changed. */
     async edit<Item extends NotebookItem>(seen: Item, values: Partial<Item>): Promise<void> {
-      const changed = Object.entries(values).filter(
-        ([name, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(seen[name as keyof Item]),
-      )
-      if (changed.length === 0) return
-      const fields = Object.fromEntries(changed)
-      const baseBody = seen.kind === 'journal' && 'body' in fields ? seen.body : undefined
-      await record({ action: 'edit', kind: seen.kind, itemId: seen.id, fields, baseBody })
+      const edit = editFrom(seen, values, newId())
+      if (edit) await record(edit)
     },
 
     /** A list takes its words with it. */
-    remove: (itemId: string) => record({ action: 'delete', itemId }),
+    remove: (itemId: string) => record(deletionOf(itemId, store.getState(), newId())),
+
+    /** Fetches journal entries that the device had no room for: these, or else the latest. */
+    loadEntries(ids = store.getState().notLoaded.slice(0, IDS_PER_REQUEST)) {
+      ids.forEach((id) => wanted.add(id))
+      store.setState({ isLoading: true })
+      sync()
+    },
+
+    /** False where the device knows too little of a deleted item to make it again. */
+    canInsist: (refused: QueuedChange) => insistOn(refused, store.getState(), () => '') !== undefined,
+
+    /** Carries out a refused change after all. Its replacement is on disk before it leaves. */
+    async insist(refused: QueuedChange): Promise<void> {
+      await inTurn(async () => {
+        const plan = (await queue.reread(refused)) && insistOn(refused, store.getState(), newId)
+        try {
+          for (const change of plan?.changes ?? []) await queue.add({ change })
+          for (const settled of plan?.settled ?? []) await queue.remove(settled)
+        } finally {
+          show(await queue.read())
+        }
+      })
+      sync()
+    },
 
     discard: (refused: QueuedChange) =>
       inTurn(async () => {

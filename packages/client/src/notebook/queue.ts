@@ -1,4 +1,5 @@
 import type { Change } from '@tandem/domain/notebook/changes'
+import type { NotebookItem } from '@tandem/domain/notebook/items'
 import type { DeviceStorage } from '../storage'
 import { createStoredQueue } from '../stored-queue'
 
@@ -6,8 +7,11 @@ import { createStoredQueue } from '../stored-queue'
 export interface QueuedChange {
   key: string
   change: Change
-  /** Why the server will not take it. It then waits for the learner to discard it. */
+  /** Why the server will not take it. It then waits for the learner to insist on it or discard it. */
   refusal?: string
+  /** With a refusal, the item and a word's list as the device last knew them, from which they can be made again. */
+  item?: NotebookItem
+  list?: NotebookItem
 }
 
 export type Queue = ReturnType<typeof createQueue>
@@ -15,5 +19,8 @@ export type Queue = ReturnType<typeof createQueue>
 /** The unsent changes on the device, those of other tabs included. */
 export function createQueue(storage: DeviceStorage) {
   const queue = createStoredQueue<QueuedChange>(storage, 'notebook:change:', ({ key }) => key)
-  return { ...queue, add: (change: Change) => queue.add(change.id, ({ key }) => ({ key, change })) }
+  return {
+    ...queue,
+    add: (entry: Omit<QueuedChange, 'key'>) => queue.add(entry.change.id, ({ key }) => ({ key, ...entry })),
+  }
 }

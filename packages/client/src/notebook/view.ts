@@ -1,5 +1,6 @@
 import { applyChange, targetOf } from '@tandem/domain/notebook/changes'
-import type { JournalEntry, StoredItem, VocabEntry, VocabList } from '@tandem/domain/notebook/items'
+import type { JournalEntry, NotebookItem, VocabEntry, VocabList } from '@tandem/domain/notebook/items'
+import type { Copy } from './copy'
 import type { QueuedChange } from './queue'
 
 export interface NotebookView {
@@ -8,6 +9,8 @@ export interface NotebookView {
   words: VocabEntry[]
   /** The latest day first. */
   journal: JournalEntry[]
+  /** The ids of the entries that the device had no room for, the latest day first. */
+  notLoaded: string[]
   /** The ids of the items that have a change on this device only. */
   unsynced: ReadonlySet<string>
   refused: QueuedChange[]
@@ -18,9 +21,9 @@ const newestFirst = (a: { id: string; createdAt: string }, b: typeof a) =>
   descending(a.createdAt, b.createdAt) || descending(a.id, b.id)
 
 /** What the learner sees: the server's items, with the device's own changes laid over them. */
-export function viewOf(synced: ReadonlyMap<string, StoredItem>, queue: QueuedChange[]): NotebookView {
+export function viewOf(copy: Copy, queue: QueuedChange[]): NotebookView {
   const waiting = queue.filter(({ refusal }) => !refusal).map(({ change }) => change)
-  const items = new Map(synced)
+  const items = new Map(copy.items)
   for (const change of waiting) {
     for (const item of applyChange(items.get(targetOf(change)), change)) items.set(item.id, item)
   }
@@ -29,7 +32,11 @@ export function viewOf(synced: ReadonlyMap<string, StoredItem>, queue: QueuedCha
     lists: all.filter((item) => item.kind === 'list'),
     words: all.filter((item) => item.kind === 'word').filter(({ listId }) => items.get(listId)?.kind === 'list'),
     journal: all.filter((item) => item.kind === 'journal').sort((a, b) => descending(a.date, b.date)),
+    notLoaded: [...copy.leftOut].sort(([, a], [, b]) => descending(a, b)).map(([id]) => id),
     unsynced: new Set(waiting.map(targetOf)),
     refused: queue.filter(({ refusal }) => refusal),
   }
 }
+
+export const findItem = ({ lists, words, journal }: NotebookView, id: string): NotebookItem | undefined =>
+  [...lists, ...words, ...journal].find((item) => item.id === id)

@@ -7,6 +7,7 @@ export const httpStatusOfRefusal = {
   not_found: 404,
   conflict: 409,
   tandem_ended: 409,
+  restored: 409,
   too_large: 413,
   invalid: 422,
   rate_limited: 429,

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { clientEvent, route, serverEvent } from '../api/declare'
+import { Bookmark } from '../common/bookmark'
 import { PageRequest, pageOf } from '../common/paging'
 import { Done, Id } from '../common/values'
 import { AttachmentRequest, Conversation, CorrectionRequest, Message, MessageBody, Seq, Side } from './message'
@@ -11,6 +12,15 @@ export const MessageRange = z.object({
   afterSeq: QuerySeq.optional().describe('The first messages after this one. Without it, the latest.'),
   beforeSeq: QuerySeq.optional(),
   limit: PageRequest.shape.limit,
+  maxBytes: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .optional()
+    .describe('Gives fewer messages where they would pass this size.'),
+  bookmark: Bookmark.optional().describe(
+    '`seq:id` of a message. If the server has lost it, the refusal is `restored`.',
+  ),
 })
 export type MessageRange = z.infer<typeof MessageRange>
 

@@ -1,0 +1,30 @@
+import { z } from 'zod'
+import { Refusal } from './refusal'
+
+// How a device learns that the server was restored from a backup. A conversation and a notebook are each a history whose
+// records have a position and a random id. A request that builds on the device's copy names the last record that the
+// device knows of. A restored database lacks that record, however it was put back and however far it has moved on since.
+
+export interface HistoryRecord {
+  position: number
+  id: string
+}
+
+export const Bookmark = z
+  .string()
+  .regex(/^\d{1,15}:[0-9a-f-]{36}$/, 'A bookmark is a position, a colon and an id.')
+  .describe('The last record that the client knows of. If the server has lost it, the refusal is `restored`.')
+
+export const toBookmark = ({ position, id }: HistoryRecord) => `${position}:${id}`
+
+/** `findIdAt` gives the id of the record that the server has at a position. */
+export async function requireBookmark(
+  bookmark: string | undefined,
+  findIdAt: (position: number) => Promise<string | undefined>,
+): Promise<void> {
+  if (!bookmark) return
+  const [position, id] = bookmark.split(':')
+  if ((await findIdAt(Number(position))) !== id) throw new Refusal('restored', 'The server was restored from a backup.')
+}
+
+export const isRestore = (error: unknown) => error instanceof Refusal && error.code === 'restored'
