@@ -12,6 +12,7 @@ import * as events from './011-events'
 import * as settings from './012-settings'
 import * as seatsByLanguage from './013-seats-by-language'
 import * as searchRule from './014-search-rule'
+import * as firstProposed from './018-first-proposed'
 import * as notebookWrites from './020-notebook-writes'
 import type { Migration } from './schema'
 
@@ -31,5 +32,6 @@ export const migrations: Migration[] = [
   { name: '012-settings', up: settings.up },
   { name: '013-seats-by-language', up: seatsByLanguage.up },
   { name: '014-search-rule', up: searchRule.up },
+  { name: '018-first-proposed', up: firstProposed.up },
   { name: '020-notebook-writes', up: notebookWrites.up },
 ]

@@ -27,7 +27,9 @@ export const ProposalRow = defineTable('proposals', {
   hasWarning: column.flag(),
   /** Null while open. A closed proposal is kept a while, to tell a late confirmation why not. */
   closedBecause: column.text<Obstacle>().nullable(),
+  /** A run that finds the same pair renews this, and leaves `firstProposedAt`. */
   proposedAt: column.createdAt(),
+  firstProposedAt: column.createdAt(),
 })
 export type ProposalRow = InstanceType<typeof ProposalRow>
 

@@ -108,7 +108,7 @@ export async function rejectProposals(coordinator: Actor, ids: string[]): Promis
 export async function confirmClearProposals(coordinator: Actor, { language, proposedBy }: ClearProposals) {
   const where = {
     [Op.and]: [openAt(coordinator.universityId, language), literal(HAS_NO_WARNING)],
-    ...(proposedBy && { proposedAt: { [Op.lte]: Date.parse(proposedBy) } }),
+    ...(proposedBy && { firstProposedAt: { [Op.lte]: Date.parse(proposedBy) } }),
   }
   const proposals = await ProposalRow.findAll({ where, limit: DECISION_BATCH })
   const decided = await decide(proposals, confirmation(coordinator, { despiteWarnings: false }))

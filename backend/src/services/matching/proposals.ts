@@ -55,11 +55,13 @@ export function propose(pairs: Pair[]): Promise<number> {
     await holdUsers(learnerIdsOf(pairs), 'exclusive')
     const free = (await checkPairs(pairs)).allowed.filter(({ a, b }) => a.isOpen && b.isOpen)
     if (free.length === 0) return 0
+    const proposedAt = Date.now()
     const proposals = free.map((pair): StoredProposal => ({
       id: randomUUID(),
       ...proposalColumns(pair),
       closedBecause: null,
-      proposedAt: Date.now(),
+      proposedAt,
+      firstProposedAt: proposedAt,
     }))
     await insertRows('proposals', proposals)
     await insertRows(
