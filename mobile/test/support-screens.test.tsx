@@ -52,6 +52,7 @@ const detail: ThreadDetail = {
   drafts: [draft],
   attention: null,
   placeholderValues: { learner: 'Camille' },
+  placeholdersByLanguage: [{ language: 'de', values: { learner: 'Camille' } }],
   today: '2027-03-01',
 }
 const noMessages = (side: 'a' | 'b'): Replies['listMessages'] => ({

@@ -67,7 +67,7 @@ export function appendMessages(group: Outgoing[], sentAt = Date.now()): Promise<
       else if (conversation.readOnly)
         results.push(new Refusal('tandem_ended', 'This tandem has ended, so its chat is read-only.'))
       else {
-        const extras = hasExtras(outgoing) ? await resolveExtras(outgoing, side) : null
+        const extras = hasExtras(outgoing) ? await resolveExtras(outgoing, side, rows) : null
         results.push(
           extras instanceof Refusal ? extras : append(outgoing, conversation, side, extras && JSON.stringify(extras)),
         )

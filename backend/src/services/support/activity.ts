@@ -1,7 +1,8 @@
 import { DAY_MS } from '@tandem/domain/common/values'
+import type { ChatTurn } from '@tandem/domain/support/attention'
 import { RECENT_DAYS } from '@tandem/domain/support/context'
-import type { TandemPulse } from '@tandem/domain/support/trouble'
-import { byId } from '../../lib/collections'
+import { thresholds, type TandemPulse } from '@tandem/domain/support/trouble'
+import { byId, groupBy } from '../../lib/collections'
 import { select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { loadCallActivity } from '../calls/call-activity'
@@ -13,6 +14,7 @@ interface TandemActivity {
   learnerAId: string
   startedAt: number
   meetsInPerson: number
+  lastSeq: number
   lastActiveA: number | null
   lastActiveB: number | null
   recentA: number
@@ -21,24 +23,37 @@ interface TandemActivity {
   recentCalls?: number
 }
 
-/** By tandem id. Only the recent end of each chat is read, however long the chat is. */
+// Only the recent end of each chat is read, however long the chat is.
+const messagesSince = `messages m ON m.conversationId = c.id AND m.sentAt >= :since AND m.seq > COALESCE(
+  (SELECT seq FROM messages WHERE conversationId = c.id AND sentAt < :since ORDER BY seq DESC LIMIT 1), 0)`
+
+/** By tandem id. */
 export async function loadActivity(tandemIds: string[], now: number): Promise<Map<string, TandemActivity>> {
   if (tandemIds.length === 0) return new Map()
   const since = now - RECENT_DAYS * DAY_MS
   const rows = await select<TandemActivity>(
     `SELECT c.id, MIN(c.learnerAId) AS learnerAId, MIN(t.createdAt) AS startedAt, COUNT(p.tandemId) AS meetsInPerson,
-       MIN(c.lastSentAtA) AS lastActiveA, MIN(c.lastSentAtB) AS lastActiveB,
+       MIN(c.lastSentAtA) AS lastActiveA, MIN(c.lastSentAtB) AS lastActiveB, MIN(c.lastSeq) AS lastSeq,
        COUNT(CASE m.side WHEN 'a' THEN 1 END) AS recentA, COUNT(CASE m.side WHEN 'b' THEN 1 END) AS recentB
      FROM conversations c
      JOIN tandems t ON t.id = c.id
      LEFT JOIN inPersonTandems p ON p.tandemId = c.id
-     LEFT JOIN messages m ON m.conversationId = c.id AND m.sentAt >= :since AND m.seq > COALESCE(
-       (SELECT seq FROM messages WHERE conversationId = c.id AND sentAt < :since ORDER BY seq DESC LIMIT 1), 0)
+     LEFT JOIN ${messagesSince}
      WHERE c.id IN (:tandemIds) GROUP BY c.id`,
     { tandemIds, since },
   )
   const calls = await loadCallActivity(tandemIds, since)
   return byId(rows.map((row) => ({ ...row, ...calls.get(row.id) })))
+}
+
+/** By tandem id: the turns that were recent at any contact that still counts. */
+export async function loadChatTurns(tandemIds: string[], now: number): Promise<Map<string, ChatTurn[]>> {
+  if (tandemIds.length === 0) return new Map()
+  const turns = await select<ChatTurn & { id: string }>(
+    `SELECT c.id, m.side, m.sentAt FROM conversations c CROSS JOIN ${messagesSince} WHERE c.id IN (:tandemIds)`,
+    { tandemIds, since: now - (thresholds.restDays + RECENT_DAYS) * DAY_MS },
+  )
+  return groupBy(turns, ({ id }) => id)
 }
 
 const latestOf = (...instants: (number | null | undefined)[]) => Math.max(...instants.map((at) => at ?? 0)) || null

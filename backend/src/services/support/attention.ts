@@ -1,7 +1,14 @@
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { AttentionEntry } from '@tandem/domain/support/advice'
-import { concernOf, isLookedAfter } from '@tandem/domain/support/attention'
+import {
+  concernOf,
+  isTandemLookedAfter,
+  needsChatTurns,
+  type Concern,
+  type Contact,
+} from '@tandem/domain/support/attention'
+import type { OwnContext } from '@tandem/domain/support/context'
 import type { Dismissal } from '@tandem/domain/support/contract'
 import { troubleOf } from '@tandem/domain/support/trouble'
 import type { Actor } from '../../lib/actor'
@@ -11,7 +18,7 @@ import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { DismissalRow, InPersonTandemRow } from '../../models/support'
 import { requireSide } from '../conversations/participants'
 import { requireOwnTandem } from '../tandems/members'
-import { loadActivity, pulseOf } from './activity'
+import { loadActivity, loadChatTurns, pulseOf } from './activity'
 import { findCandidates, type Candidate, type Place } from './attention-candidates'
 import { loadContexts } from './context'
 
@@ -19,18 +26,48 @@ const LARGEST_BATCH = 1000
 
 /** Leaves out whom the rules clear on activity alone, since a whole context costs far more. */
 async function withoutHealthy(candidates: Candidate[], now: number): Promise<Candidate[]> {
-  const unattended = candidates.filter((candidate) => !isLookedAfter(candidate, now))
-  const activity = await loadActivity([...new Set(unattended.flatMap(({ tandemId }) => tandemId ?? []))], now)
-  return unattended.filter(
-    ({ tandemId, learnerId }) => !tandemId || troubleOf(pulseOf(activity.get(tandemId)!, learnerId), now),
+  const activity = await loadActivity([...new Set(candidates.flatMap(({ tandemId }) => tandemId ?? []))], now)
+  const troubled = candidates.flatMap((candidate) => {
+    const { tandemId, learnerId } = candidate
+    const pulse = tandemId && pulseOf(activity.get(tandemId)!, learnerId)
+    return pulse && troubleOf(pulse, now) ? { candidate, tandemId, pulse } : []
+  })
+  const turns = await loadChatTurns(
+    troubled.flatMap(({ candidate, tandemId, pulse }) => (needsChatTurns(candidate, pulse, now) ? tandemId : [])),
+    now,
   )
+  const unattended = new Set(
+    troubled.flatMap(({ candidate, tandemId, pulse }) =>
+      isTandemLookedAfter(candidate, pulse, now, turns.get(tandemId)) ? [] : candidate,
+    ),
+  )
+  return candidates.filter((candidate) => !candidate.tandemId || unattended.has(candidate))
+}
+
+/** Why each of these learners is under Needs attention, if they are. */
+export async function findConcerns(
+  learners: { context: OwnContext; contact: Contact }[],
+  now: number,
+): Promise<(Concern | undefined)[]> {
+  const tandemIds = learners.flatMap(({ context, contact }) =>
+    context.tandems.flatMap((tandem) => (needsChatTurns(contact, tandem, now) ? tandem.id : [])),
+  )
+  const turns = await loadChatTurns(tandemIds, now)
+  return learners.map(({ context, contact }) => concernOf(context, now, contact, turns))
 }
 
 /** A learner with several concerns is listed once, at the place of the first. */
 async function toEntries(candidates: Candidate[], now: number): Promise<(AttentionEntry & Place)[]> {
-  const contexts = await loadContexts([...new Set(candidates.map(({ learnerId }) => learnerId))], now)
-  return [...contexts].flatMap(([learnerId, context]) => {
-    const concern = concernOf(context, now)
+  const contacts = new Map(candidates.map((candidate) => [candidate.learnerId, candidate]))
+  const contexts = await loadContexts([...contacts.keys()], now)
+  const learners = [...contexts].map(([learnerId, context]) => ({
+    learnerId,
+    context,
+    contact: contacts.get(learnerId)!,
+  }))
+  const concerns = await findConcerns(learners, now)
+  return learners.flatMap(({ learnerId, context }, index) => {
+    const concern = concerns[index]
     const isHere = candidates.some((one) => one.learnerId === learnerId && one.since === concern?.since)
     return isHere ? { ...concern!, learnerId, learner: { id: learnerId, displayName: context.displayName } } : []
   })

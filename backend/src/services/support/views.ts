@@ -1,5 +1,5 @@
 import { advise, offeredDrafts } from '@tandem/domain/support/advise'
-import { concernOf, isLookedAfter } from '@tandem/domain/support/attention'
+import { NO_CONTACT } from '@tandem/domain/support/attention'
 import type { MySupport, ThreadDetail } from '@tandem/domain/support/contract'
 import { placeholderValuesOf } from '@tandem/domain/support/placeholder-values'
 import { starterTopicsFor } from '@tandem/domain/support/starter-topics'
@@ -7,6 +7,7 @@ import type { Actor } from '../../lib/actor'
 import { ThreadRow } from '../../models/support'
 import { UserRow } from '../../models/user'
 import { requireSide } from '../conversations/participants'
+import { findConcerns } from './attention'
 import { loadContact } from './attention-candidates'
 import { todayAt } from './calendar'
 import { loadContext } from './context'
@@ -19,8 +20,8 @@ export async function getThread(coordinator: Actor, learnerId: string): Promise<
   const today = await todayAt(coordinator.universityId, now)
   const thread = await describeThread(learnerId, today)
   const context = await loadContext(learnerId, now)
-  const contact = await loadContact(learnerId)
-  const concern = contact && !isLookedAfter(contact, now) ? concernOf(context, now) : undefined
+  const contact = (await loadContact(learnerId)) ?? NO_CONTACT
+  const [concern] = await findConcerns([{ context, contact }], now)
   const situations = advise(context, now)
   return {
     thread,
@@ -29,6 +30,10 @@ export async function getThread(coordinator: Actor, learnerId: string): Promise<
     drafts: offeredDrafts(situations, concern?.draft),
     attention: concern ? { ...concern, learner: thread.learner } : null,
     placeholderValues: placeholderValuesOf(context, coordinator),
+    placeholdersByLanguage: context.targets.map((target) => ({
+      language: target.language,
+      values: placeholderValuesOf(context, coordinator, target),
+    })),
     today,
   }
 }

@@ -1,11 +1,12 @@
 import { DAY_MS } from '../common/values'
+import type { Side } from '../conversations/message'
 import type { AttentionEntry } from './advice'
 import { toDraft } from './advise'
-import type { OwnContext } from './context'
+import { RECENT_DAYS, type OwnContext } from './context'
 import { adviceOnActivity, mayMeetInPerson } from './drafts/activity'
 import { adviceOnOpenSeat } from './drafts/waiting'
 import type { ThreadState } from './thread'
-import { thresholds } from './trouble'
+import { messagesUntilLopsided, thresholds, troubleOf, type TandemPulse } from './trouble'
 
 export interface Contact {
   state: ThreadState
@@ -14,10 +15,42 @@ export interface Contact {
   dismissedAt: number | null
 }
 
-/** A learner who is in the inbox already, or was lately in touch or dismissed, is not listed. */
-export function isLookedAfter({ state, lastMessageAt, dismissedAt }: Contact, now: number): boolean {
-  const isRecent = (at: number | null) => at !== null && now - at < thresholds.restDays * DAY_MS
-  return state === 'waiting' || isRecent(lastMessageAt) || isRecent(dismissedAt)
+export const NO_CONTACT: Contact = { state: 'empty', lastMessageAt: null, dismissedAt: null }
+
+/** Who wrote a chat message and when, without its text. */
+export interface ChatTurn {
+  side: Side
+  sentAt: number
+}
+
+const lastContactAt = ({ lastMessageAt, dismissedAt }: Contact) => Math.max(lastMessageAt ?? 0, dismissedAt ?? 0)
+
+/** A learner is not listed who is in the inbox already, or was lately in touch or dismissed since the trouble began. */
+export function isLookedAfter(contact: Contact, now: number, troubleBeganAt = 0): boolean {
+  const at = lastContactAt(contact)
+  return contact.state === 'waiting' || (at >= troubleBeganAt && now - at < thresholds.restDays * DAY_MS)
+}
+
+/** A day after the last sign of whoever has been quiet for longer. Until then nobody would call it a silence. */
+function silenceBeganAt({ learnerLastActiveAt, partnerLastActiveAt, startedAt }: TandemPulse): number {
+  return Math.min(Date.parse(learnerLastActiveAt ?? startedAt), Date.parse(partnerLastActiveAt ?? startedAt)) + DAY_MS
+}
+
+function wasLopsidedAt(at: number, turns: ChatTurn[]): boolean {
+  const recent = turns.filter(({ sentAt }) => sentAt <= at && sentAt >= at - RECENT_DAYS * DAY_MS)
+  const sent = recent.filter(({ side }) => side === 'a').length
+  return messagesUntilLopsided({ sent, received: recent.length - sent }) === 0
+}
+
+/** Today's counts do not say whether a chat was one-sided at the last contact. Its turns do. */
+export function needsChatTurns(contact: Contact, tandem: TandemPulse, now: number): boolean {
+  return contact.state !== 'waiting' && isLookedAfter(contact, now) && troubleOf(tandem, now) === 'one_sided'
+}
+
+export function isTandemLookedAfter(contact: Contact, tandem: TandemPulse, now: number, turns: ChatTurn[] = []) {
+  return needsChatTurns(contact, tandem, now)
+    ? wasLopsidedAt(lastContactAt(contact), turns)
+    : isLookedAfter(contact, now, silenceBeganAt(tandem))
 }
 
 export interface Concern extends Omit<AttentionEntry, 'learner'> {
@@ -26,15 +59,21 @@ export interface Concern extends Omit<AttentionEntry, 'learner'> {
 }
 
 /** Why the learner should hear from someone. Of several reasons, that of the oldest seat or tandem. */
-export function concernOf(context: OwnContext, now: number): Concern | undefined {
+export function concernOf(
+  context: OwnContext,
+  now: number,
+  contact = NO_CONTACT,
+  turnsByTandem?: Map<string, ChatTurn[]>,
+): Concern | undefined {
   const aboutSeats = context.targets.flatMap((target) => {
     const advice = (target.daysWaiting ?? 0) >= thresholds.unmatchedDays && adviceOnOpenSeat(context, target)
-    if (!advice) return []
-    return { since: Date.parse(target.waitingSince!), draft: toDraft(context, advice, target), mayMeetInPerson: false }
+    const since = Date.parse(target.waitingSince!)
+    if (!advice || isLookedAfter(contact, now, since)) return []
+    return { since, draft: toDraft(context, advice, target), mayMeetInPerson: false }
   })
   const aboutTandems = context.tandems.flatMap((tandem) => {
     const advice = adviceOnActivity(tandem, now)
-    if (!advice) return []
+    if (!advice || isTandemLookedAfter(contact, tandem, now, turnsByTandem?.get(tandem.id))) return []
     return {
       since: Date.parse(tandem.startedAt),
       draft: toDraft(context, advice, { language: tandem.learning, tandemId: tandem.id }),

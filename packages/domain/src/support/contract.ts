@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { route } from '../api/declare'
+import { Language } from '../common/languages'
 import { PageRequest, pageOf } from '../common/paging'
 import { Search } from '../common/text'
 import { Done, Id, Instant, Nothing } from '../common/values'
@@ -44,7 +45,8 @@ export const ThreadDetail = z.object({
   situations: z.array(Situation).describe('Most pressing first.'),
   drafts: z.array(Draft).describe('At most three. The draft of `attention` is the first.'),
   attention: AttentionEntry.nullable().describe('Set while the learner is under Needs attention.'),
-  placeholderValues: PlaceholderValues,
+  placeholderValues: PlaceholderValues.describe('For the first language with a tandem, or else the first.'),
+  placeholdersByLanguage: z.array(z.object({ language: Language, values: PlaceholderValues })),
   today: FollowUpDate,
 })
 export type ThreadDetail = z.infer<typeof ThreadDetail>

@@ -3,11 +3,15 @@ import type { OwnContext } from './context'
 import { allOf, timeInWords } from './drafts/wording'
 import type { PlaceholderValues } from './placeholders'
 
-/** Partner, language and level all describe one seat: the first with a tandem, or else the first. */
-export function placeholderValuesOf(context: OwnContext, coordinator: { displayName: string }): PlaceholderValues {
-  const { targets, tandems } = context
-  const target = targets.find((seat) => seat.tandemId) ?? targets[0]
-  const tandem = tandems.find(({ id }) => id === target?.tandemId)
+const usualSeatOf = ({ targets }: OwnContext) => targets.find((seat) => seat.tandemId) ?? targets[0]
+
+/** Partner, language, level and wait all describe one seat: unless told, the first with a tandem, or else the first. */
+export function placeholderValuesOf(
+  context: OwnContext,
+  coordinator: { displayName: string },
+  target = usualSeatOf(context),
+): PlaceholderValues {
+  const tandem = context.tandems.find(({ id }) => id === target?.tandemId)
   const values: PlaceholderValues = {
     learner: context.displayName,
     partner: tandem?.partner.displayName,
@@ -17,7 +21,7 @@ export function placeholderValuesOf(context: OwnContext, coordinator: { displayN
     goals: allOf(context.goals),
     interests: allOf(context.interests.slice(0, 3)),
     shared_time: tandem?.sharedTimes[0] && timeInWords(tandem.sharedTimes[0]),
-    days_waiting: (target?.daysWaiting ?? context.daysWaiting)?.toString(),
+    days_waiting: (context.status === 'pending' ? context : target)?.daysWaiting?.toString(),
     university: context.universityName,
     coordinator: coordinator.displayName,
   }

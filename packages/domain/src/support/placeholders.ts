@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-/** What a saved reply may leave open. Any other text in double braces is just text. */
+/** What a saved reply may leave open. */
 export const placeholders = [
   'learner',
   'partner',
@@ -41,4 +41,16 @@ export function findGaps(text: string): Placeholder[] {
 export function gapMessage(text: string): string | undefined {
   const gaps = findGaps(text)
   return gaps.length > 0 ? `Fill in ${gaps.map(placeholderToken).join(', ')} before sending.` : undefined
+}
+
+// A name in braces, of which at least one side is double. Other uses of braces, such as a cloze, are just text.
+const likeToken = /\{\{[\p{L}\p{N}_ .-]{1,40}\}\}?|\{[\p{L}\p{N}_ .-]{1,40}\}\}/u
+
+/** Why this text cannot be a saved reply, if so: it has what looks like a placeholder, which nothing would fill. */
+export function unknownPlaceholderMessage(text: string): string | undefined {
+  const unknown = likeToken.exec(text.replace(tokens, ''))?.[0]
+  return (
+    unknown &&
+    `${unknown} is not a placeholder, so it would be sent as typed. Use one such as ${placeholderToken('learner')}.`
+  )
 }

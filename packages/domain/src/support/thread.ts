@@ -3,6 +3,7 @@ import { Status } from '../accounts/account'
 import { requiredText } from '../common/text'
 import { Id, Instant } from '../common/values'
 import { MESSAGE_LIMIT, Seq, Side } from '../conversations/message'
+import { unknownPlaceholderMessage } from './placeholders'
 
 export const ThreadState = z
   .enum(['empty', 'waiting', 'answered', 'resolved'])
@@ -64,7 +65,10 @@ export type Note = z.infer<typeof Note>
 
 export const SavedReplyFields = z.object({
   title: requiredText('The title', 80),
-  body: requiredText('The reply', MESSAGE_LIMIT),
+  body: requiredText('The reply', MESSAGE_LIMIT).superRefine((body, context) => {
+    const message = unknownPlaceholderMessage(body)
+    if (message) context.addIssue({ code: 'custom', message })
+  }),
 })
 export type SavedReplyFields = z.infer<typeof SavedReplyFields>
 

@@ -11,7 +11,7 @@ export const thresholds = {
   levelGap: 3,
   /** A tandem has just ended until it has been over for this long. */
   justEndedDays: 14,
-  /** How long a message or a dismissal keeps a learner off Needs attention. */
+  /** How long a message or a dismissal keeps a trouble that had begun by then off Needs attention. */
   restDays: 14,
 } as const
 
@@ -42,11 +42,21 @@ function silenceOf(tandem: TandemPulse, now: number): Trouble | null {
   return lead > 0 ? 'partner_silent' : 'learner_silent'
 }
 
-function isOneSided({ sent, received, calls }: Activity, ageDays: number): boolean {
+type Exchange = Pick<Activity, 'sent' | 'received'>
+
+/**
+ * The fewest new messages that could make an exchange lopsided; 0 if it is already.
+ * Old messages stop counting as time passes, and `later` is what will be left of it by the time in question.
+ */
+export function messagesUntilLopsided({ sent, received }: Exchange, later: Exchange = { sent, received }): number {
+  const { messages, ratio } = thresholds.oneSided
+  const untilRatio = Math.min(ratio * later.received - sent, ratio * later.sent - received)
+  return Math.max(messages - sent - received, untilRatio, 0)
+}
+
+function isOneSided(activity: Activity, ageDays: number): boolean {
   // The chat says little about a pair who talk.
-  if (calls > 0) return false
-  const { days, messages, ratio } = thresholds.oneSided
-  return ageDays >= days && sent + received >= messages && Math.max(sent, received) >= ratio * Math.min(sent, received)
+  return activity.calls === 0 && ageDays >= thresholds.oneSided.days && messagesUntilLopsided(activity) === 0
 }
 
 /** What is wrong with a tandem, from one learner's side, going by its activity. */
