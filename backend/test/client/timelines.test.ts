@@ -84,6 +84,16 @@ test('what the device stores stays bounded', async () => {
   expect(phone.disk.used).toBeLessThan(1.2 * CACHE_LIMITS.bytesEach)
 })
 
+test('long messages come in pages that a slow link can carry', async () => {
+  const { ana, chat } = await pair()
+  const bodies = numbered(60, '学'.repeat(1990))
+  await writeHistory(chat, [ana], bodies)
+  const phone = await device(ana, chat)
+  expect(Buffer.byteLength(phone.bodies(chat).join())).toBeLessThan(100_000)
+  await phone.loadAll(chat)
+  expect(phone.bodies(chat)).toEqual(bodies)
+})
+
 test('a coordinator keeps few threads in memory, and none on the disk', async () => {
   const university = await server.university()
   const desk = await device(await server.coordinator(university))

@@ -1,4 +1,5 @@
 import type { DeviceStorage } from '@tandem/client/storage'
+import { jsonBytes } from '@tandem/domain/common/bytes'
 import { DAY_MS } from '@tandem/domain/common/values'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import type { InfiniteData, Query } from '@tanstack/react-query'
@@ -7,7 +8,7 @@ import Constants from 'expo-constants'
 import { topicsOf } from './queries'
 
 // Leaves most of a browser's 5 MB to the outbox and drafts, which cannot be fetched again.
-const CHARACTER_BUDGET = 500_000
+const BYTE_BUDGET = 500_000
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceof Object && 'pageParams' in data
 
@@ -18,7 +19,7 @@ const firstPage = ({ pages, pageParams }: InfiniteData<unknown>) => ({
 
 /** Keeps the latest reads that fit, each as it was when it last succeeded. */
 export function serializeWithinBudget(client: PersistedClient): string {
-  let room = CHARACTER_BUDGET
+  let room = BYTE_BUDGET
   const queries = client.clientState.queries
     .map(({ state, ...query }) => {
       const data = isPaged(state.data) ? firstPage(state.data) : state.data
@@ -26,7 +27,7 @@ export function serializeWithinBudget(client: PersistedClient): string {
     })
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
-      const size = JSON.stringify(query).length
+      const size = jsonBytes(query)
       if (size > room) return false
       room -= size
       return true

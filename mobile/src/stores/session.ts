@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { Account, SignedIn } from '@tandem/domain/accounts/account'
 import { create } from 'zustand'
-import { wipeAccountStorage } from '@/services/accountStorage'
+import { deviceStorage, wipeAccountStorage } from '@/services/accountStorage'
 import { tokenStorage } from '@/services/tokenStorage'
 import { dismissQuestion } from './confirm'
 import { dismissToast } from './toast'
@@ -28,7 +28,7 @@ useSessionStore.subscribe(({ session }, before) => {
 // Full or locked storage costs only staying signed in across restarts, so the session goes on in memory.
 const tolerate = (error: unknown) => console.warn('The session could not be read or saved.', error)
 
-const saveAccount = (account: Account) => AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account)).catch(tolerate)
+const saveAccount = (account: Account) => deviceStorage.setItem(ACCOUNT_KEY, JSON.stringify(account)).catch(tolerate)
 
 /** Opens with the saved account and asks the server nothing, so that the app starts with no connection. */
 export async function restoreSession(): Promise<void> {
