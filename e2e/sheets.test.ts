@@ -87,10 +87,11 @@ test('sheets: an old draft replaces a newer version only when its author says so
   await expect(field(phone, 'Instructions')).toHaveValue('From the phone.')
 
   await button(phone, 'Send to moderation').click()
-  await button(phone, 'Keep editing').click()
+  await expect(phone.getByRole('dialog')).toContainText(/From the laptop.*From the phone/)
+  await phone.keyboard.press('Escape')
   expect(await ana.api.getSheet({ sheetId })).toMatchObject({ body: 'From the laptop.' })
   await button(phone, 'Send to moderation').click()
-  await button(phone, 'Replace it').click()
+  await button(phone, 'Replace it with mine').click()
   await expect(phone).toHaveURL(`/sheets/${sheetId}`)
   expect(await ana.api.getSheet({ sheetId })).toMatchObject({ body: 'From the phone.' })
 })

@@ -1,6 +1,7 @@
+import { mergeOrReplace, type Edit } from '@tandem/domain/common/edit'
 import { Refusal } from '@tandem/domain/common/refusal'
-import { isAhead, type CommunityEvent, type EventFields } from '@tandem/domain/events/event'
-import { resolveStart } from '@tandem/domain/events/schedule'
+import { EventFields, isAhead, type CommunityEvent } from '@tandem/domain/events/event'
+import { describeStart, resolveStart } from '@tandem/domain/events/schedule'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { transaction } from '../../lib/database/transaction'
@@ -17,6 +18,12 @@ async function toColumns({ universityId }: Actor, fields: EventFields) {
   const { title, description, online, location, capacity } = fields
   const startsAt = resolveStart(fields, (await findUniversity(universityId)).timeZone)
   return { universityId, title, description, startsAt, online, location: location || null, capacity }
+}
+
+async function toFields(event: EventRow) {
+  const { title, description, online, location, capacity } = event
+  const start = describeStart(event.startsAt, (await findUniversity(event.universityId)).timeZone)
+  return { title, description, occurrence: null, ...start, online, location: location ?? '', capacity }
 }
 
 async function lockRegistrants(eventId: string): Promise<string[]> {
@@ -53,11 +60,12 @@ export function createEvent(coordinator: Actor, fields: EventFields): Promise<Co
   })
 }
 
-export function editEvent(coordinator: Actor, eventId: string, fields: EventFields): Promise<CommunityEvent> {
+export function editEvent(coordinator: Actor, eventId: string, edit: Edit<EventFields>): Promise<CommunityEvent> {
   return transaction(async () => {
     const event = await requireOwnEvent(coordinator, eventId, { lock: true })
     requireAhead(event)
     const registrantIds = await lockRegistrants(eventId)
+    const fields = mergeOrReplace(EventFields, await toFields(event), edit)
     event.set(await toColumns(coordinator, fields))
     await requireRoomFor(registrantIds, event)
     const hasMoved = event.changed('startsAt') || event.changed('location') || event.changed('online')

@@ -1,3 +1,4 @@
+import { mergeEdit, type Edit } from '@tandem/domain/common/edit'
 import { languageName } from '@tandem/domain/common/languages'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { teachableBy } from '@tandem/domain/matching/teachable'
@@ -44,19 +45,19 @@ export async function createProfile(learner: UserRow, fields: Omit<ProfileFields
   await refreshSeats([learner])
 }
 
-export function editProfile(
-  userId: string,
-  { displayName, targetLanguages, ...traits }: Partial<ProfileFields>,
-): Promise<void> {
+export function editProfile(userId: string, edit: Edit<ProfileFields>): Promise<void> {
+  const { displayName, targetLanguages, seen, ...traits } = edit
   return transaction(async () => {
     const [learner] = await lockUsers([userId])
     const profile = await ProfileRow.findByPk(userId)
     if (!learner || !profile) throw signInNeeded()
     const seats = await SeatRow.findAll({ where: { userId }, order: ['position'] })
-    const languages = {
-      nativeLanguages: traits.nativeLanguages ?? profile.nativeLanguages,
-      targetLanguages: targetLanguages ?? seats.map(({ language }) => language),
+    const current = {
+      ...profile.get({ plain: true }),
+      displayName: learner.displayName,
+      targetLanguages: seats.map(({ language }) => language),
     }
+    const languages: Languages = mergeEdit<ProfileFields>(current, edit)
     refuseClash(languages)
     const tandems = (await activeTandemsOf([userId])).map((tandem) => partsOf(tandem, userId))
     for (const { learning, teaching } of tandems) {

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto'
+import { mergeOrReplace } from '@tandem/domain/common/edit'
 import type { PageRequest } from '@tandem/domain/common/paging'
-import { Refusal } from '@tandem/domain/common/refusal'
-import { sheetLimits, type ActivitySheet, type SheetEdit } from '@tandem/domain/sheets/sheet'
+import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
+import { SheetFields, sheetLimits, type ActivitySheet, type SheetEdit } from '@tandem/domain/sheets/sheet'
 import type { Actor } from '../../lib/actor'
 import { foldName } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
-import { SheetRow, toSkillBits } from '../../models/sheet'
+import { SheetRow, toSkillBits, toSkills } from '../../models/sheet'
 import { lockActiveLearner } from '../accounts/users'
 import { findSheets, sheetNotFound, toSheet } from './browse'
 
@@ -23,31 +24,39 @@ async function requireRoom(authorId: string): Promise<void> {
     throw new Refusal('conflict', `You can have at most ${sheetLimits.perAuthor} sheets. Delete one to add another.`)
 }
 
+const toFields = ({ title, language, level, skillBits, body }: SheetRow): SheetFields => ({
+  title,
+  language,
+  level,
+  skills: toSkills(skillBits),
+  body,
+})
+
+function toColumns({ skills, ...fields }: SheetFields) {
+  return { ...fields, skillBits: toSkillBits(skills), foldedTitle: foldName(fields.title) }
+}
+
 /** Any change sends the sheet back to moderation. So does saving a rejected one as it is. */
-export function saveSheet(
-  author: Actor,
-  id: string,
-  { skills, basedOn, ...fields }: SheetEdit,
-): Promise<ActivitySheet> {
+export function saveSheet(author: Actor, id: string, { basedOn, ...edit }: SheetEdit): Promise<ActivitySheet> {
   return transaction(async () => {
     // The lock keeps a sheet from outliving an account that is being deleted.
     await lockActiveLearner(author.id, 'Only active learners can write sheets.')
-    const content = { ...fields, skillBits: toSkillBits(skills), foldedTitle: foldName(fields.title) }
     const submission = { status: 'pending', reason: null, revision: randomUUID(), submittedAt: Date.now() } as const
     let sheet = await SheetRow.findByPk(id, { lock: true })
     if (sheet) {
       if (sheet.authorId !== author.id) throw sheetNotFound()
-      const isChanged = sheet.set(content).changed()
+      const isChanged = sheet.set(toColumns(mergeOrReplace(SheetFields, toFields(sheet), edit))).changed()
       if (isChanged && basedOn && basedOn !== sheet.revision)
         throw new Refusal('conflict', 'You have since changed this sheet somewhere else.', { field: 'basedOn' })
       if (isChanged || sheet.status === 'rejected') await sheet.set(submission).save()
     } else {
+      if (edit.seen && !SheetFields.safeParse(edit).success) throw sheetNotFound()
       await requireRoom(author.id)
       sheet = await SheetRow.create({
         id,
         authorId: author.id,
         universityId: author.universityId,
-        ...content,
+        ...toColumns(parseOrRefuse(SheetFields, edit)),
         ...submission,
       })
     }

@@ -1,7 +1,8 @@
+import { mergeOrReplace, type Edit } from '@tandem/domain/common/edit'
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { searchable } from '@tandem/domain/common/search'
-import type { SavedReply, SavedReplyFields } from '@tandem/domain/support/thread'
+import { SavedReplyFields, type SavedReply } from '@tandem/domain/support/thread'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { findPage, orderBy } from '../../lib/database/paging'
@@ -16,7 +17,7 @@ function columnsOf({ title, body }: SavedReplyFields) {
 const announce = ({ universityId }: Actor) => announceChange([coordinatorsRoom(universityId)], 'savedReplies')
 
 async function requireSavedReply({ universityId }: Actor, id: string) {
-  const reply = await SavedReplyRow.findOne({ where: { id, universityId } })
+  const reply = await SavedReplyRow.findOne({ where: { id, universityId }, lock: true })
   if (!reply) throw new Refusal('not_found', 'This saved reply was not found.')
   return reply
 }
@@ -39,9 +40,13 @@ export async function addSavedReply(coordinator: Actor, fields: SavedReplyFields
   return reply
 }
 
-export async function editSavedReply(coordinator: Actor, id: string, fields: SavedReplyFields): Promise<SavedReply> {
+export async function editSavedReply(
+  coordinator: Actor,
+  id: string,
+  edit: Edit<SavedReplyFields>,
+): Promise<SavedReply> {
   const reply = await requireSavedReply(coordinator, id)
-  await reply.update(columnsOf(fields))
+  await reply.update(columnsOf(mergeOrReplace(SavedReplyFields, { title: reply.title, body: reply.body }, edit)))
   announce(coordinator)
   return reply
 }

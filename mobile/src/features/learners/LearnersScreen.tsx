@@ -8,21 +8,18 @@ import { LearnerDetail } from './components/LearnerDetail'
 import { LearnerList } from './components/LearnerList'
 import { SelectionBar } from './components/SelectionBar'
 import { useLearnerQuery } from './useLearnerQuery'
-import { useSelection } from './useSelection'
+import { useLearnerSelection } from './useLearnerSelection'
 
 export function LearnersScreen() {
   const { t } = useTranslation()
   const query = useLearnerQuery()
   const { filter, openId, open } = query
   const learners = usePagedRead('listLearners', filter, { keepPrevious: true })
-  const selection = useSelection(filter, learners.items)
+  const selection = useLearnerSelection(filter, learners.items)
   const listInView = useWide() || !openId
 
   return (
-    <Screen
-      scroll={false}
-      footer={listInView && selection.learners.length > 0 && <SelectionBar selection={selection} />}
-    >
+    <Screen scroll={false} footer={listInView && selection.items.length > 0 && <SelectionBar selection={selection} />}>
       <ListDetail
         listWidth={420}
         list={<LearnerList query={query} learners={learners} selection={selection} />}

@@ -17,6 +17,7 @@ import { useAccount } from '@/hooks/useSession'
 import { describeLevel, languageName, levelName } from '@/i18n/format'
 import { updateAccount } from '@/stores/session'
 import { showToast } from '@/stores/toast'
+import { agreesToLoseLevels } from './testedLevels'
 
 const selfAssessedLevels = levels.filter((level) => level !== 'A0')
 
@@ -33,7 +34,9 @@ function LevelChoice({ target }: { target: Target }) {
       goBack()
     },
   })
-  const save = (level: Level) => setLevel.mutate({ language: target.language, level })
+  async function save(level: Level) {
+    if (await agreesToLoseLevels([target], 'replacing')) setLevel.mutate({ language: target.language, level })
+  }
   const saving = setLevel.isPending ? setLevel.variables.level : undefined
   const beginner = (
     <Button

@@ -5,12 +5,13 @@ import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Screen } from '@/components/Screen'
-import { useWrite } from '@/hooks/useApi'
+import { useEdit } from '@/hooks/useEdit'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useAccount } from '@/hooks/useSession'
 import { updateAccount } from '@/stores/session'
 import { showToast } from '@/stores/toast'
+import { ProfileConflictSheet } from './components/ProfileConflictSheet'
 import {
   AvailabilityInput,
   BioInput,
@@ -19,6 +20,7 @@ import {
   ModeInput,
   NameInput,
 } from './components/ProfileInputs'
+import { agreesToLoseLevels } from './testedLevels'
 import { useUnsavedPreferences } from './useUnsavedPreferences'
 
 export function PreferencesScreen() {
@@ -26,14 +28,17 @@ export function PreferencesScreen() {
   const goBack = useGoBack()
   const { displayName, profile } = useAccount()
   const { targets, ...traits } = profile!
-  const form = useSchemaForm(ProfileFields, {
-    ...traits,
-    displayName,
-    targetLanguages: targets.map(({ language }) => language),
-  })
+  const saved = { ...traits, displayName, targetLanguages: targets.map(({ language }) => language) }
+  const form = useSchemaForm(ProfileFields, saved)
   const allowLeaving = useUnsavedPreferences(form)
-  const edit = useWrite('editProfile', {
-    onError: form.showRefusal,
+  const edit = useEdit('editProfile', {
+    form,
+    saved,
+    toInput: (changes) => changes,
+    isMeant({ targetLanguages = saved.targetLanguages }) {
+      const removed = targets.filter(({ language }) => !targetLanguages.includes(language))
+      return agreesToLoseLevels(removed, 'removing')
+    },
     onSuccess(account) {
       updateAccount(account)
       showToast(t('common.saved'))
@@ -44,11 +49,7 @@ export function PreferencesScreen() {
   const footer = (
     <>
       <Banner tone="danger" message={form.problem} />
-      <Button
-        label={t('common.save')}
-        loading={edit.isPending}
-        onPress={form.handleSubmit((values) => edit.mutate(values))}
-      />
+      <Button label={t('common.save')} loading={edit.isPending} onPress={edit.submit} />
     </>
   )
 
@@ -72,6 +73,7 @@ export function PreferencesScreen() {
           <GoalInputs />
         </Card>
       </Screen>
+      <ProfileConflictSheet conflict={edit.conflict} />
     </FormProvider>
   )
 }

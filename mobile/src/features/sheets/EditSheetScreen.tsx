@@ -1,3 +1,4 @@
+import type { ActivitySheet } from '@tandem/domain/sheets/sheet'
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/Screen'
@@ -6,17 +7,14 @@ import { useRead } from '@/hooks/useApi'
 import { SheetForm } from './components/SheetForm'
 import { SheetState } from './components/SheetState'
 import { sheetDraftKey } from './hooks'
+import { useNewSheetDraft } from './useNewSheetDraft'
 
 export function NewSheetScreen() {
   const { t } = useTranslation()
   const router = useRouter()
-  return (
-    <SheetForm
-      title={t('sheets.create')}
-      draftKey={sheetDraftKey()}
-      onSaved={({ id }) => router.replace(`/sheets/${id}`)}
-    />
-  )
+  const showSheet = ({ id }: ActivitySheet) => router.replace(`/sheets/${id}`)
+  useNewSheetDraft(showSheet)
+  return <SheetForm title={t('sheets.create')} draftKey={sheetDraftKey()} onSaved={showSheet} />
 }
 
 export function EditSheetScreen() {
@@ -30,9 +28,7 @@ export function EditSheetScreen() {
 
   // A draft opens also when its sheet cannot be loaded, or was deleted on another device.
   if (useDraft(draftKey) || query.data)
-    return (
-      <SheetForm key={query.data?.revision} title={title} draftKey={draftKey} sheet={query.data} onSaved={showSheet} />
-    )
+    return <SheetForm title={title} draftKey={draftKey} sheet={query.data} onSaved={showSheet} />
   return (
     <Screen title={title} back="/sheets">
       <SheetState query={query}>{() => null}</SheetState>

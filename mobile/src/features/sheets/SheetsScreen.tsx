@@ -8,19 +8,18 @@ import { EmptyState } from '@/components/EmptyState'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
 import { SegmentedTabs } from '@/components/SegmentedTabs'
-import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { usePagedRead } from '@/hooks/useApi'
 import { useAccount } from '@/hooks/useSession'
 import { SheetCard } from './components/SheetCard'
 import { SheetFilters } from './components/SheetFilters'
-import { sheetDraftKey } from './hooks'
+import { useNewSheetDraft } from './useNewSheetDraft'
 
 const views = ['all', 'mine'] as const
 
 function CreateButton() {
   const { t } = useTranslation()
   const router = useRouter()
-  const hasDraft = useDraft(sheetDraftKey()) !== ''
+  const hasDraft = useNewSheetDraft()
   return (
     <Button
       icon={hasDraft ? 'pen' : 'plus'}

@@ -1,10 +1,12 @@
-import { sheetRoutes } from '@tandem/domain/sheets/contract'
-import type { ActivitySheet } from '@tandem/domain/sheets/sheet'
+import { Id } from '@tandem/domain/common/values'
+import { SheetFields, type ActivitySheet } from '@tandem/domain/sheets/sheet'
 import { useState } from 'react'
 import { useFormDraft } from '@/features/conversation/hooks/useFormDraft'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useAccount } from '@/hooks/useSession'
 import { newId } from '@/services/ids'
+
+const Entered = SheetFields.extend({ sheetId: Id })
 
 export function useSheetForm(draftKey: string, sheet: ActivitySheet | undefined) {
   const target = useAccount().profile?.targets[0]
@@ -17,8 +19,8 @@ export function useSheetForm(draftKey: string, sheet: ActivitySheet | undefined)
     language = target?.language,
     level = target?.level,
   } = sheet ?? {}
-  const saved = { sheetId: id, title, language, level, skills, body, basedOn: sheet?.revision }
-  const form = useSchemaForm(sheetRoutes.saveSheet.input, saved)
+  const saved = { sheetId: id, title, language, level, skills, body }
+  const form = useSchemaForm(Entered, saved)
   const { hasDraft, forgetDraft } = useFormDraft(form, draftKey)
 
   function discardDraft() {
@@ -26,5 +28,5 @@ export function useSheetForm(draftKey: string, sheet: ActivitySheet | undefined)
     forgetDraft()
   }
 
-  return { form, hasDraft, forgetDraft, discardDraft }
+  return { form, saved: sheet && saved, hasDraft, forgetDraft, discardDraft }
 }

@@ -7,4 +7,9 @@ export const saving = {
     mine: { title: 'Yours', keep: 'Replace it with mine' },
     empty: '(empty)',
   },
+  testedLevel: {
+    message: 'You were placed at {{results}}. To get that back, you would take the test again.',
+    replacing: { title: 'Replace your test result?', confirm: 'Replace it' },
+    removing: { title: 'Remove your test result too?', confirm: 'Remove it' },
+  },
 } as const

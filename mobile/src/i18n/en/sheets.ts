@@ -35,12 +35,6 @@ export const sheets = {
     approvedNote: 'If you change it, others cannot see it until a coordinator approves it again.',
     draftKept: 'Your draft is kept on this device.',
     discard: 'Discard draft',
-    outdated: {
-      title: 'Replace the newer version?',
-      message:
-        'You changed this sheet somewhere else after you began this draft. Go back to read it; the draft is kept.',
-      replace: 'Replace it',
-    },
   },
   remove: { title: 'Delete “{{title}}”?', message: 'It goes for everyone. This cannot be undone.', done: 'Deleted' },
   moderation: {

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { FieldValue } from './values'
 
 export const httpStatusOfRefusal = {
   malformed: 400,
@@ -22,10 +23,11 @@ export const RefusalBody = z.object({
     message: z.string().describe('Written for the user.'),
     field: z.string().optional().describe('The input at fault, as a dotted path.'),
     retryAfterMs: z.number().optional(),
+    current: z.record(z.string(), FieldValue).optional().describe('The values that an edit would replace unseen.'),
   }),
 })
 export type RefusalBody = z.infer<typeof RefusalBody>
-type RefusalDetails = Pick<RefusalBody['error'], 'field' | 'retryAfterMs'>
+type RefusalDetails = Pick<RefusalBody['error'], 'field' | 'retryAfterMs' | 'current'>
 
 /** A "no" with a reason that can be shown to the user. Servers throw it, and the client throws it again. */
 export class Refusal extends Error {

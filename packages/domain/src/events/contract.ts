@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { route } from '../api/declare'
+import { editOf } from '../common/edit'
 import { PageRequest, pageOf } from '../common/paging'
 import { Id, Nothing } from '../common/values'
 import { CommunityEvent, EventFields, LearnerEvent, OrganisedEvent, Registrant } from './event'
@@ -82,7 +83,7 @@ export const eventRoutes = {
     method: 'put',
     path: '/organised-events/:eventId',
     ...forCoordinators,
-    input: EventFields.safeExtend(OneEvent.shape),
+    input: editOf(EventFields).extend(OneEvent.shape),
     output: CommunityEvent,
   }),
   cancelEvent: route({

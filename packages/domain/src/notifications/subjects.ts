@@ -5,12 +5,11 @@ import type { NotificationKind } from './notification'
 export const NoticeSubject = z.enum(['messages', 'calls', 'support', 'events', 'sheets'])
 export type NoticeSubject = z.infer<typeof NoticeSubject>
 
-/** The other kinds change a learner's standing or need a coordinator, so they always arrive. */
+/** The other kinds change a learner's standing, save them a wasted trip or need a coordinator, so they always arrive. */
 export const subjectOf: Partial<Record<NotificationKind, NoticeSubject>> = {
   new_message: 'messages',
   missed_call: 'calls',
   support_reply: 'support',
-  event_cancelled: 'events',
   event_changed: 'events',
   sheet_decided: 'sheets',
 }

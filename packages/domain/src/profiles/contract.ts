@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { Account } from '../accounts/account'
 import { route } from '../api/declare'
+import { editOf } from '../common/edit'
 import { Language } from '../common/languages'
 import { ProfileFields } from './profile'
 import { Level } from './traits'
@@ -12,7 +13,7 @@ export const profileRoutes = {
     path: '/me/profile',
     access: 'pendingOrActiveLearner',
     topics: ['me', 'matching', 'tandems', 'support'],
-    input: ProfileFields.partial(),
+    input: editOf(ProfileFields),
     output: Account,
   }),
   setLevel: route({

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { editOf } from '../common/edit'
 import { Language } from '../common/languages'
 import { optionalText, requiredText } from '../common/text'
 import { Id, Instant, setOf } from '../common/values'
@@ -18,7 +19,7 @@ export const SheetFields = z.object({
 })
 export type SheetFields = z.infer<typeof SheetFields>
 
-export const SheetEdit = SheetFields.extend({
+export const SheetEdit = editOf(SheetFields).extend({
   basedOn: Id.optional().describe('The revision that was edited. If the sheet has changed since, the save is refused.'),
 })
 export type SheetEdit = z.infer<typeof SheetEdit>

@@ -1,10 +1,22 @@
+import { pickFields } from '@tandem/domain/common/edit'
 import { useEffect, useRef, useState } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
+import { setVersions, type FormVersions } from '@/hooks/useEdit'
 import { useConversations, useDraft } from './useConversations'
+
+function readDraft(text: string): FormVersions {
+  const { seen, ...values } = JSON.parse(text)
+  // A draft that does not say what its author saw must replace nothing unasked.
+  return { values, seen: seen ?? pickFields({}, Object.keys(values)) }
+}
 
 /** Keeps every change to a form as a draft on the device, so that leaving or reloading loses nothing. */
 export function useFormDraft<Values extends FieldValues>(
-  { subscribe, reset }: Pick<UseFormReturn<Values>, 'subscribe' | 'reset'>,
+  {
+    subscribe,
+    reset,
+    formState: { defaultValues: seen },
+  }: Pick<UseFormReturn<Values>, 'subscribe' | 'reset' | 'formState'>,
   draftKey: string,
 ) {
   const { drafts } = useConversations()
@@ -18,17 +30,17 @@ export function useFormDraft<Values extends FieldValues>(
         formState: { values: true },
         callback({ type, values }) {
           if (type !== 'change') return
-          shown.current = JSON.stringify(values)
+          shown.current = JSON.stringify({ ...values, seen })
           drafts.set(draftKey, shown.current)
         },
       }),
-    [subscribe, drafts, draftKey],
+    [subscribe, drafts, draftKey, seen],
   )
 
   // After a reload, the draft may be read from storage later than the first render.
   useEffect(() => {
     const latest = drafts.get(draftKey)
-    if (latest && latest !== shown.current) reset(JSON.parse(latest), { keepDefaultValues: true })
+    if (latest && latest !== shown.current) setVersions(reset, readDraft(latest))
     shown.current = latest
   }, [draft, drafts, draftKey, reset])
 

@@ -1,14 +1,17 @@
 import { eventLimits, type CommunityEvent, type OrganisedEvent } from '@tandem/domain/events/event'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
+import { EditConflictSheet } from '@/components/EditConflictSheet'
 import { FormSheet } from '@/components/FormSheet'
 import { FormTextField } from '@/components/TextField'
 import { useFormDraft } from '@/features/conversation/hooks/useFormDraft'
 import { useWrite } from '@/hooks/useApi'
+import { useEdit } from '@/hooks/useEdit'
+import { formatDay } from '@/i18n/format'
 import { showToast } from '@/stores/toast'
 import { PlaceInputs } from './PlaceInputs'
 import { StartInputs } from './StartInputs'
-import { useEventForm } from './useEventForm'
+import { enteredFor, useEventForm } from './useEventForm'
 
 interface EventFormSheetProps {
   /** Left out for a new one. */
@@ -28,19 +31,20 @@ export function EventFormSheet({ event, onClose, onCreated }: EventFormSheetProp
     onClose()
   }
 
-  const outcomes = {
-    onError: form.showRefusal,
-    onSuccess(saved: CommunityEvent) {
-      showToast(t(event ? 'common.saved' : 'events.form.published'))
-      close()
-      onCreated?.(saved)
-    },
+  function onSuccess(saved: CommunityEvent) {
+    showToast(t(event ? 'common.saved' : 'events.form.published'))
+    close()
+    onCreated?.(saved)
   }
-  const create = useWrite('createEvent', outcomes)
-  const edit = useWrite('editEvent', outcomes)
-  const submit = form.handleSubmit((fields) =>
-    event ? edit.mutate({ ...fields, eventId: event.id }) : create.mutate(fields),
-  )
+
+  const create = useWrite('createEvent', { onSuccess, onError: form.showRefusal })
+  const edit = useEdit('editEvent', {
+    form,
+    saved: event && enteredFor(event),
+    toInput: (changes) => ({ ...changes, eventId: event!.id }),
+    onSuccess,
+  })
+  const submit = event ? edit.submit : form.handleSubmit((fields) => create.mutate(fields))
 
   return (
     <FormSheet
@@ -64,6 +68,19 @@ export function EventFormSheet({ event, onClose, onCreated }: EventFormSheetProp
         name="description"
         label={t('events.form.description')}
         limit={eventLimits.description}
+      />
+      <EditConflictSheet
+        conflict={edit.conflict}
+        fields={{
+          title: { label: t('events.form.title') },
+          date: { label: t('events.form.date'), show: (date) => formatDay(`${date}T12:00`) },
+          time: { label: t('events.form.time') },
+          occurrence: { label: t('events.form.time'), show: (which) => which && t(`events.form.occurrence.${which}`) },
+          online: { label: t('events.form.kind'), show: (online) => t(online ? 'events.online' : 'events.inPerson') },
+          location: { label: t(edit.conflict?.mine.online ? 'events.form.wayIn' : 'events.form.place') },
+          capacity: { label: t('events.form.capacity') },
+          description: { label: t('events.form.description') },
+        }}
       />
     </FormSheet>
   )

@@ -15,7 +15,7 @@ const blank: Entered = {
   capacity: '20',
 }
 
-function enteredFor({ title, description, start, online, location, capacity }: OrganisedEvent): Entered {
+export function enteredFor({ title, description, start, online, location, capacity }: OrganisedEvent): Entered {
   return { ...blank, ...start, title, description, online, location: location ?? '', capacity: String(capacity) }
 }
 

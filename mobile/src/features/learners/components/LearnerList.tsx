@@ -9,21 +9,21 @@ import { Tag } from '@/components/Tag'
 import { TickableRow } from '@/components/TickableRow'
 import { describeExchange, standingOf } from '../describe'
 import type { LearnerQuery } from '../useLearnerQuery'
-import type { Selection } from '../useSelection'
+import type { LearnerSelection } from '../useLearnerSelection'
 import { LearnerFilters } from './LearnerFilters'
 import { NoLearners } from './NoLearners'
 
 interface LearnerListProps {
   query: LearnerQuery
   learners: ComponentProps<typeof PagedList<Learner>>['query'] & { isPlaceholderData: boolean }
-  selection: Selection
+  selection: LearnerSelection
 }
 
 function LearnerRow({ learner, query, selection }: { learner: Learner } & Omit<LearnerListProps, 'learners'>) {
   const { id, displayName: name } = learner
   const isOpen = id === query.openId
   return (
-    <TickableRow name={name} ticked={selection.has(id)} onToggle={() => selection.toggle(learner)} isOpen={isOpen}>
+    <TickableRow name={name} ticked={selection.has(learner)} onToggle={() => selection.toggle(learner)} isOpen={isOpen}>
       <ListRow
         title={name}
         subtitle={describeExchange(learner)}

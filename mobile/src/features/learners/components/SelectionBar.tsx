@@ -3,11 +3,12 @@ import { View } from 'react-native'
 import { IconButton } from '@/components/Button'
 import { Text } from '@/components/Text'
 import { actionNames } from '../actions'
-import type { Selection } from '../useSelection'
+import type { LearnerSelection } from '../useLearnerSelection'
 import { ActionButton } from './ActionButton'
 
-export function SelectionBar({ selection: { learners, clear } }: { selection: Selection }) {
+export function SelectionBar({ selection: { items: learners, tickAll } }: { selection: LearnerSelection }) {
   const { t } = useTranslation()
+  const clear = () => tickAll(false)
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <View className="grow flex-row items-center gap-1">

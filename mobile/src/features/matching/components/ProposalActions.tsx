@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { useRead } from '@/hooks/useApi'
+import type { Selection } from '@/hooks/useSelection'
 import type { Decisions } from '../useDecisions'
-import type { Ticked } from '../useTicked'
 import { TickedBar } from './lists'
 
 export function ProposalActions({
@@ -12,7 +12,7 @@ export function ProposalActions({
   decisions,
   language,
 }: {
-  ticked: Ticked<Proposal>
+  ticked: Selection<Proposal>
   decisions: Decisions
   language?: string
 }) {

@@ -9,11 +9,11 @@ import { PagedList } from '@/components/PagedList'
 import { TagRow } from '@/components/Tag'
 import { TickableRow } from '@/components/TickableRow'
 import { usePagedRead, useRead } from '@/hooks/useApi'
+import { type Selection, useSelection } from '@/hooks/useSelection'
 import { languageName } from '@/i18n/format'
 import { describePair, namesOf } from '../describe'
 import { useDecisions } from '../useDecisions'
 import { useMatchingAddress } from '../useMatchingAddress'
-import { type Ticked, useTicked } from '../useTicked'
 import { WarningTags } from './FitDetail'
 import { LIST_WIDTH, type TabProps, TickAll } from './lists'
 import { ProposalActions } from './ProposalActions'
@@ -21,7 +21,7 @@ import { ProposalDetail } from './ProposalDetail'
 import { Refusals } from './Refusals'
 import { ScoreMark } from './ScoreBar'
 
-function ProposalRow({ proposal, ticked }: { proposal: Proposal; ticked: Ticked<Proposal> }) {
+function ProposalRow({ proposal, ticked }: { proposal: Proposal; ticked: Selection<Proposal> }) {
   const { proposalId, openProposal } = useMatchingAddress()
   const names = namesOf(proposal.learners)
   const isOpen = proposal.id === proposalId
@@ -47,7 +47,7 @@ export function ProposalsTab({ language, filter }: TabProps) {
   const { proposalId, openProposal } = useMatchingAddress()
   const proposals = usePagedRead('listProposals', { language })
   const { proposals: count, unmatched } = useRead('getMatchingCounts', { language }).data ?? {}
-  const ticked = useTicked(proposals.items)
+  const ticked = useSelection(proposals.items)
   const decisions = useDecisions(() => openProposal(undefined))
   const open = proposals.items.find(({ id }) => id === proposalId)
 

@@ -7,9 +7,9 @@ import { ListRow } from '@/components/ListRow'
 import { Tag } from '@/components/Tag'
 import { TickableRow } from '@/components/TickableRow'
 import { useWide } from '@/hooks/useLook'
+import type { Selection } from '@/hooks/useSelection'
 import { formatDate, timeAgo } from '@/i18n/format'
 import { describePair, namesOf } from '../describe'
-import type { Ticked } from '../useTicked'
 
 const LONG_SILENCE_MS = 14 * DAY_MS
 const isQuiet = ({ lastActivityAt }: ActiveTandem) => Date.now() - Date.parse(lastActivityAt) > LONG_SILENCE_MS
@@ -20,7 +20,7 @@ export function TandemRow({
   onEnd,
 }: {
   tandem: ActiveTandem
-  ticked: Ticked<ActiveTandem>
+  ticked: Selection<ActiveTandem>
   onEnd: () => void
 }) {
   const { t } = useTranslation()

@@ -10,7 +10,7 @@ import { PagedList } from '@/components/PagedList'
 import { SearchField } from '@/components/TextField'
 import { usePagedRead } from '@/hooks/useApi'
 import { useSearch } from '@/hooks/useSearch'
-import { useTicked } from '../useTicked'
+import { useSelection } from '@/hooks/useSelection'
 import { EndTandemsSheet } from './EndTandemsSheet'
 import { type TabProps, TickAll, TickedBar } from './lists'
 import { TandemRow } from './TandemRow'
@@ -21,7 +21,7 @@ export function TandemsTab({ language, filter }: TabProps) {
   const [order, setOrder] = useState<TandemFilter['order']>('newest')
   const wanted = search || undefined
   const tandems = usePagedRead('listActiveTandems', { language, order, search: wanted }, { keepPrevious: true })
-  const ticked = useTicked(tandems.items)
+  const ticked = useSelection(tandems.items)
   const [ending, setEnding] = useState<ActiveTandem[]>()
   const empty =
     wanted || language ? (

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { IconButton } from '@/components/Button'
 import { Text } from '@/components/Text'
 import { Checkbox } from '@/components/Toggles'
-import type { Ticked } from '../useTicked'
+import type { Selection } from '@/hooks/useSelection'
 
 // What the tabs' lists have in common.
 
@@ -17,7 +17,7 @@ export interface TabProps {
 }
 
 interface TickProps<Item extends { id: string }> extends PropsWithChildren {
-  ticked: Ticked<Item>
+  ticked: Selection<Item>
 }
 
 /** Heads a list of tickable rows, in line with their boxes. Children go to the right of the caption. */

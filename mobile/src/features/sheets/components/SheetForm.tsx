@@ -1,20 +1,21 @@
-import { Refusal } from '@tandem/domain/common/refusal'
 import { sheetLimits, type ActivitySheet } from '@tandem/domain/sheets/sheet'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { ChoiceChips, MultiChips } from '@/components/Chips'
+import { EditConflictSheet } from '@/components/EditConflictSheet'
 import { LanguagePicker } from '@/components/LanguagePicker'
 import { FormRichTextEditor } from '@/components/RichTextEditor'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { FormTextField } from '@/components/TextField'
 import { levelOptions, skillOptions } from '@/components/traitOptions'
-import { useWrite } from '@/hooks/useApi'
+import { useEdit } from '@/hooks/useEdit'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
 import { useField } from '@/hooks/useSchemaForm'
-import { confirm, confirmDiscard } from '@/stores/confirm'
+import { formatList, languageName, skillName } from '@/i18n/format'
+import { confirmDiscard } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
 import { useSheetForm } from '../useSheetForm'
 
@@ -25,37 +26,25 @@ interface SheetFormProps {
   onSaved: (sheet: ActivitySheet) => void
 }
 
-const isOutdated = (error: Error) => error instanceof Refusal && error.details.field === 'basedOn'
-
 export function SheetForm({ title, draftKey, sheet, onSaved }: SheetFormProps) {
   const { t } = useTranslation()
-  const { form, hasDraft, forgetDraft, discardDraft } = useSheetForm(draftKey, sheet)
+  const { form, saved, hasDraft, forgetDraft, discardDraft } = useSheetForm(draftKey, sheet)
   const { control } = form
-  const save = useWrite('saveSheet', {
-    onError: (error) => (isOutdated(error) ? void offerToReplace() : form.showRefusal(error)),
-    onSuccess(saved) {
+  const save = useEdit('saveSheet', {
+    form,
+    saved,
+    toInput: (changes, whole) => ({ ...(sheet ? changes : whole), sheetId: form.getValues('sheetId') }),
+    onSuccess(stored) {
       forgetDraft()
-      if (saved.status === 'pending') showToast(t('sheets.editor.sent'))
-      onSaved(saved)
+      if (stored.status === 'pending') showToast(t('sheets.editor.sent'))
+      onSaved(stored)
     },
   })
-  const submit = form.handleSubmit((fields) => save.mutate(fields))
-
-  async function offerToReplace(): Promise<void> {
-    const replaces = await confirm({
-      title: t('sheets.editor.outdated.title'),
-      message: t('sheets.editor.outdated.message'),
-      confirmLabel: t('sheets.editor.outdated.replace'),
-      cancelLabel: t('common.discard.keep'),
-      destructive: true,
-    })
-    if (replaces) await form.handleSubmit(({ basedOn, ...fields }) => save.mutate(fields))()
-  }
 
   const footer = !useKeyboardOpen() && (
     <>
       <Banner tone="danger" message={form.formError} />
-      <Button icon="paper-plane" label={t('sheets.editor.submit')} loading={save.isPending} onPress={submit} />
+      <Button icon="paper-plane" label={t('sheets.editor.submit')} loading={save.isPending} onPress={save.submit} />
     </>
   )
 
@@ -89,6 +78,16 @@ export function SheetForm({ title, draftKey, sheet, onSaved }: SheetFormProps) {
           />
         </View>
       )}
+      <EditConflictSheet
+        conflict={save.conflict}
+        fields={{
+          title: { label: t('sheets.fields.title') },
+          language: { label: t('sheets.fields.language'), show: (code) => code && languageName(code) },
+          level: { label: t('sheets.fields.level') },
+          skills: { label: t('sheets.fields.skills'), show: (skills) => formatList(skills.map(skillName)) },
+          body: { label: t('sheets.fields.body') },
+        }}
+      />
     </Screen>
   )
 }

@@ -1,0 +1,32 @@
+import { changedFields } from '@tandem/domain/common/edit'
+import { SheetFields, type ActivitySheet } from '@tandem/domain/sheets/sheet'
+import { useEffect, useEffectEvent } from 'react'
+import { useConversations, useDraft } from '@/features/conversation/hooks/useConversations'
+import { usePagedRead, useRead } from '@/hooks/useApi'
+import { sheetDraftKey } from './hooks'
+
+function holdsAllOf(sheet: ActivitySheet, draft: unknown): boolean {
+  const typed = SheetFields.safeParse(draft).data
+  const inOrder = (fields: SheetFields) => ({ ...fields, skills: [...fields.skills].sort() })
+  return !!typed && changedFields(inOrder(sheet), inOrder(typed)).length === 0
+}
+
+/** Whether a new sheet has a draft. One that reached the server, though its reply was lost, is a draft no longer. */
+export function useNewSheetDraft(onStored?: (sheet: ActivitySheet) => void): boolean {
+  const { drafts } = useConversations()
+  const text = useDraft(sheetDraftKey())
+  const draft = text ? (JSON.parse(text) as { sheetId: string }) : undefined
+  const sheetId = draft?.sheetId ?? ''
+  const own = usePagedRead('listMySheets', {}, { enabled: !!draft })
+  const sheet = useRead('getSheet', { sheetId }, { enabled: own.items.some(({ id }) => id === sheetId) }).data
+  const stored = sheet && holdsAllOf(sheet, draft) ? sheet : undefined
+
+  const retire = useEffectEvent((saved: ActivitySheet) => {
+    drafts.set(sheetDraftKey(), '')
+    onStored?.(saved)
+  })
+  useEffect(() => {
+    if (stored) retire(stored)
+  }, [stored])
+  return !!draft
+}
