@@ -3,7 +3,7 @@ import { chromium, type Page } from '@playwright/test'
 import { DEMO_PASSWORD, emailOf } from '../backend/src/demo/network/universities'
 import { scratchInstallation } from '../backend/test/support/database'
 import { spawnServer } from '../backend/test/support/process'
-import { chromiumOptions } from './browser'
+import { chromiumOptions, paceClicks } from './browser'
 
 const installation = await scratchInstallation()
 const demo = await spawnServer(installation.environment, 'demo')
@@ -14,6 +14,7 @@ const press = (page: Page, name: string | RegExp, role: 'button' | 'tab' = 'butt
 
 async function signIn(handle: string, width: number, height: number): Promise<Page> {
   const page = await browser.newPage({ baseURL: demo.url, viewport: { width, height }, timezoneId: 'Europe/London' })
+  await paceClicks(page.context())
   await page.goto('/sign-in')
   await page.getByLabel('E-mail').fill(emailOf(handle, 'harrowmere'))
   await page.getByLabel('Password', { exact: true }).fill(DEMO_PASSWORD)

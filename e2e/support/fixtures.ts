@@ -4,6 +4,7 @@ import { loadSettings } from '../../backend/src/lib/settings'
 import { scratchInstallation } from '../../backend/test/support/database'
 import { createPeople } from '../../backend/test/support/people'
 import { spawnServer } from '../../backend/test/support/process'
+import { paceClicks } from '../../scripts/browser'
 import { storeSession } from './session'
 
 export { expect }
@@ -35,14 +36,20 @@ export const test = base.extend({
 
   baseURL: ({ server }, use) => use(server.url),
 
+  context: async ({ context }, use) => {
+    await paceClicks(context)
+    await use(context)
+  },
+
   /** Opens the app on a device of its own, signed in as `person` if one is given. It must ask no other host for anything. */
   openApp: async ({ browser, server }, use) => {
     const contexts = []
     const faults = []
-    await use(async (person?, path = '/', options = {}) => {
+    await use(async (person?, path = '/', { paced = true, ...options } = {}) => {
       const viewport = person?.role === 'coordinator' ? DESKTOP : PHONE
       const context = await browser.newContext({ viewport, ...options })
       contexts.push(context)
+      if (paced) await paceClicks(context)
       context.on('weberror', (error) => faults.push(error.error().stack))
       context.on('request', (request) => {
         if (/^http/.test(request.url()) && !request.url().startsWith(server.url))

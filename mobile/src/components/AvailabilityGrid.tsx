@@ -1,6 +1,7 @@
 import { dayParts, weekdays, type Availability } from '@tandem/domain/profiles/traits'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { arrowGroup, arrowRow } from '@/services/arrowKeys'
 import { Chip } from './Chips'
 import { Field, type FieldProps } from './Field'
 import { Icon } from './Icon'
@@ -39,50 +40,52 @@ export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGrid
           />
         ))}
       </View>
-      <View className="flex-row gap-1.5 pl-[62px]">
-        {dayParts.map((part) => (
-          <Tappable
-            key={part}
-            aria-label={t('common.week.everyDay', { part: partName(part) })}
-            onPress={toggle((slot) => slot.part === part)}
-            className="min-h-11 flex-1 items-center justify-center"
-          >
-            <Text variant="label" tone="info" maxFontSizeMultiplier={GRID_TEXT_SCALE} numberOfLines={1}>
-              {t(`names.dayPart.${part}`)}
-            </Text>
-            <Text variant="caption" tone="muted" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
-              {t(`names.dayPartHours.${part}`)}
-            </Text>
-          </Tappable>
+      <View {...arrowGroup} className="gap-1.5">
+        <View {...arrowRow} className="flex-row gap-1.5 pl-[62px]">
+          {dayParts.map((part) => (
+            <Tappable
+              key={part}
+              aria-label={t('common.week.everyDay', { part: partName(part) })}
+              onPress={toggle((slot) => slot.part === part)}
+              className="min-h-11 flex-1 items-center justify-center"
+            >
+              <Text variant="label" tone="info" maxFontSizeMultiplier={GRID_TEXT_SCALE} numberOfLines={1}>
+                {t(`names.dayPart.${part}`)}
+              </Text>
+              <Text variant="caption" tone="muted" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
+                {t(`names.dayPartHours.${part}`)}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
+        {weekdays.map((day) => (
+          <View key={day} {...arrowRow} className="flex-row gap-1.5">
+            <Tappable
+              aria-label={t('common.week.allDay', { day: t(`names.weekday.${day}`) })}
+              onPress={toggle((slot) => slot.day === day)}
+              className="w-14 justify-center"
+            >
+              <Text variant="label" tone="info" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
+                {t(`names.weekdayShort.${day}`)}
+              </Text>
+            </Tappable>
+            {slots
+              .filter((slot) => slot.day === day)
+              .map(({ part, index }) => (
+                <Tappable
+                  key={part}
+                  role="checkbox"
+                  aria-checked={value[index] === 1}
+                  aria-label={t('common.week.slot', { day: t(`names.weekday.${day}`), part: partName(part) })}
+                  onPress={toggle((slot) => slot.index === index)}
+                  className={`h-11 flex-1 items-center justify-center rounded-xl border-2 ${value[index] ? 'border-primary bg-primary' : 'border-edge bg-surface'}`}
+                >
+                  {value[index] === 1 && <Icon name="check" tone="onSolid" />}
+                </Tappable>
+              ))}
+          </View>
         ))}
       </View>
-      {weekdays.map((day) => (
-        <View key={day} className="flex-row gap-1.5">
-          <Tappable
-            aria-label={t('common.week.allDay', { day: t(`names.weekday.${day}`) })}
-            onPress={toggle((slot) => slot.day === day)}
-            className="w-14 justify-center"
-          >
-            <Text variant="label" tone="info" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
-              {t(`names.weekdayShort.${day}`)}
-            </Text>
-          </Tappable>
-          {slots
-            .filter((slot) => slot.day === day)
-            .map(({ part, index }) => (
-              <Tappable
-                key={part}
-                role="checkbox"
-                aria-checked={value[index] === 1}
-                aria-label={t('common.week.slot', { day: t(`names.weekday.${day}`), part: partName(part) })}
-                onPress={toggle((slot) => slot.index === index)}
-                className={`h-11 flex-1 items-center justify-center rounded-xl border-2 ${value[index] ? 'border-primary bg-primary' : 'border-edge bg-surface'}`}
-              >
-                {value[index] === 1 && <Icon name="check" tone="onSolid" />}
-              </Tappable>
-            ))}
-        </View>
-      ))}
     </Field>
   )
 }

@@ -2,6 +2,7 @@ import type { Tone } from '@tandem/theme/colors'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useSpokenAlert } from '@/hooks/useAnnouncement'
 import { useDense, usePalette } from '@/hooks/useLook'
 import { useOnline } from '@/hooks/useOnline'
 import { Icon, type IconName } from './Icon'
@@ -25,6 +26,7 @@ const icons: Partial<Record<Tone, IconName>> = {
 export function Banner({ message, title, tone = 'info', icon, children }: BannerProps) {
   const shape = useDense() ? 'rounded-lg p-3' : 'rounded-2xl p-4'
   const backgroundColor = usePalette()[tone].soft
+  useSpokenAlert(tone === 'danger' && message)
   if (!message) return null
   return (
     <View

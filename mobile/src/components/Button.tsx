@@ -2,6 +2,7 @@ import type { Palette, Tone } from '@tandem/theme/colors'
 import { Pressable, View, type PressableProps } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { useDense, usePalette } from '@/hooks/useLook'
+import { useSingleTap } from '@/hooks/useSingleTap'
 import { Icon, type IconName } from './Icon'
 import { Badge, useCountedLabel } from './Tag'
 import { Text } from './Text'
@@ -19,6 +20,8 @@ interface ButtonProps extends Omit<PressableProps, 'children' | 'style' | 'onPre
   loading?: boolean
   /** A count of what is new behind it. */
   badge?: number
+  /** Takes each tap of a quick run, as a stepper does. Otherwise a double tap acts once. */
+  repeats?: boolean
 }
 
 const EDGE = 3
@@ -33,7 +36,21 @@ function colorsOf(palette: Palette, variant: Variant, tone: Tone, disabled: bool
 }
 
 function BaseButton(props: ButtonProps & { iconOnly?: boolean }) {
-  const { label, onPress, variant = 'solid', tone, icon, small, loading, disabled, iconOnly, badge, ...rest } = props
+  const {
+    label,
+    onPress,
+    variant = 'solid',
+    tone,
+    icon,
+    small,
+    loading,
+    disabled,
+    iconOnly,
+    badge,
+    repeats,
+    ...rest
+  } = props
+  const press = useSingleTap(() => onPress?.(), repeats)
   const dense = useDense()
   const colors = colorsOf(usePalette(), variant, tone ?? (variant === 'solid' ? 'primary' : 'info'), !!disabled)
   const name = useCountedLabel(label, badge)
@@ -47,7 +64,7 @@ function BaseButton(props: ButtonProps & { iconOnly?: boolean }) {
       aria-label={name}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => void onPress?.()}
+      onPress={press}
       style={{ borderRadius }}
       {...rest}
     >

@@ -1,5 +1,6 @@
 import { View, type PressableProps } from 'react-native'
 import { useDense } from '@/hooks/useLook'
+import { arrowGroup } from '@/services/arrowKeys'
 import { Field, type FieldProps } from './Field'
 import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
@@ -42,6 +43,8 @@ interface ChipsProps<Value> extends FieldProps {
   label: string
   hideLabel?: boolean
   options: readonly Option<Value>[]
+  /** A choice closes the sheet, so the arrow keys move without choosing. */
+  closesSheet?: boolean
 }
 
 function ChipGroup<Value>(
@@ -51,10 +54,15 @@ function ChipGroup<Value>(
     onPress: (value: Value) => void
   },
 ) {
-  const { label, hideLabel, hint, error, options, many, chosen, onPress } = props
+  const { label, hideLabel, hint, error, options, closesSheet, many, chosen, onPress } = props
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
-      <View role={many ? 'group' : 'radiogroup'} aria-label={label} className="flex-row flex-wrap gap-2">
+      <View
+        role={many ? 'group' : 'radiogroup'}
+        aria-label={label}
+        className="flex-row flex-wrap gap-2"
+        {...(closesSheet && arrowGroup)}
+      >
         {options.map(({ value, label, icon }) => {
           const selected = chosen.includes(value)
           return (

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { View } from 'react-native'
+import { useSpokenAlert } from '@/hooks/useAnnouncement'
 import { Text } from './Text'
 
 export interface FieldProps {
@@ -10,6 +11,7 @@ export interface FieldProps {
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, hint, error, aside, children }: PropsWithChildren<FieldProps & { aside?: ReactNode }>) {
+  useSpokenAlert(error)
   return (
     <View className="gap-1.5">
       {!!label && <Text variant="label">{label}</Text>}

@@ -1,5 +1,6 @@
 import type { TextVariant } from '@tandem/theme/typography'
 import { View } from 'react-native'
+import { useShort } from '@/hooks/useLook'
 import { Heading, Text } from './Text'
 
 // A header has a fixed share of the screen, so its text grows less than the rest.
@@ -12,9 +13,10 @@ interface HeaderTitleProps {
 }
 
 export function HeaderTitle({ title, subtitle, variant }: HeaderTitleProps) {
+  const short = useShort()
   return (
     <View className="flex-1">
-      <Heading level={1} variant={variant} numberOfLines={subtitle ? 1 : 2} {...headerText}>
+      <Heading level={1} variant={short ? 'strong' : variant} numberOfLines={subtitle ? 1 : 2} {...headerText}>
         {title}
       </Heading>
       {!!subtitle && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 import { useDense } from '@/hooks/useLook'
+import { arrowGroup, arrowRow } from '@/services/arrowKeys'
 import { Button } from './Button'
 import { Divider } from './ListRow'
 import { QueryState, type Loadable } from './QueryState'
@@ -56,9 +57,10 @@ export function PagedList<Item>({ query, renderItem, keyOf = idOf, empty, header
   )
   return (
     <FlatList
+      {...arrowGroup}
       data={query.items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={({ item, index }) => <View {...arrowRow}>{renderItem(item, index)}</View>}
       ItemSeparatorComponent={rows ? Divider : Gap}
       ListHeaderComponent={header && <View className={rows ? 'p-4' : 'pb-4'}>{header}</View>}
       ListEmptyComponent={

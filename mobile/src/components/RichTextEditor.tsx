@@ -89,7 +89,7 @@ export function RichTextEditor({ label, value, onChange, ref, ...field }: RichTe
           label={label}
           value={value}
           selection={placed}
-          style={{ height }}
+          style={{ minHeight: height }}
           onChangeText={(text) => {
             setPlaced(undefined)
             onChange(text)

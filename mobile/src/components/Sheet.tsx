@@ -1,12 +1,14 @@
 import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, Modal, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useDense, useWide } from '@/hooks/useLook'
+import { useDense, useShort, useWide } from '@/hooks/useLook'
+import { useSingleTap } from '@/hooks/useSingleTap'
 import { useConfirmStore } from '@/stores/confirm'
 import { useToastStore } from '@/stores/toast'
 import { Button, IconButton } from './Button'
 import { Scroller } from './Scroller'
+import { SheetLayer } from './SheetLayer'
 import { Heading, Text } from './Text'
 import { Toast } from './Toast'
 
@@ -26,62 +28,55 @@ function Frame({
   onClose,
   footer,
   scroll = true,
-  overlays,
+  isQuestion,
   children,
-}: Omit<SheetProps, 'visible'> & { overlays?: ReactNode }) {
+}: Omit<SheetProps, 'visible'> & { isQuestion?: boolean }) {
   const { t } = useTranslation()
   const wide = useWide()
   const insets = useSafeAreaInsets()
+  const short = useShort()
+  const tapOutside = useSingleTap(() => onClose())
   const dialogShape = useDense() ? 'rounded-xl' : 'rounded-3xl'
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <SheetLayer title={title} onClose={onClose} isQuestion={isQuestion}>
+      <View
+        className={`flex-1 items-center ${wide ? 'justify-center pb-8' : 'justify-end'}`}
+        style={{ paddingTop: insets.top + (short ? 4 : 32) }}
+      >
         <View
-          className={`flex-1 items-center ${wide ? 'justify-center pb-8' : 'justify-end'}`}
-          style={{ paddingTop: insets.top + 32 }}
+          aria-hidden
+          className="absolute inset-0 bg-scrim"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={tapOutside}
+        />
+        <View
+          className={`w-full max-w-[560px] shrink overflow-hidden bg-surface web:forced-colors:border ${wide ? dialogShape : 'rounded-t-3xl'} ${scroll ? '' : 'h-[640px]'}`}
+          style={{ paddingBottom: wide ? 0 : insets.bottom }}
         >
-          <View
-            aria-hidden
-            className="absolute inset-0 bg-scrim"
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
-          <View
-            className={`w-full max-w-[560px] shrink overflow-hidden bg-surface ${wide ? dialogShape : 'rounded-t-3xl'} ${scroll ? '' : 'h-[640px]'}`}
-            style={{ paddingBottom: wide ? 0 : insets.bottom }}
-          >
-            <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
-              <Heading numberOfLines={3} className="flex-1 text-left">
-                {title}
-              </Heading>
-              <IconButton variant="ghost" icon="xmark" label={t('common.close')} onPress={onClose} />
-            </View>
-            {scroll ? (
-              <Scroller>
-                <View className="gap-4 px-5 pb-5 pt-1">{children}</View>
-              </Scroller>
-            ) : (
-              <View className="flex-1">{children}</View>
-            )}
-            {!!footer && <View className="gap-2 px-5 pb-5 pt-1">{footer}</View>}
+          <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
+            <Heading takesFocus numberOfLines={3} className="flex-1 text-left">
+              {title}
+            </Heading>
+            <IconButton variant="ghost" icon="xmark" label={t('common.close')} onPress={onClose} />
           </View>
+          {scroll ? (
+            <Scroller>
+              <View className="gap-4 px-5 pb-5 pt-1">{children}</View>
+            </Scroller>
+          ) : (
+            <View className="flex-1">{children}</View>
+          )}
+          {!!footer && <View className="gap-2 px-5 pb-5 pt-1">{footer}</View>}
         </View>
-      </KeyboardAvoidingView>
-      {overlays}
-    </Modal>
+      </View>
+      {!isQuestion && <Overlays />}
+    </SheetLayer>
   )
 }
 
 /** A bottom sheet, or a centred dialog on a wide window. Its content is mounted only while it is open. */
 export function Sheet({ visible, ...props }: SheetProps) {
-  return visible ? <Frame {...props} overlays={<Overlays />} /> : null
+  return visible ? <Frame {...props} /> : null
 }
 
 function ConfirmSheet() {
@@ -90,7 +85,7 @@ function ConfirmSheet() {
   if (!asked) return null
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = asked
   return (
-    <Frame title={title} onClose={() => answer(false)}>
+    <Frame isQuestion title={title} onClose={() => answer(false)}>
       {!!message && <Text tone="muted">{message}</Text>}
       <View className="gap-2">
         <Button label={confirmLabel} tone={destructive ? 'danger' : 'primary'} onPress={() => answer(true)} />

@@ -1,7 +1,9 @@
 import type { Palette, Tone } from '@tandem/theme/colors'
 import { fonts, typeScales, type TextVariant } from '@tandem/theme/typography'
+import { createContext, use, useEffect, useRef, type Ref } from 'react'
 import { Text as NativeText, Platform, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
+import { nameWindowAfter, startAt } from '@/services/focus'
 import { directionStyle } from './textDirection'
 
 export type InkTone = Tone | 'ink' | 'muted' | 'onSolid'
@@ -26,18 +28,47 @@ export function useTextStyle(variant: TextVariant = 'body', tone: InkTone = 'ink
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
   tone?: InkTone
+  ref?: Ref<NativeText>
 }
 
 export function Text({ variant, tone, style, ...props }: TextProps) {
   return <NativeText style={[useTextStyle(variant, tone), style]} {...props} />
 }
 
-export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
-  return <Text variant="heading" role="heading" aria-level={level} {...props} />
+/** False in a screen that is kept behind another. */
+export const InViewContext = createContext(true)
+
+function StartingText(props: TextProps) {
+  const ref = useRef<NativeText>(null)
+  const isInView = use(InViewContext)
+  useEffect(() => (isInView && ref.current ? startAt(ref.current) : undefined), [isInView])
+  useEffect(() => {
+    if (isInView && ref.current) nameWindowAfter(ref.current)
+  }, [isInView, props.children])
+  return <Text ref={ref} {...Platform.select({ web: { tabIndex: -1 } })} {...props} />
 }
+
+interface HeadingProps extends TextProps {
+  level?: 1 | 2 | 3
+  /** The focus starts here when it comes into view. A screen's own heading does so unasked, and names the window. */
+  takesFocus?: boolean
+}
+
+export function Heading({ level = 2, takesFocus = level === 1, ...props }: HeadingProps) {
+  const Base = takesFocus ? StartingText : Text
+  return <Base variant="heading" role="heading" aria-level={level} {...props} />
+}
+
+/** Tells a screen reader which language to speak: `lang` in a browser, the other on iOS. */
+export const spokenIn = (language: string | undefined) => ({ lang: language, accessibilityLanguage: language })
+
+/** The language of each UserText inside, where it is known. */
+export const LanguageContext = createContext<string | undefined>(undefined)
 
 /** What a user wrote, in the direction of its first letter. Pass `text` when the children are not a plain string. */
 export function UserText({ text, style, ...props }: TextProps & { text?: string }) {
   const written = text ?? (typeof props.children === 'string' ? props.children : '')
-  return <Text style={[directionStyle(written), style]} {...props} />
+  // Without `dir`, react-native-web would take the direction from the language.
+  const language = { ...spokenIn(use(LanguageContext)), dir: 'auto' }
+  return <Text style={[directionStyle(written), style]} {...language} {...props} />
 }

@@ -2,7 +2,7 @@ import { countCharacters } from '@tandem/domain/common/text'
 import { useState, type ReactNode, type Ref } from 'react'
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { TextInput, View, type TextInputProps } from 'react-native'
+import { Platform, TextInput, View, type TextInputProps } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
 import { IconButton } from './Button'
 import { Field, type FieldProps } from './Field'
@@ -28,6 +28,9 @@ export function TextField(props: TextFieldProps) {
   const palette = usePalette()
   const [focused, setFocused] = useState(false)
   const [revealed, setRevealed] = useState(false)
+  // A password that was typed before the field appeared may be someone else's, and cannot be shown.
+  const [isInherited, setIsInherited] = useState(!!input.value)
+  if (isInherited && !input.value) setIsInherited(false)
   // On iOS a line height pushes single-line text off centre, and Safari zooms in on any size under 16.
   const font = { ...useTextStyle(), lineHeight: undefined, fontSize: 16 }
   const shape = useDense() ? 'min-h-11 rounded-[10px] border' : 'min-h-[52px] rounded-2xl border-2'
@@ -53,6 +56,8 @@ export function TextField(props: TextFieldProps) {
           aria-invalid={!!error}
           placeholderTextColor={palette.muted}
           secureTextEntry={secureTextEntry && !revealed}
+          // iOS keeps the caret above the keyboard only in a field that grows, and not in one that scrolls by itself.
+          scrollEnabled={Platform.OS !== 'ios'}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 self-stretch px-3.5 py-2.5 ${input.multiline ? 'min-h-28' : ''}`}
           style={[font, { outlineWidth: 0 }, directionStyle(input.value ?? ''), style]}
@@ -66,7 +71,7 @@ export function TextField(props: TextFieldProps) {
           }}
           {...input}
         />
-        {secureTextEntry && (
+        {secureTextEntry && !isInherited && (
           <IconButton
             variant="ghost"
             icon={revealed ? 'eye-slash' : 'eye'}

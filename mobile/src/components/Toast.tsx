@@ -1,11 +1,15 @@
 import { useEffect } from 'react'
+import { Platform } from 'react-native'
 import { Snackbar } from 'react-native-paper'
+import { useSpokenAlert } from '@/hooks/useAnnouncement'
 import { usePalette } from '@/hooks/useLook'
 import { dismissToast, useToastStore } from '@/stores/toast'
 
 export function Toast() {
   const toast = useToastStore((state) => state.toast)
   const palette = usePalette()
+  // On Android a Snackbar is a live region.
+  useSpokenAlert(Platform.OS === 'ios' && toast?.message)
   useEffect(() => {
     if (!toast) return
     const timer = setTimeout(dismissToast, toast.isError || toast.action ? 8000 : 3500)

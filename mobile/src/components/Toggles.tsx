@@ -47,7 +47,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: ToggleProp
     >
       <HintedLabel label={label} hint={hint} className="flex-1" />
       <View
-        className={`w-[52px] rounded-full p-1 ${value ? 'items-end bg-primary' : 'items-start bg-outline'} ${disabled ? 'opacity-50' : ''}`}
+        className={`w-[52px] rounded-full p-1 web:forced-color-adjust-none ${value ? 'items-end bg-primary' : 'items-start bg-outline'} ${disabled ? 'opacity-50' : ''}`}
       >
         <View className="h-6 w-6 rounded-full bg-on-solid" />
       </View>

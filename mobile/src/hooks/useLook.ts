@@ -5,6 +5,7 @@ import { create } from 'zustand'
 
 const WIDE_WINDOW = 900
 const NARROW_WINDOW = 350
+const SHORT_WINDOW = 420
 
 /** True under the coordinator's layout, where shared components take their calm, dense form. */
 export const DenseContext = createContext(false)
@@ -21,6 +22,9 @@ export const useScheme = () => useAppearance(({ colorScheme }) => (colorScheme =
 export const usePalette = () => palettes[useScheme()]
 
 export const useWide = () => useWindowDimensions().width >= WIDE_WINDOW
+
+/** True on a phone held sideways or in a zoomed window, where the bars give way to the content. */
+export const useShort = () => useWindowDimensions().height < SHORT_WINDOW
 
 /** True on a small phone, or with large text, where a picture beside a name would leave it no room. */
 export function useCramped(): boolean {

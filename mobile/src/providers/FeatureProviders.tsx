@@ -2,9 +2,15 @@ import type { ComponentType, PropsWithChildren } from 'react'
 import { CallsProvider } from '@/features/calls/CallsProvider'
 import { ConversationsProvider } from '@/features/conversation/ConversationsProvider'
 import { NotebookProvider } from '@/features/notebook/NotebookProvider'
+import { NoticeAnnouncer } from '@/features/notifications/NoticeAnnouncer'
 
 /** What features keep running for a whole session, for both roles. Outermost first. */
-const providers: ComponentType<PropsWithChildren>[] = [ConversationsProvider, NotebookProvider, CallsProvider]
+const providers: ComponentType<PropsWithChildren>[] = [
+  ConversationsProvider,
+  NotebookProvider,
+  CallsProvider,
+  NoticeAnnouncer,
+]
 
 export function FeatureProviders({ children }: PropsWithChildren) {
   return providers.reduceRight((inner, Provider) => <Provider>{inner}</Provider>, children)

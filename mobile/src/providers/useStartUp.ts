@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { iconFont } from '@/components/Icon'
+import { listenForArrowKeys } from '@/services/arrowKeys'
 import { declareBoldFont } from '@/services/boldFont'
 import { watchNetwork } from '@/services/network'
 import { keepOfflineCopy } from '@/services/offlineCopy'
@@ -15,6 +16,7 @@ import { restoreSession, useSessionStore } from '@/stores/session'
 
 void SplashScreen.preventAutoHideAsync()
 void restoreSession()
+listenForArrowKeys()
 tokenStorage.onChangeElsewhere(() => void restoreSession())
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))
 watchNetwork((hasNetwork) => {

@@ -1,3 +1,17 @@
-import { useRead } from '@/hooks/useApi'
+import { useTranslation } from 'react-i18next'
+import { useAdmits } from '@/hooks/useAdmits'
+import { usePagedRead, useRead } from '@/hooks/useApi'
 
-export const useUnreadNotifications = () => useRead('listNotifications', { limit: 1 }).data?.unread ?? 0
+/** A few, since one step can bring several. */
+export const useLatestNotifications = () => useRead('listNotifications', { limit: 3 })
+
+export const useUnreadNotifications = () => useLatestNotifications().data?.unread ?? 0
+
+/** Looks up the names that payloads leave out. */
+export function usePartnerNames() {
+  const { t } = useTranslation()
+  const { items, isFetching } = usePagedRead('listMyTandems', {}, { enabled: useAdmits()('activeLearner') })
+  const partnerIn = (tandemId: string) =>
+    items.find(({ id }) => id === tandemId)?.partner.displayName ?? t('notifications.yourPartner')
+  return { partnerIn, isFetching }
+}

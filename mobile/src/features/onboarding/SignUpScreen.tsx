@@ -31,7 +31,9 @@ function SignUpSteps({ university }: { university: University }) {
       <Screen key={step} title={progress} subtitle={university.name} back={previous ?? '/welcome'} footer={footer}>
         <ProgressBar value={number / total} label={progress} />
         <View className="gap-1">
-          <Heading variant="title">{t(`onboarding.steps.${step}.title`)}</Heading>
+          <Heading takesFocus variant="title">
+            {t(`onboarding.steps.${step}.title`)}
+          </Heading>
           <Text variant="small" tone="muted">
             {t(`onboarding.steps.${step}.hint`)}
           </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Banner } from '@/components/Banner'
+import { IconButton } from '@/components/Button'
 import { IconTile } from '@/components/Icon'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
@@ -11,6 +12,7 @@ import type { ComposerHandle } from '@/features/conversation/components/Composer
 import { MessageComposer } from '@/features/conversation/components/MessageComposer'
 import { MessageList } from '@/features/conversation/components/MessageList'
 import { useRead } from '@/hooks/useApi'
+import { useShort } from '@/hooks/useLook'
 import { useAccount } from '@/hooks/useSession'
 import { ContextCard } from './components/ContextCard'
 import { ReportPointer } from './components/ReportPointer'
@@ -23,6 +25,8 @@ export function SupportScreen() {
   const support = useRead('getMySupport')
   const composer = useRef<ComposerHandle>(null)
   const [contextOpen, setContextOpen] = useState(false)
+  const openContext = () => setContextOpen(true)
+  const short = useShort()
   const name = support.data?.coordinatorName
   const pointer = <ReportPointer />
 
@@ -31,10 +35,15 @@ export function SupportScreen() {
       title={t('support.title')}
       subtitle={name ? t('support.ownCoordinator', { name }) : university.name}
       leading={name ? <Avatar name={name} size={44} /> : <IconTile name="life-ring" />}
+      actions={
+        short && (
+          <IconButton variant="ghost" icon="eye" tone="info" label={t('support.seen.title')} onPress={openContext} />
+        )
+      }
       scroll={false}
       footer={<MessageComposer ref={composer} to={{ kind: 'support', id }} label={t('support.composer')} />}
     >
-      <ServiceStrip usualReplyMs={support.data?.usualReplyMs} onOpenContext={() => setContextOpen(true)} />
+      {!short && <ServiceStrip usualReplyMs={support.data?.usualReplyMs} onOpenContext={openContext} />}
       <MessageList
         conversationId={id}
         otherName={name ?? t('support.anyCoordinator')}

@@ -22,6 +22,10 @@ export const calls = {
   partnerPicture: "Your partner's picture",
   partnerMuted: 'Muted',
   partnerUnseen: 'Camera off',
+  partnerSwitched: {
+    microphone: { on: '{{name}} has unmuted', off: '{{name}} has muted their microphone' },
+    camera: { on: '{{name}} has turned their camera on', off: '{{name}} has turned their camera off' },
+  },
   endedBecause: { lost: 'The connection was lost.', tandem_ended: 'This tandem has ended.' },
   noMedia: {
     title: 'No picture or sound is carried',

@@ -9,4 +9,5 @@ export const corrections = {
   unchanged: 'Change something first.',
   removed: { line: 'Original: {{text}}', parts: 'Removed: {{parts}}.' },
   added: { line: 'Corrected: {{text}}', parts: 'Added: {{parts}}.' },
+  arrived: '{{author}} corrected “{{original}}” to “{{text}}”',
 } as const

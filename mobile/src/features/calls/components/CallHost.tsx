@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Modal, Platform, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FullWindowOverlay } from 'react-native-screens'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { CallScreen } from '../CallScreen'
 import { minimise, useCalls, useCallState, useMinimised } from '../hooks'
 import { CallBar } from './CallBar'
@@ -27,12 +28,21 @@ function OverEverything({ children }: PropsWithChildren) {
   )
 }
 
+function useSwitchAnnouncement(device: 'microphone' | 'camera'): void {
+  const { t } = useTranslation()
+  const name = useCallState(({ call, partner }) => (call?.status === 'connected' ? partner?.partnerName : undefined))
+  const isOn = useCallState(({ partnerSwitches }) => partnerSwitches[device])
+  useAnnouncement(name && t(`calls.partnerSwitched.${device}.${isOn ? 'on' : 'off'}`, { name }), isOn)
+}
+
 /** Lays the call screen over the app, or a bar above it while the learner looks at something else. */
 export function CallHost({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets()
   const minimisedId = useMinimised((state) => state.callId)
   const partner = useCallState((state) => state.partner)
   const isMinimised = useCallState(({ call }) => call?.status === 'connected' && call.id === minimisedId)
+  useSwitchAnnouncement('microphone')
+  useSwitchAnnouncement('camera')
   return (
     <View className="flex-1">
       {isMinimised && <CallBar />}

@@ -23,7 +23,7 @@ export function Stage({ name }: { name: string }) {
           <Tag tone="info" label={t(call?.status === 'ringing' ? 'calls.ringing' : 'calls.connecting')} />
         </View>
       )}
-      <View role="status" className="absolute left-3 top-3 items-start gap-1">
+      <View className="absolute left-3 top-3 items-start gap-1">
         {!partnerSwitches.microphone && <Tag icon="microphone-slash" label={t('calls.partnerMuted')} />}
         {!partnerSwitches.camera && <Tag icon="video-slash" label={t('calls.partnerUnseen')} />}
       </View>

@@ -2,12 +2,13 @@ import type { Ref } from 'react'
 import { Platform, TextInput, View, type TextInputKeyPressEvent, type TextInputProps } from 'react-native'
 import { Text, useTextStyle } from '@/components/Text'
 import { directionStyle } from '@/components/textDirection'
-import { useDense, usePalette, useWide } from '@/hooks/useLook'
+import { useDense, usePalette, useShort, useWide } from '@/hooks/useLook'
+import { isTouchScreen } from '@/services/touch'
 
 interface ComposerInputProps extends TextInputProps {
   value: string
   ref: Ref<TextInput>
-  /** Enter, on the web. A phone's return key breaks the line. */
+  /** Enter, at a computer. A phone's return key breaks the line, in its browser too. */
   onEnter: () => void
 }
 
@@ -19,10 +20,11 @@ const COMPOSING_KEY_CODE = 229
 
 type WebKey = { key: string; shiftKey?: boolean; repeat?: boolean; isComposing?: boolean; keyCode?: number }
 
-/** A field that grows with its text, up to seven lines, or fourteen at a desk, where advice runs longer. */
+/** A field that grows with its text, up to seven lines: three in a short window, and fourteen at a desk, for advice. */
 export function ComposerInput({ onEnter, ...input }: ComposerInputProps) {
   const atDesk = [useDense(), useWide()].every(Boolean)
-  const maxHeight = (atDesk ? 14 : 7) * box.lineHeight + box.paddingTop + box.paddingBottom
+  const lines = useShort() ? 3 : atDesk ? 14 : 7
+  const maxHeight = lines * box.lineHeight + box.paddingTop + box.paddingBottom
   const font = [useTextStyle(), box, { maxHeight }, directionStyle(input.value)]
 
   function onKeyPress(event: TextInputKeyPressEvent) {
@@ -46,7 +48,7 @@ export function ComposerInput({ onEnter, ...input }: ComposerInputProps) {
         placeholderTextColor={usePalette().muted}
         className={isWeb ? 'absolute inset-0 h-full w-full' : ''}
         style={[font, { outlineWidth: 0 }]}
-        onKeyPress={isWeb ? onKeyPress : undefined}
+        onKeyPress={isTouchScreen() ? undefined : onKeyPress}
         {...input}
       />
     </View>

@@ -1,11 +1,12 @@
 import type { Timeline } from '@tandem/client/conversations/state'
 import type { Message } from '@tandem/domain/conversations/message'
-import { useEffect, useState } from 'react'
+import { use } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, Platform, View } from 'react-native'
+import { View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { Button } from '@/components/Button'
-import { Text } from '@/components/Text'
+import { InViewContext, Text } from '@/components/Text'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useOnline } from '@/hooks/useOnline'
 import { formatList } from '@/i18n/format'
 import { useTypists } from '../hooks/useConversations'
@@ -47,15 +48,10 @@ export function TypingSign({ conversationId }: { conversationId: string }) {
 /** Reads an arriving message to a screen reader. A live list would also read out all the history that it loads. */
 export function Announcer({ message, author }: { message: Message | undefined; author: string }) {
   const { t } = useTranslation()
-  const [idOnOpening] = useState(message?.id)
-  const spoken = message && message.id !== idOnOpening ? t('conversation.arrived', { author, text: message.body }) : ''
-  useEffect(() => {
-    if (spoken && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(spoken)
-  }, [spoken])
-  if (Platform.OS !== 'web') return null
-  return (
-    <View aria-live="polite" className="absolute h-px w-px overflow-hidden opacity-0">
-      {!!spoken && <View key={message?.id} role="img" aria-label={spoken} className="h-px w-px" />}
-    </View>
-  )
+  const { id, body: text = '', correction } = message ?? {}
+  const spoken = correction
+    ? t('corrections.arrived', { author, original: correction.original, text })
+    : t('conversation.arrived', { author, text })
+  useAnnouncement(use(InViewContext) && message ? spoken : undefined, id)
+  return null
 }

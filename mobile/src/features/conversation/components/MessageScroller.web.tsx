@@ -88,6 +88,7 @@ export function MessageScroller(props: ScrollerProps) {
     <div
       ref={viewport}
       role="log"
+      data-arrows="group"
       aria-live="off"
       aria-label={label}
       tabIndex={0}
@@ -98,7 +99,9 @@ export function MessageScroller(props: ScrollerProps) {
         {start === 0 && header}
         <div ref={rowParent}>
           {rows.slice(start, start + MOST_ROWS).map((row) => (
-            <div key={row.key}>{renderRow(row)}</div>
+            <div key={row.key} data-arrows="row">
+              {renderRow(row)}
+            </div>
           ))}
         </div>
         {includesEnd && footer}

@@ -1,13 +1,16 @@
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon, type IconName } from '@/components/Icon'
 import { Badge, useCountedLabel } from '@/components/Tag'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
-import { useDense } from '@/hooks/useLook'
+import { useDense, useShort } from '@/hooks/useLook'
+
+/** From this width five tabs have room for a label beside each icon. */
+const ONE_LINE_WIDTH = 600
 
 export interface NavigationItemProps {
   label: string
@@ -38,6 +41,8 @@ export function TabBar({ children }: PropsWithChildren) {
 
 export function Tab({ label, icon, selected = false, badge, onPress }: NavigationItemProps) {
   const dense = useDense()
+  const isOneLine = [useShort(), useWindowDimensions().width >= ONE_LINE_WIDTH].every(Boolean)
+  const layout = isOneLine ? 'min-h-11 flex-row justify-center gap-1' : 'gap-0.5 py-2'
   const tone = !selected ? 'muted' : dense ? 'info' : 'primary'
   const pill = !selected ? 'bg-transparent' : dense ? 'bg-info-soft' : 'bg-primary-soft'
   return (
@@ -46,9 +51,9 @@ export function Tab({ label, icon, selected = false, badge, onPress }: Navigatio
       aria-selected={selected}
       aria-label={useCountedLabel(label, badge)}
       onPress={onPress}
-      className="flex-1 items-center gap-0.5 rounded-2xl py-2"
+      className={`flex-1 items-center rounded-2xl ${layout}`}
     >
-      <View className={`h-9 w-14 items-center justify-center rounded-2xl ${pill}`}>
+      <View className={`h-9 items-center justify-center rounded-2xl ${isOneLine ? 'w-11' : 'w-14'} ${pill}`}>
         <Icon name={icon} size={19} tone={tone} />
         <Badge count={badge} className="absolute -top-1 right-0" />
       </View>

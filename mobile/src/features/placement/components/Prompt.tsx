@@ -3,10 +3,7 @@ import type { Question } from '@tandem/domain/placement/contract'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/Card'
-import { Heading, Text } from '@/components/Text'
-
-/** Tells a screen reader which language to speak: `lang` in a browser, the other on iOS. */
-export const spokenIn = (language: string) => ({ lang: language, accessibilityLanguage: language })
+import { Heading, spokenIn, Text } from '@/components/Text'
 
 /** French sets a space before some marks, where a line must not break. */
 const unbroken = (text: string) => text.replace(/ (?=[?!:;»])/g, '\u00a0').replace(/« /g, '«\u00a0')
@@ -33,6 +30,7 @@ export function Prompt({ language, question: { passage, prompt }, filling }: Pro
         </View>
       )}
       <Heading
+        takesFocus
         variant={passage ? 'heading' : 'title'}
         aria-label={prompt.replace(GAP, filling ?? `(${t('placement.gap')})`)}
         {...spokenIn(language)}

@@ -8,10 +8,10 @@ import { EmptyState } from '@/components/EmptyState'
 import { ProgressBar } from '@/components/ProgressBar'
 import { RadioCard } from '@/components/RadioCard'
 import { Screen } from '@/components/Screen'
-import { Text } from '@/components/Text'
+import { spokenIn, Text } from '@/components/Text'
 import { useOnline } from '@/hooks/useOnline'
 import { useAnswer } from '../hooks'
-import { Prompt, spokenIn } from './Prompt'
+import { Prompt } from './Prompt'
 
 interface QuestionStepProps {
   title: string

@@ -31,6 +31,7 @@ function FilterChip<Value>({ label, anyLabel, options, value, onChange }: Filter
       <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
         <ChoiceChips<Value | undefined>
           hideLabel
+          closesSheet
           label={label}
           options={[{ value: undefined, label: anyLabel }, ...options]}
           value={value}

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Divider } from '@/components/ListRow'
 import { RichText } from '@/components/RichText'
 import { Tag, TagRow } from '@/components/Tag'
-import { Text, UserText } from '@/components/Text'
+import { LanguageContext, Text, UserText } from '@/components/Text'
 import { skillIcons } from '@/components/traitIcons'
 import { languageName, skillName } from '@/i18n/format'
 
@@ -30,18 +30,20 @@ export function SheetText({ sheet }: { sheet: ActivitySheet }) {
   const { t } = useTranslation()
   const { title, authorName, universityName, body } = sheet
   return (
-    <View className="gap-3">
-      <View className="gap-1">
-        <UserText variant="title" role="heading" aria-level={2}>
-          {title}
-        </UserText>
-        <Text variant="small" tone="muted">
-          {t('sheets.byline', { authorName, universityName })}
-        </Text>
+    <LanguageContext value={sheet.language}>
+      <View className="gap-3">
+        <View className="gap-1">
+          <UserText variant="title" role="heading" aria-level={2}>
+            {title}
+          </UserText>
+          <Text variant="small" tone="muted">
+            {t('sheets.byline', { authorName, universityName })}
+          </Text>
+        </View>
+        <SheetTags sheet={sheet} />
+        <Divider />
+        <RichText text={body} />
       </View>
-      <SheetTags sheet={sheet} />
-      <Divider />
-      <RichText text={body} />
-    </View>
+    </LanguageContext>
   )
 }

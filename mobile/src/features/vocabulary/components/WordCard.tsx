@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Tappable } from '@/components/Tappable'
-import { Text, UserText } from '@/components/Text'
+import { spokenIn, Text, UserText } from '@/components/Text'
 import { Checkbox } from '@/components/Toggles'
 import { HeldUpTag } from '@/features/notebook/components/HeldUpTag'
 import { useNotebook } from '@/features/notebook/hooks'
@@ -12,20 +12,24 @@ import { showError } from '@/stores/toast'
 
 interface WordCardProps {
   word: VocabEntry
+  /** Of the term and its example. */
+  language: string
   onOpen: (word: VocabEntry) => void
 }
 
-export const WordCard = memo(function WordCard({ word, onOpen }: WordCardProps) {
+export const WordCard = memo(function WordCard({ word, language, onOpen }: WordCardProps) {
   const { t } = useTranslation()
   const notebook = useNotebook()
   const { id, term, translation, example, mastered } = word
   return (
     <Card flush className="flex-row items-center">
       <Tappable className="flex-1 items-start gap-0.5 px-4 py-3 web:hover:bg-sunken" onPress={() => onOpen(word)}>
-        <UserText variant="strong">{term}</UserText>
+        <UserText variant="strong" {...spokenIn(language)}>
+          {term}
+        </UserText>
         <UserText tone={translation ? 'ink' : 'info'}>{translation || t('vocabulary.word.untranslated')}</UserText>
         {!!example && (
-          <UserText variant="small" tone="muted" numberOfLines={3}>
+          <UserText variant="small" tone="muted" numberOfLines={3} {...spokenIn(language)}>
             {example}
           </UserText>
         )}

@@ -3,7 +3,7 @@ import { useState, type PropsWithChildren } from 'react'
 import { Keyboard, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { NoteTouchContext, type FindExcerpt } from '@/features/conversation/holding'
-import { dropComingTap, isTouchScreen } from '../touch'
+import { dropComingTap, isTouchScreen } from '@/services/touch'
 import { HeldWordSheet } from './HeldWordSheet'
 
 /** One gesture serves the whole conversation. The text under the finger says what it is as the touch begins. */

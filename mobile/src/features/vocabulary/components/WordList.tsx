@@ -54,7 +54,7 @@ export function WordList({ list, onEdit, onAdd }: WordListProps) {
             message={t(`vocabulary.list.${absence}.message`)}
           />
         }
-        renderItem={(word) => <WordCard word={word} onOpen={onEdit} />}
+        renderItem={(word) => <WordCard word={word} language={list.language} onOpen={onEdit} />}
       />
     </Screen>
   )

@@ -33,6 +33,7 @@ export function WordPicker({ sentence, index, sentenceCount, words, isChosen, to
       {sentenceCount > 1 && (
         <View className="flex-row items-center justify-between">
           <IconButton
+            repeats
             variant="ghost"
             icon="chevron-left"
             label={t('vocabulary.fromChat.previous')}
@@ -41,7 +42,13 @@ export function WordPicker({ sentence, index, sentenceCount, words, isChosen, to
           <Text variant="small" tone="muted" aria-live="polite">
             {t('vocabulary.fromChat.position', { position: index + 1, count: sentenceCount })}
           </Text>
-          <IconButton variant="ghost" icon="chevron-right" label={t('vocabulary.fromChat.next')} onPress={step(1)} />
+          <IconButton
+            repeats
+            variant="ghost"
+            icon="chevron-right"
+            label={t('vocabulary.fromChat.next')}
+            onPress={step(1)}
+          />
         </View>
       )}
     </View>
