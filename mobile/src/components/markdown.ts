@@ -1,71 +1,67 @@
-import { Lexer, Tokenizer, type Token } from 'marked'
+import { splitLinks } from '@tandem/domain/conversations/links'
+import { findMarks, type Look } from './markdownMarks'
 
-const MAX_DEPTH = 12
-/** In characters scanned. 20,000 characters with marks on every line use about half of it. */
-const MAX_WORK = 1_000_000
-/** What a block or a run of text counts for, since each becomes a view. */
-const STEP = 75
+// Only what the toolbar writes is formatting. Full Markdown would eat what learners type: 10~15, (___), Tutor*innen.
 
-/**
- * Leaves HTML, tables, link definitions and indented lines as text. It also counts its work and throws past a limit,
- * because marked takes seconds over thousands of unclosed marks, and overflows the stack on deep nesting.
- */
-class BoundedTokenizer extends Tokenizer {
-  private depth = 0
-  private work = 0
+/** Each block and each run becomes a view. */
+const MOST_VIEWS = 5000
+const DEEPEST = 4
+const PREFIX = /^(?:#{2,6}|([ \t]*)(-|\d{1,9}\.)) /
 
-  private spend(amount: number) {
-    this.work += amount
-    if (this.work > MAX_WORK || this.depth > MAX_DEPTH) throw new RangeError('The text is too intricate to format.')
-  }
-
-  /** A mark that opens and never closes was looked for to the end of `source`. */
-  private nested<Found extends Token>(source: string, opener: RegExp | null, read: () => Found | undefined) {
-    this.depth += 1
-    const found = read()
-    this.depth -= 1
-    this.spend(found ? found.raw.length : opener?.test(source) ? source.length : 0)
-    return found
-  }
-
-  // The lexer tries `space` first for each block, and `escape` first for each run of text.
-  override space(source: string) {
-    this.spend(STEP)
-    return super.space(source)
-  }
-  override escape(source: string) {
-    this.spend(STEP)
-    return super.escape(source)
-  }
-  override blockquote(source: string) {
-    return this.nested(source, null, () => super.blockquote(source))
-  }
-  override list(source: string) {
-    const list = this.nested(source, null, () => super.list(source))
-    this.spend((list?.items.length ?? 0) * STEP)
-    return list
-  }
-  override link(source: string) {
-    return this.nested(source, /^!?\[/, () => super.link(source))
-  }
-  override emStrong(source: string, masked: string, before?: string) {
-    return this.nested(source, /^[*_]/, () => super.emStrong(source, masked, before))
-  }
-  override del(source: string, masked: string, before?: string) {
-    return this.nested(source, /^~/, () => super.del(source, masked, before))
-  }
-  override html = () => undefined
-  override tag = () => undefined
-  override table = () => undefined
-  override def = () => undefined
-  override code = () => undefined
+interface BlockShape {
+  kind: 'paragraph' | 'heading' | 'item'
+  /** An item's "-" or number, as typed. */
+  marker?: string
+  depth: number
 }
 
-/** A text that is too intricate to format comes back as one plain block. */
-export function readMarkdown(text: string): Token[] {
-  try {
-    return Lexer.lex(text, { gfm: true, breaks: true, tokenizer: new BoundedTokenizer() })
-  } catch {
-    return [{ type: 'text', raw: text, text }]
-  }
+export interface Run extends Look {
+  text: string
 }
+
+export interface Block extends BlockShape {
+  runs: Run[]
+}
+
+/** Where each block's words are. A block goes on until a blank line or the next prefix; a heading is one line. */
+export function findBlocks(text: string) {
+  const blocks: (BlockShape & { start: number; end: number })[] = []
+  for (const { 0: line, index } of text.matchAll(/[^\r\n]+/g)) {
+    if (!line.trim()) continue
+    const [prefix = '', indent = '', marker] = PREFIX.exec(line) ?? []
+    const [last, end] = [blocks.at(-1), index + line.length]
+    if (!prefix && last && last.kind !== 'heading' && /^\r?\n$/.test(text.slice(last.end, index))) {
+      last.end = end
+    } else {
+      const kind = marker ? 'item' : prefix ? 'heading' : 'paragraph'
+      const depth = Math.min(indent.replaceAll('\t', '  ').length >> 1, DEEPEST)
+      blocks.push({ kind, marker, depth, start: index + prefix.length, end })
+    }
+  }
+  return blocks
+}
+
+function readRuns(words: string): Run[] {
+  const runs: Run[] = []
+  let look: Look = { bold: false, italic: false }
+  let position = 0
+  for (const { start, end, change } of [...findMarks(words), { start: words.length, end: 0, change: {} }]) {
+    const text = words.slice(position, start)
+    if (text) for (const part of look.href ? [{ text }] : splitLinks(text)) runs.push({ ...look, ...part })
+    look = { ...look, ...change }
+    position = end
+  }
+  return runs
+}
+
+/** A text with more pieces than a screen can draw comes back as one plain block. */
+export function readMarkdown(text: string): Block[] {
+  const blocks = findBlocks(text).map(({ start, end, ...shape }) => ({
+    ...shape,
+    runs: readRuns(text.slice(start, end)),
+  }))
+  const views = blocks.reduce((count, { runs }) => count + 1 + runs.length, 0)
+  return views <= MOST_VIEWS ? blocks : [{ kind: 'paragraph', depth: 0, runs: [{ text, bold: false, italic: false }] }]
+}
+
+export const plainTextOf = ({ runs }: Block) => runs.map(({ text }) => text).join('')

@@ -1,37 +1,11 @@
-export interface Selection {
-  start: number
-  end: number
-}
+import { findBlocks } from './markdown'
+import { toggleEmphasis, type Edit } from './markdownEmphasis'
 
-export interface Edit extends Selection {
-  text: string
-}
-
-/** Puts marks round the selected words, or takes them off again. Markdown ignores marks that touch a space. */
-const surround =
-  (mark: string) =>
-  ({ text, start, end }: Edit): Edit => {
-    const selected = text.slice(start, end)
-    const words = selected.trim()
-    const from = start + selected.length - selected.trimStart().length
-    const [before, after] = [text.slice(0, from), text.slice(from + words.length)]
-    // Two stars are bold, not italic twice over; three are both.
-    const isBoldOnly = mark === '*' && before.endsWith('**') && !before.endsWith('***')
-    const marked = before.endsWith(mark) && after.startsWith(mark) && !isBoldOnly
-    const head = marked ? before.slice(0, -mark.length) : before + mark
-    const tail = marked ? after.slice(mark.length) : mark + after
-    // Nor does a mark reach from one paragraph or list item to the next.
-    const middle = marked
-      ? words.replaceAll(`${mark}\n`, '\n').replaceAll(`\n${mark}`, '\n')
-      : words.replace(/\s*\n\s*(?:#+ |[-*] |\d+\. )?/g, (gap) => mark + gap + mark)
-    return { text: head + middle + tail, start: head.length, end: head.length + middle.length }
-  }
-
-const ANY_PREFIX = /^(#+|[-*]|\d+\.) /
+const ANY_PREFIX = /^(#{2,6}|-|\d+\.) /
 
 /** Starts each selected line with a prefix in place of any other, or takes it off when they all have it. */
 const prefixLines =
-  (pattern: RegExp, prefix: (index: number) => string) =>
+  (pattern: RegExp, prefix: (index: number) => string, replaced = ANY_PREFIX) =>
   ({ text, start, end }: Edit): Edit => {
     const from = text.slice(0, start).lastIndexOf('\n') + 1
     const to = `${text}\n`.indexOf('\n', end > start && text[end - 1] === '\n' ? end - 1 : end)
@@ -40,14 +14,22 @@ const prefixLines =
     const marked = lines.every((line) => isGap(line) || pattern.test(line))
     let count = 0
     const middle = lines
-      .map((line) => (marked || isGap(line) ? '' : prefix(count++)) + line.replace(ANY_PREFIX, ''))
+      .map((line) => (marked || isGap(line) ? '' : prefix(count++)) + line.replace(replaced, ''))
       .join('\n')
     const last = from + middle.length
     return { text: text.slice(0, from) + middle + text.slice(to), start: start === end ? last : from, end: last }
   }
 
+/** A link stays on one line, and leaves out the line's prefix, brackets, and the stars round its words. */
+function wordsToLink({ text, start, end }: Edit) {
+  const from = Math.max(start, findBlocks(text).find((block) => block.end > start)?.start ?? end)
+  const words = /[^\s*[\]](?:[^\n[\]]*[^\s*[\]\\])?/.exec(text.slice(from, end))
+  return words ? { start: from + words.index, end: from + words.index + words[0].length } : { start: end, end }
+}
+
 /** Leaves the address selected, to be typed or pasted over. With no words selected, the cursor waits for them. */
-function link({ text, start, end }: Edit): Edit {
+function link(edit: Edit): Edit {
+  const { text, start, end } = { ...edit, ...wordsToLink(edit) }
   const head = `${text.slice(0, start)}[${text.slice(start, end)}](`
   const address = 'https://'
   const selection =
@@ -56,11 +38,13 @@ function link({ text, start, end }: Edit): Edit {
 }
 
 export const markdownEdits = {
-  bold: surround('**'),
-  // An underscore would do nothing inside a word, or in Chinese.
-  italic: surround('*'),
-  heading: prefixLines(/^#+ /, () => '## '),
-  bullets: prefixLines(/^[-*] /, () => '- '),
+  bold: toggleEmphasis('bold'),
+  italic: toggleEmphasis('italic'),
+  // A heading keeps its number, which may be a date.
+  heading: prefixLines(/^#{2,6} /, () => '## ', /^(#{2,6}|-) /),
+  bullets: prefixLines(/^- /, () => '- '),
   numbers: prefixLines(/^\d+\. /, (index) => `${index + 1}. `),
   link,
 }
+
+export type { Selection } from './markdownEmphasis'

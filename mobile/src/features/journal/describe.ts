@@ -1,9 +1,8 @@
 import type { CallSession } from '@tandem/domain/calls/call'
 import type { JournalEntry } from '@tandem/domain/notebook/items'
-import type { Token } from 'marked'
 import { fromDateValue } from '@/components/dateValue'
 import type { IconName } from '@/components/Icon'
-import { readMarkdown } from '@/components/markdown'
+import { plainTextOf, readMarkdown } from '@/components/markdown'
 import { i18n } from '@/i18n'
 import { formatDateTime, formatDay } from '@/i18n/format'
 
@@ -27,14 +26,12 @@ export const dayOf = ({ date }: JournalEntry) => formatDay(fromDateValue(date))
 export const callName = ({ partnerName, startedAt }: CallSession) =>
   i18n.t('journal.call.name', { name: partnerName, when: formatDateTime(startedAt) })
 
-function plainTextOf(token: Token): string {
-  if (token.type === 'list') return token.items.map(plainTextOf).join(' · ')
-  if ('tokens' in token && token.tokens) return token.tokens.map(plainTextOf).join('')
-  return 'text' in token ? token.text : ' '
-}
-
 /** The start of an entry, without its formatting marks. */
 export function previewOf({ body }: JournalEntry): string {
   const start = Array.from(body.slice(0, 2 * PREVIEW_CHARACTERS)).slice(0, PREVIEW_CHARACTERS)
-  return readMarkdown(start.join('')).map(plainTextOf).join(' ').replace(/\s+/g, ' ').trim()
+  const lines = readMarkdown(start.join('')).map((block, index, blocks) => {
+    const bullet = blocks[index - 1]?.kind === 'item' ? '·' : ''
+    return `${block.marker === '-' ? bullet : (block.marker ?? '')} ${plainTextOf(block)}`
+  })
+  return lines.join(' ').replace(/\s+/g, ' ').trim()
 }
