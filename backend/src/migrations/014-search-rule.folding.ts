@@ -1,8 +1,9 @@
 // The search rule as migration 014 applies it. It is a copy, because the domain's rule may change and this may not.
 
 const JOINERS = /[\p{Pd}\p{Pi}\p{Pf}'"`´′″ʹʻʼʾʿ‚„−׳״「」『』・]/gu
-const INVISIBLE = /[\p{Cf}\u115f\u1160\ufe00-\ufe0f\u{e0100}-\u{e01ef}]/gu
-const OPTIONAL_MARKS = /(?=\p{M})[\u0300-\u074a\u1ab0-\u1aff\u1dc0-\u1dff]|[\u0640\u093c\u09bc\u0a3c\u0abc\u0b3c]/gu
+const INVISIBLE = /\p{Cf}|[\u115f-\u1160]|[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]/gu
+const OPTIONAL_MARKS =
+  /(?=\p{M})[\u0300-\u074a]|[\u1ab0-\u1aff]|[\u1dc0-\u1dff]|\u0640|\u093c|\u09bc|\u0a3c|\u0abc|\u0b3c/gu
 const KATAKANA = /[\u30a1-\u30f6]/g
 const OTHER_DIGITS = /(?=\p{Nd})[\u0660-\u17e9]/gu
 

@@ -7,10 +7,12 @@ export interface DiffPart {
 
 // Thai, Lao, Tibetan, Burmese, Khmer, kana and Han: with no spaces to go by, each character counts as a word.
 export const UNSPACED = String.raw`\u0e00-\u0fff\u1000-\u109f\u1780-\u17ff\u3005-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f\u{20000}-\u{3ffff}`
-const WORD = String.raw`(?:(?![${UNSPACED}])[\p{L}\p{N}]\p{M}*)+`
+const LETTER = String.raw`(?![${UNSPACED}])[\p{L}\p{N}]\p{M}*`
+/** Pasted words often hold soft hyphens and word joiners, which do not show. */
+export const LETTERS = String.raw`${LETTER}(?:[\u00ad\u2060]*${LETTER})*`
 const FLAG = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}`
 const CHARACTER = String.raw`\S(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200d\S)*`
-const TOKEN = new RegExp(String.raw`${WORD}|\s+|${FLAG}|${CHARACTER}`, 'gu')
+const TOKEN = new RegExp(String.raw`${LETTERS}|\s+|${FLAG}|${CHARACTER}`, 'gu')
 
 /** Beyond this many changed words the text was rewritten, and a finer comparison would be slow and unreadable. */
 const MOST_EDITS = 300

@@ -19,6 +19,8 @@ test.each([
   ['« Peut-être », aujourd’hui - non', ['Peut-être', 'aujourd’hui', 'non']],
   ["¿Qué? 'Sí' 😀", ['Qué', 'Sí']],
   ['cafe\u0301 https://cafe.example/menu ici', ['cafe\u0301', 'ici']],
+  ['Das Wör\u00adter\u00adbuch hier', ['Das', 'Wör\u00adter\u00adbuch', 'hier']],
+  ['צ׳יפס aujourd´hui', ['צ׳יפס', 'aujourd´hui']],
   ['نلتقي في Room 12 غدًا!', ['نلتقي', 'في', 'Room', '12', 'غدًا']],
   ['मैं हिन्दी सीखता हूँ।', ['मैं', 'हिन्दी', 'सीखता', 'हूँ']],
 ])('the words of %s are found with and without a dictionary', (text, words) => {
@@ -78,4 +80,16 @@ test('taps build a phrase from neighbours, shorten it from its ends, and start a
 test('a correction points at what it added', () => {
   const { text, place } = excerptOfCorrection('Hier je vais à le parc', 'Hier je vais au parc')
   expect(textOf(text, place)).toBe('au')
+})
+
+test.each([
+  ['vais', 'suis allé'],
+  ['à le', 'au'],
+  ['parc', 'parc'],
+  ['donc', 'parc'],
+])('a press on "%s" in the corrected message points at "%s"', (pressed, expected) => {
+  const original = 'Hier je vais avec Léa à le parc donc'
+  const start = original.indexOf(pressed)
+  const { text, place } = excerptOfCorrection(original, 'Hier je suis allé avec Léa au parc', { start, end: start + 1 })
+  expect(textOf(text, wordsAt(findWords(text), place))).toBe(expected)
 })

@@ -1,4 +1,4 @@
-import { diffCorrection, UNSPACED } from '../conversations/diff'
+import { diffCorrection, LETTERS, UNSPACED } from '../conversations/diff'
 import { splitLinks } from '../conversations/links'
 import { EXAMPLE_LIMIT } from './items'
 
@@ -8,14 +8,14 @@ export interface Span {
   end: number
 }
 
-const LETTERS = String.raw`(?:(?![${UNSPACED}])[\p{L}\p{N}]\p{M}*)+`
 // Apostrophes, hyphens, the Catalan dot and the Persian half space join letters: l'école, peut-être, col·legi.
-const SPACED_WORD = String.raw`${LETTERS}(?:['’ʼ\-‐‑·\u200c\u200d]${LETTERS})*`
+const SPACED_WORD = String.raw`${LETTERS}(?:['’ʼ´\u05f3\u05f4\-‐‑·\u200c\u200d]${LETTERS})*`
 const KATAKANA_WORD = String.raw`[\u30a1-\u30fa][\u30a1-\u30fa\u30fc]*`
 const WORD = new RegExp(String.raw`${SPACED_WORD}|${KATAKANA_WORD}|[\p{L}\p{N}]\p{M}*`, 'gu')
 const UNSPACED_LETTER = new RegExp(String.raw`(?=\p{L})[${UNSPACED}]`, 'u')
 // French sets a closing guillemet off with a space. A full stop before a small letter ends an abbreviation.
-const SENTENCE_END = /\n|[。！？]+[」』”）]*|(?:[!?؟।]+|[.…]+(?!\s+\p{Ll}))(?:["”’)]|\s?»)*(?=\s|$)/gu
+// Marks that end nothing are captured, so that a long row of them is passed once.
+const SENTENCE_END = /\n|[。！？]+[」』”）]*|(?:[!?؟।]+|[.…]+(?!\s+\p{Ll}))(?:["”’)]|\s?»)*(?=\s|$)|([!?؟।]+|[.…]+)/gu
 
 export const textOf = (text: string, { start, end }: Span) => text.slice(start, end)
 
@@ -64,7 +64,8 @@ function inExampleLengths(text: string, { start, end }: Span): Span[] {
 
 /** The sentences that have a word in them, each short enough to be an example. */
 export function findSentences(text: string): Span[] {
-  const ends = [...Array.from(text.matchAll(SENTENCE_END), ({ 0: mark, index }) => index + mark.length), text.length]
+  const marks = Array.from(text.matchAll(SENTENCE_END)).filter(({ 1: endsNothing }) => !endsNothing)
+  const ends = [...marks.map(({ 0: mark, index }) => index + mark.length), text.length]
   return ends
     .flatMap((end, index) => inExampleLengths(text, trimmed(text, { start: ends[index - 1] ?? 0, end })))
     .filter((sentence) => findWords(textOf(text, sentence)).length > 0)
@@ -104,13 +105,20 @@ export interface Excerpt {
   place?: Span
 }
 
-/** A corrected text, pointing at the first thing that was changed in it. */
-export function excerptOfCorrection(original: string, corrected: string): Excerpt {
+/** A corrected text, pointing at what became of the place `pressed` in the original, or else at the first change. */
+export function excerptOfCorrection(original: string, corrected: string, pressed?: Span): Excerpt {
   const text = corrected.normalize('NFC')
   const parts = diffCorrection(original, corrected)
-  const first = parts.findIndex(({ change }) => change !== 'kept')
-  if (first < 0) return { text }
-  const start = parts.slice(0, first).reduce((length, part) => length + part.text.length, 0)
-  const added = parts.slice(first, first + 2).find(({ change }) => change === 'added')
-  return { text, place: { start, end: start + (added?.text.length ?? 1) } }
+  const pointAt = (start: number, length = 1) => ({ text, place: { start, end: start + length } })
+  let [inOriginal, inCorrected] = [0, 0]
+  for (const [index, { change, text: part }] of parts.entries()) {
+    const within = (pressed?.start ?? 0) - inOriginal
+    if (pressed ? change !== 'added' && within < part.length : change !== 'kept') {
+      if (change === 'kept') return pointAt(inCorrected + within)
+      return pointAt(inCorrected, parts.slice(index, index + 2).find((near) => near.change === 'added')?.text.length)
+    }
+    if (change !== 'added') inOriginal += part.length
+    if (change !== 'removed') inCorrected += part.length
+  }
+  return { text }
 }

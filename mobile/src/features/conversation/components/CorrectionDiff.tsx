@@ -1,11 +1,11 @@
 import { diffCorrection, type DiffPart } from '@tandem/domain/conversations/diff'
 import { excerptOfCorrection } from '@tandem/domain/notebook/words'
-import { use, useMemo } from 'react'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Text, UserText } from '@/components/Text'
-import { NoteTouchContext, onTouchBegin, withOffsets, type HoldableWords } from '../holding'
+import { withOffsets, type HoldableWords } from '../holding'
 import { useHoldableWords } from '../hooks/useHoldableWords'
 
 const looks = {
@@ -64,13 +64,12 @@ function Line({ parts, change, text, textProps, draw }: LineProps) {
 /** Both versions in full, so that each still reads as a sentence: removals struck through, additions bold and underlined. */
 export function CorrectionDiff({ original, corrected }: { original: string; corrected: string }) {
   const parts = useMemo(() => diffCorrection(original, corrected), [original, corrected])
-  const note = use(NoteTouchContext)
   const correctedWords = useHoldableWords(corrected.normalize('NFC'))
-  // A long press on the mistake offers what replaced it.
-  const mistake = note && onTouchBegin(() => note(() => excerptOfCorrection(original, corrected)))
+  // A long press on a mistake offers what replaced it.
+  const originalWords = useHoldableWords(original, (place) => excerptOfCorrection(original, corrected, place))
   return (
     <View className="gap-1">
-      <Line parts={parts} change="removed" text={original} textProps={mistake ?? {}} draw={(part) => part} />
+      <Line parts={parts} change="removed" text={original} {...originalWords} />
       <Line parts={parts} change="added" text={corrected} {...correctedWords} />
     </View>
   )

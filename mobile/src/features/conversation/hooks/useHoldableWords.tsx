@@ -1,10 +1,13 @@
-import { findWords, textOf } from '@tandem/domain/notebook/words'
+import { findWords, textOf, type Excerpt, type Span as Place } from '@tandem/domain/notebook/words'
 import { use } from 'react'
 import { Text as Span } from 'react-native'
 import { NoteTouchContext, onTouchBegin, type HoldableWords } from '../holding'
 
 /** A phone cannot say which letter is at a point, so each word, with what follows it, is a span that knows its place. */
-export function useHoldableWords(text: string): HoldableWords {
+export function useHoldableWords(
+  text: string,
+  excerptAt = (place?: Place): Excerpt => ({ text, place }),
+): HoldableWords {
   const note = use(NoteTouchContext)
 
   function draw(part: string, offset: number) {
@@ -13,7 +16,7 @@ export function useHoldableWords(text: string): HoldableWords {
     return words.map((word, index) => {
       const place = { start: offset + word.start, end: offset + word.end }
       return (
-        <Span key={place.start} {...onTouchBegin(() => note(() => ({ text, place })))}>
+        <Span key={place.start} {...onTouchBegin(() => note(() => excerptAt(place)))}>
           {textOf(part, { start: index === 0 ? 0 : word.start, end: words[index + 1]?.start ?? part.length })}
         </Span>
       )

@@ -1,4 +1,4 @@
-import type { Span } from '@tandem/domain/notebook/words'
+import type { Excerpt, Span } from '@tandem/domain/notebook/words'
 import { use } from 'react'
 import { NoteTouchContext, onTouchBegin, type HoldableWords } from '../holding'
 
@@ -23,14 +23,17 @@ function letterNear(element: Element, x: number, y: number): Span | undefined {
 }
 
 /** A browser can say where each letter is, so the text stays in one piece and costs nothing more to draw. */
-export function useHoldableWords(text: string): HoldableWords {
+export function useHoldableWords(
+  text: string,
+  excerptAt = (place?: Span): Excerpt => ({ text, place }),
+): HoldableWords {
   const note = use(NoteTouchContext)
   if (!note) return { textProps: {}, draw }
 
   const textProps = onTouchBegin(({ currentTarget, target, nativeEvent }) => {
     const [x, y] = [nativeEvent.pageX - window.scrollX, nativeEvent.pageY - window.scrollY]
     const isLink = (target as unknown as Element).closest('a') !== null
-    note(() => (isLink ? undefined : { text, place: letterNear(currentTarget as unknown as Element, x, y) }))
+    note(() => (isLink ? undefined : excerptAt(letterNear(currentTarget as unknown as Element, x, y))))
   })
   return { textProps, draw }
 }
