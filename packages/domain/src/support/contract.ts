@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { route } from '../api/declare'
+import { editOf } from '../common/edit'
 import { Language } from '../common/languages'
 import { PageRequest, pageOf } from '../common/paging'
 import { Search } from '../common/text'
@@ -218,7 +219,7 @@ const savedReplyRoutes = {
     method: 'put',
     path: '/support/saved-replies/:replyId',
     ...forSavedReplies,
-    input: SavedReplyFields.extend({ replyId: Id }),
+    input: editOf(SavedReplyFields).extend({ replyId: Id }),
     output: SavedReply,
   }),
   deleteSavedReply: route({

@@ -7,26 +7,32 @@ import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Chip } from '@/components/Chips'
+import { EditConflictSheet } from '@/components/EditConflictSheet'
 import { Field } from '@/components/Field'
 import { Sheet } from '@/components/Sheet'
 import { FormTextField } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
+import { useEdit } from '@/hooks/useEdit'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { confirm, confirmDiscard } from '@/stores/confirm'
 
 export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undefined; onClose: () => void }) {
   const { t } = useTranslation()
-  const form = useSchemaForm(SavedReplyFields, { title: reply?.title ?? '', body: reply?.body ?? '' })
+  const saved = { title: reply?.title ?? '', body: reply?.body ?? '' }
+  const form = useSchemaForm(SavedReplyFields, saved)
   const { control, formState, formError } = form
   const { isDirty } = formState
   const [caret, setCaret] = useState<number>()
   const outcome = { onSuccess: onClose, onError: form.showRefusal }
   const add = useWrite('addSavedReply', outcome)
-  const edit = useWrite('editSavedReply', outcome)
+  const edit = useEdit('editSavedReply', {
+    form,
+    saved,
+    toInput: (changes) => ({ ...changes, replyId: reply!.id }),
+    onSuccess: onClose,
+  })
   const remove = useWrite('deleteSavedReply', outcome)
-  const save = form.handleSubmit((fields) =>
-    reply ? edit.mutate({ ...fields, replyId: reply.id }) : add.mutate(fields),
-  )
+  const save = reply ? edit.submit : form.handleSubmit((fields) => add.mutate(fields))
 
   function insert(placeholder: Placeholder) {
     const body = form.getValues('body')
@@ -78,6 +84,10 @@ export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undef
           ))}
         </View>
       </Field>
+      <EditConflictSheet
+        conflict={edit.conflict}
+        fields={{ title: { label: t('inbox.replies.titleField') }, body: { label: t('inbox.replies.bodyField') } }}
+      />
     </Sheet>
   )
 }
