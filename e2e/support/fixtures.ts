@@ -27,7 +27,12 @@ export const test = base.extend({
       await running.stop('SIGKILL')
       running = await spawnServer({ ...environment, PORT: new URL(url).port })
     }
-    await use({ ...people, url, restart })
+    /** The server takes connections meanwhile, and answers nothing. */
+    const whileFrozen = async (work) => {
+      process.kill(running.pid, 'SIGSTOP')
+      await work().finally(() => process.kill(running.pid, 'SIGCONT'))
+    }
+    await use({ ...people, url, whileFrozen, restart })
     people.closeSockets()
     await running.stop('SIGKILL')
     await closeDatabase()

@@ -5,6 +5,7 @@ import { useDense } from '@/hooks/useLook'
 import { arrowGroup, arrowRow } from '@/services/arrowKeys'
 import { Button } from './Button'
 import { Divider } from './ListRow'
+import { PullToRefresh } from './PullToRefresh'
 import { QueryState, type Loadable } from './QueryState'
 
 interface PagedQuery<Item> extends Loadable<unknown> {
@@ -70,6 +71,7 @@ export function PagedList<Item>({ query, renderItem, keyOf = idOf, empty, header
       }
       ListFooterComponent={query.hasNextPage ? more : null}
       onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()}
+      refreshControl={<PullToRefresh />}
       onEndReachedThreshold={0.5}
       initialNumToRender={20}
       keyboardShouldPersistTaps="handled"
