@@ -7,7 +7,7 @@ import { publishSheet, writeSheet } from '../../backend/test/support/sheets'
 export const FRENCH = 'Hier je suis allée au marché de Saint-Germain.'
 const ARABIC = 'نلتقي في Room 12 غدًا بعد المحاضرة!'
 const CHINESE = '我喜欢学习中文，周末我们一起去图书馆吧。'
-const MARKDOWN = `# Avant de commencer\n\nLisez **ceci** et [cela](https://uni.example).\n\n- ${ARABIC}\n- ${CHINESE}`
+const MARKDOWN = `## Avant de commencer\n\nLisez **ceci** et [cela](https://uni.example).\n\n- ${ARABIC}\n- ${CHINESE}`
 
 /** An applicant and the people around her, with long names and three scripts. */
 export async function makePeople(server) {

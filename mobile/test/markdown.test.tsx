@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { plainTextOf, readMarkdown } from '@/components/markdown'
 import { mendTyping, toggleEmphasis, type Edit } from '@/components/markdownEmphasis'
 

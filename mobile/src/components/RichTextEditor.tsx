@@ -6,7 +6,8 @@ import { useWide } from '@/hooks/useLook'
 import { Button, IconButton } from './Button'
 import { Field, type FieldProps } from './Field'
 import type { IconName } from './Icon'
-import { markdownEdits, type Selection } from './markdownEdits'
+import { markdownEdits } from './markdownEdits'
+import { mendTyping, type Edit, type Selection } from './markdownEmphasis'
 import { RichText } from './RichText'
 import { Text } from './Text'
 import { TextField } from './TextField'
@@ -43,12 +44,22 @@ export function RichTextEditor({ label, value, onChange, ref, ...field }: RichTe
   const [previewing, setPreviewing] = useState(false)
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }))
 
-  function apply(tool: Tool) {
-    const { start, end } = selected.current ?? { start: value.length, end: value.length }
-    const { text, ...selection } = markdownEdits[tool]({ text: value, start, end })
-    input.current?.focus()
+  function place({ text, ...selection }: Edit) {
     selected.current = selection
     setPlaced(selection)
+    onChange(text)
+  }
+
+  function apply(tool: Tool) {
+    const { start, end } = selected.current ?? { start: value.length, end: value.length }
+    input.current?.focus()
+    place(markdownEdits[tool]({ text: value, start, end }))
+  }
+
+  function type(text: string) {
+    const mended = mendTyping(value, text)
+    if (mended) return place(mended)
+    setPlaced(undefined)
     onChange(text)
   }
 
@@ -90,10 +101,7 @@ export function RichTextEditor({ label, value, onChange, ref, ...field }: RichTe
           value={value}
           selection={placed}
           style={{ minHeight: height }}
-          onChangeText={(text) => {
-            setPlaced(undefined)
-            onChange(text)
-          }}
+          onChangeText={type}
           onSelectionChange={({ nativeEvent }) => {
             selected.current = nativeEvent.selection
             setPlaced(undefined)

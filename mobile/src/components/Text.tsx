@@ -4,6 +4,7 @@ import { createContext, use, useEffect, useRef, type Ref } from 'react'
 import { Text as NativeText, Platform, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
 import { nameWindowAfter, startAt } from '@/services/focus'
+import { closedToTranslator, safeToTranslate } from './pageTranslation'
 import { directionStyle } from './textDirection'
 
 export type InkTone = Tone | 'ink' | 'muted' | 'onSolid'
@@ -28,11 +29,18 @@ export function useTextStyle(variant: TextVariant = 'body', tone: InkTone = 'ink
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
   tone?: InkTone
+  /** Closed to a browser's translator, as is any text that names its language. */
+  asWritten?: boolean
   ref?: Ref<NativeText>
 }
 
-export function Text({ variant, tone, style, ...props }: TextProps) {
-  return <NativeText style={[useTextStyle(variant, tone), style]} {...props} />
+export function Text({ variant, tone, style, asWritten, ref, children, ...props }: TextProps) {
+  const isClosed = asWritten || props.accessibilityLanguage
+  return (
+    <NativeText ref={isClosed ? closedToTranslator(ref) : ref} style={[useTextStyle(variant, tone), style]} {...props}>
+      {isClosed ? children : safeToTranslate(children)}
+    </NativeText>
+  )
 }
 
 /** False in a screen that is kept behind another. */
@@ -70,5 +78,5 @@ export function UserText({ text, style, ...props }: TextProps & { text?: string 
   const written = text ?? (typeof props.children === 'string' ? props.children : '')
   // Without `dir`, react-native-web would take the direction from the language.
   const language = { ...spokenIn(use(LanguageContext)), dir: 'auto' }
-  return <Text style={[directionStyle(written), style]} {...language} {...props} />
+  return <Text asWritten style={[directionStyle(written), style]} {...language} {...props} />
 }

@@ -46,5 +46,3 @@ export const markdownEdits = {
   numbers: prefixLines(/^\d+\. /, (index) => `${index + 1}. `),
   link,
 }
-
-export type { Selection } from './markdownEmphasis'

@@ -43,7 +43,7 @@ export function useWordChoice(excerpt: Excerpt) {
     index,
     sentenceCount: sentences.length,
     words,
-    term: chosen ? textOf(sentence, chosen) : '',
+    term: chosen ? textOf(sentence, chosen).replace(/[\u00ad\u2060]/g, '') : '',
     isChosen: ({ start, end }: Span) => !!chosen && start >= chosen.start && end <= chosen.end,
     toggle: (word: Span) => setPosition({ index, place: toggleWord(words, chosen, word) }),
     showSentence: (next: number) => setPosition({ index: next }),

@@ -1,4 +1,5 @@
 import { fold, foldSpelledOut, searchTerms } from '../common/search'
+import { countCharacters } from '../common/text'
 import type { Snippet } from './thread'
 
 const SHOWN_BEFORE = 30
@@ -11,34 +12,40 @@ const startOf = (letters: string[], count: number) =>
 /** The start of a message, on one line. */
 export const previewOf = (body: string) => startOf(lettersOf(body), SHOWN_BEFORE + SHOWN_AFTER)
 
-/** Folding changes lengths, so a place in the folded text is found again by bisection. */
-function lettersWithin(letters: string[], foldedLength: number, spell: typeof fold): number {
-  let [fits, tooMany] = [0, letters.length + 1]
-  while (tooMany - fits > 1) {
-    const count = (fits + tooMany) >> 1
-    if (spell(letters.slice(0, count).join('')).length <= foldedLength) fits = count
-    else tooMany = count
+/** A letter with the marks, Hangul vowels or kana voicing that fold together with it. */
+const CLUSTER = /.(?:\p{M}|[\u1160-\u11ff\uff9e\uff9f]){0,8}/gu
+
+/** The folded text, and for each of its code units the letters that it came from. */
+function foldWithPlaces(text: string, spell: typeof fold) {
+  const known = new Map([[' ', ' ']])
+  const places: { start: number; end: number }[] = []
+  let [folded, last, end] = ['', '', 0]
+  for (const cluster of text.match(CLUSTER) ?? []) {
+    const piece = known.get(cluster) ?? spell(cluster)
+    known.set(cluster, piece)
+    const place = { start: end, end: (end += countCharacters(cluster)) }
+    if (piece === '' || (piece === ' ' && last === ' ')) continue
+    folded += last = piece
+    while (places.length < folded.length) places.push(place)
   }
-  return fits
+  return { folded, places }
 }
 
-/** The whole search where the body holds it, and otherwise the first of its words that is there. */
-function locate(body: string, search: string) {
-  const spellings = [fold, foldSpelledOut].map((spell) => ({ spell, text: spell(body) }))
-  for (const sought of [fold(search), ...searchTerms(search).flat()]) {
-    const found = spellings.find(({ text }) => text.includes(sought))
-    if (found) return { spell: found.spell, at: found.text.indexOf(sought), length: sought.length }
+/** The whole search where the text holds it, and otherwise the first of its words that is there. */
+function locate(text: string, search: string) {
+  for (const spell of [fold, foldSpelledOut]) {
+    const { folded, places } = foldWithPlaces(text, spell)
+    for (const sought of [fold(search), ...searchTerms(search).flat()]) {
+      const at = sought ? folded.indexOf(sought) : -1
+      if (at >= 0) return { start: places[at]!.start, end: places[at + sought.length - 1]!.end }
+    }
   }
-  return { spell: fold, at: 0, length: 0 }
+  return { start: 0, end: 0 }
 }
 
 export function snippetOf(body: string, search: string): Snippet {
-  const { spell, at, length } = locate(body, search)
   const letters = lettersOf(body)
-  const start = lettersWithin(letters, at, spell)
-  let end = Math.max(lettersWithin(letters, at + length, spell), start + 1)
-  // A space or quotation mark that follows folds to nothing, and is no part of the match.
-  while (end > start + 1 && /[ \p{P}]/u.test(letters[end - 1]!) && !fold(letters[end - 1]!)) end--
+  const { start, end } = locate(letters.join(''), search)
   const lead = letters.slice(Math.max(start - SHOWN_BEFORE, 0), start).join('')
   return {
     before: start > SHOWN_BEFORE ? `…${lead.replace(/^\S* /, '')}` : lead,

@@ -1,0 +1,7 @@
+import type { ReactNode, Ref } from 'react'
+
+// Only a browser translates a page: see the web twin.
+
+export const closedToTranslator = <Target>(ref?: Ref<Target>): Ref<Target> | undefined => ref
+
+export const safeToTranslate = (children: ReactNode): ReactNode => children
