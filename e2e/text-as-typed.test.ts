@@ -36,7 +36,6 @@ test('the toolbar formats what is typed between two taps, and the rest stays as 
   await expect(page.getByText('Je (___) et tu (___).', { exact: true })).toHaveCSS('font-style', 'italic')
   const whole = 'Nachbar*innen und Tutor*innen: 今天很好。 10~15 min, 20~30 words Je (___) et tu (___). Fin'
   await expect(page.getByText(whole, { exact: true })).toBeVisible()
-  await page.screenshot({ path: '/tmp/team/shots/text-1.png' })
 })
 
 test('a long press takes the whole word and the change under it, and knows a repeat by its accents', async ({
@@ -86,7 +85,6 @@ test("a correction can be typed while the browser translates the page, and learn
   await translate(page)
   await expect(page.locator('font', { hasText: 'Correction' }).first()).toBeAttached()
   await expect(bubbles(page).locator('font', { hasText: /twenty|Lyon/ })).toHaveCount(0)
-  await page.screenshot({ path: '/tmp/team/shots/text-2.png' })
 })
 
 test('a language is found by the other names that people use', async ({ server, openApp }) => {
@@ -105,9 +103,8 @@ test('a search of the inbox opens the thread at the note that it found', async (
   const { ana, carla, aboutAna } = await openDesk(server)
   await carla.api.addSupportNote({ ...aboutAna, body: 'Leaves for Köln in May' })
   for (let count = 1; count <= 70; count++) await writeIn(ana, ana, `Question ${count}`)
-  const page = await openApp(carla, '/inbox', { viewport: DESKTOP })
+  const page = await openApp(carla, '/coordinator/support', { viewport: DESKTOP })
   await page.getByRole('textbox', { name: /^Search names/ }).fill('ana koeln')
   await button(page, /Köln/).click()
   await expect(page.getByLabel(/^Messages with/).getByText('Leaves for Köln in May')).toBeInViewport()
-  await page.screenshot({ path: '/tmp/team/shots/text-3.png' })
 })

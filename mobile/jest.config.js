@@ -1,4 +1,4 @@
-const UNTRANSPILED = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|nativewind|marked|uuid'
+const UNTRANSPILED = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|nativewind|uuid'
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
+import { closedToTranslator } from '@/components/pageTranslation'
 import { ProgressBar } from '@/components/ProgressBar'
 import { RadioCard } from '@/components/RadioCard'
 import { Screen } from '@/components/Screen'
@@ -46,7 +47,7 @@ export function QuestionStep({ title, language, attemptId, question, onBack }: Q
         <>
           <Prompt language={language} question={question} filling={choice == null ? undefined : options[choice]} />
           <View role="radiogroup" aria-label={t('placement.chooseAnswer')} className="gap-2">
-            <View className="gap-2" {...spokenIn(language)}>
+            <View ref={closedToTranslator()} className="gap-2" {...spokenIn(language)}>
               {options.map((option, index) => (
                 <RadioCard key={option} title={option} selected={choice === index} onPress={() => setChoice(index)} />
               ))}

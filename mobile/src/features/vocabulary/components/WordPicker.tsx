@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/Button'
 import { Chip } from '@/components/Chips'
+import { closedToTranslator } from '@/components/pageTranslation'
 import { Text } from '@/components/Text'
 import { isRightToLeft } from '@/components/textDirection'
 import type { WordChoice } from '../useWordChoice'
@@ -18,7 +19,7 @@ export function WordPicker({ sentence, index, sentenceCount, words, isChosen, to
       <Text variant="small" tone="muted">
         {t('vocabulary.fromChat.pickHint')}
       </Text>
-      <View role="group" aria-label={t('vocabulary.fromChat.words')} className={`flex-wrap gap-1.5 ${direction}`}>
+      <View ref={closedToTranslator()} role="group" aria-label={t('vocabulary.fromChat.words')} className={`flex-wrap gap-1.5 ${direction}`}>
         {words.map((word) => (
           <Chip
             key={word.start}

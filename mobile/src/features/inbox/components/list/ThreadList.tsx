@@ -19,7 +19,11 @@ export function ThreadList({ filter, search, openId, onOpen }: ThreadListProps) 
   const { t } = useTranslation()
   const threads = usePagedRead('listInbox', { filter, search }, { keepPrevious: true, ...asTimePasses })
   const ids = threads.items.map(({ learner }) => learner.id)
-  const open = (id: string) => onOpen(id, { foundSeq: threads.items[ids.indexOf(id)]?.found?.seq })
+  function open(id: string) {
+    const found = threads.items[ids.indexOf(id)]?.found
+    // A note may come before the first message.
+    onOpen(id, found ? { foundSeq: Math.max(found.seq, 1) } : {})
+  }
   useStepping(ids, openId, open)
   const emptiness = search ? 'search' : filter
 
