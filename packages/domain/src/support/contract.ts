@@ -29,7 +29,9 @@ const forSavedReplies = { access: 'coordinator', topics: ['savedReplies'] } as c
 
 export const InboxRequest = PageRequest.extend({
   filter: InboxFilter.default('waiting'),
-  search: Search.describe('Looks through all names and support messages, whatever the filter. Names come first.'),
+  search: Search.describe(
+    'Looks through all names, support messages and notes, whatever the filter. Names come first.',
+  ),
 })
 export type InboxRequest = z.infer<typeof InboxRequest>
 

@@ -19,7 +19,12 @@ export function WordPicker({ sentence, index, sentenceCount, words, isChosen, to
       <Text variant="small" tone="muted">
         {t('vocabulary.fromChat.pickHint')}
       </Text>
-      <View ref={closedToTranslator()} role="group" aria-label={t('vocabulary.fromChat.words')} className={`flex-wrap gap-1.5 ${direction}`}>
+      <View
+        ref={closedToTranslator()}
+        role="group"
+        aria-label={t('vocabulary.fromChat.words')}
+        className={`flex-wrap gap-1.5 ${direction}`}
+      >
         {words.map((word) => (
           <Chip
             key={word.start}
