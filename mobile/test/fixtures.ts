@@ -74,6 +74,7 @@ export const tandem: MyTandem = {
   teaching: 'fr',
   startedAt: '2027-01-05T10:00:00.000Z',
   endedAt: null,
+  ownBlock: 'possible',
   partner: {
     id: idOf(5),
     displayName: 'Jonas Weber',

@@ -9,7 +9,14 @@ import type { Replies } from './fakeServer'
 import { coordinator, idOf, learner, pageOf, profile } from './fixtures'
 import { press, renderScreen } from './render'
 
-const camille: Learner = { ...learner, profile, openReports: 0, earlierReports: 0 }
+const camille: Learner = {
+  ...learner,
+  profile,
+  openReports: 0,
+  earlierReports: 0,
+  suspendedBefore: false,
+  blockedBefore: false,
+}
 const applicant: Learner = { ...camille, id: idOf(9), displayName: 'José Ruiz', status: 'pending' }
 const getLearnerCounts = { pending: 1, active: 12, rejected: 0, suspended: 0, unmatched: 3 }
 

@@ -12,7 +12,10 @@ import * as events from './011-events'
 import * as settings from './012-settings'
 import * as seatsByLanguage from './013-seats-by-language'
 import * as searchRule from './014-search-rule'
+import * as writeReceipts from './015-write-receipts'
+import * as blocks from './016-blocks'
 import * as firstProposed from './018-first-proposed'
+import * as supportMarks from './019-support-marks'
 import * as notebookWrites from './020-notebook-writes'
 import type { Migration } from './schema'
 
@@ -32,6 +35,9 @@ export const migrations: Migration[] = [
   { name: '012-settings', up: settings.up },
   { name: '013-seats-by-language', up: seatsByLanguage.up },
   { name: '014-search-rule', up: searchRule.up },
+  { name: '015-write-receipts', up: writeReceipts.up },
+  { name: '016-blocks', up: blocks.up },
   { name: '018-first-proposed', up: firstProposed.up },
+  { name: '019-support-marks', up: supportMarks.up },
   { name: '020-notebook-writes', up: notebookWrites.up },
 ]

@@ -18,6 +18,9 @@ export const ConversationRow = defineTable('conversations', {
   lastSentAtB: column.instant().nullable(),
   readSeqA: column.number().default(0),
   readSeqB: column.number().default(0),
+  /** The read mark that the other side goes on seeing once the tandem has ended. */
+  readSeqAtEndA: column.number().nullable(),
+  readSeqAtEndB: column.number().nullable(),
   unreadA: column.number().default(0),
   unreadB: column.number().default(0),
 })

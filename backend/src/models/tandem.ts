@@ -14,6 +14,9 @@ export const TandemRow = defineTable('tandems', {
   endReason: column.text<EndReason>().nullable(),
   endedById: column.text().nullable(),
   endNote: column.text().nullable(),
+  /** The name that the former partner goes on seeing, until the account is deleted. */
+  nameAtEndA: column.text().nullable(),
+  nameAtEndB: column.text().nullable(),
 })
 export type TandemRow = InstanceType<typeof TandemRow>
 

@@ -13,6 +13,10 @@ export const UserRow = defineTable('users', {
   status: column.text<Status>(),
   statusReason: column.text().nullable(),
   createdAt: column.createdAt(),
+  /** A learner's. It outlives an account that was suspended or had a partner, who may still block or report it. */
+  mailboxHash: column.text().nullable(),
+  /** The account was suspended when it was deleted. */
+  leftSuspended: column.flag().default(false),
 })
 export type UserRow = InstanceType<typeof UserRow>
 
@@ -21,6 +25,13 @@ export const SessionRow = defineTable('sessions', {
   id: column.text().key(),
   userId: column.text(),
   expiresAt: column.instant(),
+})
+
+/** A device that has signed in to an account. It stays known after its session ends. */
+export const KnownDeviceRow = defineTable('knownDevices', {
+  userId: column.text().key(),
+  keyHash: column.text().key(),
+  signedInAt: column.createdAt(),
 })
 
 export const ResetCodeRow = defineTable('resetCodes', {

@@ -85,6 +85,7 @@ test("of a deleted account only what it shares with a partner is left, under a n
   await leaver.api.deleteAccount({ password: PASSWORD })
 
   expect(await placesOf(leaver.id)).toEqual([
+    'blocks.blockerId',
     'calls.callerId',
     'conversations.learnerAId',
     'messages.senderId',

@@ -1,4 +1,5 @@
 import type { accountRoutes } from '@tandem/domain/accounts/contract'
+import { isDeletedAccount } from '../../services/accounts/owned-rows'
 import { resetPassword } from '../../services/accounts/passwords'
 import { signOut } from '../../services/accounts/sessions'
 import { signIn } from '../../services/accounts/sign-in'
@@ -13,5 +14,6 @@ export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
   signIn: ({ input, address }) => signIn(input, address),
   resetPassword: ({ input, address }) => resetPassword(input, address),
   signOut: ({ actor }) => signOut(actor),
+  getAccountDeletion: async ({ input }) => ({ deleted: await isDeletedAccount(input.accountId) }),
   getMe: ({ actor }) => getAccount(actor.id),
 }

@@ -5,7 +5,7 @@ import { deleteSheet, listMySheets, saveSheet } from '../../services/sheets/writ
 import type { RouteHandlers } from '../handlers'
 
 export const sheetHandlers: RouteHandlers<typeof sheetRoutes> = {
-  listSheets: ({ input }) => listSheets(input),
+  listSheets: ({ actor, input }) => listSheets(actor, input),
   listMySheets: ({ actor, input }) => listMySheets(actor, input),
   getSheet: ({ actor, input }) => getSheet(actor, input.sheetId),
   saveSheet: ({ actor, input: { sheetId, ...fields } }) => saveSheet(actor, sheetId, fields),

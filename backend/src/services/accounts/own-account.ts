@@ -8,9 +8,10 @@ import { checkPassword } from './sign-in'
 
 // Both ask for the password, since anyone may pick up a phone that is signed in.
 
-async function checkOwnPassword({ id }: Actor, password: string, address: string) {
+async function checkOwnPassword({ id, sessionId }: Actor, password: string, address: string) {
   const user = await UserRow.findByPk(id, { rejectOnEmpty: true })
-  return checkPassword({ email: user.email ?? '', password }, address, 'This is not your current password.')
+  const guesser = { address, knownDevice: sessionId }
+  return checkPassword({ email: user.email ?? '', password }, guesser, 'This is not your current password.')
 }
 
 export async function changePassword(actor: Actor, { password, newPassword }: PasswordChange, address: string) {

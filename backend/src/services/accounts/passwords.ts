@@ -5,11 +5,13 @@ import { Refusal } from '@tandem/domain/common/refusal'
 import { DAY_MS } from '@tandem/domain/common/values'
 import { Op } from 'sequelize'
 import { transaction } from '../../lib/database/transaction'
-import { hashPassword, isRightPassword } from '../../lib/secrets'
+import { hashPassword } from '../../lib/secrets'
 import { toInstant } from '../../lib/time'
 import { ResetCodeRow, UserRow } from '../../models/user'
-import { limitGuesses } from './guessing'
+import { isRightGuess } from './guessing'
+import { findKnownDevice } from './known-devices'
 import { signOutEverywhere, startSession } from './sessions'
+import { lockUsers } from './users'
 
 const CODE_LIFETIME_MS = 3 * DAY_MS
 // Without the letters and digits that look alike.
@@ -23,11 +25,16 @@ export function readableSecret(groups: number): string {
 
 const plainCode = (typed: string) => typed.toUpperCase().replace(/[^A-Z0-9]/g, '')
 
-export async function issueResetCode({ id, email }: UserRow) {
+export async function issueResetCode({ id }: UserRow) {
   const code = readableSecret(3)
   const expiresAt = Date.now() + CODE_LIFETIME_MS
-  await ResetCodeRow.upsert({ userId: id, codeHash: await hashPassword(plainCode(code)), expiresAt })
-  return { code, email: email ?? '', expiresAt: toInstant(expiresAt) }
+  const codeHash = await hashPassword(plainCode(code))
+  return transaction(async () => {
+    const [user] = await lockUsers([id])
+    if (!user?.email) throw new Refusal('not_found', 'This account has been deleted.')
+    await ResetCodeRow.upsert({ userId: id, codeHash, expiresAt })
+    return { code, email: user.email, expiresAt: toInstant(expiresAt) }
+  })
 }
 
 /** Whoever knew the old password, or held a reset code, is shut out. */
@@ -39,11 +46,13 @@ export function replacePassword(userId: string, passwordHash: string, keepSessio
   })
 }
 
-export async function resetPassword({ email, code, password }: PasswordReset, address: string): Promise<SignedIn> {
+export async function resetPassword(reset: PasswordReset, address: string): Promise<SignedIn> {
+  const { email, code, password, deviceKey } = reset
   const user = await UserRow.findOne({ where: { email } })
   const issued =
     user && (await ResetCodeRow.findOne({ where: { userId: user.id, expiresAt: { [Op.gt]: Date.now() } } }))
-  const isRight = await limitGuesses(`code:${email}`, address, () => isRightPassword(plainCode(code), issued?.codeHash))
+  const guesser = { address, knownDevice: await findKnownDevice(user?.id, deviceKey) }
+  const isRight = await isRightGuess(plainCode(code), { kind: 'code', email, hash: issued?.codeHash }, guesser)
   const wrong = new Refusal('invalid', 'This code is wrong, used or expired. Ask your coordinator for a new one.', {
     field: 'code',
   })
@@ -52,8 +61,9 @@ export async function resetPassword({ email, code, password }: PasswordReset, ad
   const { userId, codeHash } = issued
   const passwordHash = await hashPassword(password)
   return transaction(async () => {
+    await lockUsers([userId])
     if (!(await ResetCodeRow.destroy({ where: { userId, codeHash } }))) throw wrong
     await replacePassword(userId, passwordHash)
-    return startSession(userId)
+    return startSession(userId, deviceKey)
   })
 }

@@ -7,12 +7,14 @@ import { selectByKeys } from '../../lib/database/by-key'
 import { dropSockets, sessionRoom } from '../../lib/live'
 import { digest } from '../../lib/secrets'
 import { SessionRow } from '../../models/user'
+import { rememberDevice } from './known-devices'
 import { getAccount } from './users'
 
 /** A session ends this long after its last use. */
 const IDLE_LIFETIME_MS = 90 * DAY_MS
 
-export async function startSession(userId: string): Promise<SignedIn> {
+export async function startSession(userId: string, deviceKey?: string): Promise<SignedIn> {
+  if (deviceKey) await rememberDevice(userId, deviceKey)
   const token = randomBytes(32).toString('base64url')
   await SessionRow.create({ id: digest(token), userId, expiresAt: Date.now() + IDLE_LIFETIME_MS })
   return { token, account: await getAccount(userId) }

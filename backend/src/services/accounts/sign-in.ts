@@ -2,9 +2,9 @@ import type { SignedIn } from '@tandem/domain/accounts/account'
 import type { SignIn } from '@tandem/domain/accounts/contract'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { transaction } from '../../lib/database/transaction'
-import { isRightPassword } from '../../lib/secrets'
 import { UserRow } from '../../models/user'
-import { limitGuesses } from './guessing'
+import { isRightGuess, type Guesser } from './guessing'
+import { findKnownDevice } from './known-devices'
 import { startSession } from './sessions'
 import { lockUsers } from './users'
 
@@ -12,9 +12,10 @@ import { lockUsers } from './users'
  * Refuses a wrong password. For a right one, gives a way to act on the account in a transaction, which refuses too if
  * the password has been replaced meanwhile.
  */
-export async function checkPassword({ email, password }: SignIn, address: string, wrongMessage: string) {
+export async function checkPassword({ email, password, deviceKey }: SignIn, from: Guesser, wrongMessage: string) {
   const user = await UserRow.findOne({ where: { email } })
-  const isRight = await limitGuesses(`password:${email}`, address, () => isRightPassword(password, user?.passwordHash))
+  const guesser = { knownDevice: await findKnownDevice(user?.id, deviceKey), ...from }
+  const isRight = await isRightGuess(password, { kind: 'password', email, hash: user?.passwordHash }, guesser)
   const wrong = new Refusal('invalid', wrongMessage, { field: 'password' })
   if (!user || !isRight) throw wrong
   return <Result>(act: (userId: string) => Promise<Result>) =>
@@ -26,6 +27,6 @@ export async function checkPassword({ email, password }: SignIn, address: string
 }
 
 export async function signIn(credentials: SignIn, address: string): Promise<SignedIn> {
-  const whileItHolds = await checkPassword(credentials, address, 'The e-mail address or the password is wrong.')
-  return whileItHolds(startSession)
+  const whileItHolds = await checkPassword(credentials, { address }, 'The e-mail address or the password is wrong.')
+  return whileItHolds((userId) => startSession(userId, credentials.deviceKey))
 }

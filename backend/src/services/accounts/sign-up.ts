@@ -4,12 +4,13 @@ import { Refusal } from '@tandem/domain/common/refusal'
 import { ifTaken } from '../../lib/database/errors'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
+import { loadMailboxHasher } from '../../lib/mailbox'
 import { hashPassword } from '../../lib/secrets'
 import { UniversityRow } from '../../models/university'
 import { UserRow } from '../../models/user'
 import { openSupportThread } from '../conversations/open'
 import { createProfile } from '../profiles/edit-profile'
-import { keepFromReporters } from '../reports/addresses'
+import { inheritBlocks } from '../reports/block'
 import { limitAttemptsFrom } from './guessing'
 import { startSession } from './sessions'
 import { nameColumns } from './users'
@@ -20,7 +21,7 @@ export async function signUp({ password, ...application }: SignUp, address: stri
 }
 
 export async function registerLearner(application: Omit<SignUp, 'password'>, passwordHash: string): Promise<SignedIn> {
-  const { universityId, email, displayName, ...profile } = application
+  const { universityId, email, displayName, deviceKey, ...profile } = application
   const university = await UniversityRow.findByPk(universityId)
   if (!university?.isPartner) {
     throw new Refusal('invalid', 'This university is not taking sign-ups.', { field: 'universityId' })
@@ -31,13 +32,15 @@ export async function registerLearner(application: Omit<SignUp, 'password'>, pas
   const advice = `Sign in, or write to ${university.contactEmail} if you did not create it.`
   const taken = () => new Refusal('invalid', `This address has an account already. ${advice}`, { field: 'email' })
 
+  const mailboxHash = (await loadMailboxHasher())(email)
+
   return transaction(async () => {
-    const fields = { role: 'learner', status: 'pending', universityId, email, passwordHash } as const
+    const fields = { role: 'learner', status: 'pending', universityId, email, mailboxHash, passwordHash } as const
     const learner = await UserRow.create({ ...fields, ...nameColumns(displayName) }).catch(ifTaken(taken))
-    await keepFromReporters(learner)
+    await inheritBlocks(learner.id)
     await createProfile(learner, profile)
     await openSupportThread(learner)
     announceChange([coordinatorsRoom(universityId)], 'learners')
-    return startSession(learner.id)
+    return startSession(learner.id, deviceKey)
   })
 }

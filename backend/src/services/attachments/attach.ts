@@ -3,10 +3,9 @@ import { stateOfEvent } from '@tandem/domain/attachments/fit'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { AttachmentRequest, MessageExtras } from '@tandem/domain/conversations/message'
 import type { Actor } from '../../lib/actor'
-import { SheetRow } from '../../models/sheet'
 import { UserRow } from '../../models/user'
 import { getEvent } from '../events/visible'
-import { toSheet } from '../sheets/browse'
+import { findPublishedSheet, toSheet } from '../sheets/browse'
 
 type Reader = Pick<Actor, 'id' | 'universityId' | 'status'>
 
@@ -14,8 +13,8 @@ type Reader = Pick<Actor, 'id' | 'universityId' | 'status'>
 export async function getAttachment(reader: Reader, { kind, id }: AttachmentRequest): Promise<AttachmentNow> {
   if (reader.status !== 'active') return { state: 'locked' }
   if (kind === 'sheet') {
-    const row = await SheetRow.findByPk(id)
-    return row?.status === 'approved' ? { state: 'available', sheet: await toSheet(row) } : { state: 'gone' }
+    const row = await findPublishedSheet(reader.id, id)
+    return row ? { state: 'available', sheet: await toSheet(row) } : { state: 'gone' }
   }
   try {
     const event = await getEvent(reader, id)

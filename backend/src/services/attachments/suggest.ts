@@ -9,7 +9,7 @@ import { matchesSearch, select } from '../../lib/database/sql'
 import { SheetRow, toSkills } from '../../models/sheet'
 import { findUpcomingEvents } from '../events/visible'
 import { getLearner } from '../learners/directory'
-import { practisesAnyOf } from '../sheets/browse'
+import { practisesAnyOf, publishedFor } from '../sheets/browse'
 import { findUniversity } from '../universities/universities'
 
 const MESSAGES_LOOKED_AT = 200
@@ -30,11 +30,12 @@ async function findCandidates(learnerId: string, { targets, goals }: Profile, se
       ? [[{ language }, matchesSearch('foldedTitle', search)]]
       : levelsNear(own).flatMap((level) => [[{ language, level }, practisesAnyOf(goals)], [{ language, level }]]),
   )
+  const published = await publishedFor(learnerId)
   const found = await Promise.all(
     ways.map((way) =>
       SheetRow.findAll({
         attributes: ['id', 'authorId', 'title', 'language', 'level', 'skillBits'],
-        where: { [Op.and]: [{ status: 'approved' }, ...way] },
+        where: { [Op.and]: [published, ...way] },
         order: [['submittedAt', 'DESC']],
         limit: 2 * SUGGESTION_LIMIT,
         raw: true,

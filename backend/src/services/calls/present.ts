@@ -1,25 +1,23 @@
 import type { CallSession, LiveCall } from '@tandem/domain/calls/call'
-import { byId } from '../../lib/collections'
 import { announceChange, emitTo, userRoom } from '../../lib/live'
 import { settings } from '../../lib/settings'
 import { toInstant } from '../../lib/time'
 import { CallPartyRow, type CallRow } from '../../models/call'
-import { UserRow } from '../../models/user'
+import { loadPartners } from '../tandems/partners'
 import { iceServersFor } from './ice-servers'
 
 export const learnerIdsOf = ({ callerId, calleeId }: CallRow) => [callerId, calleeId]
 
 /** Gives the function that shows any of these calls from one learner's side. */
 export async function presenterOf(calls: CallRow[]) {
-  const where = { id: [...new Set(calls.flatMap(learnerIdsOf))] }
-  const users = byId(await UserRow.findAll({ where, attributes: ['id', 'displayName'], raw: true }))
+  const partnerIn = await loadPartners(calls.map(({ tandemId }) => tandemId))
   return (call: CallRow, learnerId: string): CallSession => {
-    const { id, tandemId, callerId, calleeId, status, durationSec, endReason, carriedMedia } = call
+    const { id, tandemId, callerId, status, durationSec, endReason, carriedMedia } = call
     const isCaller = learnerId === callerId
     return {
       id,
       tandemId,
-      partnerName: users.get(isCaller ? calleeId : callerId)!.displayName,
+      partnerName: partnerIn(tandemId, learnerId).displayName,
       direction: isCaller ? 'outgoing' : 'incoming',
       status,
       startedAt: toInstant(call.startedAt),

@@ -27,7 +27,7 @@ function toConversation(row: ConversationRow, side: Side, lastMessage: StoredMes
     readOnly: row.readOnly,
     lastSeq: row.lastSeq,
     readSeq: row[columnsOf[side].readSeq],
-    otherReadSeq: row[columnsOf[otherSide(side)].readSeq],
+    otherReadSeq: (side === 'a' ? row.readSeqAtEndB : row.readSeqAtEndA) ?? row[columnsOf[otherSide(side)].readSeq],
     unread: row[columnsOf[side].unread],
     lastMessage: lastMessage ? toMessage(lastMessage, row.kind) : null,
   }

@@ -1,5 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import type { LearnerDecision } from '@tandem/domain/learners/contract'
+import { earlierTroubleOf, type LearnerDecision } from '@tandem/domain/learners/contract'
 import { appliesTo, needsReason, statusOfDecision } from '@tandem/domain/learners/decisions'
 import type { Actor } from '../../lib/actor'
 import { transaction } from '../../lib/database/transaction'
@@ -10,15 +10,15 @@ import { lockUsers } from '../accounts/users'
 import { freePlacesOf } from '../events/registrations'
 import { notifyEach } from '../notifications/notifier'
 import { refreshSeats } from '../profiles/seats'
-import { loadReportCounts } from '../reports/addresses'
+import { loadConductFlags } from '../reports/addresses'
 import { endTandemsOf } from '../tandems/end'
 import { requireOwnLearner, requireOwnLearners } from './directory'
 
-/** An address that was reported before takes a decision of its own, and is left out of a crowd's approval. */
+/** An address that was suspended, reported or blocked before is left out of a crowd's approval. */
 async function approvableAmong(learnerIds: string[]): Promise<string[]> {
-  const reportCountsOf = await loadReportCounts(learnerIds)
-  const unreported = learnerIds.filter((id) => reportCountsOf(id).earlierReports === 0)
-  return unreported.length > 0 ? unreported : learnerIds
+  const flagsOf = await loadConductFlags(learnerIds)
+  const unflagged = learnerIds.filter((id) => !earlierTroubleOf(flagsOf(id)))
+  return unflagged.length > 0 ? unflagged : learnerIds
 }
 
 /** Gives the number of learners whose status changed. */
@@ -36,7 +36,8 @@ export function decideOnLearners(
     if (decision === 'suspend') await endTandemsOf(ids, { reason: 'suspension', byId: coordinator.id })
     if (status !== 'active') await freePlacesOf(ids)
     await refreshSeats(learners)
-    await notifyEach(ids.map((userId) => ({ userId, kind: 'application_decided', payload: { status } })))
+    const payload = { status, ...(decision === 'reinstate' && { reinstated: true }) }
+    await notifyEach(ids.map((userId) => ({ userId, kind: 'application_decided', payload })))
     dropSockets(ids.map(userRoom))
     return ids.length
   })

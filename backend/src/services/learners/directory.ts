@@ -10,7 +10,7 @@ import { SeatRow } from '../../models/profile'
 import { UserRow } from '../../models/user'
 import { toAccountFields } from '../accounts/users'
 import { loadProfiles } from '../profiles/profiles'
-import { loadReportCounts } from '../reports/addresses'
+import { loadConductFlags } from '../reports/addresses'
 
 export const FEW_SEATS = 200
 
@@ -36,10 +36,10 @@ export async function requireOwnLearner(coordinator: Actor, id: string): Promise
 async function toLearners(users: UserRow[]): Promise<Learner[]> {
   const ids = users.map(({ id }) => id)
   const profiles = await loadProfiles(ids)
-  const reportCountsOf = await loadReportCounts(ids)
+  const flagsOf = await loadConductFlags(ids)
   return users.flatMap((user) => {
     const profile = profiles.get(user.id)
-    return profile ? [{ ...toAccountFields(user), profile, ...reportCountsOf(user.id) }] : []
+    return profile ? [{ ...toAccountFields(user), profile, ...flagsOf(user.id) }] : []
   })
 }
 

@@ -5,8 +5,9 @@ import { select } from '../../lib/database/sql'
 import type { SeatState } from './seat-states'
 
 // Asked each time and never stored with a proposal, so that a report counts from the moment it is filed or reopened.
-// A report is open until both of its universities have resolved it, and follows the address to a new account.
-const reportedIdsSql = `SELECT users.id FROM reports JOIN users ON users.email = reportedEmail
+// A report is open until both of its universities have resolved it, and follows the mailbox to any other account.
+const reportedIdsSql = `SELECT users.id FROM reports JOIN users reported ON reported.id = reportedId
+  JOIN users ON users.mailboxHash = reported.mailboxHash
   WHERE reports.id IN (SELECT reportId FROM reportShares WHERE isResolved = FALSE)
     AND reason IN (${misconductReasons.map((reason) => `'${reason}'`).join(', ')})`
 

@@ -16,11 +16,13 @@ export async function chooseNotifications(userId: string, subject: NoticeSubject
   return getNotificationChoices(userId)
 }
 
+/** Leaves out what its user has muted, and everything for an account that has been deleted meanwhile. */
 export async function onlyWanted<Notice extends { userId: string; kind: NotificationKind }>(notices: Notice[]) {
-  const rows = await selectByKeys<{ userId: string; subject: NoticeSubject }>(
-    'SELECT userId, subject FROM mutedSubjects',
-    notices.filter(({ kind }) => subjectOf[kind]).map(({ userId }) => ({ userId })),
+  const rows = await selectByKeys<{ id: string; status: string; subject: NoticeSubject | null }>(
+    'SELECT id, status, subject FROM users LEFT JOIN mutedSubjects ON userId = id',
+    [...new Set(notices.map(({ userId }) => userId))].map((id) => ({ id })),
   )
-  const muted = new Set(rows.map(({ userId, subject }) => `${userId} ${subject}`))
-  return notices.filter(({ userId, kind }) => !muted.has(`${userId} ${subjectOf[kind]}`))
+  const deleted = new Set(rows.filter(({ status }) => status === 'deleted').map(({ id }) => id))
+  const muted = new Set(rows.flatMap(({ id, subject }) => (subject ? `${id} ${subject}` : [])))
+  return notices.filter(({ userId, kind }) => !deleted.has(userId) && !muted.has(`${userId} ${subjectOf[kind]}`))
 }

@@ -1,23 +1,9 @@
-import type { Learner } from '@tandem/domain/learners/contract'
+import type { ConductFlags } from '@tandem/domain/learners/contract'
 import { groupBy } from '../../lib/collections'
-import { insertRows } from '../../lib/database/by-key'
 import { select } from '../../lib/database/sql'
-import type { UserRow } from '../../models/user'
+import { ACCOUNTS_OF_MAILBOX, loadMailboxAccounts } from '../accounts/mailboxes'
 
-// A report follows the reported learner's address, so that deleting an account and signing up again escapes nothing.
-
-/** Blocks a new account on behalf of everyone who reported its address. */
-export async function keepFromReporters({ id, email }: UserRow): Promise<void> {
-  const reporters = await select<{ reporterId: string }>(
-    `SELECT DISTINCT reporterId FROM reports JOIN users ON users.id = reporterId
-     WHERE reportedEmail = :email AND status <> 'deleted'`,
-    { email },
-  )
-  await insertRows(
-    'blocks',
-    reporters.map(({ reporterId }) => ({ blockerId: reporterId, blockedId: id })),
-  )
-}
+// What coordinators should know of a learner's address, whichever of its accounts it happened to.
 
 interface Involvement {
   learnerId: string
@@ -26,27 +12,47 @@ interface Involvement {
   isOpen: number | null
 }
 
-/** The reports by these learners, and on their addresses. `isOpen` is at the learner's own university. */
+/** The reports by these learners, and on their mailboxes. `isOpen` is at the learner's own university. */
 export async function reportsInvolving(learnerIds: string[]): Promise<Involvement[]> {
   if (learnerIds.length === 0) return []
-  const matching = (condition: string, isEarlier: string) =>
-    `SELECT users.id AS learnerId, reports.id AS reportId, ${isEarlier} AS isEarlier,
-       (SELECT NOT isResolved FROM reportShares
-        WHERE reportId = reports.id AND reportShares.universityId = users.universityId) AS isOpen
-     FROM users JOIN reports ON ${condition} WHERE users.id IN (:learnerIds)`
+  const columns = (isEarlier: string) =>
+    `users.id AS learnerId, reports.id AS reportId, ${isEarlier} AS isEarlier,
+     (SELECT NOT isResolved FROM reportShares
+      WHERE reportId = reports.id AND reportShares.universityId = users.universityId) AS isOpen`
   return select<Involvement>(
-    `${matching('reporterId = users.id', '0')} UNION ALL ${matching('reportedEmail = email', 'reportedId <> users.id')}`,
+    `SELECT ${columns('0')} FROM users JOIN reports ON reporterId = users.id WHERE users.id IN (:learnerIds)
+     UNION ALL SELECT ${columns('reportedId <> users.id')}
+     FROM ${ACCOUNTS_OF_MAILBOX} JOIN users ON users.id = mailbox.learnerId JOIN reports ON reportedId = accountId`,
     { learnerIds },
   )
 }
 
-export async function loadReportCounts(learnerIds: string[]) {
+/** Those of these learners who had another account that a partner blocked. A block that was inherited is not one. */
+async function findBlockedBefore(learnerIds: string[]): Promise<Set<string>> {
+  if (learnerIds.length === 0) return new Set()
+  const rows = await select<{ learnerId: string }>(
+    `SELECT learnerId FROM ${ACCOUNTS_OF_MAILBOX} JOIN blocks ON blockedId = accountId
+     WHERE accountId <> learnerId AND (
+       EXISTS (SELECT 1 FROM tandems WHERE learnerAId = blockerId AND learnerBId = blockedId) OR
+       EXISTS (SELECT 1 FROM tandems WHERE learnerAId = blockedId AND learnerBId = blockerId))`,
+    { learnerIds },
+  )
+  return new Set(rows.map(({ learnerId }) => learnerId))
+}
+
+export async function loadConductFlags(learnerIds: string[]) {
   const byLearner = groupBy(await reportsInvolving(learnerIds), ({ learnerId }) => learnerId)
-  return (learnerId: string): Pick<Learner, 'openReports' | 'earlierReports'> => {
+  const accountsOf = await loadMailboxAccounts(learnerIds)
+  const blockedBefore = await findBlockedBefore(learnerIds.filter((id) => accountsOf(id).length > 1))
+  return (learnerId: string): ConductFlags => {
     const reports = byLearner.get(learnerId) ?? []
     return {
       openReports: reports.filter(({ isOpen }) => isOpen).length,
       earlierReports: reports.filter(({ isEarlier }) => isEarlier).length,
+      suspendedBefore: accountsOf(learnerId).some(
+        ({ id, status, leftSuspended }) => id !== learnerId && (status === 'suspended' || leftSuspended),
+      ),
+      blockedBefore: blockedBefore.has(learnerId),
     }
   }
 }

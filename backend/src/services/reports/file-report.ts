@@ -13,6 +13,7 @@ import type { UserRow } from '../../models/user'
 import { lockUsers } from '../accounts/users'
 import { toMessage } from '../conversations/to-message'
 import { partsOf, requireOwnTandem } from '../tandems/members'
+import { blockOtherAccounts } from './block'
 import { toMyReports } from './my-reports'
 import { alertCoordinators, announceProposalWarnings, announceToCoordinators } from './shares'
 
@@ -59,6 +60,7 @@ async function store(reporter: Actor, reported: UserRow, filed: NewReport): Prom
     reportedEmail: reported.email,
   })
   await copyMessages(report)
+  await blockOtherAccounts(report)
   const universityIds = [...new Set([reporter.universityId, reported.universityId])]
   const shares = await ReportShareRow.bulkCreate(
     universityIds.map((universityId) => ({ reportId: report.id, universityId, createdAt: report.createdAt })),

@@ -1,10 +1,12 @@
 import type { Party } from '@tandem/domain/reports/report'
-import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
 import type { ReportRow } from '../../models/report'
 import { UniversityRow } from '../../models/university'
 import { UserRow } from '../../models/user'
+import { isInUse, loadMailboxAccounts } from '../accounts/mailboxes'
+
+type Account = Pick<UserRow, 'id' | 'status'>
 
 export async function loadUniversityNames(rows: { universityId: string }[]) {
   const where = { id: [...new Set(rows.map(({ universityId }) => universityId))] }
@@ -15,21 +17,29 @@ export async function loadUniversityNames(rows: { universityId: string }[]) {
 /** The two learners of each report, as this coordinator may see them: an address only of their own. */
 export async function loadParties({ universityId }: Actor, reports: ReportRow[]) {
   const ids = reports.flatMap(({ reporterId, reportedId }) => [reporterId, reportedId])
-  const emails = reports.flatMap(({ reportedEmail }) => reportedEmail ?? [])
-  const found = await UserRow.findAll({ where: { [Op.or]: [{ id: ids }, { email: emails }] }, raw: true })
+  const found = await UserRow.findAll({ where: { id: ids }, raw: true })
   const users = byId(found)
-  const ownLearners = found.filter((user) => user.universityId === universityId && user.role === 'learner')
-  const accounts = new Map(ownLearners.map(({ id, email, status }) => [email, { id, status }]))
+  const accountsOf = await loadMailboxAccounts(reports.map(({ reportedId }) => reportedId))
   const universityNameOf = await loadUniversityNames(found)
 
-  function toParty(user: UserRow, { displayName, email }: Pick<UserRow, 'displayName' | 'email'> = user): Party {
-    const account = (email && accounts.get(email)) || null
-    const own = user.universityId === universityId ? { email, account } : null
-    return { displayName, universityName: universityNameOf(user), own }
+  /** The reported account, or once that is deleted another of its mailbox, an active one first. */
+  function accountToActOn(reported: UserRow): Account | undefined {
+    if (isInUse(reported)) return reported
+    const others = accountsOf(reported.id).filter((other) => isInUse(other) && other.universityId === universityId)
+    return others.find(({ status }) => status === 'active') ?? others.at(-1)
   }
 
-  return ({ reporterId, reportedId, reportedName, reportedEmail }: ReportRow) => ({
-    reporter: toParty(users.get(reporterId)!),
-    reported: toParty(users.get(reportedId)!, { displayName: reportedName, email: reportedEmail }),
-  })
+  function toParty(user: Pick<UserRow, 'displayName' | 'email' | 'universityId'>, inUse: Account | undefined): Party {
+    const account = inUse ? { id: inUse.id, status: inUse.status } : null
+    const own = user.universityId === universityId ? { email: user.email, account } : null
+    return { displayName: user.displayName, universityName: universityNameOf(user), own }
+  }
+
+  return ({ reporterId, reportedId, reportedName, reportedEmail }: ReportRow) => {
+    const [reporter, reported] = [users.get(reporterId)!, users.get(reportedId)!]
+    return {
+      reporter: toParty(reporter, isInUse(reporter) ? reporter : undefined),
+      reported: toParty({ ...reported, displayName: reportedName, email: reportedEmail }, accountToActOn(reported)),
+    }
+  }
 }

@@ -9,6 +9,7 @@ import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { SheetRow, toSkillBits, toSkills } from '../../models/sheet'
 import { loadNames } from '../accounts/users'
+import { idsAcrossBlocks } from '../tandems/partners'
 
 export const sheetNotFound = () => new Refusal('not_found', 'This sheet is no longer available.')
 
@@ -40,15 +41,23 @@ export async function findSheets(
   return { ...page, items: await toSheets(page.items) }
 }
 
-export function listSheets({ language, level, skill, ...request }: SheetFilter & PageRequest) {
-  const approved = { status: 'approved', ...(language && { language }), ...(level && { level }) }
+/** A condition: the sheet is approved, and no block lies between its author and this reader. */
+export const publishedFor = async (readerId: string) => ({
+  status: 'approved',
+  authorId: { [Op.notIn]: await idsAcrossBlocks(readerId) },
+})
+
+export const findPublishedSheet = async (readerId: string, id: string) =>
+  SheetRow.findOne({ where: { id, ...(await publishedFor(readerId)) } })
+
+export async function listSheets(reader: Actor, { language, level, skill, ...request }: SheetFilter & PageRequest) {
+  const approved = { ...(await publishedFor(reader.id)), ...(language && { language }), ...(level && { level }) }
   return findSheets({ [Op.and]: [approved, ...(skill ? [practisesAnyOf([skill])] : [])] }, request)
 }
 
 export async function getSheet(reader: Actor, id: string): Promise<ActivitySheet> {
-  const sheet = await SheetRow.findByPk(id)
-  const isTheirs =
-    reader.role === 'coordinator' ? sheet?.universityId === reader.universityId : sheet?.authorId === reader.id
-  if (!sheet || (sheet.status !== 'approved' && !isTheirs)) throw sheetNotFound()
+  const theirs = reader.role === 'coordinator' ? { universityId: reader.universityId } : { authorId: reader.id }
+  const sheet = await SheetRow.findOne({ where: { id, [Op.or]: [theirs, await publishedFor(reader.id)] } })
+  if (!sheet) throw sheetNotFound()
   return toSheet(sheet)
 }

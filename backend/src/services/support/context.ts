@@ -7,13 +7,16 @@ import { toInstant } from '../../lib/time'
 import type { TandemRow } from '../../models/tandem'
 import { noSuchConversation } from '../conversations/participants'
 import { partsOf } from '../tandems/members'
+import { partnerNameIn } from '../tandems/partners'
 import { pulseOf } from './activity'
 import { loadSources, type Sources } from './context-sources'
 
 function basicsOf(tandem: TandemRow, learnerId: string, { users, universityOf }: Sources) {
   const { partnerId, learning, teaching } = partsOf(tandem, learnerId)
-  const { displayName, status } = users.get(partnerId)!
-  const partner = { displayName, universityName: status === 'deleted' ? null : universityOf(partnerId).name }
+  const user = users.get(partnerId)!
+  const universityName = user.status === 'deleted' ? null : universityOf(partnerId).name
+  // The name can end up in a reply, so it is the one that the learner knows.
+  const partner = { displayName: partnerNameIn(tandem, user), universityName }
   return { id: tandem.id, partner, learning, teaching, mode: tandem.mode, startedAt: toInstant(tandem.createdAt) }
 }
 

@@ -1,7 +1,7 @@
 import type { EndReason } from '@tandem/domain/tandems/contract'
 import type { Actor } from '../../lib/actor'
+import { execute } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
-import { ConversationRow } from '../../models/conversation'
 import { SeatRow } from '../../models/profile'
 import { TandemRow } from '../../models/tandem'
 import { lockUsers } from '../accounts/users'
@@ -13,6 +13,19 @@ export interface Ending {
   reason: EndReason
   byId?: string
   note?: string
+}
+
+/** From now on the two see each other as they are at this moment, and cannot write. */
+async function freeze(ids: string[]): Promise<void> {
+  const nameOf = (learnerId: string) => `(SELECT displayName FROM users WHERE users.id = ${learnerId})`
+  await execute(
+    `UPDATE tandems SET nameAtEndA = ${nameOf('learnerAId')}, nameAtEndB = ${nameOf('learnerBId')} WHERE id IN (:ids)`,
+    { ids },
+  )
+  await execute(
+    'UPDATE conversations SET readOnly = TRUE, readSeqAtEndA = readSeqA, readSeqAtEndB = readSeqB WHERE id IN (:ids)',
+    { ids },
+  )
 }
 
 /** Ends those of the tandems that are still active: the chat becomes read-only, and both learners stop looking. */
@@ -27,7 +40,7 @@ export function endTandems(candidates: TandemRow[], { reason, byId, note }: Endi
       { where: { id: ids } },
     )
     await SeatRow.update({ tandemId: null, looking: false, askToLookAgain: true }, { where: { tandemId: ids } })
-    await ConversationRow.update({ readOnly: true }, { where: { id: ids } })
+    await freeze(ids)
     await endCallsOf(ids)
     await announceTandems('tandem_ended', tandems)
   })

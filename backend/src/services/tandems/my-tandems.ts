@@ -5,23 +5,24 @@ import { findPage } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { TandemRow } from '../../models/tandem'
 import { UniversityRow } from '../../models/university'
-import { UserRow } from '../../models/user'
 import { loadProfiles } from '../profiles/profiles'
 import { toUniversity } from '../universities/universities'
 import { partsOf, requireOwnTandem, withLearner } from './members'
+import { loadOwnBlocks, loadPartners } from './partners'
 
 async function seenBy(learnerId: string, tandems: TandemRow[]): Promise<MyTandem[]> {
-  const partnerIds = tandems.map((tandem) => partsOf(tandem, learnerId).partnerId)
-  const partners = await UserRow.findAll({ where: { id: partnerIds } })
+  const partnerIn = await loadPartners(tandems.map(({ id }) => id))
+  const partners = tandems.map(({ id }) => partnerIn(id, learnerId))
   const universities = byId(
-    await UniversityRow.findAll({ where: { id: partners.map(({ universityId }) => universityId) } }),
+    await UniversityRow.findAll({ where: { id: partners.flatMap(({ universityId }) => universityId ?? []) } }),
   )
-  const profiles = await loadProfiles(partnerIds)
-  const partnersById = byId(partners)
+  const profiles = await loadProfiles(partners.map(({ id }) => id))
+  const blockOf = await loadOwnBlocks(learnerId)
 
   return tandems.map((tandem) => {
-    const { partnerId, learning, teaching } = partsOf(tandem, learnerId)
-    const { displayName, status, universityId } = partnersById.get(partnerId)!
+    const { learning, teaching } = partsOf(tandem, learnerId)
+    const partner = partnerIn(tandem.id, learnerId)
+    const { id: partnerId, displayName, universityId } = partner
     return {
       id: tandem.id,
       status: tandem.status,
@@ -30,10 +31,11 @@ async function seenBy(learnerId: string, tandems: TandemRow[]): Promise<MyTandem
       teaching,
       startedAt: toInstant(tandem.createdAt),
       endedAt: toInstant(tandem.endedAt),
+      ownBlock: blockOf(partner),
       partner: {
         id: partnerId,
         displayName,
-        university: status === 'deleted' ? null : toUniversity(universities.get(universityId)!),
+        university: universityId ? toUniversity(universities.get(universityId)!) : null,
         // A former partner must not follow someone's free time and bio.
         profile: (tandem.status === 'active' && profiles.get(partnerId)) || null,
       },

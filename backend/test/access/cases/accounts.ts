@@ -22,6 +22,7 @@ export default {
     }),
   },
   signOut: { owner: 'ana', alsoOpenTo: signedInOutsiders },
+  getAccountDeletion: { owner: 'ana', alsoOpenTo: outsiders, input: ({ ana }) => ({ accountId: ana.id }) },
   getMe: { owner: 'ana', alsoOpenTo: signedInOutsiders },
   editProfile: { ...ownProfile, input: () => ({ bio: 'Hello' }) },
   setLevel: { ...ownProfile, input: () => ({ language: 'fr', level: 'A0' }) },

@@ -6,18 +6,33 @@ import { Done, Id, Nothing } from '../common/values'
 import { ProfileFields } from '../profiles/profile'
 import { Account, Email, NewPassword, Password, SignedIn, University } from './account'
 
+const deviceKey = z
+  .string()
+  .min(32)
+  .max(200)
+  .optional()
+  .describe(
+    "A random secret that the device keeps. Once it has signed in with it, others' wrong passwords cannot lock it out.",
+  )
+
 export const SignUp = ProfileFields.extend({
   universityId: Id,
   email: Email,
   password: NewPassword,
   bio: ProfileFields.shape.bio.default(''),
+  deviceKey,
 })
 export type SignUp = z.infer<typeof SignUp>
 
-export const SignIn = z.object({ email: Email, password: Password })
+export const SignIn = z.object({ email: Email, password: Password, deviceKey })
 export type SignIn = z.infer<typeof SignIn>
 
-export const PasswordReset = z.object({ email: Email, code: requiredText('The code', 40), password: NewPassword })
+export const PasswordReset = z.object({
+  email: Email,
+  code: requiredText('The code', 40),
+  password: NewPassword,
+  deviceKey,
+})
 export type PasswordReset = z.infer<typeof PasswordReset>
 
 export const accountRoutes = {
@@ -68,6 +83,15 @@ export const accountRoutes = {
     topics: [],
     input: Nothing,
     output: Done,
+  }),
+  getAccountDeletion: route({
+    summary: 'Whether an account has been deleted, so that a device which is signed out can drop what it holds of it',
+    method: 'get',
+    path: '/accounts/:accountId/deletion',
+    access: 'anyone',
+    topics: [],
+    input: z.object({ accountId: Id }),
+    output: z.object({ deleted: z.boolean().describe('False for an id that the server does not know.') }),
   }),
   getMe: route({
     summary: 'The signed-in account',

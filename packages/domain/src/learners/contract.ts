@@ -8,15 +8,25 @@ import { Done, Id, IdList, Instant, Nothing } from '../common/values'
 import { Profile } from '../profiles/profile'
 import { Decision, needsReason } from './decisions'
 
+const ConductFlags = z.object({
+  openReports: z.number().describe('Reports by or about the learner that the university has not resolved.'),
+  earlierReports: z.number().describe('Reports about other accounts of the same mailbox, whatever their +tag.'),
+  suspendedBefore: z.boolean().describe('Another account of the mailbox is suspended, or was when it was deleted.'),
+  blockedBefore: z.boolean().describe('A partner has blocked another account of the mailbox.'),
+})
+export type ConductFlags = z.infer<typeof ConductFlags>
+
+/** The gravest thing that happened to the mailbox's other accounts. Such a learner is not approved along with others. */
+export function earlierTroubleOf({ suspendedBefore, earlierReports, blockedBefore }: ConductFlags) {
+  if (suspendedBefore) return 'suspended'
+  if (earlierReports > 0) return 'reported'
+  return blockedBefore ? 'blocked' : undefined
+}
+
 /** A learner as their own university's coordinators see them. */
 export const Learner = Account.omit({ role: true, university: true }).extend({
   profile: Profile,
-  openReports: z.number().describe('Reports by or about the learner that the university has not resolved.'),
-  earlierReports: z
-    .number()
-    .describe(
-      'Reports about a deleted account that had the same address. Such a learner is not approved along with others.',
-    ),
+  ...ConductFlags.shape,
 })
 export type Learner = z.infer<typeof Learner>
 

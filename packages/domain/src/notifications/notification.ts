@@ -12,7 +12,10 @@ const notificationPayloads = {
   tandem_started: AboutTandem,
   tandem_ended: AboutTandem,
   support_reply: z.object({}),
-  application_decided: z.object({ status: z.enum(['active', 'rejected', 'suspended']) }),
+  application_decided: z.object({
+    status: z.enum(['active', 'rejected', 'suspended']),
+    reinstated: z.boolean().optional().describe('A suspension was lifted.'),
+  }),
   event_cancelled: AboutEvent,
   event_changed: AboutEvent,
   sheet_decided: z.object({ sheetId: Id, title: z.string(), approved: z.boolean() }),

@@ -14,6 +14,11 @@ export type EndReason = z.infer<typeof EndReason>
 
 export const DELETED_USER_NAME = 'Deleted user'
 
+export const BlockState = z
+  .enum(['possible', 'made', 'needless'])
+  .describe("The learner's own block of the partner. Needless when nothing is left by which to know the partner again.")
+export type BlockState = z.infer<typeof BlockState>
+
 /** A tandem as one of its two learners sees it. Its id is also the id of its conversation. */
 export const MyTandem = z.object({
   id: Id,
@@ -23,9 +28,10 @@ export const MyTandem = z.object({
   teaching: Language,
   startedAt: Instant,
   endedAt: Instant.nullable(),
+  ownBlock: BlockState,
   partner: z.object({
     id: Id,
-    displayName: z.string(),
+    displayName: z.string().describe('Once the tandem has ended, the name at that moment.'),
     university: University.pick({ id: true, name: true, country: true, timeZone: true }).nullable(),
     profile: Profile.omit({ targets: true })
       .extend({ targets: z.array(Target.pick({ language: true, level: true, levelSource: true })) })
