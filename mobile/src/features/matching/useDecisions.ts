@@ -1,14 +1,13 @@
 import { routes } from '@tandem/domain/api/routes'
 import type { ChosenProposals, ClearProposals } from '@tandem/domain/matching/contract'
 import type { Decided, Proposal } from '@tandem/domain/matching/contract-shapes'
-import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useAction } from '@/hooks/useAction'
 import { useWrite } from '@/hooks/useApi'
-import { reloadTopics } from '@/services/queries'
 import { api } from '@/services/server'
 import { confirm } from '@/stores/confirm'
-import { showError, showToast } from '@/stores/toast'
+import { showToast } from '@/stores/toast'
 import { hasOpenReport, namesOf, reportedAmong } from './describe'
 
 /** The server takes a few at a time. */
@@ -34,7 +33,6 @@ function withSeenReports(proposals: Proposal[]): ChosenProposals {
 /** Confirms and rejects proposals, and keeps the server's refusals until they have been read. */
 export function useDecisions(onDecided: () => void) {
   const { t } = useTranslation()
-  const client = useQueryClient()
   const [refused, setRefused] = useState<Decided['refused']>([])
   const [changedMeanwhile, setChangedMeanwhile] = useState(0)
   const [confirmedSoFar, setConfirmedSoFar] = useState(0)
@@ -46,15 +44,16 @@ export function useDecisions(onDecided: () => void) {
   }
   const confirming = useWrite('confirmProposals', { onSuccess: report('confirmed') })
   const rejecting = useWrite('rejectProposals', { onSuccess: report('rejected') })
-  const confirmingClear = useMutation({
-    mutationFn: ({ which }: { which: ClearProposals; seen: number }) => confirmEveryClear(which, setConfirmedSoFar),
-    onSuccess(decided, { seen }) {
-      report('confirmed')(decided)
-      setChangedMeanwhile(Math.max(seen - decided.done - decided.refused.length, 0))
+  const confirmingClear = useAction(
+    ({ which }: { which: ClearProposals; seen: number }) => confirmEveryClear(which, setConfirmedSoFar),
+    routes.confirmClearProposals.topics,
+    {
+      onSuccess(decided, { seen }) {
+        report('confirmed')(decided)
+        setChangedMeanwhile(Math.max(seen - decided.done - decided.refused.length, 0))
+      },
     },
-    onError: showError,
-    onSettled: () => reloadTopics(client, routes.confirmClearProposals.topics),
-  })
+  )
 
   function askToStart(count: number, warned: Proposal[] = []) {
     const reported = warned.filter(hasOpenReport).flatMap((proposal) => reportedAmong(proposal.learners, proposal))
