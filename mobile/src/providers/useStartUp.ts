@@ -8,6 +8,7 @@ import { AppState } from 'react-native'
 import { iconFont } from '@/components/Icon'
 import { listenForArrowKeys } from '@/services/arrowKeys'
 import { declareBoldFont } from '@/services/boldFont'
+import { watchForDeletedAccounts } from '@/services/deletedAccounts'
 import { watchNetwork } from '@/services/network'
 import { keepOfflineCopy } from '@/services/offlineCopy'
 import { tokenStorage } from '@/services/tokenStorage'
@@ -34,6 +35,7 @@ export function useStartUp(): boolean {
     declareBoldFont()
     SplashScreen.hide()
     void keepOfflineCopy()
+    return watchForDeletedAccounts()
   }, [ready])
   return ready
 }

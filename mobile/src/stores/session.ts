@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { Account, SignedIn } from '@tandem/domain/accounts/account'
 import { create } from 'zustand'
-import { deviceStorage, wipeAccountStorage } from '@/services/accountStorage'
+import { deviceStorage, storedAccountIds, wipeAccountStorage } from '@/services/accountStorage'
 import { tokenStorage } from '@/services/tokenStorage'
 import { dismissQuestion } from './confirm'
 import { dismissToast } from './toast'
@@ -63,6 +63,22 @@ export function expireSession(token: string): void {
   if (useSessionStore.getState().session?.token !== token) return
   useSessionStore.setState({ session: null, expired: true })
   void tokenStorage.clear().catch(tolerate)
+}
+
+async function lastAccountId(): Promise<string | undefined> {
+  return (JSON.parse((await AsyncStorage.getItem(ACCOUNT_KEY)) ?? 'null') as Account | null)?.id
+}
+
+/** The accounts of which this device holds something, other than the one that is signed in. */
+export async function signedOutAccountIds(): Promise<string[]> {
+  const ids = new Set([...(await storedAccountIds()), (await lastAccountId()) ?? []].flat())
+  return [...ids].filter((id) => id !== useSessionStore.getState().session?.account.id)
+}
+
+/** For an account that was deleted elsewhere. Whoever has signed in here since stays signed in. */
+export async function forgetDeletedAccount(accountId: string): Promise<void> {
+  const wasLast = (await lastAccountId()) === accountId && !useSessionStore.getState().session
+  await (wasLast ? forgetAccount(accountId) : wipeAccountStorage(accountId))
 }
 
 /** After signing out or deleting the account: nothing of it stays on the device. */

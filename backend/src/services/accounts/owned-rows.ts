@@ -1,6 +1,8 @@
 import { selectByKeys } from '../../lib/database/by-key'
 import { isSqlite } from '../../lib/database/connection'
 import { execute, select } from '../../lib/database/sql'
+import { holdUsers } from '../../lib/database/transaction'
+import { signInNeeded } from '../../lib/dispatch'
 
 // A row with a `userId` is that user's own, and goes with the account. The tables are read from the schema, so that a
 // new one cannot be forgotten.
@@ -21,4 +23,10 @@ export async function removeOwnedRows(userId: string): Promise<void> {
 export async function isDeletedAccount(id: string): Promise<boolean> {
   const [user] = await selectByKeys<{ status: string }>('SELECT status FROM users', [{ id }])
   return user?.status === 'deleted'
+}
+
+/** Ends a write's transaction, and undoes it if a deletion has overtaken the request. */
+export async function refuseIfDeleted(userId: string): Promise<void> {
+  await holdUsers([userId], 'shared')
+  if (await isDeletedAccount(userId)) throw signInNeeded()
 }

@@ -18,7 +18,7 @@ export async function followUniversityChange(universityId: string): Promise<void
   await inBatches(proposals, PAIR_BATCH, (batch) => transaction(() => reviewProposals(batch)))
 }
 
-/** For an account whose seats have just been removed. */
+/** For an account that is being deleted. */
 export async function forgetInMatching(learnerId: string): Promise<void> {
   await closeProposals(await openProposalsOf([learnerId]), 'inactive')
   await RejectedPairRow.destroy({ where: withLearner(learnerId) })

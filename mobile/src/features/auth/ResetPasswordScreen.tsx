@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen'
 import { FormTextField } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { withDeviceKey } from '@/services/deviceKey'
 import { startSession } from '@/stores/session'
 import { ContactNote } from './components/ContactNote'
 import { inputs } from './inputs'
@@ -15,7 +16,7 @@ export function ResetPasswordScreen() {
   const { t } = useTranslation()
   const form = useSchemaForm(PasswordReset, { email: '', code: '', password: '' })
   const reset = useWrite('resetPassword', { onSuccess: startSession, onError: form.showRefusal })
-  const submit = form.handleSubmit((values) => reset.mutate(values))
+  const submit = form.handleSubmit(async (values) => reset.mutate(await withDeviceKey(values)))
 
   return (
     <Screen title={t('auth.reset.title')} back="/sign-in">

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen'
 import { FormTextField } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { withDeviceKey } from '@/services/deviceKey'
 import { startSession } from '@/stores/session'
 import { ContactNote } from './components/ContactNote'
 import { inputs } from './inputs'
@@ -16,7 +17,7 @@ export function SignInScreen() {
   const router = useRouter()
   const form = useSchemaForm(SignIn, { email: '', password: '' })
   const signIn = useWrite('signIn', { onSuccess: startSession, onError: form.showRefusal })
-  const submit = form.handleSubmit((values) => signIn.mutate(values))
+  const submit = form.handleSubmit(async (values) => signIn.mutate(await withDeviceKey(values)))
 
   return (
     <Screen title={t('auth.signIn')} back="/welcome">

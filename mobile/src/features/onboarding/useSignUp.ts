@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react'
 import { create } from 'zustand'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { withDeviceKey } from '@/services/deviceKey'
 import { startSession, useSessionStore } from '@/stores/session'
 import { askForLevels } from './levelQuestions'
 
@@ -29,7 +30,10 @@ const blank: Omit<SignUp, 'universityId'> = {
   bio: '',
 }
 
-/** Outlives the screen, so that going back to Welcome loses nothing. In memory only, and gone once anyone signs in. */
+/**
+ * Outlives the screen, so that going back to Welcome loses only the password: someone else may be next at this device.
+ * In memory only, and gone once anyone signs in.
+ */
 const draft = create<Partial<SignUp>>(() => blank)
 useSessionStore.subscribe(({ session }) => session && draft.setState(blank, true))
 
@@ -45,7 +49,7 @@ export function useSignUp(university: University) {
       subscribe({
         formState: { values: true },
         callback({ values, name, type }) {
-          draft.setState(values)
+          draft.setState({ ...values, password: '' })
           if (name && type === 'change') clearErrors(name as keyof SignUp)
         },
       }),
@@ -74,7 +78,7 @@ export function useSignUp(university: University) {
   async function next() {
     const checks = [await form.trigger(step.fields, { shouldFocus: true }), checkDomain()]
     if (checks.includes(false)) return
-    if (isLast) await form.handleSubmit((values) => signUp.mutate(values))()
+    if (isLast) await form.handleSubmit(async (values) => signUp.mutate(await withDeviceKey(values)))()
     else setIndex(index + 1)
   }
 

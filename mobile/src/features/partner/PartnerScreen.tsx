@@ -22,9 +22,10 @@ function PartnerProfile({ tandem }: { tandem: MyTandem }) {
     active ? modeName(tandem.mode) : undefined,
     active ? t('partner.since', { date: formatDate(tandem.startedAt) }) : undefined,
   ]
+  const endedHint = t(tandem.ownBlock === 'made' ? 'partner.blockedHint' : 'partner.endedHint')
   return (
     <>
-      {!active && <Banner title={t('partner.ended')} message={t('partner.endedHint')} />}
+      {!active && <Banner title={t('partner.ended')} message={endedHint} />}
       <PersonCard name={displayName} details={details} bio={profile?.bio}>
         <PartnerActions tandem={tandem} />
       </PersonCard>

@@ -31,7 +31,7 @@ function MyReportCard({ report }: { report: MyReport }) {
         {t(`reports.statusHints.${status}`)}
       </Text>
       {block === 'made' && <Text variant="label">{t('reports.block.made', { name })}</Text>}
-      {canBlock && <BlockButton small report={report} />}
+      {canBlock && <BlockButton variant="outline" tandemId={report.tandemId} name={name} />}
     </Card>
   )
 }

@@ -2,6 +2,7 @@ export const partner = {
   title: 'Your partner',
   ended: 'This tandem has ended',
   endedHint: 'You can still read your conversation.',
+  blockedHint: 'You have blocked this partner. You can still read your conversation, and report it.',
   message: 'Message',
   readChat: 'Read the conversation',
   since: 'Partners since {{date}}',

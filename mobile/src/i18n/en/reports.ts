@@ -54,7 +54,8 @@ export const reports = {
     offer: 'Do you want to block {{name}} too?',
     action: 'Block partner',
     title: 'Block {{name}}?',
-    effect: 'Your tandem ends, and you are never matched with each other again. They see only that the tandem ended.',
+    effect:
+      'Any tandem between you ends, you are never matched again, and you no longer see each other’s sheets. They are not told of the block.',
     final: 'This cannot be undone.',
     confirm: 'Block',
     made: 'You have blocked {{name}}.',

@@ -34,7 +34,7 @@ export const settings = {
     question: 'Delete your account?',
     removed:
       'Your profile, vocabulary, journal, sheets and support thread are removed, and your tandems end. This cannot be undone.',
-    kept: 'Your chat messages stay with your partners, from “Deleted user”. Any report about you is kept.',
+    kept: 'Your chat messages stay with your partners, from “Deleted user”. Any report, block or suspension is remembered if you sign up again.',
     password: 'Your password',
     submit: 'Delete my account for good',
     done: 'Your account is deleted.',

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { CallButton } from '@/features/calls/components/CallButton'
+import { BlockButton } from '@/features/reports/components/BlockButton'
 import { ReportButton } from '@/features/reports/components/ReportButton'
 
 export function PartnerActions({ tandem }: { tandem: MyTandem }) {
-  const { id, status } = tandem
+  const { id, status, ownBlock, partner } = tandem
   const { t } = useTranslation()
   const router = useRouter()
   const active = status === 'active'
@@ -28,6 +29,7 @@ export function PartnerActions({ tandem }: { tandem: MyTandem }) {
           <ReportButton tandem={tandem} />
         </View>
       </View>
+      {ownBlock === 'possible' && <BlockButton variant="ghost" tandemId={id} name={partner.displayName} />}
     </View>
   )
 }

@@ -1,16 +1,16 @@
-import type { MyReport } from '@tandem/domain/reports/report'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { useWrite } from '@/hooks/useApi'
 import { confirm } from '@/stores/confirm'
 
 interface BlockButtonProps {
-  report: MyReport
-  small?: boolean
+  tandemId: string
+  name: string
+  variant?: 'solid' | 'outline' | 'ghost'
   onBlocked?: () => void
 }
 
-export function BlockButton({ report: { tandemId, partnerName: name }, small, onBlocked }: BlockButtonProps) {
+export function BlockButton({ tandemId, name, variant = 'solid', onBlocked }: BlockButtonProps) {
   const { t } = useTranslation()
   const block = useWrite('blockPartner', { onSuccess: onBlocked })
 
@@ -23,8 +23,8 @@ export function BlockButton({ report: { tandemId, partnerName: name }, small, on
 
   return (
     <Button
-      small={small}
-      variant={small ? 'outline' : 'solid'}
+      small={variant !== 'solid'}
+      variant={variant}
       tone="danger"
       icon="ban"
       label={t('reports.block.action')}

@@ -40,7 +40,7 @@ export function ReportSent({ report }: { report: MyReport }) {
       {block === 'possible' && (
         <Card title={t('reports.block.offer', { name })}>
           <Text tone="muted">{t('reports.block.effect')}</Text>
-          <BlockButton report={report} onBlocked={() => setBlock('made')} />
+          <BlockButton tandemId={report.tandemId} name={name} onBlocked={() => setBlock('made')} />
         </Card>
       )}
     </Screen>
