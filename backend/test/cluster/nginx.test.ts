@@ -10,7 +10,7 @@ import { expect, onTestFinished, test } from 'vitest'
 import { startCluster } from './cluster'
 import { freePort, startProgram } from './programs'
 
-const EXAMPLE = readFileSync(new URL('../../../infra/nginx.conf', import.meta.url), 'utf8')
+const example = (name) => readFileSync(new URL(`../../../infra/${name}`, import.meta.url), 'utf8')
 
 /** Runs the example, with only its addresses and files changed. */
 async function startNginx({ a, b }) {
@@ -23,13 +23,19 @@ async function startNginx({ a, b }) {
   })
 
   const port = await freePort()
-  const site = EXAMPLE.replace(/127.0.0.1:300([01]);/g, (_, index) => `${new URL([a, b][index].url).host};`)
+  const site = example('nginx.conf')
+    .replace(/127.0.0.1:300([01]);/g, (_, index) => `${new URL([a, b][index].url).host};`)
     .replace('listen 80;', `listen unix:${folder}/http;`)
     .replace('listen 443 ', `listen 127.0.0.1:${port} `)
     .replace(/\/etc\/ssl\/tandem|\/var\/log\/nginx/g, folder)
   const ownFiles = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map((kind) => `${kind}_temp_path ${kind};`)
-  const main = 'daemon off; master_process off; pid pid; error_log stderr notice; events {}'
-  writeFileSync(join(folder, 'nginx.conf'), `${main} http { access_log off; ${ownFiles.join(' ')}\n${site} }`)
+  const main = example('nginx-main.conf')
+    .replace(/^(user|pid|error_log) .*/gm, '')
+    .replace(/include .*conf\.d.*/, () => `${ownFiles.join(' ')}\n${site}`)
+  writeFileSync(
+    join(folder, 'nginx.conf'),
+    `daemon off; master_process off; pid pid; error_log stderr notice;\n${main}`,
+  )
   const nginx = await startProgram('nginx', ['-p', folder, '-e', 'stderr', '-c', 'nginx.conf'], /getrlimit/)
   onTestFinished(() => nginx.stop())
   return { url: `https://127.0.0.1:${port}`, ca: readFileSync(join(folder, 'fullchain.pem'), 'utf8') }
@@ -57,6 +63,24 @@ test('partners chat through the nginx example, and go on when a server dies', as
   await cluster.a.stop('SIGKILL')
   await movedOver
   expect(await delivered('Encore')).toBe('Encore')
+})
+
+test("one worker holds more open apps than nginx's or Debian's default admits", async () => {
+  const { url, ca } = await startNginx(await startCluster())
+  const headers = {
+    Connection: 'Upgrade',
+    Upgrade: 'websocket',
+    'Sec-WebSocket-Version': '13',
+    'Sec-WebSocket-Key': Buffer.alloc(16).toString('base64'),
+  }
+  const sockets = []
+  onTestFinished(() => sockets.forEach((socket) => socket.destroy()))
+  while (sockets.length < 450) {
+    const sent = request(`${url}/socket.io/?EIO=4&transport=websocket`, { ca, headers, agent: false })
+    const [, socket] = await once(sent.end(), 'upgrade')
+    sockets.push(socket.resume())
+  }
+  expect(sockets.filter((socket) => socket.readyState === 'open')).toHaveLength(450)
 })
 
 test("rate limits see the client's address through nginx, whatever its headers claim", async () => {

@@ -1,14 +1,25 @@
+import type { Realtime } from '@tandem/client/realtime'
 import { topics } from '@tandem/domain/api/declare'
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useRead } from '@/hooks/useApi'
 import { useRealtime, useServerEvent } from '@/hooks/useSession'
+import { watchNetwork } from '@/services/network'
 import { reloadTopics } from '@/services/queries'
 import { useConnectionStore } from '@/stores/connection'
 import { updateAccount } from '@/stores/session'
 
 // A socket that comes straight back is not worth a banner.
 const GRACE_MS = 4000
+
+/** A socket of the network that was left is dead, but looks open until its heartbeat has failed for 45 seconds. */
+function reconnectOnNewNetwork(realtime: Realtime): () => void {
+  let lastKind: string | undefined
+  return watchNetwork((connected, kind) => {
+    if (connected && lastKind && kind !== lastKind) realtime.reconnectNow({ evenIfConnected: true })
+    lastKind = kind
+  })
+}
 
 function useConnectionWatch() {
   const realtime = useRealtime()
@@ -30,6 +41,7 @@ function useConnectionWatch() {
       realtime.onConnectionChange(follow),
       onlineManager.subscribe(reconnectIf),
       focusManager.subscribe(reconnectIf),
+      reconnectOnNewNetwork(realtime),
     ]
     return () => {
       stops.forEach((stop) => stop())

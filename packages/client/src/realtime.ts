@@ -27,7 +27,7 @@ export interface Realtime {
   /** Events are not replayed, so whoever follows them catches up when this reports true. */
   onConnectionChange(listener: (connected: boolean) => void): () => void
   /** Skips the wait before the next attempt, for when the network or the app comes back. */
-  reconnectNow(): void
+  reconnectNow(options?: { evenIfConnected: boolean }): void
   close(): void
 }
 
@@ -91,8 +91,8 @@ export function connectRealtime(options: RealtimeOptions): Realtime {
       const stops = [listen('connect', () => listener(true)), listen('disconnect', () => listener(false))]
       return () => stops.forEach((stop) => stop())
     },
-    reconnectNow() {
-      if (!closed && !socket.connected) socket.disconnect().connect()
+    reconnectNow({ evenIfConnected } = { evenIfConnected: false }) {
+      if (!closed && (evenIfConnected || !socket.connected)) socket.disconnect().connect()
     },
     close,
   }

@@ -7,6 +7,7 @@ import { newId } from '@/services/ids'
 import { api } from '@/services/server'
 import { CallHost } from './components/CallHost'
 import { CallsContext } from './hooks'
+import { prepareRinging } from './media/ringer'
 import { createTransport } from './media/transport'
 
 /** Runs for the whole session, so that a call rings on any screen. */
@@ -17,7 +18,7 @@ export function CallsProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (!canCall) return
-    const stops = [calls.abandon, calls.start(), onClosing(calls.abandon)]
+    const stops = [calls.abandon, calls.start(), onClosing(calls.abandon), prepareRinging()]
     return () => stops.forEach((stop) => stop())
   }, [calls, canCall])
 

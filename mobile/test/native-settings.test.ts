@@ -1,0 +1,30 @@
+import { execFileSync } from 'node:child_process'
+import { expect, test } from '@jest/globals'
+
+/** What Expo's own tools would write into the native projects. It needs no platform SDK. */
+function expoTool(command: string) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
+  return JSON.parse(execFileSync('npx', ['--no', '--', ...command.split(' '), '--json'], { env, encoding: 'utf8' }))
+}
+
+const { ios, android } = expoTool('expo config --type introspect')._internal.modResults
+
+test('the iOS app adopts scenes, without which the iOS 27 SDK stops it at launch', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1)
+})
+
+test('the Android app asks for no overlay or storage permission', () => {
+  const permissions: { $: Record<string, string> }[] = android.manifest.manifest['uses-permission']
+  const asked = permissions.filter(({ $ }) => $['tools:node'] !== 'remove').map(({ $ }) => $['android:name'])
+  expect(asked).toContain('android.permission.CAMERA')
+  expect(asked.join()).not.toMatch(/SYSTEM_ALERT_WINDOW|STORAGE/)
+})
+
+test("the Android app is built without Google's barcode scanner", () => {
+  const setting = { type: 'property', key: 'expo.camera.barcode-scanner-enabled', value: 'false' }
+  expect(android.gradleProperties).toContainEqual(setting)
+  // The prebuilt camera library would ignore that setting.
+  const { configuration } = expoTool('expo-modules-autolinking resolve --platform android')
+  expect(configuration.buildFromSource).toContain('expo-camera')
+})
