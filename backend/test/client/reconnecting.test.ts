@@ -6,7 +6,7 @@ const server = useServer()
 
 test('a socket that looks open on a dead link can be replaced without waiting for its heartbeat', async () => {
   const { ana, ben, tandem } = await server.pair()
-  const link = await openLink(server.url)
+  const link = await openLink(server.url())
   onTestFinished(link.close)
   const anas = await ana.connect({ serverUrl: link.url })
   const changes = []

@@ -1,6 +1,6 @@
 import { palettes } from '@tandem/theme/colors'
 import { createContext, use } from 'react'
-import { Appearance, useWindowDimensions } from 'react-native'
+import { Appearance, AppState, useWindowDimensions } from 'react-native'
 import { create } from 'zustand'
 
 const WIDE_WINDOW = 900
@@ -14,7 +14,17 @@ export const useDense = () => use(DenseContext)
 // Not useColorScheme: it asks the browser on every render, and Chromium sends no event for a change that was already
 // asked about. Text would then keep its dark colours on a light page.
 const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }))
-Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }))
+
+/**
+ * Classes and the palette must change together. Like NativeWind, this ignores the "unspecified" that a phone reports
+ * on its way to the front, and whatever it reports in the background.
+ */
+function followScheme(colorScheme: ReturnType<typeof Appearance.getColorScheme>): void {
+  const isKnown = colorScheme === 'light' || colorScheme === 'dark'
+  if (isKnown && AppState.currentState === 'active') useAppearance.setState({ colorScheme })
+}
+Appearance.addChangeListener(({ colorScheme }) => followScheme(colorScheme))
+AppState.addEventListener('change', () => followScheme(Appearance.getColorScheme()))
 
 export const useScheme = () => useAppearance(({ colorScheme }) => (colorScheme === 'dark' ? 'dark' : 'light'))
 
