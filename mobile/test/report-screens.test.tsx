@@ -39,6 +39,12 @@ const conversation: Conversation = {
   lastMessage: message,
 }
 
+const otherUniversity = {
+  name: 'Another University',
+  contactEmail: 'tandem@another.example',
+  hasCoordinator: true,
+  hasResolved: false,
+}
 const report: Report = {
   ...basics,
   reporter: { displayName: 'Jonas Weber', universityName: 'Another University', own: null },
@@ -50,7 +56,10 @@ const report: Report = {
   messages: [{ ...said, author: 'reported', correctionNote: null }],
   isTandemActive: true,
   isBlocked: false,
-  otherUniversity: { name: 'Another University', hasResolved: false },
+  otherUniversity,
+  otherTandems: [
+    { id: idOf(23), partnerName: 'Nina Berg', universityName: 'A Third University', startedAt: createdAt },
+  ],
   actions: ['contact_reported', 'suspend', 'resolve'],
 }
 
@@ -101,4 +110,21 @@ test('Reports shows the attached messages, and keeps the text of a step that is 
   await press('Send')
   expect(await screen.findByText('A colleague was first.')).toBeTruthy()
   expect(screen.getByDisplayValue('Please come and see me.')).toBeTruthy()
+})
+
+test('a report lists the other tandems, and Escalate says so when it would notify nobody', async () => {
+  const getReport: Report = {
+    ...report,
+    otherUniversity: { ...otherUniversity, hasCoordinator: false },
+    actions: ['escalate'],
+  }
+  renderScreen(<ReportsScreen />, {
+    account: coordinator,
+    params: { report: report.id },
+    replies: { listReports: pageOf(report), getReport, listReportSteps: pageOf() },
+  })
+  expect(await screen.findByText('Nina Berg')).toBeTruthy()
+  await press('Escalate')
+  expect(await screen.findAllByText(/nobody there is notified. Write to tandem@another.example/)).not.toEqual([])
+  expect(screen.queryByText(/are notified/)).toBeNull()
 })

@@ -13,6 +13,7 @@ const camille: Learner = {
   ...learner,
   profile,
   openReports: 0,
+  resolvedReports: 0,
   earlierReports: 0,
   suspendedBefore: false,
   blockedBefore: false,

@@ -3,7 +3,7 @@ import { parseOrRefuse } from '@tandem/domain/common/refusal'
 import { DisplayName } from '@tandem/domain/profiles/profile'
 import type { Command } from 'commander'
 import { hashPassword } from '../lib/secrets'
-import { addCoordinator, removeCoordinator, resetCoordinator } from '../services/accounts/coordinators'
+import { addCoordinator, allCoordinators, removeCoordinator, resetCoordinator } from '../services/accounts/coordinators'
 import { readableSecret } from '../services/accounts/passwords'
 import { findUniversity } from '../services/universities/universities'
 import { withAnnouncements } from './announcing'
@@ -21,7 +21,7 @@ async function withNewPassword(email: string, store: (password: string) => Promi
 const readEmail = (typed: string) => parseOrRefuse(Email, typed)
 
 export function registerCoordinator(program: Command): void {
-  const coordinator = program.command('coordinator').description('add, reset and remove coordinators')
+  const coordinator = program.command('coordinator').description('add, list, reset and remove coordinators')
 
   coordinator
     .command('add')
@@ -37,6 +37,19 @@ export function registerCoordinator(program: Command): void {
     )
 
   coordinator
+    .command('list')
+    .description('list the coordinators, one a line')
+    .option('--university <university>', 'only those of this one, by name or id')
+    .action(({ university }: { university?: string }) =>
+      withDatabase(async () => {
+        const chosenId = university && (await findUniversity(university)).id
+        for (const { email, displayName, universityId, universityName } of await allCoordinators()) {
+          if (!chosenId || universityId === chosenId) console.log([email, displayName, universityName].join('\t'))
+        }
+      }),
+    )
+
+  coordinator
     .command('reset')
     .description('print a new password, and sign the coordinator out everywhere')
     .argument('<email>', "the coordinator's address", readEmail)
@@ -48,10 +61,12 @@ export function registerCoordinator(program: Command): void {
     .command('remove')
     .description("remove a coordinator's account; their replies stay in the support threads")
     .argument('<email>', "the coordinator's address", readEmail)
-    .action((email: string) =>
+    .option('--even-if-last', 'also if that leaves their university with no coordinator')
+    .action((email: string, options: { evenIfLast?: boolean }) =>
       withAnnouncements(async () => {
-        await removeCoordinator(email)
+        const { wasLast } = await removeCoordinator(email, options)
         console.log(`Removed ${email}.`)
+        if (wasLast) console.log('Their university takes no sign-ups until it has a coordinator again.')
       }),
     )
 }

@@ -14,6 +14,7 @@ import * as seatsByLanguage from './013-seats-by-language'
 import * as searchRule from './014-search-rule'
 import * as writeReceipts from './015-write-receipts'
 import * as blocks from './016-blocks'
+import * as reportHistory from './017-report-history'
 import * as firstProposed from './018-first-proposed'
 import * as supportMarks from './019-support-marks'
 import * as notebookWrites from './020-notebook-writes'
@@ -37,6 +38,7 @@ export const migrations: Migration[] = [
   { name: '014-search-rule', up: searchRule.up },
   { name: '015-write-receipts', up: writeReceipts.up },
   { name: '016-blocks', up: blocks.up },
+  { name: '017-report-history', up: reportHistory.up },
   { name: '018-first-proposed', up: firstProposed.up },
   { name: '019-support-marks', up: supportMarks.up },
   { name: '020-notebook-writes', up: notebookWrites.up },

@@ -13,6 +13,8 @@ export const ReportRow = defineTable('reports', {
   reportedEmail: column.text().nullable(),
   reason: column.text<ReportReason>(),
   description: column.text(),
+  /** The reported learner's name and the description, for search. */
+  foldedText: column.text(),
   /** In ascending order. */
   messageSeqs: column.json<number[]>(),
   createdAt: column.createdAt(),
@@ -45,6 +47,8 @@ export const ReportStepRow = defineTable('reportSteps', {
   reportId: column.text().key(),
   seq: column.number().key(),
   coordinatorId: column.text(),
+  /** Kept when the coordinator is removed, so that the history says who acted. */
+  coordinatorName: column.text(),
   universityId: column.text(),
   action: column.text<ReportAction>(),
   text: column.text(),

@@ -2,6 +2,7 @@ import { createApi } from '@tandem/client/api'
 import { connectRealtime } from '@tandem/client/realtime'
 import { afterAll, beforeAll, expect, test, vi } from 'vitest'
 import { scratchInstallation } from '../support/database'
+import { PASSWORD, profileFields } from '../support/people'
 import { runTandem, spawnServer } from '../support/process'
 import { refusalOf } from '../support/server'
 
@@ -75,8 +76,29 @@ test('a coordinator is added, reset and removed, which also closes their open so
   const onUnauthenticated = vi.fn()
   const socket = connectRealtime({ serverUrl: server.url, token, onUnauthenticated })
   await expect.poll(() => socket.connected).toBe(true)
-  await tandem(['coordinator', 'remove', email])
+  await tandem(['coordinator', 'remove', email, '--even-if-last'])
   await expect.poll(() => onUnauthenticated).toHaveBeenCalled()
+})
+
+test('the last coordinator is removed only when that is meant, and sign-ups then wait for the next', async () => {
+  const [universityId] = (await addUniversity('Third University')).stdout.split('\t')
+  const at = ['--university', universityId]
+  const add = (name) => tandem(['coordinator', 'add', ...at, '--name', name, '--email', `${name}@uni.example`])
+  const remove = (...args) => tandem(['coordinator', 'remove', ...args])
+  const signUp = () => api().signUp(profileFields({ universityId, email: 'new@uni.example', password: PASSWORD }))
+  await add('Olga')
+  await add('Piet')
+
+  expect((await remove('piet@uni.example')).stdout).toBe('Removed piet@uni.example.\n')
+  expect(await remove('olga@uni.example')).toMatchObject({ code: 1, stderr: expect.stringMatching(/last coordinator/) })
+  expect((await tandem(['coordinator', 'list', ...at])).stdout).toBe('olga@uni.example\tOlga\tThird University\n')
+
+  expect((await remove('olga@uni.example', '--even-if-last')).stdout).toMatch(/takes no sign-ups/)
+  expect((await api().listUniversities()).items.map(({ id }) => id)).not.toContain(universityId)
+  expect(await refusalOf(signUp())).toMatchObject({ code: 'invalid', field: 'universityId' })
+
+  await add('Rita')
+  expect((await signUp()).account).toMatchObject({ status: 'pending' })
 })
 
 test('a mistake is named in one line', async () => {

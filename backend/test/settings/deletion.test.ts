@@ -69,7 +69,7 @@ test("a deleted account's name and address are only in reports and other people'
 
   expect(await placesOf(PRIVATE)).toEqual([])
   expect(await placesOf(leaver.email)).toEqual(['reports.reportedEmail'])
-  expect(await placesOf('Zebulon')).toEqual(['messages.body', 'reports.reportedName'])
+  expect(await placesOf('Zebulon')).toEqual(['messages.body', 'reports.foldedText', 'reports.reportedName'])
   expect(await select(`SELECT senderId FROM messages WHERE body LIKE '%Zebulon%'`)).toEqual([{ senderId: partner.id }])
 
   const { messages } = await coordinator.api.getReport({ reportId: report.id })

@@ -1,6 +1,6 @@
 import type { learnerRoutes } from '@tandem/domain/learners/contract'
 import { issueResetCode } from '../../services/accounts/passwords'
-import { decideOnLearners, removeApplication } from '../../services/learners/decide'
+import { removeApplication } from '../../services/learners/decide'
 import {
   countLearners,
   getLearner,
@@ -9,13 +9,14 @@ import {
   requireOwnLearners,
 } from '../../services/learners/directory'
 import { setLooking } from '../../services/profiles/seats'
+import { decideAndRecordSuspensions } from '../../services/reports/record-suspensions'
 import type { RouteHandlers } from '../handlers'
 
 export const learnerHandlers: RouteHandlers<typeof learnerRoutes> = {
   getLearnerCounts: ({ actor }) => countLearners(actor),
   listLearners: ({ actor, input }) => listLearners(actor, input),
   getLearner: ({ actor, input }) => getLearner(actor, input.learnerId),
-  decideOnLearners: async ({ actor, input }) => ({ changed: await decideOnLearners(actor, input) }),
+  decideOnLearners: async ({ actor, input }) => ({ changed: await decideAndRecordSuspensions(actor, input) }),
   async setLearnersLooking({ actor, input }) {
     await requireOwnLearners(actor, input.learnerIds)
     await setLooking(input.learnerIds, input.looking, input.language)

@@ -1,10 +1,13 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { ifTaken } from '../../lib/database/errors'
+import { select } from '../../lib/database/sql'
+import { transaction } from '../../lib/database/transaction'
 import { hashPassword } from '../../lib/secrets'
 import { UserRow } from '../../models/user'
+import { findUniversity } from '../universities/universities'
 import { eraseAccount } from './erase'
 import { replacePassword } from './passwords'
-import { nameColumns } from './users'
+import { coordinatorIdsOf, lockUsers, nameColumns } from './users'
 
 interface NewCoordinator {
   universityId: string
@@ -31,9 +34,32 @@ export async function resetCoordinator(email: string, password: string): Promise
   await replacePassword((await findCoordinator(email)).id, await hashPassword(password))
 }
 
-export async function removeCoordinator(email: string): Promise<void> {
-  await eraseAccount((await findCoordinator(email)).id)
+/** Says whether that was the university's last coordinator. */
+export function removeCoordinator(email: string, { evenIfLast = false } = {}): Promise<{ wasLast: boolean }> {
+  return transaction(async () => {
+    const { id, universityId } = await findCoordinator(email)
+    // Of two who are removed at once, the second must see that the first is gone.
+    const colleagues = await lockUsers(await coordinatorIdsOf(universityId))
+    const wasLast = !colleagues.some((colleague) => colleague.id !== id && colleague.status === 'active')
+    if (wasLast && !evenIfLast) {
+      const { name } = await findUniversity(universityId)
+      throw new Refusal(
+        'conflict',
+        `${email} is the last coordinator of ${name}, so nobody would see its reports or support requests. ` +
+          'Add another first, or repeat this with --even-if-last.',
+      )
+    }
+    await eraseAccount(id)
+    return { wasLast }
+  })
 }
+
+export const allCoordinators = () =>
+  select<NewCoordinator & { universityName: string }>(
+    `SELECT email, displayName, universityId, name AS universityName
+     FROM universities JOIN users ON users.universityId = universities.id
+     WHERE role = 'coordinator' AND status = 'active' ORDER BY universities.foldedName, users.foldedName`,
+  )
 
 export async function hasAnyCoordinator(): Promise<boolean> {
   return (await UserRow.findOne({ where: { role: 'coordinator', status: 'active' } })) !== null

@@ -6,11 +6,11 @@ import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { loadMailboxHasher } from '../../lib/mailbox'
 import { hashPassword } from '../../lib/secrets'
-import { UniversityRow } from '../../models/university'
 import { UserRow } from '../../models/user'
 import { openSupportThread } from '../conversations/open'
 import { createProfile } from '../profiles/edit-profile'
 import { inheritBlocks } from '../reports/block'
+import { findTakingSignUps } from '../universities/universities'
 import { limitAttemptsFrom } from './guessing'
 import { startSession } from './sessions'
 import { nameColumns } from './users'
@@ -22,8 +22,8 @@ export async function signUp({ password, ...application }: SignUp, address: stri
 
 export async function registerLearner(application: Omit<SignUp, 'password'>, passwordHash: string): Promise<SignedIn> {
   const { universityId, email, displayName, deviceKey, ...profile } = application
-  const university = await UniversityRow.findByPk(universityId)
-  if (!university?.isPartner) {
+  const university = await findTakingSignUps(universityId)
+  if (!university) {
     throw new Refusal('invalid', 'This university is not taking sign-ups.', { field: 'universityId' })
   }
   const mismatch = domainMismatch(email, university)

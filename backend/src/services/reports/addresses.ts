@@ -48,6 +48,7 @@ export async function loadConductFlags(learnerIds: string[]) {
     const reports = byLearner.get(learnerId) ?? []
     return {
       openReports: reports.filter(({ isOpen }) => isOpen).length,
+      resolvedReports: reports.filter(({ isOpen }) => isOpen === 0).length,
       earlierReports: reports.filter(({ isEarlier }) => isEarlier).length,
       suspendedBefore: accountsOf(learnerId).some(
         ({ id, status, leftSuspended }) => id !== learnerId && (status === 'suspended' || leftSuspended),

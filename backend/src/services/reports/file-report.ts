@@ -1,4 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
+import { searchable } from '@tandem/domain/common/search'
 import { HOUR_MS } from '@tandem/domain/common/values'
 import type { MyReport, NewReport } from '@tandem/domain/reports/report'
 import { Op } from 'sequelize'
@@ -58,6 +59,7 @@ async function store(reporter: Actor, reported: UserRow, filed: NewReport): Prom
     reportedId: reported.id,
     reportedName: reported.displayName,
     reportedEmail: reported.email,
+    foldedText: searchable(`${reported.displayName} ${filed.description}`),
   })
   await copyMessages(report)
   await blockOtherAccounts(report)
@@ -66,7 +68,8 @@ async function store(reporter: Actor, reported: UserRow, filed: NewReport): Prom
     universityIds.map((universityId) => ({ reportId: report.id, universityId, createdAt: report.createdAt })),
   )
   for (const share of shares) {
-    await alertCoordinators(share, share.universityId === reporter.universityId ? 'report_filed' : 'report_escalated')
+    const kind = share.universityId === reporter.universityId ? 'report_filed' : 'report_escalated'
+    await alertCoordinators(share, { kind, payload: { reportId: report.id } })
   }
   announceToCoordinators(shares)
   await announceProposalWarnings(report)

@@ -1,4 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
+import type { NotificationPayload } from '@tandem/domain/notifications/notification'
 import { misconductReasons } from '@tandem/domain/reports/report'
 import type { Actor } from '../../lib/actor'
 import { groupBy } from '../../lib/collections'
@@ -23,11 +24,12 @@ export async function requireReport({ universityId }: Actor, reportId: string) {
 }
 export type SharedReport = Awaited<ReturnType<typeof requireReport>>
 
-export async function alertCoordinators(
-  { reportId, universityId }: ReportShareRow,
-  kind: 'report_filed' | 'report_escalated',
-): Promise<void> {
-  await notifyEach((await coordinatorIdsOf(universityId)).map((userId) => ({ userId, kind, payload: { reportId } })))
+export type ReportNotice =
+  | { kind: 'report_filed' | 'report_escalated'; payload: NotificationPayload<'report_filed'> }
+  | { kind: 'report_step'; payload: NotificationPayload<'report_step'> }
+
+export async function alertCoordinators({ universityId }: ReportShareRow, notice: ReportNotice): Promise<void> {
+  await notifyEach((await coordinatorIdsOf(universityId)).map((userId) => ({ userId, ...notice })))
 }
 
 export function announceToCoordinators(universities: { universityId: string }[]): void {

@@ -9,8 +9,9 @@ import { announceChange, userRoom } from '../../lib/live'
 import { lockUsers } from '../accounts/users'
 import { appendMessages } from '../conversations/append'
 import { decideOnLearners } from '../learners/decide'
+import { notify } from '../notifications/notifier'
 import { endTandems } from '../tandems/end'
-import { alertCoordinators, announceToCoordinators, requireReport, type SharedReport } from './shares'
+import { announceProposalWarnings, requireReport, type SharedReport } from './shares'
 import { recordStep } from './steps'
 import { situationOf } from './views'
 
@@ -43,7 +44,7 @@ const effects: Partial<Record<ReportAction, (step: Step) => Promise<unknown>>> =
   suspend: ({ coordinator, reported, text }) =>
     decideOnLearners(coordinator, { learnerIds: [accountIdOf(reported)], decision: 'suspend', reason: text }),
   // Escalating asks the other university to look again, even if it had resolved the report.
-  escalate: async ({ other }) => alertCoordinators(await other!.update({ isResolved: false }), 'report_escalated'),
+  escalate: ({ other }) => other!.update({ isResolved: false }),
   resolve: ({ own }) => own.update({ isResolved: true }),
   reopen: ({ own }) => own.update({ isResolved: false }),
 }
@@ -52,13 +53,13 @@ async function carryOut(action: ReportAction, step: Step): Promise<void> {
   await effects[action]?.(step)
   // A message is kept in the support thread alone, so that it goes when the learner deletes their account.
   const isMessage = action === 'contact_reporter' || action === 'contact_reported'
-  await recordStep(step.coordinator, step.report.id, action, isMessage ? '' : step.text)
+  await recordStep(step.coordinator, step, action, isMessage ? '' : step.text)
 }
 
 export function takeStep(coordinator: Actor, { reportId, action, text, endTandem }: NewStep): Promise<void> {
   return transaction(async () => {
     const { reporterId, reportedId } = (await requireReport(coordinator, reportId)).report
-    await lockUsers([reporterId, reportedId])
+    const reporter = (await lockUsers([reporterId, reportedId])).find(({ id }) => id === reporterId)!
     // Read again, since a colleague may have acted before the lock was free.
     const shared = await requireReport(coordinator, reportId)
     const step = { ...shared, ...(await situationOf(coordinator, shared)), coordinator, text }
@@ -70,7 +71,10 @@ export function takeStep(coordinator: Actor, { reportId, action, text, endTandem
     await carryOut(action, step)
     await shared.own.update({ isReviewed: true })
 
-    announceToCoordinators(shared.shares)
-    if (statusForReporter(shared.shares) !== statusBefore) announceChange([userRoom(reporterId)], 'reports')
+    const status = statusForReporter(shared.shares)
+    if (status === statusBefore) return
+    announceChange([userRoom(reporterId)], 'reports')
+    await announceProposalWarnings(shared.report)
+    if (status === 'resolved' && reporter.status !== 'deleted') await notify(reporterId, 'report_closed', { reportId })
   })
 }

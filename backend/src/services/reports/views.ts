@@ -1,15 +1,20 @@
 import type { Page } from '@tandem/domain/common/paging'
 import type { ReportFilter } from '@tandem/domain/reports/contract'
-import type { ListedReport, Report } from '@tandem/domain/reports/report'
+import type { ListedReport, Party, Report } from '@tandem/domain/reports/report'
 import { statusForUniversity } from '@tandem/domain/reports/status'
 import { actionsIn } from '@tandem/domain/reports/steps'
+import { literal, Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
 import { findPage, orderBy } from '../../lib/database/paging'
+import { holdsEveryTerm } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { ReportMessageRow, ReportRow, ReportShareRow } from '../../models/report'
 import { BlockRow } from '../../models/tandem'
+import { coordinatorIdsOf, loadNames } from '../accounts/users'
 import { requireOwnLearner } from '../learners/directory'
+import { activeTandemsOf, partsOf } from '../tandems/members'
+import { findUniversity } from '../universities/universities'
 import { reportsInvolving } from './addresses'
 import { activeTandemsBetween } from './block'
 import { loadParties } from './parties'
@@ -27,10 +32,18 @@ async function reportIdsOf(coordinator: Actor, learnerId: string): Promise<strin
   return (await reportsInvolving([learnerId])).map(({ reportId }) => reportId)
 }
 
+const mentioning = (search: string) =>
+  literal(`EXISTS (SELECT 1 FROM reports JOIN users reporter ON reporter.id = reporterId
+    WHERE reports.id = reportShares.reportId AND ${holdsEveryTerm(['foldedText', 'reporter.foldedName'], search)})`)
+
 export async function listReports(coordinator: Actor, filter: ReportFilter): Promise<Page<ListedReport>> {
-  const { resolved, learnerId } = filter
-  const chosen = learnerId ? { reportId: await reportIdsOf(coordinator, learnerId) } : { isResolved: resolved }
-  const direction = resolved || learnerId ? 'DESC' : 'ASC'
+  const { resolved, learnerId, search } = filter
+  const chosen = {
+    ...(learnerId && { reportId: await reportIdsOf(coordinator, learnerId) }),
+    ...(search && { [Op.and]: mentioning(search) }),
+    ...(!learnerId && !search && { isResolved: resolved }),
+  }
+  const direction = resolved || learnerId || search ? 'DESC' : 'ASC'
   const page = await findPage(
     ReportShareRow,
     {
@@ -65,13 +78,31 @@ export async function situationOf(coordinator: Actor, { report, own, other }: Sh
   return { reporter, reported, tandems, actions }
 }
 
+async function describeUniversity({ universityId, isResolved }: ReportShareRow): Promise<Report['otherUniversity']> {
+  const { name, contactEmail } = await findUniversity(universityId)
+  const hasCoordinator = (await coordinatorIdsOf(universityId)).length > 0
+  return { name, contactEmail, hasCoordinator, hasResolved: isResolved }
+}
+
+async function otherTandemsOf(reported: Party, reporterId: string): Promise<Report['otherTandems']> {
+  const learnerId = reported.own?.account?.id
+  if (!learnerId) return []
+  const tandems = (await activeTandemsOf([learnerId]))
+    .map((tandem) => ({ tandem, ...partsOf(tandem, learnerId) }))
+    .filter(({ partnerId }) => partnerId !== reporterId)
+  const names = await loadNames(tandems.map(({ partnerId }) => partnerId))
+  return tandems.map(({ tandem, partnerId }) => {
+    const { displayName: partnerName, universityName } = names.get(partnerId)!
+    return { id: tandem.id, partnerName, universityName, startedAt: toInstant(tandem.createdAt) }
+  })
+}
+
 export async function getReport(coordinator: Actor, reportId: string): Promise<Report> {
   const shared = await requireReport(coordinator, reportId)
   const { report, other } = shared
   const { reporter, reported, tandems, actions } = await situationOf(coordinator, shared)
   const messages = await ReportMessageRow.findAll({ where: { reportId }, order: ['seq'], raw: true })
   const block = await BlockRow.findOne({ where: { blockerId: report.reporterId, blockedId: report.reportedId } })
-  const visitor = reporter.own ? reported : reporter
   return {
     ...basicsOf(shared),
     reporter,
@@ -80,7 +111,8 @@ export async function getReport(coordinator: Actor, reportId: string): Promise<R
     messages: messages.map((message) => ({ ...message, sentAt: toInstant(message.sentAt) })),
     isTandemActive: tandems.length > 0,
     isBlocked: block !== null,
-    otherUniversity: other ? { name: visitor.universityName, hasResolved: other.isResolved } : null,
+    otherUniversity: other ? await describeUniversity(other) : null,
+    otherTandems: await otherTandemsOf(reported, report.reporterId),
     actions,
   }
 }

@@ -2,7 +2,7 @@ import type { University, UniversityFields } from '@tandem/domain/accounts/accou
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { fold } from '@tandem/domain/common/search'
-import { Op } from 'sequelize'
+import { literal, Op } from 'sequelize'
 import { ifTaken } from '../../lib/database/errors'
 import { findPage } from '../../lib/database/paging'
 import { fitToIndex } from '../../lib/database/sql'
@@ -44,7 +44,18 @@ export async function allUniversities(): Promise<University[]> {
   return (await UniversityRow.findAll({ order: ['foldedName'] })).map(toUniversity)
 }
 
+const hasCoordinator = (status: 'active' | 'deleted') =>
+  `EXISTS (SELECT 1 FROM users WHERE universityId = universities.id AND role = 'coordinator' AND status = '${status}')`
+
+/** A new university may gather applications for its first coordinator. One whose last was removed may not. */
+const takingSignUps = {
+  isPartner: true,
+  [Op.and]: literal(`(${hasCoordinator('active')} OR NOT ${hasCoordinator('deleted')})`),
+}
+
+export const findTakingSignUps = (id: string) => UniversityRow.findOne({ where: { id, ...takingSignUps } })
+
 export async function listPartnerUniversities(request: PageRequest): Promise<Page<University>> {
-  const page = await findPage(UniversityRow, { where: { isPartner: true }, order: [['foldedName', 'ASC']] }, request)
+  const page = await findPage(UniversityRow, { where: takingSignUps, order: [['foldedName', 'ASC']] }, request)
   return { ...page, items: page.items.map(toUniversity) }
 }

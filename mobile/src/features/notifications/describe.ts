@@ -48,6 +48,15 @@ export function describeNotification(
         text: t(`notifications.sheet_${payload.approved ? 'approved' : 'rejected'}`, { title: payload.title }),
         href: `/sheets/${payload.sheetId}`,
       }
+    case 'report_closed':
+      return { text: t('notifications.report_closed'), icon: 'flag', tone: 'neutral', href: '/reports' }
+    case 'report_step':
+      return {
+        text: t(`notifications.${kind}.${payload.action}`),
+        icon: 'flag',
+        tone: 'info',
+        href: `/coordinator/reports?report=${payload.reportId}`,
+      }
     case 'report_filed':
     case 'report_escalated':
       return {

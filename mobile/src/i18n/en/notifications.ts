@@ -18,6 +18,17 @@ export const notifications = {
   event_changed: '“{{title}}” has a new time or place',
   sheet_approved: 'Your sheet “{{title}}” is approved',
   sheet_rejected: 'Your sheet “{{title}}” was not approved',
+  report_closed: 'Coordinators have closed your report',
+  report_step: {
+    review: 'A partner university is reviewing a report',
+    contact_reporter: 'A partner university has written to a reporter',
+    contact_reported: 'A partner university has written to a reported learner',
+    note: 'A partner university has added a note to a report',
+    end_tandem: 'A partner university has ended a reported tandem',
+    own_measure: 'A partner university has acted on its reported learner',
+    resolve: 'A partner university has resolved a report',
+    reopen: 'A partner university has reopened a report',
+  },
   report_filed: 'A learner has filed a report',
   report_escalated: 'A partner university has escalated a report',
 } as const

@@ -1,5 +1,6 @@
 export const reportDesk = {
   show: 'Show',
+  search: 'Search all reports',
   views: { open: 'Open', resolved: 'Resolved' },
   ofLearner: 'Only reports by or about one learner',
   showAll: 'Show all open reports',
@@ -9,6 +10,8 @@ export const reportDesk = {
     open: 'No open reports',
     resolved: 'No resolved reports',
     learner: 'No reports for this learner',
+    search: 'No report found',
+    searchHint: 'Try either learner’s name, or a word of what the reporter wrote.',
     hint: 'You are notified as soon as a report concerns one of your learners.',
   },
   placeholder: { title: 'Choose a report', message: 'The one that has waited longest is first.' },
@@ -20,6 +23,8 @@ export const reportDesk = {
     blocked: 'Blocked by the reporter',
     otherOpen: 'Also open at {{name}}. Each university resolves it for itself.',
     otherResolved: '{{name}} has resolved it.',
+    otherNotified: 'Their coordinators are notified of each step. You can also write to {{contactEmail}}.',
+    otherUnstaffed: 'They have no coordinator at present, so nobody there is notified. Write to {{contactEmail}}.',
     description: 'What the reporter wrote',
     messages: 'Attached messages',
     noMessages: 'None attached. You cannot read the chat itself.',
@@ -28,6 +33,7 @@ export const reportDesk = {
     noSteps: 'Nobody has acted on it yet.',
     by: '{{name}}, {{university}} · {{time}}',
   },
+  otherTandems: { title: 'Other tandems of {{name}}', row: '{{university}} · since {{date}}', manage: 'All tandems' },
   party: {
     reporter: 'Reporter',
     reported: 'Reported',
@@ -89,7 +95,7 @@ export const reportDesk = {
       label: 'Resolve',
       title: 'Resolve this report',
       message:
-        'It closes for your university. Coordinators read what you write here; the reporter sees only the status.',
+        'It closes for your university. Coordinators read what you write here; the reporter is told only that it is closed, once it is open nowhere.',
       field: 'Resolution',
       done: 'Resolved the report',
     },
@@ -105,6 +111,8 @@ export const reportDesk = {
     open_one: 'An open report is by or about this learner.',
     open_other: '{{count}} open reports are by or about this learner.',
     unaware: 'A reported learner does not know of it.',
+    resolved_one: 'See the resolved report',
+    resolved_other: 'See the {{count}} resolved reports',
     see: 'See the reports',
     approveTitle: 'Approve {{who}} although reported before?',
     approveMessage:

@@ -10,6 +10,7 @@ import { Decision, needsReason } from './decisions'
 
 const ConductFlags = z.object({
   openReports: z.number().describe('Reports by or about the learner that the university has not resolved.'),
+  resolvedReports: z.number().describe('Those that it has resolved.'),
   earlierReports: z.number().describe('Reports about other accounts of the same mailbox, whatever their +tag.'),
   suspendedBefore: z.boolean().describe('Another account of the mailbox is suspended, or was when it was deleted.'),
   blockedBefore: z.boolean().describe('A partner has blocked another account of the mailbox.'),

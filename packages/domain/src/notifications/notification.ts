@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { Id, Instant } from '../common/values'
+import { NotifiedAction } from '../reports/steps'
 
 const AboutTandem = z.object({ tandemId: Id })
 const AboutEvent = z.object({ eventId: Id, title: z.string() })
@@ -21,6 +22,8 @@ const notificationPayloads = {
   sheet_decided: z.object({ sheetId: Id, title: z.string(), approved: z.boolean() }),
   report_filed: AboutReport,
   report_escalated: AboutReport,
+  report_step: AboutReport.extend({ action: NotifiedAction }),
+  report_closed: AboutReport,
 }
 export type NotificationKind = keyof typeof notificationPayloads
 export type NotificationPayload<Kind extends NotificationKind> = z.infer<(typeof notificationPayloads)[Kind]>

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { route } from '../api/declare'
 import { PageRequest, pageOf, QueryFlag } from '../common/paging'
+import { Search } from '../common/text'
 import { Done, Id, Nothing } from '../common/values'
 import { ListedReport, MyReport, NewReport, Report } from './report'
 import { NewStep, ReportStep } from './steps'
@@ -8,6 +9,7 @@ import { NewStep, ReportStep } from './steps'
 export const ReportFilter = PageRequest.extend({
   resolved: QueryFlag.default(false).describe('Resolved reports, latest first, in place of the open ones.'),
   learnerId: Id.optional().describe("Only reports by this learner or on this learner's address, resolved ones too."),
+  search: Search.describe("Words of either learner's name or of the description. Finds resolved reports too."),
 })
 export type ReportFilter = z.infer<typeof ReportFilter>
 

@@ -70,7 +70,17 @@ export const Report = ListedReport.extend({
   messages: z.array(AttachedMessage),
   isTandemActive: z.boolean(),
   isBlocked: z.boolean().describe('The reporter has blocked the reported learner.'),
-  otherUniversity: z.object({ name: z.string(), hasResolved: z.boolean() }).nullable(),
+  otherUniversity: z
+    .object({
+      name: z.string(),
+      contactEmail: z.string(),
+      hasCoordinator: z.boolean().describe('Without one, nobody there is notified.'),
+      hasResolved: z.boolean(),
+    })
+    .nullable(),
+  otherTandems: z
+    .array(z.object({ id: Id, partnerName: z.string(), universityName: z.string(), startedAt: Instant }))
+    .describe("The reported learner's active tandems with others. Empty unless they are the university's own."),
   actions: z.array(ReportAction).describe('What this university can do now.'),
 })
 export type Report = z.infer<typeof Report>

@@ -52,13 +52,18 @@ export const ReportStep = z.object({
 })
 export type ReportStep = z.infer<typeof ReportStep>
 
+/** The steps of which the other university gets a plain notice. Escalating has a notice of its own. */
+export const NotifiedAction = z.enum([...ReportAction.exclude(['suspend', 'escalate']).options, 'own_measure'])
+
 /** Whether a university suspended its student, and why, is that university's business. */
+export const actionSeenElsewhere = (action: ReportAction) => (action === 'suspend' ? 'own_measure' : action)
+
 export function stepSeenBy(
   universityId: string,
   { action, text, ...step }: { action: ReportAction; text: string; universityId: string },
 ): Pick<ReportStep, 'action' | 'text'> {
-  const isHidden = action === 'suspend' && step.universityId !== universityId
-  return isHidden ? { action: 'own_measure', text: '' } : { action, text }
+  const seen = step.universityId === universityId ? action : actionSeenElsewhere(action)
+  return { action: seen, text: seen === action ? text : '' }
 }
 
 interface Situation extends Share {

@@ -7,16 +7,32 @@ import { Card } from '@/components/Card'
 import { DetailBody, DetailHeader } from '@/components/ListDetail'
 import { QueryState } from '@/components/QueryState'
 import { Tag, TagRow } from '@/components/Tag'
-import { UserText } from '@/components/Text'
+import { Text, UserText } from '@/components/Text'
 import { StatusTag } from '@/features/reports/components/StatusTag'
 import { useRead } from '@/hooks/useApi'
 import { formatDateTime } from '@/i18n/format'
 import type { WrittenAction } from '../looks'
 import { Evidence } from './Evidence'
 import { History } from './History'
+import { OtherTandems } from './OtherTandems'
 import { PartyCard } from './PartyCard'
 import { StepButtons } from './StepButtons'
 import { StepSheet } from './StepSheet'
+
+function OtherUniversity({ name, contactEmail, hasCoordinator, hasResolved }: NonNullable<Report['otherUniversity']>) {
+  const { t } = useTranslation()
+  return (
+    <Banner
+      icon="building-columns"
+      tone={hasCoordinator ? 'info' : 'warning'}
+      message={t(`reportDesk.detail.${hasResolved ? 'otherResolved' : 'otherOpen'}`, { name })}
+    >
+      <Text variant="small" selectable>
+        {t(`reportDesk.detail.${hasCoordinator ? 'otherNotified' : 'otherUnstaffed'}`, { contactEmail })}
+      </Text>
+    </Banner>
+  )
+}
 
 function Standing({ report: { status, isTandemActive, isBlocked, otherUniversity: other } }: { report: Report }) {
   const { t } = useTranslation()
@@ -27,12 +43,7 @@ function Standing({ report: { status, isTandemActive, isBlocked, otherUniversity
         <Tag label={t(isTandemActive ? 'reportDesk.detail.tandemActive' : 'reportDesk.detail.tandemEnded')} />
         {isBlocked && <Tag icon="ban" tone="danger" label={t('reportDesk.detail.blocked')} />}
       </TagRow>
-      {other && (
-        <Banner
-          icon="building-columns"
-          message={t(`reportDesk.detail.${other.hasResolved ? 'otherResolved' : 'otherOpen'}`, { name: other.name })}
-        />
-      )}
+      {other && <OtherUniversity {...other} />}
     </>
   )
 }
@@ -52,6 +63,7 @@ function OpenReport({ report }: { report: Report }) {
         <UserText selectable>{report.description}</UserText>
       </Card>
       <Evidence report={report} />
+      <OtherTandems report={report} />
       <History reportId={report.id} />
       {writing && <StepSheet report={report} action={writing} onClose={() => setWriting(undefined)} />}
     </>

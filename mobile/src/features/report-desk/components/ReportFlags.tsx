@@ -6,13 +6,26 @@ import { Button } from '@/components/Button'
 import { TagRow } from '@/components/Tag'
 
 /** What a coordinator should know of reports before approving or advising a learner. */
-export function ReportFlags({ learner: { id, openReports, earlierReports } }: { learner: Learner }) {
+export function ReportFlags({ learner: { id, openReports, resolvedReports, earlierReports } }: { learner: Learner }) {
   const { t } = useTranslation()
   const router = useRouter()
   const lines = [
     earlierReports > 0 && t('reportDesk.flags.earlier', { count: earlierReports }),
     openReports > 0 && `${t('reportDesk.flags.open', { count: openReports })} ${t('reportDesk.flags.unaware')}`,
   ]
+  const showReports = () => router.navigate(`/coordinator/reports?learner=${id}`)
+  if (resolvedReports > 0 && !lines.some(Boolean)) {
+    return (
+      <TagRow>
+        <Button
+          variant="ghost"
+          icon="flag"
+          label={t('reportDesk.flags.resolved', { count: resolvedReports })}
+          onPress={showReports}
+        />
+      </TagRow>
+    )
+  }
   return (
     <Banner
       tone="warning"
@@ -21,11 +34,7 @@ export function ReportFlags({ learner: { id, openReports, earlierReports } }: { 
       message={lines.filter(Boolean).join('\n')}
     >
       <TagRow>
-        <Button
-          variant="outline"
-          label={t('reportDesk.flags.see')}
-          onPress={() => router.navigate(`/coordinator/reports?learner=${id}`)}
-        />
+        <Button variant="outline" label={t('reportDesk.flags.see')} onPress={showReports} />
       </TagRow>
     </Banner>
   )

@@ -14,10 +14,12 @@ export function StepSheet({ report, action, onClose }: { report: Report; action:
   const form = useSchemaForm(NewStep, { reportId: report.id, action, text: '', endTandem: false })
   const endTandem = useField(form.control, 'endTandem')
   const step = useTakeStep({ onDone: onClose, onError: form.showRefusal })
+  const other = report.otherUniversity
+  const reachesNobody = action === 'escalate' && other?.hasCoordinator === false
   const names = {
     reporter: report.reporter.displayName,
     reported: report.reported.displayName,
-    university: report.otherUniversity?.name ?? '',
+    university: other?.name ?? '',
   }
 
   return (
@@ -31,7 +33,11 @@ export function StepSheet({ report, action, onClose }: { report: Report; action:
       onSubmit={form.handleSubmit((values) => step.mutate(values))}
       onClose={onClose}
     >
-      <Text tone="muted">{t(`reportDesk.actions.${action}.message`)}</Text>
+      <Text tone="muted">
+        {reachesNobody
+          ? t('reportDesk.detail.otherUnstaffed', { contactEmail: other.contactEmail })
+          : t(`reportDesk.actions.${action}.message`)}
+      </Text>
       <FormTextField
         multiline
         autoFocus
