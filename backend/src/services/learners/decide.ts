@@ -24,12 +24,16 @@ async function approvableAmong(learnerIds: string[]): Promise<string[]> {
 /** Gives the number of learners whose status changed. */
 export function decideOnLearners(
   coordinator: Actor,
-  { learnerIds, decision, reason }: LearnerDecision,
+  { learnerIds, decision, reason, seenStatus }: LearnerDecision,
 ): Promise<number> {
+  // Approving several never reverses a rejection unasked.
+  const expected = seenStatus ?? (decision === 'approve' && learnerIds.length > 1 ? 'pending' : undefined)
   return transaction(async () => {
     await requireOwnLearners(coordinator, learnerIds)
     const chosenIds = decision === 'approve' ? await approvableAmong(learnerIds) : learnerIds
-    const learners = (await lockUsers(chosenIds)).filter(({ status }) => appliesTo(decision, status))
+    const learners = (await lockUsers(chosenIds)).filter(
+      ({ status }) => appliesTo(decision, status) && (!expected || status === expected),
+    )
     const ids = learners.map(({ id }) => id)
     const status = statusOfDecision[decision]
     await UserRow.update({ status, statusReason: needsReason(decision) ? reason : null }, { where: { id: ids } })

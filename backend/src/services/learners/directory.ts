@@ -19,11 +19,12 @@ const learnersOf = ({ universityId }: Actor) => ({ universityId, role: 'learner'
 /** A coordinator acts on their own university's learners only; any other is refused as if there were none. */
 export async function requireOwnLearners(coordinator: Actor, ids: string[]): Promise<UserRow[]> {
   // Asked for the university too, SQLite would go through all of its learners in place of looking up each id.
-  const learners = (await UserRow.findAll({ where: { id: ids } })).filter(
-    ({ universityId, role, status }) =>
-      universityId === coordinator.universityId && role === 'learner' && status !== 'deleted',
+  const own = (await UserRow.findAll({ where: { id: ids } })).filter(
+    ({ universityId, role }) => universityId === coordinator.universityId && role === 'learner',
   )
-  if (learners.length < new Set(ids).size)
+  // An account that was deleted meanwhile holds up none of the others.
+  const learners = own.filter(({ status }) => status !== 'deleted')
+  if (own.length < new Set(ids).size || learners.length === 0)
     throw new Refusal('not_found', 'This learner was not found at your university.')
   return learners
 }

@@ -8,7 +8,7 @@ import type { IconName } from '@/components/Icon'
 export type ActionName = 'approve' | 'reject' | 'unreject' | 'reinstate' | 'pause' | 'resume' | 'suspend'
 
 interface Action {
-  request: { decision: Decision } | { looking: boolean }
+  request: { decision: Decision; seenStatus?: Status } | { looking: boolean }
   fits: (learner: Learner) => boolean
   icon: IconName
   tone: Tone
@@ -23,11 +23,21 @@ const hasFreeSeat =
 
 /** In the order offered. Reversing a rejection is an action of its own, so that approving many never does it unasked. */
 export const actions: Record<ActionName, Action> = {
-  approve: { request: { decision: 'approve' }, fits: is('pending'), icon: 'check', tone: 'primary' },
+  approve: {
+    request: { decision: 'approve', seenStatus: 'pending' },
+    fits: is('pending'),
+    icon: 'check',
+    tone: 'primary',
+  },
   reject: { request: { decision: 'reject' }, fits: is('pending'), icon: 'xmark', tone: 'danger' },
   pause: { request: { looking: false }, fits: hasFreeSeat(true), icon: 'pause', tone: 'info' },
   resume: { request: { looking: true }, fits: hasFreeSeat(false), icon: 'play', tone: 'info' },
-  unreject: { request: { decision: 'approve' }, fits: is('rejected'), icon: 'rotate-left', tone: 'info' },
+  unreject: {
+    request: { decision: 'approve', seenStatus: 'rejected' },
+    fits: is('rejected'),
+    icon: 'rotate-left',
+    tone: 'info',
+  },
   reinstate: { request: { decision: 'reinstate' }, fits: is('suspended'), icon: 'rotate-left', tone: 'info' },
   suspend: { request: { decision: 'suspend' }, fits: is('active'), icon: 'ban', tone: 'danger' },
 }

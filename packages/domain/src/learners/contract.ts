@@ -42,7 +42,14 @@ export type LearnerFilter = z.infer<typeof LearnerFilter>
 export const REASON_LIMIT = 500
 
 export const LearnerDecision = z
-  .object({ learnerIds: IdList, decision: Decision, reason: optionalText('The reason', REASON_LIMIT).default('') })
+  .object({
+    learnerIds: IdList,
+    decision: Decision,
+    seenStatus: Status.optional().describe(
+      'Learners who no longer have it are skipped. For approving several it is pending unless given.',
+    ),
+    reason: optionalText('The reason', REASON_LIMIT).default(''),
+  })
   .refine(({ decision, reason }) => reason !== '' || !needsReason(decision), {
     path: ['reason'],
     message: 'Give a reason. The learner will read it.',
