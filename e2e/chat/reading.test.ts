@@ -1,12 +1,15 @@
 import { DAY_MS } from '@tandem/domain/common/values'
 import { markRead } from '../../backend/src/services/conversations/presence'
+import { callingDevice } from '../../backend/test/support/calls'
 import { numbered, writeHistory } from '../../backend/test/support/history'
 import { expect, test } from '../support/fixtures'
-import { bubble, bubbles, composer, log, send } from './screen'
+import { button, field } from '../support/locators'
+import { bubble, bubbles, composer, log, openActions, send } from './screen'
 
 const topOf = async (locator) => (await locator.boundingBox()).y
 const scrollBy = (page, pixels: number) => log(page).evaluate((element, by) => element.scrollBy(0, by), pixels)
 const jumpButton = (page, name = 'Jump to the latest') => page.getByRole('button', { name })
+const readSeqOf = async ({ api }, { id }) => (await api.listMessages({ conversationId: id })).conversation.readSeq
 
 async function readChat(server, count: number) {
   const people = await server.pair()
@@ -69,6 +72,51 @@ test('an arriving message is followed at the end, and never pulls a reader away'
   await send(page, 'Mine')
   await expect(bubble(page, 'Mine')).toBeInViewport()
   await expect(log(page).getByText('New messages')).toHaveCount(0)
+})
+
+test('correcting the first of many unread messages reads only those that were on screen', async ({
+  server,
+  openApp,
+}) => {
+  const { ana, ben, tandem } = await server.pair()
+  await writeHistory(tandem, [ben], numbered(40))
+  const bens = await ben.connect()
+  const page = await openApp(ana, `/chat/${tandem.id}`)
+  await openActions(page, 'Message 1”')
+  await button(page, 'Correct').click()
+  await field(page, 'How you would say it').fill('Message one')
+  await button(page, 'Send correction').click()
+  await expect.poll(() => bens.received('message:new')).toHaveLength(1)
+  await expect.poll(() => readSeqOf(ana, tandem)).toBeGreaterThan(0)
+
+  const readSeq = await readSeqOf(ana, tandem)
+  await expect(bubble(page, 'Message 1')).toBeInViewport()
+  await expect(bubble(page, `Message ${readSeq}`)).toBeInViewport()
+  await expect(jumpButton(page, `Jump to the latest, ${40 - readSeq} new`)).toBeVisible()
+  await scrollBy(page, 200)
+  await expect.poll(() => readSeqOf(ana, tandem)).toBeGreaterThan(readSeq)
+  await expect(bubble(page, `Message ${await readSeqOf(ana, tandem)}`)).toBeInViewport()
+})
+
+test('messages that arrive under the call screen show there, and stay unread', async ({ server, openApp }) => {
+  const { ana, ben, tandem } = await readChat(server, 2)
+  const page = await openApp(ana, `/chat/${tandem.id}`, { permissions: ['camera', 'microphone'] })
+  await expect(bubbles(page)).toHaveCount(2)
+  const bens = await callingDevice(ben)
+  await bens.ring(tandem)
+  await button(page, 'Accept').click()
+  await expect(button(page, 'Hang up')).toBeVisible()
+  const call = page.getByRole('dialog', { name: 'Video call' })
+  await bens.say(tandem, 'It is spelt écureuil')
+  await expect(call).toContainText(/1 new message.*écureuil/)
+  for (const body of numbered(20, 'A word\non two lines')) await bens.say(tandem, body)
+  await expect(call).toContainText('21 new messages')
+  expect(await readSeqOf(ana, tandem)).toBe(2)
+
+  await button(page, 'Open chat').click()
+  await expect.poll(() => readSeqOf(ana, tandem)).toBeGreaterThan(2)
+  await expect(bubble(page, 'It is spelt écureuil')).toBeInViewport()
+  expect(await readSeqOf(ana, tandem)).toBeLessThan(23)
 })
 
 test('the last message and the composer stay in view when a keyboard takes half the screen', async ({

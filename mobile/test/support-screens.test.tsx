@@ -45,6 +45,7 @@ const draft: Draft = {
   tandemId: null,
   body: 'Hello Camille, would online suit you?',
 }
+const attention = { learner: thread.learner, draft, mayMeetInPerson: false }
 const detail: ThreadDetail = {
   thread,
   context,
@@ -75,7 +76,7 @@ const replyField = () => screen.findByLabelText('Reply to Camille Roux')
 function renderInbox(params: Record<string, string>, replies: Replies = {}) {
   const usual: Replies = {
     listInbox: pageOf(),
-    listNeedsAttention: pageOf({ learner: thread.learner, draft, mayMeetInPerson: false }),
+    listNeedsAttention: pageOf(attention),
     getSupportThread: detail,
     listSupportNotes: pageOf(),
     listMessages: noMessages('b'),
@@ -94,7 +95,7 @@ test('Support starts a message from a topic, and shows the learner their context
 })
 
 test('Needs attention opens the thread with its draft, and the context as a sheet', async () => {
-  renderInbox({ filter: 'attention' })
+  renderInbox({ filter: 'attention' }, { getSupportThread: { ...detail, attention } })
   await press(/No partner for German/)
   expect(await screen.findByDisplayValue(draft.body)).toBeTruthy()
   await press('Context')
@@ -111,6 +112,28 @@ test('a saved reply goes after what was typed, and its gap is pointed out', asyn
   await press(/^Meet/)
   expect((await replyField()).props.value).toBe('Hello\n\nCamille and {{partner}}')
   expect(screen.getByText('Fill in {{partner}} before sending.')).toBeTruthy()
+})
+
+test('a saved reply is filled for the language that is chosen', async () => {
+  const placeholdersByLanguage: ThreadDetail['placeholdersByLanguage'] = [
+    { language: 'de', values: { language: 'German' } },
+    { language: 'ko', values: { language: 'Korean', days_waiting: '20' } },
+  ]
+  const listSavedReplies = pageOf({ id: idOf(8), title: 'Patience', body: '{{days_waiting}} days for {{language}}' })
+  renderInbox({ learner: id }, { listSavedReplies, getSupportThread: { ...detail, placeholdersByLanguage } })
+  await press('Saved replies')
+  expect(await screen.findByText('To fill in: Days waiting')).toBeTruthy()
+  await press('Korean', 'radio')
+  await press(/^Patience/)
+  expect((await replyField()).props.value).toBe('20 days for Korean')
+})
+
+test('a stored reply with an unknown placeholder opens for mending instead of going into the reply', async () => {
+  renderInbox({ learner: id }, { listSavedReplies: pageOf({ id: idOf(8), title: 'Greeting', body: 'Hi {{name}}' }) })
+  await press('Saved replies')
+  await press(/^Greeting/)
+  await press('Save')
+  expect(await screen.findByText(/^\{\{name\}\} is not a placeholder/)).toBeTruthy()
 })
 
 test("a follow-up date comes from the platform's picker", async () => {

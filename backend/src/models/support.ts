@@ -9,6 +9,7 @@ export const ThreadRow = defineTable('supportThreads', {
   waitingSince: column.instant().nullable(),
   coordinatorId: column.text().nullable(),
   followUpOn: column.text().nullable(),
+  resolvedFollowUpOn: column.text().nullable(),
   /** From `placeInInbox`. */
   place: column.number(),
 })

@@ -2,6 +2,7 @@ import { DAY_MS } from '@tandem/domain/common/values'
 import type { Contact } from '@tandem/domain/support/attention'
 import { thresholds } from '@tandem/domain/support/trouble'
 import { select } from '../../lib/database/sql'
+import { isNotCleared } from './clear-tandems'
 
 /** An open seat, or one learner's side of an active tandem, that is old enough to need attention. */
 export interface Candidate extends Contact {
@@ -23,11 +24,15 @@ export async function loadContact(learnerId: string): Promise<Contact | undefine
   return (await select<Contact>(sql, { learnerId }))[0]
 }
 
+const isNoContactSince = (start: string) =>
+  `(c.lastSeq = 0 OR c.lastActivityAt <= :rested OR c.lastActivityAt < ${start})
+   AND (d.dismissedAt IS NULL OR d.dismissedAt <= :rested OR d.dismissedAt < ${start})`
+
 // Each is read in the order of one index.
 const sources = [
   {
     from: 'seats s',
-    where: 's.universityId = :universityId',
+    where: `s.universityId = :universityId AND ${isNoContactSince('s.waitingSince')}`,
     since: 's.waitingSince',
     learnerId: 's.userId',
     tandemId: 'NULL',
@@ -35,7 +40,7 @@ const sources = [
   },
   ...['A', 'B'].map((side) => ({
     from: 'tandems s',
-    where: `s.university${side}Id = :universityId AND s.status = 'active' AND s.clearedUntil <= :now
+    where: `s.university${side}Id = :universityId AND s.status = 'active' AND ${isNotCleared}
       AND NOT EXISTS (SELECT 1 FROM inPersonTandems WHERE tandemId = s.id)`,
     since: 's.createdAt',
     learnerId: `s.learner${side}Id`,
@@ -52,8 +57,7 @@ export async function findCandidates(universityId: string, after: Place, limit: 
       `SELECT ${since} AS since, ${learnerId} AS learnerId, ${tandemId} AS tandemId, ${contactColumns}
        FROM ${from} LEFT JOIN conversations c ON c.id = ${learnerId} ${contactJoins}
        WHERE ${where} AND ${since} BETWEEN :since AND :latest AND (${since} > :since OR ${learnerId} > :learnerId)
-         AND NOT EXISTS (SELECT 1 FROM dismissals WHERE learnerId = ${learnerId} AND dismissedAt > :rested)
-         AND (c.lastSeq = 0 OR c.lastActivityAt <= :rested) AND (t.state IS NULL OR t.state <> 'waiting')
+         AND (t.state IS NULL OR t.state <> 'waiting')
        ORDER BY ${since}, ${learnerId} LIMIT :limit`,
       { ...after, universityId, limit, now, latest: now - days * DAY_MS, rested: now - thresholds.restDays * DAY_MS },
     )

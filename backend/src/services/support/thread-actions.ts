@@ -54,6 +54,6 @@ export function setFollowUp(coordinator: Actor, learnerId: string, followUpOn: s
   return actOnThread(coordinator, learnerId, (thread, { today }) => {
     if (followUpOn && followUpOn < today)
       throw new Refusal('invalid', 'Choose today or a later date.', { field: 'date' })
-    return { ...thread, followUpOn }
+    return { ...thread, followUpOn, resolvedFollowUpOn: null }
   })
 }

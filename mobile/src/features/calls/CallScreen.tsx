@@ -11,6 +11,7 @@ import { useOnline } from '@/hooks/useOnline'
 import { CallClock } from './components/CallClock'
 import { Controls } from './components/Controls'
 import { Lobby } from './components/Lobby'
+import { NewMessages } from './components/NewMessages'
 import { MediaNotice } from './components/Notices'
 import { Stage } from './components/Stage'
 import { minimise, useCallState } from './hooks'
@@ -54,6 +55,7 @@ export function CallScreen({ partner }: { partner: Partner }) {
     >
       <OfflineBanner />
       {isInCall ? <InCall name={partner.partnerName} /> : <Lobby name={partner.partnerName} />}
+      <NewMessages tandemId={partner.tandemId} />
       <View className="border-t-2 border-line bg-surface px-4 pt-4" style={{ paddingBottom: bottom + 16 }}>
         <Controls partner={partner} />
       </View>

@@ -6,6 +6,7 @@ import { useUnsentWork } from '@/hooks/useUnsentWork'
 import { newId } from '@/services/ids'
 import { api } from '@/services/server'
 import { ConversationsContext } from './hooks/useConversations'
+import { useFailureToast } from './hooks/useFailureToast'
 
 /** Runs for the whole session, so that the outbox empties and the badges move on any screen. */
 export function ConversationsProvider({ children }: PropsWithChildren) {
@@ -24,6 +25,7 @@ export function ConversationsProvider({ children }: PropsWithChildren) {
     return () => stops.forEach((stop) => stop())
   }, [conversations])
   useUnsentWork(conversations.countUnsent)
+  useFailureToast(conversations)
 
   return <ConversationsContext value={conversations}>{children}</ConversationsContext>
 }

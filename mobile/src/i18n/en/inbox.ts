@@ -23,6 +23,11 @@ export const inbox = {
     search: { title: 'Nothing matches', message: 'Try part of a name, or a word from a message.' },
   },
   row: { draft: 'Draft', answer: 'Reply:' },
+  failed: {
+    to: 'Your reply to {{name}} was not sent',
+    unnamed: 'A reply was not sent',
+    gone: 'A reply was not sent, because the account has been deleted',
+  },
   overview: {
     title: 'Choose a thread',
     message: 'The longest wait is at the top of the list.',
@@ -70,7 +75,7 @@ export const inbox = {
     dismissFor: 'Dismiss {{name}}',
     meet: 'They meet in person',
     meetFor: 'They meet in person: {{name}}',
-    dismissed: '{{name}} is off the list for two weeks',
+    dismissed: '{{name}} is off the list for two weeks, unless something new goes wrong',
     met: 'This tandem will not be listed for being quiet again',
   },
   compose: {
@@ -111,6 +116,7 @@ export const inbox = {
     emptyHint: 'Save what you often write. Your colleagues can use it too.',
     noMatch: 'No saved reply matches',
     gaps: 'To fill in: {{names}}',
+    language: 'Fill in for',
     titleField: 'Title',
     bodyField: 'Text',
     placeholders: 'Insert a placeholder',

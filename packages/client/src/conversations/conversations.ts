@@ -166,7 +166,11 @@ export function createConversations({ account, api, realtime, storage, newId, re
     },
 
     /** Resolves once the message is on the device's disk. Rejects with a Refusal, and then nothing was queued. */
-    async send(to: ConversationRef, { body, correction, attachment }: OutgoingMessage): Promise<void> {
+    async send(
+      to: ConversationRef,
+      { body, correction, attachment }: OutgoingMessage,
+      begunAfterSeq?: number,
+    ): Promise<void> {
       const entry = {
         to,
         clientId: newId(),
@@ -174,7 +178,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
         body: parseOrRefuse(MessageBody, body),
         correction: correction && { ...correction, ...parseOrRefuse(CorrectionRequest, correction) },
         attachment,
-        afterSeq: isLearner ? undefined : replica.get(to.id).conversation?.lastSeq,
+        afterSeq: isLearner ? undefined : (begunAfterSeq ?? replica.get(to.id).conversation?.lastSeq),
       }
       await outbox.add(entry)
       typing.rearm()
@@ -182,12 +186,13 @@ export function createConversations({ account, api, realtime, storage, newId, re
       delivery.flush()
     },
 
-    /** Marks as read all that the device can show of the conversation. */
-    markRead(id: string) {
+    /** Marks as read all that the device can show of the conversation, or that part of it. */
+    markRead(id: string, upToSeq = Infinity) {
       const { conversation, timeline } = replica.get(id)
-      if (!conversation?.unread || !timeline || endOf(timeline) <= conversation.readSeq) return
-      receiveMark({ conversationId: id, side: conversation.side, readSeq: endOf(timeline) })
-      sendMark(id, endOf(timeline))
+      const readSeq = timeline ? Math.min(endOf(timeline), upToSeq) : 0
+      if (!conversation?.unread || readSeq <= conversation.readSeq) return
+      receiveMark({ conversationId: id, side: conversation.side, readSeq })
+      sendMark(id, readSeq)
     },
   }
 }

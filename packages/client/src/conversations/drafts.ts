@@ -5,6 +5,10 @@ import { without } from './state'
 
 const PREFIX = 'draft:'
 
+/** The key, beside a reply's draft, of the last message that its writer knew of. */
+export const begunAfterKey = (conversationId: string) => `begunAfter:${conversationId}`
+const isText = (storageKey: string) => !storageKey.startsWith(PREFIX + begunAfterKey(''))
+
 /** Text not yet sent, by any key. A store of its own, so that a keystroke wakes nothing but the composer. */
 export function createDrafts(storage: DeviceStorage) {
   const store = createStore<Record<string, string>>(() => ({}))
@@ -21,7 +25,12 @@ export function createDrafts(storage: DeviceStorage) {
       inTurn(() => (text.trim() ? storage.setItem(PREFIX + key, text) : storage.removeItem(PREFIX + key))).catch(ignore)
     },
 
-    count: () => inTurn(async () => (await storage.listKeys(PREFIX)).length),
+    begunAfter(conversationId: string) {
+      const seq = get(begunAfterKey(conversationId))
+      return seq ? Number(seq) : undefined
+    },
+
+    count: () => inTurn(async () => (await storage.listKeys(PREFIX)).filter(isText).length),
 
     restore: () =>
       inTurn(async () => {

@@ -9,9 +9,17 @@ export interface Standing {
   waitingSince: number | null
   coordinatorId: string | null
   followUpOn: string | null
+  /** The due date that resolving took away, and reopening gives back. */
+  resolvedFollowUpOn: string | null
 }
 
-export const untouched: Standing = { state: 'empty', waitingSince: null, coordinatorId: null, followUpOn: null }
+export const untouched: Standing = {
+  state: 'empty',
+  waitingSince: null,
+  coordinatorId: null,
+  followUpOn: null,
+  resolvedFollowUpOn: null,
+}
 
 export const calendarDateAt = (at: number, timeZone: string) => wallTimeAt(at, timeZone).date
 
@@ -32,16 +40,19 @@ export function afterMessage(
     waitingSince: null,
     coordinatorId: thread.coordinatorId ?? senderId,
     followUpOn: followedUp(thread, today),
+    resolvedFollowUpOn: null,
   }
 }
 
 export function resolved(thread: Standing, today: string): Standing {
-  return { ...thread, state: 'resolved', followUpOn: followedUp(thread, today) }
+  const earlier = thread.state === 'resolved' ? thread.resolvedFollowUpOn : null
+  const resolvedFollowUpOn = isFollowUpDue(thread.followUpOn, today) ? thread.followUpOn : earlier
+  return { ...thread, state: 'resolved', followUpOn: followedUp(thread, today), resolvedFollowUpOn }
 }
 
 export function reopened(thread: Standing, hasMessages: boolean): Standing {
-  if (thread.waitingSince !== null) return { ...thread, state: 'waiting' }
-  return { ...thread, state: hasMessages ? 'answered' : 'empty' }
+  const state = thread.waitingSince !== null ? 'waiting' : hasMessages ? 'answered' : 'empty'
+  return { ...thread, state, followUpOn: thread.followUpOn ?? thread.resolvedFollowUpOn, resolvedFollowUpOn: null }
 }
 
 const AFTER_ALL_WAITS = 1e14

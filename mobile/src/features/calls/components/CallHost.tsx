@@ -4,6 +4,7 @@ import { Modal, Platform, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FullWindowOverlay } from 'react-native-screens'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { CoveredContext } from '@/features/conversation/hooks/useInFront'
 import { CallScreen } from '../CallScreen'
 import { minimise, useCalls, useCallState, useMinimised } from '../hooks'
 import { CallBar } from './CallBar'
@@ -43,11 +44,14 @@ export function CallHost({ children }: PropsWithChildren) {
   const isMinimised = useCallState(({ call }) => call?.status === 'connected' && call.id === minimisedId)
   useSwitchAnnouncement('microphone')
   useSwitchAnnouncement('camera')
+  const isCovering = partner !== null && !isMinimised
   return (
     <View className="flex-1">
       {isMinimised && <CallBar />}
-      <SafeAreaInsetsContext value={isMinimised ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
-      {partner && !isMinimised && (
+      <SafeAreaInsetsContext value={isMinimised ? { ...insets, top: 0 } : insets}>
+        <CoveredContext value={isCovering}>{children}</CoveredContext>
+      </SafeAreaInsetsContext>
+      {isCovering && (
         <OverEverything>
           <CallScreen partner={partner} />
         </OverEverything>

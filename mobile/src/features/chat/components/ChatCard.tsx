@@ -22,12 +22,13 @@ function usePreview({ id, status }: MyTandem): Preview {
   const conversation = useConversation(id)
   const isTyping = useTypists(id).length > 0
   const draft = useDraft(id).trim()
-  const unsent = useUnsent(id).at(-1)
+  const outbox = useUnsent(id)
+  const [failed, unsent] = [outbox.find(({ failure }) => failure), outbox.at(-1)]
   const last = conversation?.lastMessage
 
+  if (failed) return { prefix: t('chat.preview.failed'), tone: 'danger', text: failed.body }
   if (isTyping) return { prefix: t('chat.preview.typing'), tone: 'info' }
   if (!conversation?.unread) {
-    if (unsent?.failure) return { prefix: t('chat.preview.failed'), tone: 'danger', text: unsent.body }
     if (draft && status === 'active') return { prefix: t('chat.preview.draft'), tone: 'warning', text: draft }
     if (unsent) return { prefix: t('chat.preview.queued'), text: unsent.body }
   }

@@ -20,7 +20,7 @@ export function MessageComposer({ to, attachment, beforeSend, onSent, label, ...
 
   async function send(body: string) {
     if (beforeSend && !(await beforeSend(body))) return false
-    await conversations.send(to, { body, attachment })
+    await conversations.send(to, { body, attachment }, conversations.drafts.begunAfter(to.id))
     onSent?.()
     return true
   }

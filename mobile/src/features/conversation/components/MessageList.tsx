@@ -7,6 +7,7 @@ import { QueryState } from '@/components/QueryState'
 import { useOnline } from '@/hooks/useOnline'
 import type { MessageAction } from '../actions'
 import { useConversations } from '../hooks/useConversations'
+import { useInFront } from '../hooks/useInFront'
 import { useReading } from '../hooks/useReading'
 import { useSeeking } from '../hooks/useSeeking'
 import { isStored, type ExtraItem, type ShownMessage } from '../rows'
@@ -38,10 +39,15 @@ function OpenList(props: MessageListProps) {
   const { t } = useTranslation()
   const conversations = useConversations()
   const online = useOnline()
-  const { conversation, timeline, rows, scroller, isAway, onSeen } = useReading(id, extras)
+  const [chosen, setChosen] = useState<ShownMessage>()
+  const inFront = useInFront() && !chosen
+  const { conversation, timeline, rows, scroller, isAway, firstUnreadKey, onSeen, onReach } = useReading(
+    id,
+    extras,
+    inFront,
+  )
   const isSeeking = useSeeking(id, timeline, foundSeq)
   const found = rows.find(({ message }) => message && isStored(message) && message.seq === foundSeq)
-  const [chosen, setChosen] = useState<ShownMessage>()
 
   const loadOlder = () => void conversations.loadOlder(id)
   const authorOf = (message?: ShownMessage) =>
@@ -81,9 +87,10 @@ function OpenList(props: MessageListProps) {
           }}
           header={hasOlder(timeline) ? <OlderMessages state={timeline.older} onRetry={loadOlder} /> : <>{header}</>}
           footer={<TypingSign conversationId={id} />}
-          stopAtKey={(found ?? rows.find(({ startsUnread }) => startsUnread))?.key}
+          stopAtKey={found?.key ?? firstUnreadKey}
           onNearStart={online && timeline.older === 'idle' ? loadOlder : undefined}
           onSeen={onSeen}
+          onReach={onReach}
         />
       )}
       {isAway && rows.length > 0 && (

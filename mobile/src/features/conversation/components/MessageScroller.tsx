@@ -1,15 +1,17 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react'
-import { FlatList } from 'react-native'
+import { useCallback, useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react'
+import { FlatList, type ViewToken } from 'react-native'
 import type { Row } from '../rows'
 import type { ScrollerProps } from './scroller'
 
 const END_SLACK = 32
 const LAYOUT_WAIT_MS = 80
 const keepPlace = { minIndexForVisible: 0 }
+// The wait leaves out the rows that pass by on the way to `stopAtKey`.
+const wholeRows = { itemVisiblePercentThreshold: 100, minimumViewTime: 3 * LAYOUT_WAIT_MS }
 
 /** Inverted, so that the end is offset 0: it stays put when the keyboard opens, and history is simply appended. */
 export function MessageScroller(props: ScrollerProps) {
-  const { ref, label, rows, renderRow, header, footer, stopAtKey, onNearStart, onSeen } = props
+  const { ref, label, rows, renderRow, header, footer, stopAtKey, onNearStart, onSeen, onReach } = props
   const list = useRef<FlatList<Row>>(null)
   const newestFirst = useMemo(() => [...rows].reverse(), [rows])
   const [atEnd, setAtEnd] = useState(true)
@@ -45,6 +47,16 @@ export function MessageScroller(props: ScrollerProps) {
     if (!isStopping) onSeen(atEnd ? lastKey : null)
   }, [isStopping, atEnd, lastKey, onSeen])
 
+  const [lowestKey, setLowestKey] = useState<string>()
+  const noteLowest = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => setLowestKey(viewableItems[0]?.key),
+    [],
+  )
+  useEffect(() => {
+    // The last row is in view before the list has scrolled to where reading resumes.
+    if (!isStopping && lowestKey !== lastKey) onReach(lowestKey)
+  }, [isStopping, lowestKey, lastKey, onReach])
+
   return (
     <FlatList
       ref={list}
@@ -56,6 +68,8 @@ export function MessageScroller(props: ScrollerProps) {
       ListHeaderComponent={footer}
       ListFooterComponent={header}
       maintainVisibleContentPosition={atEnd ? undefined : keepPlace}
+      viewabilityConfig={wholeRows}
+      onViewableItemsChanged={noteLowest}
       onEndReached={onNearStart}
       onEndReachedThreshold={1}
       onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y < END_SLACK)}

@@ -29,7 +29,7 @@ const viewportStyle: CSSProperties = {
 }
 
 export function MessageScroller(props: ScrollerProps) {
-  const { ref, label, rows, renderRow, header, footer, stopAtKey, onNearStart, onSeen } = props
+  const { ref, label, rows, renderRow, header, footer, stopAtKey, onNearStart, onSeen, onReach } = props
   const viewport = useRef<HTMLDivElement>(null)
   const content = useRef<HTMLDivElement>(null)
   const rowParent = useRef<HTMLDivElement>(null)
@@ -64,6 +64,7 @@ export function MessageScroller(props: ScrollerProps) {
     setFollowing(place.following)
     setPassedKey(stopAtKey)
     onSeen(place.following ? (rows.at(-1)?.key ?? null) : null)
+    onReach(rows[start + place.lowestInView]?.key)
     if (nearStart && start === 0) onNearStart?.()
   }
 

@@ -33,7 +33,8 @@ export function createPlaceKeeper() {
       following = includesEnd && end - lastTop < (moved > 0 ? END_SLACK : 2)
       const row = following ? undefined : rows.find((each) => bottomOf(each) > lastTop)
       anchor = row && { row, bottom: bottomOf(row) }
-      return { following, above: lastTop, below: end - lastTop }
+      const lowestInView = rows.filter((each) => bottomOf(each) <= lastTop + viewport.clientHeight).length - 1
+      return { following, lowestInView, above: lastTop, below: end - lastTop }
     },
   }
 }

@@ -21,4 +21,6 @@ export interface ScrollerProps {
   onNearStart: (() => void) | undefined
   /** The last row's key while the reader is at the end, else null. */
   onSeen: (key: string | null) => void
+  /** The key of the lowest row that is on screen down to its end. */
+  onReach: (key: string | undefined) => void
 }

@@ -1,9 +1,11 @@
 import { MINUTE_MS } from '@tandem/domain/common/values'
-import { useRead } from '@/hooks/useApi'
+import { usePagedRead, useRead } from '@/hooks/useApi'
 
-/** Waits grow and follow-ups fall due with no event to say so. */
+/** Waits grow, follow-ups fall due and tandems stall with no event to say so. */
 export const asTimePasses = { refetchInterval: MINUTE_MS }
 
 export const useSupportFigures = () => useRead('getSupportFigures', {}, asTimePasses)
+
+export const useNeedsAttention = () => usePagedRead('listNeedsAttention', {}, asTimePasses)
 
 export const useThreadsWaiting = () => useSupportFigures().data?.counts.waiting

@@ -21,7 +21,7 @@ export function useWriting(learnerId: string, startingDraft: string | undefined)
     if (focusRequest) composer.current?.focus()
   }, [focusRequest])
 
-  // A draft that came with the tap goes again if it is left untouched, so that looking through a list leaves none behind.
+  // Remove a prefilled draft that was not edited when the coordinator leaves, or when the facts behind it change.
   useEffect(() => {
     if (!startingDraft || drafts.get(learnerId).trim()) return
     drafts.set(learnerId, startingDraft)

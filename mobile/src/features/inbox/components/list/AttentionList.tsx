@@ -1,4 +1,5 @@
 import type { AttentionEntry } from '@tandem/domain/support/advice'
+import { useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
@@ -6,9 +7,10 @@ import { EmptyState } from '@/components/EmptyState'
 import { Icon } from '@/components/Icon'
 import { PagedList } from '@/components/PagedList'
 import { Text } from '@/components/Text'
-import { usePagedRead } from '@/hooks/useApi'
+import { reloadTopics } from '@/services/queries'
 import { useDismissal } from '../../hooks/useDismissal'
 import { useStepping } from '../../hooks/useStepping'
+import { useNeedsAttention } from '../../hooks/useSupportFigures'
 import { situationLooks } from '../situationLooks'
 import type { Opening } from '../thread/ThreadPane'
 import { LearnerRow } from './LearnerRow'
@@ -61,9 +63,17 @@ interface AttentionListProps {
 
 export function AttentionList({ openId, onOpen }: AttentionListProps) {
   const { t } = useTranslation()
-  const entries = usePagedRead('listNeedsAttention')
+  const client = useQueryClient()
+  const entries = useNeedsAttention()
   const ids = entries.items.map(({ learner }) => learner.id)
   useStepping(ids, openId, onOpen)
+
+  function openWithDraft(learnerId: string) {
+    // Coordinators get no event for a chat message, so the row may be out of date.
+    reloadTopics(client, ['support'])
+    onOpen(learnerId, { draftWantedAt: Date.now() })
+  }
+
   return (
     <PagedList
       query={entries}
@@ -72,7 +82,7 @@ export function AttentionList({ openId, onOpen }: AttentionListProps) {
         <AttentionRow
           entry={entry}
           selected={entry.learner.id === openId}
-          onPress={() => onOpen(entry.learner.id, { startingDraft: entry.draft.body })}
+          onPress={() => openWithDraft(entry.learner.id)}
         />
       )}
       empty={

@@ -13,6 +13,7 @@ import { SavedRepliesSheet } from '../replies/SavedRepliesSheet'
 import { ShortcutsSheet } from '../ShortcutsSheet'
 import type { Opening } from '../thread/ThreadPane'
 import { AttentionList } from './AttentionList'
+import { FailedReplies } from './FailedReplies'
 import { ThreadList } from './ThreadList'
 import { ViewTiles } from './ViewTiles'
 
@@ -55,6 +56,7 @@ export function InboxPane({ view, onShow, ...list }: InboxPaneProps) {
         <SearchField ref={searchField} label={t('inbox.search')} {...field} />
         <ViewTiles value={search ? undefined : view} onChange={show} />
       </View>
+      <FailedReplies {...list} />
       {search ? (
         <ThreadList key="search" filter="all" search={search} {...list} />
       ) : view === 'attention' ? (

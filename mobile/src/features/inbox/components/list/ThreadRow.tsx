@@ -6,7 +6,7 @@ import { fromDateValue } from '@/components/dateValue'
 import { Icon, type IconName } from '@/components/Icon'
 import { Badge } from '@/components/Tag'
 import { Text, UserText, type InkTone } from '@/components/Text'
-import { useDraft, useTypists } from '@/features/conversation/hooks/useConversations'
+import { useDraft, useTypists, useUnsent } from '@/features/conversation/hooks/useConversations'
 import { formatDate, formatList, statusName, timeAgo, timeSince } from '@/i18n/format'
 import { LearnerRow } from './LearnerRow'
 
@@ -73,6 +73,7 @@ export function ThreadRow({ entry, ...row }: { entry: InboxEntry; selected: bool
   const { t } = useTranslation()
   const { learner, state, coordinator, followUpOn, followUpDue, unread } = entry
   const hasDraft = useDraft(learner.id).trim() !== ''
+  const hasFailed = useUnsent(learner.id).some(({ failure }) => failure)
   return (
     <LearnerRow learner={learner} aside={<When entry={entry} />} {...row}>
       <View className="flex-row items-start gap-2">
@@ -80,6 +81,7 @@ export function ThreadRow({ entry, ...row }: { entry: InboxEntry; selected: bool
         <Badge count={unread} />
       </View>
       <View className="flex-row flex-wrap gap-x-3">
+        {hasFailed && <Mark icon="circle-exclamation" tone="danger" label={t('conversation.delivery.failed')} />}
         {learner.status !== 'active' && <Mark icon="user-clock" tone="warning" label={statusName(learner.status)} />}
         {followUpOn && (
           <Mark

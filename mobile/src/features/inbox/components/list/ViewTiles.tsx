@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
-import { usePagedRead } from '@/hooks/useApi'
 import { inboxViews, type InboxView } from '../../hooks/useInboxAddress'
-import { useSupportFigures } from '../../hooks/useSupportFigures'
+import { useNeedsAttention, useSupportFigures } from '../../hooks/useSupportFigures'
 
 const asksForWork: InboxView[] = ['waiting', 'attention', 'follow_up']
 
 /** Needs attention is worked out a page at a time, so beyond what is loaded its count reads "20+". */
 function useCounts(): Partial<Record<InboxView, number | string>> {
   const counts = useSupportFigures().data?.counts
-  const { data, items, hasNextPage } = usePagedRead('listNeedsAttention')
+  const { data, items, hasNextPage } = useNeedsAttention()
   return { ...counts, attention: data && (hasNextPage ? `${items.length}+` : items.length) }
 }
 

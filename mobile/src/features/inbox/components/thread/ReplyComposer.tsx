@@ -1,6 +1,6 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { gapMessage } from '@tandem/domain/support/placeholders'
-import type { Person } from '@tandem/domain/support/thread'
+import type { Thread } from '@tandem/domain/support/thread'
 import type { Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -14,9 +14,10 @@ import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { useCrossedMessages } from '../../hooks/useCrossedMessages'
 
 /** Holds a reply back while it has a gap, and once if it crossed with another message. */
-export function ReplyComposer({ ref, learner }: { ref: Ref<ComposerHandle>; learner: Person }) {
+export function ReplyComposer({ ref, thread }: { ref: Ref<ComposerHandle>; thread: Thread }) {
   const { t } = useTranslation()
-  const takeCrossed = useCrossedMessages(learner.id)
+  const { learner } = thread
+  const takeCrossed = useCrossedMessages(thread)
   const gap = gapMessage(useDraft(learner.id))
   const { attachment, choose, forget } = useAttachment(learner.id)
 

@@ -23,8 +23,8 @@ const THREE_PANES = 1240
 
 /** What a row of a list brings along to the thread that it opens. */
 export interface Opening {
-  /** Put into the reply, unless one is being written already. */
-  startingDraft?: string
+  /** When its row of Needs attention was chosen. Only facts that are read after that fill an empty reply. */
+  draftWantedAt?: number
   /** The message that a search found. */
   foundSeq?: number
 }
@@ -65,7 +65,7 @@ function OpenThread({
   startingDraft,
   foundSeq,
   onClose,
-}: ThreadPaneProps & { detail: ThreadDetail }) {
+}: ThreadPaneProps & { detail: ThreadDetail; startingDraft: string | undefined }) {
   const { t } = useTranslation()
   const contextBeside = useWindowDimensions().width >= THREE_PANES
   const [contextOpen, setContextOpen] = useState(false)
@@ -102,7 +102,9 @@ export function ThreadPane(props: ThreadPaneProps) {
   const { t } = useTranslation()
   const wide = useWide()
   const detail = useRead('getSupportThread', { learnerId: props.learnerId }, asTimePasses)
-  if (detail.data) return <OpenThread detail={detail.data} {...props} />
+  const isCurrent = detail.dataUpdatedAt >= (props.draftWantedAt ?? Infinity)
+  const startingDraft = isCurrent ? detail.data?.attention?.draft.body : undefined
+  if (detail.data) return <OpenThread detail={detail.data} startingDraft={startingDraft} {...props} />
   return (
     <>
       {!wide && <Header title={t('inbox.title')} back={props.onClose} />}

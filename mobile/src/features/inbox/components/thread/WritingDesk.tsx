@@ -50,7 +50,7 @@ function ModeTab(props: { mode: WritingMode; draftKey: string; selected: boolean
 /** Everything under the messages: the advice, the choice of reply or note, and the composer. */
 export function WritingDesk({ detail, startingDraft }: { detail: ThreadDetail; startingDraft: string | undefined }) {
   const { t } = useTranslation()
-  const { drafts, placeholderValues } = detail
+  const { drafts } = detail
   const { learner } = detail.thread
   const { composer, mode, write, addToReply } = useWriting(learner.id, startingDraft)
   const saveNote = useSaveNote(learner.id)
@@ -109,7 +109,7 @@ export function WritingDesk({ detail, startingDraft }: { detail: ThreadDetail; s
         />
       </View>
       {mode === 'reply' ? (
-        <ReplyComposer ref={composer} learner={learner} />
+        <ReplyComposer ref={composer} thread={detail.thread} />
       ) : (
         <Composer
           ref={composer}
@@ -131,9 +131,7 @@ export function WritingDesk({ detail, startingDraft }: { detail: ThreadDetail; s
           onClose={closeSheet}
         />
       )}
-      {sheet === 'saved' && (
-        <SavedRepliesSheet use={{ values: placeholderValues, onPick: pick }} onClose={closeSheet} />
-      )}
+      {sheet === 'saved' && <SavedRepliesSheet inThread={{ detail, onPick: pick }} onClose={closeSheet} />}
     </View>
   )
 }
