@@ -1,12 +1,14 @@
-import type { Learner } from '@tandem/domain/learners/contract'
+import { earlierTroubleOf, type Learner } from '@tandem/domain/learners/contract'
 import { i18n } from '@/i18n'
 import { confirm } from '@/stores/confirm'
 import type { ActionName } from './actions'
 import { describeWho, isFlagged, listNames } from './describe'
 
-function confirmDespiteReports(learners: readonly Learner[]): Promise<boolean> {
+function confirmDespiteFlags(learners: readonly Learner[]): Promise<boolean> {
+  const [trouble, ...others] = new Set(learners.map(earlierTroubleOf))
+  const which = trouble && others.length === 0 ? trouble : 'several'
   return confirm({
-    title: i18n.t('reportDesk.flags.approveTitle', { who: describeWho(learners) }),
+    title: i18n.t(`reportDesk.flags.approveTitle.${which}`, { who: describeWho(learners) }),
     message: i18n.t('reportDesk.flags.approveMessage'),
     confirmLabel: i18n.t('reportDesk.flags.approveAnyway'),
     destructive: true,
@@ -15,12 +17,12 @@ function confirmDespiteReports(learners: readonly Learner[]): Promise<boolean> {
 
 /**
  * Those of the learners on whom the coordinator agrees to act, if any. Acting on many asks first, and so does approving
- * an address that was reported before. Such an address is never approved along with the crowd.
+ * a flagged address, which is never approved along with the crowd.
  */
 export async function agreedLearners(action: ActionName, learners: readonly Learner[]) {
   const flagged = action === 'approve' || action === 'unreject' ? learners.filter(isFlagged) : []
   const others = learners.filter((learner) => !flagged.includes(learner))
-  if (others.length === 0) return (await confirmDespiteReports(flagged)) ? flagged : undefined
+  if (others.length === 0) return (await confirmDespiteFlags(flagged)) ? flagged : undefined
   if (learners.length === 1) return learners
   const leftOut = flagged.length > 0 ? ` ${i18n.t('reportDesk.flags.leftOut', { names: listNames(flagged) })}` : ''
   const agreed = await confirm({

@@ -1,4 +1,4 @@
-import type { Learner } from '@tandem/domain/learners/contract'
+import { earlierTroubleOf, type Learner } from '@tandem/domain/learners/contract'
 import { appliesTo } from '@tandem/domain/learners/decisions'
 import type { Target } from '@tandem/domain/profiles/profile'
 import type { Tone } from '@tandem/theme/colors'
@@ -50,12 +50,13 @@ export function standingIn(targets: readonly Target[]): Standing {
     : { label: i18n.t('learners.standing.paused'), tone: 'neutral' }
 }
 
-/** Still to be approved, with an address that was reported under an earlier account. */
-export const isFlagged = ({ status, earlierReports }: Learner) => earlierReports > 0 && appliesTo('approve', status)
+/** Still to be approved, with an address that was suspended, reported or blocked under another account. */
+export const isFlagged = (learner: Learner) => !!earlierTroubleOf(learner) && appliesTo('approve', learner.status)
 
 export function standingOf(learner: Learner): Standing {
   const { status, createdAt, profile } = learner
-  if (status === 'pending' && isFlagged(learner)) return { label: i18n.t('reportDesk.flags.tag'), tone: 'danger' }
+  const trouble = earlierTroubleOf(learner)
+  if (status === 'pending' && trouble) return { label: i18n.t(`reportDesk.flags.tag.${trouble}`), tone: 'danger' }
   if (status === 'active') return standingIn(profile.targets)
   const label =
     status === 'pending' ? i18n.t('learners.standing.pending', { time: timeSince(createdAt) }) : statusName(status)

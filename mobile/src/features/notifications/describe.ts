@@ -31,7 +31,7 @@ export function describeNotification(
     case 'application_decided':
       return {
         ...verdictLook(payload.status === 'active'),
-        text: t(`notifications.${kind}.${payload.status}`),
+        text: t(`notifications.${kind}.${payload.reinstated ? 'reinstated' : payload.status}`),
         href: '/',
       }
     case 'event_cancelled':

@@ -13,6 +13,7 @@ export const notifications = {
     active: 'Your account is approved',
     rejected: 'Your application was not approved',
     suspended: 'Your account was suspended',
+    reinstated: 'Your suspension has been lifted',
   },
   event_cancelled: '“{{title}}” is cancelled',
   event_changed: '“{{title}}” has a new time or place',

@@ -103,21 +103,32 @@ export const reportDesk = {
     own_measure: { done: 'Acted on their own learner' },
   },
   flags: {
-    tag: 'Reported before',
-    earlierTitle: 'This address was reported before',
-    earlier_one: 'A report is about a deleted account with the same address. They are never paired with its reporter.',
+    tag: { suspended: 'Suspended before', reported: 'Reported before', blocked: 'Blocked before' },
+    title: {
+      suspended: 'This address was suspended before',
+      reported: 'This address was reported before',
+      blocked: 'This address was blocked before',
+    },
+    suspended: 'Another account with this mailbox was suspended, and the suspension was not lifted.',
+    blocked:
+      'A partner blocked another account with this mailbox. The learner is not told, and the two are never paired.',
+    earlier_one: 'A report is about another account with this mailbox. They are never paired with its reporter.',
     earlier_other:
-      '{{count}} reports are about a deleted account with the same address. They are never paired with those reporters.',
+      '{{count}} reports are about another account with this mailbox. They are never paired with those reporters.',
     open_one: 'An open report is by or about this learner.',
     open_other: '{{count}} open reports are by or about this learner.',
     unaware: 'A reported learner does not know of it.',
     resolved_one: 'See the resolved report',
     resolved_other: 'See the {{count}} resolved reports',
     see: 'See the reports',
-    approveTitle: 'Approve {{who}} although reported before?',
-    approveMessage:
-      'An earlier account with the same address was reported, and then deleted. Open the learner to read the reports first.',
+    approveTitle: {
+      suspended: 'Approve {{who}} although suspended before?',
+      reported: 'Approve {{who}} although reported before?',
+      blocked: 'Approve {{who}} although blocked before?',
+      several: 'Approve {{who}} despite their earlier accounts?',
+    },
+    approveMessage: 'That happened to another account with the same mailbox. Open the learner to read more first.',
     approveAnyway: 'Approve anyway',
-    leftOut: 'Left out, because their address was reported before: {{names}}. Open each to decide.',
+    leftOut: 'Left out, because of an earlier suspension, report or block: {{names}}. Open each to decide.',
   },
 } as const

@@ -1,15 +1,19 @@
-import type { Learner } from '@tandem/domain/learners/contract'
+import { earlierTroubleOf, type Learner } from '@tandem/domain/learners/contract'
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { TagRow } from '@/components/Tag'
 
-/** What a coordinator should know of reports before approving or advising a learner. */
-export function ReportFlags({ learner: { id, openReports, resolvedReports, earlierReports } }: { learner: Learner }) {
+/** What a coordinator should know of reports and earlier accounts before approving or advising a learner. */
+export function ReportFlags({ learner }: { learner: Learner }) {
+  const { id, openReports, resolvedReports, earlierReports, suspendedBefore, blockedBefore } = learner
+  const trouble = earlierTroubleOf(learner)
   const { t } = useTranslation()
   const router = useRouter()
   const lines = [
+    suspendedBefore && t('reportDesk.flags.suspended'),
+    blockedBefore && t('reportDesk.flags.blocked'),
     earlierReports > 0 && t('reportDesk.flags.earlier', { count: earlierReports }),
     openReports > 0 && `${t('reportDesk.flags.open', { count: openReports })} ${t('reportDesk.flags.unaware')}`,
   ]
@@ -30,12 +34,14 @@ export function ReportFlags({ learner: { id, openReports, resolvedReports, earli
     <Banner
       tone="warning"
       icon="flag"
-      title={earlierReports > 0 ? t('reportDesk.flags.earlierTitle') : undefined}
+      title={trouble && t(`reportDesk.flags.title.${trouble}`)}
       message={lines.filter(Boolean).join('\n')}
     >
-      <TagRow>
-        <Button variant="outline" label={t('reportDesk.flags.see')} onPress={showReports} />
-      </TagRow>
+      {openReports + resolvedReports + earlierReports > 0 && (
+        <TagRow>
+          <Button variant="outline" label={t('reportDesk.flags.see')} onPress={showReports} />
+        </TagRow>
+      )}
     </Banner>
   )
 }
