@@ -8,7 +8,7 @@ import { chromium, expect, type Page } from '@playwright/test'
 import { DEMO_PASSWORD, emailOf } from '../backend/src/demo/network/universities'
 import { scratchInstallation } from '../backend/test/support/database'
 import { spawnListener, TANDEM } from '../backend/test/support/process'
-import { chromiumOptions } from './browser'
+import { chromiumOptions, paceClicks } from './browser'
 
 /** `e2e/upgrades.test.ts` looks for each of these texts. */
 async function workOffline(page: Page): Promise<void> {
@@ -74,6 +74,7 @@ const demo = await spawnListener([tandem, 'demo'], environment)
 const browser = await chromium.launch(chromiumOptions())
 try {
   const page = await browser.newPage({ baseURL: demo.url, viewport: { width: 390, height: 844 } })
+  await paceClicks(page.context())
   await workOffline(page)
   const { origins } = await page.context().storageState()
 

@@ -1,5 +1,5 @@
 import type { Notebook, NotebookState } from '@tandem/client/notebook/notebook'
-import type { Change } from '@tandem/domain/notebook/changes'
+import type { QueuedChange } from '@tandem/client/notebook/queue'
 import { createContext } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
@@ -54,14 +54,13 @@ export function useIsHeldUp(id: string): boolean {
 
 export type Section = 'vocabulary' | 'journal'
 
-function belongsIn(section: Section, change: Change): boolean {
-  if (change.action === 'delete') return true
-  const { kind } = change.action === 'create' ? change.item : change
-  return (kind === 'journal') === (section === 'journal')
+function belongsIn(section: Section, { change, item }: QueuedChange): boolean {
+  const kind = (change.action === 'create' ? change.item : change.action === 'edit' ? change : item)?.kind
+  return !kind || (kind === 'journal') === (section === 'journal')
 }
 
 export const useRefusedIn = (section: Section) =>
-  useNotebookState(({ refused }) => refused.filter(({ change }) => belongsIn(section, change)))
+  useNotebookState(({ refused }) => refused.filter((queued) => belongsIn(section, queued)))
 
 /** Asks, then deletes. Gives whether it did. */
 export function useRemoval(): (id: string, title: string) => Promise<boolean> {

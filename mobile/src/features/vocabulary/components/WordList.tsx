@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/EmptyState'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
 import { SearchField } from '@/components/TextField'
-import { RefusedChanges } from '@/features/notebook/components/RefusedChanges'
-import { useAsQuery, useRefusedIn } from '@/features/notebook/hooks'
+import { useAsQuery } from '@/features/notebook/hooks'
+import { useSyncNotices } from '@/features/notebook/useSyncNotices'
 import { describeList } from '../describe'
 import { useWordsIn, type ListSummary } from '../hooks'
 import { WordCard } from './WordCard'
@@ -25,12 +25,12 @@ export function WordList({ list, onEdit, onAdd }: WordListProps) {
   const { t } = useTranslation()
   const [search, setSearch] = useState('')
   const words = useAsQuery(useWordsIn(list.id, search))
-  const refused = useRefusedIn('vocabulary')
+  const notices = useSyncNotices('vocabulary', words.items)
   const isSearchable = list.total >= SEARCHABLE_FROM || search !== ''
   const absence = search ? 'noMatch' : 'empty'
   const header = (
     <View className="gap-3">
-      {refused.length > 0 && <RefusedChanges refused={refused} />}
+      {notices}
       {isSearchable && <SearchField label={t('vocabulary.list.search')} value={search} onChangeText={setSearch} />}
     </View>
   )
@@ -46,7 +46,7 @@ export function WordList({ list, onEdit, onAdd }: WordListProps) {
     >
       <PagedList
         query={words}
-        header={isSearchable || refused.length > 0 ? header : undefined}
+        header={isSearchable || notices ? header : undefined}
         empty={
           <EmptyState
             icon={search ? 'magnifying-glass' : 'spell-check'}
