@@ -40,10 +40,10 @@ export function rateLimit(options: Allowance & { message: string }): RateLimit {
 
   function refuse(rejection: unknown): never {
     if (!(rejection instanceof RateLimiterRes)) throw rejection
-    const wait = formatDistanceStrict(0, rejection.msBeforeNext, { roundingMethod: 'ceil' })
-    throw new Refusal('rate_limited', `${options.message} Try again in ${wait}.`, {
-      retryAfterMs: rejection.msBeforeNext,
-    })
+    // A count is dropped by a timer, but its time left is read from the clock, which may have stepped back.
+    const retryAfterMs = Math.min(rejection.msBeforeNext, options.seconds * 1000)
+    const wait = formatDistanceStrict(0, retryAfterMs, { roundingMethod: 'ceil' })
+    throw new Refusal('rate_limited', `${options.message} Try again in ${wait}.`, { retryAfterMs })
   }
 
   return {

@@ -1,12 +1,13 @@
 import { LOST_AFTER_MS } from '@tandem/domain/calls/call'
 import { HOUR_MS, MINUTE_MS } from '@tandem/domain/common/values'
 import { afterAll, expect, test, vi } from 'vitest'
+import { rateLimit } from '../../src/lib/rate-limit'
 import { RunRow } from '../../src/models/matching'
 import { keepAlive } from '../../src/services/calls/connected'
 import { settleOverdueCalls } from '../../src/services/calls/finish'
 import { takeLease } from '../../src/services/matching/lease'
 import { callingDevice, connectedCall } from '../support/calls'
-import { useServer } from '../support/server'
+import { refusalOf, useServer } from '../support/server'
 
 const server = useServer()
 
@@ -68,4 +69,11 @@ test("a dead server's matching run is given up in the usual time when the clock 
   await stepClock(-HOUR_MS).then(takeLease)
   await letPass(21_000).then(takeLease)
   expect((await run.reload()).status).toBe('failed')
+})
+
+test('a rate limit asks for no longer a wait when the clock steps back', async () => {
+  const limit = rateLimit({ name: 'steps', uses: 0, seconds: 10, message: 'Too fast.' })
+  await refusalOf(limit.spend('someone'))
+  await stepClock(-HOUR_MS)
+  expect(await refusalOf(limit.spend('someone'))).toMatchObject({ message: 'Too fast. Try again in 10 seconds.' })
 })
