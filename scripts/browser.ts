@@ -34,6 +34,10 @@ export async function paceClicks(context: BrowserContext): Promise<void> {
   }, true)`)
 }
 
+// Chromium otherwise loads its address bar's pages for every new window, which takes more CPU than the app does.
+const UNUSED_BROWSER_PARTS =
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI,SpareRendererForSitePerProcess'
+
 /** How tests and benchmarks start Chromium, which is installed first if there is none. */
 export function chromiumOptions(): LaunchOptions {
   if (!findChromium()) installChromium()
@@ -44,7 +48,7 @@ export function chromiumOptions(): LaunchOptions {
       '--disable-quic',
       '--use-fake-device-for-media-stream',
       '--allow-loopback-in-peer-connection',
-      '--disable-features=WebRtcHideLocalIpsWithMdns',
+      `--disable-features=WebRtcHideLocalIpsWithMdns,${UNUSED_BROWSER_PARTS}`,
     ],
   }
 }
