@@ -1,5 +1,6 @@
-import { execFileSync } from 'node:child_process'
+import { execFile } from 'node:child_process'
 import { rmSync, writeFileSync } from 'node:fs'
+import { promisify } from 'node:util'
 import Sqlite from 'better-sqlite3'
 import { expect, onTestFinished, test } from 'vitest'
 import { closeDatabase, openDatabase } from '../../src/database'
@@ -24,22 +25,25 @@ async function restorableServer() {
   const people = createPeople(() => url)
   onTestFinished(() => server.stop().then(closeDatabase))
 
-  function runOnMysql(program: string, input?: Buffer) {
+  async function runOnMysql(program: string, input?: Buffer) {
     const { hostname, port, username, password, pathname } = new URL(environment.DATABASE_URL)
     const options = ['-h', hostname, '-P', port || '3306', '-u', username, pathname.slice(1)]
-    return execFileSync(program, options, { input, env: { ...process.env, MYSQL_PWD: password } })
+    const env = { ...process.env, MYSQL_PWD: password }
+    const running = promisify(execFile)(program, options, { env, encoding: 'buffer' })
+    running.child.stdin.end(input)
+    return (await running).stdout
   }
 
   /** Gives the function that restores it. */
-  function backUp() {
+  async function backUp() {
     const sqlite = onMysql ? undefined : new Sqlite(file)
-    const backup = sqlite?.serialize() ?? runOnMysql('mysqldump')
+    const backup = sqlite?.serialize() ?? (await runOnMysql('mysqldump'))
     sqlite?.close()
     return async ({ whileRunning = false } = {}) => {
-      if (whileRunning) return void runOnMysql('mysql', backup)
+      if (whileRunning) return runOnMysql('mysql', backup)
       await server.stop().then(closeDatabase)
       for (const suffix of ['-wal', '-shm']) rmSync(file + suffix, { force: true })
-      if (onMysql) runOnMysql('mysql', backup)
+      if (onMysql) await runOnMysql('mysql', backup)
       else writeFileSync(file, backup)
       await openDatabase()
       server = await startServer()
@@ -69,7 +73,7 @@ test.each(['nothing else happens', 'a change is queued', 'the server has moved o
     await phone.client.create(wordFields(await phone.client.create(listFields('Old list')), 'ecole'))
     const regretted = await phone.client.create(entryFields('Regretted'))
     await phone.settle()
-    const restore = backUp()
+    const restore = await backUp()
 
     const call = await CallRow.create({ tandemId: chat.id, callerId: ana.id, calleeId: ben.id, status: 'ended' })
     await phone.client.edit(phone.state().words[0], { term: 'école' })
@@ -107,7 +111,7 @@ test('a device that comes back late undoes nothing that was written since the re
   const listId = await phone.client.create(listFields())
   for (const term of ['un', 'deux', 'trois']) await phone.client.create(wordFields(listId, term))
   await phone.settle()
-  const restore = backUp()
+  const restore = await backUp()
   async function rename({ client, state, settle }, from: string, term: string) {
     await client.edit(
       state().words.find((word) => word.term === from),
@@ -140,7 +144,7 @@ const arrivals = [
 test.each(arrivals)('messages in the place of three that were read are unread: %o', async ({ count, whileRunning }) => {
   const { ben, chat, backUp, openChat } = await restorableServer()
   const readSeq = async () => (await ConversationRow.findByPk(chat.id)).readSeqA
-  const restore = backUp()
+  const restore = await backUp()
   await writeHistory(chat, [ben], numbered(3, 'Lost'))
   const phone = await openChat()
   phone.client.markRead(chat.id, 3)
@@ -160,7 +164,7 @@ test.each(arrivals)('messages in the place of three that were read are unread: %
 test("a learner's own lost message stays as not sent, and a queued correction lands on no other message", async () => {
   const { ana, ben, chat, backUp, openChat } = await restorableServer()
   await writeHistory(chat, [ana], ['Kept'])
-  const restore = backUp()
+  const restore = await backUp()
   await writeHistory(chat, [ben, ana], ['His mistaek', 'Her only copy'])
   const phone = await openChat()
   await phone.goOffline()
@@ -184,7 +188,7 @@ test("a learner's own lost message stays as not sent, and a queued correction la
 
 test('a chat that ended after the backup can be written in again', async () => {
   const { chat, backUp, openChat } = await restorableServer()
-  const restore = backUp()
+  const restore = await backUp()
   await ConversationRow.update({ readOnly: true }, { where: { id: chat.id } })
   const phone = await openChat()
   expect(phone.state().conversations[chat.id].readOnly).toBe(true)

@@ -50,14 +50,13 @@ export async function fetchLatest(api: Api, conversationId: string, lastHeld?: M
   return farBehind ? fetchEnd(api, conversationId) : fetchToEnd(api, conversationId, first)
 }
 
-/** Those of the held messages that the server does not have: all from the first on which the two differ. */
+/** Those of the held messages that the server does not have. */
 export async function findLost(api: Api, conversationId: string, held: Message[]): Promise<Message[]> {
   if (!held[0]) return []
   const { messages } = await fetchPage(api, { conversationId, afterSeq: held[0].seq - 1, limit: LARGEST_PAGE })
-  const agreed = held.filter(({ id }, index) => id === messages[index]?.id).length
-  return agreed > 0 && agreed === messages.length
-    ? findLost(api, conversationId, held.slice(agreed))
-    : held.slice(agreed)
+  if (messages.length === 0) return held
+  const lost = held.slice(0, messages.length).filter(({ id }, index) => id !== messages[index]!.id)
+  return [...lost, ...(await findLost(api, conversationId, held.slice(messages.length)))]
 }
 
 export async function fetchConversations(api: Api): Promise<Conversation[]> {
