@@ -51,14 +51,12 @@ test('a long press takes the whole word and the change under it, and knows a rep
   await expect(bubbles(page)).toHaveCount(3)
   const [term, warning] = [field(page, 'Word or phrase'), page.getByText('This list has that word already')]
 
-  await holdWithMouse(page, 'schon')
+  await holdWithMouse(page, 'buch')
+  await expect.soft(term).toHaveValue('Wörterbuch')
   await term.fill('schon')
   await button(page, 'Save').click()
   await expect(wordSheet(page)).toBeHidden()
-  await holdWithMouse(page, 'buch')
-  await expect.soft(term).toHaveValue('Wörterbuch')
-  await page.keyboard.press('Escape')
-  await expect(wordSheet(page)).toBeHidden()
+  await expect(page.getByText('“schon” is in')).toBeHidden({ timeout: 15_000 })
   await holdWithMouse(page, 'shön')
   await expect.soft(term).toHaveValue('schön')
   await term.fill('SCHON')

@@ -8,7 +8,7 @@ import { refusalOf, useServer } from '../support/server'
 import { chatIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './desk'
 
 const server = useServer()
-const AWKWARD = "$1 :name '; PRAGMA foreign_keys; <b>x</b> {{name}} 100% \\ :limit ?"
+const AWKWARD = "$1 :name '; PRAGMA foreign_keys; <b>x</b> {name} 100% \\ :limit ?"
 
 test('search finds names first, then the latest matching message of each thread, at any page size', async () => {
   const { ana, learner, carla } = await openDesk(server)

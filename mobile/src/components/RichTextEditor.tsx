@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react'
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View, type TextInput } from 'react-native'
+import { Platform, View, type TextInput } from 'react-native'
 import { useWide } from '@/hooks/useLook'
 import { Button, IconButton } from './Button'
 import { Field, type FieldProps } from './Field'
@@ -59,6 +59,11 @@ export function RichTextEditor({ label, value, onChange, ref, ...field }: RichTe
   function type(text: string) {
     const mended = mendTyping(value, text)
     if (mended) return place(mended)
+    if (Platform.OS === 'web') {
+      // A browser reports no new selection for text that came without a key, as from an input method.
+      const { selectionStart, selectionEnd } = input.current as unknown as HTMLTextAreaElement
+      selected.current = { start: selectionStart, end: selectionEnd }
+    }
     setPlaced(undefined)
     onChange(text)
   }

@@ -20,9 +20,9 @@ export const inbox = {
     mine: { title: 'No open thread is yours', message: 'A thread becomes yours when you are the first to reply.' },
     resolved: { title: 'Nothing is resolved yet', message: 'Resolve a thread when the learner has what they need.' },
     all: { title: 'No threads yet', message: "Search for a learner's name to write first." },
-    search: { title: 'Nothing matches', message: 'Try part of a name, or a word from a message.' },
+    search: { title: 'Nothing matches', message: 'Try part of a name, or a word from a message or note.' },
   },
-  row: { draft: 'Draft', answer: 'Reply:' },
+  row: { draft: 'Draft', inNote: 'In a note', answer: 'Reply:' },
   failed: {
     to: 'Your reply to {{name}} was not sent',
     unnamed: 'A reply was not sent',

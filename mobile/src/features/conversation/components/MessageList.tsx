@@ -28,6 +28,8 @@ interface MessageListProps {
   extras?: ExtraItem[]
   /** Opens at this message and marks it, as for a search. */
   foundSeq?: number
+  /** The extra to mark in place of that message, which it follows. */
+  foundKey?: string
   /** What the message's sheet offers besides Copy and Discard. */
   actionsFor?: (message: ShownMessage) => MessageAction[]
 }
@@ -35,7 +37,7 @@ interface MessageListProps {
 const noExtras: ExtraItem[] = []
 
 function OpenList(props: MessageListProps) {
-  const { conversationId: id, otherName, empty, header, extras = noExtras, foundSeq, actionsFor } = props
+  const { conversationId: id, otherName, empty, header, extras = noExtras, foundSeq, foundKey, actionsFor } = props
   const { t } = useTranslation()
   const conversations = useConversations()
   const online = useOnline()
@@ -83,7 +85,7 @@ function OpenList(props: MessageListProps) {
           rows={rows}
           renderRow={({ key, ...row }) => {
             const drawn = <MessageRow {...row} author={authorOf(row.message)} onOpenActions={setChosen} />
-            return key === found?.key ? <View className="bg-warning-soft pb-2">{drawn}</View> : drawn
+            return key === (foundKey ?? found?.key) ? <View className="bg-warning-soft pb-2">{drawn}</View> : drawn
           }}
           header={hasOlder(timeline) ? <OlderMessages state={timeline.older} onRetry={loadOlder} /> : <>{header}</>}
           footer={<TypingSign conversationId={id} />}

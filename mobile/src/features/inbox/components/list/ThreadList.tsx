@@ -22,7 +22,7 @@ export function ThreadList({ filter, search, openId, onOpen }: ThreadListProps) 
   function open(id: string) {
     const found = threads.items[ids.indexOf(id)]?.found
     // A note may come before the first message.
-    onOpen(id, found ? { foundSeq: Math.max(found.seq, 1) } : {})
+    onOpen(id, found ? { foundSeq: Math.max(found.seq, 1), foundNoteId: found.noteId ?? undefined } : {})
   }
   useStepping(ids, openId, open)
   const emptiness = search ? 'search' : filter

@@ -92,6 +92,7 @@ export function ThreadRow({ entry, ...row }: { entry: InboxEntry; selected: bool
         )}
         {state === 'resolved' && <Mark icon="check" tone="primary" label={t('inbox.state.resolved')} />}
         {coordinator && <Mark icon="user" label={coordinator.displayName} />}
+        {entry.found?.noteId && <Mark icon="lock" label={t('inbox.row.inNote')} />}
         {hasDraft && <Mark icon="pen" tone="accent" label={t('inbox.row.draft')} />}
       </View>
     </LearnerRow>

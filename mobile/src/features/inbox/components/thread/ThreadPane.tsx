@@ -27,6 +27,8 @@ export interface Opening {
   draftWantedAt?: number
   /** The message that a search found. */
   foundSeq?: number
+  /** The note that it found, after that message. */
+  foundNoteId?: string
 }
 
 interface ThreadPaneProps extends Opening {
@@ -34,7 +36,7 @@ interface ThreadPaneProps extends Opening {
   onClose: () => void
 }
 
-function Messages({ learnerId, name, foundSeq }: { learnerId: string; name: string; foundSeq?: number }) {
+function Messages({ learnerId, name, foundSeq, foundNoteId }: Opening & { learnerId: string; name: string }) {
   const { t } = useTranslation()
   const notes = useNotes(learnerId)
   const actionsFor = useFailedReplyActions()
@@ -50,6 +52,7 @@ function Messages({ learnerId, name, foundSeq }: { learnerId: string; name: stri
         otherName={name}
         extras={notes.rows}
         foundSeq={foundSeq}
+        foundKey={foundNoteId}
         actionsFor={actionsFor}
         empty={
           <EmptyState icon="comment" title={t('inbox.thread.empty', { name })} message={t('inbox.thread.emptyHint')} />
@@ -64,6 +67,7 @@ function OpenThread({
   learnerId,
   startingDraft,
   foundSeq,
+  foundNoteId,
   onClose,
 }: ThreadPaneProps & { detail: ThreadDetail; startingDraft: string | undefined }) {
   const { t } = useTranslation()
@@ -80,7 +84,7 @@ function OpenThread({
           onClose={onClose}
           onOpenContext={contextBeside ? undefined : () => setContextOpen(true)}
         />
-        <Messages learnerId={learnerId} name={name} foundSeq={foundSeq} />
+        <Messages learnerId={learnerId} name={name} foundSeq={foundSeq} foundNoteId={foundNoteId} />
         <WritingDesk detail={detail} startingDraft={startingDraft} />
       </View>
       {contextBeside ? (
