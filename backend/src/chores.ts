@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@tandem/domain/common/values'
 import type { Chore } from './lib/chores'
+import { removeOldWriteReceipts } from './lib/write-receipts'
 import { recheckSockets, type SocketServer } from './realtime/sockets'
 import { removeExpiredSessions } from './services/accounts/sessions'
 import { settleOverdueCalls } from './services/calls/finish'
@@ -21,6 +22,7 @@ export const choresOf = (io: SocketServer): Chore[] => [
   { name: "trimming the network's log of changes", everyMs: HOUR_MS, run: trimChanges },
   { name: 'keeping the view of the network current', everyMs: 5000, run: currentNetwork },
   { name: "removing notebooks' old receipts", everyMs: HOUR_MS, run: removeOldReceipts },
+  { name: 'removing old receipts of writes', everyMs: HOUR_MS, run: removeOldWriteReceipts },
   { name: 'bringing back follow-ups', everyMs: MINUTE_MS, run: announceNewDays },
   { name: 'clearing healthy tandems', everyMs: CLEARING_PAUSE_MS, run: clearHealthyTandems },
 ]

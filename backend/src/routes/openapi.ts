@@ -1,9 +1,10 @@
 import { audiencesOf } from '@tandem/domain/api/access'
-import { hasBody, type Route } from '@tandem/domain/api/declare'
+import { hasBody, IDEMPOTENCY_HEADER, takesReceipt, type Route } from '@tandem/domain/api/declare'
 import { API_PREFIX, routes } from '@tandem/domain/api/routes'
 import { RefusalBody } from '@tandem/domain/common/refusal'
 import { z } from 'zod'
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi'
+import { IdempotencyKey } from './run-once'
 
 const asJson = (schema: z.ZodType) => ({ content: { 'application/json': { schema } } })
 const NamedRefusal = RefusalBody.meta({ id: 'Refusal' })
@@ -13,14 +14,15 @@ function describe(operationId: string, route: Route): ZodOpenApiOperationObject 
   const isInPath = (name: string) => route.path.split('/').includes(`:${name}`)
   const path = z.object(Object.fromEntries(fields.filter(([name]) => isInPath(name))))
   const rest = z.object(Object.fromEntries(fields.filter(([name]) => !isInPath(name))))
+  const header = z.object(takesReceipt(route) ? { [IDEMPOTENCY_HEADER]: IdempotencyKey } : {})
   return {
     operationId,
     summary: route.summary,
     description: `Open to: ${audiencesOf[route.access].join(', ')}.`,
     security: route.access === 'anyone' ? [] : [{ session: [] }],
     ...(hasBody(route)
-      ? { requestParams: { path }, requestBody: { ...asJson(rest), required: !rest.safeParse({}).success } }
-      : { requestParams: { path, query: rest } }),
+      ? { requestParams: { path, header }, requestBody: { ...asJson(rest), required: !rest.safeParse({}).success } }
+      : { requestParams: { path, header, query: rest } }),
     responses: {
       200: { description: 'Success', ...asJson(route.output) },
       default: { description: 'A refusal', ...asJson(NamedRefusal) },

@@ -1,13 +1,14 @@
-import { hasBody, type Route } from '@tandem/domain/api/declare'
+import { hasBody, IDEMPOTENCY_HEADER, type Route } from '@tandem/domain/api/declare'
 import { routes, type RouteName } from '@tandem/domain/api/routes'
 import { Refusal } from '@tandem/domain/common/refusal'
 import express, { Router, type Request, type RequestHandler } from 'express'
-import { authorise, DONE, parseInput, type AnyHandler } from '../lib/dispatch'
+import { parseInput, type AnyHandler } from '../lib/dispatch'
 import { rateLimit } from '../lib/rate-limit'
 import { takingTurns } from '../lib/turns'
 import { authenticate } from '../services/accounts/sessions'
 import type { RequestContext } from './handlers'
 import { openApiDocument } from './openapi'
+import { runOnce } from './run-once'
 import { routeHandlers } from './v1'
 
 const message = 'Too many requests.'
@@ -31,11 +32,11 @@ function serve(route: Route, handle: AnyHandler<RequestContext>): RequestHandler
     const token = request.headers.authorization?.replace(/^Bearer /i, '')
     const actor = route.access === 'anyone' ? undefined : await authenticate(token)
     await (actor ? requestsOfAccount.spend(actor.id) : requestsOfStrangers.spend(address))
-    authorise(route, actor)
-    const input = parseInput(route, { ...(hasBody(route) ? bodyOf(request) : request.query), ...request.params })
-    const output = await inTurn(() => handle({ input, actor, address }))
-    // Parsing drops every field that the contract does not declare, so none leaks by accident.
-    response.json(route.output.parse(output ?? DONE))
+    const idempotencyKey = request.get(IDEMPOTENCY_HEADER)
+    const readInput = () =>
+      parseInput(route, { ...(hasBody(route) ? bodyOf(request) : request.query), ...request.params })
+    const call = { actor, token, idempotencyKey, readInput }
+    response.json(await inTurn(() => runOnce(route, call, (input) => handle({ input, actor, address }))))
   }
 }
 
