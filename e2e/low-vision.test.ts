@@ -7,10 +7,11 @@ const announced = (page, text) => page.locator('[aria-live=polite]').getByLabel(
 test('a match, a reply and a correction are each announced as what they are', async ({ server, openApp }) => {
   const university = await server.university()
   const coordinator = await server.coordinator(university)
-  const ana = await server.learner(university)
+  const ana = await server.learner(university, { status: 'pending' })
   const ben = await server.learner(university, { displayName: 'Ben', nativeLanguages: ['fr'], targetLanguages: ['en'] })
   const page = await openApp(ana)
-  await page.waitForLoadState('networkidle')
+  await coordinator.api.decideOnLearners({ learnerIds: [ana.id], decision: 'approve' })
+  await expect(button(page, 'Notifications, 1 new')).toBeVisible()
 
   const tandem = await server.tandem(ana, ben)
   await expect(announced(page, 'You are matched! Say hello to Ben')).toHaveCount(1)

@@ -12,9 +12,9 @@ interface Tap {
 
 let lastTap: Tap | undefined
 
-/** A key press has no place, and a browser counts no click for it. */
+/** A key press is no tap. In a browser it comes as a click with a count of 0, or as a bare DOM event. */
 function tapOf({ nativeEvent, timeStamp }: GestureResponderEvent, controlId: string): Tap | undefined {
-  if (!nativeEvent.pageX || ('detail' in nativeEvent && nativeEvent.detail === 0)) return undefined
+  if (!nativeEvent?.pageX || ('detail' in nativeEvent && nativeEvent.detail === 0)) return undefined
   return { controlId, x: nativeEvent.pageX, y: nativeEvent.pageY, time: timeStamp }
 }
 

@@ -12,7 +12,7 @@ import { useAdmits } from '@/hooks/useAdmits'
 import { usePagedRead, useWrite } from '@/hooks/useApi'
 import { timeAgo } from '@/i18n/format'
 import { describeNotification } from './describe'
-import { useUnreadNotifications } from './hooks'
+import { usePartnerNames, useUnreadNotifications } from './hooks'
 
 export function NotificationsScreen() {
   const { t } = useTranslation()
@@ -20,14 +20,11 @@ export function NotificationsScreen() {
   const admits = useAdmits()
   const isLearner = admits('anyLearner')
   const notifications = usePagedRead('listNotifications')
-  const tandems = usePagedRead('listMyTandems', {}, { enabled: admits('activeLearner') })
+  const { partnerIn } = usePartnerNames()
   const markAllRead = useWrite('markNotificationsRead')
   // If this fails the entry stays unread, which is no reason to interrupt the screen that it opened.
   const markRead = useWrite('markNotificationsRead', { quiet: true })
   const unread = useUnreadNotifications()
-
-  const partnerIn = (tandemId: string) =>
-    tandems.items.find(({ id }) => id === tandemId)?.partner.displayName ?? t('notifications.yourPartner')
 
   /** Back leads to this list again, except from a tab. Chats, events and sheets are closed to a suspended learner. */
   function show(href: string) {
