@@ -51,6 +51,16 @@ test('the bars give way to the messages at 200% and at 400%', async ({ server, o
   }
 })
 
+test("at 200% a coordinator's bars scroll away from the messages", async ({ server, openApp }) => {
+  const { ana, coordinatorA } = await server.pair()
+  await (await ana.connect()).sayInSupport('Can I change partners?')
+  const viewport = { width: 640, height: 300 }
+  const page = await openApp(coordinatorA, `/coordinator/support?learner=${ana.id}`, { viewport })
+  await expect.poll(async () => (await page.getByRole('log').boundingBox()).height).toBeGreaterThan(140)
+  await page.getByRole('textbox').scrollIntoViewIfNeeded()
+  await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 0.9 })
+})
+
 test('in forced colours a switch shows its state, and a chosen mood stands out', async ({ server, openApp }) => {
   const page = await openApp(await server.learner(await server.university()), '/settings', { forcedColors: 'active' })
   async function expectToChangeLook(control) {

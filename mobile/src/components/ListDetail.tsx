@@ -1,6 +1,6 @@
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
-import { useWide } from '@/hooks/useLook'
+import { useShort, useWide } from '@/hooks/useLook'
 import { useSystemBack } from '@/hooks/useSystemBack'
 import { Header } from './Screen'
 
@@ -16,6 +16,7 @@ interface ListDetailProps {
 /** Side by side on a wide window, one pane at a time on a phone. The list stays mounted, to keep its place. */
 export function ListDetail({ list, detail, placeholder, listWidth = 380 }: ListDetailProps) {
   const wide = useWide()
+  const short = useShort()
   return (
     <View className="flex-1 flex-row">
       <View
@@ -25,7 +26,10 @@ export function ListDetail({ list, detail, placeholder, listWidth = 380 }: ListD
         {list}
       </View>
       {detail ? (
-        <View className="flex-1">{detail}</View>
+        // A pane has more bars than a zoomed window can hold, so there they scroll away.
+        <View className={short ? 'flex-1 web:overflow-y-auto' : 'flex-1'}>
+          <View className={short ? 'flex-1 web:min-h-[400px]' : 'flex-1'}>{detail}</View>
+        </View>
       ) : (
         wide && <View className="flex-1 items-center justify-center p-8">{placeholder}</View>
       )}
