@@ -1,4 +1,3 @@
-import { runMatching } from '../backend/test/matching/support'
 import { file } from '../backend/test/reports/support'
 import { expect, test } from './support/fixtures'
 import { button } from './support/locators'
@@ -12,7 +11,7 @@ test('an open report holds back a new tandem, travels between the universities, 
   await ana.api.blockPartner({ tandemId: tandem.id })
   await coordinatorB.api.setLearnersLooking({ learnerIds: [ben.id], looking: true })
   await server.learner(uniA, { displayName: 'Nina' })
-  await runMatching(coordinatorB)
+  await coordinatorB.api.startMatchingRun()
   const own = await openApp(coordinatorB, '/coordinator/matching')
   const other = await openApp(coordinatorA, '/coordinator/matching')
   await expect(button(other, 'Confirm the one that has no warning')).toBeVisible()

@@ -1,4 +1,3 @@
-import { expect } from 'vitest'
 import { announceChange, userRoom } from '../../src/lib/live'
 import { writeHistory } from '../support/history'
 
@@ -24,7 +23,8 @@ export const statusFor = async ({ api }) => (await api.listMyReports({})).items[
 export async function framesDuring(learner, work) {
   const live = await learner.connect()
   await work()
-  announceChange([userRoom(learner.id)], 'savedReplies')
-  await expect.poll(() => live.frames.at(-1)?.payload).toEqual({ topics: ['savedReplies'] })
-  return live.frames.slice(0, -1)
+  return new Promise((resolve) => {
+    live.on('data:changed', ({ topics }) => topics.join() === 'savedReplies' && resolve(live.frames.slice(0, -1)))
+    announceChange([userRoom(learner.id)], 'savedReplies')
+  })
 }
