@@ -3,7 +3,7 @@ import type { ItemKind, StoredItem } from '@tandem/domain/notebook/items'
 import { byId } from '../../lib/collections'
 import { deleteByKeys, insertRows, selectByKeys } from '../../lib/database/by-key'
 import { select } from '../../lib/database/sql'
-import { NotebookItemRow, NotebookWriteRow } from '../../models/notebook'
+import { NotebookItemRow } from '../../models/notebook'
 
 export const toItem = ({ content }: { content: string }) => JSON.parse(content) as StoredItem
 
