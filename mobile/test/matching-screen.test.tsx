@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals'
 import { Refusal } from '@tandem/domain/common/refusal'
-import type { Fit, Proposal, Run, SeatDiagnosis, SeatHolder } from '@tandem/domain/matching/contract-shapes'
+import type { Fit, Proposal, Run, SeatDiagnosis, SeatHolder } from '@tandem/domain/matching/schemas'
 import { screen } from '@testing-library/react-native'
 import { MyDiagnosis } from '@/features/matching/components/MyDiagnosis'
 import { MatchingScreen } from '@/features/matching/MatchingScreen'

@@ -1,4 +1,4 @@
-import type { Obstacle, Run, RunSummary } from '@tandem/domain/matching/contract-shapes'
+import type { Obstacle, Run, RunSummary } from '@tandem/domain/matching/schemas'
 import { column, defineTable } from '../lib/database/table'
 import { pairColumns } from './pair'
 

@@ -1,5 +1,5 @@
 import type { NotificationKind } from '@tandem/domain/notifications/notification'
-import type { NoticeSubject } from '@tandem/domain/notifications/subjects'
+import type { NotificationSubject } from '@tandem/domain/notifications/subjects'
 import { column, defineTable } from '../lib/database/table'
 
 export const NotificationRow = defineTable('notifications', {
@@ -15,5 +15,5 @@ export const NotificationRow = defineTable('notifications', {
 
 export const MutedSubjectRow = defineTable('mutedSubjects', {
   userId: column.text().key(),
-  subject: column.text<NoticeSubject>().key(),
+  subject: column.text<NotificationSubject>().key(),
 })

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { mostItems } from '@tandem/domain/notebook/items'
+import { itemLimits } from '@tandem/domain/notebook/items'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { CallRow } from '../../src/models/call'
 import { NotebookItemRow, NotebookReceiptRow } from '../../src/models/notebook'
@@ -56,7 +56,7 @@ test('a deleted list takes its words with it, and neither comes back', async () 
 
 test('a full notebook says so, and a deletion makes room at once', async () => {
   const ana = await someone()
-  const lists = Array.from({ length: mostItems.list - 1 }, () => creation(listFields()))
+  const lists = Array.from({ length: itemLimits.list - 1 }, () => creation(listFields()))
   await writeItems(
     ana.id,
     lists.map(({ item }) => item),

@@ -4,7 +4,7 @@ import { createApi } from '@tandem/client/api'
 import { createConversations } from '@tandem/client/conversations/conversations'
 import { hasOlder } from '@tandem/client/conversations/timeline'
 import { connectRealtime } from '@tandem/client/realtime'
-import { makingRoom, type DeviceStorage } from '@tandem/client/storage'
+import { withCacheEviction, type DeviceStorage } from '@tandem/client/storage'
 import { expect, vi } from 'vitest'
 import { openLink } from './link'
 
@@ -20,7 +20,7 @@ export class Disk extends Map<string, string> {
 /** Each call takes a turn of the event loop, so that tabs interleave. A run that has ended changes nothing more. */
 export function storageOn(disk: Disk, isRunning: () => boolean): DeviceStorage {
   const later = <Result>(task: () => Result) => setImmediate().then(task)
-  return makingRoom({
+  return withCacheEviction({
     getItem: (key) => later(() => disk.get(key) ?? null),
     listKeys: (prefix) => later(() => [...disk.keys()].filter((key) => key.startsWith(prefix))),
     removeItem: (key) => later(() => void (isRunning() && disk.delete(key))),

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { accountPrefix, isCopy, makingRoom, type DeviceStorage } from '@tandem/client/storage'
-import { ignore } from '@tandem/client/tasks'
+import { accountPrefix, isCacheKey, withCacheEviction, type DeviceStorage } from '@tandem/client/storage'
+import { ignore } from '@tandem/client/serial-queue'
 
 const asyncStorage: DeviceStorage = {
   getItem: (key) => AsyncStorage.getItem(key),
@@ -10,7 +10,7 @@ const asyncStorage: DeviceStorage = {
 }
 
 /** For what belongs to no account. */
-export const deviceStorage = makingRoom(asyncStorage)
+export const deviceStorage = withCacheEviction(asyncStorage)
 
 /** How often each account was wiped, so that a delayed save cannot bring its data back. */
 const wipes = new Map<string, number>()
@@ -26,7 +26,7 @@ function askToPersist() {
 export function openAccountStorage(accountId: string): DeviceStorage {
   const prefix = accountPrefix(accountId)
   const wipesWhenOpened = wipes.get(accountId)
-  const storage = makingRoom({
+  const storage = withCacheEviction({
     ...asyncStorage,
     async setItem(key, value) {
       if (wipes.get(accountId) === wipesWhenOpened) await asyncStorage.setItem(key, value)
@@ -35,7 +35,7 @@ export function openAccountStorage(accountId: string): DeviceStorage {
   return {
     getItem: (key) => storage.getItem(prefix + key),
     setItem(key, value) {
-      if (!isCopy(key)) askToPersist()
+      if (!isCacheKey(key)) askToPersist()
       return storage.setItem(prefix + key, value)
     },
     removeItem: (key) => storage.removeItem(prefix + key),

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest'
-import { makingRoom } from './storage'
+import { withCacheEviction } from './storage'
 
 /** A storage that holds these keys and has room for no more. */
 function fullWith(keys: string[], failure = 'database or disk is full (code 13 SQLITE_FULL)') {
   const held = new Set(keys)
-  const storage = makingRoom({
+  const storage = withCacheEviction({
     getItem: async () => null,
     listKeys: async () => [...held],
     removeItem: async (key) => void held.delete(key),

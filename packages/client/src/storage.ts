@@ -1,5 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { createSerialQueue } from './tasks'
+import { createSerialQueue } from './serial-queue'
 
 /** The device's storage, already narrowed to one account. */
 export interface DeviceStorage {
@@ -20,12 +20,12 @@ export async function readJson<Value>(storage: DeviceStorage, key: string): Prom
 }
 
 /** The keys of what can be fetched again, in the order in which it gives way. Whatever has another key is never removed. */
-const COPIES = [/^reads$/, /^timeline:/, /^notebook:copy:/, /^conversations$/]
+const CACHE_KEYS = [/^reads$/, /^timeline:/, /^notebook:copy:/, /^conversations$/]
 
 export const accountPrefix = (accountId: string) => `account:${accountId}:`
 const ownerOf = (key: string) => /^account:[^:]+:/.exec(key)?.[0] ?? ''
-const copyRankOf = (key: string) => COPIES.findIndex((pattern) => pattern.test(key.slice(ownerOf(key).length)))
-export const isCopy = (key: string) => copyRankOf(key) >= 0
+const copyRankOf = (key: string) => CACHE_KEYS.findIndex((pattern) => pattern.test(key.slice(ownerOf(key).length)))
+export const isCacheKey = (key: string) => copyRankOf(key) >= 0
 
 // As browsers, Android's SQLite and iOS's file system put it.
 const isFull = (error: unknown) => /quota|disk is full|Code=640|No space left/i.test(String(error))
@@ -34,7 +34,7 @@ const isFull = (error: unknown) => /quota|disk is full|Code=640|No space left/i.
  * Wraps the storage of the whole device. When a write finds it full, copies give way one at a time, other accounts'
  * first. A copy displaces only those of other accounts. A write that still fails rejects with a Refusal.
  */
-export function makingRoom(storage: DeviceStorage): DeviceStorage {
+export function withCacheEviction(storage: DeviceStorage): DeviceStorage {
   const inTurn = createSerialQueue()
 
   const fits = (key: string, value: string) =>
@@ -52,7 +52,7 @@ export function makingRoom(storage: DeviceStorage): DeviceStorage {
   async function displaceCopies(key: string, value: string) {
     const isOwn = (other: string) => ownerOf(other) === ownerOf(key)
     const copies = (await storage.listKeys(''))
-      .filter((other) => isCopy(other) && !(isCopy(key) && isOwn(other)))
+      .filter((other) => isCacheKey(other) && !(isCacheKey(key) && isOwn(other)))
       .sort((a, b) => Number(isOwn(a)) - Number(isOwn(b)) || copyRankOf(a) - copyRankOf(b))
     while (!(await fits(key, value))) {
       const next = copies.shift()

@@ -4,7 +4,7 @@ import { HOUR_MS } from '@tandem/domain/common/values'
 import { readJson, type DeviceStorage } from './storage'
 
 const PREFIX = 'unanswered:'
-// Any later, the same request is more likely a new wish than another try.
+// After this long, the same request counts as a new one and not as a retry.
 const RETRY_WITHIN_MS = HOUR_MS
 
 interface Unanswered {

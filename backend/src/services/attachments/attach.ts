@@ -1,7 +1,7 @@
-import type { AttachmentNow, AttachmentState } from '@tandem/domain/attachments/attachment'
-import { stateOfEvent } from '@tandem/domain/attachments/fit'
+import type { CardContent, CardState } from '@tandem/domain/cards/card'
+import { stateOfEvent } from '@tandem/domain/cards/suggestions'
 import { Refusal } from '@tandem/domain/common/refusal'
-import type { AttachmentRequest, MessageExtras } from '@tandem/domain/conversations/message'
+import type { CardRequest, MessageExtras } from '@tandem/domain/conversations/message'
 import type { Actor } from '../../lib/actor'
 import { UserRow } from '../../models/user'
 import { getEvent } from '../events/visible'
@@ -10,7 +10,7 @@ import { findPublishedSheet, toSheet } from '../sheets/browse'
 type Reader = Pick<Actor, 'id' | 'universityId' | 'status'>
 
 /** A coordinator sees it as their university's learners do. */
-export async function getAttachment(reader: Reader, { kind, id }: AttachmentRequest): Promise<AttachmentNow> {
+export async function getAttachment(reader: Reader, { kind, id }: CardRequest): Promise<CardContent> {
   if (reader.status !== 'active') return { state: 'locked' }
   if (kind === 'sheet') {
     const row = await findPublishedSheet(reader.id, id)
@@ -25,7 +25,7 @@ export async function getAttachment(reader: Reader, { kind, id }: AttachmentRequ
   }
 }
 
-const obstacles: Record<Exclude<AttachmentState, 'available'>, string> = {
+const obstacles: Record<Exclude<CardState, 'available'>, string> = {
   gone: 'This attachment is no longer available.',
   locked: 'Only active learners can open sheets and events.',
   cancelled: 'The attached event is cancelled.',
@@ -37,7 +37,7 @@ const obstacles: Record<Exclude<AttachmentState, 'available'>, string> = {
 export async function resolveAttachment(
   sender: Actor,
   learnerId: string,
-  request: AttachmentRequest,
+  request: CardRequest,
 ): Promise<MessageExtras['attachment'] | Refusal> {
   if (sender.role !== 'coordinator')
     return new Refusal('forbidden', 'Only a coordinator can attach a sheet or an event.')

@@ -1,4 +1,4 @@
-import { levelsNear, rankEvents, rankSheets, SUGGESTION_LIMIT } from '@tandem/domain/attachments/fit'
+import { levelsNear, rankEvents, rankSheets, SUGGESTION_LIMIT } from '@tandem/domain/cards/suggestions'
 import { searchable, searchFor } from '@tandem/domain/common/search'
 import type { MessageExtras } from '@tandem/domain/conversations/message'
 import type { Profile } from '@tandem/domain/profiles/profile'

@@ -1,6 +1,6 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import type {
-  AttachmentRequest,
+  CardRequest,
   ConversationKind,
   CorrectionRequest,
   MessageExtras,
@@ -20,7 +20,7 @@ export interface Outgoing {
   clientId: string
   body: string
   correction?: CorrectionRequest
-  attachment?: AttachmentRequest
+  attachment?: CardRequest
   afterSeq?: number
   /** The socket that sent it, which gets the ack in place of the event. */
   socketId?: string

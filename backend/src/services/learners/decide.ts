@@ -1,5 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { earlierTroubleOf, type LearnerDecision } from '@tandem/domain/learners/contract'
+import { earlierConductFlagOf, type LearnerDecision } from '@tandem/domain/learners/contract'
 import { appliesTo, needsReason, statusOfDecision } from '@tandem/domain/learners/decisions'
 import type { Actor } from '../../lib/actor'
 import { transaction } from '../../lib/database/transaction'
@@ -17,7 +17,7 @@ import { requireOwnLearner, requireOwnLearners } from './directory'
 /** An address that was suspended, reported or blocked before is left out of a crowd's approval. */
 async function approvableAmong(learnerIds: string[]): Promise<string[]> {
   const flagsOf = await loadConductFlags(learnerIds)
-  const unflagged = learnerIds.filter((id) => !earlierTroubleOf(flagsOf(id)))
+  const unflagged = learnerIds.filter((id) => !earlierConductFlagOf(flagsOf(id)))
   return unflagged.length > 0 ? unflagged : learnerIds
 }
 

@@ -1,6 +1,6 @@
 import type { Page } from '@tandem/domain/common/paging'
 import type { TandemFilter } from '@tandem/domain/matching/contract'
-import type { ActiveTandem } from '@tandem/domain/matching/contract-shapes'
+import type { ActiveTandem } from '@tandem/domain/matching/schemas'
 import type { Mode } from '@tandem/domain/profiles/traits'
 import type { Actor } from '../../lib/actor'
 import { positionOf, toPage } from '../../lib/database/paging'

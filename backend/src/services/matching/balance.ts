@@ -1,4 +1,4 @@
-import type { LanguageBalance } from '@tandem/domain/matching/contract-shapes'
+import type { LanguageBalance } from '@tandem/domain/matching/schemas'
 import { balanceOf } from '@tandem/domain/matching/supply'
 import { groupBy, inBatches } from '../../lib/collections'
 import { barsOf } from './bars'

@@ -2,7 +2,7 @@ import { languageName } from '@tandem/domain/common/languages'
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { HandPair } from '@tandem/domain/matching/contract'
-import type { Candidate, GivenUp, SeatDetail } from '@tandem/domain/matching/contract-shapes'
+import type { Candidate, ReplacedProposal, SeatDetail } from '@tandem/domain/matching/schemas'
 import { canTeach } from '@tandem/domain/matching/rules'
 import { pointsOf } from '@tandem/domain/matching/score'
 import type { Actor } from '../../lib/actor'
@@ -34,7 +34,7 @@ async function presenterWithProposals(coordinator: Actor, states: SeatState[]) {
   const present = await presenterFor(coordinator, [...states.map(({ userId }) => userId), ...learnerIdsOf(proposals)])
   const proposalById = byId(proposals)
 
-  function givesUp({ userId, proposalId }: SeatState): GivenUp | null {
+  function givesUp({ userId, proposalId }: SeatState): ReplacedProposal | null {
     const proposal = proposalId && proposalById.get(proposalId)
     if (!proposal) return null
     const members = seatsOfPair(proposal).map(present.member)

@@ -1,5 +1,5 @@
 import type { MatchedPair } from '@tandem/domain/matching/cohort'
-import type { Obstacle } from '@tandem/domain/matching/contract-shapes'
+import type { Obstacle } from '@tandem/domain/matching/schemas'
 import { tandemMode, warningsOf, whyForbidden } from '@tandem/domain/matching/rules'
 import { reachesThreshold, scoreOf } from '@tandem/domain/matching/score'
 import { type Bar, barsOf } from './bars'

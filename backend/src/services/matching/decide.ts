@@ -1,6 +1,6 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { type ChosenProposals, type ClearProposals, DECISION_BATCH } from '@tandem/domain/matching/contract'
-import type { Decided } from '@tandem/domain/matching/contract-shapes'
+import type { DecisionResult } from '@tandem/domain/matching/schemas'
 import { ReportWarning } from '@tandem/domain/matching/rules'
 import { literal, Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
@@ -17,7 +17,7 @@ import { HAS_NO_WARNING, loadReportedLearners } from './reported-learners'
 type Decision = (open: ProposalRow[]) => Promise<{ done: number; refused: Refused<ProposalRow>[] }>
 
 /** Applies a decision to those of the proposals that are still open once their learners are locked. */
-function decideLocked(batch: ProposalRow[], decision: Decision): Promise<Decided> {
+function decideLocked(batch: ProposalRow[], decision: Decision): Promise<DecisionResult> {
   return transaction(async () => {
     const learners = byId(await lockUsers(learnerIdsOf(batch)))
     const proposals = await ProposalRow.findAll({ where: { id: batch.map(({ id }) => id) }, lock: true })
@@ -43,7 +43,7 @@ function decideLocked(batch: ProposalRow[], decision: Decision): Promise<Decided
   })
 }
 
-async function decide(proposals: ProposalRow[], decision: Decision): Promise<Decided> {
+async function decide(proposals: ProposalRow[], decision: Decision): Promise<DecisionResult> {
   const outcomes = await inBatches(proposals, DECISION_BATCH, (batch) => decideLocked(batch, decision))
   return {
     done: outcomes.reduce((sum, { done }) => sum + done, 0),
@@ -96,12 +96,12 @@ async function requireProposals({ universityId }: Actor, ids: string[]): Promise
 export async function confirmProposals(
   coordinator: Actor,
   { proposalIds, despiteReport }: ChosenProposals,
-): Promise<Decided> {
+): Promise<DecisionResult> {
   const proposals = await requireProposals(coordinator, proposalIds)
   return decide(proposals, confirmation(coordinator, { despiteWarnings: true, despiteReport }))
 }
 
-export async function rejectProposals(coordinator: Actor, ids: string[]): Promise<Decided> {
+export async function rejectProposals(coordinator: Actor, ids: string[]): Promise<DecisionResult> {
   return decide(await requireProposals(coordinator, ids), rejection)
 }
 

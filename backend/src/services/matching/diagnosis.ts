@@ -1,4 +1,4 @@
-import type { SeatDiagnosis } from '@tandem/domain/matching/contract-shapes'
+import type { SeatDiagnosis } from '@tandem/domain/matching/schemas'
 import {
   diagnoseSeat,
   type OtherSeat,

@@ -1,4 +1,4 @@
-import type { RunSummary } from '@tandem/domain/matching/contract-shapes'
+import type { RunSummary } from '@tandem/domain/matching/schemas'
 import { type Attributes, Op, UniqueConstraintError } from 'sequelize'
 import { select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'

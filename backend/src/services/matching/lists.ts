@@ -1,6 +1,6 @@
 import type { Page } from '@tandem/domain/common/paging'
 import type { MatchingFilter } from '@tandem/domain/matching/contract'
-import type { MatchingCounts, Proposal, UnmatchedSeat } from '@tandem/domain/matching/contract-shapes'
+import type { MatchingCounts, Proposal, UnmatchedSeat } from '@tandem/domain/matching/schemas'
 import { literal, Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { findPage, orderBy } from '../../lib/database/paging'

@@ -1,4 +1,4 @@
-import type { Fit, Member, SeatHolder } from '@tandem/domain/matching/contract-shapes'
+import type { Fit, Member, SeatHolder } from '@tandem/domain/matching/schemas'
 import { tandemMode, warningsOf } from '@tandem/domain/matching/rules'
 import { scoreOf, scorePartsOf } from '@tandem/domain/matching/score'
 import { sharedHours, sharedSlots } from '@tandem/domain/profiles/shared-time'

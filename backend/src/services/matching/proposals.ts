@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { DAY_MS } from '@tandem/domain/common/values'
-import type { Obstacle } from '@tandem/domain/matching/contract-shapes'
+import type { Obstacle } from '@tandem/domain/matching/schemas'
 import { type Attributes, Op } from 'sequelize'
 import { groupBy, inBatches } from '../../lib/collections'
 import { deleteByKeys, insertRows } from '../../lib/database/by-key'

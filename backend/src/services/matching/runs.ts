@@ -1,4 +1,4 @@
-import type { Run } from '@tandem/domain/matching/contract-shapes'
+import type { Run } from '@tandem/domain/matching/schemas'
 import { UniqueConstraintError } from 'sequelize'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { toInstant } from '../../lib/time'

@@ -1,4 +1,4 @@
-import type { RunSummary } from '@tandem/domain/matching/contract-shapes'
+import type { RunSummary } from '@tandem/domain/matching/schemas'
 import { countLearners } from '@tandem/domain/matching/counting'
 import type { ProgressListener } from '@tandem/domain/matching/solve'
 import { inBatches } from '../../lib/collections'

@@ -7,7 +7,7 @@ import {
   typedTextOf,
   type Change,
 } from '@tandem/domain/notebook/changes'
-import { requireRoom, type ItemKind, type StoredItem } from '@tandem/domain/notebook/items'
+import { requireBelowLimit, type ItemKind, type StoredItem } from '@tandem/domain/notebook/items'
 import { findOwnCall } from '../calls/own-calls'
 import { countItems, findItems, findWordsOf, removeWordsOf, writeItems } from './items'
 
@@ -33,7 +33,7 @@ export async function openEditor(userId: string, changes: Change[]) {
     if (!counts.has(kind)) await save()
     const count = counts.get(kind) ?? (await countItems(userId, kind))
     counts.set(kind, count)
-    requireRoom(kind, count)
+    requireBelowLimit(kind, count)
     counts.set(kind, count + 1)
   }
 

@@ -1,5 +1,5 @@
 import type { NotificationKind } from '@tandem/domain/notifications/notification'
-import { type NoticeSubject, subjectOf } from '@tandem/domain/notifications/subjects'
+import { type NotificationSubject, subjectOf } from '@tandem/domain/notifications/subjects'
 import { selectByKeys } from '../../lib/database/by-key'
 import { announceChange, userRoom } from '../../lib/live'
 import { MutedSubjectRow } from '../../models/notification'
@@ -9,7 +9,7 @@ export async function getNotificationChoices(userId: string) {
   return { muted: rows.map(({ subject }) => subject) }
 }
 
-export async function chooseNotifications(userId: string, subject: NoticeSubject, wanted: boolean) {
+export async function chooseNotifications(userId: string, subject: NotificationSubject, wanted: boolean) {
   if (wanted) await MutedSubjectRow.destroy({ where: { userId, subject } })
   else await MutedSubjectRow.bulkCreate([{ userId, subject }], { ignoreDuplicates: true })
   announceChange([userRoom(userId)], 'me')
@@ -18,7 +18,7 @@ export async function chooseNotifications(userId: string, subject: NoticeSubject
 
 /** Leaves out what its user has muted, and everything for an account that has been deleted meanwhile. */
 export async function onlyWanted<Notice extends { userId: string; kind: NotificationKind }>(notices: Notice[]) {
-  const rows = await selectByKeys<{ id: string; status: string; subject: NoticeSubject | null }>(
+  const rows = await selectByKeys<{ id: string; status: string; subject: NotificationSubject | null }>(
     'SELECT id, status, subject FROM users LEFT JOIN mutedSubjects ON userId = id',
     [...new Set(notices.map(({ userId }) => userId))].map((id) => ({ id })),
   )

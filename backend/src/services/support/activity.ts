@@ -1,7 +1,7 @@
 import { DAY_MS } from '@tandem/domain/common/values'
 import type { ChatTurn } from '@tandem/domain/support/attention'
 import { RECENT_DAYS } from '@tandem/domain/support/context'
-import { thresholds, type TandemPulse } from '@tandem/domain/support/trouble'
+import { thresholds, type TandemActivity } from '@tandem/domain/support/tandem-problem'
 import { byId, groupBy } from '../../lib/collections'
 import { select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
@@ -9,7 +9,7 @@ import { loadCallActivity } from '../calls/call-activity'
 
 // The one place that says what counts as activity in a tandem. It reads no message's text.
 
-interface TandemActivity {
+interface ActivityRow {
   id: string
   learnerAId: string
   startedAt: number
@@ -28,10 +28,10 @@ const messagesSince = `messages m ON m.conversationId = c.id AND m.sentAt >= :si
   (SELECT seq FROM messages WHERE conversationId = c.id AND sentAt < :since ORDER BY seq DESC LIMIT 1), 0)`
 
 /** By tandem id. */
-export async function loadActivity(tandemIds: string[], now: number): Promise<Map<string, TandemActivity>> {
+export async function loadActivity(tandemIds: string[], now: number): Promise<Map<string, ActivityRow>> {
   if (tandemIds.length === 0) return new Map()
   const since = now - RECENT_DAYS * DAY_MS
-  const rows = await select<TandemActivity>(
+  const rows = await select<ActivityRow>(
     `SELECT c.id, MIN(c.learnerAId) AS learnerAId, MIN(t.createdAt) AS startedAt, COUNT(p.tandemId) AS meetsInPerson,
        MIN(c.lastSentAtA) AS lastActiveA, MIN(c.lastSentAtB) AS lastActiveB, MIN(c.lastSeq) AS lastSeq,
        COUNT(CASE m.side WHEN 'a' THEN 1 END) AS recentA, COUNT(CASE m.side WHEN 'b' THEN 1 END) AS recentB
@@ -59,7 +59,7 @@ export async function loadChatTurns(tandemIds: string[], now: number): Promise<M
 const latestOf = (...instants: (number | null | undefined)[]) => Math.max(...instants.map((at) => at ?? 0)) || null
 
 /** The activity from one learner's side. A call is a sign of both. */
-export function pulseOf(activity: TandemActivity, learnerId: string): TandemPulse {
+export function pulseOf(activity: ActivityRow, learnerId: string): TandemActivity {
   const a = { lastActive: latestOf(activity.lastActiveA, activity.lastCallAt), recent: activity.recentA }
   const b = { lastActive: latestOf(activity.lastActiveB, activity.lastCallAt), recent: activity.recentB }
   const [own, partner] = learnerId === activity.learnerAId ? [a, b] : [b, a]

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@tandem/domain/common/values'
-import type { Contact } from '@tandem/domain/support/attention'
-import { thresholds } from '@tandem/domain/support/trouble'
+import type { SupportContact } from '@tandem/domain/support/attention'
+import { thresholds } from '@tandem/domain/support/tandem-problem'
 import { select } from '../../lib/database/sql'
 import { isNotCleared } from './clear-tandems'
 
 /** An open seat, or one learner's side of an active tandem, that is old enough to need attention. */
-export interface Candidate extends Contact {
+export interface Candidate extends SupportContact {
   since: number
   learnerId: string
   tandemId: string | null
@@ -19,9 +19,9 @@ const contactColumns = `COALESCE(t.state, 'empty') AS state, d.dismissedAt,
   CASE WHEN c.lastSeq > 0 THEN c.lastActivityAt END AS lastMessageAt`
 const contactJoins = 'LEFT JOIN supportThreads t ON t.learnerId = c.id LEFT JOIN dismissals d ON d.learnerId = c.id'
 
-export async function loadContact(learnerId: string): Promise<Contact | undefined> {
+export async function loadContact(learnerId: string): Promise<SupportContact | undefined> {
   const sql = `SELECT ${contactColumns} FROM conversations c ${contactJoins} WHERE c.id = :learnerId`
-  return (await select<Contact>(sql, { learnerId }))[0]
+  return (await select<SupportContact>(sql, { learnerId }))[0]
 }
 
 const isNoContactSince = (start: string) =>

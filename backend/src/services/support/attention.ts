@@ -2,15 +2,15 @@ import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { AttentionEntry } from '@tandem/domain/support/advice'
 import {
-  concernOf,
+  attentionReasonOf,
   isTandemLookedAfter,
   needsChatTurns,
-  type Concern,
-  type Contact,
+  type AttentionReason,
+  type SupportContact,
 } from '@tandem/domain/support/attention'
 import type { OwnContext } from '@tandem/domain/support/context'
 import type { Dismissal } from '@tandem/domain/support/contract'
-import { troubleOf } from '@tandem/domain/support/trouble'
+import { problemOf } from '@tandem/domain/support/tandem-problem'
 import type { Actor } from '../../lib/actor'
 import { positionOf, toPage } from '../../lib/database/paging'
 import { transaction } from '../../lib/database/transaction'
@@ -30,7 +30,7 @@ async function withoutHealthy(candidates: Candidate[], now: number): Promise<Can
   const troubled = candidates.flatMap((candidate) => {
     const { tandemId, learnerId } = candidate
     const pulse = tandemId && pulseOf(activity.get(tandemId)!, learnerId)
-    return pulse && troubleOf(pulse, now) ? { candidate, tandemId, pulse } : []
+    return pulse && problemOf(pulse, now) ? { candidate, tandemId, pulse } : []
   })
   const turns = await loadChatTurns(
     troubled.flatMap(({ candidate, tandemId, pulse }) => (needsChatTurns(candidate, pulse, now) ? tandemId : [])),
@@ -46,14 +46,14 @@ async function withoutHealthy(candidates: Candidate[], now: number): Promise<Can
 
 /** Why each of these learners is under Needs attention, if they are. */
 export async function findConcerns(
-  learners: { context: OwnContext; contact: Contact }[],
+  learners: { context: OwnContext; contact: SupportContact }[],
   now: number,
-): Promise<(Concern | undefined)[]> {
+): Promise<(AttentionReason | undefined)[]> {
   const tandemIds = learners.flatMap(({ context, contact }) =>
     context.tandems.flatMap((tandem) => (needsChatTurns(contact, tandem, now) ? tandem.id : [])),
   )
   const turns = await loadChatTurns(tandemIds, now)
-  return learners.map(({ context, contact }) => concernOf(context, now, contact, turns))
+  return learners.map(({ context, contact }) => attentionReasonOf(context, now, contact, turns))
 }
 
 /** A learner with several concerns is listed once, at the place of the first. */

@@ -1,5 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tandem/domain/common/values'
-import { messagesUntilLopsided, thresholds, troubleOf, type TandemPulse } from '@tandem/domain/support/trouble'
+import {
+  messagesUntilOneSided,
+  thresholds,
+  problemOf,
+  type TandemActivity,
+} from '@tandem/domain/support/tandem-problem'
 import { inBatches } from '../../lib/collections'
 import { updateRows } from '../../lib/database/by-key'
 import { select } from '../../lib/database/sql'
@@ -16,11 +21,11 @@ export const isNotCleared = `(s.clearedUntil <= :now
   OR s.clearedUntilSeq <= (SELECT lastSeq FROM conversations WHERE id = s.id))`
 
 /** How many new messages it would take to bring a tandem into trouble before `until`. */
-function roomOf(current: TandemPulse, later: TandemPulse, now: number, until: number): number {
+function roomOf(current: TandemActivity, later: TandemActivity, now: number, until: number): number {
   // "They meet in person" can be taken back at any moment, so it clears nothing here.
-  const hasTrouble = (pulse: TandemPulse, at: number) => troubleOf({ ...pulse, meetsInPerson: false }, at)
+  const hasTrouble = (pulse: TandemActivity, at: number) => problemOf({ ...pulse, meetsInPerson: false }, at)
   if (hasTrouble(current, now) || hasTrouble(later, until)) return 0
-  return later.calls > 0 ? AMPLE_MESSAGES : messagesUntilLopsided(current, later)
+  return later.calls > 0 ? AMPLE_MESSAGES : messagesUntilOneSided(current, later)
 }
 
 /**

@@ -1,4 +1,4 @@
-import { placeInInbox, untouched, type Standing } from '@tandem/domain/support/state'
+import { placeInInbox, emptyThreadStatus, type ThreadStatus } from '@tandem/domain/support/state'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { ThreadRow } from '../../models/support'
 
@@ -11,10 +11,10 @@ interface SupportConversation {
 /** The one way in which a thread changes. The caller holds the lock on its conversation. */
 export async function changeStanding(
   { id: learnerId, universityId, lastActivityAt }: SupportConversation,
-  change: (thread: Standing) => Standing,
+  change: (thread: ThreadStatus) => ThreadStatus,
 ): Promise<void> {
   const stored = await ThreadRow.findByPk(learnerId, { lock: true })
-  const row = stored ?? ThreadRow.build({ ...untouched, learnerId, universityId: universityId!, place: 0 })
+  const row = stored ?? ThreadRow.build({ ...emptyThreadStatus, learnerId, universityId: universityId!, place: 0 })
   const before = row.get({ plain: true, clone: true })
   const after = change(before)
   await row.set({ ...after, place: placeInInbox(after, lastActivityAt) }).save()

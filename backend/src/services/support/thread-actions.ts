@@ -1,5 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { reopened, resolved, type Standing } from '@tandem/domain/support/state'
+import { reopened, resolved, type ThreadStatus } from '@tandem/domain/support/state'
 import type { Thread } from '@tandem/domain/support/thread'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
@@ -11,7 +11,7 @@ import { todayAt } from './calendar'
 import { changeStanding } from './standing'
 import { describeThread } from './threads'
 
-type Change = (thread: Standing, facts: { today: string; lastSeq: number }) => Standing
+type Change = (thread: ThreadStatus, facts: { today: string; lastSeq: number }) => ThreadStatus
 
 function actOnThread(coordinator: Actor, learnerId: string, change: Change): Promise<Thread> {
   return transaction(async () => {

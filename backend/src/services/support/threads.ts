@@ -1,14 +1,14 @@
 import type { Status } from '@tandem/domain/accounts/account'
 import type { Side } from '@tandem/domain/conversations/message'
 import { previewOf } from '@tandem/domain/support/snippet'
-import { isFollowUpDue, openWaitOf, type Standing } from '@tandem/domain/support/state'
+import { isFollowUpDue, openWaitOf, type ThreadStatus } from '@tandem/domain/support/state'
 import type { Thread } from '@tandem/domain/support/thread'
 import { byId } from '../../lib/collections'
 import { select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { noSuchConversation } from '../conversations/participants'
 
-interface ThreadFacts extends Standing {
+interface ThreadFacts extends ThreadStatus {
   id: string
   displayName: string
   status: Status

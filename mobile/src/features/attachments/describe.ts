@@ -1,11 +1,11 @@
-import type { AttachedEvent, EventSuggestion, SheetSuggestion } from '@tandem/domain/attachments/attachment'
+import type { EventCardContent, EventSuggestion, SheetSuggestion } from '@tandem/domain/cards/card'
 import type { Tone } from '@tandem/theme/colors'
 import { i18n } from '@/i18n'
 import { formatDateTime, languageName, skillName } from '@/i18n/format'
 
 export const attachmentIcons = { sheet: 'file-lines', event: 'calendar-days' } as const
 
-export const describeEvent = ({ startsAt, online }: AttachedEvent) =>
+export const describeEvent = ({ startsAt, online }: EventCardContent) =>
   formatDateTime(startsAt) + (online ? ` · ${i18n.t('attachments.online')}` : '')
 
 /** Why a suggestion fits, or does not. */

@@ -1,4 +1,4 @@
-import { ringsHere, type Partner } from '@tandem/client/calls/state'
+import { isRingingIncoming, type Partner } from '@tandem/client/calls/state'
 import { isOver } from '@tandem/domain/calls/call'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -41,8 +41,8 @@ function InCall({ name }: { name: string }) {
 export function CallScreen({ partner }: { partner: Partner }) {
   const { top, bottom, left, right } = useSafeAreaInsets()
   const isOnline = useOnline()
-  const isRinging = useCallState((state) => ringsHere(state) && !state.isJoining && !state.problem) && isOnline
-  const isInCall = useCallState(({ call }) => !!call && !isOver(call) && !ringsHere({ call }))
+  const isRinging = useCallState((state) => isRingingIncoming(state) && !state.isJoining && !state.problem) && isOnline
+  const isInCall = useCallState(({ call }) => !!call && !isOver(call) && !isRingingIncoming({ call }))
   useEffect(() => (isRinging ? startRinging() : undefined), [isRinging])
   useEffect(() => Keyboard.dismiss(), [])
 

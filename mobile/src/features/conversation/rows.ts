@@ -1,6 +1,6 @@
 import type { Timeline, UnsentMessage } from '@tandem/client/conversations/state'
 import { hasOlder } from '@tandem/client/conversations/timeline'
-import { inSameGroup, interleave, onSameDay, type Authored } from '@tandem/domain/conversations/grouping'
+import { inSameGroup, interleave, onSameDay, type ListItemOrigin } from '@tandem/domain/conversations/grouping'
 import type { Conversation, Message } from '@tandem/domain/conversations/message'
 import type { ReactNode } from 'react'
 
@@ -17,7 +17,7 @@ export interface ExtraItem {
   content: ReactNode
 }
 
-interface Entry extends Authored {
+interface Entry extends ListItemOrigin {
   key: string
   message?: ShownMessage
   /** Set on the messages of the viewer's side. */

@@ -1,11 +1,11 @@
-import { earlierTroubleOf, type Learner } from '@tandem/domain/learners/contract'
+import { earlierConductFlagOf, type Learner } from '@tandem/domain/learners/contract'
 import { i18n } from '@/i18n'
 import { confirm } from '@/stores/confirm'
 import type { ActionName } from './actions'
 import { describeWho, isFlagged, listNames } from './describe'
 
 function confirmDespiteFlags(learners: readonly Learner[]): Promise<boolean> {
-  const [trouble, ...others] = new Set(learners.map(earlierTroubleOf))
+  const [trouble, ...others] = new Set(learners.map(earlierConductFlagOf))
   const which = trouble && others.length === 0 ? trouble : 'several'
   return confirm({
     title: i18n.t(`reportDesk.flags.approveTitle.${which}`, { who: describeWho(learners) }),

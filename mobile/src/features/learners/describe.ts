@@ -1,4 +1,4 @@
-import { earlierTroubleOf, type Learner } from '@tandem/domain/learners/contract'
+import { earlierConductFlagOf, type Learner } from '@tandem/domain/learners/contract'
 import { appliesTo } from '@tandem/domain/learners/decisions'
 import type { Target } from '@tandem/domain/profiles/profile'
 import type { Tone } from '@tandem/theme/colors'
@@ -51,11 +51,11 @@ export function standingIn(targets: readonly Target[]): Standing {
 }
 
 /** Still to be approved, with an address that was suspended, reported or blocked under another account. */
-export const isFlagged = (learner: Learner) => !!earlierTroubleOf(learner) && appliesTo('approve', learner.status)
+export const isFlagged = (learner: Learner) => !!earlierConductFlagOf(learner) && appliesTo('approve', learner.status)
 
 export function standingOf(learner: Learner): Standing {
   const { status, createdAt, profile } = learner
-  const trouble = earlierTroubleOf(learner)
+  const trouble = earlierConductFlagOf(learner)
   if (status === 'pending' && trouble) return { label: i18n.t(`reportDesk.flags.tag.${trouble}`), tone: 'danger' }
   if (status === 'active') return standingIn(profile.targets)
   const label =

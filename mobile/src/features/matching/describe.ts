@@ -1,4 +1,4 @@
-import type { Fit, Member, SeatHolder } from '@tandem/domain/matching/contract-shapes'
+import type { Fit, Member, SeatHolder } from '@tandem/domain/matching/schemas'
 import type { Mode } from '@tandem/domain/profiles/traits'
 import { i18n } from '@/i18n'
 import { formatList, languageName, levelName, levelSourceName, modeName } from '@/i18n/format'

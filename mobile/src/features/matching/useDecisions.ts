@@ -1,6 +1,6 @@
 import { routes } from '@tandem/domain/api/routes'
 import type { ChosenProposals, ClearProposals } from '@tandem/domain/matching/contract'
-import type { Decided, Proposal } from '@tandem/domain/matching/contract-shapes'
+import type { DecisionResult, Proposal } from '@tandem/domain/matching/schemas'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '@/hooks/useAction'
@@ -11,8 +11,8 @@ import { showToast } from '@/stores/toast'
 import { hasOpenReport, namesOf, reportedAmong } from './describe'
 
 /** The server takes a few at a time. */
-async function confirmEveryClear(which: ClearProposals, onProgress: (done: number) => void): Promise<Decided> {
-  const decided: Decided = { done: 0, refused: [] }
+async function confirmEveryClear(which: ClearProposals, onProgress: (done: number) => void): Promise<DecisionResult> {
+  const decided: DecisionResult = { done: 0, refused: [] }
   for (;;) {
     onProgress(decided.done)
     const { done, refused, remaining } = await api.confirmClearProposals(which)
@@ -33,10 +33,10 @@ function withSeenReports(proposals: Proposal[]): ChosenProposals {
 /** Confirms and rejects proposals, and keeps the server's refusals until they have been read. */
 export function useDecisions(onDecided: () => void) {
   const { t } = useTranslation()
-  const [refused, setRefused] = useState<Decided['refused']>([])
+  const [refused, setRefused] = useState<DecisionResult['refused']>([])
   const [changedMeanwhile, setChangedMeanwhile] = useState(0)
   const [confirmedSoFar, setConfirmedSoFar] = useState(0)
-  const report = (outcome: 'confirmed' | 'rejected') => (decided: Decided) => {
+  const report = (outcome: 'confirmed' | 'rejected') => (decided: DecisionResult) => {
     setRefused(decided.refused)
     setChangedMeanwhile(0)
     if (decided.done > 0) showToast(t(`matching.proposals.${outcome}`, { count: decided.done }))

@@ -1,5 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import type { SeatHolder } from '@tandem/domain/matching/contract-shapes'
+import type { SeatHolder } from '@tandem/domain/matching/schemas'
 import { useTranslation } from 'react-i18next'
 import { useWrite } from '@/hooks/useApi'
 import { errorMessage } from '@/i18n/format'

@@ -4,9 +4,9 @@ import type { CallDevice } from '@tandem/domain/calls/contract'
 import { createStore } from 'zustand/vanilla'
 import type { Api } from '../api'
 import type { Realtime } from '../realtime'
-import { openLine, type Line } from './line'
-import { NO_CALL, ringsHere, type CallState, type Partner } from './state'
-import type { CallTransport, Switches } from './transport'
+import { joinCall, type JoinedCall } from './joined-call'
+import { NO_CALL, isRingingIncoming, type CallState, type Partner } from './state'
+import type { CallTransport, MediaSwitches } from './transport'
 
 interface CallsOptions {
   api: Api
@@ -25,12 +25,12 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
   const store = createStore<CallState>(() => NO_CALL)
   /** Acks and events can overtake each other, and a late one must not make these ring again. */
   const passed = new Set<string>()
-  let line: Line | undefined
+  let joined: JoinedCall | undefined
   let ringTimer: ReturnType<typeof setTimeout> | undefined
 
   function closeLine() {
-    line?.close()
-    line = undefined
+    joined?.close()
+    joined = undefined
   }
 
   function show(state: Partial<CallState>) {
@@ -48,22 +48,22 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
     const before = store.getState()
     if (before.call && progress[call.status] < progress[before.call.status]) return
     const answeredElsewhere = call.status === 'connected' && call.deviceId !== deviceId
-    if (answeredElsewhere || (isOver(call) && ringsHere(before) && !before.problem)) return show({})
-    store.setState({ call, isJoining: before.isJoining && ringsHere({ call }) })
+    if (answeredElsewhere || (isOver(call) && isRingingIncoming(before) && !before.problem)) return show({})
+    store.setState({ call, isJoining: before.isJoining && isRingingIncoming({ call }) })
     if (isOver(call)) closeLine()
-    else if (call.status === 'connected' && before.connectedAt === null) line?.connect(call)
+    else if (call.status === 'connected' && before.connectedAt === null) joined?.connect(call)
   }
 
   function follow(call: LiveCall) {
     const { call: shown, isJoining } = store.getState()
     const isOnThisDevice = call.deviceId === deviceId
     const isBeingMade = isJoining && !shown
-    if (isOnThisDevice && !line) tell('call:end', call)
+    if (isOnThisDevice && !joined) tell('call:end', call)
     else if (call.id === shown?.id) followShown(call)
     else if (isOver(call)) passed.add(call.id)
     else if (passed.has(call.id)) return
     else if (isOnThisDevice && isBeingMade) followShown(call)
-    else if (ringsHere({ call }) && !isBeingMade) show({ partner: call, call })
+    else if (isRingingIncoming({ call }) && !isBeingMade) show({ partner: call, call })
   }
 
   /** The server ends a ring that nobody answers, but a device with no network never hears of it. */
@@ -78,16 +78,16 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
 
   async function catchUp() {
     const before = store.getState().call
-    if (line && before && !ringsHere({ call: before })) return line.sayAlive()
+    if (joined && before && !isRingingIncoming({ call: before })) return joined.sayAlive()
     const current = await api.getCurrentCall().catch(() => undefined)
     if (current?.call) follow(current.call)
-    else if (current && ringsHere({ call: before }) && store.getState().call === before) show({})
+    else if (current && isRingingIncoming({ call: before }) && store.getState().call === before) show({})
   }
 
   async function join(request: (device: CallDevice) => Promise<LiveCall>) {
-    const mine = (line = openLine({ transport: createTransport(), realtime, deviceId, store, onCall: follow }))
+    const mine = (joined = joinCall({ transport: createTransport(), realtime, deviceId, store, onCall: follow }))
     function fail(problem: CallState['problem']) {
-      if (line !== mine) return
+      if (joined !== mine) return
       closeLine()
       store.setState({ isJoining: false, problem })
       // Someone may have rung meanwhile.
@@ -97,7 +97,7 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
     store.setState({ isJoining: true, problem: null })
     if (!realtime.connected) return fail('offline')
     const opened = await mine.transport.open()
-    if (line !== mine) return
+    if (joined !== mine) return
     if (typeof opened === 'string') return fail(opened)
     store.setState({ switches: opened })
     await request({ deviceId, transport: mine.transport.kind }).then(follow, (error: Error) =>
@@ -108,7 +108,7 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
   /** Declines, gives up, hangs up or closes: whichever fits. Only a call that was under way leaves a summary. */
   function leave() {
     const { call, connectedAt } = store.getState()
-    if (call && !isOver(call)) tell(ringsHere({ call }) ? 'call:decline' : 'call:end', call)
+    if (call && !isOver(call)) tell(isRingingIncoming({ call }) ? 'call:decline' : 'call:end', call)
     if (call?.status !== 'connected') return show({})
     closeLine()
     const durationSec = Math.round((Date.now() - connectedAt!) / 1000)
@@ -119,18 +119,18 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
     store,
     leave,
     async ring(partner: Partner) {
-      if (line) return
+      if (joined) return
       show({ partner })
       await join((device) => realtime.send('call:ring', { tandemId: partner.tandemId, ...device }))
     },
     async accept() {
       const { call } = store.getState()
-      if (call && !line) await join((device) => realtime.send('call:accept', { callId: call.id, ...device }))
+      if (call && !joined) await join((device) => realtime.send('call:accept', { callId: call.id, ...device }))
     },
-    toggle: (name: keyof Switches) => line?.toggle(name),
+    toggle: (name: keyof MediaSwitches) => joined?.toggle(name),
     /** For a device that is going away. A call that only rings here goes on ringing elsewhere. */
     abandon() {
-      if (line && !ringsHere(store.getState())) leave()
+      if (joined && !isRingingIncoming(store.getState())) leave()
       show({})
     },
     /** Listens for calls. Returns the function that stops it. */
@@ -140,7 +140,7 @@ export function createCalls({ api, realtime, deviceId, createTransport }: CallsO
         () => clearTimeout(ringTimer),
         ...CALL_EVENTS.map((name) => realtime.on(name, follow)),
         realtime.on('call:signal', ({ callId, signal }) => {
-          if (callId === store.getState().call?.id) line?.receive(signal)
+          if (callId === store.getState().call?.id) joined?.receive(signal)
         }),
         // Every topic at once is how the server says that events were lost.
         realtime.on('data:changed', (changed) => void (changed.topics.length === topics.length && catchUp())),

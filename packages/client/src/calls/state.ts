@@ -1,5 +1,5 @@
 import type { LiveCall } from '@tandem/domain/calls/call'
-import type { MediaProblem, Switches } from './transport'
+import type { MediaProblem, MediaSwitches } from './transport'
 
 export interface Partner {
   tandemId: string
@@ -14,15 +14,15 @@ export interface CallState {
   /** Asking for the camera, and then the server. */
   isJoining: boolean
   problem: MediaProblem | 'offline' | Error | null
-  switches: Switches
-  partnerSwitches: Switches
+  switches: MediaSwitches
+  partnerSwitches: MediaSwitches
   /** `stand_in`: one of the two devices can carry none. */
   media: 'awaited' | 'arriving' | 'absent' | 'stand_in'
   /** By this device's clock. */
   connectedAt: number | null
 }
 
-export const ALL_ON: Switches = { microphone: true, camera: true }
+export const ALL_ON: MediaSwitches = { microphone: true, camera: true }
 
 export const NO_CALL: CallState = {
   partner: null,
@@ -35,5 +35,5 @@ export const NO_CALL: CallState = {
   connectedAt: null,
 }
 
-export const ringsHere = ({ call }: Pick<CallState, 'call'>) =>
+export const isRingingIncoming = ({ call }: Pick<CallState, 'call'>) =>
   call?.status === 'ringing' && call.direction === 'incoming'

@@ -3,12 +3,12 @@ import type { IceServer, Signal, TransportKind } from '@tandem/domain/calls/call
 export type MediaProblem = 'denied' | 'no_device' | 'unsupported'
 export type MediaSignal = Exclude<Signal, { type: 'switches' }>
 
-export interface Switches {
+export interface MediaSwitches {
   microphone: boolean
   camera: boolean
 }
 
-export interface Link {
+export interface Signalling {
   isCaller: boolean
   partnerTransport: TransportKind | null
   iceServers: IceServer[]
@@ -21,13 +21,13 @@ export interface Link {
 export interface CallTransport {
   readonly kind: TransportKind
   /** Asks for the camera and the microphone. Gives what is on, or why there can be no call. */
-  open(): Promise<Switches | MediaProblem>
+  open(): Promise<MediaSwitches | MediaProblem>
   /** The call has been answered. */
-  connect(link: Link): void
+  connect(link: Signalling): void
   /** It may come just before `connect`. */
   receive?(signal: MediaSignal): void
   /** Gives what is now on, since a camera can fail to start. */
-  setSwitches(wanted: Switches): Promise<Switches>
+  setSwitches(wanted: MediaSwitches): Promise<MediaSwitches>
   /** Also lets go of devices that are granted later. */
   close(): void
 }

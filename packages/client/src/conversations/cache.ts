@@ -1,7 +1,7 @@
 import { lastThatFit } from '@tandem/domain/common/bytes'
 import type { Conversation, Message } from '@tandem/domain/conversations/message'
 import { readJson, type DeviceStorage } from '../storage'
-import { createSerialQueue, ignore } from '../tasks'
+import { createSerialQueue, ignore } from '../serial-queue'
 
 const LIST_KEY = 'conversations'
 const PREFIX = 'timeline:'

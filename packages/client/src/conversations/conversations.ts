@@ -5,11 +5,11 @@ import { CorrectionRequest, MessageBody, type Conversation, type Message } from 
 import type { Api } from '../api'
 import type { Realtime } from '../realtime'
 import type { DeviceStorage } from '../storage'
-import { ignore } from '../tasks'
+import { ignore } from '../serial-queue'
 import { createCache } from './cache'
 import { createDelivery } from './delivery'
 import { createDrafts } from './drafts'
-import { createList } from './list'
+import { createConversationList } from './list'
 import { createOutbox } from './outbox'
 import { createReplica } from './replica'
 import { createRestores } from './restores'
@@ -52,7 +52,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
     onFetched: reconcile,
   }
   const timelines = createTimelines(fetching)
-  const list = isLearner ? createList({ ...fetching, store, timelines }) : undefined
+  const list = isLearner ? createConversationList({ ...fetching, store, timelines }) : undefined
 
   function settle(messages: Message[]) {
     const unsent = new Set(store.getState().outbox.map(({ clientId }) => clientId))
@@ -141,7 +141,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
     drafts,
     /** Resolves once the outbox, the drafts and the list have been read from the device. */
     ready,
-    /** Follows the server, until the function that it returns ends this object's life. */
+    /** Follows the server, until the returned function is called. */
     start,
     open: timelines.open,
     reload: timelines.refresh,

@@ -16,7 +16,7 @@ interface DeliveryOptions {
   onStored: (message: Message) => void
 }
 
-// An expired session is no verdict on the message: it goes after the next sign-in.
+// An expired session does not fail the message: it goes after the next sign-in.
 const isFinal = (error: unknown): error is Refusal =>
   error instanceof Refusal && !error.isTemporary && error.code !== 'unauthenticated'
 

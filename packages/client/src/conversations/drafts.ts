@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 import type { DeviceStorage } from '../storage'
-import { createSerialQueue, ignore } from '../tasks'
+import { createSerialQueue, ignore } from '../serial-queue'
 import { without } from './state'
 
 const PREFIX = 'draft:'

@@ -10,7 +10,7 @@ const LARGEST_PAGE = 200
 /** After a longer absence the conversation opens at its end, and the rest loads upward like any history. */
 const CATCH_UP_LIMIT = 1000
 
-export interface Stretch {
+export interface MessagePage {
   conversation: Conversation
   messages: Message[]
 }
@@ -19,7 +19,7 @@ export const bookmarkOf = ({ seq, id }: Message) => toBookmark({ position: seq, 
 
 export const fetchPage = (api: Api, range: MessageRange) => api.listMessages({ ...range, maxBytes: PAGE_BYTES })
 
-async function fetchToEnd(api: Api, conversationId: string, start: Stretch): Promise<Stretch> {
+async function fetchToEnd(api: Api, conversationId: string, start: MessagePage): Promise<MessagePage> {
   let { conversation, messages } = start
   const target = conversation.lastSeq
   while (endOf({ messages }) < target) {
@@ -32,7 +32,7 @@ async function fetchToEnd(api: Api, conversationId: string, start: Stretch): Pro
 }
 
 /** The last page, reaching back to the first unread message if that is near enough. */
-async function fetchEnd(api: Api, conversationId: string): Promise<Stretch> {
+async function fetchEnd(api: Api, conversationId: string): Promise<MessagePage> {
   const last = await fetchPage(api, { conversationId, limit: PAGE_SIZE })
   const { readSeq, lastSeq, unread } = last.conversation
   const unreadBefore = unread > 0 && readSeq + 1 < (last.messages[0]?.seq ?? 0)
@@ -42,7 +42,7 @@ async function fetchEnd(api: Api, conversationId: string): Promise<Stretch> {
 }
 
 /** The last message that the device holds, and whatever follows it. Rejects if the server has lost that message. */
-export async function fetchLatest(api: Api, conversationId: string, lastHeld?: Message): Promise<Stretch> {
+export async function fetchLatest(api: Api, conversationId: string, lastHeld?: Message): Promise<MessagePage> {
   if (!lastHeld) return fetchEnd(api, conversationId)
   const bookmark = bookmarkOf(lastHeld)
   const first = await fetchPage(api, { conversationId, afterSeq: lastHeld.seq - 1, bookmark, limit: LARGEST_PAGE })

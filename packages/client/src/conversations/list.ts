@@ -24,7 +24,7 @@ interface ListOptions {
 }
 
 /** Keeps a learner's list of conversations, which also says which ones they may still read. */
-export function createList(options: ListOptions) {
+export function createConversationList(options: ListOptions) {
   const { api, store, cache, replica, restores, timelines, retryMs, isConnected, onFetched } = options
   const merge = (snapshot: Conversation) =>
     replica.update(snapshot.id, ({ conversation }) => ({ conversation: withSnapshot(conversation, snapshot) }))

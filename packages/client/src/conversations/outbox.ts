@@ -1,6 +1,6 @@
 import type { DeviceStorage } from '../storage'
 import { createStoredQueue, queueKey } from '../stored-queue'
-import { createSerialQueue, ignore } from '../tasks'
+import { createSerialQueue, ignore } from '../serial-queue'
 import type { ConversationsStore, UnsentMessage } from './state'
 
 const PREFIX = 'outbox:'

@@ -1,7 +1,7 @@
 import { isRestore } from '@tandem/domain/common/bookmark'
 import type { Conversation, Message } from '@tandem/domain/conversations/message'
 import type { Api } from '../api'
-import { createSerialQueue } from '../tasks'
+import { createSerialQueue } from '../serial-queue'
 import type { Cache } from './cache'
 import { bookmarkOf, findLost } from './history'
 import type { Outbox } from './outbox'
@@ -85,7 +85,7 @@ export function createRestores({ accountId, api, store, cache, replica, outbox, 
       return Boolean(held && held.id !== id)
     },
 
-    /** Settles the doubts about a conversation. The server's `lastMessage`, if just fetched, can spare the request. */
+    /** Asks the server whether it still has what the device holds of a conversation. The server's `lastMessage`, if just fetched, can spare the request. */
     async check(id: string, lastMessage?: Message | null): Promise<void> {
       if (lastMessage) doubts.get(id)?.delete(bookmarkOf(lastMessage))
       if (isInDoubt(id)) await inTurn(() => askServer(id))

@@ -24,7 +24,7 @@ export interface UnsentMessage extends OutgoingMessage {
 }
 
 export interface Timeline {
-  /** A stretch with no gaps, oldest first. */
+  /** Consecutive messages, oldest first. */
   messages: Message[]
   /** Messages that arrived beyond a gap, and wait for it to be filled. */
   early: Message[]

@@ -23,10 +23,10 @@ export function withNewer(timeline: Timeline, arrived: Message[]): Timeline {
   }
 }
 
-/** Adds a stretch from the server. One that does not touch what is held takes its place. */
-export function withStretch(timeline: Timeline, stretch: Message[]): Timeline {
-  const touches = timeline.messages.length > 0 && (stretch[0]?.seq ?? 0) <= endOf(timeline) + 1
-  return touches ? withNewer(timeline, stretch) : withNewer({ ...timeline, messages: stretch }, [])
+/** Adds a page from the server. One that does not touch what is held takes its place. */
+export function withPage(timeline: Timeline, page: Message[]): Timeline {
+  const touches = timeline.messages.length > 0 && (page[0]?.seq ?? 0) <= endOf(timeline) + 1
+  return touches ? withNewer(timeline, page) : withNewer({ ...timeline, messages: page }, [])
 }
 
 /** Adds an earlier page, if it still ends where the timeline starts. */

@@ -9,7 +9,7 @@ import type { Replica } from './replica'
 import type { Restores } from './restores'
 import type { Timeline } from './state'
 import { withSnapshot } from './summary'
-import { emptyTimeline, endOf, hasOlder, withOlder, withStretch } from './timeline'
+import { emptyTimeline, endOf, hasOlder, withOlder, withPage } from './timeline'
 
 /** How many conversations stay in memory, and current, while no screen shows them. */
 export const KEPT_TIMELINES = 10
@@ -26,7 +26,7 @@ interface TimelinesOptions {
 
 export type Timelines = ReturnType<typeof createTimelines>
 
-/** Loads the conversations that are open or were lately, and keeps them level with the server. */
+/** Loads the conversations that are open or were lately, and keeps them up to date. */
 export function createTimelines({ api, cache, replica, restores, retryMs, isConnected, onFetched }: TimelinesOptions) {
   /** How many screens show each; least recently opened first. */
   const viewers = new Map<string, number>()
@@ -40,14 +40,14 @@ export function createTimelines({ api, cache, replica, restores, retryMs, isConn
     if (!viewers.has(id)) return
     replica.update(id, ({ conversation, timeline = emptyTimeline }) => ({
       conversation: withSnapshot(conversation, snapshot),
-      timeline: { ...withStretch(timeline, messages), loaded: true, error: undefined },
+      timeline: { ...withPage(timeline, messages), loaded: true, error: undefined },
     }))
   }
 
   async function fetchNew(id: string, saved: Message[] | undefined) {
     await restores.check(id)
     const { timeline } = replica.get(id)
-    // Messages that came live may have joined the saved ones, and would vouch for them.
+    // Check the saved messages alone: ones that came live since would hide a restore.
     const lastHeld = (timeline?.loaded ? saved?.at(-1) : undefined) ?? timeline?.messages.at(-1)
     try {
       return await fetchLatest(api, id, lastHeld)
@@ -72,7 +72,7 @@ export function createTimelines({ api, cache, replica, restores, retryMs, isConn
       const isClosedToUser = error.code === 'forbidden' || error.code === 'not_found'
       if (isClosedToUser) replica.forget(id, viewers.has(id) ? { ...emptyTimeline, error } : undefined)
       else change(id, (timeline) => ({ ...timeline, error }))
-      // With no connection, its return brings the next attempt.
+      // While offline, the next attempt waits for the connection.
       return !error.isTemporary || !isConnected()
     }
   }

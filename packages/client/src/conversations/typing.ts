@@ -1,5 +1,5 @@
 import type { Realtime } from '../realtime'
-import { ignore } from '../tasks'
+import { ignore } from '../serial-queue'
 import { without, type ConversationsStore, type Typist } from './state'
 
 const ANNOUNCE_EVERY_MS = 3000

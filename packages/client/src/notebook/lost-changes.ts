@@ -1,13 +1,13 @@
 import { editFrom, type Change } from '@tandem/domain/notebook/changes'
 import type { NotebookPage } from '@tandem/domain/notebook/contract'
-import type { Copy } from './copy'
+import type { ServerCopy } from './server-copy'
 
 /**
  * Compares the device's copy with the whole of a restored notebook. `lost` puts back what only the device has, and
  * `contested` are edits of items that another device has changed since the restore. Revisions follow the clock, so those
  * of the backup are below the lost ones, and those made since are above.
  */
-export function findLostChanges(copy: Copy, pages: NotebookPage[], newId: () => string) {
+export function findLostChanges(copy: ServerCopy, pages: NotebookPage[], newId: () => string) {
   const onServer = new Map(
     pages.flatMap(({ items, itemRevisions }) =>
       items.map((item, index) => [item.id, { item, revision: itemRevisions[index]! }] as const),

@@ -1,17 +1,17 @@
 import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
 import { Change, editFrom } from '@tandem/domain/notebook/changes'
 import { IDS_PER_REQUEST } from '@tandem/domain/notebook/contract'
-import { requireRoom, type NotebookItem } from '@tandem/domain/notebook/items'
+import { requireBelowLimit, type NotebookItem } from '@tandem/domain/notebook/items'
 import { createStore } from 'zustand/vanilla'
 import type { Api } from '../api'
 import type { Realtime } from '../realtime'
 import { createRefresher } from '../refresher'
 import type { DeviceStorage } from '../storage'
-import { createSerialQueue, ignore } from '../tasks'
-import { createCopy } from './copy'
-import { createExchange, type Exchange } from './exchange'
-import { createQueue, type QueuedChange } from './queue'
-import { deletionOf, insistOn } from './refused'
+import { createSerialQueue, ignore } from '../serial-queue'
+import { createServerCopy } from './server-copy'
+import { createSync, type Sync } from './sync'
+import { createChangeQueue, type QueuedChange } from './queue'
+import { deletionOf, overrideRefusal } from './refused'
 import { viewOf, type NotebookView } from './view'
 
 export interface NotebookOptions {
@@ -39,8 +39,8 @@ const viewNames = { list: 'lists', word: 'words', journal: 'journal' } as const
 
 /** One learner's vocabulary and journal on one device. A change is saved there first, and synced when it can be. */
 export function createNotebook({ api, realtime, storage, newId, retryMs = 5000 }: NotebookOptions) {
-  const copy = createCopy(storage)
-  const queue = createQueue(storage)
+  const copy = createServerCopy(storage)
+  const queue = createChangeQueue(storage)
   const inTurn = createSerialQueue()
   const store = createStore<NotebookState>(() => ({
     ...viewOf(copy, []),
@@ -70,7 +70,7 @@ export function createNotebook({ api, realtime, storage, newId, retryMs = 5000 }
     show([...queued, ...(await queue.read()).filter(({ key }) => !known.has(key))], { error, isLoading: false })
   }
 
-  async function syncOnce(exchange: Exchange, isRunning: () => boolean): Promise<boolean> {
+  async function syncOnce(exchange: Sync, isRunning: () => boolean): Promise<boolean> {
     try {
       await ready
       const hasMore = await exchange(wanted)
@@ -104,7 +104,7 @@ export function createNotebook({ api, realtime, storage, newId, retryMs = 5000 }
     start() {
       const isRunning = (): boolean => refresher === own
       const onProgress = () => show(queued, { isLoading: true, error: null })
-      const exchange = createExchange({ api, copy, queue, newId, isRunning, onProgress })
+      const exchange = createSync({ api, copy, queue, newId, isRunning, onProgress })
       const own = createRefresher(() => syncOnce(exchange, isRunning), retryMs)
       refresher = own
       const stops = [
@@ -121,7 +121,7 @@ export function createNotebook({ api, realtime, storage, newId, retryMs = 5000 }
 
     /** Gives the new item's id. */
     async create(fields: NewItem): Promise<string> {
-      requireRoom(fields.kind, store.getState()[viewNames[fields.kind]].length)
+      requireBelowLimit(fields.kind, store.getState()[viewNames[fields.kind]].length)
       const item = { ...fields, id: newId(), createdAt: new Date().toISOString() }
       await record({ action: 'create', item })
       return item.id
@@ -144,12 +144,12 @@ export function createNotebook({ api, realtime, storage, newId, retryMs = 5000 }
     },
 
     /** False where the device knows too little of a deleted item to make it again. */
-    canInsist: (refused: QueuedChange) => insistOn(refused, store.getState(), () => '') !== undefined,
+    canInsist: (refused: QueuedChange) => overrideRefusal(refused, store.getState(), () => '') !== undefined,
 
     /** Carries out a refused change after all. Its replacement is on disk before it leaves. */
     async insist(refused: QueuedChange): Promise<void> {
       await inTurn(async () => {
-        const plan = (await queue.reread(refused)) && insistOn(refused, store.getState(), newId)
+        const plan = (await queue.reread(refused)) && overrideRefusal(refused, store.getState(), newId)
         try {
           for (const change of plan?.changes ?? []) await queue.add({ change })
           for (const settled of plan?.settled ?? []) await queue.remove(settled)

@@ -14,10 +14,10 @@ export interface QueuedChange {
   list?: NotebookItem
 }
 
-export type Queue = ReturnType<typeof createQueue>
+export type ChangeQueue = ReturnType<typeof createChangeQueue>
 
 /** The unsent changes on the device, those of other tabs included. */
-export function createQueue(storage: DeviceStorage) {
+export function createChangeQueue(storage: DeviceStorage) {
   const queue = createStoredQueue<QueuedChange>(storage, 'notebook:change:', ({ key }) => key)
   return {
     ...queue,

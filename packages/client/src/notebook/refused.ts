@@ -8,12 +8,12 @@ import {
 } from '@tandem/domain/notebook/changes'
 import type { RefusedChange } from '@tandem/domain/notebook/contract'
 import type { NotebookItem } from '@tandem/domain/notebook/items'
-import type { Copy } from './copy'
+import type { ServerCopy } from './server-copy'
 import type { QueuedChange } from './queue'
 import { findItem, type NotebookView } from './view'
 
 /** What the device keeps of a change that the server has refused. */
-export function toRefused(change: Change, { message, fields }: Omit<RefusedChange, 'id'>, copy: Copy) {
+export function toRefused(change: Change, { message, fields }: Omit<RefusedChange, 'id'>, copy: ServerCopy) {
   const item = change.action === 'create' ? undefined : copy.lastKnown(change.itemId)
   const word = change.action === 'create' ? change.item : item
   const list = word?.kind === 'word' ? copy.lastKnown(word.listId) : undefined
@@ -42,7 +42,7 @@ function replay(refused: QueuedChange[]): NotebookItem[] {
  * The changes that carry out a refused one after all, and the refused ones that they settle: all that concern the same
  * deleted entry or list. What was deleted stays so, and the work comes back under new ids.
  */
-export function insistOn(chosen: QueuedChange, view: NotebookView, newId: () => string) {
+export function overrideRefusal(chosen: QueuedChange, view: NotebookView, newId: () => string) {
   const { change } = chosen
   if (change.action === 'delete') return { changes: [deletionOf(change.itemId, view, newId())], settled: [chosen] }
   const current = findItem(view, targetOf(change))

@@ -1,7 +1,7 @@
 import { jsonBytes } from '@tandem/domain/common/bytes'
 import type { StoredItem } from '@tandem/domain/notebook/items'
 import { readJson, type DeviceStorage } from '../storage'
-import { ignore } from '../tasks'
+import { ignore } from '../serial-queue'
 
 // The copy is saved in sixteen parts, by the first digit of each id, so that one change rewrites a small value. Each
 // part says up to which revision it is complete, so any mix of parts, from any tab or an interrupted save, is sound.

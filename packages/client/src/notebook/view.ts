@@ -1,6 +1,6 @@
 import { applyChange, targetOf } from '@tandem/domain/notebook/changes'
 import type { JournalEntry, NotebookItem, VocabEntry, VocabList } from '@tandem/domain/notebook/items'
-import type { Copy } from './copy'
+import type { ServerCopy } from './server-copy'
 import type { QueuedChange } from './queue'
 
 export interface NotebookView {
@@ -21,7 +21,7 @@ const newestFirst = (a: { id: string; createdAt: string }, b: typeof a) =>
   descending(a.createdAt, b.createdAt) || descending(a.id, b.id)
 
 /** What the learner sees: the server's items, with the device's own changes laid over them. */
-export function viewOf(copy: Copy, queue: QueuedChange[]): NotebookView {
+export function viewOf(copy: ServerCopy, queue: QueuedChange[]): NotebookView {
   const waiting = queue.filter(({ refusal }) => !refusal).map(({ change }) => change)
   const items = new Map(copy.items)
   for (const change of waiting) {

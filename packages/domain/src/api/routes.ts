@@ -1,6 +1,6 @@
 import type { z } from 'zod'
 import { accountRoutes } from '../accounts/contract'
-import { attachmentRoutes } from '../attachments/contract'
+import { cardRoutes } from '../cards/contract'
 import { callRoutes } from '../calls/contract'
 import { conversationRoutes } from '../conversations/contract'
 import { eventRoutes } from '../events/contract'
@@ -21,7 +21,7 @@ export const API_PREFIX = '/api/v1'
 /** Every HTTP route. The server, the client, OpenAPI and the access test all read this list. */
 export const routes = {
   ...accountRoutes,
-  ...attachmentRoutes,
+  ...cardRoutes,
   ...callRoutes,
   ...conversationRoutes,
   ...eventRoutes,

@@ -23,14 +23,14 @@ export const Seq = z
 export const CorrectionRequest = z.object({ ofSeq: Seq, note: optionalText('The note', 500).default('') })
 export type CorrectionRequest = z.infer<typeof CorrectionRequest>
 
-export const AttachmentRequest = z.object({ kind: z.enum(['sheet', 'event']), id: Id })
-export type AttachmentRequest = z.infer<typeof AttachmentRequest>
+export const CardRequest = z.object({ kind: z.enum(['sheet', 'event']), id: Id })
+export type CardRequest = z.infer<typeof CardRequest>
 
 export const MessageExtras = z.object({
   correction: CorrectionRequest.extend({ original: z.string() })
     .optional()
     .describe("Set when the body is a corrected copy of a partner's message."),
-  attachment: AttachmentRequest.extend({ title: z.string() }).optional(),
+  attachment: CardRequest.extend({ title: z.string() }).optional(),
   senderName: z.string().optional().describe('The coordinator who wrote a support reply.'),
 })
 export type MessageExtras = z.infer<typeof MessageExtras>

@@ -10,8 +10,8 @@ export const LISTED_AFTER_START_MS = 2 * HOUR_MS
 export const EventStatus = z.enum(['scheduled', 'cancelled'])
 export type EventStatus = z.infer<typeof EventStatus>
 
-export const Occurrence = z.enum(['first', 'second'])
-export type Occurrence = z.infer<typeof Occurrence>
+export const ClockOccurrence = z.enum(['first', 'second'])
+export type ClockOccurrence = z.infer<typeof ClockOccurrence>
 
 const CAPACITY_RULE = `Enter a whole number from 1 to ${eventLimits.capacity.toLocaleString('en')}.`
 
@@ -19,7 +19,7 @@ const CAPACITY_RULE = `Enter a whole number from 1 to ${eventLimits.capacity.toL
 export const Start = z.object({
   date: z.iso.date('Choose a day.'),
   time: z.iso.time({ precision: -1, error: 'Choose a time.' }),
-  occurrence: Occurrence.nullish().describe('Needed for a time that comes twice, when the clocks go back.'),
+  occurrence: ClockOccurrence.nullish().describe('Needed for a time that comes twice, when the clocks go back.'),
 })
 export type Start = z.infer<typeof Start>
 

@@ -18,7 +18,7 @@ const ConductFlags = z.object({
 export type ConductFlags = z.infer<typeof ConductFlags>
 
 /** The gravest thing that happened to the mailbox's other accounts. Such a learner is not approved along with others. */
-export function earlierTroubleOf({ suspendedBefore, earlierReports, blockedBefore }: ConductFlags) {
+export function earlierConductFlagOf({ suspendedBefore, earlierReports, blockedBefore }: ConductFlags) {
   if (suspendedBefore) return 'suspended'
   if (earlierReports > 0) return 'reported'
   return blockedBefore ? 'blocked' : undefined

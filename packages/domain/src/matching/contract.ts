@@ -7,7 +7,7 @@ import { Id, IdList, Instant, Nothing } from '../common/values'
 import {
   ActiveTandem,
   Candidate,
-  Decided,
+  DecisionResult,
   LanguageBalance,
   MatchingCounts,
   Proposal,
@@ -15,7 +15,7 @@ import {
   SeatDetail,
   SeatDiagnosis,
   UnmatchedSeat,
-} from './contract-shapes'
+} from './schemas'
 
 const LanguageFilter = z.object({ language: Language.optional() })
 export const MatchingFilter = PageRequest.extend(LanguageFilter.shape)
@@ -103,14 +103,14 @@ export const matchingRoutes = {
     path: '/matching/proposals/confirm',
     receipt: 'afterwards',
     input: ChosenProposals,
-    output: Decided,
+    output: DecisionResult,
   }),
   confirmClearProposals: route({
     ...pairing,
     summary: `Confirm up to ${DECISION_BATCH} proposals that have no warning; repeat while any remain`,
     path: '/matching/proposals/confirm-clear',
     input: ClearProposals,
-    output: Decided.extend({ remaining: z.number() }),
+    output: DecisionResult.extend({ remaining: z.number() }),
   }),
   rejectProposals: route({
     ...pairing,
@@ -118,7 +118,7 @@ export const matchingRoutes = {
     path: '/matching/proposals/reject',
     receipt: 'afterwards',
     input: z.object({ proposalIds: IdList }),
-    output: Decided,
+    output: DecisionResult,
   }),
   listUnmatched: route({
     ...read,

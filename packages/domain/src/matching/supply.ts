@@ -1,4 +1,4 @@
-import type { LanguageBalance } from './contract-shapes'
+import type { LanguageBalance } from './schemas'
 import { addTo, countLearners, mostCommon } from './counting'
 import { canTeach, tandemMode } from './rules'
 import type { Seat } from './seat'

@@ -1,6 +1,14 @@
 import { z } from 'zod'
 import { Id } from '../common/values'
-import { JOURNAL_LIMIT, JournalFields, ListFields, mostItems, NotebookItem, WordFields, type StoredItem } from './items'
+import {
+  JOURNAL_LIMIT,
+  JournalFields,
+  ListFields,
+  itemLimits,
+  NotebookItem,
+  WordFields,
+  type StoredItem,
+} from './items'
 
 const ChangeId = Id.describe('Chosen by the device. A change that was applied once is never applied again.')
 
@@ -19,7 +27,7 @@ function editOf<Kind extends string, Shape extends z.ZodRawShape>(kind: Kind, fi
 }
 
 /** An edit names only the fields that it changes, so that two devices can change different ones. */
-const Edit = z.discriminatedUnion('kind', [
+const NotebookEdit = z.discriminatedUnion('kind', [
   editOf('list', ListFields),
   editOf('word', WordFields),
   editOf('journal', JournalFields).extend({
@@ -30,18 +38,18 @@ const Edit = z.discriminatedUnion('kind', [
       .describe('The text that was edited. A stored text that differs from it is kept as another entry.'),
   }),
 ])
-export type Edit = z.infer<typeof Edit>
+export type NotebookEdit = z.infer<typeof NotebookEdit>
 
 export const Change = z.discriminatedUnion('action', [
   z.object({ id: ChangeId, action: z.literal('create'), item: NotebookItem }),
-  Edit,
+  NotebookEdit,
   z.object({
     id: ChangeId,
     action: z.literal('delete'),
     itemId: Id,
     seen: z
       .array(z.number())
-      .max(2 * mostItems.word)
+      .max(2 * itemLimits.word)
       .optional()
       .describe("The fingerprints of the item and a list's words. If any other text would go too, nothing is deleted."),
   }),
@@ -81,13 +89,13 @@ export const differingFields = (item: Record<string, unknown>, values: Record<st
   )
 
 /** The edit that gives these values to an item that its author saw as `seen`, if any of them differs. */
-export function editFrom(seen: NotebookItem, values: Record<string, unknown>, id: string): Edit | undefined {
+export function editFrom(seen: NotebookItem, values: Record<string, unknown>, id: string): NotebookEdit | undefined {
   const names = differingFields(seen, values)
   if (names.length === 0) return undefined
   // Two texts of one entry need no question, since both are kept.
   const { body: baseBody, ...base } = pickFields(seen, names)
   const fields = pickFields(values, names)
-  return { id, action: 'edit', kind: seen.kind, itemId: seen.id, fields, base, baseBody } as Edit
+  return { id, action: 'edit', kind: seen.kind, itemId: seen.id, fields, base, baseBody } as NotebookEdit
 }
 
 export const CHANGED_ELSEWHERE = 'It was changed on another device as well.'
@@ -99,7 +107,7 @@ export function conflictsOf(current: StoredItem | undefined, change: Change): st
   return differingFields(current, change.fields).filter((name) => name !== 'body' && changedSince.includes(name))
 }
 
-function applyEdit(current: NotebookItem, change: Edit): StoredItem[] {
+function applyEdit(current: NotebookItem, change: NotebookEdit): StoredItem[] {
   const fields = { ...change.fields, ...pickFields(current, conflictsOf(current, change)) }
   const edited = { ...current, ...fields } as NotebookItem
   if (current.kind !== 'journal' || change.kind !== 'journal' || change.fields.body === undefined) return [edited]

@@ -63,11 +63,11 @@ export const StoredItem = z.discriminatedUnion('kind', [
 ])
 export type StoredItem = z.infer<typeof StoredItem>
 
-export const mostItems: Record<ItemKind, number> = { list: 200, word: 10_000, journal: 2000 }
+export const itemLimits: Record<ItemKind, number> = { list: 200, word: 10_000, journal: 2000 }
 const plurals: Record<ItemKind, string> = { list: 'lists', word: 'words', journal: 'journal entries' }
 
-export function requireRoom(kind: ItemKind, count: number): void {
-  if (count < mostItems[kind]) return
-  const most = `${mostItems[kind].toLocaleString('en')} ${plurals[kind]}`
+export function requireBelowLimit(kind: ItemKind, count: number): void {
+  if (count < itemLimits[kind]) return
+  const most = `${itemLimits[kind].toLocaleString('en')} ${plurals[kind]}`
   throw new Refusal('too_large', `You can keep at most ${most}. Delete some to make room.`)
 }

@@ -5,7 +5,7 @@ import { Id, Instant } from '../common/values'
 import { MESSAGE_LIMIT } from '../conversations/message'
 import { REASON_LIMIT } from '../learners/contract'
 import { appliesTo } from '../learners/decisions'
-import type { Share } from './status'
+import type { ReportHandling } from './status'
 
 // prettier-ignore
 export const ReportAction = z.enum([
@@ -66,7 +66,7 @@ export function stepSeenBy(
   return { action: seen, text: seen === action ? text : '' }
 }
 
-interface Situation extends Share {
+interface Situation extends ReportHandling {
   isShared: boolean
   isTandemActive: boolean
   /** Each party's status, if they have an account at this university. */

@@ -2,14 +2,14 @@ import { z } from 'zod'
 import { NewPassword, Password } from '../accounts/account'
 import { route } from '../api/declare'
 import { Done, Nothing } from '../common/values'
-import { NoticeSubject } from '../notifications/subjects'
+import { NotificationSubject } from '../notifications/subjects'
 
 export const PasswordChange = z.object({ password: Password, newPassword: NewPassword })
 export type PasswordChange = z.infer<typeof PasswordChange>
 
 export const AccountDeletion = z.object({ password: Password })
 
-const NotificationChoices = z.object({ muted: z.array(NoticeSubject) })
+const NotificationChoices = z.object({ muted: z.array(NotificationSubject) })
 
 export const settingsRoutes = {
   getNotificationChoices: route({
@@ -27,7 +27,7 @@ export const settingsRoutes = {
     path: '/me/notification-choices/:subject',
     access: 'anyLearner',
     topics: ['me'],
-    input: z.object({ subject: NoticeSubject, wanted: z.boolean() }),
+    input: z.object({ subject: NotificationSubject, wanted: z.boolean() }),
     output: NotificationChoices,
   }),
   changePassword: route({

@@ -3,7 +3,7 @@ import { DAY_MS } from '../common/values'
 import { unmatchedCauses } from '../matching/diagnosis'
 import { levels, skills } from '../profiles/traits'
 import { advise, offeredDrafts } from './advise'
-import { concernOf, isLookedAfter } from './attention'
+import { attentionReasonOf, isLookedAfter } from './attention'
 import { placeholderValuesOf } from './placeholder-values'
 import { starterTopicsFor } from './starter-topics'
 
@@ -71,7 +71,7 @@ const draftOf = (context) => advise(context, NOW)[0]
 
 test('a lively tandem needs no advice and no attention', () => {
   expect(kindsOf(paired())).toEqual([])
-  expect(concernOf(paired(), NOW)).toBeUndefined()
+  expect(attentionReasonOf(paired(), NOW)).toBeUndefined()
 })
 
 describe.each([
@@ -181,8 +181,8 @@ test('three drafts are offered: the one asked for, then the most pressing', () =
 })
 
 test('an open seat needs attention from its 14th day', () => {
-  expect(concernOf(waiting(13), NOW)).toBeUndefined()
-  expect(concernOf(waiting(14), NOW).draft).toEqual(draftOf(waiting(14)))
+  expect(attentionReasonOf(waiting(13), NOW)).toBeUndefined()
+  expect(attentionReasonOf(waiting(14), NOW).draft).toEqual(draftOf(waiting(14)))
 })
 
 test.each(['lastMessageAt', 'dismissedAt'])('%s keeps a learner off Needs attention for 14 days', (field) => {

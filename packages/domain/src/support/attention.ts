@@ -6,16 +6,16 @@ import { RECENT_DAYS, type OwnContext } from './context'
 import { adviceOnActivity, mayMeetInPerson } from './drafts/activity'
 import { adviceOnOpenSeat } from './drafts/waiting'
 import type { ThreadState } from './thread'
-import { messagesUntilLopsided, thresholds, troubleOf, type TandemPulse } from './trouble'
+import { messagesUntilOneSided, thresholds, problemOf, type TandemActivity } from './tandem-problem'
 
-export interface Contact {
+export interface SupportContact {
   state: ThreadState
   /** The last support message, from either side. */
   lastMessageAt: number | null
   dismissedAt: number | null
 }
 
-export const NO_CONTACT: Contact = { state: 'empty', lastMessageAt: null, dismissedAt: null }
+export const NO_CONTACT: SupportContact = { state: 'empty', lastMessageAt: null, dismissedAt: null }
 
 /** Who wrote a chat message and when, without its text. */
 export interface ChatTurn {
@@ -23,48 +23,53 @@ export interface ChatTurn {
   sentAt: number
 }
 
-const lastContactAt = ({ lastMessageAt, dismissedAt }: Contact) => Math.max(lastMessageAt ?? 0, dismissedAt ?? 0)
+const lastContactAt = ({ lastMessageAt, dismissedAt }: SupportContact) => Math.max(lastMessageAt ?? 0, dismissedAt ?? 0)
 
 /** A learner is not listed who is in the inbox already, or was lately in touch or dismissed since the trouble began. */
-export function isLookedAfter(contact: Contact, now: number, troubleBeganAt = 0): boolean {
+export function isLookedAfter(contact: SupportContact, now: number, troubleBeganAt = 0): boolean {
   const at = lastContactAt(contact)
   return contact.state === 'waiting' || (at >= troubleBeganAt && now - at < thresholds.restDays * DAY_MS)
 }
 
 /** A day after the last sign of whoever has been quiet for longer. Until then nobody would call it a silence. */
-function silenceBeganAt({ learnerLastActiveAt, partnerLastActiveAt, startedAt }: TandemPulse): number {
+function silenceBeganAt({ learnerLastActiveAt, partnerLastActiveAt, startedAt }: TandemActivity): number {
   return Math.min(Date.parse(learnerLastActiveAt ?? startedAt), Date.parse(partnerLastActiveAt ?? startedAt)) + DAY_MS
 }
 
 function wasLopsidedAt(at: number, turns: ChatTurn[]): boolean {
   const recent = turns.filter(({ sentAt }) => sentAt <= at && sentAt >= at - RECENT_DAYS * DAY_MS)
   const sent = recent.filter(({ side }) => side === 'a').length
-  return messagesUntilLopsided({ sent, received: recent.length - sent }) === 0
+  return messagesUntilOneSided({ sent, received: recent.length - sent }) === 0
 }
 
 /** Today's counts do not say whether a chat was one-sided at the last contact. Its turns do. */
-export function needsChatTurns(contact: Contact, tandem: TandemPulse, now: number): boolean {
-  return contact.state !== 'waiting' && isLookedAfter(contact, now) && troubleOf(tandem, now) === 'one_sided'
+export function needsChatTurns(contact: SupportContact, tandem: TandemActivity, now: number): boolean {
+  return contact.state !== 'waiting' && isLookedAfter(contact, now) && problemOf(tandem, now) === 'one_sided'
 }
 
-export function isTandemLookedAfter(contact: Contact, tandem: TandemPulse, now: number, turns: ChatTurn[] = []) {
+export function isTandemLookedAfter(
+  contact: SupportContact,
+  tandem: TandemActivity,
+  now: number,
+  turns: ChatTurn[] = [],
+) {
   return needsChatTurns(contact, tandem, now)
     ? wasLopsidedAt(lastContactAt(contact), turns)
     : isLookedAfter(contact, now, silenceBeganAt(tandem))
 }
 
-export interface Concern extends Omit<AttentionEntry, 'learner'> {
+export interface AttentionReason extends Omit<AttentionEntry, 'learner'> {
   /** When the seat opened or the tandem started, which orders the list. */
   since: number
 }
 
 /** Why the learner should hear from someone. Of several reasons, that of the oldest seat or tandem. */
-export function concernOf(
+export function attentionReasonOf(
   context: OwnContext,
   now: number,
   contact = NO_CONTACT,
   turnsByTandem?: Map<string, ChatTurn[]>,
-): Concern | undefined {
+): AttentionReason | undefined {
   const aboutSeats = context.targets.flatMap((target) => {
     const advice = (target.daysWaiting ?? 0) >= thresholds.unmatchedDays && adviceOnOpenSeat(context, target)
     const since = Date.parse(target.waitingSince!)

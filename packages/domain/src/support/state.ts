@@ -3,7 +3,7 @@ import type { Side } from '../conversations/message'
 import type { ThreadState } from './thread'
 
 /** Where a thread stands. Instants are milliseconds since 1970. */
-export interface Standing {
+export interface ThreadStatus {
   state: ThreadState
   /** The first unanswered message. It outlasts resolving, so that reopening gives the learner their place back. */
   waitingSince: number | null
@@ -13,7 +13,7 @@ export interface Standing {
   resolvedFollowUpOn: string | null
 }
 
-export const untouched: Standing = {
+export const emptyThreadStatus: ThreadStatus = {
   state: 'empty',
   waitingSince: null,
   coordinatorId: null,
@@ -25,15 +25,16 @@ export const calendarDateAt = (at: number, timeZone: string) => wallTimeAt(at, t
 
 export const isFollowUpDue = (followUpOn: string | null, today: string) => followUpOn !== null && followUpOn <= today
 
-const followedUp = ({ followUpOn }: Standing, today: string) => (isFollowUpDue(followUpOn, today) ? null : followUpOn)
+const followedUp = ({ followUpOn }: ThreadStatus, today: string) =>
+  isFollowUpDue(followUpOn, today) ? null : followUpOn
 
-export const openWaitOf = ({ state, waitingSince }: Standing) => (state === 'waiting' ? waitingSince : null)
+export const openWaitOf = ({ state, waitingSince }: ThreadStatus) => (state === 'waiting' ? waitingSince : null)
 
 export function afterMessage(
-  thread: Standing,
+  thread: ThreadStatus,
   { side, senderId, sentAt }: { side: Side; senderId: string; sentAt: number },
   today: string,
-): Standing {
+): ThreadStatus {
   if (side === 'a') return { ...thread, state: 'waiting', waitingSince: openWaitOf(thread) ?? sentAt }
   return {
     state: 'answered',
@@ -44,13 +45,13 @@ export function afterMessage(
   }
 }
 
-export function resolved(thread: Standing, today: string): Standing {
+export function resolved(thread: ThreadStatus, today: string): ThreadStatus {
   const earlier = thread.state === 'resolved' ? thread.resolvedFollowUpOn : null
   const resolvedFollowUpOn = isFollowUpDue(thread.followUpOn, today) ? thread.followUpOn : earlier
   return { ...thread, state: 'resolved', followUpOn: followedUp(thread, today), resolvedFollowUpOn }
 }
 
-export function reopened(thread: Standing, hasMessages: boolean): Standing {
+export function reopened(thread: ThreadStatus, hasMessages: boolean): ThreadStatus {
   const state = thread.waitingSince !== null ? 'waiting' : hasMessages ? 'answered' : 'empty'
   return { ...thread, state, followUpOn: thread.followUpOn ?? thread.resolvedFollowUpOn, resolvedFollowUpOn: null }
 }
@@ -58,6 +59,6 @@ export function reopened(thread: Standing, hasMessages: boolean): Standing {
 const AFTER_ALL_WAITS = 1e14
 
 /** One ascending number orders the inbox: waiting threads by their wait, then the others, latest first. */
-export function placeInInbox(thread: Standing, lastActivityAt: number): number {
+export function placeInInbox(thread: ThreadStatus, lastActivityAt: number): number {
   return openWaitOf(thread) ?? AFTER_ALL_WAITS - lastActivityAt
 }

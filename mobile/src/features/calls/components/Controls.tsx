@@ -1,4 +1,4 @@
-import { ringsHere, type Partner } from '@tandem/client/calls/state'
+import { isRingingIncoming, type Partner } from '@tandem/client/calls/state'
 import { isOver } from '@tandem/domain/calls/call'
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
@@ -7,7 +7,7 @@ import { Button } from '@/components/Button'
 import { useCalls, useCallState } from '../hooks'
 import { RoundButton } from './RoundButton'
 
-function Switches() {
+function MediaSwitches() {
   const { t } = useTranslation()
   const { toggle } = useCalls()
   const { microphone, camera } = useCallState((state) => state.switches)
@@ -67,7 +67,7 @@ export function Controls({ partner }: { partner: Partner }) {
   const calls = useCalls()
   const { call, isJoining } = useCallState((state) => state)
   if (call ? isOver(call) : !isJoining) return <NextSteps partner={partner} />
-  if (ringsHere({ call })) {
+  if (isRingingIncoming({ call })) {
     return (
       <View className="flex-row justify-center gap-12">
         <RoundButton label={t('calls.decline')} icon="xmark" tone="danger" onPress={calls.leave} />
@@ -77,7 +77,7 @@ export function Controls({ partner }: { partner: Partner }) {
   }
   return (
     <View className="flex-row justify-center gap-2">
-      {call && <Switches />}
+      {call && <MediaSwitches />}
       <RoundButton label={t('calls.hangUp')} icon="phone-slash" tone="danger" onPress={calls.leave} />
     </View>
   )

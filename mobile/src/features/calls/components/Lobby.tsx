@@ -1,4 +1,4 @@
-import { ringsHere, type CallState } from '@tandem/client/calls/state'
+import { isRingingIncoming, type CallState } from '@tandem/client/calls/state'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
@@ -11,7 +11,7 @@ import { ProblemNotice } from './Notices'
 function statusOf({ call, isJoining }: CallState): string {
   if (isJoining) return i18n.t('calls.opening')
   if (!call) return i18n.t('calls.notMade')
-  return ringsHere({ call }) ? i18n.t('calls.incoming') : describeCall(call)
+  return isRingingIncoming({ call }) ? i18n.t('calls.incoming') : describeCall(call)
 }
 
 /** Before the pictures and after them: who it is, and how the call stands. */
@@ -19,7 +19,7 @@ export function Lobby({ name }: { name: string }) {
   const { t } = useTranslation()
   const status = useCallState(statusOf)
   const endReason = useCallState(({ call }) => call?.endReason)
-  const isRinging = useCallState(ringsHere)
+  const isRinging = useCallState(isRingingIncoming)
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
       <View className="w-full max-w-[452px] grow justify-center gap-6 self-center p-4">

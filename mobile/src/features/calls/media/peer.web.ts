@@ -1,4 +1,4 @@
-import type { Link, MediaSignal } from '@tandem/client/calls/transport'
+import type { Signalling, MediaSignal } from '@tandem/client/calls/transport'
 
 export type Tracks = Record<'audio' | 'video', MediaStreamTrack | null>
 
@@ -19,12 +19,12 @@ async function bytesReceivedBy(connection: RTCPeerConnection): Promise<number> {
 export function createPeer(tracks: Tracks, onTrack: (track: MediaStreamTrack) => void) {
   let connection: RTCPeerConnection | undefined
   let timer: ReturnType<typeof setInterval> | undefined
-  let begin: (link: Link) => void
-  const connected = new Promise<Link>((resolve) => (begin = resolve))
+  let begin: (link: Signalling) => void
+  const connected = new Promise<Signalling>((resolve) => (begin = resolve))
   let steps: Promise<unknown> = connected
 
   /** Steps wait for `connect`, and for each other. One that fails shows as missing media, and a new offer follows. */
-  function inTurn(step: (peer: RTCPeerConnection, link: Link) => Promise<unknown>) {
+  function inTurn(step: (peer: RTCPeerConnection, link: Signalling) => Promise<unknown>) {
     steps = steps.then(async () => step(connection!, await connected)).catch(() => undefined)
   }
 
@@ -35,13 +35,13 @@ export function createPeer(tracks: Tracks, onTrack: (track: MediaStreamTrack) =>
     }
   }
 
-  async function describe(peer: RTCPeerConnection, link: Link) {
+  async function describe(peer: RTCPeerConnection, link: Signalling) {
     await attachTracks(peer)
     await peer.setLocalDescription()
     link.send({ type: link.isCaller ? 'offer' : 'answer', sdp: peer.localDescription!.sdp })
   }
 
-  function watch(peer: RTCPeerConnection, link: Link) {
+  function watch(peer: RTCPeerConnection, link: Signalling) {
     let bytes = 0
     let quietSince = Date.now()
     timer = setInterval(async () => {
@@ -59,7 +59,7 @@ export function createPeer(tracks: Tracks, onTrack: (track: MediaStreamTrack) =>
   }
 
   return {
-    connect(link: Link) {
+    connect(link: Signalling) {
       connection = new RTCPeerConnection({ iceServers: link.iceServers, bundlePolicy: 'max-bundle' })
       connection.ontrack = ({ track }) => onTrack(track)
       connection.onicecandidate = ({ candidate: found }) => {

@@ -1,5 +1,5 @@
 import { zoneName } from '@tandem/domain/common/zones'
-import { Occurrence } from '@tandem/domain/events/event'
+import { ClockOccurrence } from '@tandem/domain/events/event'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -43,7 +43,7 @@ export function StartInputs({ form: { control } }: { form: EventForm }) {
       {!!(occurrence.field.value ?? occurrence.fieldState.error) && (
         <ChoiceChips
           label={t('events.form.occurrence.label', { time: time.field.value })}
-          options={Occurrence.options.map((value) => ({ value, label: t(`events.form.occurrence.${value}`) }))}
+          options={ClockOccurrence.options.map((value) => ({ value, label: t(`events.form.occurrence.${value}`) }))}
           value={occurrence.field.value ?? undefined}
           error={occurrence.fieldState.error?.message}
           onChange={occurrence.field.onChange}

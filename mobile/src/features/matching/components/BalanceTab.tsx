@@ -1,4 +1,4 @@
-import type { LanguageBalance } from '@tandem/domain/matching/contract-shapes'
+import type { LanguageBalance } from '@tandem/domain/matching/schemas'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/Card'

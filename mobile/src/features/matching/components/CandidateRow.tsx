@@ -1,4 +1,4 @@
-import type { Candidate, GivenUp, SeatDetail, SeatHolder } from '@tandem/domain/matching/contract-shapes'
+import type { Candidate, ReplacedProposal, SeatDetail, SeatHolder } from '@tandem/domain/matching/schemas'
 import { SCORE_THRESHOLD } from '@tandem/domain/matching/score'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -26,7 +26,7 @@ export function CandidateSheet({ detail, candidate, onPaired, onClose }: Candida
   const { learner } = detail
   const { partner } = candidate
   const { pairWith, isPending, refusal } = usePairByHand(learner, onPaired)
-  const lossOf = ({ displayName }: SeatHolder, givenUp: GivenUp | null) =>
+  const lossOf = ({ displayName }: SeatHolder, givenUp: ReplacedProposal | null) =>
     givenUp && !candidate.isProposed
       ? t('matching.byHand.givesUp', {
           name: displayName,

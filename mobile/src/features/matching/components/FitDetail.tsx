@@ -1,4 +1,4 @@
-import type { Fit, SeatHolder } from '@tandem/domain/matching/contract-shapes'
+import type { Fit, SeatHolder } from '@tandem/domain/matching/schemas'
 import type { PairWarning } from '@tandem/domain/matching/rules'
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'

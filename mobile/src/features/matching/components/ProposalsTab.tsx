@@ -1,4 +1,4 @@
-import type { Proposal } from '@tandem/domain/matching/contract-shapes'
+import type { Proposal } from '@tandem/domain/matching/schemas'
 import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'

@@ -1,4 +1,4 @@
-import type { Run } from '@tandem/domain/matching/contract-shapes'
+import type { Run } from '@tandem/domain/matching/schemas'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'

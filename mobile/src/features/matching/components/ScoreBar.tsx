@@ -1,4 +1,4 @@
-import type { Fit } from '@tandem/domain/matching/contract-shapes'
+import type { Fit } from '@tandem/domain/matching/schemas'
 import { scoreWeights } from '@tandem/domain/matching/score'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'

@@ -1,4 +1,4 @@
-import type { SeatDetail } from '@tandem/domain/matching/contract-shapes'
+import type { SeatDetail } from '@tandem/domain/matching/schemas'
 import { useRouter } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'

@@ -1,5 +1,5 @@
 import type { Learner } from '@tandem/domain/learners/contract'
-import type { SeatDetail } from '@tandem/domain/matching/contract-shapes'
+import type { SeatDetail } from '@tandem/domain/matching/schemas'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'

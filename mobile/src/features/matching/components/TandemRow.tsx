@@ -1,5 +1,5 @@
 import { DAY_MS } from '@tandem/domain/common/values'
-import type { ActiveTandem } from '@tandem/domain/matching/contract-shapes'
+import type { ActiveTandem } from '@tandem/domain/matching/schemas'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'

@@ -1,5 +1,5 @@
 import { type TandemFilter, tandemOrders } from '@tandem/domain/matching/contract'
-import type { ActiveTandem } from '@tandem/domain/matching/contract-shapes'
+import type { ActiveTandem } from '@tandem/domain/matching/schemas'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'

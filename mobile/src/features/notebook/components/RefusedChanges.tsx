@@ -1,6 +1,6 @@
 import type { QueuedChange } from '@tandem/client/notebook/queue'
 import { findItem } from '@tandem/client/notebook/view'
-import { pickFields, targetOf, textOf, typedTextOf, type Edit } from '@tandem/domain/notebook/changes'
+import { pickFields, targetOf, textOf, typedTextOf, type NotebookEdit } from '@tandem/domain/notebook/changes'
 import type { NotebookItem } from '@tandem/domain/notebook/items'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -51,7 +51,7 @@ function Conflict({
   title,
 }: {
   queued: QueuedChange
-  edit: Edit
+  edit: NotebookEdit
   item: NotebookItem
   title: string
 }) {

@@ -1,4 +1,4 @@
-import { earlierTroubleOf, type Learner } from '@tandem/domain/learners/contract'
+import { earlierConductFlagOf, type Learner } from '@tandem/domain/learners/contract'
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
@@ -8,7 +8,7 @@ import { TagRow } from '@/components/Tag'
 /** What a coordinator should know of reports and earlier accounts before approving or advising a learner. */
 export function ReportFlags({ learner }: { learner: Learner }) {
   const { id, openReports, resolvedReports, earlierReports, suspendedBefore, blockedBefore } = learner
-  const trouble = earlierTroubleOf(learner)
+  const trouble = earlierConductFlagOf(learner)
   const { t } = useTranslation()
   const router = useRouter()
   const lines = [

@@ -1,4 +1,4 @@
-import { NoticeSubject } from '@tandem/domain/notifications/subjects'
+import { NotificationSubject } from '@tandem/domain/notifications/subjects'
 import { useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/Card'
@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/Toggles'
 import { useRead, useWrite } from '@/hooks/useApi'
 import { readKey } from '@/services/queries'
 
-function SubjectSwitch({ subject, saved }: { subject: NoticeSubject; saved: boolean }) {
+function SubjectSwitch({ subject, saved }: { subject: NotificationSubject; saved: boolean }) {
   const { t } = useTranslation()
   const client = useQueryClient()
   const choose = useWrite('chooseNotifications', {
@@ -30,7 +30,7 @@ export function NotificationChoices() {
     <Card title={t('settings.notifications.title')}>
       <QueryState query={choices}>
         {({ muted }) =>
-          NoticeSubject.options.map((subject) => (
+          NotificationSubject.options.map((subject) => (
             <SubjectSwitch key={subject} subject={subject} saved={!muted.includes(subject)} />
           ))
         }

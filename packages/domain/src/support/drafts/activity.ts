@@ -1,6 +1,6 @@
 import { languageName } from '../../common/languages'
 import { RECENT_DAYS, type TandemContext } from '../context'
-import { daysSince, silencesOf, troubleOf, type Trouble } from '../trouble'
+import { daysSince, silencesOf, problemOf, type TandemProblem } from '../tandem-problem'
 import { counted, daysAgo, paragraph, topicOf, whenBothAreFree, type Advice } from './wording'
 
 export const mayMeetInPerson = ({ mode }: TandemContext) => mode !== 'online'
@@ -102,7 +102,7 @@ const oneSided: Writer = (tandem, partner) => {
   }
 }
 
-const writers: Record<Trouble, Writer> = {
+const writers: Record<TandemProblem, Writer> = {
   not_started: notStarted,
   partner_silent: partnerSilent,
   learner_silent: learnerSilent,
@@ -111,6 +111,6 @@ const writers: Record<Trouble, Writer> = {
 }
 
 export function adviceOnActivity(tandem: TandemContext, now: number): Advice | undefined {
-  const kind = troubleOf(tandem, now)
+  const kind = problemOf(tandem, now)
   return kind ? { kind, ...writers[kind](tandem, tandem.partner.displayName, now) } : undefined
 }

@@ -2,7 +2,7 @@ import { languageName } from '../../common/languages'
 import { hasPlacementTest } from '../../placement/bands'
 import { levels } from '../../profiles/traits'
 import type { OwnContext, TandemContext } from '../context'
-import { thresholds } from '../trouble'
+import { thresholds } from '../tandem-problem'
 import { type Advice } from './wording'
 
 export function adviceOnSharedTime(tandem: TandemContext): Advice | undefined {

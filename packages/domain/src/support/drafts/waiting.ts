@@ -1,10 +1,10 @@
 import { languageName } from '../../common/languages'
-import type { SeatDiagnosis } from '../../matching/contract-shapes'
+import type { SeatDiagnosis } from '../../matching/schemas'
 import type { PrivateCause, PrivateFindings, UnmatchedCause } from '../../matching/diagnosis'
 import type { ProfileChange, Suggestion } from '../../matching/suggestions'
 import { hasPlacementTest } from '../../placement/bands'
 import type { OwnContext, TargetContext } from '../context'
-import { daysSince, thresholds } from '../trouble'
+import { daysSince, thresholds } from '../tandem-problem'
 import { allOf, anyOf, capitalised, counted, daysAgo, paragraph, type Advice } from './wording'
 
 const namesOf = (languages: readonly string[]) => languages.map(languageName)

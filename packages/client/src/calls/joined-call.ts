@@ -2,7 +2,7 @@ import { ALIVE_EVERY_MS, type LiveCall, type Signal } from '@tandem/domain/calls
 import type { StoreApi } from 'zustand/vanilla'
 import type { Realtime } from '../realtime'
 import type { CallState } from './state'
-import type { CallTransport, Switches } from './transport'
+import type { CallTransport, MediaSwitches } from './transport'
 
 /** After this long without picture or sound, the screen says so. */
 const MEDIA_PATIENCE_MS = 10_000
@@ -16,7 +16,7 @@ interface LineOptions {
 }
 
 /** This device's part in one call: its media, its signals, and telling the server that it is still there. */
-export function openLine({ transport, realtime, deviceId, store, onCall }: LineOptions) {
+export function joinCall({ transport, realtime, deviceId, store, onCall }: LineOptions) {
   let isOpen = true
   let patience: ReturnType<typeof setTimeout> | undefined
   let switching = Promise.resolve()
@@ -68,7 +68,7 @@ export function openLine({ transport, realtime, deviceId, store, onCall }: LineO
       else transport.receive?.(signal)
     },
     /** One change at a time, since starting a camera takes a while. */
-    toggle(name: keyof Switches) {
+    toggle(name: keyof MediaSwitches) {
       return (switching = switching.then(async () => {
         if (!isOpen) return
         const before = store.getState().switches
@@ -86,4 +86,4 @@ export function openLine({ transport, realtime, deviceId, store, onCall }: LineO
     },
   }
 }
-export type Line = ReturnType<typeof openLine>
+export type JoinedCall = ReturnType<typeof joinCall>

@@ -3,10 +3,10 @@ import type { NotebookItem, StoredItem } from '@tandem/domain/notebook/items'
 import type { DeviceStorage } from '../storage'
 import { PARTS, readParts, savePart } from './saved-parts'
 
-export type Copy = ReturnType<typeof createCopy>
+export type ServerCopy = ReturnType<typeof createServerCopy>
 
 /** What the server holds, as far as this device knows. */
-export function createCopy(storage: DeviceStorage) {
+export function createServerCopy(storage: DeviceStorage) {
   /** With the marks of what was deleted, so that a restored backup brings nothing back. */
   const items = new Map<string, StoredItem>()
   const revisions = new Map<string, number>()

@@ -2,10 +2,10 @@ import { z } from 'zod'
 import { route } from '../api/declare'
 import { Search } from '../common/text'
 import { Id } from '../common/values'
-import { AttachmentRequest } from '../conversations/message'
-import { AttachmentNow, EventSuggestion, SheetSuggestion } from './attachment'
+import { CardRequest } from '../conversations/message'
+import { CardContent, EventSuggestion, SheetSuggestion } from './card'
 
-export const attachmentRoutes = {
+export const cardRoutes = {
   suggestAttachments: route({
     summary: 'The sheets and events that fit a learner best, to attach to advice',
     method: 'get',
@@ -24,7 +24,7 @@ export const attachmentRoutes = {
     path: '/attachments/:kind/:id',
     access: 'signedIn',
     topics: ['sheets', 'events', 'me'],
-    input: AttachmentRequest,
-    output: AttachmentNow,
+    input: CardRequest,
+    output: CardContent,
   }),
 }

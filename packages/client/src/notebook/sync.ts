@@ -3,9 +3,9 @@ import { firstThatFit } from '@tandem/domain/common/bytes'
 import { CHANGED_ELSEWHERE, type Change } from '@tandem/domain/notebook/changes'
 import { CHANGES_PER_REQUEST, IDS_PER_REQUEST, type NotebookPage } from '@tandem/domain/notebook/contract'
 import { unreachable, type Api } from '../api'
-import type { Copy } from './copy'
+import type { ServerCopy } from './server-copy'
 import { findLostChanges } from './lost-changes'
-import type { Queue, QueuedChange } from './queue'
+import type { ChangeQueue, QueuedChange } from './queue'
 import { toRefused } from './refused'
 
 const PAGE_SIZE = 200
@@ -21,8 +21,8 @@ function unlinked(change: Change): Change | undefined {
 
 interface ExchangeOptions {
   api: Api
-  copy: Copy
-  queue: Queue
+  copy: ServerCopy
+  queue: ChangeQueue
   newId: () => string
   /** False once the session has ended, when a request would carry the next account's token. */
   isRunning: () => boolean
@@ -30,10 +30,10 @@ interface ExchangeOptions {
   onProgress: () => void
 }
 
-export type Exchange = ReturnType<typeof createExchange>
+export type Sync = ReturnType<typeof createSync>
 
 /** The notebook's requests. One runs at a time. */
-export function createExchange({ api, copy, queue, newId, isRunning, onProgress }: ExchangeOptions) {
+export function createSync({ api, copy, queue, newId, isRunning, onProgress }: ExchangeOptions) {
   /** The server's notebook while it is being compared. After a failure the fetching goes on where it stopped. */
   let compared: NotebookPage[] = []
 
@@ -42,7 +42,7 @@ export function createExchange({ api, copy, queue, newId, isRunning, onProgress 
     return api
   }
 
-  const readAfter = ({ revision, bookmark }: ReturnType<Copy['position']> = { revision: 0 }) =>
+  const readAfter = ({ revision, bookmark }: ReturnType<ServerCopy['position']> = { revision: 0 }) =>
     server().readNotebook({ afterRevision: revision, bookmark, limit: PAGE_SIZE })
 
   /** Gives those that were refused. */

@@ -20,18 +20,18 @@ export function daysSince(instant: string, now: number): number {
   return Math.max(Math.floor((now - Date.parse(instant)) / DAY_MS), 0)
 }
 
-export type Trouble = 'not_started' | 'partner_silent' | 'learner_silent' | 'gone_quiet' | 'one_sided'
-export type TandemPulse = Activity & { startedAt: string; meetsInPerson: boolean }
+export type TandemProblem = 'not_started' | 'partner_silent' | 'learner_silent' | 'gone_quiet' | 'one_sided'
+export type TandemActivity = Activity & { startedAt: string; meetsInPerson: boolean }
 
 /** Days without a sign of each. One who has never written has been silent since the start. */
-export function silencesOf({ learnerLastActiveAt, partnerLastActiveAt, startedAt }: TandemPulse, now: number) {
+export function silencesOf({ learnerLastActiveAt, partnerLastActiveAt, startedAt }: TandemActivity, now: number) {
   return {
     learner: daysSince(learnerLastActiveAt ?? startedAt, now),
     partner: daysSince(partnerLastActiveAt ?? startedAt, now),
   }
 }
 
-function silenceOf(tandem: TandemPulse, now: number): Trouble | null {
+function silenceOf(tandem: TandemActivity, now: number): TandemProblem | null {
   const { learner, partner } = silencesOf(tandem, now)
   if (Math.max(learner, partner) < thresholds.silentDays) return null
   if (!tandem.partnerLastActiveAt) return 'partner_silent'
@@ -48,7 +48,7 @@ type Exchange = Pick<Activity, 'sent' | 'received'>
  * The fewest new messages that could make an exchange lopsided; 0 if it is already.
  * Old messages stop counting as time passes, and `later` is what will be left of it by the time in question.
  */
-export function messagesUntilLopsided({ sent, received }: Exchange, later: Exchange = { sent, received }): number {
+export function messagesUntilOneSided({ sent, received }: Exchange, later: Exchange = { sent, received }): number {
   const { messages, ratio } = thresholds.oneSided
   const untilRatio = Math.min(ratio * later.received - sent, ratio * later.sent - received)
   return Math.max(messages - sent - received, untilRatio, 0)
@@ -56,11 +56,11 @@ export function messagesUntilLopsided({ sent, received }: Exchange, later: Excha
 
 function isOneSided(activity: Activity, ageDays: number): boolean {
   // The chat says little about a pair who talk.
-  return activity.calls === 0 && ageDays >= thresholds.oneSided.days && messagesUntilLopsided(activity) === 0
+  return activity.calls === 0 && ageDays >= thresholds.oneSided.days && messagesUntilOneSided(activity) === 0
 }
 
 /** What is wrong with a tandem, from one learner's side, going by its activity. */
-export function troubleOf(tandem: TandemPulse, now: number): Trouble | null {
+export function problemOf(tandem: TandemActivity, now: number): TandemProblem | null {
   if (tandem.meetsInPerson) return null
   const ageDays = daysSince(tandem.startedAt, now)
   if (!tandem.lastActivityAt) return ageDays >= thresholds.notStartedDays ? 'not_started' : null

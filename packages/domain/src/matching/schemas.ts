@@ -70,24 +70,24 @@ export const Obstacle = z.enum([
 ])
 export type Obstacle = z.infer<typeof Obstacle>
 
-export const Decided = z.object({
+export const DecisionResult = z.object({
   done: z.number().describe('How many proposals the decision applied to.'),
   refused: z.array(z.object({ proposalId: Id, names: z.array(z.string()), reason: Obstacle, message: z.string() })),
 })
-export type Decided = z.infer<typeof Decided>
+export type DecisionResult = z.infer<typeof DecisionResult>
 
-export const GivenUp = z
+export const ReplacedProposal = z
   .object({
     score: z.number(),
     partnerName: z.string().nullable().describe("Null when neither learner is of the coordinator's university."),
   })
   .describe('The proposal that would lapse if this seat were paired with someone else.')
-export type GivenUp = z.infer<typeof GivenUp>
+export type ReplacedProposal = z.infer<typeof ReplacedProposal>
 
 export const Candidate = Fit.extend({
   partner: SeatHolder,
   isProposed: z.boolean().describe('This very pair is a proposal.'),
-  givesUp: GivenUp.nullable(),
+  givesUp: ReplacedProposal.nullable(),
   history: z.enum(['rejected', 'ended']).nullable().describe('Why a run would not propose this pair.'),
 })
 export type Candidate = z.infer<typeof Candidate>
@@ -97,7 +97,7 @@ export const SeatDetail = z.object({
   isActive: z.boolean(),
   hasTandem: z.boolean(),
   diagnosis: FullDiagnosis.nullable().describe('Null unless the learner is waiting for a partner.'),
-  givesUp: GivenUp.nullable(),
+  givesUp: ReplacedProposal.nullable(),
 })
 export type SeatDetail = z.infer<typeof SeatDetail>
 

@@ -4,11 +4,11 @@ import { phaseOf, type LearnerEvent } from '../events/event'
 import type { Profile } from '../profiles/profile'
 import { isFreeAt } from '../profiles/shared-time'
 import { levels, type Level } from '../profiles/traits'
-import type { AttachedSheet, AttachmentState, EventSuggestion, SheetSuggestion } from './attachment'
+import type { SheetCardContent, CardState, EventSuggestion, SheetSuggestion } from './card'
 
 export const SUGGESTION_LIMIT = 12
 
-export interface Advisee {
+export interface AdvisedLearner {
   profile: Profile
   timeZone: string
   /** The ids of what their thread has attached. */
@@ -24,14 +24,14 @@ function bestOf<Item>(items: Item[], score: (item: Item) => number): Item[] {
   return items.sort((a, b) => score(b) - score(a)).slice(0, SUGGESTION_LIMIT)
 }
 
-// In order of weight: new to the learner, practises a goal, near their level, a stretch before a step back, more goals.
+// In order of weight: new to the learner, practises a goal, near their level, harder before easier, more goals.
 function scoreSheet({ sentBefore, goals, levelGap }: SheetSuggestion): number {
   const distance = 20 * Math.abs(levelGap) + (levelGap < 0 ? 10 : 0)
   return (sentBefore ? -1000 : 0) + (goals.length > 0 ? 35 : 0) - distance + goals.length
 }
 
 /** Sheets in a language that the learner is not learning are left out. */
-export function rankSheets(sheets: AttachedSheet[], { profile, sent }: Advisee): SheetSuggestion[] {
+export function rankSheets(sheets: SheetCardContent[], { profile, sent }: AdvisedLearner): SheetSuggestion[] {
   const suggestions = sheets.flatMap((sheet) => {
     const target = profile.targets.find(({ language }) => language === sheet.language)
     if (!target) return []
@@ -42,7 +42,7 @@ export function rankSheets(sheets: AttachedSheet[], { profile, sent }: Advisee):
 }
 
 /** A full event is still available to someone who has a place. */
-export function stateOfEvent(event: LearnerEvent): AttachmentState {
+export function stateOfEvent(event: LearnerEvent): CardState {
   const phase = phaseOf(event)
   return phase === 'open' || (phase === 'full' && event.registered) ? 'available' : phase
 }
@@ -56,7 +56,7 @@ function languageNamedIn({ title, description }: LearnerEvent, { targets }: Prof
 }
 
 /** Give the events soonest first. Those that the learner cannot attend are left out. */
-export function rankEvents(events: LearnerEvent[], { profile, timeZone, sent }: Advisee): EventSuggestion[] {
+export function rankEvents(events: LearnerEvent[], { profile, timeZone, sent }: AdvisedLearner): EventSuggestion[] {
   const suggestions = events
     .filter((event) => stateOfEvent(event) === 'available')
     .map((event) => ({
