@@ -3,6 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { parseCohort } from '@tandem/domain/matching/cohort-file'
+import { matchCohort } from '@tandem/domain/matching/solve'
 import { afterAll, expect, test } from 'vitest'
 import { TANDEM } from '../support/process'
 
@@ -42,6 +43,30 @@ test('a BOM, other case, spaces and repeats give the same result as clean input'
   })
   const { stdout } = await match('untidy.json', `\ufeff${JSON.stringify(untidy)}\r\n`)
   expect(JSON.parse(stdout).pairs).toEqual(pairs)
+})
+
+test.each([
+  ['2027-01-04', 'lea'],
+  [' 2027-01-04 09:00:00+01:00', 'lea'],
+  ['2027-02-01T20:00:00Z', 'camille'],
+  ['', 'camille'],
+  [null, 'camille'],
+])('a lower score with waitingSince %j gives the partner to %s', (waitingSince, chosen) => {
+  const file = edited(({ learners }) =>
+    learners.push({ ...learners[0], id: 'lea', targets: [{ language: 'en', level: 'C2', waitingSince }] }),
+  )
+  expect(matchCohort(parseCohort(file))).toMatchObject([{ learnerAId: chosen, learnerBId: 'noah' }])
+})
+
+test.each([
+  ['04/01/2027', 'Use a date'],
+  ['2027-02-30', 'Use a date'],
+  ['2027-01-04T09:00:00', 'Use a date'],
+  [1799000000, 'Use a date'],
+  ['2072-01-04', 'This is after the day of the run'],
+])('refuses waitingSince %j', (waitingSince, message) => {
+  const file = edited(({ learners }) => (learners[1].targets[0].waitingSince = waitingSince))
+  expect(() => parseCohort(file)).toThrow(`learners[1].targets[0].waitingSince: ${message}`)
 })
 
 test.each([

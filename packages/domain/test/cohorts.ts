@@ -42,14 +42,17 @@ const anyLearner = fc
     languages: fc.shuffledSubarray(['en', 'fr', 'de'], { minLength: 3 }),
     nativeCount: fc.constantFrom(1, 2, 2),
     levels: fc.array(fc.constantFrom(...levels), { minLength: 2, maxLength: 2 }),
+    waits: fc.array(fc.constantFrom(undefined, '2027-01-15', '2026-12-01'), { minLength: 2, maxLength: 2 }),
     interests: fc.subarray(['music', 'cycling', 'art', 'knitting', 'chess']),
     availability: anyGrid,
     mode: fc.constantFrom('both', ...modes),
   })
-  .map(({ languages, nativeCount, levels, ...rest }) => ({
+  .map(({ languages, nativeCount, levels, waits, ...rest }) => ({
     ...rest,
     nativeLanguages: languages.slice(0, nativeCount),
-    targets: languages.slice(nativeCount).map((language, index) => ({ language, level: levels[index] })),
+    targets: languages
+      .slice(nativeCount)
+      .map((language, index) => ({ language, level: levels[index], waitingSince: waits[index] })),
   }))
 
 export function anyCohort(maxLearners: number): fc.Arbitrary<Cohort> {

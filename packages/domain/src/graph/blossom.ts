@@ -4,6 +4,9 @@ export const UNREACHED = 0
 export const INNER = 1
 export type Label = typeof OUTER | typeof UNREACHED | typeof INNER
 
+/** A field that starts at plain 0 is laid out for small integers, and V8 rebuilds each object when a dual outgrows it. */
+const FLOAT_ZERO = -0
+
 export type Part = Vertex | Blossom
 
 export interface Tree {
@@ -20,11 +23,9 @@ export interface Link {
 export class Vertex {
   cluster: Cluster = new Cluster(this, 0)
   /** The vertex's dual, less the share that its cluster holds. */
-  ownDual = 0
+  ownDual = FLOAT_ZERO
   mate: Vertex | null = null
   parent: Blossom | null = null
-  readonly neighbours: Vertex[] = []
-  readonly weights: number[] = []
   readonly base: Vertex = this
   readonly size = 1
 
@@ -43,7 +44,7 @@ export class Vertex {
 export class Blossom {
   parent: Blossom | null = null
   /** Twice this counts towards covering each edge inside the blossom. */
-  halfDual = 0
+  halfDual = FLOAT_ZERO
   base: Vertex
   readonly size: number
 
@@ -62,11 +63,15 @@ export class Cluster {
   /** The edge by which the tree reached an inner cluster. */
   entry: Link | null = null
   tree: Tree | null = null
+  /** Counts towards the dual of each of the cluster's vertices. */
+  shift = FLOAT_ZERO
 
   constructor(
     public top: Part,
-    public shift: number,
-  ) {}
+    shift: number,
+  ) {
+    this.shift = shift
+  }
 
   /** Changes the rate of the duals from `time` on, and keeps their value at that time. */
   relabel(label: Label, time: number): void {

@@ -1,3 +1,4 @@
+import type { Adjacency } from './adjacency'
 import {
   Blossom,
   type Cluster,
@@ -33,7 +34,10 @@ export class Forest {
   /** The roots of the trees that are still growing, or have yet to start. */
   private readonly roots = new Set<Vertex>()
 
-  constructor(private readonly vertices: readonly Vertex[]) {
+  constructor(
+    private readonly vertices: readonly Vertex[],
+    private readonly adjacency: Adjacency,
+  ) {
     this.timeline = new Timeline(vertices.length)
   }
 
@@ -74,12 +78,12 @@ export class Forest {
 
   private visitEdges(vertex: Vertex): void {
     const { now } = this.timeline
-    const { neighbours, weights } = vertex
+    const { start, end, neighbours, weights } = this.adjacency
     const { label } = vertex.cluster
     const dual = vertex.dualAt(now)
     let sleep = label === OUTER ? dual : Infinity
-    for (let i = 0; i < neighbours.length; i++) {
-      const other = neighbours[i]!
+    for (let i = start[vertex.id]!, last = end[vertex.id]!; i < last; i++) {
+      const other = this.vertices[neighbours[i]!]!
       const closingRate = -(label + other.cluster.label)
       if (closingRate <= 0 || other.cluster === vertex.cluster) continue
       const slack = dual + other.dualAt(now) - weights[i]!

@@ -1,61 +1,69 @@
-/** For each vertex, the few partners with the highest merit so far. */
+/** For each vertex, the few edges with the highest merit so far, best first. Only merits above `floor` are listed. */
 export class Shortlists {
-  /** The merit that a partner must beat to get on a vertex's list. */
-  readonly bar: Float64Array
+  readonly meritToBeat: Float64Array
+  private readonly lengths: Int32Array
   private readonly merits: Float64Array
   private readonly partners: Int32Array
+  private readonly weights: Int32Array
 
   constructor(
     vertexCount: number,
-    private readonly length: number,
+    private readonly capacity: number,
+    private readonly floor: number,
   ) {
-    this.bar = new Float64Array(vertexCount)
-    this.merits = new Float64Array(vertexCount * length)
-    this.partners = new Int32Array(vertexCount * length)
+    this.meritToBeat = new Float64Array(vertexCount).fill(floor)
+    this.lengths = new Int32Array(vertexCount)
+    this.merits = new Float64Array(vertexCount * capacity)
+    this.partners = new Int32Array(vertexCount * capacity)
+    this.weights = new Int32Array(vertexCount * capacity)
   }
 
-  wants(vertex: number, merit: number): boolean {
-    return merit > this.bar[vertex]!
+  clear(): void {
+    this.meritToBeat.fill(this.floor)
+    this.lengths.fill(0)
   }
 
-  offer(vertex: number, partner: number, merit: number): void {
-    if (!this.wants(vertex, merit)) return
-    const { merits, partners } = this
-    const first = vertex * this.length
-    const last = first + this.length - 1
-    let place = last
+  /** The merit must be above the vertex's `meritToBeat`. A full list drops its last edge. */
+  add(vertex: number, partner: number, weight: number, merit: number): void {
+    const { capacity, lengths, merits, partners, weights } = this
+    if (!this.isFull(vertex)) lengths[vertex]!++
+    const first = vertex * capacity
+    let place = first + lengths[vertex]! - 1
     for (; place > first && merits[place - 1]! < merit; place--) {
       merits[place] = merits[place - 1]!
       partners[place] = partners[place - 1]!
+      weights[place] = weights[place - 1]!
     }
     merits[place] = merit
     partners[place] = partner
-    this.bar[vertex] = merits[last]!
+    weights[place] = weight
+    if (this.isFull(vertex)) this.meritToBeat[vertex] = merits[first + capacity - 1]!
   }
 
   isFull(vertex: number): boolean {
-    return this.bar[vertex]! > 0
+    return this.lengths[vertex] === this.capacity
   }
 
-  bestOf(vertex: number): number | undefined {
-    return this.merits[vertex * this.length]! > 0 ? this.partners[vertex * this.length] : undefined
+  weightOfBest(vertex: number): number {
+    return this.lengths[vertex] ? this.weights[vertex * this.capacity]! : 0
   }
 
-  /** Each listed pair once, even when both vertices list it. */
-  pairs(): [number, number][] {
-    const pairs: [number, number][] = []
-    for (let place = 0; place < this.merits.length; place++) {
-      if (this.merits[place] === 0) continue
-      const vertex = Math.floor(place / this.length)
-      const partner = this.partners[place]!
-      if (vertex < partner || !this.has(partner, vertex)) pairs.push([vertex, partner])
+  /** Each listed edge once, even when both vertices list it. */
+  *edges<Edge>(toEdge: (u: number, v: number, weight: number) => Edge): Iterable<Edge> {
+    const { capacity, lengths, partners, weights } = this
+    for (let vertex = 0; vertex < lengths.length; vertex++) {
+      const first = vertex * capacity
+      for (let place = first; place < first + lengths[vertex]!; place++) {
+        const partner = partners[place]!
+        if (vertex < partner || !this.has(partner, vertex)) yield toEdge(vertex, partner, weights[place]!)
+      }
     }
-    return pairs
   }
 
   private has(vertex: number, partner: number): boolean {
-    for (let place = vertex * this.length; place < (vertex + 1) * this.length; place++) {
-      if (this.partners[place] === partner && this.merits[place]! > 0) return true
+    const first = vertex * this.capacity
+    for (let place = first; place < first + this.lengths[vertex]!; place++) {
+      if (this.partners[place] === partner) return true
     }
     return false
   }

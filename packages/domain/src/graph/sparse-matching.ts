@@ -1,3 +1,4 @@
+import { Adjacency } from './adjacency'
 import { Blossom, expand, Vertex } from './blossom'
 import { Forest } from './forest'
 
@@ -15,32 +16,36 @@ export interface Edge {
  */
 export class SparseMatching {
   readonly vertices: readonly Vertex[]
+  private readonly adjacency: Adjacency
+  private readonly forest: Forest
 
   constructor(vertexCount: number) {
     this.vertices = Array.from({ length: vertexCount }, (_, id) => new Vertex(id))
+    this.adjacency = new Adjacency(vertexCount)
+    this.forest = new Forest(this.vertices, this.adjacency)
   }
 
-  /** Adds edges and makes the matching the best again. The parts of it that they do not disturb are kept. */
-  addEdges(edges: readonly Edge[]): void {
+  /** Adds edges and makes the matching the best again, keeping what they do not disturb. Returns their number. */
+  addEdges(edges: Iterable<Edge>): number {
+    let count = 0
     for (const edge of edges) {
-      const [raised, other] = [this.vertices[edge.raised]!, this.vertices[edge.other]!]
-      connect(raised, other, edge.weight)
-      connect(other, raised, edge.weight)
-      cover(raised, other, edge.weight)
+      this.addEdge(edge)
+      count++
     }
-    new Forest(this.vertices).search()
+    if (count > 0) this.forest.search()
+    return count
   }
-}
 
-function connect(from: Vertex, to: Vertex, weight: number): void {
-  from.neighbours.push(to)
-  from.weights.push(weight)
+  private addEdge({ raised, other, weight }: Edge): void {
+    this.adjacency.add(raised, other, weight)
+    this.adjacency.add(other, raised, weight)
+    cover(this.vertices[raised]!, this.vertices[other]!, weight)
+  }
 }
 
 /** Raises a vertex's dual until the edge is covered, and undoes the matches that this makes slack. */
 function cover(vertex: Vertex, other: Vertex, weight: number): void {
-  const shortfall = () => weight - vertex.dualAt() - other.dualAt()
-  while (shortfall() > 0) {
+  while (vertex.dualAt() + other.dualAt() < weight) {
     const { cluster } = vertex
     const { top } = cluster
     if (top instanceof Blossom) {
@@ -50,7 +55,7 @@ function cover(vertex: Vertex, other: Vertex, weight: number): void {
       expand(top)
     } else {
       unmatch(vertex)
-      vertex.ownDual += shortfall()
+      vertex.ownDual += weight - vertex.dualAt() - other.dualAt()
     }
   }
 }

@@ -3,7 +3,7 @@ import { Language } from '../common/languages'
 import { Refusal } from '../common/refusal'
 import { fold } from '../common/search'
 import { optionalText, requiredText } from '../common/text'
-import { setOf } from '../common/values'
+import { DAY_MS, setOf } from '../common/values'
 import { Availability, Level, Mode, TimeZone } from '../profiles/traits'
 import { LANGUAGE_LIMIT, languageClash } from '../profiles/profile'
 import type { Cohort } from './cohort'
@@ -13,7 +13,20 @@ const TAG_LIMIT = 100
 
 const Key = requiredText('An id', 200)
 
-const Target = z.object({ language: Language, level: z.string().trim().toUpperCase().pipe(Level) })
+const MOMENT_HINT = 'Use a date or moment such as 2027-03-01T09:00:00Z.'
+
+const Moment = z
+  .string(MOMENT_HINT)
+  .trim()
+  .overwrite((moment) => moment.replace(' ', 'T'))
+  .pipe(z.union([z.iso.datetime({ offset: true }), z.iso.date()], MOMENT_HINT))
+
+const Target = z.object({
+  language: Language,
+  level: z.string().trim().toUpperCase().pipe(Level),
+  // A spreadsheet's empty cell arrives as empty text.
+  waitingSince: z.preprocess((since) => (since === '' ? null : since), Moment.nullish()),
+})
 
 const Learner = z.object({
   id: Key,
@@ -31,13 +44,7 @@ const Learner = z.object({
 })
 
 const CohortFile = z.object({
-  at: z
-    .string()
-    .trim()
-    .overwrite((moment) => moment.replace(' ', 'T'))
-    .pipe(
-      z.union([z.iso.datetime({ offset: true }), z.iso.date()], 'Use a date or moment such as 2027-03-01T09:00:00Z.'),
-    ),
+  at: Moment,
   universities: z.array(z.object({ id: Key, timeZone: TimeZone, isPartner: z.boolean() })),
   learners: z.array(Learner).max(LEARNER_LIMIT),
   blocks: z.array(z.tuple([Key, Key])),
@@ -76,11 +83,22 @@ function checkReferences({ universities, learners, blocks }: CohortFile): void {
   })
 }
 
+/** A wait may start on the day of the run, since `at` can be a date, which stands for the start of that day. */
+function checkWaits({ at, learners }: CohortFile): void {
+  const dayAfter = Date.parse(at) + DAY_MS
+  learners.forEach(({ targets }, index) => {
+    const late = targets.findIndex(({ waitingSince }) => waitingSince && Date.parse(waitingSince) >= dayAfter)
+    if (late >= 0)
+      refuse(['learners', index, 'targets', late, 'waitingSince'], `This is after the day of the run, ${at}.`)
+  })
+}
+
 /** Checks and tidies the JSON of a cohort file. A refusal starts with the field at fault. */
 export function parseCohort(json: unknown): Cohort {
   const result = CohortFile.safeParse(json)
   if (!result.success) refuse(result.error.issues[0]!.path, result.error.issues[0]!.message)
   checkReferences(result.data)
+  checkWaits(result.data)
   const { at, universities, learners, blocks } = result.data
   return { at: new Date(at), universities, learners, excludedPairs: blocks }
 }

@@ -2,7 +2,7 @@ import { type MatchLearner, type MatchTarget, type MatchUniversity, type Seat, s
 
 /** Everything that a run needs, as plain data that can be sent to a worker thread. */
 export interface Cohort {
-  /** The day of the run. */
+  /** The moment of the run. */
   at: Date
   universities: readonly MatchUniversity[]
   /** `targets` lists open seats only. A learner may appear more than once, with other targets. */

@@ -34,10 +34,13 @@ const timePart = (a: Seat, b: Seat) => partByQuarters[sharedQuarters(a, b)]!
 
 const levelPart = (a: Seat, b: Seat) => partByLevels[a.levelRank - b.levelRank + WIDEST_GAP]!
 
+/** `listed` counts both learners' interests, so a shared one counts twice. */
+const partByInterests = (shared: number, listed: number) => scoreWeights.interests * (shared / (listed - shared || 1))
+
 function interestsPart(a: Seat, b: Seat): number {
   let shared = countBits(a.interestBits & b.interestBits)
   if (a.otherInterests.length > 0) shared += countCommon(a.otherInterests, b.otherInterests)
-  return scoreWeights.interests * (shared / (a.interestCount + b.interestCount - shared || 1))
+  return partByInterests(shared, a.interestCount + b.interestCount)
 }
 
 function countCommon(a: readonly string[], b: readonly string[]): number {
@@ -54,6 +57,14 @@ export function pointsOf(a: Seat, b: Seat, needed = 0): number {
   if (toPoints(withoutTime + scoreWeights.time) < needed) return 0
   return toPoints(withoutTime + timePart(a, b))
 }
+
+/** The same score, for a caller that has already counted what the two share. */
+export const pointsFrom = (quarters: number, sharedInterests: number, listedInterests: number, levelGap: number) =>
+  toPoints(
+    partByInterests(sharedInterests, listedInterests) +
+      partByLevels[levelGap + WIDEST_GAP]! +
+      partByQuarters[quarters]!,
+  )
 
 /** The pair's score, from 0 to 1. */
 export const scoreOf = (a: Seat, b: Seat): number => pointsOf(a, b) / FULL_POINTS

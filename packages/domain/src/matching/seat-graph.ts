@@ -1,25 +1,28 @@
-import type { Biclique, DenseGraph } from '../graph/dense-graph'
+import type { DenseGraph, FacingGroups } from '../graph/dense-graph'
 import type { Cohort } from './cohort'
 import { addTo } from './counting'
+import { groupScorer } from './group-scores'
 import { campusOf, onlineCircleOf } from './rules'
 import { FULL_POINTS, pointsOf, THRESHOLD_POINTS } from './score'
 import type { Seat } from './seat'
 
 /** For each two languages, the seats that learn one and speak the other, facing those that do the reverse. */
-function byLanguages(seats: readonly Seat[]): Biclique[] {
-  const groups = new Map<string, number[]>()
+function byLanguages(seats: readonly Seat[]): FacingGroups[] {
+  const byLearned = new Map<string, Map<string, number[]>>()
   seats.forEach(({ language, teaches }, index) => {
-    for (const spoken of teaches) addTo(groups, `${language} ${spoken}`, index)
+    if (!byLearned.has(language)) byLearned.set(language, new Map())
+    for (const spoken of teaches) addTo(byLearned.get(language)!, spoken, index)
   })
-  return [...groups].flatMap(([key, left]) => {
-    const [learned, spoken] = key.split(' ') as [string, string]
-    const right = learned < spoken && groups.get(`${spoken} ${learned}`)
-    return right ? { left, right } : []
-  })
+  return [...byLearned].flatMap(([learned, bySpoken]) =>
+    [...bySpoken].flatMap(([spoken, left]) => {
+      const right = learned < spoken && byLearned.get(spoken)?.get(learned)
+      return right ? { left, right } : []
+    }),
+  )
 }
 
-/** Splits a biclique into one for each place that both sides have. */
-function byPlace({ left, right }: Biclique, placeOf: (index: number) => unknown): Biclique[] {
+/** Splits facing groups by place, and keeps the places that both sides have. */
+function byPlace({ left, right }: FacingGroups, placeOf: (index: number) => unknown): FacingGroups[] {
   const [lefts, rights] = [new Map<unknown, number[]>(), new Map<unknown, number[]>()]
   for (const index of left) addTo(lefts, placeOf(index), index)
   for (const index of right) addTo(rights, placeOf(index), index)
@@ -27,8 +30,8 @@ function byPlace({ left, right }: Biclique, placeOf: (index: number) => unknown)
   return [...lefts].flatMap(([place, left]) => (rights.has(place) ? { left, right: rights.get(place)! } : []))
 }
 
-/** Splits a biclique into the parts that can meet. Pairs who can meet both ways are in the online part only. */
-function byMode({ left, right }: Biclique, seats: readonly Seat[]): Biclique[] {
+/** Splits facing groups into the parts that can meet. Pairs who can meet both ways are in the online part only. */
+function byMode({ left, right }: FacingGroups, seats: readonly Seat[]): FacingGroups[] {
   const circle = (index: number) => onlineCircleOf(seats[index]!)
   const campus = (index: number) => campusOf(seats[index]!)
   const isOffline = (index: number) => circle(index) === null
@@ -39,25 +42,48 @@ function byMode({ left, right }: Biclique, seats: readonly Seat[]): Biclique[] {
   ]
 }
 
+/** Tells whether two seats are one learner's, or those of learners who are never proposed to each other. */
+function exclusionCheck(seats: readonly Seat[], excludedPairs: Cohort['excludedPairs']): DenseGraph['isExcluded'] {
+  // Numbers compare faster than ids, so a learner goes by the index of their first seat.
+  const numberOf = new Map<string, number>()
+  const learnerOf = new Int32Array(seats.length)
+  seats.forEach(({ learnerId }, index) => {
+    learnerOf[index] = numberOf.get(learnerId) ?? index
+    if (learnerOf[index] === index) numberOf.set(learnerId, index)
+  })
+  const excluded = Array.from<Set<number> | undefined>({ length: seats.length })
+  // One bit for each excluded learner's number, modulo 32. Most pairs are cleared by it without a look-up.
+  const hints = new Int32Array(seats.length)
+  function exclude(a: number, b: number) {
+    excluded[a] = (excluded[a] ?? new Set<number>()).add(b)
+    hints[a]! |= 1 << b
+  }
+  for (const pair of excludedPairs) {
+    const a = numberOf.get(pair[0])
+    const b = numberOf.get(pair[1])
+    if (a === undefined || b === undefined) continue
+    exclude(a, b)
+    exclude(b, a)
+  }
+  return (u, v) => {
+    const a = learnerOf[u]!
+    const b = learnerOf[v]!
+    return a === b || ((hints[a]! & (1 << b)) !== 0 && excluded[a]!.has(b))
+  }
+}
+
 /** Vertex i is `seats[i]`, and an edge is a pair that a run may propose. Pairs that cannot fit are never scored. */
 export function seatGraph(seats: readonly Seat[], excludedPairs: Cohort['excludedPairs']): DenseGraph {
-  const excluded = new Map<string, string[]>()
-  for (const [a, b] of excludedPairs) {
-    addTo(excluded, a, b)
-    addTo(excluded, b, a)
-  }
-  const excludedBySeat = seats.map((seat) => excluded.get(seat.learnerId))
   return {
     vertexCount: seats.length,
-    bicliques: byLanguages(seats).flatMap((biclique) => byMode(biclique, seats)),
+    facingGroups: byLanguages(seats).flatMap((groups) => byMode(groups, seats)),
     maxWeight: FULL_POINTS,
     weight(u, v, needed) {
       const points = pointsOf(seats[u]!, seats[v]!, needed)
       return points >= THRESHOLD_POINTS ? points : 0
     },
-    isExcluded(u, v) {
-      const { learnerId } = seats[v]!
-      return learnerId === seats[u]!.learnerId || (excludedBySeat[u]?.includes(learnerId) ?? false)
-    },
+    weigherFor: groupScorer(seats),
+    isExcluded: exclusionCheck(seats, excludedPairs),
+    hasPriority: (vertex) => seats[vertex]!.isLongWaiter,
   }
 }

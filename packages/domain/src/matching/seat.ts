@@ -1,6 +1,10 @@
+import { DAY_MS } from '../common/values'
 import { type FreeTime, freeTimeOf } from '../profiles/shared-time'
 import { type Availability, interests, type Level, levels, type LevelSource, type Mode } from '../profiles/traits'
 import { teachableBy } from './teachable'
+
+/** A run serves seats that have waited this long before it looks at scores. */
+export const LONG_WAIT_DAYS = 14
 
 export interface MatchUniversity {
   id: string
@@ -23,6 +27,8 @@ export interface MatchTarget {
   level: Level
   /** Null while the learner has set no level, which then counts as A0. */
   levelSource?: LevelSource | null
+  /** An ISO date or instant, or milliseconds since 1970. Without it the seat is no long waiter. */
+  waitingSince?: string | number | null
 }
 
 /** One learner's one target language, packed so that scoring a pair takes a few machine operations. */
@@ -30,6 +36,7 @@ export interface Seat extends FreeTime {
   /** A0 is 0 and C2 is 6. */
   readonly levelRank: number
   readonly isLevelSet: boolean
+  readonly isLongWaiter: boolean
   readonly interestCount: number
   /** Bit i is set for the app's interest i. */
   readonly interestBits: number
@@ -47,7 +54,12 @@ export interface Seat extends FreeTime {
 const bitOfInterest = new Map<string, number>(interests.map((interest, index) => [interest, 1 << index]))
 const NO_TAGS: readonly string[] = []
 
-/** `at` is the day of the run, which fixes the university's offset from UTC. */
+export function hasWaitedLong(since: MatchTarget['waitingSince'], at: Date): boolean {
+  if (since === undefined || since === null) return false
+  return at.getTime() - new Date(since).getTime() >= LONG_WAIT_DAYS * DAY_MS
+}
+
+/** `at` is the moment of the run, which fixes the university's offset from UTC and the length of the wait. */
 export function seatOf(learner: MatchLearner, target: MatchTarget, university: MatchUniversity, at: Date): Seat {
   const { freeSlots, utcOffset } = freeTimeOf(learner.availability, university.timeZone, at)
   let interestBits = 0
@@ -62,6 +74,7 @@ export function seatOf(learner: MatchLearner, target: MatchTarget, university: M
     utcOffset,
     levelRank: levels.indexOf(target.level),
     isLevelSet: target.levelSource !== null,
+    isLongWaiter: hasWaitedLong(target.waitingSince, at),
     interestCount: learner.interests.length,
     interestBits,
     otherInterests,

@@ -1,5 +1,6 @@
 import { bestMatching } from '../graph/best-matching'
 import { type Cohort, type MatchedPair, seatsOf } from './cohort'
+import { addTo } from './counting'
 import { scoreOf } from './score'
 import type { Seat } from './seat'
 import { seatGraph } from './seat-graph'
@@ -12,19 +13,13 @@ type SeatPair = [Seat, Seat]
 /** The number of rounds is not known ahead, but each is shorter than the last. */
 const progressAfter = (rounds: number) => 1 - 0.7 ** rounds
 
-/**
- * The seats in an order of their own, so that a second run breaks ties as the first did. Those with the same languages
- * are made one after another, and so lie together in memory, which the solver reads faster.
- */
+/** By language and learner, so that ties are broken the same way whatever the order of the cohort. */
 function orderedSeats(cohort: Cohort): Seat[] {
-  const keyed = cohort.learners.flatMap((learner) =>
-    learner.targets.map((target) => ({
-      key: `${target.language} ${learner.nativeLanguages[0]} ${learner.id}`,
-      learner: { ...learner, targets: [target] },
-    })),
-  )
-  keyed.sort((a, b) => (a.key < b.key ? -1 : 1))
-  return seatsOf({ ...cohort, learners: keyed.map(({ learner }) => learner) })
+  const byLanguage = new Map<string, Seat[]>()
+  for (const seat of seatsOf(cohort)) addTo(byLanguage, seat.language, seat)
+  return [...byLanguage.keys()]
+    .sort()
+    .flatMap((language) => byLanguage.get(language)!.sort((a, b) => (a.learnerId < b.learnerId ? -1 : 1)))
 }
 
 function bestPairs(seats: readonly Seat[], { excludedPairs }: Cohort, onProgress?: ProgressListener): SeatPair[] {
@@ -40,7 +35,7 @@ const toMatchedPair = ([a, b]: SeatPair): MatchedPair => ({
   score: scoreOf(a, b),
 })
 
-/** The most pairs that the rules allow in the whole cohort and, among those, the highest total score. */
+/** The most pairs that the rules allow in the cohort; among those, the most long waiters; then the highest total score. */
 export function matchCohort(cohort: Cohort, onProgress?: ProgressListener): MatchedPair[] {
   const pairs = bestPairs(orderedSeats(cohort), cohort, onProgress)
   onProgress?.(1)
@@ -64,11 +59,11 @@ export function matchUniversity(cohort: Cohort, universityId: string, onProgress
   const unproposed = seats.filter((seat) => !proposed.has(seat))
   const graph = seatGraph(unproposed, cohort.excludedPairs)
   const isOwnVertex = (vertex: number) => isOwn(unproposed[vertex]!)
-  const bicliques = graph.bicliques.flatMap(({ left, right }) => [
+  const facingGroups = graph.facingGroups.flatMap(({ left, right }) => [
     { left: left.filter(isOwnVertex), right },
     { left: left.filter((vertex) => !isOwnVertex(vertex)), right: right.filter(isOwnVertex) },
   ])
-  const extra = bestMatching({ ...graph, bicliques }).map(([u, v]): SeatPair => [unproposed[u]!, unproposed[v]!])
+  const extra = bestMatching({ ...graph, facingGroups }).map(([u, v]): SeatPair => [unproposed[u]!, unproposed[v]!])
 
   onProgress?.(1)
   return [...kept, ...extra].map(([a, b]) => toMatchedPair(isOwn(a) ? [a, b] : [b, a]))

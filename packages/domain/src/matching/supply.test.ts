@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
+import { plainGraph } from '../../test/brute-force'
 import { anyCohort, seat } from '../../test/cohorts'
 import { bestMatching } from '../graph/best-matching'
 import { seatsOf } from './cohort'
@@ -22,13 +23,8 @@ test('supply is who could be paired, and the shortage is who is left by the best
       const speakers = all.filter((other) => canTeach(other, learners[0]))
       const seats = [...learners, ...speakers]
       const [left, right] = [learners, speakers].map((side) => side.map((one) => seats.indexOf(one)))
-      const pairs = bestMatching({
-        vertexCount: seats.length,
-        bicliques: [{ left, right }],
-        maxWeight: 1,
-        weight: (u, v) => (whyForbidden(seats[u], seats[v]) ? 0 : 1),
-        isExcluded: () => false,
-      })
+      const shape = { vertexCount: seats.length, facingGroups: [{ left, right }], maxWeight: 1 }
+      const pairs = bestMatching(plainGraph(shape, (u, v) => (whyForbidden(seats[u], seats[v]) ? 0 : 1)))
       const { shortage, ownSpeakers, partnerSpeakers } = balanceOf(learners, speakers, () => false)
       expect(shortage).toBe(learners.length - pairs.length)
       const pairable = speakers.filter((speaker) => learners.some((learner) => !whyForbidden(learner, speaker)))
