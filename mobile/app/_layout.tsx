@@ -1,4 +1,4 @@
 import '../global.css'
 
-export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen'
-export { RootLayout as default } from '@/features/navigation/stacks'
+export { CrashScreen as ErrorBoundary } from '@/navigation/CrashScreen'
+export { RootStack as default } from '@/navigation/stacks'

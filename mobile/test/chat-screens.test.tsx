@@ -72,7 +72,7 @@ test('a starter is sent from an empty chat, and waits as queued', async () => {
   expect(screen.getByLabelText('Message').props.value).toBe('')
 })
 
-test("a partner's message is corrected from its sheet", async () => {
+test("a partner's message is corrected from its dialog", async () => {
   renderChat(<ChatScreen />, exchange)
   await press(/Actions for “Je suis/)
   await press('Correct')

@@ -6,7 +6,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import type { DateMode } from '@/components/dateValue'
 import { EventScreen } from '@/features/events/EventScreen'
 import { EventsScreen } from '@/features/events/EventsScreen'
-import { OrganisedEventsScreen } from '@/features/events/OrganisedEventsScreen'
+import { OrganisedEventsScreen } from '@/features/staff-events/OrganisedEventsScreen'
 import { coordinator, idOf, pageOf } from './fixtures'
 import { openPicker, press, renderScreen, typeInto } from './render'
 

@@ -1,11 +1,11 @@
 import { describe, expect, it } from '@jest/globals'
 import * as fc from 'fast-check'
 import { plainTextOf, readMarkdown } from '@/components/markdown'
-import { mendTyping, toggleEmphasis, type Edit } from '@/components/markdownEmphasis'
+import { repairMarksAfterTyping, toggleEmphasis, type Edit } from '@/components/markdownEmphasis'
 
 const runsOf = (text: string) => readMarkdown(text).flatMap(({ runs }) => runs)
 
-/** Bold as {…}, italic as ‹…›, and a link's address after an arrow. */
+/** Bold as {…}, italic as ‹…›, and a link's URL after an arrow. */
 const shown = (source: string) =>
   runsOf(source)
     .map(({ text, bold, italic, href }) => {
@@ -82,7 +82,7 @@ describe('writing', () => {
       const { text, start } = edit
       const typed = text.slice(0, start) + key + text.slice(start)
       if (key === 'B' || key === 'I') edit = toggleEmphasis(key === 'B' ? 'bold' : 'italic')(edit)
-      else edit = mendTyping(text, typed) ?? { text: typed, start: start + 1, end: start + 1 }
+      else edit = repairMarksAfterTyping(text, typed) ?? { text: typed, start: start + 1, end: start + 1 }
     }
     return shown(edit.text)
   }

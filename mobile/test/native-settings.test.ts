@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process'
 import { expect, test } from '@jest/globals'
+import { execFileSync } from 'node:child_process'
 
 /** What Expo's own tools would write into the native projects. It needs no platform SDK. */
 function expoTool(command: string) {

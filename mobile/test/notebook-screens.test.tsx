@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals'
+import { unreachable } from '@tandem/client/api'
 import type { StoredItem } from '@tandem/domain/notebook/items'
 import { screen } from '@testing-library/react-native'
-import { unreachable } from '@tandem/client/api'
 import { idOf, pageOf, tandem } from './fixtures'
 import { press, renderApp, typeInto } from './render'
 

@@ -8,8 +8,8 @@ import type { ReactElement } from 'react'
 import { Platform } from 'react-native'
 import type { DateMode } from '@/components/dateValue'
 import { DenseContext } from '@/hooks/useLook'
-import { AppProviders } from '@/providers/AppProviders'
-import { SignedIn } from '@/providers/SignedIn'
+import { RootProviders } from '@/providers/RootProviders'
+import { SessionProvider } from '@/providers/SessionProvider'
 import { useSessionStore } from '@/stores/session'
 import { server, type Replies } from './fakeServer'
 import { learner } from './fixtures'
@@ -30,17 +30,17 @@ export function renderScreen(element: ReactElement, options: RenderOptions & { p
   const { account = learner, params } = options
   arrange(options)
   const Layout = () => (
-    <AppProviders>
+    <RootProviders>
       <DenseContext value={account?.role === 'coordinator'}>
         {account ? (
-          <SignedIn as={account.role}>
+          <SessionProvider as={account.role}>
             <Slot />
-          </SignedIn>
+          </SessionProvider>
         ) : (
           <Slot />
         )}
       </DenseContext>
-    </AppProviders>
+    </RootProviders>
   )
   const routes = { _layout: Layout, index: () => null, screen: () => element }
   return renderRouter(routes, { initialUrl: `/screen?${new URLSearchParams(params)}` })

@@ -2,9 +2,9 @@ import { expect, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { MeScreen } from '@/features/me/MeScreen'
 import { useUnsentWork } from '@/hooks/useUnsentWork'
-import { openAccountStorage } from '@/services/accountStorage'
+import { openAccountStorage } from '@/storage/accountStorage'
 import { confirm } from '@/stores/confirm'
-import { expireSession } from '@/stores/session'
+import { markSessionExpired } from '@/stores/session'
 import { showToast } from '@/stores/toast'
 import { coordinator, idOf, learner, pageOf, university } from './fixtures'
 import { press, renderApp, renderScreen } from './render'
@@ -44,7 +44,7 @@ test('a toast and a question go with the session that they were shown in', async
   })
   expect(screen.getAllByText(/José Ruiz/, { includeHiddenElements: true })).toHaveLength(2)
 
-  await act(async () => expireSession('token'))
+  await act(async () => markSessionExpired('token'))
   expect(screen.queryAllByText(/José Ruiz/, { includeHiddenElements: true })).toEqual([])
   expect(await answer).toBe(false)
 })

@@ -1,12 +1,12 @@
 import { expect, jest, test } from '@jest/globals'
 import type { ActivitySheet } from '@tandem/domain/sheets/sheet'
 import { screen, waitFor } from '@testing-library/react-native'
-import { AttachmentPicker } from '@/features/attachments/AttachmentPicker'
-import { AttachmentCard } from '@/features/conversation/components/AttachmentCard'
+import { CardPicker } from '@/features/cards/CardPicker'
+import { MessageCard } from '@/features/cards/MessageCard'
 import { EditSheetScreen } from '@/features/sheets/EditSheetScreen'
-import { ModerationScreen } from '@/features/sheets/ModerationScreen'
 import { SheetScreen } from '@/features/sheets/SheetScreen'
 import { SheetsScreen } from '@/features/sheets/SheetsScreen'
+import { ModerationScreen } from '@/features/staff-sheets/ModerationScreen'
 import { coordinator, learner } from './fixtures'
 import { press, renderScreen, typeInto } from './render'
 
@@ -65,7 +65,7 @@ test('a coordinator approves the revision on screen', async () => {
 test('one tap picks a suggested sheet', async () => {
   const onPick = jest.fn()
   const suggestAttachments = { sheets: [{ ...sheet, levelGap: 1, goals: [], sentBefore: false }], events: [] }
-  renderScreen(<AttachmentPicker learner={learner} isActive onPick={onPick} onClose={jest.fn()} />, {
+  renderScreen(<CardPicker learner={learner} isActive onPick={onPick} onClose={jest.fn()} />, {
     account: coordinator,
     replies: { suggestAttachments },
   })
@@ -75,7 +75,7 @@ test('one tap picks a suggested sheet', async () => {
 
 test('an attachment that is gone says so, and is no link', async () => {
   const attachment = { kind: 'sheet', id: sheet.id, title: '' } as const
-  renderScreen(<AttachmentCard attachment={attachment} />, { replies: { getAttachment: { state: 'gone' } } })
+  renderScreen(<MessageCard card={attachment} />, { replies: { getAttachment: { state: 'gone' } } })
   expect(await screen.findByText('No longer available')).toBeTruthy()
   expect(screen.queryByRole('link')).toBeNull()
 })

@@ -3,7 +3,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native'
 import { useState } from 'react'
 import { AccessibilityInfo, KeyboardAvoidingView, Modal, Platform, View } from 'react-native'
 import { Button } from '@/components/Button'
-import { FormSheet } from '@/components/FormSheet'
+import { FormDialog } from '@/components/FormDialog'
 import { LanguagePicker } from '@/components/LanguagePicker'
 import { Screen } from '@/components/Screen'
 import { TextField } from '@/components/TextField'
@@ -14,7 +14,7 @@ function FormWithPicker() {
   const [language, setLanguage] = useState<string>()
   if (!open) return null
   return (
-    <FormSheet
+    <FormDialog
       title="New list"
       submitLabel="Save"
       submitting={false}
@@ -23,14 +23,14 @@ function FormWithPicker() {
       onClose={() => setOpen(false)}
     >
       <LanguagePicker label="Language" value={language} onChange={setLanguage} />
-    </FormSheet>
+    </FormDialog>
   )
 }
 
 const modals = () => screen.UNSAFE_queryAllByType(Modal)
 const pressSystemBack = () => act(async () => void modals()[0]!.props.onRequestClose())
 
-test('a picker and a question over a sheet share its one native Modal, and Back closes the top one', async () => {
+test('a picker and a question over a dialog share its one native Modal, and Back closes the top one', async () => {
   renderScreen(<FormWithPicker />)
   await press(/^Language/)
   expect(modals()).toHaveLength(1)

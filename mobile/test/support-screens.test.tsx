@@ -4,7 +4,7 @@ import type { LearnerContext } from '@tandem/domain/support/context'
 import type { ThreadDetail } from '@tandem/domain/support/contract'
 import { starterTopics, type Thread } from '@tandem/domain/support/thread'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { InboxScreen } from '@/features/inbox/InboxScreen'
+import { InboxScreen } from '@/features/staff-inbox/InboxScreen'
 import { SupportScreen } from '@/features/support/SupportScreen'
 import type { Replies } from './fakeServer'
 import { coordinator, idOf, learner, pageOf, profile, target, university } from './fixtures'
@@ -94,7 +94,7 @@ test('Support starts a message from a topic, and shows the learner their context
   expect(await screen.findByText('Waiting 16 days for a partner')).toBeTruthy()
 })
 
-test('Needs attention opens the thread with its draft, and the context as a sheet', async () => {
+test('Needs attention opens the thread with its draft, and the context as a dialog', async () => {
   renderInbox({ filter: 'attention' }, { getSupportThread: { ...detail, attention } })
   await press(/No partner for German/)
   expect(await screen.findByDisplayValue(draft.body)).toBeTruthy()

@@ -1,4 +1,4 @@
-export { LearnerLayout as default } from '@/features/navigation/stacks'
+export { LearnerLayout as default } from '@/navigation/stacks'
 
 // A screen opened from a link has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' }

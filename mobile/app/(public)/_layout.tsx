@@ -1,1 +1,1 @@
-export { PublicLayout as default } from '@/features/navigation/stacks'
+export { PublicLayout as default } from '@/navigation/stacks'

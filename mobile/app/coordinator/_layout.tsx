@@ -1,1 +1,1 @@
-export { CoordinatorLayout as default } from '@/features/navigation/CoordinatorLayout'
+export { CoordinatorLayout as default } from '@/navigation/CoordinatorLayout'

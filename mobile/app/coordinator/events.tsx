@@ -1,1 +1,1 @@
-export { OrganisedEventsScreen as default } from '@/features/events/OrganisedEventsScreen'
+export { OrganisedEventsScreen as default } from '@/features/staff-events/OrganisedEventsScreen'

@@ -1,1 +1,1 @@
-export { LearnersScreen as default } from '@/features/learners/LearnersScreen'
+export { LearnersScreen as default } from '@/features/staff-learners/LearnersScreen'

@@ -1,1 +1,1 @@
-export { MatchingScreen as default } from '@/features/matching/MatchingScreen'
+export { MatchingScreen as default } from '@/features/staff-matching/MatchingScreen'

@@ -1,1 +1,1 @@
-export { ReportsScreen as default } from '@/features/report-desk/ReportsScreen'
+export { ReportsScreen as default } from '@/features/staff-reports/ReportsScreen'

@@ -1,1 +1,1 @@
-export { ModerationScreen as default } from '@/features/sheets/ModerationScreen'
+export { ModerationScreen as default } from '@/features/staff-sheets/ModerationScreen'

@@ -1,1 +1,1 @@
-export { InboxScreen as default } from '@/features/inbox/InboxScreen'
+export { InboxScreen as default } from '@/features/staff-inbox/InboxScreen'

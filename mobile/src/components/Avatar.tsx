@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
+import { isRightToLeft } from '@/i18n/textDirection'
 import { Text } from './Text'
-import { isRightToLeft } from './textDirection'
 
 const avatarTones = ['info', 'primary', 'warning', 'accent'] as const
 

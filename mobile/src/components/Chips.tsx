@@ -43,8 +43,8 @@ interface ChipsProps<Value> extends FieldProps {
   label: string
   hideLabel?: boolean
   options: readonly Option<Value>[]
-  /** A choice closes the sheet, so the arrow keys move without choosing. */
-  closesSheet?: boolean
+  /** A choice closes the dialog, so the arrow keys move without choosing. */
+  closesDialog?: boolean
 }
 
 function ChipGroup<Value>(
@@ -54,14 +54,14 @@ function ChipGroup<Value>(
     onPress: (value: Value) => void
   },
 ) {
-  const { label, hideLabel, hint, error, options, closesSheet, many, chosen, onPress } = props
+  const { label, hideLabel, hint, error, options, closesDialog, many, chosen, onPress } = props
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
       <View
         role={many ? 'group' : 'radiogroup'}
         aria-label={label}
         className="flex-row flex-wrap gap-2"
-        {...(closesSheet && arrowGroup)}
+        {...(closesDialog && arrowGroup)}
       >
         {options.map(({ value, label, icon }) => {
           const selected = chosen.includes(value)

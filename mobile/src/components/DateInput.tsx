@@ -9,7 +9,7 @@ import { Icon } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
 
-/** Android has a dialog. On iOS the picker unfolds under the field, which also works inside a sheet. */
+/** Android has a dialog. On iOS the picker unfolds under the field, which also works inside a dialog. */
 export function DateInput({ label, mode, value, onChange, min, max }: DateInputProps) {
   const { t } = useTranslation()
   const scheme = useScheme()

@@ -4,7 +4,7 @@ import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/gl
 import type { Tone } from '@tandem/theme/colors'
 import { View } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
-import { inkOf, type InkTone } from './Text'
+import { textColorOf, type InkTone } from './Text'
 
 export type IconName = keyof typeof glyphs
 
@@ -22,7 +22,7 @@ interface IconProps {
 /** Decoration: whatever holds it carries the name. */
 export function Icon({ name, size = 16, tone = 'muted', color }: IconProps) {
   const palette = usePalette()
-  return <Glyph name={name} size={size} color={color ?? inkOf(palette, tone)} aria-hidden />
+  return <Glyph name={name} size={size} color={color ?? textColorOf(palette, tone)} aria-hidden />
 }
 
 export function IconTile({ name, tone = 'info', size }: { name: IconName; tone?: Tone; size?: number }) {

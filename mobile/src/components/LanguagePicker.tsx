@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 import { useWide } from '@/hooks/useLook'
 import { Chip } from './Chips'
+import { Dialog } from './Dialog'
 import { Field, type FieldProps } from './Field'
-import { Sheet } from './Sheet'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
 import { SearchField } from './TextField'
@@ -80,9 +80,9 @@ function LanguageOpener({
         trailingIcon={adds ? undefined : 'chevron-down'}
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={open} title={label} scroll={false} onClose={() => setOpen(false)}>
+      <Dialog visible={open} title={label} scroll={false} onClose={() => setOpen(false)}>
         <LanguageList exclude={exclude} onPick={pick} />
-      </Sheet>
+      </Dialog>
     </>
   )
 }

@@ -12,7 +12,7 @@ export function PullToRefresh({ children }: PropsWithChildren) {
 
   function begin({ currentTarget, target, touches }: TouchEvent) {
     const list = currentTarget.lastElementChild!
-    // React also passes on the touches of a sheet that a row has opened.
+    // React also passes on the touches of a dialog that a row has opened.
     startY.current = list.scrollTop <= 0 && list.contains(target as Node) ? touches[0]!.clientY : Infinity
   }
 

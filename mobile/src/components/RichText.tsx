@@ -1,14 +1,14 @@
 import { useMemo } from 'react'
 import { Text as Span, View } from 'react-native'
-import { plainTextOf, readMarkdown, type Block, type Run } from './markdown'
+import { isRightToLeft } from '@/i18n/textDirection'
+import { plainTextOf, readMarkdown, type Block, type TextRun } from './markdown'
 import { fontStyle, Text, UserText } from './Text'
-import { isRightToLeft } from './textDirection'
 import { WebLink } from './WebLink'
 
 const INDENT = 20
 const asHeading = { role: 'heading', 'aria-level': 2, variant: 'heading' } as const
 
-function Styled({ run: { text, bold, italic, href } }: { run: Run }) {
+function Styled({ run: { text, bold, italic, href } }: { run: TextRun }) {
   const words = (
     <Span style={bold && fontStyle('heavy')} className={italic ? 'italic' : undefined}>
       {text}

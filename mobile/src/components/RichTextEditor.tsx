@@ -7,7 +7,7 @@ import { Button, IconButton } from './Button'
 import { Field, type FieldProps } from './Field'
 import type { IconName } from './Icon'
 import { markdownEdits } from './markdownEdits'
-import { mendTyping, type Edit, type Selection } from './markdownEmphasis'
+import { repairMarksAfterTyping, type Edit, type Selection } from './markdownEmphasis'
 import { RichText } from './RichText'
 import { Text } from './Text'
 import { TextField } from './TextField'
@@ -57,7 +57,7 @@ export function RichTextEditor({ label, value, onChange, ref, ...field }: RichTe
   }
 
   function type(text: string) {
-    const mended = mendTyping(value, text)
+    const mended = repairMarksAfterTyping(value, text)
     if (mended) return place(mended)
     if (Platform.OS === 'web') {
       // A browser reports no new selection for text that came without a key, as from an input method.

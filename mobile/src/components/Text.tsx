@@ -3,13 +3,13 @@ import { fonts, typeScales, type TextVariant } from '@tandem/theme/typography'
 import { createContext, use, useEffect, useRef, type Ref } from 'react'
 import { Text as NativeText, Platform, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
-import { nameWindowAfter, startAt } from '@/services/focus'
-import { closedToTranslator, safeToTranslate } from './pageTranslation'
-import { directionStyle } from './textDirection'
+import { directionStyle } from '@/i18n/textDirection'
+import { setWindowTitleFrom, focusHeading } from '@/services/focus'
+import { noTranslateRef, safeToTranslate } from './pageTranslation'
 
 export type InkTone = Tone | 'ink' | 'muted' | 'onSolid'
 
-export function inkOf(palette: Palette, tone: InkTone): string {
+export function textColorOf(palette: Palette, tone: InkTone): string {
   const color = palette[tone]
   return typeof color === 'string' ? color : color.ink
 }
@@ -23,7 +23,7 @@ export function fontStyle(weight: keyof typeof fonts): TextStyle {
 /** The font, size and colour of a variant, for text that `Text` cannot draw, such as an input's. */
 export function useTextStyle(variant: TextVariant = 'body', tone: InkTone = 'ink'): TextStyle {
   const { weight, ...size } = typeScales[useDense() ? 'dense' : 'playful'][variant]
-  return { ...size, ...fontStyle(weight), color: inkOf(usePalette(), tone) }
+  return { ...size, ...fontStyle(weight), color: textColorOf(usePalette(), tone) }
 }
 
 export interface TextProps extends NativeTextProps {
@@ -37,7 +37,7 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant, tone, style, asWritten, ref, children, ...props }: TextProps) {
   const isClosed = asWritten || props.accessibilityLanguage
   return (
-    <NativeText ref={isClosed ? closedToTranslator(ref) : ref} style={[useTextStyle(variant, tone), style]} {...props}>
+    <NativeText ref={isClosed ? noTranslateRef(ref) : ref} style={[useTextStyle(variant, tone), style]} {...props}>
       {isClosed ? children : safeToTranslate(children)}
     </NativeText>
   )
@@ -49,9 +49,9 @@ export const InViewContext = createContext(true)
 function StartingText(props: TextProps) {
   const ref = useRef<NativeText>(null)
   const isInView = use(InViewContext)
-  useEffect(() => (isInView && ref.current ? startAt(ref.current) : undefined), [isInView])
+  useEffect(() => (isInView && ref.current ? focusHeading(ref.current) : undefined), [isInView])
   useEffect(() => {
-    if (isInView && ref.current) nameWindowAfter(ref.current)
+    if (isInView && ref.current) setWindowTitleFrom(ref.current)
   }, [isInView, props.children])
   return <Text ref={ref} {...Platform.select({ web: { tabIndex: -1 } })} {...props} />
 }
@@ -68,15 +68,15 @@ export function Heading({ level = 2, takesFocus = level === 1, ...props }: Headi
 }
 
 /** Tells a screen reader which language to speak: `lang` in a browser, the other on iOS. */
-export const spokenIn = (language: string | undefined) => ({ lang: language, accessibilityLanguage: language })
+export const languageProps = (language: string | undefined) => ({ lang: language, accessibilityLanguage: language })
 
 /** The language of each UserText inside, where it is known. */
-export const LanguageContext = createContext<string | undefined>(undefined)
+export const TextLanguageContext = createContext<string | undefined>(undefined)
 
 /** What a user wrote, in the direction of its first letter. Pass `text` when the children are not a plain string. */
 export function UserText({ text, style, ...props }: TextProps & { text?: string }) {
   const written = text ?? (typeof props.children === 'string' ? props.children : '')
   // Without `dir`, react-native-web would take the direction from the language.
-  const language = { ...spokenIn(use(LanguageContext)), dir: 'auto' }
+  const language = { ...languageProps(use(TextLanguageContext)), dir: 'auto' }
   return <Text asWritten style={[directionStyle(written), style]} {...language} {...props} />
 }

@@ -4,11 +4,11 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { useTranslation } from 'react-i18next'
 import { Platform, TextInput, View, type TextInputProps } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
+import { directionStyle } from '@/i18n/textDirection'
 import { IconButton } from './Button'
 import { Field, type FieldProps } from './Field'
 import { Icon, type IconName } from './Icon'
 import { Text, useTextStyle } from './Text'
-import { directionStyle } from './textDirection'
 
 interface TextFieldProps extends TextInputProps, FieldProps {
   label: string

@@ -1,5 +1,5 @@
 import { splitLinks } from '@tandem/domain/conversations/links'
-import { findMarks, type Look } from './markdownMarks'
+import { findMarks, type TextFormat } from './markdownMarks'
 
 // Only what the toolbar writes is formatting. Full Markdown would eat what learners type: 10~15, (___), Tutor*innen.
 
@@ -15,12 +15,12 @@ interface BlockShape {
   depth: number
 }
 
-export interface Run extends Look {
+export interface TextRun extends TextFormat {
   text: string
 }
 
 export interface Block extends BlockShape {
-  runs: Run[]
+  runs: TextRun[]
 }
 
 /** Where each block's words are. A block goes on until a blank line or the next prefix; a heading is one line. */
@@ -41,14 +41,14 @@ export function findBlocks(text: string) {
   return blocks
 }
 
-function readRuns(words: string): Run[] {
-  const runs: Run[] = []
-  let look: Look = { bold: false, italic: false }
+function readRuns(words: string): TextRun[] {
+  const runs: TextRun[] = []
+  let format: TextFormat = { bold: false, italic: false }
   let position = 0
   for (const { start, end, change } of [...findMarks(words), { start: words.length, end: 0, change: {} }]) {
     const text = words.slice(position, start)
-    if (text) for (const part of look.href ? [{ text }] : splitLinks(text)) runs.push({ ...look, ...part })
-    look = { ...look, ...change }
+    if (text) for (const part of format.href ? [{ text }] : splitLinks(text)) runs.push({ ...format, ...part })
+    format = { ...format, ...change }
     position = end
   }
   return runs

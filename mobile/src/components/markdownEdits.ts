@@ -27,14 +27,14 @@ function wordsToLink({ text, start, end }: Edit) {
   return words ? { start: from + words.index, end: from + words.index + words[0].length } : { start: end, end }
 }
 
-/** Leaves the address selected, to be typed or pasted over. With no words selected, the cursor waits for them. */
+/** Leaves the URL selected, to be typed or pasted over. With no words selected, the cursor waits for them. */
 function link(edit: Edit): Edit {
   const { text, start, end } = { ...edit, ...wordsToLink(edit) }
   const head = `${text.slice(0, start)}[${text.slice(start, end)}](`
-  const address = 'https://'
+  const url = 'https://'
   const selection =
-    start === end ? { start: start + 1, end: start + 1 } : { start: head.length, end: head.length + address.length }
-  return { text: `${head}${address})${text.slice(end)}`, ...selection }
+    start === end ? { start: start + 1, end: start + 1 } : { start: head.length, end: head.length + url.length }
+  return { text: `${head}${url})${text.slice(end)}`, ...selection }
 }
 
 export const markdownEdits = {

@@ -1,5 +1,5 @@
 import { findBlocks } from './markdown'
-import { findMarks, GUARD, type Emphasis } from './markdownMarks'
+import { findMarks, WORD_JOINER, type Emphasis } from './markdownMarks'
 
 // Bold and italic are changed letter by letter, and the stars are then written afresh, so that they always pair.
 
@@ -12,7 +12,7 @@ export interface Edit extends Selection {
   text: string
 }
 
-/** A character, or a link's brackets and address, which no star may enter. */
+/** A character, or a link's brackets and URL, which no star may enter. */
 interface Letter extends Record<Emphasis, boolean> {
   text: string
   selected: boolean
@@ -27,18 +27,18 @@ const isInked = ({ text }: Letter) => text.trim() !== ''
 function readLetters({ text, start, end }: Edit): Letter[] {
   const marks = new Map(findMarks(text).map((mark) => [mark.start, mark]))
   const letters: Letter[] = []
-  let look = PLAIN
+  let format = PLAIN
   for (let at = 0, next; at < text.length; at = next) {
     const mark = marks.get(at)
     next = mark?.end ?? at + 1
-    if (mark && !('href' in mark.change)) look = { ...look, ...mark.change }
-    else letters.push({ text: text.slice(at, next), selected: at >= start && next <= end, ...look })
+    if (mark && !('href' in mark.change)) format = { ...format, ...mark.change }
+    else letters.push({ text: text.slice(at, next), selected: at >= start && next <= end, ...format })
   }
   return letters
 }
 
-/** Marks hug words: a space keeps its look only between two letters that have it, and a line break has none. */
-function trimLooks(letters: Letter[]): void {
+/** Marks hug words: a space keeps its format only between two letters that have it, and a line break has none. */
+function trimFormats(letters: Letter[]): void {
   for (const order of [letters, [...letters].reverse()]) {
     let neighbour = PLAIN
     for (const letter of order) {
@@ -54,28 +54,28 @@ function trimLooks(letters: Letter[]): void {
 
 function spell(letters: Letter[], { star, guard }: { star: string; guard: string }): Edit {
   const written = { text: '', start: -1, end: -1 }
-  let look = PLAIN
+  let format = PLAIN
   for (const letter of [...letters, { ...PLAIN, text: '', selected: false }]) {
-    const stars = (letter.bold === look.bold ? '' : '**') + (letter.italic === look.italic ? '' : '*')
+    const stars = (letter.bold === format.bold ? '' : '**') + (letter.italic === format.italic ? '' : '*')
     if (stars) written.text += guard + stars + guard
     const isChosen = letter.selected && isInked(letter)
     if (isChosen && written.start < 0) written.start = written.text.length
     written.text += letter.text === '*' ? star : letter.text
     if (isChosen) written.end = written.text.length
-    look = letter
+    format = letter
   }
   return written
 }
 
 /** The plainest spelling that reads back as these letters. */
 function writeLetters(letters: Letter[]): Edit {
-  trimLooks(letters)
+  trimFormats(letters)
   const looksOf = (all: Letter[]) => all.map(({ text, bold, italic }) => `${text}${+bold}${+italic}`).join('')
   for (const star of ['*', '\\*']) {
     const written = spell(letters, { star, guard: '' })
     if (looksOf(readLetters(written)) === looksOf(letters)) return written
   }
-  return spell(letters, { star: '\\*', guard: GUARD })
+  return spell(letters, { star: '\\*', guard: WORD_JOINER })
 }
 
 /** Lets `change` alter the letters of each block that the selection touches. */
@@ -110,7 +110,7 @@ function changeAtCursor(text: string, at: number, change: (blocks: Letter[][]) =
   return { text: changed.text.slice(0, start) + changed.text.slice(start + 1), start, end: start }
 }
 
-/** Switches the look of the selection, or of what will be typed at the cursor. */
+/** Switches the format of the selection, or of what will be typed at the cursor. */
 export const toggleEmphasis =
   (emphasis: Emphasis) =>
   (edit: Edit): Edit => {
@@ -123,7 +123,7 @@ export const toggleEmphasis =
   }
 
 /** The edit that keeps marks working when a space or a line break was just typed against them, if one is needed. */
-export function mendTyping(before: string, after: string): Edit | undefined {
+export function repairMarksAfterTyping(before: string, after: string): Edit | undefined {
   if (after.length !== before.length + 1) return undefined
   let at = 0
   while (before[at] === after[at]) at++
@@ -143,5 +143,5 @@ export function mendTyping(before: string, after: string): Edit | undefined {
   if (isFirst || typed === '\n') return moved
   // Between a space and a word, a closing star would be read as an opening one.
   if (!/^(?:\*|\*{3})[^\s*]/.test(before.slice(at, at + 4))) return undefined
-  return { text: after.slice(0, at + 1) + GUARD + before.slice(at), start: at + 1, end: at + 1 }
+  return { text: after.slice(0, at + 1) + WORD_JOINER + before.slice(at), start: at + 1, end: at + 1 }
 }

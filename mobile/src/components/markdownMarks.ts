@@ -1,18 +1,18 @@
 export type Emphasis = 'bold' | 'italic'
 
-export interface Look extends Record<Emphasis, boolean> {
+export interface TextFormat extends Record<Emphasis, boolean> {
   href?: string
 }
 
-/** Characters that are not shown, and how the look changes after them. */
+/** Characters that are not shown, and how the format changes after them. */
 export interface Mark {
   start: number
   end: number
-  change: Partial<Look>
+  change: Partial<TextFormat>
 }
 
 /** An invisible word joiner. Beside stars that could be read as text, it makes them marks. */
-export const GUARD = '\u2060'
+export const WORD_JOINER = '\u2060'
 
 const LINK = /\[((?:[^[\]]|\[[^[\]]*\])*)\]\(((?:[^()\n]|\([^()\n]*\))*)\)/g
 const BARE_ADDRESS = /https?:\/\/(?:[\w/.%=&?#~:+-]|\*(?=[\w/]))+/g
@@ -21,11 +21,11 @@ const FEMININE_ENDING = /^\p{L}\*(?:innen|in(?![\p{L}]))/u
 const STAR_IN_WORD =
   /^(?:\p{L}\*(?:e[mnrs]?|[mnrs]|ne|de[mnr]|die|sie|ih[mnr]|(?:ihr|sein)e?[mnrs]?)(?![\p{L}*])|\p{Ll}\*\p{Lu}\p{Ll}+(?![\p{L}*])|\d\*\d)/u
 
-/** A whole address is often pasted after the toolbar's "https://", or one without it typed over it. */
-function addressOf(typed: string): string | undefined {
-  const address = typed.trim().replace(/^https:\/\/(?=https?:\/\/)/i, '')
-  if (/^https?:\/\//i.test(address)) return address
-  return /^(?:[\w-]+\.)+[a-z]{2,}(?:\/|$)/i.test(address) ? `https://${address}` : undefined
+/** A whole URL is often pasted after the toolbar's "https://", or one without it typed over it. */
+function urlOf(typed: string): string | undefined {
+  const url = typed.trim().replace(/^https:\/\/(?=https?:\/\/)/i, '')
+  if (/^https?:\/\//i.test(url)) return url
+  return /^(?:[\w-]+\.)+[a-z]{2,}(?:\/|$)/i.test(url) ? `https://${url}` : undefined
 }
 
 interface Stars {
@@ -112,9 +112,9 @@ export function findMarks(text: string): Mark[] {
   const blank = (part: string) => '_'.repeat(part.length)
   const rest = text
     .replace(LINK, (link: string, label: string, typed: string, start: number) => {
-      const href = addressOf(typed)
+      const href = urlOf(typed)
       if (!href) return link
-      // A link with no words shows its address, and one whose address was never typed is only its words.
+      // A link with no words shows its URL, and one whose URL was never typed is only its words.
       const [head, tail] = label ? [1, typed.length + 3] : [3, 1]
       hide(start, head, { href: href.endsWith('://') ? undefined : href })
       hide(start + link.length - tail, tail, { href: undefined })

@@ -2,6 +2,6 @@ import type { ReactNode, Ref } from 'react'
 
 // Only a browser translates a page: see the web twin.
 
-export const closedToTranslator = <Target>(ref?: Ref<Target>): Ref<Target> | undefined => ref
+export const noTranslateRef = <Target>(ref?: Ref<Target>): Ref<Target> | undefined => ref
 
 export const safeToTranslate = (children: ReactNode): ReactNode => children

@@ -3,7 +3,7 @@ import { Children, createElement, type ReactNode, type Ref } from 'react'
 const close = (element: unknown) => (element as HTMLElement | null)?.setAttribute('translate', 'no')
 
 /** A ref that keeps a browser's translator out of its element. react-native-web passes no `translate` prop on. */
-export function closedToTranslator<Target>(ref?: Ref<Target>): Ref<Target> | undefined {
+export function noTranslateRef<Target>(ref?: Ref<Target>): Ref<Target> | undefined {
   if (!ref) return close
   return (element) => {
     close(element)

@@ -88,7 +88,10 @@ type Pages = Pick<ReturnType<typeof usePagedRead>, 'hasNextPage' | 'isFetching' 
 }
 
 /** Loads page after page for as long as more is wanted. It stops at a failure. */
-export function useReadOn({ items, hasNextPage, isFetching, error, fetchNextPage }: Pages, wantsMore = true): void {
+export function useAutoLoadPages(
+  { items, hasNextPage, isFetching, error, fetchNextPage }: Pages,
+  wantsMore = true,
+): void {
   const isDue = wantsMore && hasNextPage && !isFetching && !error
   useEffect(() => {
     if (isDue) void fetchNextPage()

@@ -37,7 +37,7 @@ interface EditOptions<Name extends RouteName, Values extends FieldValues, Fields
   onSuccess: (output: RouteOutput<Name>) => unknown
 }
 
-/** Saves what a form's author changed, with what they saw. Show its `conflict` in an `EditConflictSheet`. */
+/** Saves what a form's author changed, with what they saw. Show its `conflict` in an `EditConflictDialog`. */
 export function useEdit<Name extends RouteName, Values extends FieldValues, Fields extends FieldValues>(
   name: Name,
   { form, saved, toInput, isMeant, onSuccess }: EditOptions<Name, Values, Fields>,

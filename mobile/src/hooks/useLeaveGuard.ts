@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router'
 import { useEffect, useRef } from 'react'
-import { useHoldRoute } from '@/hooks/useHoldRoute'
-import { warnBeforeClosing } from '@/services/closing'
+import { warnBeforeClosing } from '@/services/tabClosing'
 import { confirmDiscard } from '@/stores/confirm'
+import { usePreventLeave } from './usePreventLeave'
 
 /**
  * Asks before leaving a screen with unsaved changes. Returns the function to call once they are saved.
@@ -11,7 +11,7 @@ import { confirmDiscard } from '@/stores/confirm'
 export function useLeaveGuard(hasChanges: boolean, onLeave?: () => void): () => void {
   const navigation = useNavigation()
   const saved = useRef(false)
-  useHoldRoute(hasChanges, async ({ data }) => {
+  usePreventLeave(hasChanges, async ({ data }) => {
     if (!saved.current && !(await confirmDiscard())) return
     onLeave?.()
     navigation.dispatch(data.action)

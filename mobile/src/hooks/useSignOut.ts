@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { api } from '@/services/server'
 import { confirm } from '@/stores/confirm'
-import { forgetAccount } from '@/stores/session'
+import { deleteAccountFromDevice } from '@/stores/session'
 import { useAccount } from './useSession'
 import { countUnsentWork } from './useUnsentWork'
 
@@ -24,6 +24,6 @@ export function useSignOut(): () => Promise<void> {
     if (unsent > 0 && !(await agreesToLose(unsent))) return
     // Signing out works offline too: the device forgets the token, which then expires unused.
     api.signOut().catch(() => undefined)
-    await forgetAccount(id)
+    await deleteAccountFromDevice(id)
   }
 }

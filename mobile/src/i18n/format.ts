@@ -1,3 +1,4 @@
+import { i18n } from '.'
 import type { Status } from '@tandem/domain/accounts/account'
 import { languageName } from '@tandem/domain/common/languages'
 import { Refusal } from '@tandem/domain/common/refusal'
@@ -9,7 +10,6 @@ import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict'
 import { isThisYear } from 'date-fns/isThisYear'
 import { isToday } from 'date-fns/isToday'
 import { isYesterday } from 'date-fns/isYesterday'
-import { i18n } from '.'
 
 export { languageName }
 

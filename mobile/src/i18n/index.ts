@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
-import { inEnglishText } from '@/components/textDirection'
 import { en } from './en'
+import { isolateRightToLeft } from './textDirection'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,5 +16,5 @@ void i18n.use(initReactI18next).init({
   resources: { en: { translation: en } },
   initAsync: false,
   // React shows text as text, so values need no HTML escaping, only a guard on their direction.
-  interpolation: { escape: inEnglishText },
+  interpolation: { escape: isolateRightToLeft },
 })

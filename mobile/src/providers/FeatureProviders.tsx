@@ -2,14 +2,14 @@ import type { ComponentType, PropsWithChildren } from 'react'
 import { CallsProvider } from '@/features/calls/CallsProvider'
 import { ConversationsProvider } from '@/features/conversation/ConversationsProvider'
 import { NotebookProvider } from '@/features/notebook/NotebookProvider'
-import { NoticeAnnouncer } from '@/features/notifications/NoticeAnnouncer'
+import { NotificationAnnouncer } from '@/features/notifications/NotificationAnnouncer'
 
 /** What features keep running for a whole session, for both roles. Outermost first. */
 const providers: ComponentType<PropsWithChildren>[] = [
   ConversationsProvider,
   NotebookProvider,
   CallsProvider,
-  NoticeAnnouncer,
+  NotificationAnnouncer,
 ]
 
 export function FeatureProviders({ children }: PropsWithChildren) {

@@ -10,15 +10,15 @@ import { listenForArrowKeys } from '@/services/arrowKeys'
 import { declareBoldFont } from '@/services/boldFont'
 import { watchForDeletedAccounts } from '@/services/deletedAccounts'
 import { watchNetwork } from '@/services/network'
-import { keepOfflineCopy } from '@/services/offlineCopy'
-import { tokenStorage } from '@/services/tokenStorage'
+import { cacheAppForOffline } from '@/services/offlineCopy'
+import { tokenStorage } from '@/storage/tokenStorage'
 import { useConnectionStore } from '@/stores/connection'
-import { restoreSession, useSessionStore } from '@/stores/session'
+import { loadSavedSession, useSessionStore } from '@/stores/session'
 
 void SplashScreen.preventAutoHideAsync()
-void restoreSession()
+void loadSavedSession()
 listenForArrowKeys()
-tokenStorage.onChangeElsewhere(() => void restoreSession())
+tokenStorage.onChangeElsewhere(() => void loadSavedSession())
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))
 watchNetwork((hasNetwork) => {
   useConnectionStore.setState({ hasNetwork })
@@ -34,7 +34,7 @@ export function useStartUp(): boolean {
     if (!ready) return
     declareBoldFont()
     SplashScreen.hide()
-    void keepOfflineCopy()
+    void cacheAppForOffline()
     return watchForDeletedAccounts()
   }, [ready])
   return ready

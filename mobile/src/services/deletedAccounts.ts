@@ -1,24 +1,24 @@
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { forgetDeletedAccount, signedOutAccountIds, useSessionStore } from '@/stores/session'
+import { deleteSignedOutAccountData, signedOutAccountIds, useSessionStore } from '@/stores/session'
 import { api } from './server'
 
 const RETRY_MS = 30_000
 let retryTimer: ReturnType<typeof setTimeout> | undefined
 
-async function dropDeletedAccounts(): Promise<void> {
+async function checkSignedOutAccounts(): Promise<void> {
   try {
     for (const accountId of await signedOutAccountIds()) {
-      if ((await api.getAccountDeletion({ accountId })).deleted) await forgetDeletedAccount(accountId)
+      if ((await api.getAccountDeletion({ accountId })).deleted) await deleteSignedOutAccountData(accountId)
     }
   } catch {
     clearTimeout(retryTimer)
-    retryTimer = setTimeout(dropDeletedAccounts, RETRY_MS)
+    retryTimer = setTimeout(checkSignedOutAccounts, RETRY_MS)
   }
 }
 
 /** An ended session leaves its account's data for the next sign-in. This drops it once there can be none. */
 export function watchForDeletedAccounts(): () => void {
-  const checkIf = (isDue: boolean) => void (isDue && dropDeletedAccounts())
+  const checkIf = (isDue: boolean) => void (isDue && checkSignedOutAccounts())
   const stops = [
     useSessionStore.subscribe(({ expired }, before) => checkIf(expired && !before.expired)),
     onlineManager.subscribe(checkIf),

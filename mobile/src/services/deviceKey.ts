@@ -1,4 +1,4 @@
-import { deviceStorage } from './accountStorage'
+import { deviceStorage } from '@/storage/accountStorage'
 import { newId } from './ids'
 
 const KEY = 'device-key'

@@ -10,13 +10,13 @@ document.addEventListener('focusin', ({ target }) => {
   visited = [...visited.filter((each) => each !== target && each.isConnected).slice(-REMEMBERED), target]
 })
 
-/** The starting points of the screen that is shown and of the sheets over it, latest last. */
+/** The starting points of the screen that is shown and of the dialogs over it, latest last. */
 const headings = new Set<HTMLElement>()
 
 function settleFocus(): void {
   const shown = [...headings].filter((heading) => heading.getClientRects().length > 0)
-  const topSheet = [...document.querySelectorAll('[aria-modal]')].at(-1)
-  const scope = topSheet ?? shown.at(-1)?.closest('main')
+  const topDialog = [...document.querySelectorAll('[aria-modal]')].at(-1)
+  const scope = topDialog ?? shown.at(-1)?.closest('main')
   const isInScope = (element: Element | null) => !!scope?.contains(element) && !!element?.getClientRects().length
   if (isInScope(document.activeElement)) return
   const target = [...shown, ...visited].filter(isInScope).at(-1)
@@ -24,10 +24,10 @@ function settleFocus(): void {
 }
 
 /**
- * When a heading comes or goes, the focus goes back to where it was on that screen or sheet, or else to the heading.
+ * When a heading comes or goes, the focus goes back to where it was on that screen or dialog, or else to the heading.
  * Focus that is there already, as in a field that asked for it, stays.
  */
-export function startAt(heading: HTMLElement): () => void {
+export function focusHeading(heading: HTMLElement): () => void {
   headings.add(heading)
   // After the other effects, which may show the screen or focus a field.
   setTimeout(settleFocus)
@@ -38,7 +38,7 @@ export function startAt(heading: HTMLElement): () => void {
 }
 
 /** A detail pane's heading is left out, so that learners' names stay out of a coordinator's history. */
-export function nameWindowAfter(heading: HTMLElement): void {
+export function setWindowTitleFrom(heading: HTMLElement): void {
   if (heading.closest('main')?.querySelector('h1') !== heading) return
   document.title = `${heading.textContent} · ${i18n.t('navigation.appName')}`
 }

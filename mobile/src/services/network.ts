@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo'
 
-// NetInfo would otherwise probe a Google address. Our own socket tells whether the server can be reached.
+// NetInfo would otherwise probe a Google URL. Our own socket tells whether the server can be reached.
 NetInfo.configure({ reachabilityShouldRun: () => false })
 
 /** Reports whether the device has a network, and of which kind, at once and on each change. Returns the function that stops it. */

@@ -1,2 +1,2 @@
 /** A phone has the whole app on it already. */
-export async function keepOfflineCopy(): Promise<void> {}
+export async function cacheAppForOffline(): Promise<void> {}

@@ -1,5 +1,5 @@
 /** Has the service worker save the files that the app has loaded. Browsers offer one only over HTTPS or on localhost. */
-export async function keepOfflineCopy(): Promise<void> {
+export async function cacheAppForOffline(): Promise<void> {
   if (__DEV__ || !('serviceWorker' in navigator)) return
   try {
     await navigator.serviceWorker.register('/service-worker.js')

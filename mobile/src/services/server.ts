@@ -1,14 +1,14 @@
 import { createApi } from '@tandem/client/api'
 import { connectRealtime, type Realtime } from '@tandem/client/realtime'
-import { expireSession, useSessionStore } from '@/stores/session'
-import { openAccountStorage } from './accountStorage'
+import { openAccountStorage } from '@/storage/accountStorage'
+import { markSessionExpired, useSessionStore } from '@/stores/session'
 import { newId } from './ids'
 import { serverUrl } from './serverUrl'
 
 export const api = createApi({
   serverUrl,
   getToken: () => useSessionStore.getState().session?.token ?? null,
-  onUnauthenticated: expireSession,
+  onUnauthenticated: markSessionExpired,
   newId,
   openStorage() {
     const { session } = useSessionStore.getState()
@@ -20,7 +20,7 @@ let open: { token: string; realtime: Realtime } | undefined
 
 /** The session's one socket, opened on first use and closed with the session. Features get it from `useRealtime`. */
 export function realtimeFor(token: string): Realtime {
-  open ??= { token, realtime: connectRealtime({ serverUrl, token, onUnauthenticated: expireSession }) }
+  open ??= { token, realtime: connectRealtime({ serverUrl, token, onUnauthenticated: markSessionExpired }) }
   return open.realtime
 }
 

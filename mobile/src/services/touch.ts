@@ -1,4 +1,4 @@
 export const isTouchScreen = () => true
 
 /** A phone makes no tap of a finger that is lifted after a long press. */
-export function dropComingTap(): void {}
+export function ignoreNextTap(): void {}

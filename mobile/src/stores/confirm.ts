@@ -15,7 +15,7 @@ export const useConfirmStore = create<{ asked: (Question & { answer: (yes: boole
 
 export const dismissQuestion = () => useConfirmStore.getState().asked?.answer(false)
 
-/** Asks in a sheet, on every platform. Dismissing it answers no. */
+/** Asks in a dialog, on every platform. Dismissing it answers no. */
 export function confirm(question: Question): Promise<boolean> {
   dismissQuestion()
   return new Promise((resolve) => {

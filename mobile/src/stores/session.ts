@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { Account, SignedIn } from '@tandem/domain/accounts/account'
 import { create } from 'zustand'
-import { deviceStorage, storedAccountIds, wipeAccountStorage } from '@/services/accountStorage'
-import { tokenStorage } from '@/services/tokenStorage'
+import { deviceStorage, storedAccountIds, deleteAccountStorage } from '@/storage/accountStorage'
+import { tokenStorage } from '@/storage/tokenStorage'
 import { dismissQuestion } from './confirm'
 import { dismissToast } from './toast'
 
@@ -31,13 +31,13 @@ const tolerate = (error: unknown) => console.warn('The session could not be read
 const saveAccount = (account: Account) => deviceStorage.setItem(ACCOUNT_KEY, JSON.stringify(account)).catch(tolerate)
 
 /** Opens with the saved account and asks the server nothing, so that the app starts with no connection. */
-export async function restoreSession(): Promise<void> {
+export async function loadSavedSession(): Promise<void> {
   try {
     const [token, saved] = await Promise.all([tokenStorage.read(), AsyncStorage.getItem(ACCOUNT_KEY)])
     const previous = useSessionStore.getState().session
     useSessionStore.setState({ session: token && saved ? { token, account: JSON.parse(saved) as Account } : null })
     // Another tab has signed out.
-    if (previous && !saved) await wipeAccountStorage(previous.account.id)
+    if (previous && !saved) await deleteAccountStorage(previous.account.id)
   } catch (error) {
     tolerate(error)
   }
@@ -59,7 +59,7 @@ export function updateAccount(account: Account): void {
 }
 
 /** After a 401. The account's unsent work stays on the device for its next sign-in. */
-export function expireSession(token: string): void {
+export function markSessionExpired(token: string): void {
   if (useSessionStore.getState().session?.token !== token) return
   useSessionStore.setState({ session: null, expired: true })
   void tokenStorage.clear().catch(tolerate)
@@ -76,15 +76,15 @@ export async function signedOutAccountIds(): Promise<string[]> {
 }
 
 /** For an account that was deleted elsewhere. Whoever has signed in here since stays signed in. */
-export async function forgetDeletedAccount(accountId: string): Promise<void> {
+export async function deleteSignedOutAccountData(accountId: string): Promise<void> {
   const wasLast = (await lastAccountId()) === accountId && !useSessionStore.getState().session
-  await (wasLast ? forgetAccount(accountId) : wipeAccountStorage(accountId))
+  await (wasLast ? deleteAccountFromDevice(accountId) : deleteAccountStorage(accountId))
 }
 
 /** After signing out or deleting the account: nothing of it stays on the device. */
-export async function forgetAccount(accountId: string): Promise<void> {
+export async function deleteAccountFromDevice(accountId: string): Promise<void> {
   useSessionStore.setState({ session: null, expired: false })
   await AsyncStorage.removeItem(ACCOUNT_KEY).catch(tolerate)
   await tokenStorage.clear().catch(tolerate)
-  await wipeAccountStorage(accountId)
+  await deleteAccountStorage(accountId)
 }

@@ -1,1 +1,1 @@
-export { GroupLayout as default } from '@/features/navigation/stacks'
+export { GroupLayout as default } from '@/navigation/stacks'

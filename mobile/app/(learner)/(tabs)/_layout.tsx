@@ -1,1 +1,1 @@
-export { LearnerTabs as default } from '@/features/navigation/LearnerTabs'
+export { LearnerTabs as default } from '@/navigation/LearnerTabs'

@@ -9,11 +9,11 @@ import { IconButton } from '@/components/Button'
 import { Heading } from '@/components/Text'
 import { useOnline } from '@/hooks/useOnline'
 import { CallClock } from './components/CallClock'
+import { CallLobby } from './components/CallLobby'
+import { CallVideos } from './components/CallVideos'
 import { Controls } from './components/Controls'
-import { Lobby } from './components/Lobby'
 import { NewMessages } from './components/NewMessages'
 import { MediaNotice } from './components/Notices'
-import { Stage } from './components/Stage'
 import { minimise, useCallState } from './hooks'
 import { startRinging } from './media/ringer'
 
@@ -32,7 +32,7 @@ function InCall({ name }: { name: string }) {
         {connectedId && <CallClock variant="strong" tone="muted" />}
       </View>
       <MediaNotice />
-      <Stage name={name} />
+      <CallVideos name={name} />
     </View>
   )
 }
@@ -54,7 +54,7 @@ export function CallScreen({ partner }: { partner: Partner }) {
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       <OfflineBanner />
-      {isInCall ? <InCall name={partner.partnerName} /> : <Lobby name={partner.partnerName} />}
+      {isInCall ? <InCall name={partner.partnerName} /> : <CallLobby name={partner.partnerName} />}
       <NewMessages tandemId={partner.tandemId} />
       <View className="border-t-2 border-line bg-surface px-4 pt-4" style={{ paddingBottom: bottom + 16 }}>
         <Controls partner={partner} />

@@ -1,10 +1,10 @@
 import { createCalls, type Calls } from '@tandem/client/calls/calls'
 import { useEffect, useState, type PropsWithChildren } from 'react'
-import { useAdmits } from '@/hooks/useAdmits'
+import { useAccessCheck } from '@/hooks/useAccessCheck'
 import { useRealtime } from '@/hooks/useSession'
-import { onClosing } from '@/services/closing'
 import { newId } from '@/services/ids'
 import { api } from '@/services/server'
+import { onClosing } from '@/services/tabClosing'
 import { CallHost } from './components/CallHost'
 import { CallsContext } from './hooks'
 import { prepareRinging } from './media/ringer'
@@ -13,7 +13,7 @@ import { createTransport } from './media/transport'
 /** Runs for the whole session, so that a call rings on any screen. */
 export function CallsProvider({ children }: PropsWithChildren) {
   const realtime = useRealtime()
-  const canCall = useAdmits()('activeLearner')
+  const canCall = useAccessCheck()('activeLearner')
   const [calls] = useState<Calls>(() => createCalls({ api, realtime, deviceId: newId(), createTransport }))
 
   useEffect(() => {

@@ -2,7 +2,8 @@ import type { CallSession } from '@tandem/domain/calls/call'
 import { i18n } from '@/i18n'
 
 /** "12:05" */
-export const formatClock = (seconds: number) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
+export const formatCallTimer = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
 
 /** "40 s" or "12 min" */
 const formatDuration = (seconds: number) =>

@@ -11,6 +11,6 @@ export const useCalls = () => useSignedInContext(CallsContext)
 export const useCallState = <Part>(select: (state: CallState) => Part) => useStore(useCalls().store, select)
 
 /** The call that goes on behind the other screens, if any. */
-export const useMinimised = create<{ callId: string | null }>(() => ({ callId: null }))
+export const useMinimisedCall = create<{ callId: string | null }>(() => ({ callId: null }))
 
-export const minimise = (callId: string | null) => useMinimised.setState({ callId })
+export const minimise = (callId: string | null) => useMinimisedCall.setState({ callId })

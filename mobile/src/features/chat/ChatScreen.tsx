@@ -7,22 +7,23 @@ import { EmptyState } from '@/components/EmptyState'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
 import { CallButton } from '@/features/calls/components/CallButton'
-import type { MessageAction } from '@/features/conversation/actions'
 import type { ComposerHandle } from '@/features/conversation/components/Composer'
 import { MessageComposer } from '@/features/conversation/components/MessageComposer'
 import { MessageList } from '@/features/conversation/components/MessageList'
+import type { MessageAction } from '@/features/conversation/extensions'
 import { useConversationsState } from '@/features/conversation/hooks/useConversations'
 import { isStored, type ShownMessage } from '@/features/conversation/rows'
 import { ReportButton } from '@/features/reports/components/ReportButton'
 import { useReportActions } from '@/features/reports/hooks'
+import { LongPressToSave } from '@/features/vocabulary/components/LongPressToSave'
 import { SaveFromMessage } from '@/features/vocabulary/components/SaveFromMessage'
-import { WordCatcher } from '@/features/vocabulary/components/WordCatcher'
 import { useWide } from '@/hooks/useLook'
+import { useTandem } from '@/hooks/useTandem'
+import { ConversationStarters } from './components/ConversationStarters'
 import { CorrectionForm } from './components/CorrectionForm'
 import { EndedNotice } from './components/EndedNotice'
 import { PartnerHeading } from './components/PartnerHeading'
-import { Starters } from './components/Starters'
-import { useTandem } from './hooks'
+import { chatContentOf } from './messageContent'
 
 export function ChatScreen() {
   const { tandemId } = useLocalSearchParams<{ tandemId: string }>()
@@ -71,10 +72,11 @@ export function ChatScreen() {
         )
       }
     >
-      <WordCatcher language={tandem.learning}>
+      <LongPressToSave language={tandem.learning}>
         <MessageList
           conversationId={tandemId}
           otherName={partner.displayName}
+          contentOf={chatContentOf}
           actionsFor={(message) => [...actionsFor(message), ...reportActionsFor(message)]}
           header={
             !hasEnded && (
@@ -87,11 +89,11 @@ export function ChatScreen() {
             hasEnded ? (
               <EmptyState icon="comments" tone="neutral" title={t('chat.ended.empty')} />
             ) : (
-              <Starters tandem={tandem} onChoose={(text) => composer.current?.insert(text)} />
+              <ConversationStarters tandem={tandem} onChoose={(text) => composer.current?.insert(text)} />
             )
           }
         />
-      </WordCatcher>
+      </LongPressToSave>
     </Screen>
   )
 }

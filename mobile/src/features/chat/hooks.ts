@@ -4,7 +4,7 @@ import { isTimeZone } from '@tandem/domain/profiles/traits'
 import type { MyTandem } from '@tandem/domain/tandems/contract'
 import { useEffect, useState } from 'react'
 import { useConversationsState } from '@/features/conversation/hooks/useConversations'
-import { usePagedRead, useRead } from '@/hooks/useApi'
+import { usePagedRead } from '@/hooks/useApi'
 import { formatTime } from '@/i18n/format'
 
 /** Active tandems first, and among those the latest message first. */
@@ -16,13 +16,6 @@ export function useChats() {
     (a, b) => Number(a.status === 'ended') - Number(b.status === 'ended') || activity(b).localeCompare(activity(a)),
   )
   return { ...query, items }
-}
-
-/** Taken from the list where it is there, so that a chat opens at once, and offline. */
-export function useTandem(tandemId: string) {
-  const listed = usePagedRead('listMyTandems', {}, { staleTime: MINUTE_MS }).items.find(({ id }) => id === tandemId)
-  const query = useRead('getMyTandem', { tandemId }, { enabled: !listed })
-  return { ...query, data: listed ?? query.data }
 }
 
 /** The time in that zone, kept current. Nothing where it is the viewer's own, or unknown to this device. */

@@ -11,13 +11,13 @@ import { MessageText } from '@/features/conversation/components/MessageText'
 import { useRead } from '@/hooks/useApi'
 import { EventFacts } from './components/EventFacts'
 import { RegistrationButton } from './components/RegistrationButton'
-import { standingOf } from './describe'
+import { eventTagOf } from './describe'
 
 export function EventScreen() {
   const { t } = useTranslation()
   const { eventId } = useLocalSearchParams<{ eventId: string }>()
   const query = useRead('getEvent', { eventId })
-  const standing = query.data && standingOf(query.data)
+  const tag = query.data && eventTagOf(query.data)
   const footer = query.data && isAhead(query.data) && <RegistrationButton event={query.data} />
 
   return (
@@ -32,7 +32,7 @@ export function EventScreen() {
                 </Heading>
                 <Text tone="onSolid">{t('events.organisedBy', { name: event.organiser.name })}</Text>
               </View>
-              {standing && <Tag {...standing} />}
+              {tag && <Tag {...tag} />}
             </HeroCard>
             <Card>
               <EventFacts event={event} />

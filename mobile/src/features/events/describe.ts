@@ -24,7 +24,7 @@ export const describePlace = ({ online, location }: CommunityEvent) =>
 
 const tones = { registered: 'primary', full: 'warning', cancelled: 'danger', started: 'info', over: 'neutral' } as const
 
-function standingName(event: CommunityEvent & { registered?: boolean }): keyof typeof tones | undefined {
+function tagNameOf(event: CommunityEvent & { registered?: boolean }): keyof typeof tones | undefined {
   const phase = phaseOf(event)
   if (phase === 'started') return Date.now() - Date.parse(event.startsAt) < LISTED_AFTER_START_MS ? phase : 'over'
   if (phase !== 'cancelled' && event.registered) return 'registered'
@@ -32,7 +32,7 @@ function standingName(event: CommunityEvent & { registered?: boolean }): keyof t
 }
 
 /** The event's tag. One that is simply open has none. */
-export function standingOf(event: Parameters<typeof standingName>[0]): { label: string; tone: Tone } | undefined {
-  const name = standingName(event)
-  return name && { label: i18n.t(`events.standing.${name}`), tone: tones[name] }
+export function eventTagOf(event: Parameters<typeof tagNameOf>[0]): { label: string; tone: Tone } | undefined {
+  const name = tagNameOf(event)
+  return name && { label: i18n.t(`events.tag.${name}`), tone: tones[name] }
 }

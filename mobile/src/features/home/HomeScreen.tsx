@@ -6,8 +6,8 @@ import { useLevelQuestions } from '@/features/onboarding/levelQuestions'
 import { useAccount } from '@/hooks/useSession'
 import { ActiveTandems } from './components/ActiveTandems'
 import { AwaitingMatch } from './components/AwaitingMatch'
+import { InactiveAccountNotice } from './components/InactiveAccountNotice'
 import { QuickLinks } from './components/QuickLinks'
-import { StoppedNotice } from './components/StoppedNotice'
 
 export function HomeScreen() {
   const { t } = useTranslation()
@@ -18,7 +18,7 @@ export function HomeScreen() {
 
   return (
     <Screen title={t('home.greeting', { name: displayName })} subtitle={university.name} actions={<NotificationBell />}>
-      {stopped && <StoppedNotice status={status} />}
+      {stopped && <InactiveAccountNotice status={status} />}
       {matched && <ActiveTandems />}
       {!stopped && profile && <AwaitingMatch profile={profile} />}
       {status === 'active' && <NextEvent />}

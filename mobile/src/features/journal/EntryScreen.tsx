@@ -7,32 +7,32 @@ import { RichText } from '@/components/RichText'
 import { Screen } from '@/components/Screen'
 import { useConversations } from '@/features/conversation/hooks/useConversations'
 import { MissingItem } from '@/features/notebook/components/MissingItem'
-import { useRemoval } from '@/features/notebook/hooks'
+import { useConfirmedDelete } from '@/features/notebook/hooks'
 import { useGoBack } from '@/hooks/useGoBack'
 import { EntryTags } from './components/EntryTags'
 import { CallTag } from './components/LinkedCall'
-import { dayOf } from './describe'
-import { useAddressedEntry } from './hooks'
-import { draftKeyOf } from './useEntryForm'
+import { formatEntryDay } from './describe'
+import { useEntryFromUrl } from './hooks'
+import { journalDraftKey } from './useEntryForm'
 
 export function EntryScreen() {
   const { t } = useTranslation()
   const router = useRouter()
   const goBack = useGoBack('/journal')
-  const remove = useRemoval()
+  const remove = useConfirmedDelete()
   const { drafts } = useConversations()
-  const { entryId, entry } = useAddressedEntry()
+  const { entryId, entry } = useEntryFromUrl()
   if (!entry) return <MissingItem id={entryId} title={t('journal.title')} back="/journal" />
 
   const removeEntry = async () => {
     if (!(await remove(entry.id, t('journal.deleteTitle')))) return
-    drafts.set(draftKeyOf(entry), '')
+    drafts.set(journalDraftKey(entry), '')
     goBack()
   }
 
   return (
     <Screen
-      title={dayOf(entry)}
+      title={formatEntryDay(entry)}
       back="/journal"
       actions={<IconButton icon="trash" tone="danger" label={t('journal.delete')} onPress={removeEntry} />}
       footer={

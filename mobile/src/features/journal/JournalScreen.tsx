@@ -5,7 +5,7 @@ import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
-import { useAsQuery, useNotebook, useNotebookState } from '@/features/notebook/hooks'
+import { useNotebookQuery, useNotebook, useNotebookState } from '@/features/notebook/hooks'
 import { useSyncNotices } from '@/features/notebook/useSyncNotices'
 import { EntryCard } from './components/EntryCard'
 
@@ -17,7 +17,7 @@ export function JournalScreen() {
     journal,
     hasMore: notLoaded.length > 0,
   }))
-  const query = useAsQuery(journal, { hasMore })
+  const query = useNotebookQuery(journal, { hasMore })
   const notices = useSyncNotices('journal', query.items)
 
   // On a full device even the latest entries may be among those that it has no room for.

@@ -21,7 +21,7 @@ const moodKeys = { 1: 'awful', 2: 'hard', 3: 'okay', 4: 'good', 5: 'great' } as 
 export const moodName = (mood: JournalEntry['mood']) => i18n.t(`journal.moods.${moodKeys[mood]}`)
 
 /** The day as it was chosen, in whatever time zone it is read. */
-export const dayOf = ({ date }: JournalEntry) => formatDay(fromDateValue(date))
+export const formatEntryDay = ({ date }: JournalEntry) => formatDay(fromDateValue(date))
 
 export const callName = ({ partnerName, startedAt }: CallSession) =>
   i18n.t('journal.call.name', { name: partnerName, when: formatDateTime(startedAt) })

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useNotebookState } from '@/features/notebook/hooks'
-import { usePagedRead, useReadOn } from '@/hooks/useApi'
+import { usePagedRead, useAutoLoadPages } from '@/hooks/useApi'
 import { i18n } from '@/i18n'
 import { callName } from './describe'
 
-/** The entry that the address names. */
-export function useAddressedEntry() {
+/** The entry that the URL names. */
+export function useEntryFromUrl() {
   const { entryId } = useLocalSearchParams<{ entryId?: string }>()
   return { entryId, entry: useNotebookState(({ journal }) => journal.find(({ id }) => id === entryId)) }
 }
@@ -16,6 +16,6 @@ export const useAnsweredCalls = () => usePagedRead('listMyCalls', { answered: tr
 export function useCallName(callId: string): string {
   const calls = useAnsweredCalls()
   const call = calls.items.find(({ id }) => id === callId)
-  useReadOn(calls, !call)
+  useAutoLoadPages(calls, !call)
   return call ? callName(call) : i18n.t('journal.call.unnamed')
 }

@@ -13,7 +13,7 @@ interface Draft {
   seen?: JournalEntry
 }
 
-export const draftKeyOf = (entry?: JournalEntry) => `journal:${entry?.id ?? 'new'}`
+export const journalDraftKey = (entry?: JournalEntry) => `journal:${entry?.id ?? 'new'}`
 
 /** The form of a new entry or of this one. What is typed is a draft on the device until it is saved or discarded. */
 export function useEntryForm(entry?: JournalEntry) {
@@ -22,7 +22,7 @@ export function useEntryForm(entry?: JournalEntry) {
   const router = useRouter()
   const [restored, setRestored] = useState<Draft>()
   const seen = restored?.seen ?? entry
-  const key = draftKeyOf(entry)
+  const key = journalDraftKey(entry)
   const [blank] = useState(() => ({
     date: toDateValue(new Date()),
     body: '',
@@ -32,8 +32,8 @@ export function useEntryForm(entry?: JournalEntry) {
   }))
   const form = useSchemaForm(JournalFields, entry ?? blank)
   const { reset, subscribe, formState } = form
-  const forget = () => drafts.set(key, '')
-  const allowLeaving = useLeaveGuard(formState.isDirty, forget)
+  const clear = () => drafts.set(key, '')
+  const allowLeaving = useLeaveGuard(formState.isDirty, clear)
 
   useEffect(() => {
     void ready.then(() => {
@@ -60,7 +60,7 @@ export function useEntryForm(entry?: JournalEntry) {
     // An entry that another device has deleted meanwhile stays deleted, and the text becomes a new one.
     const exists = seen && notebook.store.getState().journal.some(({ id }) => id === seen.id)
     await (exists ? notebook.edit(seen, fields) : notebook.create({ kind: 'journal', ...fields }))
-    forget()
+    clear()
     allowLeaving()
     router.dismissTo(exists ? `/journal/${seen.id}` : '/journal')
   }

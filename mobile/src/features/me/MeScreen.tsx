@@ -7,7 +7,7 @@ import { PersonCard } from '@/components/PersonCard'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { MyReportsLink } from '@/features/reports/components/MyReportsLink'
-import { useAdmits } from '@/hooks/useAdmits'
+import { useAccessCheck } from '@/hooks/useAccessCheck'
 import { useAccount } from '@/hooks/useSession'
 import { useSignOut } from '@/hooks/useSignOut'
 import { languageNames } from '@/i18n/format'
@@ -18,7 +18,7 @@ export function MeScreen() {
   const router = useRouter()
   const signOut = useSignOut()
   const { displayName, email, university, profile } = useAccount()
-  const canEdit = useAdmits()('pendingOrActiveLearner')
+  const canEdit = useAccessCheck()('pendingOrActiveLearner')
 
   return (
     <Screen title={t('navigation.me')}>

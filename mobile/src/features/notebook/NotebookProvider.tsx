@@ -1,7 +1,7 @@
 import { createNotebook } from '@tandem/client/notebook/notebook'
 import { focusManager } from '@tanstack/react-query'
 import { useEffect, useState, type PropsWithChildren } from 'react'
-import { useAdmits } from '@/hooks/useAdmits'
+import { useAccessCheck } from '@/hooks/useAccessCheck'
 import { useAccountStorage, useRealtime } from '@/hooks/useSession'
 import { useUnsentWork } from '@/hooks/useUnsentWork'
 import { newId } from '@/services/ids'
@@ -12,7 +12,7 @@ import { NotebookContext } from './hooks'
 export function NotebookProvider({ children }: PropsWithChildren) {
   const storage = useAccountStorage()
   const realtime = useRealtime()
-  const canSync = useAdmits()('activeLearner')
+  const canSync = useAccessCheck()('activeLearner')
   const [notebook] = useState(() => createNotebook({ api, realtime, storage, newId }))
 
   useEffect(() => {

@@ -25,7 +25,7 @@ export function useSyncFailure(): Error | null {
 }
 
 /** Some of the notebook's items, in the shape that `PagedList` and `QueryState` take. */
-export function useAsQuery<Item>(items: Item[], { hasMore = false } = {}) {
+export function useNotebookQuery<Item>(items: Item[], { hasMore = false } = {}) {
   const { sync, loadEntries } = useNotebook()
   const { isKnown, isLoading, error } = useNotebookState(({ isKnown, isLoading, error }) => ({
     isKnown,
@@ -47,7 +47,7 @@ export function useAsQuery<Item>(items: Item[], { hasMore = false } = {}) {
 }
 
 /** Whether the item's last change is held up on this device. The moment that a sync takes does not count. */
-export function useIsHeldUp(id: string): boolean {
+export function useIsUnsynced(id: string): boolean {
   const online = useOnline()
   return useNotebookState(({ unsynced, error }) => unsynced.has(id) && (!online || error !== null))
 }
@@ -63,7 +63,7 @@ export const useRefusedIn = (section: Section) =>
   useNotebookState(({ refused }) => refused.filter((queued) => belongsIn(section, queued)))
 
 /** Asks, then deletes. Gives whether it did. */
-export function useRemoval(): (id: string, title: string) => Promise<boolean> {
+export function useConfirmedDelete(): (id: string, title: string) => Promise<boolean> {
   const { t } = useTranslation()
   const notebook = useNotebook()
   return async (id, title) => {

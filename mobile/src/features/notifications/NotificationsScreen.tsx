@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
-import { useAdmits } from '@/hooks/useAdmits'
+import { useAccessCheck } from '@/hooks/useAccessCheck'
 import { usePagedRead, useWrite } from '@/hooks/useApi'
 import { timeAgo } from '@/i18n/format'
 import { describeNotification } from './describe'
@@ -17,7 +17,7 @@ import { usePartnerNames, useUnreadNotifications } from './hooks'
 export function NotificationsScreen() {
   const { t } = useTranslation()
   const router = useRouter()
-  const admits = useAdmits()
+  const admits = useAccessCheck()
   const isLearner = admits('anyLearner')
   const notifications = usePagedRead('listNotifications')
   const { partnerIn } = usePartnerNames()

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { useAdmits } from '@/hooks/useAdmits'
+import { useAccessCheck } from '@/hooks/useAccessCheck'
 import { usePagedRead, useRead } from '@/hooks/useApi'
 
 /** A few, since one step can bring several. */
@@ -10,7 +10,7 @@ export const useUnreadNotifications = () => useLatestNotifications().data?.unrea
 /** Looks up the names that payloads leave out. */
 export function usePartnerNames() {
   const { t } = useTranslation()
-  const { items, isFetching } = usePagedRead('listMyTandems', {}, { enabled: useAdmits()('activeLearner') })
+  const { items, isFetching } = usePagedRead('listMyTandems', {}, { enabled: useAccessCheck()('activeLearner') })
   const partnerIn = (tandemId: string) =>
     items.find(({ id }) => id === tandemId)?.partner.displayName ?? t('notifications.yourPartner')
   return { partnerIn, isFetching }

@@ -17,7 +17,7 @@ import { useAccount } from '@/hooks/useSession'
 import { describeLevel, languageName, levelName } from '@/i18n/format'
 import { updateAccount } from '@/stores/session'
 import { showToast } from '@/stores/toast'
-import { agreesToLoseLevels } from './testedLevels'
+import { confirmLosingTestedLevels } from './testedLevels'
 
 const selfAssessedLevels = levels.filter((level) => level !== 'A0')
 
@@ -35,7 +35,7 @@ function LevelChoice({ target }: { target: Target }) {
     },
   })
   async function save(level: Level) {
-    if (await agreesToLoseLevels([target], 'replacing')) setLevel.mutate({ language: target.language, level })
+    if (await confirmLosingTestedLevels([target], 'replacing')) setLevel.mutate({ language: target.language, level })
   }
   const saving = setLevel.isPending ? setLevel.variables.level : undefined
   const beginner = (

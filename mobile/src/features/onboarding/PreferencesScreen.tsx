@@ -11,7 +11,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useAccount } from '@/hooks/useSession'
 import { updateAccount } from '@/stores/session'
 import { showToast } from '@/stores/toast'
-import { ProfileConflictSheet } from './components/ProfileConflictSheet'
+import { ProfileConflictDialog } from './components/ProfileConflictDialog'
 import {
   AvailabilityInput,
   BioInput,
@@ -20,7 +20,7 @@ import {
   ModeInput,
   NameInput,
 } from './components/ProfileInputs'
-import { agreesToLoseLevels } from './testedLevels'
+import { confirmLosingTestedLevels } from './testedLevels'
 import { useUnsavedPreferences } from './useUnsavedPreferences'
 
 export function PreferencesScreen() {
@@ -37,7 +37,7 @@ export function PreferencesScreen() {
     toInput: (changes) => changes,
     isMeant({ targetLanguages = saved.targetLanguages }) {
       const removed = targets.filter(({ language }) => !targetLanguages.includes(language))
-      return agreesToLoseLevels(removed, 'removing')
+      return confirmLosingTestedLevels(removed, 'removing')
     },
     onSuccess(account) {
       updateAccount(account)
@@ -73,7 +73,7 @@ export function PreferencesScreen() {
           <GoalInputs />
         </Card>
       </Screen>
-      <ProfileConflictSheet conflict={edit.conflict} />
+      <ProfileConflictDialog conflict={edit.conflict} />
     </FormProvider>
   )
 }

@@ -4,7 +4,7 @@ import { formatList, languageName } from '@/i18n/format'
 import { confirm } from '@/stores/confirm'
 
 /** Asks first if any of these levels came from a test. */
-export async function agreesToLoseLevels(targets: Target[], by: 'replacing' | 'removing'): Promise<boolean> {
+export async function confirmLosingTestedLevels(targets: Target[], by: 'replacing' | 'removing'): Promise<boolean> {
   const tested = targets.filter(({ levelSource }) => levelSource === 'tested')
   if (tested.length === 0) return true
   const results = formatList(tested.map(({ language, level }) => `${languageName(language)} ${level}`))

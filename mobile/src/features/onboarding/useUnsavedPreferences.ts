@@ -13,8 +13,8 @@ export function useUnsavedPreferences(form: UseFormReturn<ProfileFields, unknown
   const session = useAccountStorage()
   const { reset, subscribe, formState } = form
   const seen = formState.defaultValues as ProfileFields
-  const forget = () => void editsBySession.delete(session)
-  const allowLeaving = useLeaveGuard(formState.isDirty, forget)
+  const clear = () => void editsBySession.delete(session)
+  const allowLeaving = useLeaveGuard(formState.isDirty, clear)
 
   useEffect(() => {
     const edits = editsBySession.get(session)
@@ -32,7 +32,7 @@ export function useUnsavedPreferences(form: UseFormReturn<ProfileFields, unknown
   )
 
   return () => {
-    forget()
+    clear()
     allowLeaving()
   }
 }

@@ -5,10 +5,10 @@ import { Banner } from '@/components/Banner'
 import { PersonCard } from '@/components/PersonCard'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
-import { inEnglishText } from '@/components/textDirection'
 import { RecentCalls } from '@/features/calls/components/RecentCalls'
 import { useRead } from '@/hooks/useApi'
 import { formatDate, modeName } from '@/i18n/format'
+import { isolateRightToLeft } from '@/i18n/textDirection'
 import { PartnerActions } from './components/PartnerActions'
 import { InterestsCard, LanguagesCard } from './components/PartnerTraits'
 import { SharedTimeCard } from './components/SharedTimeCard'
@@ -18,7 +18,7 @@ function PartnerProfile({ tandem }: { tandem: MyTandem }) {
   const { displayName, university, profile } = tandem.partner
   const active = tandem.status === 'active'
   const details = [
-    university ? `${inEnglishText(university.name)}, ${university.country}` : undefined,
+    university ? `${isolateRightToLeft(university.name)}, ${university.country}` : undefined,
     active ? modeName(tandem.mode) : undefined,
     active ? t('partner.since', { date: formatDate(tandem.startedAt) }) : undefined,
   ]

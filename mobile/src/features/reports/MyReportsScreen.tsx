@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
 import { Heading, Text, UserText } from '@/components/Text'
-import { useAdmits } from '@/hooks/useAdmits'
+import { useAccessCheck } from '@/hooks/useAccessCheck'
 import { usePagedRead } from '@/hooks/useApi'
 import { formatDate } from '@/i18n/format'
 import { BlockButton } from './components/BlockButton'
@@ -14,7 +14,7 @@ import { StatusTag } from './components/StatusTag'
 function MyReportCard({ report }: { report: MyReport }) {
   const { t } = useTranslation()
   const { partnerName: name, reason, status, description, messageCount, createdAt, block } = report
-  const canBlock = useAdmits()('activeLearner') && block === 'possible'
+  const canBlock = useAccessCheck()('activeLearner') && block === 'possible'
   const facts = [
     t('reports.mine.about', { reason: t(`reports.reasons.${reason}`), date: formatDate(createdAt) }),
     messageCount > 0 && t('reports.messages.count', { count: messageCount }),

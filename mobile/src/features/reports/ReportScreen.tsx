@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
-import { useTandem } from '@/features/chat/hooks'
+import { useTandem } from '@/hooks/useTandem'
 import { ReportForm } from './components/ReportForm'
 import { ReportSent } from './components/ReportSent'
 
-const Address = z.object({
+const UrlParams = z.object({
   tandemId: z.string().catch(''),
   message: z.coerce.number().int().positive().optional().catch(undefined),
 })
 
 export function ReportScreen() {
   const { t } = useTranslation()
-  const { tandemId, message } = Address.parse(useLocalSearchParams())
+  const { tandemId, message } = UrlParams.parse(useLocalSearchParams())
   const query = useTandem(tandemId)
   const [sent, setSent] = useState<MyReport>()
 

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Screen } from '@/components/Screen'
-import { useAdmits } from '@/hooks/useAdmits'
-import { DeletionSheet } from './components/DeletionSheet'
+import { useAccessCheck } from '@/hooks/useAccessCheck'
+import { DeleteAccountDialog } from './components/DeleteAccountDialog'
 import { NotificationChoices } from './components/NotificationChoices'
-import { PasswordSheet } from './components/PasswordSheet'
+import { PasswordDialog } from './components/PasswordDialog'
 import { TandemsToEnd } from './components/TandemsToEnd'
 
 export function SettingsScreen() {
   const { t } = useTranslation()
   const router = useRouter()
-  const admits = useAdmits()
+  const admits = useAccessCheck()
   const [open, setOpen] = useState<'password' | 'deletion'>()
   const close = () => setOpen(undefined)
 
@@ -35,8 +35,8 @@ export function SettingsScreen() {
       <Card flush>
         <ListRow icon="trash" tone="danger" title={t('settings.deletion.title')} onPress={() => setOpen('deletion')} />
       </Card>
-      {open === 'password' && <PasswordSheet onClose={close} />}
-      {open === 'deletion' && <DeletionSheet onClose={close} />}
+      {open === 'password' && <PasswordDialog onClose={close} />}
+      {open === 'deletion' && <DeleteAccountDialog onClose={close} />}
     </Screen>
   )
 }

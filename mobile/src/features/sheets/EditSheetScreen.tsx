@@ -5,7 +5,7 @@ import { Screen } from '@/components/Screen'
 import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { useRead } from '@/hooks/useApi'
 import { SheetForm } from './components/SheetForm'
-import { SheetState } from './components/SheetState'
+import { SheetQueryState } from './components/SheetQueryState'
 import { sheetDraftKey } from './hooks'
 import { useNewSheetDraft } from './useNewSheetDraft'
 
@@ -31,7 +31,7 @@ export function EditSheetScreen() {
     return <SheetForm title={title} draftKey={draftKey} sheet={query.data} onSaved={showSheet} />
   return (
     <Screen title={title} back="/sheets">
-      <SheetState query={query}>{() => null}</SheetState>
+      <SheetQueryState query={query}>{() => null}</SheetQueryState>
     </Screen>
   )
 }

@@ -12,7 +12,7 @@ import { useGoBack } from '@/hooks/useGoBack'
 import { useAccount } from '@/hooks/useSession'
 import { confirm } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
-import { isGone, SheetState } from './components/SheetState'
+import { isGone, SheetQueryState } from './components/SheetQueryState'
 import { SheetText, statusLooks } from './components/SheetText'
 import { sheetDraftKey } from './hooks'
 
@@ -67,7 +67,7 @@ export function SheetScreen() {
   const own = query.data?.authorId === id && !isGone(query) ? query.data : undefined
   return (
     <Screen title={t('sheets.one')} back="/sheets" actions={own && <AuthorActions sheet={own} />}>
-      <SheetState query={query}>
+      <SheetQueryState query={query}>
         {(sheet) => (
           <>
             <StatusNote sheet={sheet} />
@@ -76,7 +76,7 @@ export function SheetScreen() {
             </Card>
           </>
         )}
-      </SheetState>
+      </SheetQueryState>
     </Screen>
   )
 }

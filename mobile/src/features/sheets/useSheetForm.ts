@@ -21,12 +21,12 @@ export function useSheetForm(draftKey: string, sheet: ActivitySheet | undefined)
   } = sheet ?? {}
   const saved = { sheetId: id, title, language, level, skills, body }
   const form = useSchemaForm(Entered, saved)
-  const { hasDraft, forgetDraft } = useFormDraft(form, draftKey)
+  const { hasDraft, clearDraft } = useFormDraft(form, draftKey)
 
   function discardDraft() {
     form.reset(saved)
-    forgetDraft()
+    clearDraft()
   }
 
-  return { form, saved: sheet && saved, hasDraft, forgetDraft, discardDraft }
+  return { form, saved: sheet && saved, hasDraft, clearDraft, discardDraft }
 }

@@ -4,10 +4,11 @@ import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Banner } from '@/components/Banner'
 import { IconButton } from '@/components/Button'
+import { Dialog } from '@/components/Dialog'
 import { IconTile } from '@/components/Icon'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
-import { Sheet } from '@/components/Sheet'
+import { cardContentOf } from '@/features/cards/MessageCard'
 import type { ComposerHandle } from '@/features/conversation/components/Composer'
 import { MessageComposer } from '@/features/conversation/components/MessageComposer'
 import { MessageList } from '@/features/conversation/components/MessageList'
@@ -15,8 +16,8 @@ import { useRead } from '@/hooks/useApi'
 import { useShort } from '@/hooks/useLook'
 import { useAccount } from '@/hooks/useSession'
 import { ContextCard } from './components/ContextCard'
-import { ReportPointer } from './components/ReportPointer'
-import { ServiceStrip } from './components/ServiceStrip'
+import { ReplyTimeBar } from './components/ReplyTimeBar'
+import { ReportHint } from './components/ReportHint'
 import { StarterTopics } from './components/StarterTopics'
 
 export function SupportScreen() {
@@ -28,7 +29,7 @@ export function SupportScreen() {
   const openContext = () => setContextOpen(true)
   const short = useShort()
   const name = support.data?.coordinatorName
-  const pointer = <ReportPointer />
+  const pointer = <ReportHint />
 
   return (
     <Screen
@@ -43,10 +44,11 @@ export function SupportScreen() {
       scroll={false}
       footer={<MessageComposer ref={composer} to={{ kind: 'support', id }} label={t('support.composer')} />}
     >
-      {!short && <ServiceStrip usualReplyMs={support.data?.usualReplyMs} onOpenContext={openContext} />}
+      {!short && <ReplyTimeBar usualReplyMs={support.data?.usualReplyMs} onOpenContext={openContext} />}
       <MessageList
         conversationId={id}
         otherName={name ?? t('support.anyCoordinator')}
+        contentOf={cardContentOf}
         header={<View className="px-3 pt-3">{pointer}</View>}
         empty={
           <>
@@ -55,10 +57,10 @@ export function SupportScreen() {
           </>
         }
       />
-      <Sheet visible={contextOpen} title={t('support.seen.title')} onClose={() => setContextOpen(false)}>
+      <Dialog visible={contextOpen} title={t('support.seen.title')} onClose={() => setContextOpen(false)}>
         <Banner icon="lock" message={t('support.seen.privacy')} />
         <QueryState query={support}>{({ context }) => <ContextCard context={context} />}</QueryState>
-      </Sheet>
+      </Dialog>
     </Screen>
   )
 }

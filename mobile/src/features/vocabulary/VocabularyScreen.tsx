@@ -7,17 +7,17 @@ import { EmptyState } from '@/components/EmptyState'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
-import { HeldUpTag } from '@/features/notebook/components/HeldUpTag'
-import { useAsQuery } from '@/features/notebook/hooks'
+import { UnsyncedTag } from '@/features/notebook/components/UnsyncedTag'
+import { useNotebookQuery } from '@/features/notebook/hooks'
 import { useSyncNotices } from '@/features/notebook/useSyncNotices'
-import { ListSheet } from './components/ListSheet'
+import { ListDialog } from './components/ListDialog'
 import { describeList } from './describe'
 import { useListsByUse } from './hooks'
 
 export function VocabularyScreen() {
   const { t } = useTranslation()
   const router = useRouter()
-  const query = useAsQuery(useListsByUse())
+  const query = useNotebookQuery(useListsByUse())
   const notices = useSyncNotices('vocabulary', query.items)
   const [adding, setAdding] = useState(false)
 
@@ -48,12 +48,12 @@ export function VocabularyScreen() {
               subtitle={describeList(list)}
               onPress={() => router.push(`/vocabulary/${list.id}`)}
             >
-              <HeldUpTag id={list.id} />
+              <UnsyncedTag id={list.id} />
             </ListRow>
           </Card>
         )}
       />
-      {adding && <ListSheet onClose={() => setAdding(false)} />}
+      {adding && <ListDialog onClose={() => setAdding(false)} />}
     </Screen>
   )
 }

@@ -3,12 +3,12 @@ import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MissingItem } from '@/features/notebook/components/MissingItem'
-import { ListSheet } from './components/ListSheet'
+import { ListDialog } from './components/ListDialog'
+import { WordDialog } from './components/WordDialog'
 import { WordList } from './components/WordList'
-import { WordSheet } from './components/WordSheet'
 import { useListsByUse, type ListSummary } from './hooks'
 
-/** The sheets stand apart from the list, so that what is being typed outlasts a deletion on another device. */
+/** The dialogs stand apart from the list, so that what is being typed outlasts a deletion on another device. */
 export function WordListScreen() {
   const { listId } = useLocalSearchParams<{ listId: string }>()
   const { t } = useTranslation()
@@ -24,9 +24,9 @@ export function WordListScreen() {
       ) : (
         <MissingItem title={t('vocabulary.title')} back="/vocabulary" />
       )}
-      {adding && <WordSheet listId={listId} onClose={() => setAdding(false)} />}
-      {edited?.kind === 'word' && <WordSheet listId={listId} word={edited} onClose={close} />}
-      {edited?.kind === 'list' && <ListSheet list={edited} onClose={close} />}
+      {adding && <WordDialog listId={listId} onClose={() => setAdding(false)} />}
+      {edited?.kind === 'word' && <WordDialog listId={listId} word={edited} onClose={close} />}
+      {edited?.kind === 'list' && <ListDialog list={edited} onClose={close} />}
     </>
   )
 }

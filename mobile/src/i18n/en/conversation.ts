@@ -21,5 +21,4 @@ export const conversation = {
   notCopied: "That couldn't be copied. Select the text instead.",
   discard: 'Discard',
   delivery: { queued: 'Queued', failed: 'Not sent', sent: 'Sent', read: 'Read' },
-  attachment: { sheet: 'Activity sheet', event: 'Event' },
 } as const

@@ -13,7 +13,7 @@ export const events = {
   placesLeft_other: '{{count}} places left',
   placesTaken_one: '{{taken}} of {{count}} place taken',
   placesTaken_other: '{{taken}} of {{count}} places taken',
-  standing: { registered: 'Registered', full: 'Full', cancelled: 'Cancelled', started: 'Started', over: 'Over' },
+  tag: { registered: 'Registered', full: 'Full', cancelled: 'Cancelled', started: 'Started', over: 'Over' },
   empty: {
     title: 'No events coming up',
     message: "Your university's events appear here, with online ones from its partners.",

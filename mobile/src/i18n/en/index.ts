@@ -1,6 +1,6 @@
-import { attachments } from './attachments'
 import { auth } from './auth'
 import { calls } from './calls'
+import { cards } from './cards'
 import { chat } from './chat'
 import { common } from './common'
 import { conversation } from './conversation'
@@ -20,18 +20,18 @@ import { notifications } from './notifications'
 import { onboarding } from './onboarding'
 import { partner } from './partner'
 import { placement } from './placement'
-import { reportDesk } from './report-desk'
 import { reports } from './reports'
 import { saving } from './saving'
 import { settings } from './settings'
 import { sheets } from './sheets'
+import { staffReports } from './staff-reports'
 import { support } from './support'
 import { vocabulary } from './vocabulary'
 
 export const en = {
-  attachments,
   auth,
   calls,
+  cards,
   chat,
   common,
   conversation,
@@ -51,11 +51,11 @@ export const en = {
   onboarding,
   partner,
   placement,
-  reportDesk,
   reports,
   saving,
   settings,
   sheets,
+  staffReports,
   support,
   vocabulary,
 }

@@ -12,7 +12,7 @@ export const learners = {
   },
   viewWithCount: '{{view}} {{count}}',
   exchange: '{{speaks}} → {{learns}}',
-  standing: {
+  tag: {
     pending: 'Pending {{time}}',
     waiting: 'Waiting {{time}}',
     matched: 'In a tandem',

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { Text, type TextProps } from '@/components/Text'
-import { formatClock } from '../describe'
+import { formatCallTimer } from '../describe'
 import { useCallState } from '../hooks'
 
 export function CallClock(props: TextProps) {
@@ -12,7 +12,7 @@ export function CallClock(props: TextProps) {
   }, [])
   return (
     <Text role="timer" {...props}>
-      {formatClock(Math.max(Math.floor((now - (connectedAt ?? now)) / 1000), 0))}
+      {formatCallTimer(Math.max(Math.floor((now - (connectedAt ?? now)) / 1000), 0))}
     </Text>
   )
 }

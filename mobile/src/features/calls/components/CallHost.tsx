@@ -4,15 +4,15 @@ import { Modal, Platform, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FullWindowOverlay } from 'react-native-screens'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
-import { CoveredContext } from '@/features/conversation/hooks/useInFront'
+import { CoveredContext } from '@/hooks/useInFront'
 import { CallScreen } from '../CallScreen'
-import { minimise, useCalls, useCallState, useMinimised } from '../hooks'
+import { minimise, useCalls, useCallState, useMinimisedCall } from '../hooks'
 import { CallBar } from './CallBar'
 
 function OverEverything({ children }: PropsWithChildren) {
   const { t } = useTranslation()
   const calls = useCalls()
-  // iOS shows no second modal beside an open sheet.
+  // iOS shows no second modal beside an open dialog.
   if (Platform.OS === 'ios')
     return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
 
@@ -39,7 +39,7 @@ function useSwitchAnnouncement(device: 'microphone' | 'camera'): void {
 /** Lays the call screen over the app, or a bar above it while the learner looks at something else. */
 export function CallHost({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets()
-  const minimisedId = useMinimised((state) => state.callId)
+  const minimisedId = useMinimisedCall((state) => state.callId)
   const partner = useCallState((state) => state.partner)
   const isMinimised = useCallState(({ call }) => call?.status === 'connected' && call.id === minimisedId)
   useSwitchAnnouncement('microphone')

@@ -3,11 +3,11 @@ import { Camera } from 'expo-camera'
 import { create } from 'zustand'
 
 /** What the stand-in's two pictures show. */
-export const useStandIn = create(() => ({ isCameraOn: false, isConnected: false }))
+export const useStandInState = create(() => ({ isCameraOn: false, isConnected: false }))
 
 /**
  * The stand-in, for phones. It asks for the devices, shows the learner's own camera and reports a connected session,
- * but nothing leaves the device. A transport on a native WebRTC library would take the place of this file and Pictures.tsx.
+ * but nothing leaves the device. A transport on a native WebRTC library would take the place of this file and Videos.tsx.
  */
 export function createTransport(): CallTransport {
   let isClosed = false
@@ -18,17 +18,17 @@ export function createTransport(): CallTransport {
         const answer = await ask().catch(() => undefined)
         if (!answer?.granted) return 'denied'
       }
-      if (!isClosed) useStandIn.setState({ isCameraOn: true })
+      if (!isClosed) useStandInState.setState({ isCameraOn: true })
       return { microphone: true, camera: true }
     },
-    connect: () => useStandIn.setState({ isConnected: true }),
+    connect: () => useStandInState.setState({ isConnected: true }),
     async setSwitches(wanted) {
-      useStandIn.setState({ isCameraOn: wanted.camera })
+      useStandInState.setState({ isCameraOn: wanted.camera })
       return wanted
     },
     close() {
       isClosed = true
-      useStandIn.setState({ isCameraOn: false, isConnected: false })
+      useStandInState.setState({ isCameraOn: false, isConnected: false })
     },
   }
 }

@@ -2,7 +2,7 @@ import type { CallTransport } from '@tandem/client/calls/transport'
 import { create } from 'zustand'
 import { createPeer, type Tracks } from './peer.web'
 
-export const usePictures = create<Record<'own' | 'partner', MediaStreamTrack | null>>(() => ({
+export const useVideoStreams = create<Record<'own' | 'partner', MediaStreamTrack | null>>(() => ({
   own: null,
   partner: null,
 }))
@@ -15,7 +15,7 @@ export function createTransport(): CallTransport {
   const tracks: Tracks = { audio: null, video: null }
   const speaker = Object.assign(new Audio(), { autoplay: true })
   const peer = createPeer(tracks, (track) => {
-    if (track.kind === 'video') usePictures.setState({ partner: track })
+    if (track.kind === 'video') useVideoStreams.setState({ partner: track })
     else speaker.srcObject = new MediaStream([track])
   })
   let isClosed = false
@@ -28,7 +28,7 @@ export function createTransport(): CallTransport {
   }
 
   function applyTracks() {
-    if (!isClosed) usePictures.setState({ own: tracks.video })
+    if (!isClosed) useVideoStreams.setState({ own: tracks.video })
     peer.sendTracks()
     return { microphone: !!tracks.audio?.enabled, camera: !!tracks.video }
   }
@@ -67,7 +67,7 @@ export function createTransport(): CallTransport {
       peer.close()
       Object.values(tracks).forEach((track) => track?.stop())
       speaker.srcObject = null
-      usePictures.setState({ own: null, partner: null })
+      useVideoStreams.setState({ own: null, partner: null })
     },
   }
 }

@@ -6,11 +6,11 @@ import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { FormTextField } from '@/components/TextField'
-import type { ActionFormProps } from '@/features/conversation/actions'
-import { CorrectionDiff } from '@/features/conversation/components/CorrectionDiff'
+import type { ActionFormProps } from '@/features/conversation/extensions'
 import { useConversations } from '@/features/conversation/hooks/useConversations'
 import { isStored } from '@/features/conversation/rows'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { CorrectionDiff } from './CorrectionDiff'
 
 const Correction = CorrectionRequest.pick({ note: true }).extend({ body: MessageBody })
 

@@ -3,8 +3,8 @@ import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { UserText } from '@/components/Text'
-import { copyText } from '@/features/conversation/copyText'
 import { useConversations, useDraft } from '@/features/conversation/hooks/useConversations'
+import { copyText } from '@/services/clipboard'
 
 /** Stands where the composer was, and hands back whatever was still being written in it. */
 export function EndedNotice({ tandemId }: { tandemId: string }) {

@@ -5,13 +5,13 @@ import { Icon } from '@/components/Icon'
 import { Text, type InkTone } from '@/components/Text'
 import { useDense, usePalette } from '@/hooks/useLook'
 import { formatTime } from '@/i18n/format'
+import type { ContentOf } from '../extensions'
 import type { Delivery, Row, ShownMessage } from '../rows'
-import { AttachmentCard } from './AttachmentCard'
-import { CorrectionDiff } from './CorrectionDiff'
 import { MessageText } from './MessageText'
 
 interface BubbleProps extends Pick<Row, 'at' | 'delivery' | 'startsGroup' | 'endsGroup'> {
   message: ShownMessage
+  contentOf: ContentOf
 }
 
 const marks = { queued: 'clock', failed: 'circle-exclamation', sent: 'check', read: 'check-double' } as const
@@ -36,12 +36,11 @@ function Stamp({ at, delivery, tone }: { at: string; delivery?: Delivery; tone: 
 
 type BubbleColors = { fill: string; border: string; edge: string; ink?: InkTone }
 
-function colorsOf(palette: Palette, dense: boolean, { message, delivery }: BubbleProps): BubbleColors {
+function colorsOf(palette: Palette, dense: boolean, delivery?: Delivery, outlined?: boolean): BubbleColors {
   const { info, danger, surface } = palette
   if (!delivery) return { fill: surface, border: palette.line, edge: palette.edge }
   if (delivery === 'failed') return { fill: danger.soft, border: danger.soft, edge: danger.soft }
-  // A correction's red and green need a plain ground.
-  if (message.correction) return { fill: surface, border: info.solid, edge: info.edge }
+  if (outlined) return { fill: surface, border: info.solid, edge: info.edge }
   if (dense) return { fill: info.soft, border: info.soft, edge: info.soft }
   return { fill: info.solid, border: info.solid, edge: info.edge, ink: 'onSolid' }
 }
@@ -57,29 +56,15 @@ function shapeOf(dense: boolean, { delivery, startsGroup }: BubbleProps): ViewSt
 }
 
 export function Bubble(props: BubbleProps) {
-  const { message, at, delivery, endsGroup } = props
-  const { body, correction, attachment } = message
-  const { t } = useTranslation()
+  const { message, contentOf, at, delivery, endsGroup } = props
+  const { card, text = message.body, outlined } = contentOf(message) ?? {}
   const dense = useDense()
-  const { fill, border, edge, ink } = colorsOf(usePalette(), dense, props)
+  const { fill, border, edge, ink } = colorsOf(usePalette(), dense, delivery, outlined)
   const colors = { backgroundColor: fill, borderColor: border, borderBottomColor: endsGroup && !dense ? edge : border }
-  const text = correction ? correction.note : body
 
   return (
     <View testID="bubble" className="shrink gap-1 px-3 py-2" style={[shapeOf(dense, props), colors]}>
-      {correction && (
-        <>
-          <View className="flex-row items-center gap-2">
-            <Icon name="pen" size={12} tone="accent" />
-            <Text variant="label" tone="accent">
-              {t('corrections.title')}
-            </Text>
-          </View>
-          <CorrectionDiff original={correction.original} corrected={body} />
-          {!!text && <View className="my-1 h-px bg-line" />}
-        </>
-      )}
-      {attachment && <AttachmentCard attachment={attachment} />}
+      {card}
       <View className="flex-row flex-wrap items-end gap-x-2.5">
         {!!text && <MessageText text={text} tone={ink} />}
         <Stamp at={at} delivery={delivery} tone={ink ?? (delivery === 'failed' ? 'danger' : 'muted')} />

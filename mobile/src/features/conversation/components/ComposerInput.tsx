@@ -1,8 +1,8 @@
 import type { Ref } from 'react'
 import { Platform, TextInput, View, type TextInputKeyPressEvent, type TextInputProps } from 'react-native'
 import { Text, useTextStyle } from '@/components/Text'
-import { directionStyle } from '@/components/textDirection'
 import { useDense, usePalette, useShort, useWide } from '@/hooks/useLook'
+import { directionStyle } from '@/i18n/textDirection'
 import { isTouchScreen } from '@/services/touch'
 
 interface ComposerInputProps extends TextInputProps {

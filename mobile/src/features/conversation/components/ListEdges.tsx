@@ -9,6 +9,7 @@ import { InViewContext, Text } from '@/components/Text'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useOnline } from '@/hooks/useOnline'
 import { formatList } from '@/i18n/format'
+import type { ContentOf } from '../extensions'
 import { useTypists } from '../hooks/useConversations'
 
 /** Above the oldest loaded message. Its height never changes, so it moves nothing. */
@@ -31,7 +32,7 @@ export function OlderMessages({ state, onRetry }: { state: Timeline['older']; on
 }
 
 /** Below the last message, in room that is always kept for it. */
-export function TypingSign({ conversationId }: { conversationId: string }) {
+export function TypingIndicator({ conversationId }: { conversationId: string }) {
   const { t } = useTranslation()
   const names = useTypists(conversationId).map(({ displayName }) => displayName)
   return (
@@ -45,13 +46,17 @@ export function TypingSign({ conversationId }: { conversationId: string }) {
   )
 }
 
+interface MessageAnnouncerProps {
+  message: Message | undefined
+  author: string
+  contentOf: ContentOf
+}
+
 /** Reads an arriving message to a screen reader. A live list would also read out all the history that it loads. */
-export function Announcer({ message, author }: { message: Message | undefined; author: string }) {
+export function MessageAnnouncer({ message, author, contentOf }: MessageAnnouncerProps) {
   const { t } = useTranslation()
-  const { id, body: text = '', correction } = message ?? {}
-  const spoken = correction
-    ? t('corrections.arrived', { author, original: correction.original, text })
-    : t('conversation.arrived', { author, text })
-  useAnnouncement(use(InViewContext) && message ? spoken : undefined, id)
+  const spoken =
+    message && (contentOf(message)?.announcement?.(author) ?? t('conversation.arrived', { author, text: message.body }))
+  useAnnouncement(use(InViewContext) ? spoken : undefined, message?.id)
   return null
 }

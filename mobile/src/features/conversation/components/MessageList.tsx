@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { IconButton } from '@/components/Button'
 import { QueryState } from '@/components/QueryState'
+import { useInFront } from '@/hooks/useInFront'
 import { useOnline } from '@/hooks/useOnline'
-import type { MessageAction } from '../actions'
+import type { ContentOf, MessageAction } from '../extensions'
 import { useConversations } from '../hooks/useConversations'
-import { useInFront } from '../hooks/useInFront'
-import { useReading } from '../hooks/useReading'
-import { useSeeking } from '../hooks/useSeeking'
+import { useLoadBackTo } from '../hooks/useLoadBackTo'
+import { useOpenConversation } from '../hooks/useOpenConversation'
 import { isStored, type ExtraItem, type ShownMessage } from '../rows'
-import { Announcer, OlderMessages, TypingSign } from './ListEdges'
+import { MessageAnnouncer, OlderMessages, TypingIndicator } from './ListEdges'
+import { MessageDialog } from './MessageDialog'
 import { MessageRow } from './MessageRow'
 import { MessageScroller } from './MessageScroller'
-import { MessageSheet } from './MessageSheet'
 
 interface MessageListProps {
   conversationId: string
@@ -30,25 +30,27 @@ interface MessageListProps {
   foundSeq?: number
   /** The extra to mark in place of that message, which it follows. */
   foundKey?: string
-  /** What the message's sheet offers besides Copy and Discard. */
+  /** Gives a message its card. Keep the function stable, or every row is drawn again. */
+  contentOf: ContentOf
+  /** What the message's dialog offers besides Copy and Discard. */
   actionsFor?: (message: ShownMessage) => MessageAction[]
 }
 
 const noExtras: ExtraItem[] = []
 
-function OpenList(props: MessageListProps) {
-  const { conversationId: id, otherName, empty, header, extras = noExtras, foundSeq, foundKey, actionsFor } = props
+function OpenList({ contentOf, actionsFor, ...props }: MessageListProps) {
+  const { conversationId: id, otherName, empty, header, extras = noExtras, foundSeq, foundKey } = props
   const { t } = useTranslation()
   const conversations = useConversations()
   const online = useOnline()
   const [chosen, setChosen] = useState<ShownMessage>()
   const inFront = useInFront() && !chosen
-  const { conversation, timeline, rows, scroller, isAway, firstUnreadKey, onSeen, onReach } = useReading(
+  const { conversation, timeline, rows, scroller, isAway, firstUnreadKey, onSeen, onReach } = useOpenConversation(
     id,
     extras,
     inFront,
   )
-  const isSeeking = useSeeking(id, timeline, foundSeq)
+  const isSeeking = useLoadBackTo(id, timeline, foundSeq)
   const found = rows.find(({ message }) => message && isStored(message) && message.seq === foundSeq)
 
   const loadOlder = () => void conversations.loadOlder(id)
@@ -76,7 +78,7 @@ function OpenList(props: MessageListProps) {
       {rows.length === 0 ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
           <View className="grow justify-center gap-4 p-4 pb-0">{empty}</View>
-          <TypingSign conversationId={id} />
+          <TypingIndicator conversationId={id} />
         </ScrollView>
       ) : (
         <MessageScroller
@@ -84,11 +86,13 @@ function OpenList(props: MessageListProps) {
           label={t('conversation.messagesWith', { name: otherName })}
           rows={rows}
           renderRow={({ key, ...row }) => {
-            const drawn = <MessageRow {...row} author={authorOf(row.message)} onOpenActions={setChosen} />
+            const drawn = (
+              <MessageRow {...row} author={authorOf(row.message)} contentOf={contentOf} onOpenActions={setChosen} />
+            )
             return key === (foundKey ?? found?.key) ? <View className="bg-warning-soft pb-2">{drawn}</View> : drawn
           }}
           header={hasOlder(timeline) ? <OlderMessages state={timeline.older} onRetry={loadOlder} /> : <>{header}</>}
-          footer={<TypingSign conversationId={id} />}
+          footer={<TypingIndicator conversationId={id} />}
           stopAtKey={found?.key ?? firstUnreadKey}
           onNearStart={online && timeline.older === 'idle' ? loadOlder : undefined}
           onSeen={onSeen}
@@ -106,15 +110,20 @@ function OpenList(props: MessageListProps) {
           />
         </View>
       )}
-      <Announcer message={lastReceived} author={authorOf(lastReceived)} />
+      <MessageAnnouncer message={lastReceived} author={authorOf(lastReceived)} contentOf={contentOf} />
       {chosen && (
-        <MessageSheet message={chosen} actions={actionsFor?.(chosen) ?? []} onClose={() => setChosen(undefined)} />
+        <MessageDialog
+          message={chosen}
+          contentOf={contentOf}
+          actions={actionsFor?.(chosen) ?? []}
+          onClose={() => setChosen(undefined)}
+        />
       )}
     </View>
   )
 }
 
-/** A tandem chat or a support thread. It fills its parent, and marks as read what the reader reaches. */
+/** The messages of any conversation. It fills its parent, and marks as read what the reader reaches. */
 export function MessageList(props: MessageListProps) {
   return <OpenList key={`${props.conversationId}:${props.foundSeq}`} {...props} />
 }

@@ -6,12 +6,14 @@ import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
 import { usePalette } from '@/hooks/useLook'
 import { formatDay } from '@/i18n/format'
+import type { ContentOf } from '../extensions'
 import { isStored, type Row, type ShownMessage } from '../rows'
 import { Bubble } from './Bubble'
 
 interface MessageRowProps extends Omit<Row, 'key'> {
   /** Who wrote it, for screen readers. */
   author: string
+  contentOf: ContentOf
   onOpenActions: (message: ShownMessage) => void
 }
 
@@ -25,7 +27,7 @@ function DayDivider({ at }: { at: string }) {
   )
 }
 
-function UnreadLine() {
+function UnreadDivider() {
   const { t } = useTranslation()
   return (
     <View className="mt-3 flex-row items-center gap-3">
@@ -38,7 +40,7 @@ function UnreadLine() {
   )
 }
 
-function MessageLine({ author, onOpenActions, ...bubble }: MessageRowProps & { message: ShownMessage }) {
+function BubbleWithActions({ author, onOpenActions, ...bubble }: MessageRowProps & { message: ShownMessage }) {
   const { message, delivery, startsGroup } = bubble
   const { t } = useTranslation()
   const palette = usePalette()
@@ -76,9 +78,9 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   return (
     <View className="px-3">
       {startsDay && <DayDivider at={at} />}
-      {startsUnread && <UnreadLine />}
+      {startsUnread && <UnreadDivider />}
       <View className={startsGroup ? 'pt-2.5' : 'pt-0.5'}>
-        {message ? <MessageLine {...props} message={message} /> : content}
+        {message ? <BubbleWithActions {...props} message={message} /> : content}
       </View>
     </View>
   )

@@ -7,7 +7,7 @@ import {
   useState,
   type CSSProperties,
 } from 'react'
-import { createPlaceKeeper } from './placeKeeper.web'
+import { createScrollAnchor } from './scrollAnchor.web'
 import type { ScrollerProps } from './scroller'
 
 // A window of rows in reading order. A recycling list shuffles them in the page, which screen readers, the Tab key
@@ -33,7 +33,7 @@ export function MessageScroller(props: ScrollerProps) {
   const viewport = useRef<HTMLDivElement>(null)
   const content = useRef<HTMLDivElement>(null)
   const rowParent = useRef<HTMLDivElement>(null)
-  const [keeper] = useState(createPlaceKeeper)
+  const [keeper] = useState(createScrollAnchor)
   const [firstKey, setFirstKey] = useState<string>()
   // Kept apart from the key, so that history which arrives later joins the window in the same commit.
   const [step, setStep] = useState(0)

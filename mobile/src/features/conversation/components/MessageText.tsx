@@ -1,12 +1,12 @@
 import { splitLinks } from '@tandem/domain/conversations/links'
 import { UserText, type InkTone } from '@/components/Text'
 import { WebLink } from '@/components/WebLink'
-import { withOffsets } from '../holding'
-import { useHoldableWords } from '../hooks/useHoldableWords'
+import { useLongPressWords } from '../hooks/useLongPressWords'
+import { withOffsets } from '../longPress'
 
-/** The words of a message, as they were typed, with http(s) addresses as links. */
+/** The words of a message, as they were typed, with http(s) URLs as links. */
 export function MessageText({ text, tone }: { text: string; tone?: InkTone }) {
-  const { textProps, draw } = useHoldableWords(text)
+  const { textProps, draw } = useLongPressWords(text)
   return (
     <UserText text={text} tone={tone} className="max-w-full" {...textProps}>
       {withOffsets(splitLinks(text)).map(({ text: part, href, offset }, index) =>

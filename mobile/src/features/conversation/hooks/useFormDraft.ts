@@ -44,5 +44,5 @@ export function useFormDraft<Values extends FieldValues>(
     shown.current = latest
   }, [draft, drafts, draftKey, reset])
 
-  return { hasDraft: draft !== '', wasRestored, forgetDraft: () => drafts.set(draftKey, '') }
+  return { hasDraft: draft !== '', wasRestored, clearDraft: () => drafts.set(draftKey, '') }
 }

@@ -5,14 +5,14 @@ import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
-import { describePlace, describeTime, standingOf } from '../describe'
+import { describePlace, describeTime, eventTagOf } from '../describe'
 import { DayTile } from './DayTile'
 
 export function EventCard({ event }: { event: LearnerEvent }) {
   const { t } = useTranslation()
   const router = useRouter()
   const { id, title, startsAt, online, organiser, capacity, placesTaken } = event
-  const tag = standingOf(event) ?? { label: t('events.placesLeft', { count: capacity - placesTaken }) }
+  const tag = eventTagOf(event) ?? { label: t('events.placesLeft', { count: capacity - placesTaken }) }
   return (
     <Card flush>
       <ListRow

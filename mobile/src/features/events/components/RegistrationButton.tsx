@@ -55,7 +55,7 @@ export function RegistrationButton({ event }: { event: LearnerEvent }) {
         </Text>
       )}
       <Button
-        label={t(full ? 'events.standing.full' : 'events.register')}
+        label={t(full ? 'events.tag.full' : 'events.register')}
         disabled={full || offline}
         loading={register.isPending}
         onPress={() => register.mutate(input)}

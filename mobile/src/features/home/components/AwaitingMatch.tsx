@@ -5,8 +5,8 @@ import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { useAccount } from '@/hooks/useSession'
 import { modeName } from '@/i18n/format'
-import { SeatCard } from './SeatCard'
 import { StatusHero } from './StatusHero'
+import { UnmatchedLanguageCard } from './UnmatchedLanguageCard'
 
 /** Where the search stands in each language that has no tandem. */
 export function AwaitingMatch({ profile }: { profile: Profile }) {
@@ -22,7 +22,7 @@ export function AwaitingMatch({ profile }: { profile: Profile }) {
     <>
       {seats.length === profile.targets.length && <StatusHero stage={stage} />}
       {seats.map((target) => (
-        <SeatCard key={target.language} target={target} />
+        <UnmatchedLanguageCard key={target.language} target={target} />
       ))}
       <Card flush>
         <ListRow

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router'
 import { memo } from 'react'
 import { Card } from '@/components/Card'
 import { Text, UserText } from '@/components/Text'
-import { dayOf, previewOf } from '../describe'
+import { formatEntryDay, previewOf } from '../describe'
 import { EntryTags } from './EntryTags'
 
 export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntry }) {
@@ -11,7 +11,7 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntr
   return (
     <Card onPress={() => router.push(`/journal/${entry.id}`)}>
       <Text variant="heading" className="text-left">
-        {dayOf(entry)}
+        {formatEntryDay(entry)}
       </Text>
       <UserText numberOfLines={3}>{previewOf(entry)}</UserText>
       <EntryTags entry={entry} />

@@ -2,7 +2,7 @@ import type { JournalEntry } from '@tandem/domain/notebook/items'
 import { useTranslation } from 'react-i18next'
 import { Tag, TagRow } from '@/components/Tag'
 import { skillIcons } from '@/components/traitIcons'
-import { HeldUpTag } from '@/features/notebook/components/HeldUpTag'
+import { UnsyncedTag } from '@/features/notebook/components/UnsyncedTag'
 import { skillName } from '@/i18n/format'
 import { moodIcons, moodName } from '../describe'
 
@@ -15,7 +15,7 @@ export function EntryTags({ entry: { id, mood, skills, isOtherVersion } }: { ent
         <Tag key={skill} tone="info" icon={skillIcons[skill]} label={skillName(skill)} />
       ))}
       {isOtherVersion && <Tag tone="warning" icon="copy" label={t('journal.otherVersion.tag')} />}
-      <HeldUpTag id={id} />
+      <UnsyncedTag id={id} />
     </TagRow>
   )
 }

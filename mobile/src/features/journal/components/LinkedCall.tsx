@@ -2,11 +2,11 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Chip } from '@/components/Chips'
+import { Dialog } from '@/components/Dialog'
 import { EmptyState } from '@/components/EmptyState'
 import { Field } from '@/components/Field'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
-import { Sheet } from '@/components/Sheet'
 import { Tag } from '@/components/Tag'
 import { callName } from '../describe'
 import { useAnsweredCalls, useCallName } from '../hooks'
@@ -55,9 +55,9 @@ export function CallPicker({ value, onChange }: { value: string | null; onChange
           <Chip icon="plus" label={t('journal.call.link')} onPress={() => setOpen(true)} />
         )}
       </View>
-      <Sheet visible={open} title={t('journal.call.link')} scroll={false} onClose={() => setOpen(false)}>
+      <Dialog visible={open} title={t('journal.call.link')} scroll={false} onClose={() => setOpen(false)}>
         <CallList onPick={pick} />
-      </Sheet>
+      </Dialog>
     </Field>
   )
 }

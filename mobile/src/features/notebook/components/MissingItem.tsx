@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
-import { useAsQuery, useNotebook, useNotebookState } from '../hooks'
+import { useNotebookQuery, useNotebook, useNotebookState } from '../hooks'
 import { RefusedChanges } from './RefusedChanges'
 
 /** The screen of a list or an entry that is still loading, or has been deleted. */
@@ -19,7 +19,7 @@ export function MissingItem({ id, title, back }: { id?: string; title: string; b
   return (
     <Screen title={title} back={back}>
       {refused.length > 0 && <RefusedChanges refused={refused} />}
-      <QueryState query={useAsQuery([], { hasMore: notLoadedId !== undefined })}>
+      <QueryState query={useNotebookQuery([], { hasMore: notLoadedId !== undefined })}>
         {() => <EmptyState icon="trash" tone="neutral" title={t('common.notFound')} message={t('notebook.missing')} />}
       </QueryState>
     </Screen>

@@ -8,7 +8,7 @@ import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Text, UserText } from '@/components/Text'
-import { copyText } from '@/features/conversation/copyText'
+import { copyText } from '@/services/clipboard'
 import { showError } from '@/stores/toast'
 import { useNotebook, useNotebookState } from '../hooks'
 

@@ -3,7 +3,7 @@ import type { Question } from '@tandem/domain/placement/contract'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/Card'
-import { Heading, spokenIn, Text } from '@/components/Text'
+import { Heading, languageProps, Text } from '@/components/Text'
 
 /** French sets a space before some marks, where a line must not break. */
 const unbroken = (text: string) => text.replace(/ (?=[?!:;»])/g, '\u00a0').replace(/« /g, '«\u00a0')
@@ -26,14 +26,14 @@ export function Prompt({ language, question: { passage, prompt }, filling }: Pro
       </Text>
       {passage && (
         <View className="rounded-2xl bg-sunken p-3">
-          <Text {...spokenIn(language)}>{unbroken(passage)}</Text>
+          <Text {...languageProps(language)}>{unbroken(passage)}</Text>
         </View>
       )}
       <Heading
         takesFocus
         variant={passage ? 'heading' : 'title'}
         aria-label={prompt.replace(GAP, filling ?? `(${t('placement.gap')})`)}
-        {...spokenIn(language)}
+        {...languageProps(language)}
       >
         {before}
         {hasGap && (

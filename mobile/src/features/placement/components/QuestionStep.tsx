@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
-import { closedToTranslator } from '@/components/pageTranslation'
+import { noTranslateRef } from '@/components/pageTranslation'
 import { ProgressBar } from '@/components/ProgressBar'
 import { RadioCard } from '@/components/RadioCard'
 import { Screen } from '@/components/Screen'
-import { spokenIn, Text } from '@/components/Text'
+import { languageProps, Text } from '@/components/Text'
 import { useOnline } from '@/hooks/useOnline'
 import { useAnswer } from '../hooks'
 import { Prompt } from './Prompt'
@@ -47,7 +47,7 @@ export function QuestionStep({ title, language, attemptId, question, onBack }: Q
         <>
           <Prompt language={language} question={question} filling={choice == null ? undefined : options[choice]} />
           <View role="radiogroup" aria-label={t('placement.chooseAnswer')} className="gap-2">
-            <View ref={closedToTranslator()} className="gap-2" {...spokenIn(language)}>
+            <View ref={noTranslateRef()} className="gap-2" {...languageProps(language)}>
               {options.map((option, index) => (
                 <RadioCard key={option} title={option} selected={choice === index} onPress={() => setChoice(index)} />
               ))}

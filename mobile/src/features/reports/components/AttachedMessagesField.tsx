@@ -4,12 +4,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button, IconButton } from '@/components/Button'
+import { Dialog } from '@/components/Dialog'
 import { EmptyState } from '@/components/EmptyState'
 import { Field } from '@/components/Field'
 import { PagedList } from '@/components/PagedList'
-import { Sheet } from '@/components/Sheet'
 import { Checkbox } from '@/components/Toggles'
-import { useAttachable } from '../hooks'
+import { useReportableMessages } from '../hooks'
 import { QuotedMessage } from './QuotedMessage'
 
 interface AttachedMessagesFieldProps {
@@ -23,7 +23,7 @@ interface AttachedMessagesFieldProps {
 
 export function AttachedMessagesField({ tandem, firstSeq, value, onChange, error }: AttachedMessagesFieldProps) {
   const { t } = useTranslation()
-  const attachable = useAttachable(tandem.id, firstSeq)
+  const attachable = useReportableMessages(tandem.id, firstSeq)
   const [isChoosing, setChoosing] = useState(false)
   const close = () => setChoosing(false)
 
@@ -57,7 +57,7 @@ export function AttachedMessagesField({ tandem, firstSeq, value, onChange, error
         label={t('reports.messages.choose')}
         onPress={() => setChoosing(true)}
       />
-      <Sheet
+      <Dialog
         visible={isChoosing}
         scroll={false}
         title={t('reports.messages.choose')}
@@ -80,7 +80,7 @@ export function AttachedMessagesField({ tandem, firstSeq, value, onChange, error
             </View>
           )}
         />
-      </Sheet>
+      </Dialog>
     </Field>
   )
 }

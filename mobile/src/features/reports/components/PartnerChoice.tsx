@@ -1,18 +1,18 @@
 import type { MyTandem } from '@tandem/domain/tandems/contract'
 import { useTranslation } from 'react-i18next'
 import { Avatar } from '@/components/Avatar'
+import { Dialog } from '@/components/Dialog'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Spinner } from '@/components/QueryState'
-import { Sheet } from '@/components/Sheet'
 import { usePagedRead } from '@/hooks/useApi'
 import { formatDate, languageName } from '@/i18n/format'
-import { useOpenReport } from '../hooks'
+import { useOpenReportForm } from '../hooks'
 
 /** Asks which tandem a report is about. Ended ones count too. */
 export function PartnerChoice({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation()
-  const openReport = useOpenReport()
+  const openReport = useOpenReportForm()
 
   const row = ({ id, partner, endedAt, learning, teaching }: MyTandem) => (
     <ListRow
@@ -31,8 +31,8 @@ export function PartnerChoice({ onClose }: { onClose: () => void }) {
   )
 
   return (
-    <Sheet visible scroll={false} title={t('reports.pointer.whom')} onClose={onClose}>
+    <Dialog visible scroll={false} title={t('reports.pointer.whom')} onClose={onClose}>
       <PagedList layout="rows" query={usePagedRead('listMyTandems')} empty={<Spinner />} renderItem={row} />
-    </Sheet>
+    </Dialog>
   )
 }

@@ -1,11 +1,11 @@
 import type { MyTandem } from '@tandem/domain/tandems/contract'
 import { useTranslation } from 'react-i18next'
 import { Button, IconButton } from '@/components/Button'
-import { useOpenReport } from '../hooks'
+import { useOpenReportForm } from '../hooks'
 
 export function ReportButton({ tandem: { id, partner }, iconOnly }: { tandem: MyTandem; iconOnly?: boolean }) {
   const { t } = useTranslation()
-  const openReport = useOpenReport()
+  const openReport = useOpenReportForm()
   const common = { icon: 'flag', onPress: () => openReport(id) } as const
   return iconOnly ? (
     <IconButton {...common} variant="ghost" label={t('reports.actionOn', { name: partner.displayName })} />

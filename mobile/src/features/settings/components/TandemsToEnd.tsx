@@ -7,7 +7,7 @@ import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { usePagedRead } from '@/hooks/useApi'
 import { languageName } from '@/i18n/format'
-import { LeaveTandemSheet } from './LeaveTandemSheet'
+import { LeaveTandemDialog } from './LeaveTandemDialog'
 
 export function TandemsToEnd() {
   const { t } = useTranslation()
@@ -37,7 +37,7 @@ export function TandemsToEnd() {
           ))}
         </Card>
       )}
-      {ending && <LeaveTandemSheet tandem={ending} onClose={() => setEnding(undefined)} />}
+      {ending && <LeaveTandemDialog tandem={ending} onClose={() => setEnding(undefined)} />}
     </>
   )
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Tag } from '@/components/Tag'
-import { spokenIn, Text, UserText } from '@/components/Text'
+import { languageProps, Text, UserText } from '@/components/Text'
 import { SheetTags, statusLooks } from './SheetText'
 
 export function SheetCard({ sheet, showStatus }: { sheet: SheetSummary; showStatus: boolean }) {
@@ -14,7 +14,7 @@ export function SheetCard({ sheet, showStatus }: { sheet: SheetSummary; showStat
   return (
     <Card role="link" onPress={() => router.push(`/sheets/${id}`)}>
       <View className="gap-1">
-        <UserText variant="heading" {...spokenIn(sheet.language)}>
+        <UserText variant="heading" {...languageProps(sheet.language)}>
           {title}
         </UserText>
         {showStatus ? (

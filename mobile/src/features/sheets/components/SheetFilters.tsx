@@ -2,8 +2,8 @@ import type { SheetFilter } from '@tandem/domain/sheets/contract'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Chip, ChoiceChips, type Option } from '@/components/Chips'
+import { Dialog } from '@/components/Dialog'
 import { LanguagePicker } from '@/components/LanguagePicker'
-import { Sheet } from '@/components/Sheet'
 import { TagRow } from '@/components/Tag'
 import { levelOptions, skillOptions } from '@/components/traitOptions'
 
@@ -28,10 +28,10 @@ function FilterChip<Value>({ label, anyLabel, options, value, onChange }: Filter
         trailingIcon="chevron-down"
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
+      <Dialog visible={open} title={label} onClose={() => setOpen(false)}>
         <ChoiceChips<Value | undefined>
           hideLabel
-          closesSheet
+          closesDialog
           label={label}
           options={[{ value: undefined, label: anyLabel }, ...options]}
           value={value}
@@ -40,7 +40,7 @@ function FilterChip<Value>({ label, anyLabel, options, value, onChange }: Filter
             onChange(chosen)
           }}
         />
-      </Sheet>
+      </Dialog>
     </>
   )
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { ChoiceChips, MultiChips } from '@/components/Chips'
-import { EditConflictSheet } from '@/components/EditConflictSheet'
+import { EditConflictDialog } from '@/components/EditConflictDialog'
 import { LanguagePicker } from '@/components/LanguagePicker'
 import { FormRichTextEditor } from '@/components/RichTextEditor'
 import { Screen } from '@/components/Screen'
@@ -28,14 +28,14 @@ interface SheetFormProps {
 
 export function SheetForm({ title, draftKey, sheet, onSaved }: SheetFormProps) {
   const { t } = useTranslation()
-  const { form, saved, hasDraft, forgetDraft, discardDraft } = useSheetForm(draftKey, sheet)
+  const { form, saved, hasDraft, clearDraft, discardDraft } = useSheetForm(draftKey, sheet)
   const { control } = form
   const save = useEdit('saveSheet', {
     form,
     saved,
     toInput: (changes, whole) => ({ ...(sheet ? changes : whole), sheetId: form.getValues('sheetId') }),
     onSuccess(stored) {
-      forgetDraft()
+      clearDraft()
       if (stored.status === 'pending') showToast(t('sheets.editor.sent'))
       onSaved(stored)
     },
@@ -78,7 +78,7 @@ export function SheetForm({ title, draftKey, sheet, onSaved }: SheetFormProps) {
           />
         </View>
       )}
-      <EditConflictSheet
+      <EditConflictDialog
         conflict={save.conflict}
         fields={{
           title: { label: t('sheets.fields.title') },

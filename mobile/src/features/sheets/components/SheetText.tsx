@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Divider } from '@/components/ListRow'
 import { RichText } from '@/components/RichText'
 import { Tag, TagRow } from '@/components/Tag'
-import { LanguageContext, Text, UserText } from '@/components/Text'
+import { TextLanguageContext, Text, UserText } from '@/components/Text'
 import { skillIcons } from '@/components/traitIcons'
 import { languageName, skillName } from '@/i18n/format'
 
@@ -30,7 +30,7 @@ export function SheetText({ sheet }: { sheet: ActivitySheet }) {
   const { t } = useTranslation()
   const { title, authorName, universityName, body } = sheet
   return (
-    <LanguageContext value={sheet.language}>
+    <TextLanguageContext value={sheet.language}>
       <View className="gap-3">
         <View className="gap-1">
           <UserText variant="title" role="heading" aria-level={2}>
@@ -44,6 +44,6 @@ export function SheetText({ sheet }: { sheet: ActivitySheet }) {
         <Divider />
         <RichText text={body} />
       </View>
-    </LanguageContext>
+    </TextLanguageContext>
   )
 }

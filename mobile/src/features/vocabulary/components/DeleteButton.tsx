@@ -1,5 +1,5 @@
 import { Button } from '@/components/Button'
-import { useRemoval } from '@/features/notebook/hooks'
+import { useConfirmedDelete } from '@/features/notebook/hooks'
 
 interface DeleteButtonProps {
   itemId: string
@@ -9,7 +9,7 @@ interface DeleteButtonProps {
 }
 
 export function DeleteButton({ itemId, label, question, onDeleted }: DeleteButtonProps) {
-  const remove = useRemoval()
+  const remove = useConfirmedDelete()
   const press = async () => (await remove(itemId, question)) && onDeleted()
   return <Button small variant="ghost" tone="danger" icon="trash" label={label} onPress={press} />
 }

@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
-import { useTandem } from '@/features/chat/hooks'
-import type { ActionFormProps } from '@/features/conversation/actions'
+import type { ActionFormProps } from '@/features/conversation/extensions'
 import { isStored } from '@/features/conversation/rows'
+import { useTandem } from '@/hooks/useTandem'
 import { useWordFromChat } from '../useWordFromChat'
 import { FromChatInputs } from './FromChatInputs'
 
-/** The way to the vocabulary from a message's sheet, which needs no long press. */
+/** The way to the vocabulary from a message's dialog, which needs no long press. */
 export function SaveFromMessage({ message, onDirtyChange, onDone }: ActionFormProps) {
   const { body, correction } = message
   const { t } = useTranslation()

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Tappable } from '@/components/Tappable'
-import { spokenIn, Text, UserText } from '@/components/Text'
+import { languageProps, Text, UserText } from '@/components/Text'
 import { Checkbox } from '@/components/Toggles'
-import { HeldUpTag } from '@/features/notebook/components/HeldUpTag'
+import { UnsyncedTag } from '@/features/notebook/components/UnsyncedTag'
 import { useNotebook } from '@/features/notebook/hooks'
 import { showError } from '@/stores/toast'
 
@@ -24,16 +24,16 @@ export const WordCard = memo(function WordCard({ word, language, onOpen }: WordC
   return (
     <Card flush className="flex-row items-center">
       <Tappable className="flex-1 items-start gap-0.5 px-4 py-3 web:hover:bg-sunken" onPress={() => onOpen(word)}>
-        <UserText variant="strong" {...spokenIn(language)}>
+        <UserText variant="strong" {...languageProps(language)}>
           {term}
         </UserText>
         <UserText tone={translation ? 'ink' : 'info'}>{translation || t('vocabulary.word.untranslated')}</UserText>
         {!!example && (
-          <UserText variant="small" tone="muted" numberOfLines={3} {...spokenIn(language)}>
+          <UserText variant="small" tone="muted" numberOfLines={3} {...languageProps(language)}>
             {example}
           </UserText>
         )}
-        <HeldUpTag id={id} />
+        <UnsyncedTag id={id} />
       </Tappable>
       <View className="items-center px-3 pb-2">
         <Checkbox

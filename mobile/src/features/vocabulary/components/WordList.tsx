@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
 import { SearchField } from '@/components/TextField'
-import { useAsQuery } from '@/features/notebook/hooks'
+import { useNotebookQuery } from '@/features/notebook/hooks'
 import { useSyncNotices } from '@/features/notebook/useSyncNotices'
 import { describeList } from '../describe'
 import { useWordsIn, type ListSummary } from '../hooks'
@@ -24,7 +24,7 @@ interface WordListProps {
 export function WordList({ list, onEdit, onAdd }: WordListProps) {
   const { t } = useTranslation()
   const [search, setSearch] = useState('')
-  const words = useAsQuery(useWordsIn(list.id, search))
+  const words = useNotebookQuery(useWordsIn(list.id, search))
   const notices = useSyncNotices('vocabulary', words.items)
   const isSearchable = list.total >= SEARCHABLE_FROM || search !== ''
   const absence = search ? 'noMatch' : 'empty'

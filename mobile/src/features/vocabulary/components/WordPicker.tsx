@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/Button'
 import { Chip } from '@/components/Chips'
-import { closedToTranslator } from '@/components/pageTranslation'
+import { noTranslateRef } from '@/components/pageTranslation'
 import { Text } from '@/components/Text'
-import { isRightToLeft } from '@/components/textDirection'
+import { isRightToLeft } from '@/i18n/textDirection'
 import type { WordChoice } from '../useWordChoice'
 
 /** A sentence as a row of words, to choose from by touch, keyboard or screen reader. */
@@ -20,7 +20,7 @@ export function WordPicker({ sentence, index, sentenceCount, words, isChosen, to
         {t('vocabulary.fromChat.pickHint')}
       </Text>
       <View
-        ref={closedToTranslator()}
+        ref={noTranslateRef()}
         role="group"
         aria-label={t('vocabulary.fromChat.words')}
         className={`flex-wrap gap-1.5 ${direction}`}

@@ -1,0 +1,81 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Banner } from '@/components/Banner'
+import { Dialog } from '@/components/Dialog'
+import { ListRow } from '@/components/ListRow'
+import { Text, UserText } from '@/components/Text'
+import { formatDateTime } from '@/i18n/format'
+import { copyText } from '@/services/clipboard'
+import { confirmDiscard } from '@/stores/confirm'
+import { showError } from '@/stores/toast'
+import type { ContentOf, MessageAction } from '../extensions'
+import { useConversations } from '../hooks/useConversations'
+import { isStored, type ShownMessage } from '../rows'
+
+interface MessageDialogProps {
+  message: ShownMessage
+  contentOf: ContentOf
+  /** Listed before Copy, or after it if destructive. */
+  actions: MessageAction[]
+  onClose: () => void
+}
+
+export function MessageDialog({ message, contentOf, actions, onClose }: MessageDialogProps) {
+  const { t } = useTranslation()
+  const conversations = useConversations()
+  const [form, setForm] = useState<Extract<MessageAction, { Form: unknown }>>()
+  const [dirty, setDirty] = useState(false)
+  const failure = isStored(message) ? undefined : message.failure
+
+  const copy = () => copyText(contentOf(message)?.copiedText ?? message.body)
+  const all: MessageAction[] = [
+    ...actions.filter(({ destructive }) => !destructive),
+    { label: t('conversation.copy'), icon: 'copy', run: copy },
+    ...actions.filter(({ destructive }) => destructive),
+  ]
+  if (failure) {
+    const run = () => conversations.discard(message.clientId)
+    all.push({ label: t('conversation.discard'), icon: 'trash', destructive: true, run })
+  }
+
+  function choose(action: MessageAction) {
+    if ('Form' in action) return setForm(action)
+    Promise.resolve(action.run()).catch(showError)
+    onClose()
+  }
+
+  async function close() {
+    if (!dirty || (await confirmDiscard())) onClose()
+  }
+
+  return (
+    <Dialog visible title={form?.label ?? t('conversation.message')} onClose={close}>
+      {form ? (
+        <form.Form message={message} onDirtyChange={setDirty} onDone={onClose} />
+      ) : (
+        <>
+          <View className="gap-1 rounded-2xl bg-sunken px-4 py-3">
+            <UserText numberOfLines={4}>{message.body}</UserText>
+            <Text variant="caption" tone="muted">
+              {formatDateTime(isStored(message) ? message.sentAt : message.writtenAt)}
+            </Text>
+          </View>
+          <Banner tone="danger" title={t('conversation.delivery.failed')} message={failure} />
+          <View className="-mx-4">
+            {all.map((action) => (
+              <ListRow
+                key={action.label}
+                title={action.label}
+                icon={action.icon}
+                tone={action.destructive ? 'danger' : 'info'}
+                trailing={'run' in action && <View />}
+                onPress={() => choose(action)}
+              />
+            ))}
+          </View>
+        </>
+      )}
+    </Dialog>
+  )
+}

@@ -1,0 +1,83 @@
+import { emptyTimeline } from '@tandem/client/conversations/timeline'
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { i18n } from '@/i18n'
+import { showToast } from '@/stores/toast'
+import type { ScrollerHandle } from '../components/scroller'
+import { buildRows, isStored, type ExtraItem } from '../rows'
+import { useConversation, useConversations, useConversationsState, useUnsent } from './useConversations'
+import { useShowsOwnFailures } from './useFailureToast'
+
+/** More than this at once came from catching up, not from a partner who is writing now. */
+const LIVE_BURST = 3
+/** A reader who is back at the end no longer needs more than this, and each new message would pay for it. */
+const LONG_TIMELINE = 300
+/** Scrolling sends one read mark, once it has rested for this long. */
+const SCROLL_REST_MS = 400
+
+/** An open conversation: its rows, the "new messages" line, and marking as read what the reader has seen. */
+export function useOpenConversation(id: string, extras: ExtraItem[], inFront: boolean) {
+  const conversations = useConversations()
+  const conversation = useConversation(id)
+  const timeline = useConversationsState(({ timelines }) => timelines[id] ?? emptyTimeline)
+  const unsent = useUnsent(id)
+  const scroller = useRef<ScrollerHandle>(null)
+  const [seenKey, setSeenKey] = useState<string | null>()
+  const [reachedSeq, setReachedSeq] = useState(-1)
+  const [unreadAfterSeq, setUnreadAfterSeq] = useState<number>()
+
+  const { unread = 0, readSeq = 0, lastSeq = 0, side, otherReadSeq } = conversation ?? {}
+  const isWatching = inFront && Boolean(seenKey)
+  // The line stays where it is while the reader works down from it.
+  const isWorkingDown = readSeq <= reachedSeq
+  if (unread > (isWatching ? LIVE_BURST : 0) && !isWorkingDown && unreadAfterSeq !== readSeq) setUnreadAfterSeq(readSeq)
+
+  const { accountId } = conversations
+  const { messages, early } = timeline
+  const rows = useMemo(
+    () => buildRows({ accountId, side, otherReadSeq, messages, early, unsent, extras, unreadAfterSeq }),
+    [accountId, side, otherReadSeq, messages, early, unsent, extras, unreadAfterSeq],
+  )
+
+  useEffect(() => conversations.open(id), [conversations, id])
+  useShowsOwnFailures(id, inFront)
+
+  const hasSeenAll = isWatching && seenKey === rows.at(-1)?.key
+  useEffect(() => {
+    if (!hasSeenAll) return
+    conversations.markRead(id)
+    if (messages.length > LONG_TIMELINE) conversations.shorten(id)
+  }, [conversations, id, hasSeenAll, unread, messages])
+
+  useEffect(() => {
+    const rest = setTimeout(() => conversations.markRead(id, reachedSeq), SCROLL_REST_MS)
+    return () => clearTimeout(rest)
+  }, [conversations, id, reachedSeq])
+
+  function onReach(key: string | undefined) {
+    const message = inFront && unread > 0 && rows.find((row) => row.key === key)?.message
+    // The last message is read by reaching the end of the list.
+    if (message && isStored(message)) setReachedSeq(Math.max(reachedSeq, Math.min(message.seq, lastSeq - 1)))
+  }
+
+  const followOwnMessage = useEffectEvent(() => {
+    const jump = () => scroller.current?.jumpToLatest()
+    // Going to the end would pass over messages that have not been on screen.
+    if (unread > LIVE_BURST)
+      return showToast(i18n.t('conversation.belowUnread'), { label: i18n.t('conversation.show'), onPress: jump })
+    setUnreadAfterSeq(undefined)
+    jump()
+  })
+  useEffect(() => conversations.onSend((to) => to.id === id && followOwnMessage()), [conversations, id])
+
+  return {
+    conversation,
+    timeline,
+    rows,
+    scroller,
+    isAway: seenKey === null,
+    /** Where reading resumes. What arrives out of sight has its turn when the reader is back. */
+    firstUnreadKey: inFront || unread === 0 ? rows.find(({ startsUnread }) => startsUnread)?.key : undefined,
+    onSeen: (key: string | null) => setSeenKey(inFront || key === null ? key : undefined),
+    onReach,
+  }
+}

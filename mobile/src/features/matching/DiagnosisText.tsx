@@ -1,0 +1,70 @@
+import type { Diagnosis, PrivateCause, PrivateFindings, UnmatchedCause } from '@tandem/domain/matching/diagnosis'
+import { useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Text } from '@/components/Text'
+import { i18n } from '@/i18n'
+import { languageName, languageNames } from '@/i18n/format'
+import { type Reader, SuggestedChange } from './SuggestedChange'
+
+interface DiagnosisTextProps {
+  diagnosis: Diagnosis & Partial<PrivateFindings> & { isProposed?: boolean }
+  /** The language that the learner is waiting in. */
+  language: string
+  reader: Reader
+}
+
+/** A few words, for a coordinator's tag or list row. */
+export const causeName = ({ cause, privateCause }: { cause: UnmatchedCause; privateCause?: PrivateCause | null }) =>
+  i18n.t(`matching.diagnosis.cause.${privateCause?.kind ?? cause}`)
+
+/** The learners whom each cause is about: those who got furthest through the rules. */
+const countedBy = {
+  no_speakers: 'speakers',
+  speakers_want_other: 'speakers',
+  mode: 'reciprocal',
+  low_score: 'reachable',
+  paired_elsewhere: 'candidates',
+  awaiting_run: 'openCandidates',
+} as const satisfies Record<UnmatchedCause, keyof Diagnosis>
+
+function explain({ diagnosis, language: code, reader }: DiagnosisTextProps): string {
+  const { cause, privateCause, speakersWant, isProposed } = diagnosis
+  const language = languageName(code)
+  if (isProposed) return i18n.t(`matching.diagnosis.${reader}.proposed`)
+  if (privateCause?.kind === 'awaiting_approval') {
+    const key = privateCause.wouldBeCandidate ? 'awaiting_approval' : 'awaiting_approval_only'
+    return i18n.t(`matching.diagnosis.coordinator.${key}`, { language, name: privateCause.applicant.displayName })
+  }
+  if (privateCause) return i18n.t(`matching.diagnosis.coordinator.${privateCause.kind}`, { language })
+  const count = diagnosis[countedBy[cause]]
+  return i18n.t(`matching.diagnosis.${reader}.${cause}`, { count, language, wanted: languageNames(speakersWant) })
+}
+
+/** Why a seat has no partner, and what would help. */
+export function DiagnosisText(props: DiagnosisTextProps) {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const { cause, privateCause, canPairByHand, suggestions } = props.diagnosis
+  return (
+    <View className="gap-2">
+      <Text variant="small">
+        {explain(props)}
+        {canPairByHand && cause !== 'awaiting_run' && ` ${t('matching.diagnosis.coordinator.byHand')}`}
+      </Text>
+      {privateCause?.kind === 'awaiting_approval' && (
+        <View className="flex-row">
+          <Button
+            icon="user-clock"
+            label={t('matching.diagnosis.coordinator.openApplication')}
+            onPress={() => router.navigate(`/coordinator/learners?status=pending&learner=${privateCause.applicant.id}`)}
+          />
+        </View>
+      )}
+      {suggestions.map((suggestion, index) => (
+        <SuggestedChange key={index} suggestion={suggestion} reader={props.reader} />
+      ))}
+    </View>
+  )
+}

@@ -1,0 +1,45 @@
+import { AccountDeletion } from '@tandem/domain/settings/contract'
+import { useTranslation } from 'react-i18next'
+import { FormDialog } from '@/components/FormDialog'
+import { Text } from '@/components/Text'
+import { FormTextField } from '@/components/TextField'
+import { inputs } from '@/features/auth/inputs'
+import { useWrite } from '@/hooks/useApi'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { useAccount } from '@/hooks/useSession'
+import { deleteAccountFromDevice } from '@/stores/session'
+import { showToast } from '@/stores/toast'
+
+export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation()
+  const { id } = useAccount()
+  const form = useSchemaForm(AccountDeletion, { password: '' })
+  const deletion = useWrite('deleteAccount', {
+    onError: form.showRefusal,
+    async onSuccess() {
+      await deleteAccountFromDevice(id)
+      showToast(t('settings.deletion.done'))
+    },
+  })
+
+  return (
+    <FormDialog
+      title={t('settings.deletion.question')}
+      tone="danger"
+      submitLabel={t('settings.deletion.submit')}
+      submitting={deletion.isPending}
+      error={form.formError}
+      onSubmit={form.handleSubmit((values) => deletion.mutate(values))}
+      onClose={onClose}
+    >
+      <Text>{t('settings.deletion.removed')}</Text>
+      <Text tone="muted">{t('settings.deletion.kept')}</Text>
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('settings.deletion.password')}
+        {...inputs.password}
+      />
+    </FormDialog>
+  )
+}

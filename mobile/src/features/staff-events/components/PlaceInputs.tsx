@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+import { ChoiceChips } from '@/components/Chips'
+import { FormTextField } from '@/components/TextField'
+import { useField } from '@/hooks/useSchemaForm'
+import { useAccount } from '@/hooks/useSession'
+import type { EventForm } from '../useEventForm'
+
+export function PlaceInputs({ form: { control } }: { form: EventForm }) {
+  const { t } = useTranslation()
+  const { isPartner } = useAccount().university
+  const kind = useField(control, 'online')
+  const online = kind.value
+  return (
+    <>
+      <ChoiceChips
+        label={t('events.form.kind')}
+        options={[
+          { value: false, icon: 'location-dot', label: t('events.inPerson') },
+          { value: true, icon: 'video', label: t('events.online') },
+        ]}
+        hint={t(online && isPartner ? 'events.form.openTo.partners' : 'events.form.openTo.own')}
+        {...kind}
+      />
+      <FormTextField
+        control={control}
+        name="location"
+        label={t(online ? 'events.form.wayIn' : 'events.form.place')}
+        hint={online ? t('events.form.wayInHint') : undefined}
+        autoCapitalize={online ? 'none' : 'sentences'}
+        autoCorrect={!online}
+      />
+    </>
+  )
+}

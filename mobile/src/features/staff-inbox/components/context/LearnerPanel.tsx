@@ -1,0 +1,79 @@
+import { appliesTo } from '@tandem/domain/learners/decisions'
+import type { Ending } from '@tandem/domain/support/context'
+import type { ThreadDetail } from '@tandem/domain/support/contract'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Tag } from '@/components/Tag'
+import { Text, UserText } from '@/components/Text'
+import { ReportFlags } from '@/features/staff-learners/components/ReportFlags'
+import { useLearnerAction } from '@/features/staff-learners/hooks'
+import { ContextCard } from '@/features/support/components/ContextCard'
+import { useRead } from '@/hooks/useApi'
+import { situationLooks } from '../situationLooks'
+import { TargetActions } from './TargetActions'
+
+function WhyItEnded({ ending: { reason, by, note } }: { ending: Ending }) {
+  const { t } = useTranslation()
+  const who = by && reason !== 'account_deleted' ? ` ${t(`inbox.context.endedBy.${by}`)}` : ''
+  return (
+    <>
+      <Text variant="small">{t(`inbox.context.ending.${reason}`) + who}</Text>
+      {!!note && <UserText variant="small">{`“${note}”`}</UserText>}
+    </>
+  )
+}
+
+function FlagsAndSituations({ detail: { thread, context, situations } }: { detail: ThreadDetail }) {
+  const { t } = useTranslation()
+  const { id, status } = thread.learner
+  // Reports are no part of the context, which the learner reads too.
+  const learner = useRead('getLearner', { learnerId: id }).data
+  const approve = useLearnerAction()
+  // Goals are listed under the profile, and would crowd out what is wrong.
+  const notable = situations.filter(({ kind }) => kind !== 'goal' && kind !== 'awaiting_approval')
+  return (
+    <>
+      <Text variant="small" tone="muted" selectable>
+        {context.email}
+      </Text>
+      {notable.length > 0 && (
+        <View className="flex-row flex-wrap gap-1">
+          {notable.map(({ id, kind, title }) => (
+            <Tag key={id} label={title} {...situationLooks[kind]} />
+          ))}
+        </View>
+      )}
+      {learner && <ReportFlags learner={learner} />}
+      {learner && appliesTo('approve', status) && (
+        <Button
+          icon="check"
+          label={t('inbox.context.approve')}
+          loading={approve.isPending}
+          onPress={() => approve.offer('approve', [learner])}
+        />
+      )}
+    </>
+  )
+}
+
+/** The learner's context card, with what only coordinators may see and do. */
+export function LearnerPanel({ detail }: { detail: ThreadDetail }) {
+  const { thread, context } = detail
+  return (
+    <ContextCard
+      context={context}
+      belowStatus={<FlagsAndSituations detail={detail} />}
+      belowTarget={(target) =>
+        context.status === 'active' && (
+          <TargetActions
+            learner={thread.learner}
+            target={target}
+            tandem={context.tandems.find(({ id }) => id === target.tandemId)}
+          />
+        )
+      }
+      belowEarlier={({ ending }) => <WhyItEnded ending={ending} />}
+    />
+  )
+}

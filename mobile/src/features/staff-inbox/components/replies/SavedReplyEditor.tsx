@@ -1,0 +1,93 @@
+import { MESSAGE_LIMIT } from '@tandem/domain/conversations/message'
+import { placeholders, placeholderToken, type Placeholder } from '@tandem/domain/support/placeholders'
+import { SavedReplyFields, type SavedReply } from '@tandem/domain/support/thread'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { Chip } from '@/components/Chips'
+import { Dialog } from '@/components/Dialog'
+import { EditConflictDialog } from '@/components/EditConflictDialog'
+import { Field } from '@/components/Field'
+import { FormTextField } from '@/components/TextField'
+import { useWrite } from '@/hooks/useApi'
+import { useEdit } from '@/hooks/useEdit'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { confirm, confirmDiscard } from '@/stores/confirm'
+
+export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undefined; onClose: () => void }) {
+  const { t } = useTranslation()
+  const saved = { title: reply?.title ?? '', body: reply?.body ?? '' }
+  const form = useSchemaForm(SavedReplyFields, saved)
+  const { control, formState, formError } = form
+  const { isDirty } = formState
+  const [caret, setCaret] = useState<number>()
+  const outcome = { onSuccess: onClose, onError: form.showRefusal }
+  const add = useWrite('addSavedReply', outcome)
+  const edit = useEdit('editSavedReply', {
+    form,
+    saved,
+    toInput: (changes) => ({ ...changes, replyId: reply!.id }),
+    onSuccess: onClose,
+  })
+  const remove = useWrite('deleteSavedReply', outcome)
+  const save = reply ? edit.submit : form.handleSubmit((fields) => add.mutate(fields))
+
+  function insert(placeholder: Placeholder) {
+    const body = form.getValues('body')
+    const upToCaret = body.slice(0, caret) + placeholderToken(placeholder)
+    form.setValue('body', upToCaret + body.slice(caret ?? body.length), { shouldDirty: true })
+    setCaret(upToCaret.length)
+    form.setFocus('body')
+  }
+
+  async function askToDelete({ id, title }: SavedReply) {
+    const question = { title: t('inbox.replies.deleteTitle', { title }), message: t('inbox.replies.deleteHint') }
+    if (await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true }))
+      remove.mutate({ replyId: id })
+  }
+
+  return (
+    <Dialog
+      visible
+      title={t(reply ? 'inbox.replies.editTitle' : 'inbox.replies.add')}
+      onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
+      footer={
+        <View className="flex-row justify-end gap-2">
+          {reply && (
+            <Button variant="outline" tone="danger" label={t('common.delete')} onPress={() => askToDelete(reply)} />
+          )}
+          <Button label={t('common.save')} loading={add.isPending || edit.isPending} onPress={save} />
+        </View>
+      }
+    >
+      <Banner tone="danger" message={formError} />
+      <FormTextField control={control} name="title" label={t('inbox.replies.titleField')} />
+      <FormTextField
+        control={control}
+        name="body"
+        label={t('inbox.replies.bodyField')}
+        multiline
+        numberOfLines={8}
+        limit={MESSAGE_LIMIT}
+        onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
+      />
+      <Field label={t('inbox.replies.placeholders')} hint={t('inbox.replies.placeholdersHint')}>
+        <View className="flex-row flex-wrap gap-2">
+          {placeholders.map((placeholder) => (
+            <Chip
+              key={placeholder}
+              label={t(`inbox.placeholders.${placeholder}`)}
+              onPress={() => insert(placeholder)}
+            />
+          ))}
+        </View>
+      </Field>
+      <EditConflictDialog
+        conflict={edit.conflict}
+        fields={{ title: { label: t('inbox.replies.titleField') }, body: { label: t('inbox.replies.bodyField') } }}
+      />
+    </Dialog>
+  )
+}

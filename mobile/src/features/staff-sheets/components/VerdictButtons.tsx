@@ -1,0 +1,98 @@
+import { SheetDecision, sheetLimits, Verdict, verdicts, type ActivitySheet } from '@tandem/domain/sheets/sheet'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { FormDialog } from '@/components/FormDialog'
+import { FormTextField } from '@/components/TextField'
+import { useWrite } from '@/hooks/useApi'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { showToast } from '@/stores/toast'
+
+type Refusing = Extract<Verdict, 'reject' | 'withdraw'>
+const isRefusing = (verdict: Verdict): verdict is Refusing => verdicts[verdict].to === 'rejected'
+
+interface VerdictProps {
+  sheet: ActivitySheet
+  onDecided: () => void
+}
+
+function useDecision(onDecided: () => void, onError?: (error: Error) => unknown) {
+  const { t } = useTranslation()
+  return useWrite('decideOnSheet', {
+    onError,
+    onSuccess(_done, { verdict }) {
+      showToast(t(`sheets.moderation.done.${verdict}`))
+      onDecided()
+    },
+  })
+}
+
+function DecisionDialog({
+  sheet,
+  verdict,
+  onDecided,
+  onClose,
+}: VerdictProps & { verdict: Refusing; onClose: () => void }) {
+  const { t } = useTranslation()
+  const form = useSchemaForm(SheetDecision, { sheetId: sheet.id, revision: sheet.revision, verdict, reason: '' })
+  const decide = useDecision(onDecided, form.showRefusal)
+  return (
+    <FormDialog
+      title={t(`sheets.moderation.reasonFor.${verdict}`, { title: sheet.title })}
+      tone="danger"
+      submitLabel={t(`sheets.moderation.verdict.${verdict}`)}
+      submitting={decide.isPending}
+      error={form.formError}
+      hasUnsavedText={form.formState.isDirty}
+      onSubmit={form.handleSubmit((decision) => decide.mutate(decision))}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('sheets.moderation.reason')}
+        hint={t('sheets.moderation.reasonHint')}
+        limit={sheetLimits.reason}
+        multiline
+        autoFocus
+      />
+    </FormDialog>
+  )
+}
+
+/** `hidden` takes the buttons away, but not a reason that is being typed. */
+export function VerdictButtons({ sheet, hidden, onDecided }: VerdictProps & { hidden: boolean }) {
+  const { t } = useTranslation()
+  const [refusing, setRefusing] = useState<Refusing>()
+  const decide = useDecision(onDecided)
+  const open = hidden ? [] : Verdict.options.filter((verdict) => verdicts[verdict].from === sheet.status)
+  return (
+    <View className="flex-row gap-2">
+      {open.map((verdict) => {
+        const label = t(`sheets.moderation.verdict.${verdict}`)
+        return isRefusing(verdict) ? (
+          <Button
+            key={verdict}
+            variant="outline"
+            tone="danger"
+            icon="xmark"
+            label={label}
+            onPress={() => setRefusing(verdict)}
+          />
+        ) : (
+          <Button
+            key={verdict}
+            icon="check"
+            label={label}
+            loading={decide.isPending}
+            onPress={() => decide.mutate({ sheetId: sheet.id, revision: sheet.revision, verdict })}
+          />
+        )
+      })}
+      {refusing && (
+        <DecisionDialog sheet={sheet} verdict={refusing} onDecided={onDecided} onClose={() => setRefusing(undefined)} />
+      )}
+    </View>
+  )
+}

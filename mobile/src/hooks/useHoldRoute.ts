@@ -1,1 +1,0 @@
-export { usePreventRemove as useHoldRoute } from 'expo-router/react-navigation'

@@ -1,0 +1,1 @@
+export { usePreventRemove as usePreventLeave } from 'expo-router/react-navigation'
