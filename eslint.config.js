@@ -3,10 +3,12 @@ import expo from 'eslint-config-expo/flat.js'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import ts from 'typescript-eslint'
+import { layers } from './layers.js'
+import layerRules from './scripts/eslint-layers.js'
 
 const tests = ['**/*.test.{ts,tsx}', '**/test/**']
 
-/** Imports run one way: route → service → model, screen → hook → client, and everything → domain. */
+/** For what layers.js does not say: which packages a layer may use, and that a route or screen skips no layer. */
 const forbidImports = (files, group, message) => ({
   files,
   ignores: tests,
@@ -32,6 +34,12 @@ export default defineConfig(
   },
   { files: ['mobile/*.js', 'mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: tests, languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    plugins: { layers: layerRules },
+    rules: { 'layers/order': ['error', layers], 'layers/no-circle': 'error' },
+  },
   forbidImports(
     ['packages/domain/**'],
     ['@tandem/**', 'node:*', 'react*', 'axios', 'sequelize'],
@@ -43,21 +51,7 @@ export default defineConfig(
     ['**/models/**', 'sequelize'],
     'Reach the database through a service.',
   ),
-  forbidImports(
-    ['backend/src/services/**'],
-    ['**/routes/v1/**', '**/realtime/**', '**/cli/**', 'express', 'socket.io'],
-    'A service does not know how it was called.',
-  ),
-  forbidImports(
-    ['backend/src/models/**', 'backend/src/lib/**'],
-    ['**/services/**', '**/routes/v1/**', '**/realtime/**'],
-    'Models and lib are the bottom layer.',
-  ),
-  forbidImports(
-    ['backend/src/migrations/**'],
-    ['**/models/**', '**/services/**'],
-    'A migration never changes, so it cannot use code that does.',
-  ),
+  forbidImports(['backend/src/services/**'], ['express', 'socket.io'], 'A service does not know how it was called.'),
   forbidImports(['mobile/**'], [noBackend, 'axios', 'socket.io-client'], 'Reach the server through @tandem/client.'),
   forbidImports(
     ['mobile/src/**/*Screen.tsx', 'mobile/src/**/components/**'],

@@ -1,4 +1,4 @@
-import { eraseAccount } from '../backend/src/services/accounts/erase'
+import { eraseAccount } from '../backend/src/services/use-cases/delete-account'
 import { file } from '../backend/test/reports/support'
 import { writeHistory } from '../backend/test/support/history'
 import { openActions } from './chat/screen'

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@tandem/domain/common/values'
-import { asOf } from '../backend/src/demo/clock'
+import { asOf } from '../backend/src/demo/network/clock'
 import { expect, test } from './support/fixtures'
 import { bubbles, contextOf, replyField, row, rows, tab, threadOf } from './support/inbox'
 import { button } from './support/locators'

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@tandem/domain/common/values'
-import { asOf } from '../backend/src/demo/clock'
+import { asOf } from '../backend/src/demo/network/clock'
 import { writeHistory } from '../backend/test/support/history'
 import { savedOnDevice } from './chat/screen'
 import { expect, test } from './support/fixtures'

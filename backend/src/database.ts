@@ -33,3 +33,8 @@ export async function openDatabase(): Promise<void> {
 }
 
 export const closeDatabase = disconnect
+
+export async function withDatabase(work: () => Promise<void>): Promise<void> {
+  await openDatabase()
+  await work().finally(closeDatabase)
+}

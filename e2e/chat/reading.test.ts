@@ -1,5 +1,6 @@
 import { DAY_MS } from '@tandem/domain/common/values'
-import { markRead } from '../../backend/src/services/conversations/presence'
+import { markRead } from '../../backend/src/services/conversations/reading-and-typing'
+import { tandemChatRules } from '../../backend/src/services/tandems/chat'
 import { callingDevice } from '../../backend/test/support/calls'
 import { numbered, writeHistory } from '../../backend/test/support/history'
 import { expect, test } from '../support/fixtures'
@@ -14,7 +15,7 @@ const readSeqOf = async ({ api }, { id }) => (await api.listMessages({ conversat
 async function readChat(server, count: number) {
   const people = await server.pair()
   await writeHistory(people.tandem, [people.ana, people.ben], numbered(count), Date.now() - DAY_MS)
-  await markRead(people.ana.actor, people.tandem.id, count)
+  await markRead(people.ana.actor, people.tandem.id, count, [tandemChatRules])
   return people
 }
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import type { Page } from '@playwright/test'
-import { asOf } from '../../backend/src/demo/clock'
+import { asOf } from '../../backend/src/demo/network/clock'
 import type { Actor } from '../../backend/src/lib/actor'
 import { appendMessages } from '../../backend/src/services/conversations/append'
+import { supportThreadRules } from '../../backend/src/services/support/messages'
 import { expect } from './fixtures'
 
 export const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name, exact: true })
@@ -27,7 +28,7 @@ type Writer = { id: string; actor: Actor }
 /** Stores a support message in the past. The server's sockets do not hear of it, so call it before opening the app. */
 export function writeAt(time: number, from: Writer, body: string, learner: Writer = from) {
   const message = {
-    kind: 'support',
+    rules: supportThreadRules,
     conversationId: learner.id,
     sender: from.actor,
     clientId: randomUUID(),

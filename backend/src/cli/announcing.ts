@@ -1,8 +1,8 @@
 import { Server } from 'socket.io'
+import { withDatabase } from '../database'
 import { linkToRedis } from '../lib/cluster/redis'
 import { setLiveServer } from '../lib/live'
 import { settings } from '../lib/settings'
-import { withDatabase } from './with-database'
 
 function warn({ message }: Error): undefined {
   console.error(`warning: ${message} Open apps will show this change when they next reload.`)

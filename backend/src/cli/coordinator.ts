@@ -2,12 +2,13 @@ import { Email } from '@tandem/domain/accounts/account'
 import { parseOrRefuse } from '@tandem/domain/common/refusal'
 import { DisplayName } from '@tandem/domain/profiles/profile'
 import type { Command } from 'commander'
+import { withDatabase } from '../database'
 import { hashPassword } from '../lib/secrets'
-import { addCoordinator, allCoordinators, removeCoordinator, resetCoordinator } from '../services/accounts/coordinators'
+import { addCoordinator, allCoordinators, resetCoordinator } from '../services/accounts/coordinators'
 import { readableSecret } from '../services/accounts/passwords'
-import { findUniversity } from '../services/universities/universities'
+import { requireUniversityByIdOrName } from '../services/universities/universities'
+import { removeCoordinator } from '../services/use-cases/delete-account'
 import { withAnnouncements } from './announcing'
-import { withDatabase } from './with-database'
 
 /** Passwords are made here and not passed in, so that none ends up in a shell's history. */
 async function withNewPassword(email: string, store: (password: string) => Promise<unknown>): Promise<void> {
@@ -31,7 +32,7 @@ export function registerCoordinator(program: Command): void {
     .requiredOption('--email <email>', 'to sign in with', readEmail)
     .action(({ university, name, email }: Record<'university' | 'name' | 'email', string>) =>
       withDatabase(async () => {
-        const fields = { universityId: (await findUniversity(university)).id, displayName: name, email }
+        const fields = { universityId: (await requireUniversityByIdOrName(university)).id, displayName: name, email }
         await withNewPassword(email, async (password) => addCoordinator(fields, await hashPassword(password)))
       }),
     )
@@ -42,7 +43,7 @@ export function registerCoordinator(program: Command): void {
     .option('--university <university>', 'only those of this one, by name or id')
     .action(({ university }: { university?: string }) =>
       withDatabase(async () => {
-        const chosenId = university && (await findUniversity(university)).id
+        const chosenId = university && (await requireUniversityByIdOrName(university)).id
         for (const { email, displayName, universityId, universityName } of await allCoordinators()) {
           if (!chosenId || universityId === chosenId) console.log([email, displayName, universityName].join('\t'))
         }

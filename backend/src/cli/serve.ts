@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Command } from 'commander'
+import { withDatabase } from '../database'
 import { log } from '../lib/log'
 import { settings } from '../lib/settings'
 import { startServer } from '../server'
 import { hasAnyCoordinator } from '../services/accounts/coordinators'
 import { asOnlyServer } from './only-server'
 import { refuseIfDatabaseLost, whenToStop } from './stopping'
-import { withDatabase } from './with-database'
 
 const WEB_FOLDER = fileURLToPath(new URL('web', import.meta.url))
 

@@ -1,9 +1,10 @@
 import { UniversityFields, type University } from '@tandem/domain/accounts/account'
 import { parseOrRefuse } from '@tandem/domain/common/refusal'
 import type { Command } from 'commander'
-import { addUniversity, allUniversities, editUniversity, findUniversity } from '../services/universities/universities'
+import { withDatabase } from '../database'
+import { addUniversity, allUniversities, requireUniversityByIdOrName } from '../services/universities/universities'
+import { editUniversity } from '../services/use-cases/edit-university'
 import { withAnnouncements } from './announcing'
-import { withDatabase } from './with-database'
 
 type Options = Partial<Record<'name' | 'country' | 'domains' | 'timeZone' | 'contact', string>> & { partner?: boolean }
 
@@ -49,7 +50,9 @@ export function registerUniversity(program: Command): void {
     'option',
   ).action((idOrName: string, options: Options) => {
     const changes = parseOrRefuse(UniversityFields.partial(), givenFields(options))
-    return withAnnouncements(async () => print(await editUniversity((await findUniversity(idOrName)).id, changes)))
+    return withAnnouncements(async () =>
+      print(await editUniversity((await requireUniversityByIdOrName(idOrName)).id, changes)),
+    )
   })
 
   university

@@ -1,6 +1,6 @@
 import { audienceOf } from '@tandem/domain/accounts/account'
 import { admits } from '@tandem/domain/api/access'
-import type { Operation } from '@tandem/domain/api/declare'
+import type { Operation, Route } from '@tandem/domain/api/declare'
 import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
 import type { Done } from '@tandem/domain/common/values'
 import type { z } from 'zod'
@@ -17,7 +17,7 @@ type Call<Declared extends Operation> = {
 type Reply<Output> = Output extends Done ? void : Output
 
 /** One handler for each declared operation. Where the output is Done, the handler returns nothing. */
-export type HandlersOf<Declared extends Record<string, Operation>, Context> = {
+type HandlersOf<Declared extends Record<string, Operation>, Context> = {
   [Name in keyof Declared]: (call: Call<Declared[Name]> & Context) => Promise<Reply<z.output<Declared[Name]['output']>>>
 }
 
@@ -52,3 +52,16 @@ export function asRefusal(error: unknown, during: string): Refusal {
   logFailure(during, error)
   return new Refusal('unavailable', 'Something went wrong on the server. Please try again.')
 }
+
+export interface SocketContext {
+  socketId: string
+}
+
+export type EventHandlers<Declared extends Record<string, Operation>> = HandlersOf<Declared, SocketContext>
+
+export interface RequestContext {
+  /** The client's network address. */
+  address: string
+}
+
+export type RouteHandlers<Declared extends Record<string, Route>> = HandlersOf<Declared, RequestContext>

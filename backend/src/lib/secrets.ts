@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import { hash, verify } from '@node-rs/argon2'
-import { takingTurns } from './turns'
+import { takingTurns } from './concurrency'
 
 // More at once would take the whole thread pool, and with it file and DNS work.
 const queued = takingTurns(2)

@@ -1,3 +1,4 @@
+import { Op } from 'sequelize'
 import { column } from '../lib/database/table'
 
 /** What a proposal and a tandem share. `languageA` is the language that learner A is learning. */
@@ -10,3 +11,15 @@ export const pairColumns = {
   languageB: column.text(),
   score: column.number(),
 }
+
+export const withLearner = (learnerIds: string | string[]) => ({
+  [Op.or]: [{ learnerAId: learnerIds }, { learnerBId: learnerIds }],
+})
+
+export const withLearnerOf = (universityId: string) => ({
+  [Op.or]: [{ universityAId: universityId }, { universityBId: universityId }],
+})
+
+/** For pairs that were found by id. `withLearnerOf` would have SQLite go through all of the university's. */
+export const hasLearnerOf = (universityId: string) => (pair: { universityAId: string; universityBId: string }) =>
+  pair.universityAId === universityId || pair.universityBId === universityId

@@ -1,8 +1,8 @@
 import type { callClientEvents } from '@tandem/domain/calls/contract'
-import { keepAlive, relaySignal } from '../services/calls/connected'
+import type { EventHandlers } from '../lib/dispatch'
 import { declineCall, hangUp } from '../services/calls/finish'
+import { keepAlive, relaySignal } from '../services/calls/signalling'
 import { acceptCall, startCall } from '../services/calls/start'
-import type { EventHandlers } from './handlers'
 
 export const callEventHandlers: EventHandlers<typeof callClientEvents> = {
   'call:ring': ({ actor, socketId, input: { tandemId, ...device } }) =>

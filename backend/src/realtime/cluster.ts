@@ -1,8 +1,8 @@
 import { topics } from '@tandem/domain/api/declare'
 import type { Socket } from 'socket.io'
-import type { Chore } from '../lib/chores'
 import { createHeartbeat } from '../lib/cluster/heartbeat'
 import { linkToRedis, redisRefusal } from '../lib/cluster/redis'
+import type { Chore } from '../lib/jobs'
 import { log } from '../lib/log'
 import { recheckSockets, type SocketServer } from './sockets'
 

@@ -1,13 +1,25 @@
 import type { conversationClientEvents } from '@tandem/domain/conversations/contract'
-import { markRead, signalTyping } from '../services/conversations/presence'
-import { sendMessage } from '../services/conversations/send'
-import type { EventHandlers } from './handlers'
+import type { EventHandlers } from '../lib/dispatch'
+import { sendMessage } from '../services/conversations/append'
+import { markRead, signalTyping } from '../services/conversations/reading-and-typing'
+import { supportThreadRules } from '../services/support/messages'
+import { tandemChatRules } from '../services/tandems/chat'
+
+const allRules = [tandemChatRules, supportThreadRules]
 
 export const conversationEventHandlers: EventHandlers<typeof conversationClientEvents> = {
   'message:send': ({ actor, socketId, input: { tandemId, clientId, body, correction } }) =>
-    sendMessage({ kind: 'tandem', conversationId: tandemId, sender: actor, clientId, body, correction, socketId }),
+    sendMessage({
+      rules: tandemChatRules,
+      conversationId: tandemId,
+      sender: actor,
+      clientId,
+      body,
+      correction,
+      socketId,
+    }),
   'support:send': ({ actor, socketId, input: { learnerId = actor.id, ...message } }) =>
-    sendMessage({ kind: 'support', conversationId: learnerId, sender: actor, ...message, socketId }),
-  'conversation:read': ({ actor, input }) => markRead(actor, input.conversationId, input.seq),
+    sendMessage({ rules: supportThreadRules, conversationId: learnerId, sender: actor, ...message, socketId }),
+  'conversation:read': ({ actor, input }) => markRead(actor, input.conversationId, input.seq, allRules),
   'conversation:typing': ({ actor, input }) => signalTyping(actor, input.conversationId),
 }

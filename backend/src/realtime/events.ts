@@ -2,11 +2,18 @@ import type { Operation } from '@tandem/domain/api/declare'
 import { clientEvents, type ClientEventName, type ClientEvents } from '@tandem/domain/api/events'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Actor } from '../lib/actor'
-import { asRefusal, authorise, DONE, parseInput, type AnyHandler } from '../lib/dispatch'
+import {
+  asRefusal,
+  authorise,
+  DONE,
+  parseInput,
+  type AnyHandler,
+  type EventHandlers,
+  type SocketContext,
+} from '../lib/dispatch'
 import { rateLimit } from '../lib/rate-limit'
 import { callEventHandlers } from './calls'
 import { conversationEventHandlers } from './conversations'
-import type { EventHandlers, SocketContext } from './handlers'
 
 const eventHandlers: EventHandlers<ClientEvents> = { ...callEventHandlers, ...conversationEventHandlers }
 

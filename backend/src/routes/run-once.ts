@@ -5,7 +5,7 @@ import type { Actor } from '../lib/actor'
 import { extendNextTransaction, transaction } from '../lib/database/transaction'
 import { authorise, DONE } from '../lib/dispatch'
 import { receiptFor } from '../lib/write-receipts'
-import { refuseIfDeleted } from '../services/accounts/owned-rows'
+import { refuseIfDeleted } from '../services/users/owned-rows'
 
 export const IdempotencyKey = z
   .uuidv4(`${IDEMPOTENCY_HEADER} must be a random UUID.`)

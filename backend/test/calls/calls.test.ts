@@ -1,9 +1,9 @@
 import { LOST_AFTER_MS } from '@tandem/domain/calls/call'
 import { expect, test } from 'vitest'
-import { asOf } from '../../src/demo/clock'
-import { eraseAccount } from '../../src/services/accounts/erase'
-import { keepAlive } from '../../src/services/calls/connected'
+import { asOf } from '../../src/demo/network/clock'
 import { settleOverdueCalls } from '../../src/services/calls/finish'
+import { keepAlive } from '../../src/services/calls/signalling'
+import { eraseAccount } from '../../src/services/use-cases/delete-account'
 import { callingDevice, connectedCall } from '../support/calls'
 import { refusalOf, useServer } from '../support/server'
 

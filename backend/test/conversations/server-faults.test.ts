@@ -5,7 +5,8 @@ import { select } from '../../src/lib/database/sql'
 import { afterCommit, transaction } from '../../src/lib/database/transaction'
 import { log } from '../../src/lib/log'
 import { ConversationRow } from '../../src/models/conversation'
-import { sendMessage } from '../../src/services/conversations/send'
+import { sendMessage } from '../../src/services/conversations/append'
+import { tandemChatRules } from '../../src/services/tandems/chat'
 import { refusalOf, useServer } from '../support/server'
 
 const server = useServer()
@@ -38,7 +39,7 @@ test('a row that the database rejects, or that is refused, fails no other in its
   const benSocket = await one.ben.connect()
   await rejectMessagesSaying('Poison')
   const send = ({ actor }, { tandem }, body: string) =>
-    sendMessage({ kind: 'tandem', conversationId: tandem.id, sender: actor, clientId: randomUUID(), body })
+    sendMessage({ rules: tandemChatRules, conversationId: tandem.id, sender: actor, clientId: randomUUID(), body })
 
   const results = await Promise.all([
     send(one.ana, one, 'First'),
@@ -107,7 +108,7 @@ test('a read outside a transaction does not see what it has not committed', asyn
   const seenByBen = async () => (await ben.api.listMessages({ conversationId: tandem.id })).messages.length
   await transaction(async () => {
     await sendMessage({
-      kind: 'tandem',
+      rules: tandemChatRules,
       conversationId: tandem.id,
       sender: ana.actor,
       clientId: randomUUID(),

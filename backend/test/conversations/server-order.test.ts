@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { appendMessages } from '../../src/services/conversations/append'
+import { tandemChatRules } from '../../src/services/tandems/chat'
 import { refusalOf, useServer } from '../support/server'
 
 const server = useServer()
@@ -42,7 +43,7 @@ test('a resend still succeeds after the tandem has ended, and a new message does
 test('the same send twice within one group is stored and delivered once', async () => {
   const { tandem, ana, anaSocket, benSocket, stored } = await chat()
   const outgoing = {
-    kind: 'tandem',
+    rules: tandemChatRules,
     conversationId: tandem.id,
     sender: ana.actor,
     clientId: randomUUID(),
@@ -73,7 +74,13 @@ test('commits that overlap, as on two servers, leave no gap and store a resend o
   const { tandem, ana, stored } = await chat()
   const sends = upTo(20).map(
     (n) =>
-      ({ kind: 'tandem', conversationId: tandem.id, sender: ana.actor, clientId: randomUUID(), body: `${n}` }) as const,
+      ({
+        rules: tandemChatRules,
+        conversationId: tandem.id,
+        sender: ana.actor,
+        clientId: randomUUID(),
+        body: `${n}`,
+      }) as const,
   )
   await Promise.all([...sends, ...sends].map((outgoing) => appendMessages([outgoing])))
   expect(seqsOf(await stored())).toEqual(upTo(20))

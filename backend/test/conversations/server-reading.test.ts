@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { transaction } from '../../src/lib/database/transaction'
-import { markRead } from '../../src/services/conversations/presence'
+import { markRead } from '../../src/services/conversations/reading-and-typing'
+import { tandemChatRules } from '../../src/services/tandems/chat'
 import { refusalOf, useServer } from '../support/server'
 
 const server = useServer()
@@ -47,11 +48,11 @@ test('marks of both sides, of another chat and of an outsider share a group with
   const [one, other] = [await fiveUnread(), await fiveUnread()]
   await one.benSocket.say(one.tandem, '6')
   const [, , , , outsider] = await Promise.all([
-    markRead(one.ben.actor, one.tandem.id, 4),
-    markRead(one.ben.actor, one.tandem.id, 3),
-    markRead(one.ana.actor, one.tandem.id, 6),
-    markRead(other.ben.actor, other.tandem.id, 2),
-    refusalOf(markRead(other.ben.actor, one.tandem.id, 6)),
+    markRead(one.ben.actor, one.tandem.id, 4, [tandemChatRules]),
+    markRead(one.ben.actor, one.tandem.id, 3, [tandemChatRules]),
+    markRead(one.ana.actor, one.tandem.id, 6, [tandemChatRules]),
+    markRead(other.ben.actor, other.tandem.id, 2, [tandemChatRules]),
+    refusalOf(markRead(other.ben.actor, one.tandem.id, 6, [tandemChatRules])),
   ])
 
   expect(outsider.code).toBe('not_found')
@@ -70,7 +71,7 @@ test('the unread count is right when marks and messages cross', async () => {
 test("a mark made inside a caller's transaction is undone with it", async () => {
   const { tandem, ben, stateFor } = await fiveUnread()
   const undone = transaction(async () => {
-    await markRead(ben.actor, tandem.id, 5)
+    await markRead(ben.actor, tandem.id, 5, [tandemChatRules])
     throw new Error('Undo')
   })
   await expect(undone).rejects.toThrow('Undo')

@@ -4,9 +4,11 @@ import { execute, select } from '../../src/lib/database/sql'
 import { transaction } from '../../src/lib/database/transaction'
 import { up } from '../../src/migrations/014-search-rule'
 import { appendMessages } from '../../src/services/conversations/append'
-import { editUniversity, findUniversity } from '../../src/services/universities/universities'
-import { openDesk } from '../support-thread/desk'
+import { supportThreadRules } from '../../src/services/support/messages'
+import { requireUniversityByIdOrName } from '../../src/services/universities/universities'
+import { editUniversity } from '../../src/services/use-cases/edit-university'
 import { useServer } from '../support/server'
+import { openDesk } from '../support-thread/desk'
 
 const server = useServer()
 const TEXT = 'Jörg’s מִטְבָّח E-Mail ١٢ علی コーヒー $1 :id ?'
@@ -24,7 +26,7 @@ const readFolded = () =>
 test('the migration folds stored text as new text is folded, over several pages, and can run again', async () => {
   const { ana, learner, carla, aboutAna } = await openDesk(server)
   for (const { id, actor } of [ana, await learner(TEXT)]) {
-    const message = { kind: 'support', conversationId: id, sender: actor }
+    const message = { rules: supportThreadRules, conversationId: id, sender: actor }
     await appendMessages(
       Array.from({ length: 300 }, (_, index) => ({ ...message, clientId: randomUUID(), body: `${TEXT} ${index}` })),
     )
@@ -54,7 +56,7 @@ test('two universities whose names now fold alike both stay usable', async () =>
   await execute('UPDATE universities SET name = ?, foldedName = ? WHERE id = ?', ["St John's", "st john's", id])
   await transaction(up)
 
-  expect(await findUniversity('St Johns')).toMatchObject({ id: plain.id })
-  expect(await findUniversity("St John's")).toMatchObject({ id })
+  expect(await requireUniversityByIdOrName('St Johns')).toMatchObject({ id: plain.id })
+  expect(await requireUniversityByIdOrName("St John's")).toMatchObject({ id })
   expect(await editUniversity(id, { country: 'Canada' })).toMatchObject({ country: 'Canada' })
 })

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest'
 import { AttemptRow } from '../../src/models/placement'
-import { eraseAccount } from '../../src/services/accounts/erase'
 import { banks } from '../../src/services/placement/bank'
+import { eraseAccount } from '../../src/services/use-cases/delete-account'
 import { fifteenOfTwenty, keyTo } from '../support/placement'
 import { refusalOf, useServer } from '../support/server'
 

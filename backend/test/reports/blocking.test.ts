@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest'
 import { BlockRow } from '../../src/models/tandem'
-import { eraseAccount } from '../../src/services/accounts/erase'
+import { eraseAccount } from '../../src/services/use-cases/delete-account'
 import { emptyQueue, frenchSpeaker, handPair, proposalsOf, runMatching } from '../matching/support'
 import { refusalOf, useServer } from '../support/server'
 import { file, reportedPair } from './support'

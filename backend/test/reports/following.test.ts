@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { NotificationRow } from '../../src/models/notification'
-import { removeCoordinator } from '../../src/services/accounts/coordinators'
+import { removeCoordinator } from '../../src/services/use-cases/delete-account'
 import { PASSWORD } from '../support/people'
 import { useServer } from '../support/server'
 import { file, noticesOf, reportedPair } from './support'

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest'
-import { eraseAccount } from '../../src/services/accounts/erase'
+import { eraseAccount } from '../../src/services/use-cases/delete-account'
 import { emptyQueue, frenchSpeaker, handPair, runMatching } from '../matching/support'
 import { refusalOf, useServer } from '../support/server'
 import { file } from './support'

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { setTimeout as pause } from 'node:timers/promises'
 import { expect, test } from 'vitest'
+import { insertRows } from '../../src/lib/database/by-key'
 import { select } from '../../src/lib/database/sql'
 import { transaction } from '../../src/lib/database/transaction'
 import { createTable } from '../../src/migrations/schema'
-import { insertRows } from '../../src/lib/database/by-key'
-import { eraseAccount } from '../../src/services/accounts/erase'
 import { notify } from '../../src/services/notifications/notifier'
+import { eraseAccount } from '../../src/services/use-cases/delete-account'
 import { useServer } from '../support/server'
 
 const server = useServer()

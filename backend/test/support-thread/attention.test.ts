@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@tandem/domain/common/values'
 import { expect, test } from 'vitest'
 import { DismissalRow } from '../../src/models/support'
-import { clearHealthyTandems } from '../../src/services/support/clear-tandems'
+import { clearHealthyTandems } from '../../src/services/support/healthy-tandems'
 import { numbered, writeHistory } from '../support/history'
 import { refusalOf, useServer } from '../support/server'
 import { chatIn, daysAgo, namesIn, openDesk, readAll, waitSince, writeIn } from './desk'

@@ -2,21 +2,23 @@ import { randomUUID } from 'node:crypto'
 import { DAY_MS } from '@tandem/domain/common/values'
 import { SeatRow } from '../../src/models/profile'
 import { appendMessages } from '../../src/services/conversations/append'
+import { supportThreadRules } from '../../src/services/support/messages'
+import { tandemChatRules } from '../../src/services/tandems/chat'
 
 export const daysAgo = (days) => Date.now() - days * DAY_MS
 export const dateIn = (days) => new Date(daysAgo(-days)).toISOString().slice(0, 10)
 export const namesIn = ({ items }) => items.map(({ learner }) => learner.displayName)
 
-async function append(kind, conversationId, from, body, sentAt) {
-  const outgoing = { kind, conversationId, sender: from.actor, clientId: randomUUID(), body }
+async function append(rules, conversationId, from, body, sentAt) {
+  const outgoing = { rules, conversationId, sender: from.actor, clientId: randomUUID(), body }
   const [stored] = await appendMessages([outgoing], sentAt)
   if (stored instanceof Error) throw stored
   return stored
 }
 
 /** Messages at a chosen time. */
-export const writeIn = (learner, from, body, sentAt?) => append('support', learner.id, from, body, sentAt)
-export const chatIn = (tandem, from, body, sentAt?) => append('tandem', tandem.id, from, body, sentAt)
+export const writeIn = (learner, from, body, sentAt?) => append(supportThreadRules, learner.id, from, body, sentAt)
+export const chatIn = (tandem, from, body, sentAt?) => append(tandemChatRules, tandem.id, from, body, sentAt)
 
 export const waitSince = (learner, waitingSince, language = learner.profile.targets[0].language) =>
   SeatRow.update({ waitingSince }, { where: { userId: learner.id, language } })

@@ -1,7 +1,7 @@
 import { inboxFilters } from '@tandem/domain/support/thread'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { clearHealthyTandems } from '../../src/services/support/clear-tandems'
+import { clearHealthyTandems } from '../../src/services/support/healthy-tandems'
 import { numbered, writeHistory } from '../support/history'
 import { useServer } from '../support/server'
 import { dateIn, daysAgo, namesIn, openDesk, readAll, waitSince, writeIn } from './desk'

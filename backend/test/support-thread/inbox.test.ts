@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { DAY_MS, HOUR_MS } from '@tandem/domain/common/values'
 import { expect, test } from 'vitest'
-import { removeCoordinator } from '../../src/services/accounts/coordinators'
 import { appendMessages } from '../../src/services/conversations/append'
 import { announceNewDays } from '../../src/services/support/calendar'
+import { supportThreadRules } from '../../src/services/support/messages'
+import { removeCoordinator } from '../../src/services/use-cases/delete-account'
 import { refusalOf, useServer } from '../support/server'
 import { dateIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './desk'
 
@@ -82,7 +83,7 @@ test('of two coordinators who reply at once, the one whose reply is first keeps 
 
 test('messages that share a commit move the thread in their order', async () => {
   const { ana, carla } = await openDesk(server)
-  const base = { kind: 'support', conversationId: ana.id, body: 'Hello' }
+  const base = { rules: supportThreadRules, conversationId: ana.id, body: 'Hello' }
   await appendMessages([ana, carla, ana].map(({ actor }) => ({ ...base, sender: actor, clientId: randomUUID() })))
   expect(await threadOf(carla, ana)).toMatchObject({ state: 'waiting', coordinator: { id: carla.id }, lastSeq: 3 })
 })

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { select } from '../../src/lib/database/sql'
-import { eraseAccount } from '../../src/services/accounts/erase'
+import { eraseAccount } from '../../src/services/use-cases/delete-account'
 import { everythingReadBy } from '../support/reads'
 import { refusalOf, useServer } from '../support/server'
 import { chatIn, dateIn, daysAgo, namesIn, openDesk, writeIn } from './desk'

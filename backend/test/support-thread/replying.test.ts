@@ -3,6 +3,7 @@ import { fillPlaceholders } from '@tandem/domain/support/placeholders'
 import { expect, test } from 'vitest'
 import { SavedReplyRow, ThreadRow } from '../../src/models/support'
 import { appendMessages } from '../../src/services/conversations/append'
+import { supportThreadRules } from '../../src/services/support/messages'
 import { refusalOf, useServer } from '../support/server'
 import { dateIn, daysAgo, openDesk, waitSince, writeIn } from './desk'
 
@@ -45,7 +46,7 @@ test('a reply that was saved with an unknown placeholder is still listed', async
 test("of two coordinators' replies in one commit, the second is held back", async () => {
   const { ana, carla, dan } = await openDesk(server)
   await writeIn(ana, ana, 'Can you help?')
-  const reply = { kind: 'support', conversationId: ana.id, body: 'Of course', afterSeq: 1 } as const
+  const reply = { rules: supportThreadRules, conversationId: ana.id, body: 'Of course', afterSeq: 1 } as const
   const group = [carla, dan, carla].map(({ actor }) => ({ ...reply, sender: actor, clientId: randomUUID() }))
   expect(await appendMessages(group)).toMatchObject([{ seq: 2 }, { code: 'conflict' }, { seq: 3 }])
 })

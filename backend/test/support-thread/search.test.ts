@@ -3,6 +3,7 @@ import { fillPlaceholders } from '@tandem/domain/support/placeholders'
 import { expect, test } from 'vitest'
 import { sqlite } from '../../src/lib/database/connection'
 import { appendMessages } from '../../src/services/conversations/append'
+import { supportThreadRules } from '../../src/services/support/messages'
 import { onMysql } from '../operations/installation'
 import { refusalOf, useServer } from '../support/server'
 import { chatIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './desk'
@@ -143,7 +144,7 @@ test.skipIf(onMysql)('a search looks at each message of a long thread once', asy
   const bodies = Array.from({ length: 400 }, (_, index) => (index < 200 ? 'visa' : 'thanks'))
   await appendMessages(
     bodies.map((body) => ({
-      kind: 'support',
+      rules: supportThreadRules,
       conversationId: ana.id,
       sender: ana.actor,
       clientId: randomUUID(),

@@ -4,6 +4,7 @@ import type { Message } from '@tandem/domain/conversations/message'
 import type { Actor } from '../../src/lib/actor'
 import { inChunks } from '../../src/lib/collections'
 import { appendMessages } from '../../src/services/conversations/append'
+import { tandemChatRules } from '../../src/services/tandems/chat'
 
 export const numbered = (count: number, label = 'Message') =>
   Array.from({ length: count }, (_, index) => `${label} ${index + 1}`)
@@ -16,7 +17,7 @@ export async function writeHistory(
   sentAt = Date.now(),
 ) {
   const messages = bodies.map((body, index) => ({
-    kind: 'tandem' as const,
+    rules: tandemChatRules,
     conversationId: tandem.id,
     sender: senders[index % senders.length]!.actor,
     clientId: randomUUID(),

@@ -6,10 +6,10 @@ import { hashPassword } from '../../src/lib/secrets'
 import { UserRow } from '../../src/models/user'
 import { addCoordinator } from '../../src/services/accounts/coordinators'
 import { authenticate, startSession } from '../../src/services/accounts/sessions'
-import { registerLearner } from '../../src/services/accounts/sign-up'
 import { chooseLevel, refreshSeats } from '../../src/services/profiles/seats'
 import { startTandems } from '../../src/services/tandems/start'
 import { addUniversity } from '../../src/services/universities/universities'
+import { registerLearner } from '../../src/services/use-cases/sign-up'
 
 export const PASSWORD = 'a long test password'
 let passwordHash

@@ -10,7 +10,7 @@ import { useServer } from '../support/server'
 import { everyTable, sendWithKey } from './support'
 
 // Nothing but the requests may change the database.
-vi.mock('../../src/lib/chores', () => ({ startChores: () => async () => undefined }))
+vi.mock('../../src/lib/jobs', () => ({ startChores: () => async () => undefined }))
 
 const hashing = vi.hoisted(() => ({ onStart: () => undefined as unknown }))
 vi.mock('@node-rs/argon2', async (original) => {

@@ -1,12 +1,11 @@
 import type { accountRoutes } from '@tandem/domain/accounts/contract'
-import { isDeletedAccount } from '../../services/accounts/owned-rows'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { resetPassword } from '../../services/accounts/passwords'
-import { signOut } from '../../services/accounts/sessions'
+import { getAccount, signOut } from '../../services/accounts/sessions'
 import { signIn } from '../../services/accounts/sign-in'
-import { signUp } from '../../services/accounts/sign-up'
-import { getAccount } from '../../services/accounts/users'
 import { listPartnerUniversities } from '../../services/universities/universities'
-import type { RouteHandlers } from '../handlers'
+import { signUp } from '../../services/use-cases/sign-up'
+import { isDeletedAccount } from '../../services/users/owned-rows'
 
 export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
   listUniversities: ({ input }) => listPartnerUniversities(input),

@@ -1,7 +1,7 @@
 import type { cardRoutes } from '@tandem/domain/cards/contract'
-import { getAttachment } from '../../services/attachments/attach'
-import { suggestAttachments } from '../../services/attachments/suggest'
-import type { RouteHandlers } from '../handlers'
+import type { RouteHandlers } from '../../lib/dispatch'
+import { getAttachment } from '../../services/cards/resolve'
+import { suggestAttachments } from '../../services/cards/suggest'
 
 export const attachmentHandlers: RouteHandlers<typeof cardRoutes> = {
   suggestAttachments: ({ actor, input }) => suggestAttachments(actor, input.learnerId, input.search),

@@ -1,6 +1,6 @@
 import type { conversationRoutes } from '@tandem/domain/conversations/contract'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { listConversations, listMessages } from '../../services/conversations/history'
-import type { RouteHandlers } from '../handlers'
 
 export const conversationHandlers: RouteHandlers<typeof conversationRoutes> = {
   listConversations: ({ actor, input }) => listConversations(actor, input),

@@ -1,9 +1,9 @@
 import type { eventRoutes } from '@tandem/domain/events/contract'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { getOrganisedEvent, listOrganisedEvents, listRegistrants } from '../../services/events/organised'
 import { cancelEvent, createEvent, editEvent } from '../../services/events/publish'
 import { cancelRegistration, register } from '../../services/events/registrations'
 import { findNextEvent, getEvent, listEvents } from '../../services/events/visible'
-import type { RouteHandlers } from '../handlers'
 
 export const eventHandlers: RouteHandlers<typeof eventRoutes> = {
   listEvents: ({ actor, input }) => listEvents(actor, input),

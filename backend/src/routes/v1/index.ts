@@ -1,5 +1,5 @@
 import type { Routes } from '@tandem/domain/api/routes'
-import type { RouteHandlers } from '../handlers'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { accountHandlers } from './accounts'
 import { attachmentHandlers } from './attachments'
 import { callHandlers } from './calls'

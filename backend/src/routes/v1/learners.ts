@@ -1,6 +1,6 @@
 import type { learnerRoutes } from '@tandem/domain/learners/contract'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { issueResetCode } from '../../services/accounts/passwords'
-import { removeApplication } from '../../services/learners/decide'
 import {
   countLearners,
   getLearner,
@@ -9,8 +9,8 @@ import {
   requireOwnLearners,
 } from '../../services/learners/directory'
 import { setLooking } from '../../services/profiles/seats'
-import { decideAndRecordSuspensions } from '../../services/reports/record-suspensions'
-import type { RouteHandlers } from '../handlers'
+import { decideAndRecordSuspensions } from '../../services/use-cases/decide-on-learners'
+import { removeApplication } from '../../services/use-cases/delete-account'
 
 export const learnerHandlers: RouteHandlers<typeof learnerRoutes> = {
   getLearnerCounts: ({ actor }) => countLearners(actor),

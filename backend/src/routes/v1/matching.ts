@@ -1,4 +1,5 @@
 import type { matchingRoutes } from '@tandem/domain/matching/contract'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { listActiveTandems } from '../../services/matching/active-tandems'
 import { languageBalance } from '../../services/matching/balance'
 import { getSeat, listCandidates, pairByHand, previewPair } from '../../services/matching/by-hand'
@@ -6,7 +7,6 @@ import { confirmClearProposals, confirmProposals, rejectProposals } from '../../
 import { diagnoseLearner } from '../../services/matching/diagnosis'
 import { countMatching, listProposals, listUnmatched } from '../../services/matching/lists'
 import { latestRun, queueRun } from '../../services/matching/runs'
-import type { RouteHandlers } from '../handlers'
 
 export const matchingHandlers: RouteHandlers<typeof matchingRoutes> = {
   getMyDiagnoses: async ({ actor }) => ({ items: await diagnoseLearner(actor.id) }),

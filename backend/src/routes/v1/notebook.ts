@@ -1,8 +1,8 @@
 import type { notebookRoutes } from '@tandem/domain/notebook/contract'
 import { findWordsByDictionary } from '@tandem/domain/notebook/words'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { changeNotebook } from '../../services/notebook/change'
 import { readNotebook } from '../../services/notebook/read'
-import type { RouteHandlers } from '../handlers'
 
 export const notebookHandlers: RouteHandlers<typeof notebookRoutes> = {
   readNotebook: ({ actor, input }) => readNotebook(actor.id, input),

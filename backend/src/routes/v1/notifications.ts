@@ -1,6 +1,6 @@
 import type { notificationRoutes } from '@tandem/domain/notifications/contract'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { listNotifications, markNotificationsRead } from '../../services/notifications/list'
-import type { RouteHandlers } from '../handlers'
 
 export const notificationHandlers: RouteHandlers<typeof notificationRoutes> = {
   listNotifications: ({ actor, input }) => listNotifications(actor.id, input),

@@ -1,6 +1,6 @@
 import type { placementRoutes } from '@tandem/domain/placement/contract'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { answerQuestion, findAttempt, startAttempt } from '../../services/placement/attempts'
-import type { RouteHandlers } from '../handlers'
 
 export const placementHandlers: RouteHandlers<typeof placementRoutes> = {
   getPlacement: async ({ actor, input }) => ({ attempt: await findAttempt(actor.id, input.language) }),

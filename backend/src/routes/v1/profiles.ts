@@ -1,8 +1,8 @@
 import type { profileRoutes } from '@tandem/domain/profiles/contract'
-import { getAccount } from '../../services/accounts/users'
+import type { RouteHandlers } from '../../lib/dispatch'
+import { getAccount } from '../../services/accounts/sessions'
 import { editProfile } from '../../services/profiles/edit-profile'
 import { chooseLevel, requireSeat, setLooking } from '../../services/profiles/seats'
-import type { RouteHandlers } from '../handlers'
 
 export const profileHandlers: RouteHandlers<typeof profileRoutes> = {
   async editProfile({ actor, input }) {

@@ -1,11 +1,11 @@
 import type { reportRoutes } from '@tandem/domain/reports/contract'
-import { blockPartner } from '../../services/reports/block'
+import type { RouteHandlers } from '../../lib/dispatch'
+import { countOpenReports, getReport, listReports } from '../../services/reports/browse'
 import { fileReport } from '../../services/reports/file-report'
 import { listMyReports } from '../../services/reports/my-reports'
 import { listSteps } from '../../services/reports/steps'
-import { takeStep } from '../../services/reports/take-step'
-import { countOpenReports, getReport, listReports } from '../../services/reports/views'
-import type { RouteHandlers } from '../handlers'
+import { blockPartner } from '../../services/use-cases/block-partner'
+import { takeStep } from '../../services/use-cases/take-report-step'
 
 export const reportHandlers: RouteHandlers<typeof reportRoutes> = {
   fileReport: ({ actor, input }) => fileReport(actor, input),

@@ -1,7 +1,8 @@
 import type { settingsRoutes } from '@tandem/domain/settings/contract'
-import { changePassword, deleteOwnAccount } from '../../services/accounts/own-account'
+import type { RouteHandlers } from '../../lib/dispatch'
+import { changePassword } from '../../services/accounts/passwords'
 import { chooseNotifications, getNotificationChoices } from '../../services/notifications/choices'
-import type { RouteHandlers } from '../handlers'
+import { deleteOwnAccount } from '../../services/use-cases/delete-account'
 
 export const settingsHandlers: RouteHandlers<typeof settingsRoutes> = {
   getNotificationChoices: ({ actor }) => getNotificationChoices(actor.id),

@@ -1,8 +1,8 @@
 import type { sheetRoutes } from '@tandem/domain/sheets/contract'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { getSheet, listSheets } from '../../services/sheets/browse'
 import { countSheets, decideOnSheet, listSheetsToModerate } from '../../services/sheets/moderate'
 import { deleteSheet, listMySheets, saveSheet } from '../../services/sheets/write'
-import type { RouteHandlers } from '../handlers'
 
 export const sheetHandlers: RouteHandlers<typeof sheetRoutes> = {
   listSheets: ({ actor, input }) => listSheets(actor, input),

@@ -1,11 +1,11 @@
 import type { supportRoutes } from '@tandem/domain/support/contract'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { listNeedsAttention, setDismissed } from '../../services/support/attention'
 import { getSupportFigures, listColleagues, listInbox } from '../../services/support/inbox'
 import { addNote, deleteNote, listNotes } from '../../services/support/notes'
 import { addSavedReply, deleteSavedReply, editSavedReply, listSavedReplies } from '../../services/support/saved-replies'
 import { handOverThread, reopenThread, resolveThread, setFollowUp } from '../../services/support/thread-actions'
-import { getMySupport, getThread } from '../../services/support/views'
-import type { RouteHandlers } from '../handlers'
+import { getMySupport, getThread } from '../../services/support/thread-detail'
 
 export const supportHandlers: RouteHandlers<typeof supportRoutes> = {
   listInbox: ({ actor, input }) => listInbox(actor, input),

@@ -1,7 +1,7 @@
 import type { tandemRoutes } from '@tandem/domain/tandems/contract'
+import type { RouteHandlers } from '../../lib/dispatch'
 import { endTandemsAsCoordinator, leaveTandem } from '../../services/tandems/end'
 import { getMyTandem, listMyTandems } from '../../services/tandems/my-tandems'
-import type { RouteHandlers } from '../handlers'
 
 export const tandemHandlers: RouteHandlers<typeof tandemRoutes> = {
   listMyTandems: ({ actor, input }) => listMyTandems(actor.id, input),

@@ -3,15 +3,18 @@ import type { SignedIn } from '@tandem/domain/accounts/account'
 import type { PasswordReset } from '@tandem/domain/accounts/contract'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { DAY_MS } from '@tandem/domain/common/values'
+import type { PasswordChange } from '@tandem/domain/settings/contract'
 import { Op } from 'sequelize'
+import type { Actor } from '../../lib/actor'
 import { transaction } from '../../lib/database/transaction'
 import { hashPassword } from '../../lib/secrets'
 import { toInstant } from '../../lib/time'
 import { ResetCodeRow, UserRow } from '../../models/user'
-import { isRightGuess } from './guessing'
+import { lockUsers } from '../users/users'
+import { isRightGuess } from './attempt-limits'
 import { findKnownDevice } from './known-devices'
 import { signOutEverywhere, startSession } from './sessions'
-import { lockUsers } from './users'
+import { checkOwnPassword } from './sign-in'
 
 const CODE_LIFETIME_MS = 3 * DAY_MS
 // Without the letters and digits that look alike.
@@ -66,4 +69,10 @@ export async function resetPassword(reset: PasswordReset, address: string): Prom
     await replacePassword(userId, passwordHash)
     return startSession(userId, deviceKey)
   })
+}
+
+export async function changePassword(actor: Actor, { password, newPassword }: PasswordChange, address: string) {
+  const whileItHolds = await checkOwnPassword(actor, password, address)
+  const passwordHash = await hashPassword(newPassword)
+  await whileItHolds((userId) => replacePassword(userId, passwordHash, actor.sessionId))
 }

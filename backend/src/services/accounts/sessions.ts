@@ -1,14 +1,16 @@
 import { randomBytes } from 'node:crypto'
-import type { SignedIn } from '@tandem/domain/accounts/account'
+import type { Account, SignedIn } from '@tandem/domain/accounts/account'
 import { DAY_MS } from '@tandem/domain/common/values'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { selectByKeys } from '../../lib/database/by-key'
 import { dropSockets, sessionRoom } from '../../lib/live'
 import { digest } from '../../lib/secrets'
-import { SessionRow } from '../../models/user'
+import { SessionRow, UserRow } from '../../models/user'
+import { loadProfiles } from '../profiles/profiles'
+import { requireUniversity } from '../universities/universities'
+import { toAccountFields } from '../users/users'
 import { rememberDevice } from './known-devices'
-import { getAccount } from './users'
 
 /** A session ends this long after its last use. */
 const IDLE_LIFETIME_MS = 90 * DAY_MS
@@ -55,4 +57,14 @@ export async function signOutEverywhere(userId: string, exceptSessionId?: string
 
 export async function removeExpiredSessions(): Promise<void> {
   await SessionRow.destroy({ where: { expiresAt: { [Op.lt]: Date.now() } } })
+}
+
+export async function getAccount(userId: string): Promise<Account> {
+  const user = await UserRow.findByPk(userId, { rejectOnEmpty: true })
+  return {
+    ...toAccountFields(user),
+    role: user.role,
+    university: await requireUniversity(user.universityId),
+    profile: (await loadProfiles([userId])).get(userId) ?? null,
+  }
 }

@@ -1,12 +1,13 @@
 import type { SignedIn } from '@tandem/domain/accounts/account'
 import type { SignIn } from '@tandem/domain/accounts/contract'
 import { Refusal } from '@tandem/domain/common/refusal'
+import type { Actor } from '../../lib/actor'
 import { transaction } from '../../lib/database/transaction'
 import { UserRow } from '../../models/user'
-import { isRightGuess, type Guesser } from './guessing'
+import { lockUsers } from '../users/users'
+import { isRightGuess, type Guesser } from './attempt-limits'
 import { findKnownDevice } from './known-devices'
 import { startSession } from './sessions'
-import { lockUsers } from './users'
 
 /**
  * Refuses a wrong password. For a right one, gives a way to act on the account in a transaction, which refuses too if
@@ -29,4 +30,11 @@ export async function checkPassword({ email, password, deviceKey }: SignIn, from
 export async function signIn(credentials: SignIn, address: string): Promise<SignedIn> {
   const whileItHolds = await checkPassword(credentials, { address }, 'The e-mail address or the password is wrong.')
   return whileItHolds((userId) => startSession(userId, credentials.deviceKey))
+}
+
+/** A change to an account asks for its password, since anyone may pick up a phone that is signed in. */
+export async function checkOwnPassword({ id, sessionId }: Actor, password: string, address: string) {
+  const user = await UserRow.findByPk(id, { rejectOnEmpty: true })
+  const guesser = { address, knownDevice: sessionId }
+  return checkPassword({ email: user.email ?? '', password }, guesser, 'This is not your current password.')
 }

@@ -6,7 +6,7 @@ import { settings } from '../../lib/settings'
 import { CallPartyRow, CallRow } from '../../models/call'
 import { notify } from '../notifications/notifier'
 import { changeOwnCall, lockCall } from './own-calls'
-import { announceCall } from './present'
+import { announceCall } from './views'
 
 const events = {
   hung_up: 'call:end',

@@ -6,8 +6,8 @@ import { Op } from 'sequelize'
 import { findPage, orderBy } from '../../lib/database/paging'
 import { transaction } from '../../lib/database/transaction'
 import { CallPartyRow, CallRow } from '../../models/call'
-import { lockUsers } from '../accounts/users'
-import { learnerIdsOf, liveViewOf, presenterOf } from './present'
+import { lockUsers } from '../users/users'
+import { learnerIdsOf, liveViewOf, presenterOf } from './views'
 
 const withLearner = (learnerId: string) => ({ [Op.or]: [{ callerId: learnerId }, { calleeId: learnerId }] })
 

@@ -5,11 +5,11 @@ import { transaction } from '../../lib/database/transaction'
 import { rateLimit } from '../../lib/rate-limit'
 import { settings } from '../../lib/settings'
 import { CallPartyRow, CallRow } from '../../models/call'
-import { lockUsers } from '../accounts/users'
-import { partsOf, requireOwnTandem } from '../tandems/members'
+import { partsOf, requireOwnTandem } from '../partners/find-tandems'
+import { lockUsers } from '../users/users'
 import { settleIfOverdue } from './finish'
 import { changeOwnCall, findCurrentCall, noSuchCall } from './own-calls'
-import { announceCall, liveViewOf } from './present'
+import { announceCall, liveViewOf } from './views'
 
 /** A device, and the socket that it has now. */
 export type Line = CallDevice & { socketId: string }

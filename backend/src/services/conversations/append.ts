@@ -4,14 +4,14 @@ import type { ConversationKind, Message } from '@tandem/domain/conversations/mes
 import { byId } from '../../lib/collections'
 import { insertRows, selectByKeys } from '../../lib/database/by-key'
 import { holdUsers, transaction } from '../../lib/database/transaction'
+import { groupCommit } from '../../lib/group-commit'
 import { emitTo } from '../../lib/live'
 import type { StoredMessage } from '../../models/conversation'
-import { notifyEach } from '../notifications/notifier'
-import { recordSupportMessages } from '../support/record-messages'
-import { firstUnreadNotices, growthColumns, saveGrowth, type GrowingConversation } from './growth'
-import { hasExtras, resolveExtras, type Outgoing } from './outgoing'
+import { notifyEach, type Notice } from '../notifications/notifier'
+import { firstUnreadNotices, growthColumns, saveGrowth, type GrowingConversation } from './counters'
 import { findConversations, noSuchConversation, roomsOf, sideOf } from './participants'
-import { toMessage } from './to-message'
+import type { ConversationRules, Outgoing } from './rules'
+import { toMessage } from './views'
 
 const sendKey = (senderId: string, clientId: string) => `${senderId} ${clientId}`
 
@@ -30,7 +30,10 @@ async function findAlreadyStored(group: Outgoing[]): Promise<Map<string, Message
 }
 
 /** Stores a group of messages in one commit, and then delivers them. A refusal of one leaves the others alone. */
-export function appendMessages(group: Outgoing[], sentAt = Date.now()): Promise<(Message | Refusal)[]> {
+export function appendMessages<Request>(
+  group: Outgoing<Request>[],
+  sentAt = Date.now(),
+): Promise<(Message | Refusal)[]> {
   return transaction(async () => {
     await holdUsers(
       group.map(({ sender }) => sender.id),
@@ -38,6 +41,7 @@ export function appendMessages(group: Outgoing[], sentAt = Date.now()): Promise<
     )
     const conversations = await lockConversations(group)
     const stored = await findAlreadyStored(group)
+    const changed = new Map<GrowingConversation, ConversationRules>()
     const rows: StoredMessage[] = []
     const results: (Message | Refusal)[] = []
 
@@ -47,44 +51,52 @@ export function appendMessages(group: Outgoing[], sentAt = Date.now()): Promise<
       side: Message['side'],
       extras: string | null,
     ) {
-      const { kind, conversationId, sender, clientId, body, socketId } = outgoing
+      const { rules, conversationId, sender, clientId, body, socketId } = outgoing
       const seq = ++conversation.lastSeq
       const row = { conversationId, seq, id: randomUUID(), side, senderId: sender.id, clientId, sentAt, body, extras }
-      const message = toMessage(row, kind)
+      const message = toMessage(row, rules.kind)
       conversation.added[side]++
+      changed.set(conversation, rules)
       rows.push(row)
       stored.set(sendKey(sender.id, clientId), message)
-      emitTo(roomsOf(conversation), kind === 'tandem' ? 'message:new' : 'support:new', message, socketId)
+      emitTo(roomsOf(conversation), rules.newMessageEvent, message, socketId)
       return message
     }
 
     for (const outgoing of group) {
-      const resent = stored.get(sendKey(outgoing.sender.id, outgoing.clientId))
+      const { rules, sender } = outgoing
+      const resent = stored.get(sendKey(sender.id, outgoing.clientId))
       const conversation = conversations.get(outgoing.conversationId)
-      const side = conversation?.kind === outgoing.kind ? sideOf(outgoing.sender, conversation) : undefined
+      const side = conversation?.kind === rules.kind ? sideOf(sender, conversation) : undefined
       if (resent) results.push(resent)
       else if (!conversation || !side) results.push(noSuchConversation())
-      else if (conversation.readOnly)
-        results.push(new Refusal('tandem_ended', 'This tandem has ended, so its chat is read-only.'))
       else {
-        const extras = hasExtras(outgoing) ? await resolveExtras(outgoing, side, rows) : null
+        const extras =
+          rules.whyClosed?.(conversation) ??
+          (rules.hasExtras(outgoing) ? await rules.resolveExtras(outgoing, side, rows) : null)
         results.push(
           extras instanceof Refusal ? extras : append(outgoing, conversation, side, extras && JSON.stringify(extras)),
         )
       }
     }
 
-    const grown = [...conversations.values()].filter(({ added }) => added.a + added.b > 0)
     await insertRows('messages', rows)
-    await saveGrowth(grown, sentAt)
-    for (const { id, kind, universityId } of grown) {
-      if (kind === 'support')
-        await recordSupportMessages(
-          universityId!,
-          rows.filter((row) => row.conversationId === id),
+    await saveGrowth([...changed.keys()], sentAt)
+    const notices: Notice[] = []
+    for (const [conversation, rules] of changed) {
+      if (rules.afterStoring)
+        await rules.afterStoring(
+          conversation,
+          rows.filter((row) => row.conversationId === conversation.id),
         )
+      notices.push(...firstUnreadNotices(conversation, rules))
     }
-    await notifyEach(grown.flatMap(firstUnreadNotices))
+    await notifyEach(notices)
     return results
   })
 }
+
+/** Resolves once the message is on disk. */
+export const sendMessage: <Request>(outgoing: Outgoing<Request>) => Promise<Message> = groupCommit<Outgoing, Message>(
+  appendMessages,
+)

@@ -2,14 +2,14 @@ import { requireBookmark } from '@tandem/domain/common/bookmark'
 import { firstThatFit, lastThatFit } from '@tandem/domain/common/bytes'
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import type { MessageRange } from '@tandem/domain/conversations/contract'
-import { otherSide, type Conversation, type Side } from '@tandem/domain/conversations/message'
+import type { Conversation } from '@tandem/domain/conversations/message'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { findPage, orderBy } from '../../lib/database/paging'
 import { ConversationRow, MessageRow, type StoredMessage } from '../../models/conversation'
-import { withLearner } from '../tandems/members'
-import { columnsOf, requireSide, sideOf } from './participants'
-import { toMessage } from './to-message'
+import { withLearner } from '../../models/pair'
+import { requireSide, sideOf } from './participants'
+import { toConversation, toMessage } from './views'
 
 /** By conversation id. */
 async function lastMessagesOf(
@@ -17,20 +17,6 @@ async function lastMessagesOf(
 ): Promise<Map<string, StoredMessage>> {
   const where = { [Op.or]: conversations.map(({ id, lastSeq }) => ({ conversationId: id, seq: lastSeq })) }
   return new Map((await MessageRow.findAll({ where, raw: true })).map((message) => [message.conversationId, message]))
-}
-
-function toConversation(row: ConversationRow, side: Side, lastMessage: StoredMessage | undefined): Conversation {
-  return {
-    id: row.id,
-    kind: row.kind,
-    side,
-    readOnly: row.readOnly,
-    lastSeq: row.lastSeq,
-    readSeq: row[columnsOf[side].readSeq],
-    otherReadSeq: (side === 'a' ? row.readSeqAtEndB : row.readSeqAtEndA) ?? row[columnsOf[otherSide(side)].readSeq],
-    unread: row[columnsOf[side].unread],
-    lastMessage: lastMessage ? toMessage(lastMessage, row.kind) : null,
-  }
 }
 
 export async function listConversations(learner: Actor, request: PageRequest): Promise<Page<Conversation>> {

@@ -7,12 +7,13 @@ import { selectByKeys } from '../../lib/database/by-key'
 import { coordinatorsRoom, userRoom } from '../../lib/live'
 import { ConversationRow } from '../../models/conversation'
 
-// Who may take part is all that tells a tandem's chat from a support thread.
+// Side a is a learner. Side b is another learner, or all the coordinators of a university.
 
 export type Participants = Pick<ConversationRow, 'kind' | 'learnerAId' | 'learnerBId' | 'universityId'>
 
 export function sideOf(actor: Actor, conversation: Participants): Side | undefined {
-  if (conversation.kind === 'tandem' && actor.status !== 'active') return undefined
+  // Only an active learner can reach another learner.
+  if (conversation.learnerBId && actor.status !== 'active') return undefined
   if (actor.id === conversation.learnerAId) return 'a'
   if (actor.id === conversation.learnerBId) return 'b'
   if (actor.role === 'coordinator' && actor.universityId === conversation.universityId) return 'b'

@@ -14,7 +14,7 @@ import { findPage, orderBy } from '../../lib/database/paging'
 import { select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { EventRow, RegistrationRow } from '../../models/event'
-import { toEvent, toEvents } from './present'
+import { toEvent, toEvents } from './views'
 import { eventNotFound } from './visible'
 
 export async function requireOwnEvent({ universityId }: Actor, id: string, { lock = false } = {}): Promise<EventRow> {

@@ -9,20 +9,20 @@ import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { EventRow, RegistrationRow } from '../../models/event'
 import { UserRow } from '../../models/user'
 import { notifyEach } from '../notifications/notifier'
-import { findUniversity } from '../universities/universities'
+import { requireUniversity } from '../universities/universities'
 import { requireOwnEvent } from './organised'
-import { toEvent } from './present'
 import { whyClosed } from './registrations'
+import { toEvent } from './views'
 
 async function toColumns({ universityId }: Actor, fields: EventFields) {
   const { title, description, online, location, capacity } = fields
-  const startsAt = resolveStart(fields, (await findUniversity(universityId)).timeZone)
+  const startsAt = resolveStart(fields, (await requireUniversity(universityId)).timeZone)
   return { universityId, title, description, startsAt, online, location: location || null, capacity }
 }
 
 async function toFields(event: EventRow) {
   const { title, description, online, location, capacity } = event
-  const start = describeStart(event.startsAt, (await findUniversity(event.universityId)).timeZone)
+  const start = describeStart(event.startsAt, (await requireUniversity(event.universityId)).timeZone)
   return { title, description, occurrence: null, ...start, online, location: location ?? '', capacity }
 }
 

@@ -6,8 +6,8 @@ import { select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { EventRow, RegistrationRow } from '../../models/event'
-import { lockActiveLearner } from '../accounts/users'
-import { toLearnerEvent } from './present'
+import { lockActiveLearner } from '../users/users'
+import { toLearnerEvent } from './views'
 import { getEvent, requireVisibleEvent } from './visible'
 
 export const whyClosed = {

@@ -7,7 +7,7 @@ import { sequelize } from '../../lib/database/connection'
 import { findPage, orderBy } from '../../lib/database/paging'
 import { asFilterOnly } from '../../lib/database/sql'
 import { EventRow } from '../../models/event'
-import { toLearnerEvent, toLearnerEvents } from './present'
+import { toLearnerEvent, toLearnerEvents } from './views'
 
 type Learner = Pick<Actor, 'id' | 'universityId'>
 

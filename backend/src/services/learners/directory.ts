@@ -8,9 +8,9 @@ import { findPage, orderBy } from '../../lib/database/paging'
 import { asFilterOnly, matchesSearch, select } from '../../lib/database/sql'
 import { SeatRow } from '../../models/profile'
 import { UserRow } from '../../models/user'
-import { toAccountFields } from '../accounts/users'
 import { loadProfiles } from '../profiles/profiles'
-import { loadConductFlags } from '../reports/addresses'
+import { toAccountFields } from '../users/users'
+import { loadConductFlags } from './conduct-flags'
 
 export const FEW_SEATS = 200
 

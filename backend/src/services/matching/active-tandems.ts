@@ -7,8 +7,8 @@ import { positionOf, toPage } from '../../lib/database/paging'
 import { holdsEveryTerm, select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { loadCallActivity } from '../calls/call-activity'
-import { learnerIdsOf, type Pair, seatsOfPair } from './check'
-import { ownFirst, presenterFor } from './present'
+import { learnerIdsOf, seatsOfPair, type Pair } from '../proposals/check-pairs'
+import { ownFirst, presenterFor } from './views'
 
 interface Row extends Pair {
   id: string

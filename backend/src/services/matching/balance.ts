@@ -1,10 +1,9 @@
 import type { LanguageBalance } from '@tandem/domain/matching/schemas'
 import { balanceOf } from '@tandem/domain/matching/supply'
 import { groupBy, inBatches } from '../../lib/collections'
-import { barsOf } from './bars'
-import { READ_BATCH } from './batches'
-import { currentNetwork } from './network-view'
-import type { SeatState } from './seat-states'
+import { barsOf } from '../proposals/excluded-pairs'
+import { READ_BATCH, type SeatState } from '../proposals/seat-states'
+import { currentNetwork } from './network-cache'
 
 const seatsOf = (states: Iterable<SeatState>) => Array.from(states, ({ seat }) => seat)
 

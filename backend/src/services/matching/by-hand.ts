@@ -2,24 +2,31 @@ import { languageName } from '@tandem/domain/common/languages'
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { HandPair } from '@tandem/domain/matching/contract'
-import type { Candidate, ReplacedProposal, SeatDetail } from '@tandem/domain/matching/schemas'
 import { canTeach } from '@tandem/domain/matching/rules'
+import type { Candidate, ReplacedProposal, SeatDetail } from '@tandem/domain/matching/schemas'
 import { pointsOf } from '@tandem/domain/matching/score'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
 import { positionOf, toPage } from '../../lib/database/paging'
 import { transaction } from '../../lib/database/transaction'
 import { ProposalRow } from '../../models/matching'
-import { lockUsers } from '../accounts/users'
 import { requireOwnLearner } from '../learners/directory'
+import {
+  checkPairs,
+  learnerIdsOf,
+  obstacleByHand,
+  obstacleMessages,
+  seatsOfPair,
+  tandemColumns,
+} from '../proposals/check-pairs'
+import { barsOf, type Bar } from '../proposals/excluded-pairs'
+import { keyOf, readSeatStates, type SeatId, type SeatState } from '../proposals/seat-states'
 import { startTandems } from '../tandems/start'
-import { type Bar, barsOf } from './bars'
-import { checkPairs, learnerIdsOf, obstacleByHand, obstacleMessages, seatsOfPair, tandemColumns } from './check'
+import { lockUsers } from '../users/users'
 import { diagnoseSeats } from './diagnosis'
-import { currentNetwork } from './network-view'
-import { presenterFor } from './present'
+import { currentNetwork } from './network-cache'
 import { loadReportedLearners } from './reported-learners'
-import { keyOf, readSeatStates, type SeatId, type SeatState } from './seat-states'
+import { presenterFor } from './views'
 
 async function requireOwnSeat(coordinator: Actor, { userId, language }: SeatId): Promise<SeatState> {
   await requireOwnLearner(coordinator, userId)

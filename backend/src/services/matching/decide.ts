@@ -1,17 +1,31 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { type ChosenProposals, type ClearProposals, DECISION_BATCH } from '@tandem/domain/matching/contract'
-import type { DecisionResult } from '@tandem/domain/matching/schemas'
+import { DECISION_BATCH, type ChosenProposals, type ClearProposals } from '@tandem/domain/matching/contract'
 import { ReportWarning } from '@tandem/domain/matching/rules'
+import type { DecisionResult } from '@tandem/domain/matching/schemas'
 import { literal, Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { byId, inBatches } from '../../lib/collections'
 import { transaction } from '../../lib/database/transaction'
 import { ProposalRow, RejectedPairRow } from '../../models/matching'
-import { lockUsers } from '../accounts/users'
-import { hasLearnerOf } from '../tandems/members'
+import { hasLearnerOf } from '../../models/pair'
+import {
+  checkPairs,
+  learnerIdsOf,
+  obstacleMessages,
+  proposalColumns,
+  tandemColumns,
+  type Refused,
+} from '../proposals/check-pairs'
+import {
+  closeProposals,
+  hasExpired,
+  lapseProposals,
+  openAt,
+  openProposalsOf,
+  reviewProposals,
+} from '../proposals/proposals'
 import { startTandems } from '../tandems/start'
-import { checkPairs, learnerIdsOf, obstacleMessages, proposalColumns, type Refused, tandemColumns } from './check'
-import { closeProposals, hasExpired, lapseProposals, openAt, openProposalsOf, reviewProposals } from './proposals'
+import { lockUsers } from '../users/users'
 import { HAS_NO_WARNING, loadReportedLearners } from './reported-learners'
 
 type Decision = (open: ProposalRow[]) => Promise<{ done: number; refused: Refused<ProposalRow>[] }>

@@ -1,19 +1,19 @@
-import type { SeatDiagnosis } from '@tandem/domain/matching/schemas'
 import {
   diagnoseSeat,
+  stagesPassed,
+  unmatchedCauses,
   type OtherSeat,
   type PrivateFindings,
-  stagesPassed,
   type UnmatchedCause,
-  unmatchedCauses,
 } from '@tandem/domain/matching/diagnosis'
+import type { SeatDiagnosis } from '@tandem/domain/matching/schemas'
 import { LANGUAGE_LIMIT } from '@tandem/domain/profiles/profile'
 import { SeatRow } from '../../models/profile'
-import { type Bar, barsOf } from './bars'
+import { barsOf, type Bar } from '../proposals/excluded-pairs'
+import type { SeatId, SeatState } from '../proposals/seat-states'
 import type { Network } from './network'
-import { currentNetwork } from './network-view'
+import { currentNetwork } from './network-cache'
 import { findPrivately, nameApplicants } from './private-findings'
-import type { SeatId, SeatState } from './seat-states'
 
 type Explain<Result> = (state: SeatState, network: Network, bars: ReadonlyMap<string, Bar>) => Result
 

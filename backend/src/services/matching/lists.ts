@@ -7,12 +7,12 @@ import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { ProposalRow } from '../../models/matching'
 import { SeatRow } from '../../models/profile'
-import { checkPairs, learnerIdsOf } from './check'
+import { checkPairs, learnerIdsOf } from '../proposals/check-pairs'
+import { openAt, PROPOSAL_LIFE_MS } from '../proposals/proposals'
 import { causesOf } from './diagnosis'
-import { currentNetwork } from './network-view'
-import { ownFirst, presenterFor } from './present'
-import { openAt, PROPOSAL_LIFE_MS } from './proposals'
+import { currentNetwork } from './network-cache'
 import { HAS_NO_WARNING } from './reported-learners'
+import { ownFirst, presenterFor } from './views'
 
 export async function listProposals(coordinator: Actor, filter: MatchingFilter): Promise<Page<Proposal>> {
   const page = await findPage(

@@ -1,4 +1,4 @@
-import type { SeatId, SeatState } from './seat-states'
+import type { SeatId, SeatState } from '../proposals/seat-states'
 
 /** The seats of those who speak one language and learn another. */
 export interface SeatGroup {

@@ -1,16 +1,16 @@
 import {
   ALL_STAGES,
+  stagesPassed,
+  unmatchedCauses,
   type PrivateCause,
   type PrivateFindings,
-  stagesPassed,
   type UnmatchedCause,
-  unmatchedCauses,
 } from '@tandem/domain/matching/diagnosis'
-import { loadNames } from '../accounts/users'
-import type { Bar } from './bars'
-import { obstacleByHand } from './check'
+import { obstacleByHand } from '../proposals/check-pairs'
+import type { Bar } from '../proposals/excluded-pairs'
+import { keyOf, type SeatState } from '../proposals/seat-states'
+import { loadNames } from '../users/users'
 import type { Network } from './network'
-import { keyOf, type SeatState } from './seat-states'
 
 /** A speaker whom the learner's own diagnosis leaves out, and how far they would get through the rules. */
 interface LeftOut {

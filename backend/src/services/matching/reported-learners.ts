@@ -2,7 +2,7 @@ import type { ReportWarning } from '@tandem/domain/matching/rules'
 import { misconductReasons } from '@tandem/domain/reports/report'
 import type { Actor } from '../../lib/actor'
 import { select } from '../../lib/database/sql'
-import type { SeatState } from './seat-states'
+import type { SeatState } from '../proposals/seat-states'
 
 // Asked each time and never stored with a proposal, so that a report counts from the moment it is filed or reopened.
 // A report is open until both of its universities have resolved it, and follows the mailbox to any other account.

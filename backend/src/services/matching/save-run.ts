@@ -1,15 +1,14 @@
-import type { RunSummary } from '@tandem/domain/matching/schemas'
 import { countLearners } from '@tandem/domain/matching/counting'
+import type { RunSummary } from '@tandem/domain/matching/schemas'
 import type { ProgressListener } from '@tandem/domain/matching/solve'
 import { inBatches } from '../../lib/collections'
 import { holdUsers } from '../../lib/database/transaction'
 import { ProposalRow } from '../../models/matching'
-import { PAIR_BATCH } from './batches'
-import { learnerIdsOf, type Pair, seatsOfPair } from './check'
+import { learnerIdsOf, seatsOfPair, type Pair } from '../proposals/check-pairs'
+import { closeProposals, openAt, PAIR_BATCH, propose } from '../proposals/proposals'
+import { keyOf } from '../proposals/seat-states'
 import type { Lease } from './lease'
-import { currentNetwork } from './network-view'
-import { closeProposals, openAt, propose } from './proposals'
-import { keyOf } from './seat-states'
+import { currentNetwork } from './network-cache'
 
 const pairKey = (pair: Pair) => seatsOfPair(pair).map(keyOf).sort().join()
 

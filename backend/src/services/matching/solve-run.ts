@@ -5,13 +5,12 @@ import { inBatches } from '../../lib/collections'
 import { stopSignal } from '../../lib/drain'
 import { startWorker } from '../../lib/workers'
 import { ProposalRow } from '../../models/matching'
+import { barsOf } from '../proposals/excluded-pairs'
+import { openAt } from '../proposals/proposals'
+import { matchingMoment, READ_BATCH } from '../proposals/seat-states'
 import { allUniversities } from '../universities/universities'
-import { barsOf } from './bars'
-import { READ_BATCH } from './batches'
 import type { CohortPart, SolveRequest, WorkerReply } from './matching.worker'
-import { currentNetwork } from './network-view'
-import { openAt } from './proposals'
-import { matchingMoment } from './seat-states'
+import { currentNetwork } from './network-cache'
 
 /** The network's open seats, and those in the proposals that this run replaces. */
 async function sendCohort(universityId: string, send: (message: CohortPart | SolveRequest) => void): Promise<void> {

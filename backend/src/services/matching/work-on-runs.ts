@@ -1,7 +1,7 @@
 import { stopSignal } from '../../lib/drain'
 import { logFailure } from '../../lib/log'
-import { type Lease, takeLease } from './lease'
-import { lapseOldProposals } from './proposals'
+import { lapseOldProposals } from '../proposals/proposals'
+import { takeLease, type Lease } from './lease'
 import { saveRun, summariseRun } from './save-run'
 import { solveRun } from './solve-run'
 

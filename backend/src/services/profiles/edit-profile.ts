@@ -8,10 +8,10 @@ import { signInNeeded } from '../../lib/dispatch'
 import { announceChange, userRoom } from '../../lib/live'
 import { ProfileRow, SeatRow } from '../../models/profile'
 import type { UserRow } from '../../models/user'
-import { lockUsers, nameColumns } from '../accounts/users'
-import { activeTandemsOf, partsOf } from '../tandems/members'
-import { updateTandemModes } from '../tandems/modes'
+import { activeTandemsOf, partsOf } from '../partners/find-tandems'
+import { lockUsers, nameColumns } from '../users/users'
 import { refreshSeats } from './seats'
+import { updateTandemModes } from './tandem-modes'
 
 type Languages = Pick<ProfileFields, 'nativeLanguages' | 'targetLanguages'>
 

@@ -5,8 +5,8 @@ import { execute } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { SeatRow } from '../../models/profile'
-import { lockUsers } from '../accounts/users'
-import { followChanges } from '../matching/follow-changes'
+import { followChanges } from '../proposals/recheck'
+import { lockUsers } from '../users/users'
 
 /** Follows every change to learners' status, profiles or tandems: works out which seats are open, and tells the apps. */
 export async function refreshSeats(learners: { id: string; universityId: string }[]): Promise<void> {

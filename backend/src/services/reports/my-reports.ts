@@ -4,7 +4,7 @@ import { statusForReporter } from '@tandem/domain/reports/status'
 import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { ReportRow } from '../../models/report'
-import { loadOwnBlocks, loadPartners } from '../tandems/partners'
+import { loadOwnBlocks, loadPartners } from '../partners/views'
 import { sharesOf } from './shares'
 
 export async function toMyReports(reporterId: string, reports: ReportRow[]): Promise<MyReport[]> {

@@ -2,17 +2,11 @@ import type { Party } from '@tandem/domain/reports/report'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
 import type { ReportRow } from '../../models/report'
-import { UniversityRow } from '../../models/university'
 import { UserRow } from '../../models/user'
-import { isInUse, loadMailboxAccounts } from '../accounts/mailboxes'
+import { loadUniversities } from '../universities/universities'
+import { isInUse, loadMailboxAccounts } from '../users/mailboxes'
 
 type Account = Pick<UserRow, 'id' | 'status'>
-
-export async function loadUniversityNames(rows: { universityId: string }[]) {
-  const where = { id: [...new Set(rows.map(({ universityId }) => universityId))] }
-  const universities = byId(await UniversityRow.findAll({ where, attributes: ['id', 'name'], raw: true }))
-  return ({ universityId }: { universityId: string }) => universities.get(universityId)!.name
-}
 
 /** The two learners of each report, as this coordinator may see them: an address only of their own. */
 export async function loadParties({ universityId }: Actor, reports: ReportRow[]) {
@@ -20,7 +14,7 @@ export async function loadParties({ universityId }: Actor, reports: ReportRow[])
   const found = await UserRow.findAll({ where: { id: ids }, raw: true })
   const users = byId(found)
   const accountsOf = await loadMailboxAccounts(reports.map(({ reportedId }) => reportedId))
-  const universityNameOf = await loadUniversityNames(found)
+  const universities = await loadUniversities(found.map((user) => user.universityId))
 
   /** The reported account, or once that is deleted another of its mailbox, an active one first. */
   function accountToActOn(reported: UserRow): Account | undefined {
@@ -32,7 +26,7 @@ export async function loadParties({ universityId }: Actor, reports: ReportRow[])
   function toParty(user: Pick<UserRow, 'displayName' | 'email' | 'universityId'>, inUse: Account | undefined): Party {
     const account = inUse ? { id: inUse.id, status: inUse.status } : null
     const own = user.universityId === universityId ? { email: user.email, account } : null
-    return { displayName: user.displayName, universityName: universityNameOf(user), own }
+    return { displayName: user.displayName, universityName: universities.get(user.universityId)!.name, own }
   }
 
   return ({ reporterId, reportedId, reportedName, reportedEmail }: ReportRow) => {

@@ -5,9 +5,9 @@ import type { Actor } from '../../lib/actor'
 import { groupBy } from '../../lib/collections'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { ReportRow, ReportShareRow } from '../../models/report'
-import { coordinatorIdsOf } from '../accounts/users'
-import { openProposalsOf } from '../matching/proposals'
 import { notifyEach } from '../notifications/notifier'
+import { openProposalsOf } from '../proposals/proposals'
+import { coordinatorIdsOf } from '../users/users'
 
 /** By report id. */
 export async function sharesOf(reportIds: string[]): Promise<Map<string, ReportShareRow[]>> {

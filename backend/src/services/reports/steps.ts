@@ -4,7 +4,7 @@ import type { Actor } from '../../lib/actor'
 import { findPage } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { ReportStepRow } from '../../models/report'
-import { loadUniversityNames } from './parties'
+import { loadUniversities } from '../universities/universities'
 import {
   alertCoordinators,
   announceToCoordinators,
@@ -35,12 +35,12 @@ export async function recordStep(
 export async function listSteps(coordinator: Actor, reportId: string, request: PageRequest): Promise<Page<ReportStep>> {
   await requireReport(coordinator, reportId)
   const page = await findPage(ReportStepRow, { where: { reportId }, order: [['seq', 'DESC']] }, request)
-  const universityNameOf = await loadUniversityNames(page.items)
+  const universities = await loadUniversities(page.items.map(({ universityId }) => universityId))
   const items = page.items.map((step) => ({
     ...stepSeenBy(coordinator.universityId, step.get()),
     seq: step.seq,
     coordinatorName: step.coordinatorName,
-    universityName: universityNameOf(step),
+    universityName: universities.get(step.universityId)!.name,
     createdAt: toInstant(step.createdAt),
   }))
   return { ...page, items }

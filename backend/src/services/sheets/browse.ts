@@ -8,8 +8,8 @@ import type { Actor } from '../../lib/actor'
 import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { SheetRow, toSkillBits, toSkills } from '../../models/sheet'
-import { loadNames } from '../accounts/users'
-import { idsAcrossBlocks } from '../tandems/partners'
+import { idsAcrossBlocks } from '../partners/views'
+import { loadNames } from '../users/users'
 
 export const sheetNotFound = () => new Refusal('not_found', 'This sheet is no longer available.')
 

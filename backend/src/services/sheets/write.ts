@@ -8,7 +8,7 @@ import { foldName } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { SheetRow, toSkillBits, toSkills } from '../../models/sheet'
-import { lockActiveLearner } from '../accounts/users'
+import { lockActiveLearner } from '../users/users'
 import { findSheets, sheetNotFound, toSheet } from './browse'
 
 type Author = Pick<Actor, 'id' | 'universityId'>

@@ -2,7 +2,7 @@ import { DAY_MS } from '@tandem/domain/common/values'
 import type { SupportContact } from '@tandem/domain/support/attention'
 import { thresholds } from '@tandem/domain/support/tandem-problem'
 import { select } from '../../lib/database/sql'
-import { isNotCleared } from './clear-tandems'
+import { isNotCleared } from './healthy-tandems'
 
 /** An open seat, or one learner's side of an active tandem, that is old enough to need attention. */
 export interface Candidate extends SupportContact {

@@ -1,11 +1,12 @@
 import { EARLIER_TANDEMS_SHOWN } from '@tandem/domain/support/context'
 import { byId, groupBy } from '../../lib/collections'
+import { withLearner } from '../../models/pair'
 import { TandemRow } from '../../models/tandem'
-import { UniversityRow } from '../../models/university'
 import { UserRow } from '../../models/user'
 import { diagnoseSeats } from '../matching/diagnosis'
+import { learnersOf } from '../partners/find-tandems'
 import { loadProfiles } from '../profiles/profiles'
-import { learnersOf, withLearner } from '../tandems/members'
+import { loadUniversities } from '../universities/universities'
 import { loadActivity } from './activity'
 
 const memberIdsOf = (tandem: TandemRow) => learnersOf(tandem).map(({ id }) => id)
@@ -17,8 +18,7 @@ export async function loadSources(learnerIds: string[], now: number) {
   const ended = tandems.filter(({ status }) => status === 'ended').sort((a, b) => b.endedAt! - a.endedAt!)
   const userIds = [...learnerIds, ...tandems.flatMap(memberIdsOf), ...ended.flatMap(({ endedById }) => endedById ?? [])]
   const users = byId(await UserRow.findAll({ where: { id: [...new Set(userIds)] }, raw: true }))
-  const universityIds = [...new Set([...users.values()].map(({ universityId }) => universityId))]
-  const universities = byId(await UniversityRow.findAll({ where: { id: universityIds }, raw: true }))
+  const universities = await loadUniversities([...users.values()].map(({ universityId }) => universityId))
   const profiles = await loadProfiles([...new Set([...learnerIds, ...active.flatMap(memberIdsOf)])])
   const activity = await loadActivity(
     active.map(({ id }) => id),

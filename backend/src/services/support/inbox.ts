@@ -11,7 +11,7 @@ import { FirstReplyRow, ThreadRow } from '../../models/support'
 import { UserRow } from '../../models/user'
 import { todayAt } from './calendar'
 import { searchInbox } from './search'
-import { describeThreads } from './threads'
+import { describeThreads } from './views'
 
 function conditionsOf({ id, universityId }: Actor, today: string) {
   return {

@@ -12,7 +12,7 @@ import { toInstant } from '../../lib/time'
 import { NoteRow } from '../../models/support'
 import { UserRow } from '../../models/user'
 import { requireSide } from '../conversations/participants'
-import { changeStanding } from './standing'
+import { changeStanding } from './thread-state'
 
 function toNote({ id, body, afterSeq, createdAt }: NoteRow, author: Person): Note {
   return { id, author, body, afterSeq, createdAt: toInstant(createdAt) }

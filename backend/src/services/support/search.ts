@@ -8,7 +8,7 @@ import { holdsAnyTerm, holdsEveryTerm, select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { MessageRow } from '../../models/conversation'
 import { NoteRow } from '../../models/support'
-import { describeThreads } from './threads'
+import { describeThreads } from './views'
 
 /** A learner found by name, where the key is the name, or by a message or note, where the key is its time. */
 interface Hit {

@@ -5,11 +5,11 @@ import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { transaction } from '../../lib/database/transaction'
 import { MessageRow } from '../../models/conversation'
-import { lockUsers } from '../accounts/users'
 import { requireSide } from '../conversations/participants'
+import { lockUsers } from '../users/users'
 import { todayAt } from './calendar'
-import { changeStanding } from './standing'
-import { describeThread } from './threads'
+import { changeStanding } from './thread-state'
+import { describeThread } from './views'
 
 type Change = (thread: ThreadStatus, facts: { today: string; lastSeq: number }) => ThreadStatus
 

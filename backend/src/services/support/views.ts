@@ -1,53 +1,60 @@
-import { advise, offeredDrafts } from '@tandem/domain/support/advise'
-import { NO_CONTACT } from '@tandem/domain/support/attention'
-import type { MySupport, ThreadDetail } from '@tandem/domain/support/contract'
-import { placeholderValuesOf } from '@tandem/domain/support/placeholder-values'
-import { starterTopicsFor } from '@tandem/domain/support/starter-topics'
-import type { Actor } from '../../lib/actor'
-import { ThreadRow } from '../../models/support'
-import { UserRow } from '../../models/user'
-import { requireSide } from '../conversations/participants'
-import { findConcerns } from './attention'
-import { loadContact } from './attention-candidates'
-import { todayAt } from './calendar'
-import { loadContext } from './context'
-import { usualReplyMsAt } from './inbox'
-import { describeThread } from './threads'
+import type { Status } from '@tandem/domain/accounts/account'
+import type { Side } from '@tandem/domain/conversations/message'
+import { previewOf } from '@tandem/domain/support/snippet'
+import { isFollowUpDue, openWaitOf, type ThreadStatus } from '@tandem/domain/support/state'
+import type { Thread } from '@tandem/domain/support/thread'
+import { byId } from '../../lib/collections'
+import { select } from '../../lib/database/sql'
+import { toInstant } from '../../lib/time'
+import { noSuchConversation } from '../conversations/participants'
 
-export async function getThread(coordinator: Actor, learnerId: string): Promise<ThreadDetail> {
-  await requireSide(coordinator, learnerId)
-  const now = Date.now()
-  const today = await todayAt(coordinator.universityId, now)
-  const thread = await describeThread(learnerId, today)
-  const context = await loadContext(learnerId, now)
-  const contact = (await loadContact(learnerId)) ?? NO_CONTACT
-  const [concern] = await findConcerns([{ context, contact }], now)
-  const situations = advise(context, now)
+interface ThreadFacts extends ThreadStatus {
+  id: string
+  displayName: string
+  status: Status
+  coordinatorName: string
+  unread: number
+  lastSeq: number
+  side: Side | null
+  body: string
+  sentAt: number
+}
+
+function toThread(row: ThreadFacts, today: string): Thread {
+  const { id, displayName, status, state, coordinatorId, followUpOn, unread, lastSeq, side } = row
   return {
-    thread,
-    context,
-    situations,
-    drafts: offeredDrafts(situations, concern?.draft),
-    attention: concern ? { ...concern, learner: thread.learner } : null,
-    placeholderValues: placeholderValuesOf(context, coordinator),
-    placeholdersByLanguage: context.targets.map((target) => ({
-      language: target.language,
-      values: placeholderValuesOf(context, coordinator, target),
-    })),
-    today,
+    learner: { id, displayName, status },
+    state,
+    waitingSince: toInstant(openWaitOf(row)),
+    coordinator: coordinatorId ? { id: coordinatorId, displayName: row.coordinatorName } : null,
+    followUpOn,
+    followUpDue: isFollowUpDue(followUpOn, today),
+    unread,
+    lastSeq,
+    lastMessage: side && { side, preview: previewOf(row.body), sentAt: toInstant(row.sentAt) },
   }
 }
 
-/** The route's schema takes out of the context what is for coordinators only. */
-export async function getMySupport(learner: Actor): Promise<MySupport> {
-  const now = Date.now()
-  const context = await loadContext(learner.id, now)
-  const coordinatorId = (await ThreadRow.findByPk(learner.id))?.coordinatorId
-  const coordinator = coordinatorId ? await UserRow.findByPk(coordinatorId) : null
-  return {
-    coordinatorName: coordinator?.displayName ?? null,
-    usualReplyMs: await usualReplyMsAt(learner.universityId),
-    topics: starterTopicsFor(context, now),
-    context,
-  }
+/** In the order given, without those that were deleted meanwhile. */
+export async function describeThreads(learnerIds: string[], today: string): Promise<Thread[]> {
+  if (learnerIds.length === 0) return []
+  const rows = await select<ThreadFacts>(
+    `SELECT c.id, learner.displayName, learner.status, COALESCE(t.state, 'empty') AS state, t.waitingSince,
+       t.coordinatorId, coordinator.displayName AS coordinatorName, t.followUpOn, c.unreadB AS unread, c.lastSeq,
+       m.side, m.body, m.sentAt
+     FROM conversations c
+     JOIN users learner ON learner.id = c.id
+     LEFT JOIN supportThreads t ON t.learnerId = c.id
+     LEFT JOIN users coordinator ON coordinator.id = t.coordinatorId
+     LEFT JOIN messages m ON m.conversationId = c.id AND m.seq = c.lastSeq
+     WHERE c.id IN (:learnerIds)`,
+    { learnerIds },
+  ).then(byId)
+  return learnerIds.flatMap((id) => (rows.has(id) ? toThread(rows.get(id)!, today) : []))
+}
+
+export async function describeThread(learnerId: string, today: string): Promise<Thread> {
+  const [thread] = await describeThreads([learnerId], today)
+  if (!thread) throw noSuchConversation()
+  return thread
 }

@@ -1,8 +1,8 @@
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import type { TandemRow } from '../../models/tandem'
 import { notifyEach } from '../notifications/notifier'
+import { learnersOf } from '../partners/find-tandems'
 import { refreshSeats } from '../profiles/seats'
-import { learnersOf } from './members'
 
 export async function announceTandems(kind: 'tandem_started' | 'tandem_ended', tandems: TandemRow[]): Promise<void> {
   const learners = tandems.flatMap(learnersOf)

@@ -1,21 +1,18 @@
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import type { MyTandem } from '@tandem/domain/tandems/contract'
-import { byId } from '../../lib/collections'
 import { findPage } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
+import { withLearner } from '../../models/pair'
 import { TandemRow } from '../../models/tandem'
-import { UniversityRow } from '../../models/university'
+import { partsOf, requireOwnTandem } from '../partners/find-tandems'
+import { loadOwnBlocks, loadPartners } from '../partners/views'
 import { loadProfiles } from '../profiles/profiles'
-import { toUniversity } from '../universities/universities'
-import { partsOf, requireOwnTandem, withLearner } from './members'
-import { loadOwnBlocks, loadPartners } from './partners'
+import { loadUniversities } from '../universities/universities'
 
 async function seenBy(learnerId: string, tandems: TandemRow[]): Promise<MyTandem[]> {
   const partnerIn = await loadPartners(tandems.map(({ id }) => id))
   const partners = tandems.map(({ id }) => partnerIn(id, learnerId))
-  const universities = byId(
-    await UniversityRow.findAll({ where: { id: partners.flatMap(({ universityId }) => universityId ?? []) } }),
-  )
+  const universities = await loadUniversities(partners.flatMap(({ universityId }) => universityId ?? []))
   const profiles = await loadProfiles(partners.map(({ id }) => id))
   const blockOf = await loadOwnBlocks(learnerId)
 
@@ -35,7 +32,7 @@ async function seenBy(learnerId: string, tandems: TandemRow[]): Promise<MyTandem
       partner: {
         id: partnerId,
         displayName,
-        university: universityId ? toUniversity(universities.get(universityId)!) : null,
+        university: universityId ? universities.get(universityId)! : null,
         // A former partner must not follow someone's free time and bio.
         profile: (tandem.status === 'active' && profiles.get(partnerId)) || null,
       },

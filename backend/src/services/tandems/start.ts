@@ -3,9 +3,9 @@ import type { CreationAttributes } from 'sequelize'
 import { execute } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { TandemRow } from '../../models/tandem'
-import { openTandemChats } from '../conversations/open'
+import { learnersOf } from '../partners/find-tandems'
 import { announceTandems } from './announce'
-import { learnersOf } from './members'
+import { openTandemChats } from './chat'
 
 async function takeSeats(tandems: TandemRow[]): Promise<void> {
   const ofSeat = `FROM tandems WHERE id IN (:ids) AND (learnerAId = seats.userId AND languageA = seats.language

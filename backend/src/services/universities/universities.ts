@@ -3,13 +3,13 @@ import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { fold } from '@tandem/domain/common/search'
 import { literal, Op } from 'sequelize'
+import { byId } from '../../lib/collections'
 import { ifTaken } from '../../lib/database/errors'
 import { findPage } from '../../lib/database/paging'
 import { fitToIndex } from '../../lib/database/sql'
 import { UniversityRow } from '../../models/university'
-import { followUniversityChange } from '../matching/follow-changes'
 
-export function toUniversity(row: UniversityRow): University {
+function toUniversity(row: UniversityRow): University {
   const { foldedName, ...university } = row.get({ plain: true })
   return university
 }
@@ -24,15 +24,25 @@ export async function addUniversity(fields: UniversityFields): Promise<Universit
   )
 }
 
-export async function editUniversity(id: string, changes: Partial<UniversityFields>): Promise<University> {
+/** Changes only the row. `editUniversity` also rechecks the proposals. */
+export async function updateUniversity(id: string, changes: Partial<UniversityFields>): Promise<University> {
   const row = await UniversityRow.findByPk(id, { rejectOnEmpty: true })
   if (row.set(changes).changed('name')) row.set({ foldedName: keyOfName(row.name) })
   await row.save().catch(refuseSecondOfName)
-  await followUniversityChange(id)
   return toUniversity(row)
 }
 
-export async function findUniversity(idOrName: string): Promise<University> {
+/** By id. */
+export async function loadUniversities(ids: string[]): Promise<Map<string, University>> {
+  return byId((await UniversityRow.findAll({ where: { id: [...new Set(ids)] } })).map(toUniversity))
+}
+
+export async function requireUniversity(id: string): Promise<University> {
+  return toUniversity(await UniversityRow.findByPk(id, { rejectOnEmpty: true }))
+}
+
+/** For the command line. */
+export async function requireUniversityByIdOrName(idOrName: string): Promise<University> {
   const row =
     (await UniversityRow.findOne({ where: { [Op.or]: [{ id: idOrName }, { name: idOrName }] } })) ??
     (await UniversityRow.findOne({ where: { foldedName: keyOfName(idOrName) } }))

@@ -1,4 +1,4 @@
-import { propose } from '../../../src/services/matching/proposals'
+import { propose } from '../../../src/services/proposals/proposals'
 import { frenchSpeaker, handPair, proposalsOf } from '../../matching/support'
 
 const owner = 'coordinatorA'

@@ -1,0 +1,101 @@
+import type { Refusal } from '@tandem/domain/common/refusal'
+import type { ReadMark } from '@tandem/domain/conversations/contract'
+import { otherSide, type Side } from '@tandem/domain/conversations/message'
+import { Op } from 'sequelize'
+import type { Actor } from '../../lib/actor'
+import { updateRows } from '../../lib/database/by-key'
+import { holdUsers, transaction } from '../../lib/database/transaction'
+import { groupCommit } from '../../lib/group-commit'
+import { emitTo, userRoom } from '../../lib/live'
+import { MessageRow, type ConversationRow } from '../../models/conversation'
+import { markConversationNoticesRead } from '../notifications/list'
+import {
+  columnsOf,
+  findConversations,
+  noSuchConversation,
+  roomOf,
+  roomsOf,
+  sideOf,
+  type Participants,
+} from './participants'
+import type { ConversationRules } from './rules'
+
+interface Reading {
+  actor: Actor
+  conversationId: string
+  seq: number
+  rules: ConversationRules[]
+}
+
+const readColumns = ['lastSeq', 'readSeqA', 'readSeqB', 'unreadA', 'unreadB'] as const
+
+function countUnread(conversationId: string, side: Side, readSeq: number): Promise<number> {
+  return MessageRow.count({ where: { conversationId, seq: { [Op.gt]: readSeq }, side: otherSide(side) } })
+}
+
+function announceMark(conversation: Participants & Pick<ConversationRow, 'readOnly'>, { unread, ...mark }: ReadMark) {
+  emitTo([roomOf(conversation, mark.side)], 'conversation:read', { ...mark, unread })
+  // Nothing of an ended tandem reaches the former partner, who may be suspended or blocked.
+  if (!conversation.readOnly) emitTo([roomOf(conversation, otherSide(mark.side))], 'conversation:read', mark)
+}
+
+function moveReadMarks(group: Reading[]): Promise<(ReadMark | Refusal)[]> {
+  return transaction(async () => {
+    await holdUsers(
+      group.map(({ actor }) => actor.id),
+      'shared',
+    )
+    const conversations = await findConversations(group, readColumns, { lock: true })
+    const moved = new Set<string>()
+    const caughtUp: { userId: string; conversationId: string }[] = []
+    const results: (ReadMark | Refusal)[] = []
+
+    for (const { actor, conversationId, seq, rules } of group) {
+      const conversation = conversations.get(conversationId)
+      const side = conversation && sideOf(actor, conversation)
+      if (!side) {
+        results.push(noSuchConversation())
+        continue
+      }
+      const own = columnsOf[side]
+      const readSeq = Math.max(Math.min(seq, conversation.lastSeq), conversation[own.readSeq])
+      const mark = { conversationId, side, readSeq, unread: conversation[own.unread] }
+      results.push(mark)
+      if (readSeq === conversation[own.readSeq]) continue
+
+      mark.unread = readSeq === conversation.lastSeq ? 0 : await countUnread(conversationId, side, readSeq)
+      conversation[own.readSeq] = readSeq
+      conversation[own.unread] = mark.unread
+      moved.add(conversationId)
+      if (mark.unread === 0) caughtUp.push({ userId: actor.id, conversationId })
+      announceMark(conversation, mark)
+      rules.find(({ kind }) => kind === conversation.kind)?.afterReading?.(actor)
+    }
+
+    await updateRows(
+      'conversations',
+      [...moved].map((id) => {
+        const { readSeqA, readSeqB, unreadA, unreadB } = conversations.get(id)!
+        return { id, readSeqA, readSeqB, unreadA, unreadB }
+      }),
+    )
+    await markConversationNoticesRead(caughtUp)
+    return results
+  })
+}
+
+// In a lively chat a read mark follows every message, so they commit in groups too.
+const queueReading = groupCommit<Reading, ReadMark>(moveReadMarks)
+
+/** `rules` are those of each kind that the conversation may be. */
+export const markRead = (actor: Actor, conversationId: string, seq: number, rules: ConversationRules[]) =>
+  queueReading({ actor, conversationId, seq, rules })
+
+export async function signalTyping(actor: Actor, conversationId: string): Promise<void> {
+  const conversation = (await findConversations([{ conversationId }], [])).get(conversationId)
+  const side = conversation && sideOf(actor, conversation)
+  if (!side) throw noSuchConversation()
+  if (conversation.readOnly) return
+  const { id: userId, displayName } = actor
+  emitTo(roomsOf(conversation), 'conversation:typing', { conversationId, side, userId, displayName }, userRoom(userId))
+}

@@ -1,0 +1,45 @@
+import { tandemMode, warningsOf } from '@tandem/domain/matching/rules'
+import type { Fit, Member, SeatHolder } from '@tandem/domain/matching/schemas'
+import { scoreOf, scorePartsOf } from '@tandem/domain/matching/score'
+import { sharedHours, sharedSlots } from '@tandem/domain/profiles/shared-time'
+import type { Actor } from '../../lib/actor'
+import { matchingMoment, type SeatId, type SeatState } from '../proposals/seat-states'
+import { requireUniversity } from '../universities/universities'
+import { loadNames } from '../users/users'
+import { loadReportedLearners } from './reported-learners'
+
+export const ownFirst = <One extends Member>(learners: One[]) => learners.sort((a, b) => +b.isOwn - +a.isOwn)
+
+/** Shows these learners, and pairs of them, as one coordinator may see them. */
+export async function presenterFor(coordinator: Actor, learnerIds: string[]) {
+  const names = await loadNames(learnerIds)
+  const { timeZone } = await requireUniversity(coordinator.universityId)
+  const reported = await loadReportedLearners(coordinator)
+  const at = matchingMoment()
+
+  function member({ userId, language }: SeatId): Member {
+    const { universityId, ...named } = names.get(userId)!
+    return { ...named, language, isOwn: universityId === coordinator.universityId }
+  }
+
+  const holder = (state: SeatState): SeatHolder => ({
+    ...member(state),
+    level: state.target.level,
+    isLevelSet: state.seat.isLevelSet,
+    nativeLanguages: [...state.learner.nativeLanguages],
+  })
+
+  /** For a pair that the rules allow. */
+  const fit = (a: SeatState, b: SeatState): Fit => ({
+    score: scoreOf(a.seat, b.seat),
+    parts: scorePartsOf(a.seat, b.seat),
+    mode: tandemMode(a.seat, b.seat)!,
+    sharedInterests: a.learner.interests.filter((interest) => b.learner.interests.includes(interest)),
+    sharedHours: sharedHours(a.seat, b.seat),
+    sharedSlots: sharedSlots(a.seat, b.seat, timeZone, at),
+    warnings: [...reported.warningsOf([a, b]), ...warningsOf(a.seat, b.seat)],
+    reportedIds: reported.ownIn([a, b]),
+  })
+
+  return { member, holder, fit }
+}

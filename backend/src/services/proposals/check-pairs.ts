@@ -1,0 +1,92 @@
+import type { MatchedPair } from '@tandem/domain/matching/cohort'
+import { tandemMode, warningsOf, whyForbidden } from '@tandem/domain/matching/rules'
+import type { Obstacle } from '@tandem/domain/matching/schemas'
+import { reachesThreshold, scoreOf } from '@tandem/domain/matching/score'
+import { barsOf, type Bar } from './excluded-pairs'
+import { keyOf, readSeatStates, type SeatId, type SeatState } from './seat-states'
+
+export type Pair = Omit<MatchedPair, 'score'>
+
+export const seatsOfPair = (pair: Pair): [SeatId, SeatId] => [
+  { userId: pair.learnerAId, language: pair.languageA },
+  { userId: pair.learnerBId, language: pair.languageB },
+]
+
+export const learnerIdsOf = (pairs: Pair[]) => pairs.flatMap(({ learnerAId, learnerBId }) => [learnerAId, learnerBId])
+
+/** The coordinators of both universities read these, so none says which of the two learners it is about. */
+export const obstacleMessages: Record<Obstacle, string> = {
+  same_learner: 'A learner cannot be their own partner.',
+  languages: 'Their languages do not fit: each must be a native speaker of the language that the other is learning.',
+  mode: 'They have no way to meet: in person needs the same university, and online needs both to allow it at partner universities.',
+  blocked: 'There is a block between these two learners.',
+  open_report: 'A report of misconduct about one of your learners is open. Read it before you pair them.',
+  other_university_decides: 'For now, the other university decides on each tandem of its learner itself.',
+  inactive: 'One of them is not an active learner: pending, suspended or deleted.',
+  has_tandem: 'One of them already has a tandem in this language.',
+  not_looking: 'One of them is not looking for a partner in this language.',
+  low_score: 'Their score has fallen too low. You can still pair them by hand.',
+  ended: 'An earlier tandem of theirs has ended. You can still pair them by hand.',
+  rejected: 'A coordinator has rejected this pair. You can still pair them by hand.',
+  expired: 'This proposal was not confirmed in time, and has lapsed.',
+  replaced: 'A newer matching run has replaced this proposal.',
+  confirmed: 'This proposal has been confirmed already.',
+}
+
+/** What stops even a coordinator who pairs by hand. */
+export function obstacleByHand(a: SeatState, b: SeatState, bar: Bar | undefined): Obstacle | null {
+  if (!a.isActive || !b.isActive) return 'inactive'
+  const forbidden = whyForbidden(a.seat, b.seat, bar === 'blocked')
+  if (forbidden) return forbidden
+  if (a.hasTandem || b.hasTandem) return 'has_tandem'
+  return a.isWaiting && b.isWaiting ? null : 'not_looking'
+}
+
+const obstacleToProposal: typeof obstacleByHand = (a, b, bar) =>
+  obstacleByHand(a, b, bar) ?? bar ?? (reachesThreshold(a.seat, b.seat) ? null : 'low_score')
+
+interface Allowed<Of> {
+  pair: Of
+  a: SeatState
+  b: SeatState
+}
+
+export interface Refused<Of> {
+  pair: Of
+  obstacle: Obstacle
+}
+
+/** Tries the rules on the pairs as the database has them now. To act on the answer, hold `lockUsers`. */
+export async function checkPairs<Of extends Pair>(pairs: Of[], obstacleOf = obstacleToProposal) {
+  const states = new Map((await readSeatStates(learnerIdsOf(pairs))).map((state) => [keyOf(state), state]))
+  const bars = await barsOf(pairs.map(({ learnerAId }) => learnerAId))
+  const allowed: Allowed<Of>[] = []
+  const refused: Refused<Of>[] = []
+  for (const pair of pairs) {
+    const [a, b] = seatsOfPair(pair).map((seat) => states.get(keyOf(seat)))
+    const obstacle = a && b && obstacleOf(a, b, bars.get(a.userId)?.get(b.userId))
+    if (a && b && !obstacle) allowed.push({ pair, a, b })
+    else refused.push({ pair, obstacle: obstacle ?? 'languages' })
+  }
+  return { allowed, refused }
+}
+
+const pairColumns = ({ a, b }: Allowed<unknown>) => ({
+  learnerAId: a.userId,
+  learnerBId: b.userId,
+  universityAId: a.seat.universityId,
+  universityBId: b.seat.universityId,
+  languageA: a.language,
+  languageB: b.language,
+  score: scoreOf(a.seat, b.seat),
+})
+
+export const proposalColumns = (allowed: Allowed<unknown>) => ({
+  ...pairColumns(allowed),
+  hasWarning: warningsOf(allowed.a.seat, allowed.b.seat).length > 0,
+})
+
+export const tandemColumns = (allowed: Allowed<unknown>) => ({
+  ...pairColumns(allowed),
+  mode: tandemMode(allowed.a.seat, allowed.b.seat)!,
+})

@@ -1,0 +1,87 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { searchable } from '@tandem/domain/common/search'
+import type { CardRequest, MessageExtras } from '@tandem/domain/conversations/message'
+import { gapMessage } from '@tandem/domain/support/placeholders'
+import { afterMessage, openWaitOf } from '@tandem/domain/support/state'
+import { Op } from 'sequelize'
+import { insertRows } from '../../lib/database/by-key'
+import { announceChange, coordinatorsRoom } from '../../lib/live'
+import { MessageRow, type StoredMessage } from '../../models/conversation'
+import { resolveAttachment } from '../cards/resolve'
+import type { ConversationRules, Outgoing } from '../conversations/rules'
+import { todayAt } from './calendar'
+import { changeStanding } from './thread-state'
+
+/** What a support message may hold beside its text. */
+interface SupportRequest {
+  attachment?: CardRequest
+  /** The last message that the coordinator had seen. */
+  afterSeq?: number
+}
+
+/** Moves the thread in the inbox, and makes its new messages searchable. */
+export async function recordSupportMessages(universityId: string, messages: StoredMessage[]): Promise<void> {
+  const { conversationId: learnerId, sentAt } = messages.at(-1)!
+  const keyOf = ({ seq, sentAt }: StoredMessage) => ({ universityId, learnerId, seq, sentAt })
+  const today = await todayAt(universityId, sentAt)
+  const firstReplies: object[] = []
+  await changeStanding({ id: learnerId, universityId, lastActivityAt: sentAt }, (thread) => {
+    for (const message of messages) {
+      const waitingSince = openWaitOf(thread)
+      if (message.side === 'b' && waitingSince !== null)
+        firstReplies.push({ ...keyOf(message), waitedMs: Math.max(message.sentAt - waitingSince, 0) })
+      thread = afterMessage(thread, message, today)
+    }
+    return thread
+  })
+  await insertRows('firstReplies', firstReplies)
+  await insertRows(
+    'supportTexts',
+    messages.map((message) => ({ ...keyOf(message), folded: searchable(message.body) })),
+  )
+}
+
+/** Whether someone else wrote while this reply waited on its device. */
+async function hasCrossed(
+  { conversationId, sender, afterSeq }: Outgoing<SupportRequest>,
+  unsaved: StoredMessage[],
+): Promise<boolean> {
+  if (afterSeq === undefined) return false
+  if (unsaved.some((row) => row.conversationId === conversationId && row.senderId !== sender.id)) return true
+  const where = { conversationId, seq: { [Op.gt]: afterSeq }, senderId: { [Op.ne]: sender.id } }
+  return (await MessageRow.findOne({ where, attributes: ['seq'] })) !== null
+}
+
+export const supportThreadRules: ConversationRules<SupportRequest> = {
+  kind: 'support',
+  newMessageEvent: 'support:new',
+  hasExtras: ({ attachment, sender }) => attachment !== undefined || sender.role === 'coordinator',
+
+  async resolveExtras(outgoing, _side, unsaved) {
+    const { conversationId, sender, body, attachment } = outgoing
+    const extras: MessageExtras = {}
+    if (sender.role === 'coordinator') {
+      const gaps = gapMessage(body)
+      if (gaps) return new Refusal('invalid', gaps, { field: 'body' })
+      if (await hasCrossed(outgoing, unsaved))
+        return new Refusal(
+          'conflict',
+          'Another message arrived before this reply went. Read it, then send again or discard.',
+        )
+      extras.senderName = sender.displayName
+    }
+    if (attachment) {
+      const card = await resolveAttachment(sender, conversationId, attachment)
+      if (card instanceof Refusal) return card
+      extras.attachment = card
+    }
+    return extras
+  },
+
+  afterStoring: ({ universityId }, messages) => recordSupportMessages(universityId!, messages),
+  noticeFor: (userId, conversationId) => ({ userId, conversationId, kind: 'support_reply', payload: {} }),
+
+  afterReading({ role, universityId }) {
+    if (role === 'coordinator') announceChange([coordinatorsRoom(universityId)], 'support')
+  },
+}

@@ -1,0 +1,53 @@
+import { advise, offeredDrafts } from '@tandem/domain/support/advise'
+import { NO_CONTACT } from '@tandem/domain/support/attention'
+import type { MySupport, ThreadDetail } from '@tandem/domain/support/contract'
+import { placeholderValuesOf } from '@tandem/domain/support/placeholder-values'
+import { starterTopicsFor } from '@tandem/domain/support/starter-topics'
+import type { Actor } from '../../lib/actor'
+import { ThreadRow } from '../../models/support'
+import { UserRow } from '../../models/user'
+import { requireSide } from '../conversations/participants'
+import { findConcerns } from './attention'
+import { loadContact } from './attention-candidates'
+import { todayAt } from './calendar'
+import { loadContext } from './context'
+import { usualReplyMsAt } from './inbox'
+import { describeThread } from './views'
+
+export async function getThread(coordinator: Actor, learnerId: string): Promise<ThreadDetail> {
+  await requireSide(coordinator, learnerId)
+  const now = Date.now()
+  const today = await todayAt(coordinator.universityId, now)
+  const thread = await describeThread(learnerId, today)
+  const context = await loadContext(learnerId, now)
+  const contact = (await loadContact(learnerId)) ?? NO_CONTACT
+  const [concern] = await findConcerns([{ context, contact }], now)
+  const situations = advise(context, now)
+  return {
+    thread,
+    context,
+    situations,
+    drafts: offeredDrafts(situations, concern?.draft),
+    attention: concern ? { ...concern, learner: thread.learner } : null,
+    placeholderValues: placeholderValuesOf(context, coordinator),
+    placeholdersByLanguage: context.targets.map((target) => ({
+      language: target.language,
+      values: placeholderValuesOf(context, coordinator, target),
+    })),
+    today,
+  }
+}
+
+/** The route's schema takes out of the context what is for coordinators only. */
+export async function getMySupport(learner: Actor): Promise<MySupport> {
+  const now = Date.now()
+  const context = await loadContext(learner.id, now)
+  const coordinatorId = (await ThreadRow.findByPk(learner.id))?.coordinatorId
+  const coordinator = coordinatorId ? await UserRow.findByPk(coordinatorId) : null
+  return {
+    coordinatorName: coordinator?.displayName ?? null,
+    usualReplyMs: await usualReplyMsAt(learner.universityId),
+    topics: starterTopicsFor(context, now),
+    context,
+  }
+}

@@ -1,0 +1,84 @@
+import { Refusal } from '@tandem/domain/common/refusal'
+import { DELETED_USER_NAME } from '@tandem/domain/tandems/contract'
+import type { Actor } from '../../lib/actor'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, coordinatorsRoom } from '../../lib/live'
+import { eraseRepliesAbout } from '../../lib/write-receipts'
+import { findCoordinator } from '../accounts/coordinators'
+import { signOutEverywhere } from '../accounts/sessions'
+import { checkOwnPassword } from '../accounts/sign-in'
+import { forgetInheritedBlocks } from '../blocks/blocks'
+import { freePlacesOf } from '../events/registrations'
+import { requireOwnLearner } from '../learners/directory'
+import { forgetInMatching } from '../proposals/recheck'
+import { eraseSheetsOf } from '../sheets/write'
+import { deleteSupportThread, releaseThreadsOf } from '../support/thread-state'
+import { endTandemsOf, forgetInTandems } from '../tandems/end'
+import { requireUniversity } from '../universities/universities'
+import { removeOwnedRows } from '../users/owned-rows'
+import { coordinatorIdsOf, lockUsers, nameColumns } from '../users/users'
+
+/** Removes all that an account stored. Its chat messages stay with the partner, from "Deleted user", and blocks hold. */
+export function eraseAccount(userId: string): Promise<void> {
+  return transaction(async () => {
+    const [user] = await lockUsers([userId])
+    if (!user || user.status === 'deleted') return
+    const leftSuspended = user.status === 'suspended'
+    await endTandemsOf([userId], { reason: 'account_deleted' })
+    const hadPartner = await forgetInTandems(userId)
+    const keepsMailbox = leftSuspended || hadPartner
+    if (!keepsMailbox) await forgetInheritedBlocks(userId)
+    await signOutEverywhere(userId)
+    await deleteSupportThread(userId)
+    await releaseThreadsOf(userId)
+    await freePlacesOf([userId], { from: 0 })
+    await forgetInMatching(userId)
+    await eraseSheetsOf(user)
+    await removeOwnedRows(userId)
+    await eraseRepliesAbout(userId)
+    await user.update({
+      ...nameColumns(DELETED_USER_NAME),
+      status: 'deleted',
+      statusReason: null,
+      email: null,
+      passwordHash: null,
+      leftSuspended,
+      mailboxHash: keepsMailbox ? user.mailboxHash : null,
+    })
+    announceChange([coordinatorsRoom(user.universityId)], 'learners', 'matching', 'support')
+  })
+}
+
+export async function deleteOwnAccount(learner: Actor, password: string, address: string): Promise<void> {
+  const whileItHolds = await checkOwnPassword(learner, password, address)
+  await whileItHolds(eraseAccount)
+}
+
+/** Says whether that was the university's last coordinator. */
+export function removeCoordinator(email: string, { evenIfLast = false } = {}): Promise<{ wasLast: boolean }> {
+  return transaction(async () => {
+    const { id, universityId } = await findCoordinator(email)
+    // Of two who are removed at once, the second must see that the first is gone.
+    const colleagues = await lockUsers(await coordinatorIdsOf(universityId))
+    const wasLast = !colleagues.some((colleague) => colleague.id !== id && colleague.status === 'active')
+    if (wasLast && !evenIfLast) {
+      const { name } = await requireUniversity(universityId)
+      throw new Refusal(
+        'conflict',
+        `${email} is the last coordinator of ${name}, so nobody would see its reports or support requests. ` +
+          'Add another first, or repeat this with --even-if-last.',
+      )
+    }
+    await eraseAccount(id)
+    return { wasLast }
+  })
+}
+
+export function removeApplication(coordinator: Actor, learnerId: string): Promise<void> {
+  return transaction(async () => {
+    await lockUsers([learnerId])
+    const { status } = await requireOwnLearner(coordinator, learnerId)
+    if (status !== 'rejected') throw new Refusal('conflict', 'Only a rejected application can be removed.')
+    await eraseAccount(learnerId)
+  })
+}

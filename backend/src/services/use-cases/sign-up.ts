@@ -1,0 +1,46 @@
+import { domainMismatch, type SignedIn } from '@tandem/domain/accounts/account'
+import type { SignUp } from '@tandem/domain/accounts/contract'
+import { Refusal } from '@tandem/domain/common/refusal'
+import { ifTaken } from '../../lib/database/errors'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, coordinatorsRoom } from '../../lib/live'
+import { loadMailboxHasher } from '../../lib/mailbox'
+import { hashPassword } from '../../lib/secrets'
+import { UserRow } from '../../models/user'
+import { limitAttemptsFrom } from '../accounts/attempt-limits'
+import { startSession } from '../accounts/sessions'
+import { inheritBlocks } from '../blocks/blocks'
+import { createProfile } from '../profiles/edit-profile'
+import { openSupportThread } from '../support/thread-state'
+import { findTakingSignUps } from '../universities/universities'
+import { nameColumns } from '../users/users'
+
+export async function signUp({ password, ...application }: SignUp, address: string): Promise<SignedIn> {
+  await limitAttemptsFrom(address)
+  return registerLearner(application, await hashPassword(password))
+}
+
+export async function registerLearner(application: Omit<SignUp, 'password'>, passwordHash: string): Promise<SignedIn> {
+  const { universityId, email, displayName, deviceKey, ...profile } = application
+  const university = await findTakingSignUps(universityId)
+  if (!university) {
+    throw new Refusal('invalid', 'This university is not taking sign-ups.', { field: 'universityId' })
+  }
+  const mismatch = domainMismatch(email, university)
+  if (mismatch) throw new Refusal('invalid', mismatch, { field: 'email' })
+
+  const advice = `Sign in, or write to ${university.contactEmail} if you did not create it.`
+  const taken = () => new Refusal('invalid', `This address has an account already. ${advice}`, { field: 'email' })
+
+  const mailboxHash = (await loadMailboxHasher())(email)
+
+  return transaction(async () => {
+    const fields = { role: 'learner', status: 'pending', universityId, email, mailboxHash, passwordHash } as const
+    const learner = await UserRow.create({ ...fields, ...nameColumns(displayName) }).catch(ifTaken(taken))
+    await inheritBlocks(learner.id)
+    await createProfile(learner, profile)
+    await openSupportThread(learner)
+    announceChange([coordinatorsRoom(universityId)], 'learners')
+    return startSession(learner.id, deviceKey)
+  })
+}

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto'
+import { Refusal } from '@tandem/domain/common/refusal'
+import type { Party } from '@tandem/domain/reports/report'
+import { statusForReporter } from '@tandem/domain/reports/status'
+import type { NewStep, ReportAction } from '@tandem/domain/reports/steps'
+import type { Actor } from '../../lib/actor'
+import { transaction } from '../../lib/database/transaction'
+import { announceChange, userRoom } from '../../lib/live'
+import { appendMessages } from '../conversations/append'
+import { notify } from '../notifications/notifier'
+import { situationOf } from '../reports/browse'
+import { announceProposalWarnings, requireReport, type SharedReport } from '../reports/shares'
+import { recordStep } from '../reports/steps'
+import { supportThreadRules } from '../support/messages'
+import { endTandems } from '../tandems/end'
+import { lockUsers } from '../users/users'
+import { decideOnLearners } from './decide-on-learners'
+
+type Step = SharedReport & Awaited<ReturnType<typeof situationOf>> & { coordinator: Actor; text: string }
+
+const NO_ACCOUNT = 'You can write only to a learner who has an account at your university.'
+const obstacles: Partial<Record<ReportAction, string>> = {
+  review: 'This report is in review already.',
+  contact_reporter: NO_ACCOUNT,
+  contact_reported: NO_ACCOUNT,
+  end_tandem: 'Their tandem has ended already, or this report is resolved.',
+  suspend: 'Only an active learner of your own university can be suspended, while the report is open.',
+  escalate: 'Only an open report that concerns another university can be escalated.',
+  resolve: 'This report has been resolved already.',
+  reopen: 'This report is open already.',
+}
+
+const accountIdOf = (party: Party) => party.own!.account!.id
+
+async function writeTo(party: Party, { coordinator: sender, text: body }: Step): Promise<void> {
+  const conversationId = accountIdOf(party)
+  const [sent] = await appendMessages([
+    { rules: supportThreadRules, conversationId, sender, body, clientId: randomUUID() },
+  ])
+  if (sent instanceof Refusal) throw sent
+}
+
+const effects: Partial<Record<ReportAction, (step: Step) => Promise<unknown>>> = {
+  contact_reporter: (step) => writeTo(step.reporter, step),
+  contact_reported: (step) => writeTo(step.reported, step),
+  end_tandem: ({ tandems, coordinator }) => endTandems(tandems, { reason: 'report', byId: coordinator.id }),
+  suspend: ({ coordinator, reported, text }) =>
+    decideOnLearners(coordinator, { learnerIds: [accountIdOf(reported)], decision: 'suspend', reason: text }),
+  // Escalating asks the other university to look again, even if it had resolved the report.
+  escalate: ({ other }) => other!.update({ isResolved: false }),
+  resolve: ({ own }) => own.update({ isResolved: true }),
+  reopen: ({ own }) => own.update({ isResolved: false }),
+}
+
+async function carryOut(action: ReportAction, step: Step): Promise<void> {
+  await effects[action]?.(step)
+  // A message is kept in the support thread alone, so that it goes when the learner deletes their account.
+  const isMessage = action === 'contact_reporter' || action === 'contact_reported'
+  await recordStep(step.coordinator, step, action, isMessage ? '' : step.text)
+}
+
+export function takeStep(coordinator: Actor, { reportId, action, text, endTandem }: NewStep): Promise<void> {
+  return transaction(async () => {
+    const { reporterId, reportedId } = (await requireReport(coordinator, reportId)).report
+    const reporter = (await lockUsers([reporterId, reportedId])).find(({ id }) => id === reporterId)!
+    // Read again, since a colleague may have acted before the lock was free.
+    const shared = await requireReport(coordinator, reportId)
+    const step = { ...shared, ...(await situationOf(coordinator, shared)), coordinator, text }
+    if (!step.actions.includes(action)) throw new Refusal('conflict', obstacles[action]!)
+
+    const statusBefore = statusForReporter(shared.shares)
+    const endsTandemToo = action === 'resolve' && endTandem && step.actions.includes('end_tandem')
+    if (endsTandemToo) await carryOut('end_tandem', { ...step, text: '' })
+    await carryOut(action, step)
+    await shared.own.update({ isReviewed: true })
+
+    const status = statusForReporter(shared.shares)
+    if (status === statusBefore) return
+    announceChange([userRoom(reporterId)], 'reports')
+    await announceProposalWarnings(shared.report)
+    if (status === 'resolved' && reporter.status !== 'deleted') await notify(reporterId, 'report_closed', { reportId })
+  })
+}
