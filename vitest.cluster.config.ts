@@ -6,6 +6,6 @@ export default defineConfig({
   test: {
     ...patience,
     include: ['backend/test/cluster/*.test.ts'],
-    globalSetup: 'backend/test/support/build.ts',
+    globalSetup: 'backend/test/helpers/build.ts',
   },
 })

@@ -12,7 +12,7 @@ export default defineConfig({
           name: 'backend',
           include: ['backend/test/**/*.test.ts'],
           exclude: ['backend/test/cluster/**'],
-          globalSetup: 'backend/test/support/build.ts',
+          globalSetup: 'backend/test/helpers/build.ts',
         },
       },
     ],

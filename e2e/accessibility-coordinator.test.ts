@@ -1,8 +1,8 @@
 import { DEMO_PASSWORD, emailOf } from '../backend/src/demo/network/universities'
-import { scratchInstallation } from '../backend/test/support/database'
-import { spawnServer } from '../backend/test/support/process'
-import { expectAccessible } from './support/axe'
-import { DESKTOP, expect, PHONE, test as base } from './support/fixtures'
+import { scratchInstallation } from '../backend/test/helpers/database'
+import { spawnServer } from '../backend/test/helpers/process'
+import { expectAccessible } from './helpers/axe'
+import { DESKTOP, expect, PHONE, test as base } from './helpers/fixtures'
 
 /** The demo has some of everything that a coordinator sees. */
 const test = base.extend({

@@ -1,11 +1,11 @@
 import { bubbles, openActions } from './chat/screen'
 import { holdWithMouse } from './notebook/screen'
-import { expectAccessible } from './support/axe'
-import { DESKTOP, expect, PHONE, test } from './support/fixtures'
-import { enrol, FRENCH, makePeople } from './support/learner-world'
-import { button } from './support/locators'
-import { storeSession } from './support/session'
-import { addLanguage, enterAccount, nextStep } from './support/sign-up'
+import { expectAccessible } from './helpers/axe'
+import { DESKTOP, expect, PHONE, test } from './helpers/fixtures'
+import { enrol, FRENCH, makePeople } from './helpers/learner-world'
+import { button } from './helpers/locators'
+import { storeSession } from './helpers/session'
+import { addLanguage, enterAccount, nextStep } from './helpers/sign-up'
 
 const looks = [
   { colorScheme: 'light', viewport: PHONE },

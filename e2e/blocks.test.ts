@@ -1,7 +1,7 @@
-import { PASSWORD } from '../backend/test/support/people'
-import { expect, PHONE, test } from './support/fixtures'
-import { button, inSheet, topSheet } from './support/locators'
-import { enterAccount, signIn, signOut } from './support/sign-up'
+import { PASSWORD } from '../backend/test/helpers/people'
+import { expect, PHONE, test } from './helpers/fixtures'
+import { button, inSheet, topSheet } from './helpers/locators'
+import { enterAccount, signIn, signOut } from './helpers/sign-up'
 
 const stored = (page) => page.evaluate(() => JSON.stringify(localStorage))
 

@@ -1,6 +1,6 @@
-import { callingDevice } from '../backend/test/support/calls'
-import { DESKTOP, expect, test } from './support/fixtures'
-import { button } from './support/locators'
+import { callingDevice } from '../backend/test/helpers/calls'
+import { DESKTOP, expect, test } from './helpers/fixtures'
+import { button } from './helpers/locators'
 
 const ALLOWED = { permissions: ['camera', 'microphone'] }
 const callScreen = (page) => page.getByRole('dialog', { name: 'Video call' })

@@ -1,6 +1,6 @@
-import { PASSWORD } from '../backend/test/support/people'
-import { expect, test } from './support/fixtures'
-import { button, field } from './support/locators'
+import { PASSWORD } from '../backend/test/helpers/people'
+import { expect, test } from './helpers/fixtures'
+import { button, field } from './helpers/locators'
 
 /** Two taps on one spot, which the page sees as `gapMs` apart however long `between` takes. */
 async function doubleTap(control, gapMs, between = async () => {}) {

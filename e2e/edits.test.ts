@@ -1,8 +1,8 @@
 import { SeatRow } from '../backend/src/models/profile'
-import { eventFields } from '../backend/test/support/events'
-import { expect, test } from './support/fixtures'
-import { threadOf } from './support/inbox'
-import { button, field, inSheet } from './support/locators'
+import { eventFields } from '../backend/test/helpers/events'
+import { expect, test } from './helpers/fixtures'
+import { threadOf } from './helpers/inbox'
+import { button, field, inSheet } from './helpers/locators'
 
 const question = (page) => page.getByText('Which version should stay?')
 

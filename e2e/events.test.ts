@@ -1,6 +1,6 @@
 import { campusOn } from '../backend/test/events/campus'
-import { expect, PHONE, test } from './support/fixtures'
-import { button } from './support/locators'
+import { expect, PHONE, test } from './helpers/fixtures'
+import { button } from './helpers/locators'
 
 const card = (page, title) => page.getByRole('button', { name: new RegExp(title) })
 const field = (page, label) => page.getByLabel(label, { exact: true })

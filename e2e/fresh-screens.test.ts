@@ -1,9 +1,9 @@
 import { campusOn } from '../backend/test/events/campus'
-import { frenchSpeaker } from '../backend/test/matching/support'
-import { PASSWORD } from '../backend/test/support/people'
-import { judge, publishSheet, sheetFields, writeSheet } from '../backend/test/support/sheets'
-import { expect, test } from './support/fixtures'
-import { button } from './support/locators'
+import { frenchSpeaker } from '../backend/test/matching/helpers'
+import { PASSWORD } from '../backend/test/helpers/people'
+import { judge, publishSheet, sheetFields, writeSheet } from '../backend/test/helpers/sheets'
+import { expect, test } from './helpers/fixtures'
+import { button } from './helpers/locators'
 
 // Sooner than a screen asks again by itself.
 const AT_ONCE = { timeout: 8000 }

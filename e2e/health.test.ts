@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures'
+import { expect, test } from './helpers/fixtures'
 
 test('the built server reports its health and sends security headers', async ({ request }) => {
   const response = await request.get('/api/health')

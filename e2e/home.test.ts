@@ -1,5 +1,5 @@
-import { freeAt } from '../backend/test/support/people'
-import { expect, test } from './support/fixtures'
+import { freeAt } from '../backend/test/helpers/people'
+import { expect, test } from './helpers/fixtures'
 
 const frenchSpeaker = { displayName: 'Ben', nativeLanguages: ['fr'], targetLanguages: ['en'] }
 

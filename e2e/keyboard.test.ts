@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { toInstant } from '../backend/src/lib/time'
-import { publishSheet } from '../backend/test/support/sheets'
-import { expect, test } from './support/fixtures'
-import { button, field } from './support/locators'
-import { addLanguage, enterAccount, nextStep } from './support/sign-up'
+import { publishSheet } from '../backend/test/helpers/sheets'
+import { expect, test } from './helpers/fixtures'
+import { button, field } from './helpers/locators'
+import { addLanguage, enterAccount, nextStep } from './helpers/sign-up'
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 const focused = (page) => page.locator(':focus')

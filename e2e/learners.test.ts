@@ -1,6 +1,6 @@
-import { DESKTOP, expect, PHONE, test } from './support/fixtures'
-import { button, inSheet } from './support/locators'
-import { chooseLevel, signIn, signUp } from './support/sign-up'
+import { DESKTOP, expect, PHONE, test } from './helpers/fixtures'
+import { button, inSheet } from './helpers/locators'
+import { chooseLevel, signIn, signUp } from './helpers/sign-up'
 
 const LEARNERS = '/coordinator/learners'
 const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) })

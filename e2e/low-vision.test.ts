@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { expect, test } from './support/fixtures'
-import { button } from './support/locators'
+import { expect, test } from './helpers/fixtures'
+import { button } from './helpers/locators'
 
 const announced = (page, text) => page.locator('[aria-live=polite]').getByLabel(text, { exact: true })
 

@@ -1,6 +1,6 @@
-import { freeAt } from '../backend/test/support/people'
-import { expect, test } from './support/fixtures'
-import { button, inSheet } from './support/locators'
+import { freeAt } from '../backend/test/helpers/people'
+import { expect, test } from './helpers/fixtures'
+import { button, inSheet } from './helpers/locators'
 
 const MATCHING = '/coordinator/matching'
 

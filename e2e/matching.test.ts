@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright'
 import { BlockRow } from '../backend/src/models/tandem'
-import { freeAt } from '../backend/test/support/people'
-import { expect, PHONE, test } from './support/fixtures'
-import { button, inSheet } from './support/locators'
-import { chooseLevel, signUp } from './support/sign-up'
+import { freeAt } from '../backend/test/helpers/people'
+import { expect, PHONE, test } from './helpers/fixtures'
+import { button, inSheet } from './helpers/locators'
+import { chooseLevel, signUp } from './helpers/sign-up'
 
 const MATCHING = '/coordinator/matching'
 const row = (page, name) => page.getByRole('button', { name: new RegExp(`\\b${name}\\b.*(→|⇄|·)`) })

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os'
 import { dirname, join, resolve } from 'node:path'
 import { expect, test } from '@playwright/test'
 import { build } from 'esbuild'
-import { spawnListener } from '../backend/test/support/process'
+import { spawnListener } from '../backend/test/helpers/process'
 
 let project: string
 test.beforeEach(() => void (project = mkdtempSync(join(tmpdir(), 'tandem-package-'))))

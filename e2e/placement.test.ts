@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { testedLanguages } from '@tandem/domain/placement/bands'
-import { fifteenOfTwenty, itemsOf, keyTo } from '../backend/test/support/placement'
-import { DESKTOP, expect, test } from './support/fixtures'
-import { button } from './support/locators'
-import { signUp } from './support/sign-up'
+import { fifteenOfTwenty, itemsOf, keyTo } from '../backend/test/helpers/placement'
+import { DESKTOP, expect, test } from './helpers/fixtures'
+import { button } from './helpers/locators'
+import { signUp } from './helpers/sign-up'
 
 const atQuestion = (page, number) => expect(page.getByText(`Question ${number} of 20`)).toBeVisible()
 

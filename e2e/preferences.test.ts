@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures'
+import { expect, test } from './helpers/fixtures'
 
 test("unsaved preferences survive the browser's Back button", async ({ server, openApp }) => {
   const page = await openApp(await server.learner(await server.university()), '/me')

@@ -1,6 +1,6 @@
-import { file } from '../backend/test/reports/support'
-import { expect, test } from './support/fixtures'
-import { button } from './support/locators'
+import { file } from '../backend/test/reports/helpers'
+import { expect, test } from './helpers/fixtures'
+import { button } from './helpers/locators'
 
 test('an open report holds back a new tandem, travels between the universities, and is found once resolved', async ({
   server,

@@ -1,9 +1,9 @@
 import { eraseAccount } from '../backend/src/services/use-cases/delete-account'
-import { file } from '../backend/test/reports/support'
-import { writeHistory } from '../backend/test/support/history'
+import { file } from '../backend/test/reports/helpers'
+import { writeHistory } from '../backend/test/helpers/history'
 import { openActions } from './chat/screen'
-import { expect, PHONE, test } from './support/fixtures'
-import { button, inSheet, topSheet } from './support/locators'
+import { expect, PHONE, test } from './helpers/fixtures'
+import { button, inSheet, topSheet } from './helpers/locators'
 
 test('acceptance 10: a report across universities is escalated, and blocking ends the tandem', async ({
   server,

@@ -1,5 +1,5 @@
-import { expect, test } from './support/fixtures'
-import { signIn, signOut } from './support/sign-up'
+import { expect, test } from './helpers/fixtures'
+import { signIn, signOut } from './helpers/sign-up'
 
 const greeting = (page) => page.getByRole('heading', { name: 'Hi, Ana' })
 const partnerCard = (page) => page.getByRole('heading', { name: 'Ben' })

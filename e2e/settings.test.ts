@@ -1,5 +1,5 @@
-import { PASSWORD } from '../backend/test/support/people'
-import { expect, test } from './support/fixtures'
+import { PASSWORD } from '../backend/test/helpers/people'
+import { expect, test } from './helpers/fixtures'
 
 test('a learner mutes messages, changes the password, ends the tandem and deletes the account', async ({
   server,

@@ -1,8 +1,8 @@
-import { dateIn } from '../backend/test/support-thread/desk'
-import { publishSheet, sheetFields, writeSheet } from '../backend/test/support/sheets'
-import { expect, test } from './support/fixtures'
-import { bubbles, replyField, tab, threadOf } from './support/inbox'
-import { button } from './support/locators'
+import { dateIn } from '../backend/test/support-thread/helpers'
+import { publishSheet, sheetFields, writeSheet } from '../backend/test/helpers/sheets'
+import { expect, test } from './helpers/fixtures'
+import { bubbles, replyField, tab, threadOf } from './helpers/inbox'
+import { button } from './helpers/locators'
 
 const link = (page, name) => page.getByRole('link', { name })
 const field = (page, name) => page.getByRole('textbox', { name })

@@ -1,6 +1,6 @@
-import { PASSWORD } from '../backend/test/support/people'
-import { expect, test } from './support/fixtures'
-import { addLanguage, chooseLevel, enterAccount, enterProfile, nextStep, signIn, signUp } from './support/sign-up'
+import { PASSWORD } from '../backend/test/helpers/people'
+import { expect, test } from './helpers/fixtures'
+import { addLanguage, chooseLevel, enterAccount, enterProfile, nextStep, signIn, signUp } from './helpers/sign-up'
 
 const ana = { name: 'Ana', email: 'ana@uni.example' }
 const listed = { emailDomains: ['uni.example'] }

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@tandem/domain/common/values'
 import { asOf } from '../backend/src/demo/network/clock'
-import { expect, test } from './support/fixtures'
-import { bubbles, contextOf, replyField, row, rows, tab, threadOf } from './support/inbox'
-import { button } from './support/locators'
+import { expect, test } from './helpers/fixtures'
+import { bubbles, contextOf, replyField, row, rows, tab, threadOf } from './helpers/inbox'
+import { button } from './helpers/locators'
 
 test('support: a saved reply is made, found, filled, held back for a gap, edited and deleted', async ({
   server,

@@ -1,10 +1,10 @@
 import { DAY_MS } from '@tandem/domain/common/values'
 import { asOf } from '../backend/src/demo/network/clock'
-import { writeHistory } from '../backend/test/support/history'
+import { writeHistory } from '../backend/test/helpers/history'
 import { savedOnDevice } from './chat/screen'
-import { expect, test } from './support/fixtures'
-import { bubbles, replyField, row, send, tab, threadOf } from './support/inbox'
-import { button } from './support/locators'
+import { expect, test } from './helpers/fixtures'
+import { bubbles, replyField, row, send, tab, threadOf } from './helpers/inbox'
+import { button } from './helpers/locators'
 
 test('support: a reloaded draft is held back once, and a reply refused after leaving shows in the inbox', async ({
   server,

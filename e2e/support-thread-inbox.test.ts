@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright'
 import { DAY_MS, HOUR_MS } from '@tandem/domain/common/values'
-import { expect, PHONE, test } from './support/fixtures'
-import { bubbles, contextOf, noteField, replyField, row, rows, send, tab, threadOf, writeAt } from './support/inbox'
-import { button } from './support/locators'
+import { expect, PHONE, test } from './helpers/fixtures'
+import { bubbles, contextOf, noteField, replyField, row, rows, send, tab, threadOf, writeAt } from './helpers/inbox'
+import { button } from './helpers/locators'
 
 test('support: two coordinators see each other type, and a crossed reply is stopped once', async ({
   server,

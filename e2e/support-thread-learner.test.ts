@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright'
 import { HOUR_MS } from '@tandem/domain/common/values'
 import { replySample } from '@tandem/domain/support/reply-time'
-import { expect, test } from './support/fixtures'
+import { expect, test } from './helpers/fixtures'
 import {
   bubbles,
   contextOf,
@@ -13,8 +13,8 @@ import {
   tab,
   threadOf,
   writeAt,
-} from './support/inbox'
-import { button } from './support/locators'
+} from './helpers/inbox'
+import { button } from './helpers/locators'
 
 test('support: a pending learner asks from a topic, and is read, approved and advised', async ({ server, openApp }) => {
   const university = await server.university()

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { openDesk, writeIn } from '../backend/test/support-thread/desk'
-import { writeHistory } from '../backend/test/support/history'
+import { openDesk, writeIn } from '../backend/test/support-thread/helpers'
+import { writeHistory } from '../backend/test/helpers/history'
 import { bubbles } from './chat/screen'
 import { holdWithMouse, wordSheet } from './notebook/screen'
-import { DESKTOP, expect, test } from './support/fixtures'
-import { button, field } from './support/locators'
+import { DESKTOP, expect, test } from './helpers/fixtures'
+import { button, field } from './helpers/locators'
 
 /** Does what Chrome's translator does: it puts <font> elements in place of every text that is open to it. */
 const translate = (page) =>

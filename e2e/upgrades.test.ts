@@ -5,13 +5,13 @@ import { expect, test } from '@playwright/test'
 import { createApi } from '@tandem/client/api'
 import Sqlite from 'better-sqlite3'
 import { storedItems } from '../backend/test/notebook/items'
-import { scratchInstallation } from '../backend/test/support/database'
-import { storedMessages } from '../backend/test/support/history'
-import { spawnServer } from '../backend/test/support/process'
+import { scratchInstallation } from '../backend/test/helpers/database'
+import { storedMessages } from '../backend/test/helpers/history'
+import { spawnServer } from '../backend/test/helpers/process'
 import { paceClicks } from '../scripts/browser'
 import { bubble, composer } from './chat/screen'
-import { PHONE } from './support/fixtures'
-import { button, field } from './support/locators'
+import { PHONE } from './helpers/fixtures'
+import { button, field } from './helpers/locators'
 
 // A browser's storage from each release, and the database that it belongs to. scripts/make-device-fixture.ts adds a pair.
 const RELEASES = new URL('releases/', import.meta.url)

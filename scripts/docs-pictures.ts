@@ -1,8 +1,8 @@
 // Photographs a fresh demo for the README and docs/coordinators.md: npm run docs:pictures
 import { chromium, type Page } from '@playwright/test'
 import { DEMO_PASSWORD, emailOf } from '../backend/src/demo/network/universities'
-import { scratchInstallation } from '../backend/test/support/database'
-import { spawnServer } from '../backend/test/support/process'
+import { scratchInstallation } from '../backend/test/helpers/database'
+import { spawnServer } from '../backend/test/helpers/process'
 import { chromiumOptions, paceClicks } from './browser'
 
 const installation = await scratchInstallation()

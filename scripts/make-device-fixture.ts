@@ -6,8 +6,8 @@ import { join } from 'node:path'
 import { brotliCompressSync } from 'node:zlib'
 import { chromium, expect, type Page } from '@playwright/test'
 import { DEMO_PASSWORD, emailOf } from '../backend/src/demo/network/universities'
-import { scratchInstallation } from '../backend/test/support/database'
-import { spawnListener, TANDEM } from '../backend/test/support/process'
+import { scratchInstallation } from '../backend/test/helpers/database'
+import { spawnListener, TANDEM } from '../backend/test/helpers/process'
 import { chromiumOptions, paceClicks } from './browser'
 
 /** `e2e/upgrades.test.ts` looks for each of these texts. */

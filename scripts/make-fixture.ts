@@ -7,8 +7,8 @@ import { brotliCompressSync } from 'node:zlib'
 import { createApi } from '@tandem/client/api'
 import Sqlite from 'better-sqlite3'
 import { DEMO_PASSWORD, emailOf } from '../backend/src/demo/network/universities'
-import { scratchInstallation } from '../backend/test/support/database'
-import { spawnListener, TANDEM } from '../backend/test/support/process'
+import { scratchInstallation } from '../backend/test/helpers/database'
+import { spawnListener, TANDEM } from '../backend/test/helpers/process'
 
 const { environment, remove } = await scratchInstallation()
 try {

@@ -1,8 +1,8 @@
 import { storedItems } from '../../backend/test/notebook/items'
-import { numbered, storedMessages, writeHistory } from '../../backend/test/support/history'
-import { expect, test } from '../support/fixtures'
-import { button, field } from '../support/locators'
-import { storeSession } from '../support/session'
+import { numbered, storedMessages, writeHistory } from '../../backend/test/helpers/history'
+import { expect, test } from '../helpers/fixtures'
+import { button, field } from '../helpers/locators'
+import { storeSession } from '../helpers/session'
 import { bubble, bubbles, composer, log, openActions, savedOnDevice, send } from './screen'
 
 test('acceptance 6: a message sent offline shows as queued, and is delivered once', async ({ server, openApp }) => {

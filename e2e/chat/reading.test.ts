@@ -1,10 +1,10 @@
 import { DAY_MS } from '@tandem/domain/common/values'
 import { markRead } from '../../backend/src/services/conversations/reading-and-typing'
 import { tandemChatRules } from '../../backend/src/services/tandems/chat'
-import { callingDevice } from '../../backend/test/support/calls'
-import { numbered, writeHistory } from '../../backend/test/support/history'
-import { expect, test } from '../support/fixtures'
-import { button, field } from '../support/locators'
+import { callingDevice } from '../../backend/test/helpers/calls'
+import { numbered, writeHistory } from '../../backend/test/helpers/history'
+import { expect, test } from '../helpers/fixtures'
+import { button, field } from '../helpers/locators'
 import { bubble, bubbles, composer, log, openActions, send } from './screen'
 
 const topOf = async (locator) => (await locator.boundingBox()).y

@@ -1,5 +1,5 @@
-import { expect } from '../support/fixtures'
-import { field } from '../support/locators'
+import { expect } from '../helpers/fixtures'
+import { field } from '../helpers/locators'
 
 export const composer = (page) => field(page, 'Message')
 export const log = (page) => page.getByRole('log')

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright'
-import { writeHistory } from '../../backend/test/support/history'
-import { expect, test } from '../support/fixtures'
+import { writeHistory } from '../../backend/test/helpers/history'
+import { expect, test } from '../helpers/fixtures'
 import { bubble, bubbles, composer, log, openActions, send, toChatTab } from './screen'
 
 const directionOf = (locator) => locator.evaluate((element) => getComputedStyle(element).direction)

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { writeItems } from '../../backend/src/services/notebook/items'
 import { creation, entryFields, listFields, storedItems, textsOf, wordFields } from '../../backend/test/notebook/items'
-import { numbered, storedMessages } from '../../backend/test/support/history'
+import { numbered, storedMessages } from '../../backend/test/helpers/history'
 import { composer, savedOnDevice, send } from '../chat/screen'
-import { expect, test } from '../support/fixtures'
-import { button, field } from '../support/locators'
+import { expect, test } from '../helpers/fixtures'
+import { button, field } from '../helpers/locators'
 import { deleteWith } from './screen'
 
 test("in a full browser another account's copies give way to a draft and a message, as far as needed", async ({

@@ -1,8 +1,8 @@
 import { CallRow } from '../../backend/src/models/call'
 import { creation, entryFields, storedItems } from '../../backend/test/notebook/items'
 import { savedOnDevice } from '../chat/screen'
-import { expect, test } from '../support/fixtures'
-import { button, field } from '../support/locators'
+import { expect, test } from '../helpers/fixtures'
+import { button, field } from '../helpers/locators'
 import { deleteWith } from './screen'
 
 const body = (page) => field(page, 'Your entry')

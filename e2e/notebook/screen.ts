@@ -1,6 +1,6 @@
 import { bubbles } from '../chat/screen'
-import { expect } from '../support/fixtures'
-import { button } from '../support/locators'
+import { expect } from '../helpers/fixtures'
+import { button } from '../helpers/locators'
 
 export const wordSheet = (page) => page.getByRole('dialog', { name: 'Add to vocabulary' })
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { creation, listFields, storedItems } from '../../backend/test/notebook/items'
-import { writeHistory } from '../../backend/test/support/history'
+import { writeHistory } from '../../backend/test/helpers/history'
 import { bubbles } from '../chat/screen'
-import { DESKTOP, expect, test } from '../support/fixtures'
-import { button, field } from '../support/locators'
+import { DESKTOP, expect, test } from '../helpers/fixtures'
+import { button, field } from '../helpers/locators'
 import { deleteWith, holdWithFinger, holdWithMouse, wordSheet } from './screen'
 
 const term = (page) => field(page, 'Word or phrase')

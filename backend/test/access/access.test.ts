@@ -1,7 +1,7 @@
 import { clientEvents } from '@tandem/domain/api/events'
 import { routes } from '@tandem/domain/api/routes'
 import { expect, test, vi } from 'vitest'
-import { useServer } from '../support/server'
+import { useServer } from '../helpers/server'
 import { outsiders } from './outsiders'
 import { cases, makeWorld } from './world'
 

@@ -1,6 +1,6 @@
 import { routes } from '@tandem/domain/api/routes'
 import { expect, test } from 'vitest'
-import { useServer } from '../support/server'
+import { useServer } from '../helpers/server'
 
 const server = useServer()
 

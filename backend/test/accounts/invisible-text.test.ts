@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { insertRows } from '../../src/lib/database/by-key'
 import { execute } from '../../src/lib/database/sql'
-import { openDesk } from '../support-thread/desk'
-import { refusalOf, useServer } from '../support/server'
+import { openDesk } from '../support-thread/helpers'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 const INVISIBLE = '\u200b'

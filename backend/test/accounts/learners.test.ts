@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
 import { FEW_SEATS } from '../../src/services/learners/directory'
-import { readAll } from '../support-thread/desk'
-import { PASSWORD, profileFields } from '../support/people'
-import { refusalOf, useServer } from '../support/server'
+import { readAll } from '../support-thread/helpers'
+import { PASSWORD, profileFields } from '../helpers/people'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 const names = ({ items }) => items.map(({ displayName }) => displayName)

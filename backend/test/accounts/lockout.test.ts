@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { resetCoordinator } from '../../src/services/accounts/coordinators'
-import { PASSWORD } from '../support/people'
-import { useServer } from '../support/server'
+import { PASSWORD } from '../helpers/people'
+import { useServer } from '../helpers/server'
 
 // Two wrong passwords a minute from one address, and twenty an hour in all.
 const server = useServer({ RATE_LIMIT_SCALE: '0.2' })

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { refusalOf, useServer } from '../support/server'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 

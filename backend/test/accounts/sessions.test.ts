@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest'
 import { ResetCodeRow, SessionRow } from '../../src/models/user'
-import { PASSWORD } from '../support/people'
-import { refusalOf, useServer } from '../support/server'
+import { PASSWORD } from '../helpers/people'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 const NEW_PASSWORD = 'café crème brûlée'

@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest'
 import { UserRow } from '../../src/models/user'
-import { PASSWORD, profileFields } from '../support/people'
-import { refusalOf, useServer } from '../support/server'
+import { PASSWORD, profileFields } from '../helpers/people'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 let university

@@ -1,9 +1,9 @@
 import { DAY_MS } from '@tandem/domain/common/values'
 import { expect, test } from 'vitest'
 import { holdCall } from '../../src/demo/calls'
-import { connectedCall } from '../support/calls'
-import { writeHistory, numbered } from '../support/history'
-import { useServer } from '../support/server'
+import { connectedCall } from '../helpers/calls'
+import { writeHistory, numbered } from '../helpers/history'
+import { useServer } from '../helpers/server'
 
 const server = useServer()
 const daysAgo = (days) => Date.now() - days * DAY_MS

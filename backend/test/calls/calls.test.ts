@@ -4,8 +4,8 @@ import { asOf } from '../../src/demo/network/clock'
 import { settleOverdueCalls } from '../../src/services/calls/finish'
 import { keepAlive } from '../../src/services/calls/signalling'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { callingDevice, connectedCall } from '../support/calls'
-import { refusalOf, useServer } from '../support/server'
+import { callingDevice, connectedCall } from '../helpers/calls'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 const offer = { type: 'offer', sdp: 'v=0' }

@@ -6,8 +6,8 @@ import { RunRow } from '../../src/models/matching'
 import { settleOverdueCalls } from '../../src/services/calls/finish'
 import { keepAlive } from '../../src/services/calls/signalling'
 import { takeLease } from '../../src/services/matching/lease'
-import { callingDevice, connectedCall } from '../support/calls'
-import { refusalOf, useServer } from '../support/server'
+import { callingDevice, connectedCall } from '../helpers/calls'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 

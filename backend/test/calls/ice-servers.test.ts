@@ -1,8 +1,8 @@
 import { createHmac } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { Settings } from '../../src/lib/settings'
-import { connectedCall } from '../support/calls'
-import { useServer } from '../support/server'
+import { connectedCall } from '../helpers/calls'
+import { useServer } from '../helpers/server'
 
 // These addresses are only handed out: nothing here connects to them.
 const server = useServer({ ICE_SERVERS: 'stun:127.0.0.1:3478, turn:127.0.0.1:3478', TURN_SECRET: 'shared secret' })

@@ -1,10 +1,10 @@
 import { createApi } from '@tandem/client/api'
 import { connectRealtime } from '@tandem/client/realtime'
 import { afterAll, beforeAll, expect, test, vi } from 'vitest'
-import { scratchInstallation } from '../support/database'
-import { PASSWORD, profileFields } from '../support/people'
-import { runTandem, spawnServer } from '../support/process'
-import { refusalOf } from '../support/server'
+import { scratchInstallation } from '../helpers/database'
+import { PASSWORD, profileFields } from '../helpers/people'
+import { runTandem, spawnServer } from '../helpers/process'
+import { refusalOf } from '../helpers/server'
 
 let installation
 let server

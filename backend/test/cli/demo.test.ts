@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { createApi } from '@tandem/client/api'
 import { expect, onTestFinished, test } from 'vitest'
-import { spawnListener, TANDEM } from '../support/process'
+import { spawnListener, TANDEM } from '../helpers/process'
 
 /** Settings of a real installation, which the demo must leave alone. Nothing listens on port 1. */
 function installation() {

@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { parseCohort } from '@tandem/domain/matching/cohort-file'
 import { matchCohort } from '@tandem/domain/matching/solve'
 import { afterAll, expect, test } from 'vitest'
-import { TANDEM } from '../support/process'
+import { TANDEM } from '../helpers/process'
 
 const example = readFileSync(new URL('../../../docs/cohort.example.json', import.meta.url), 'utf8')
 const pairs = [{ learnerAId: 'camille', languageA: 'en', learnerBId: 'noah', languageB: 'fr', score: 0.55 }]

@@ -6,7 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest'
 import { announceChange, userRoom } from '../../src/lib/live'
 import { settings } from '../../src/lib/settings'
 import { CallPartyRow, CallRow } from '../../src/models/call'
-import { useServer } from '../support/server'
+import { useServer } from '../helpers/server'
 
 const server = useServer()
 

@@ -3,11 +3,11 @@ import fc from 'fast-check'
 import { expect, onTestFinished, test } from 'vitest'
 import { closeDatabase, openDatabase } from '../../src/database'
 import { loadSettings } from '../../src/lib/settings'
-import { scratchInstallation } from '../support/database'
-import { eventually, openDevice } from '../support/device'
-import { storedMessages } from '../support/history'
-import { createPeople } from '../support/people'
-import { spawnServer } from '../support/process'
+import { scratchInstallation } from '../helpers/database'
+import { eventually, openDevice } from '../helpers/device'
+import { storedMessages } from '../helpers/history'
+import { createPeople } from '../helpers/people'
+import { spawnServer } from '../helpers/process'
 
 const SEED = Number(process.env.FAULT_SEED ?? 1)
 const MESSAGES = 10_000

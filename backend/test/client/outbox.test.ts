@@ -1,8 +1,8 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest'
-import { eventually } from '../support/device'
-import { numbered, writeHistory } from '../support/history'
-import { refusalOf } from '../support/server'
-import { drained, storedBodies, useDevices } from './setting'
+import { eventually } from '../helpers/device'
+import { numbered, writeHistory } from '../helpers/history'
+import { refusalOf } from '../helpers/server'
+import { drained, storedBodies, useDevices } from './helpers'
 
 const { server, device, pair } = useDevices()
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { createConversations } from '@tandem/client/conversations/conversations'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { Disk, eventually, storageOn } from '../support/device'
-import { storedBodies, useDevices } from './setting'
+import { Disk, eventually, storageOn } from '../helpers/device'
+import { storedBodies, useDevices } from './helpers'
 
 const { pair } = useDevices()
 const ALLOWANCE = { sends: 600, ms: 30_000 }

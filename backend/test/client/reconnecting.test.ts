@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest'
-import { openLink } from '../support/link'
-import { useServer } from '../support/server'
+import { openLink } from '../helpers/link'
+import { useServer } from '../helpers/server'
 
 const server = useServer()
 

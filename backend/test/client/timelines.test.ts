@@ -3,9 +3,9 @@ import { KEPT_TIMELINES } from '@tandem/client/conversations/timelines'
 import { Op } from 'sequelize'
 import { expect, test } from 'vitest'
 import { ConversationRow, MessageRow } from '../../src/models/conversation'
-import { eventually } from '../support/device'
-import { numbered, writeHistory } from '../support/history'
-import { useDevices } from './setting'
+import { eventually } from '../helpers/device'
+import { numbered, writeHistory } from '../helpers/history'
+import { useDevices } from './helpers'
 
 const { server, device, pair } = useDevices()
 

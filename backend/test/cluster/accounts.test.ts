@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest'
-import { runTandem } from '../support/process'
-import { refusalOf } from '../support/server'
+import { runTandem } from '../helpers/process'
+import { refusalOf } from '../helpers/server'
 import { startCluster } from './cluster'
 
 // Less than the pause between a server's routine checks of its learners' sockets.

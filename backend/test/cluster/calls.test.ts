@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { CallPartyRow } from '../../src/models/call'
-import { callingDevice, connectedCall } from '../support/calls'
+import { callingDevice, connectedCall } from '../helpers/calls'
 import { startCluster } from './cluster'
 
 test('a call rings, signals and ends across servers', async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
-import { drained } from '../client/setting'
-import { eventually } from '../support/device'
-import { numbered, storedMessages } from '../support/history'
+import { drained } from '../client/helpers'
+import { eventually } from '../helpers/device'
+import { numbered, storedMessages } from '../helpers/history'
 import { chatAcrossServers, noticesOutage, noticesReturn, shows, startCluster } from './cluster'
 
 test('messages, typing and read marks reach the other server, once', async () => {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { RunRow } from '../../src/models/matching'
-import { finishedRun, frenchSpeaker, handPair, proposalsOf, twoUniversities } from '../matching/support'
+import { finishedRun, frenchSpeaker, handPair, proposalsOf, twoUniversities } from '../matching/helpers'
 import { startCluster } from './cluster'
 
 test('a run asked for on both servers is done once, and each server sees what the other changes', async () => {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { expect, onTestFinished, test } from 'vitest'
 import { EventRow } from '../../src/models/event'
-import { eventFields } from '../support/events'
-import { spawnServer } from '../support/process'
-import { sendWithKey } from '../writes/support'
+import { eventFields } from '../helpers/events'
+import { spawnServer } from '../helpers/process'
+import { sendWithKey } from '../writes/helpers'
 import { startCluster } from './cluster'
 
 test('a write sent to two servers at once, and again after both were killed, is made once', async () => {

@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test } from 'vitest'
 import { select } from '../../src/lib/database/sql'
 import { migrations } from '../../src/migrations'
-import { scratchInstallation } from '../support/database'
-import { runTandem } from '../support/process'
+import { scratchInstallation } from '../helpers/database'
+import { runTandem } from '../helpers/process'
 import { startCluster } from './cluster'
 import { freePort, startRedis } from './programs'
 

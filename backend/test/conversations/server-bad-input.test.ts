@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { LARGEST_FRAME_BYTES } from '../../src/realtime/sockets'
-import { refusalOf, useServer } from '../support/server'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 

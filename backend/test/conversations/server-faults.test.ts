@@ -7,7 +7,7 @@ import { log } from '../../src/lib/log'
 import { ConversationRow } from '../../src/models/conversation'
 import { sendMessage } from '../../src/services/conversations/append'
 import { tandemChatRules } from '../../src/services/tandems/chat'
-import { refusalOf, useServer } from '../support/server'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 

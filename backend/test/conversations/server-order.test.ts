@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { appendMessages } from '../../src/services/conversations/append'
 import { tandemChatRules } from '../../src/services/tandems/chat'
-import { refusalOf, useServer } from '../support/server'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 const upTo = (last: number, first = 1) => Array.from({ length: last - first + 1 }, (_, index) => first + index)

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest'
 import { transaction } from '../../src/lib/database/transaction'
 import { markRead } from '../../src/services/conversations/reading-and-typing'
 import { tandemChatRules } from '../../src/services/tandems/chat'
-import { refusalOf, useServer } from '../support/server'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 

@@ -4,7 +4,7 @@ import { resolve } from 'node:path'
 import { promisify } from 'node:util'
 import { httpStatusOfRefusal } from '@tandem/domain/common/refusal'
 import { expect, test } from 'vitest'
-import { useServer } from '../support/server'
+import { useServer } from '../helpers/server'
 import { eventReference } from './event-reference'
 
 const PAGE = resolve('docs/api.md')

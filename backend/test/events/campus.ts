@@ -1,4 +1,4 @@
-import { eventFields } from '../support/events'
+import { eventFields } from '../helpers/events'
 
 /** A university and its coordinator, who publishes and edits events. */
 export async function campusOn(server, universityFields = {}) {

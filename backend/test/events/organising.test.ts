@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
-import { dayIn } from '../support/events'
-import { refusalOf, useServer } from '../support/server'
+import { dayIn } from '../helpers/events'
+import { refusalOf, useServer } from '../helpers/server'
 import { campusOn } from './campus'
-import { eventNoticesOf, setToday, titlesFor } from './support'
+import { eventNoticesOf, setToday, titlesFor } from './helpers'
 
 const server = useServer()
 

@@ -3,10 +3,10 @@ import { expect, test } from 'vitest'
 import { RegistrationRow } from '../../src/models/event'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
 import { editUniversity } from '../../src/services/use-cases/edit-university'
-import { dayIn } from '../support/events'
-import { refusalOf, useServer } from '../support/server'
+import { dayIn } from '../helpers/events'
+import { refusalOf, useServer } from '../helpers/server'
 import { campusOn } from './campus'
-import { setToday, titlesFor } from './support'
+import { setToday, titlesFor } from './helpers'
 
 const server = useServer()
 

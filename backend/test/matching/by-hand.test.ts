@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest'
 import { BlockRow } from '../../src/models/tandem'
-import { freeAt } from '../support/people'
-import { refusalOf, useServer } from '../support/server'
-import { emptyQueue, frenchSpeaker, handPair, namesIn, proposalsOf, runMatching, twoUniversities } from './support'
+import { freeAt } from '../helpers/people'
+import { refusalOf, useServer } from '../helpers/server'
+import { emptyQueue, frenchSpeaker, handPair, namesIn, proposalsOf, runMatching, twoUniversities } from './helpers'
 
 const server = useServer()
 beforeEach(emptyQueue)

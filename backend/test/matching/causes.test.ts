@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest'
 import { BlockRow } from '../../src/models/tandem'
-import { freeAt, PASSWORD, profileFields } from '../support/people'
-import { useServer } from '../support/server'
-import { emptyQueue, runMatching } from './support'
+import { freeAt, PASSWORD, profileFields } from '../helpers/people'
+import { useServer } from '../helpers/server'
+import { emptyQueue, runMatching } from './helpers'
 
 const server = useServer()
 beforeEach(emptyQueue)

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest'
 import { BlockRow } from '../../src/models/tandem'
-import { refusalOf, useServer } from '../support/server'
-import { emptyQueue, frenchSpeaker, namesIn, runMatching, twoUniversities } from './support'
+import { refusalOf, useServer } from '../helpers/server'
+import { emptyQueue, frenchSpeaker, namesIn, runMatching, twoUniversities } from './helpers'
 
 const server = useServer()
 beforeEach(emptyQueue)

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { fillDemo } from '../../src/demo'
 import { UserRow } from '../../src/models/user'
-import { useServer } from '../support/server'
+import { useServer } from '../helpers/server'
 
 const server = useServer()
 

@@ -5,9 +5,9 @@ import { causesOf, diagnoseSeats } from '../../src/services/matching/diagnosis'
 import { setLooking } from '../../src/services/profiles/seats'
 import { trimChanges } from '../../src/services/proposals/network-changes'
 import { editUniversity } from '../../src/services/use-cases/edit-university'
-import { createPeople, freeAt } from '../support/people'
-import { spawnServer } from '../support/process'
-import { useServer } from '../support/server'
+import { createPeople, freeAt } from '../helpers/people'
+import { spawnServer } from '../helpers/process'
+import { useServer } from '../helpers/server'
 
 const server = useServer()
 

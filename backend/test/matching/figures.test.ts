@@ -2,9 +2,9 @@ import { levels, modes } from '@tandem/domain/profiles/traits'
 import { profileEditFor } from '@tandem/domain/matching/suggestions'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { freeAt } from '../support/people'
-import { useServer } from '../support/server'
-import { emptyQueue, finishedRun, runMatching } from './support'
+import { freeAt } from '../helpers/people'
+import { useServer } from '../helpers/server'
+import { emptyQueue, finishedRun, runMatching } from './helpers'
 
 const server = useServer()
 const LANGUAGES = ['en', 'fr', 'de', 'es']

@@ -5,9 +5,9 @@ import { BlockRow } from '../../src/models/tandem'
 import { lapseOldProposals } from '../../src/services/proposals/proposals'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
 import { editUniversity } from '../../src/services/use-cases/edit-university'
-import { freeAt } from '../support/people'
-import { useServer } from '../support/server'
-import { emptyQueue, namesIn, proposalsOf, runMatching, twoUniversities } from './support'
+import { freeAt } from '../helpers/people'
+import { useServer } from '../helpers/server'
+import { emptyQueue, namesIn, proposalsOf, runMatching, twoUniversities } from './helpers'
 
 const server = useServer()
 beforeEach(emptyQueue)

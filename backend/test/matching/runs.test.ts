@@ -7,9 +7,9 @@ import { Lease } from '../../src/services/matching/lease'
 import { saveRun } from '../../src/services/matching/save-run'
 import { solveRun } from '../../src/services/matching/solve-run'
 import { lapseOldProposals } from '../../src/services/proposals/proposals'
-import { createPeople, freeAt } from '../support/people'
-import { spawnServer } from '../support/process'
-import { useServer } from '../support/server'
+import { createPeople, freeAt } from '../helpers/people'
+import { spawnServer } from '../helpers/process'
+import { useServer } from '../helpers/server'
 import {
   emptyQueue,
   finishedRun,
@@ -19,7 +19,7 @@ import {
   proposalsOf,
   runMatching,
   twoUniversities,
-} from './support'
+} from './helpers'
 
 const server = useServer()
 beforeEach(emptyQueue)

@@ -3,8 +3,8 @@ import { createApi } from '@tandem/client/api'
 import { createNotebook } from '@tandem/client/notebook/notebook'
 import { connectRealtime } from '@tandem/client/realtime'
 import { expect, onTestFinished } from 'vitest'
-import { Disk, eventually, storageOn } from '../support/device'
-import { openLink } from '../support/link'
+import { Disk, eventually, storageOn } from '../helpers/device'
+import { openLink } from '../helpers/link'
 
 /** The app's notebook without its screens, behind a link of its own. It closes with its test. */
 export async function openNotebook(serverUrl: string, { token }, disk = new Disk()) {

@@ -1,8 +1,8 @@
 import { typedTextOf } from '@tandem/domain/notebook/changes'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { eventually } from '../support/device'
-import { useServer } from '../support/server'
+import { eventually } from '../helpers/device'
+import { useServer } from '../helpers/server'
 import { openNotebook } from './device'
 import { entryFields, listFields, storedItems, wordFields } from './items'
 

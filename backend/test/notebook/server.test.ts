@@ -5,7 +5,7 @@ import { CallRow } from '../../src/models/call'
 import { NotebookItemRow, NotebookReceiptRow } from '../../src/models/notebook'
 import { writeItems } from '../../src/services/notebook/items'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { useServer } from '../support/server'
+import { useServer } from '../helpers/server'
 import { creation, entryFields, listFields, storedItems, wordFields } from './items'
 
 const server = useServer()

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
 import { writeItems } from '../../src/services/notebook/items'
-import { eventually } from '../support/device'
-import { numbered } from '../support/history'
-import { refusalOf, useServer } from '../support/server'
+import { eventually } from '../helpers/device'
+import { numbered } from '../helpers/history'
+import { refusalOf, useServer } from '../helpers/server'
 import { openNotebook } from './device'
 import { creation, entryFields, listFields, storedItems, textsOf, wordFields } from './items'
 

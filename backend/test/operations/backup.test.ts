@@ -1,7 +1,7 @@
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { describe, expect, test } from 'vitest'
-import { runTandem } from '../support/process'
+import { runTandem } from '../helpers/process'
 import { emptyInstallation, installationWithPair, keepSending, onMysql } from './installation'
 
 describe.skipIf(onMysql)('on SQLite', () => {

@@ -4,7 +4,7 @@ import Sqlite from 'better-sqlite3'
 import { expect, onTestFinished, test } from 'vitest'
 import { CHECKPOINT_PAGES } from '../../src/lib/database/checkpoints'
 import { createSqliteDriver } from '../../src/lib/database/sqlite-driver'
-import { scratchInstallation } from '../support/database'
+import { scratchInstallation } from '../helpers/database'
 
 const LOG_BYTES = CHECKPOINT_PAGES * 4096
 

@@ -2,9 +2,9 @@ import { join } from 'node:path'
 import { onTestFinished } from 'vitest'
 import { closeDatabase, openDatabase } from '../../src/database'
 import { loadSettings } from '../../src/lib/settings'
-import { scratchInstallation } from '../support/database'
-import { createPeople } from '../support/people'
-import { spawnServer } from '../support/process'
+import { scratchInstallation } from '../helpers/database'
+import { createPeople } from '../helpers/people'
+import { spawnServer } from '../helpers/process'
 
 export const onMysql = Boolean(process.env.DATABASE_URL)
 

@@ -3,8 +3,8 @@ import { z } from 'zod'
 import { closeDatabase, openDatabase } from '../../src/database'
 import { sequelize } from '../../src/lib/database/connection'
 import { describeError } from '../../src/lib/describe-error'
-import { PASSWORD } from '../support/people'
-import { refusalOf } from '../support/server'
+import { PASSWORD } from '../helpers/people'
+import { refusalOf } from '../helpers/server'
 import { installationWithPair } from './installation'
 
 const SECRET = `l'aveu "marmalade"\n    at marmalade (marmalade.js:1:1)`

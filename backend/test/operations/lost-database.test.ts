@@ -2,9 +2,9 @@ import { execFileSync, spawnSync } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { copyFileSync, renameSync, rmSync, statSync } from 'node:fs'
 import { describe, expect, onTestFinished, test } from 'vitest'
-import { openLink } from '../support/link'
-import { runTandem } from '../support/process'
-import { refusalOf } from '../support/server'
+import { openLink } from '../helpers/link'
+import { runTandem } from '../helpers/process'
+import { refusalOf } from '../helpers/server'
 import { installationWithPair, onMysql } from './installation'
 
 const hasPrlimit = !spawnSync('prlimit', ['--version']).error

@@ -7,8 +7,8 @@ import { appendMessages } from '../../src/services/conversations/append'
 import { supportThreadRules } from '../../src/services/support/messages'
 import { requireUniversityByIdOrName } from '../../src/services/universities/universities'
 import { editUniversity } from '../../src/services/use-cases/edit-university'
-import { useServer } from '../support/server'
-import { openDesk } from '../support-thread/desk'
+import { useServer } from '../helpers/server'
+import { openDesk } from '../support-thread/helpers'
 
 const server = useServer()
 const TEXT = 'Jörg’s מִטְבָّח E-Mail ١٢ علی コーヒー $1 :id ?'

@@ -10,9 +10,9 @@ import { ConversationRow } from '../../src/models/conversation'
 import { startServer } from '../../src/server'
 import { openNotebook } from '../notebook/device'
 import { creation, entryFields, listFields, storedItems, textsOf, wordFields } from '../notebook/items'
-import { eventually, openDevice } from '../support/device'
-import { numbered, storedMessages, writeHistory } from '../support/history'
-import { createPeople } from '../support/people'
+import { eventually, openDevice } from '../helpers/device'
+import { numbered, storedMessages, writeHistory } from '../helpers/history'
+import { createPeople } from '../helpers/people'
 import { emptyInstallation, onMysql } from './installation'
 
 /** A server with one tandem, whose database is put back as an operator would: from its file, or from a dump. */

@@ -5,8 +5,8 @@ import { join } from 'node:path'
 import dotenv from 'dotenv'
 import { expect, test } from 'vitest'
 import { loadSettings, settings, Settings } from '../../src/lib/settings'
-import { openLink } from '../support/link'
-import { runTandem, TANDEM } from '../support/process'
+import { openLink } from '../helpers/link'
+import { runTandem, TANDEM } from '../helpers/process'
 import { emptyInstallation } from './installation'
 
 test('.env.example lists every setting and no other, each with a value that is accepted', () => {

@@ -6,9 +6,9 @@ import { acceptWork, drain } from '../../src/lib/drain'
 import { ProposalRow, RunRow } from '../../src/models/matching'
 import { Lease } from '../../src/services/matching/lease'
 import { workOnRuns } from '../../src/services/matching/work-on-runs'
-import { twoUniversities } from '../matching/support'
-import { createPeople, PASSWORD } from '../support/people'
-import { refusalOf } from '../support/server'
+import { twoUniversities } from '../matching/helpers'
+import { createPeople, PASSWORD } from '../helpers/people'
+import { refusalOf } from '../helpers/server'
 import { emptyInstallation, installationWithPair, keepSending } from './installation'
 
 /** A sign-in that the server has begun to handle, and whose body is still to come. */

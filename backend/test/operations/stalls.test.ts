@@ -4,8 +4,8 @@ import { transaction } from '../../src/lib/database/transaction'
 import { EventRow } from '../../src/models/event'
 import { lockUsers } from '../../src/services/users/users'
 import { campusOn } from '../events/campus'
-import { PASSWORD, profileFields } from '../support/people'
-import { refusalOf, useServer } from '../support/server'
+import { PASSWORD, profileFields } from '../helpers/people'
+import { refusalOf, useServer } from '../helpers/server'
 import { onMysql } from './installation'
 
 const server = useServer()

@@ -13,7 +13,7 @@ import { select } from '../../src/lib/database/sql'
 import { transaction } from '../../src/lib/database/transaction'
 import { migrations } from '../../src/migrations'
 import { startServer } from '../../src/server'
-import { createPeople } from '../support/people'
+import { createPeople } from '../helpers/people'
 import { emptyInstallation, onMysql } from './installation'
 
 // One demo database from each release that changed the schema. scripts/make-fixture.ts adds one.

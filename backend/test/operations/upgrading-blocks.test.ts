@@ -4,10 +4,10 @@ import { transaction } from '../../src/lib/database/transaction'
 import { migrations } from '../../src/migrations'
 import { MutedSubjectRow } from '../../src/models/notification'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { frenchSpeaker, handPair } from '../matching/support'
-import { reportedPair } from '../reports/support'
-import { writeHistory } from '../support/history'
-import { refusalOf, useServer } from '../support/server'
+import { frenchSpeaker, handPair } from '../matching/helpers'
+import { reportedPair } from '../reports/helpers'
+import { writeHistory } from '../helpers/history'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 

@@ -2,8 +2,8 @@ import { expect, onTestFinished, test } from 'vitest'
 import { AttemptRow } from '../../src/models/placement'
 import { banks } from '../../src/services/placement/bank'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { fifteenOfTwenty, keyTo } from '../support/placement'
-import { refusalOf, useServer } from '../support/server'
+import { fifteenOfTwenty, keyTo } from '../helpers/placement'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 const language = 'fr'

@@ -3,7 +3,7 @@ import { MOST_IN_BAND } from '@tandem/domain/placement/next-band'
 import { describe, expect, test } from 'vitest'
 import { banks } from '../../src/services/placement/bank'
 import { drawItem } from '../../src/services/placement/draw'
-import { itemsOf } from '../support/placement'
+import { itemsOf } from '../helpers/placement'
 
 describe.each(testedLanguages)('the %s bank', (language) => {
   const items = itemsOf(language)

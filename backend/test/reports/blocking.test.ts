@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from 'vitest'
 import { BlockRow } from '../../src/models/tandem'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { emptyQueue, frenchSpeaker, handPair, proposalsOf, runMatching } from '../matching/support'
-import { refusalOf, useServer } from '../support/server'
-import { file, reportedPair } from './support'
+import { emptyQueue, frenchSpeaker, handPair, proposalsOf, runMatching } from '../matching/helpers'
+import { refusalOf, useServer } from '../helpers/server'
+import { file, reportedPair } from './helpers'
 
 const server = useServer()
 beforeEach(emptyQueue)

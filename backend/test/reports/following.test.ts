@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest'
 import { NotificationRow } from '../../src/models/notification'
 import { removeCoordinator } from '../../src/services/use-cases/delete-account'
-import { PASSWORD } from '../support/people'
-import { useServer } from '../support/server'
-import { file, noticesOf, reportedPair } from './support'
+import { PASSWORD } from '../helpers/people'
+import { useServer } from '../helpers/server'
+import { file, noticesOf, reportedPair } from './helpers'
 
 const server = useServer()
 const noticesOfKind = async (person, kind) => (await noticesOf(person)).filter((notice) => notice.kind === kind)

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest'
 import { ReportRow } from '../../src/models/report'
-import { frenchSpeaker } from '../matching/support'
-import { storedMessages } from '../support/history'
-import { refusalOf, useServer } from '../support/server'
-import { file, noticesOf, reportedPair, statusFor } from './support'
+import { frenchSpeaker } from '../matching/helpers'
+import { storedMessages } from '../helpers/history'
+import { refusalOf, useServer } from '../helpers/server'
+import { file, noticesOf, reportedPair, statusFor } from './helpers'
 
 const server = useServer()
 const openCount = async ({ api }) => (await api.getReportCounts({})).open

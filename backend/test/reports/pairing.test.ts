@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from 'vitest'
-import { emptyQueue, frenchSpeaker, handPair, proposalsOf, runMatching } from '../matching/support'
-import { PASSWORD } from '../support/people'
-import { everythingReadBy } from '../support/reads'
-import { refusalOf, useServer } from '../support/server'
-import { file, framesDuring } from './support'
+import { emptyQueue, frenchSpeaker, handPair, proposalsOf, runMatching } from '../matching/helpers'
+import { PASSWORD } from '../helpers/people'
+import { everythingReadBy } from '../helpers/reads'
+import { refusalOf, useServer } from '../helpers/server'
+import { file, framesDuring } from './helpers'
 
 const server = useServer()
 beforeEach(emptyQueue)

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
-import { everythingReadBy } from '../support/reads'
-import { refusalOf, useServer } from '../support/server'
-import { file, framesDuring, reportedPair } from './support'
+import { everythingReadBy } from '../helpers/reads'
+import { refusalOf, useServer } from '../helpers/server'
+import { file, framesDuring, reportedPair } from './helpers'
 
 const server = useServer()
 const MARKER = 'xylophone'

@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { emptyQueue, frenchSpeaker, handPair, runMatching } from '../matching/support'
-import { refusalOf, useServer } from '../support/server'
-import { file } from './support'
+import { emptyQueue, frenchSpeaker, handPair, runMatching } from '../matching/helpers'
+import { refusalOf, useServer } from '../helpers/server'
+import { file } from './helpers'
 
 const server = useServer()
 beforeEach(emptyQueue)

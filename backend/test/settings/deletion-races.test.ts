@@ -7,7 +7,7 @@ import { transaction } from '../../src/lib/database/transaction'
 import { createTable } from '../../src/migrations/schema'
 import { notify } from '../../src/services/notifications/notifier'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { useServer } from '../support/server'
+import { useServer } from '../helpers/server'
 
 const server = useServer()
 const rowsOf = ({ id }, table) => select(`SELECT * FROM ${table} WHERE userId = :id`, { id })

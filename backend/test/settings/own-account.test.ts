@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest'
-import { PASSWORD } from '../support/people'
-import { refusalOf, useServer } from '../support/server'
+import { PASSWORD } from '../helpers/people'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 const NEW_PASSWORD = 'another long password'

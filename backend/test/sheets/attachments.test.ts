@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { select } from '../../src/lib/database/sql'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { freeAt } from '../support/people'
-import { refusalOf, useServer } from '../support/server'
-import { judge, publishSheet, writeSheet } from '../support/sheets'
-import { dateIn } from '../support-thread/desk'
+import { freeAt } from '../helpers/people'
+import { refusalOf, useServer } from '../helpers/server'
+import { judge, publishSheet, writeSheet } from '../helpers/sheets'
+import { dateIn } from '../support-thread/helpers'
 
 const server = useServer()
 const EVERY_EVENING = freeAt(2, 5, 8, 11, 14, 17, 20)

@@ -3,9 +3,9 @@ import { sheetLimits } from '@tandem/domain/sheets/sheet'
 import { expect, test } from 'vitest'
 import { insertRows } from '../../src/lib/database/by-key'
 import { SheetRow } from '../../src/models/sheet'
-import { readAll } from '../support-thread/desk'
-import { refusalOf, useServer } from '../support/server'
-import { judge, publishSheet, sheetFields, writeSheet } from '../support/sheets'
+import { readAll } from '../support-thread/helpers'
+import { refusalOf, useServer } from '../helpers/server'
+import { judge, publishSheet, sheetFields, writeSheet } from '../helpers/sheets'
 
 const server = useServer()
 const titles = ({ items }) => items.map(({ title }) => title).sort()

@@ -2,9 +2,9 @@ import { HOUR_MS } from '@tandem/domain/common/values'
 import { expect, test } from 'vitest'
 import { DismissalRow } from '../../src/models/support'
 import { clearHealthyTandems } from '../../src/services/support/healthy-tandems'
-import { numbered, writeHistory } from '../support/history'
-import { refusalOf, useServer } from '../support/server'
-import { chatIn, daysAgo, namesIn, openDesk, readAll, waitSince, writeIn } from './desk'
+import { numbered, writeHistory } from '../helpers/history'
+import { refusalOf, useServer } from '../helpers/server'
+import { chatIn, daysAgo, namesIn, openDesk, readAll, waitSince, writeIn } from './helpers'
 
 const server = useServer()
 const listedFor = async ({ api }) => namesIn(await api.listNeedsAttention({})).sort()

@@ -7,7 +7,7 @@ import { advise } from '@tandem/domain/support/advise'
 import { beforeAll, expect, test } from 'vitest'
 import { fillDemo } from '../../src/demo'
 import { UserRow } from '../../src/models/user'
-import { useServer } from '../support/server'
+import { useServer } from '../helpers/server'
 
 const server = useServer()
 let helen

@@ -2,9 +2,9 @@ import { inboxFilters } from '@tandem/domain/support/thread'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { clearHealthyTandems } from '../../src/services/support/healthy-tandems'
-import { numbered, writeHistory } from '../support/history'
-import { useServer } from '../support/server'
-import { dateIn, daysAgo, namesIn, openDesk, readAll, waitSince, writeIn } from './desk'
+import { numbered, writeHistory } from '../helpers/history'
+import { useServer } from '../helpers/server'
+import { dateIn, daysAgo, namesIn, openDesk, readAll, waitSince, writeIn } from './helpers'
 
 const server = useServer()
 

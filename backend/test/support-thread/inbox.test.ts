@@ -5,8 +5,8 @@ import { appendMessages } from '../../src/services/conversations/append'
 import { announceNewDays } from '../../src/services/support/calendar'
 import { supportThreadRules } from '../../src/services/support/messages'
 import { removeCoordinator } from '../../src/services/use-cases/delete-account'
-import { refusalOf, useServer } from '../support/server'
-import { dateIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './desk'
+import { refusalOf, useServer } from '../helpers/server'
+import { dateIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './helpers'
 
 const server = useServer()
 const threadOf = async (coordinator, { id }) => (await coordinator.api.getSupportThread({ learnerId: id })).thread

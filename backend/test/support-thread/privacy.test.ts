@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { select } from '../../src/lib/database/sql'
 import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { everythingReadBy } from '../support/reads'
-import { refusalOf, useServer } from '../support/server'
-import { chatIn, dateIn, daysAgo, namesIn, openDesk, writeIn } from './desk'
+import { everythingReadBy } from '../helpers/reads'
+import { refusalOf, useServer } from '../helpers/server'
+import { chatIn, dateIn, daysAgo, namesIn, openDesk, writeIn } from './helpers'
 
 const server = useServer()
 const MARKER = 'xylophone'

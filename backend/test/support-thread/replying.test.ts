@@ -4,8 +4,8 @@ import { expect, test } from 'vitest'
 import { SavedReplyRow, ThreadRow } from '../../src/models/support'
 import { appendMessages } from '../../src/services/conversations/append'
 import { supportThreadRules } from '../../src/services/support/messages'
-import { refusalOf, useServer } from '../support/server'
-import { dateIn, daysAgo, openDesk, waitSince, writeIn } from './desk'
+import { refusalOf, useServer } from '../helpers/server'
+import { dateIn, daysAgo, openDesk, waitSince, writeIn } from './helpers'
 
 const server = useServer()
 

@@ -5,8 +5,8 @@ import { sqlite } from '../../src/lib/database/connection'
 import { appendMessages } from '../../src/services/conversations/append'
 import { supportThreadRules } from '../../src/services/support/messages'
 import { onMysql } from '../operations/installation'
-import { refusalOf, useServer } from '../support/server'
-import { chatIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './desk'
+import { refusalOf, useServer } from '../helpers/server'
+import { chatIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './helpers'
 
 const server = useServer()
 const AWKWARD = "$1 :name '; PRAGMA foreign_keys; <b>x</b> {name} 100% \\ :limit ?"

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest'
-import { eventFields } from '../support/events'
-import { PASSWORD } from '../support/people'
-import { refusalOf, useServer } from '../support/server'
-import { publishSheet, sheetFields, writeSheet } from '../support/sheets'
+import { eventFields } from '../helpers/events'
+import { PASSWORD } from '../helpers/people'
+import { refusalOf, useServer } from '../helpers/server'
+import { publishSheet, sheetFields, writeSheet } from '../helpers/sheets'
 
 const server = useServer()
 

@@ -2,10 +2,10 @@ import { once } from 'node:events'
 import { connect, createServer, type AddressInfo } from 'node:net'
 import { createApi } from '@tandem/client/api'
 import { expect, onTestFinished, test } from 'vitest'
-import { Disk, storageOn } from '../support/device'
-import { eventFields } from '../support/events'
-import { PASSWORD } from '../support/people'
-import { refusalOf, useServer } from '../support/server'
+import { Disk, storageOn } from '../helpers/device'
+import { eventFields } from '../helpers/events'
+import { PASSWORD } from '../helpers/people'
+import { refusalOf, useServer } from '../helpers/server'
 
 const server = useServer()
 

@@ -4,10 +4,10 @@ import { DAY_MS } from '@tandem/domain/common/values'
 import { expect, test, vi } from 'vitest'
 import { currentTransaction } from '../../src/lib/database/transaction'
 import { cases, makeWorld } from '../access/world'
-import { eventFields } from '../support/events'
-import { PASSWORD } from '../support/people'
-import { useServer } from '../support/server'
-import { everyTable, sendWithKey } from './support'
+import { eventFields } from '../helpers/events'
+import { PASSWORD } from '../helpers/people'
+import { useServer } from '../helpers/server'
+import { everyTable, sendWithKey } from './helpers'
 
 // Nothing but the requests may change the database.
 vi.mock('../../src/lib/jobs', () => ({ startChores: () => async () => undefined }))

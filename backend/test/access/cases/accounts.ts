@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { PASSWORD, profileFields } from '../../support/people'
+import { PASSWORD, profileFields } from '../../helpers/people'
 import { outsiders, signedInOutsiders } from '../outsiders'
 
 const ownProfile = { owner: 'ana', alsoOpenTo: ['anotherLearner', 'pending'] }

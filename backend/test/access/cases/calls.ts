@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { callingDevice, connectedCall } from '../../support/calls'
+import { callingDevice, connectedCall } from '../../helpers/calls'
 
 const device = { deviceId: randomUUID(), transport: 'webrtc' }
 

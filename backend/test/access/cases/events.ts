@@ -1,4 +1,4 @@
-import { eventFields } from '../../support/events'
+import { eventFields } from '../../helpers/events'
 
 async function anEvent({ coordinatorA }) {
   return { eventId: (await coordinatorA.api.createEvent(eventFields())).id }

@@ -1,5 +1,5 @@
 import { propose } from '../../../src/services/proposals/proposals'
-import { frenchSpeaker, handPair, proposalsOf } from '../../matching/support'
+import { frenchSpeaker, handPair, proposalsOf } from '../../matching/helpers'
 
 const owner = 'coordinatorA'
 const ownRecordsOnly = { owner, alsoOpenTo: ['anotherCoordinator'] }

@@ -1,4 +1,4 @@
-import { PASSWORD } from '../../support/people'
+import { PASSWORD } from '../../helpers/people'
 import { signedInOutsiders } from '../outsiders'
 
 const anyLearner = { owner: 'ana', alsoOpenTo: ['anotherLearner', 'pending', 'rejected', 'suspended'] }

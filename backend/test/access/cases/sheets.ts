@@ -1,4 +1,4 @@
-import { publishSheet, sheetFields, writeSheet } from '../../support/sheets'
+import { publishSheet, sheetFields, writeSheet } from '../../helpers/sheets'
 import { signedInOutsiders } from '../outsiders'
 
 const pendingSheet = async ({ ana }) => ({ sheetId: (await writeSheet(ana)).id })

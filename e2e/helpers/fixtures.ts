@@ -1,9 +1,9 @@
 import { test as base, expect } from '@playwright/test'
 import { closeDatabase, openDatabase } from '../../backend/src/database'
 import { loadSettings } from '../../backend/src/lib/settings'
-import { scratchInstallation } from '../../backend/test/support/database'
-import { createPeople } from '../../backend/test/support/people'
-import { spawnServer } from '../../backend/test/support/process'
+import { scratchInstallation } from '../../backend/test/helpers/database'
+import { createPeople } from '../../backend/test/helpers/people'
+import { spawnServer } from '../../backend/test/helpers/process'
 import { paceClicks } from '../../scripts/browser'
 import { storeSession } from './session'
 

@@ -1,4 +1,4 @@
-import { PASSWORD } from '../../backend/test/support/people'
+import { PASSWORD } from '../../backend/test/helpers/people'
 
 /** Leaves the browser signed in as this person. */
 export async function storeSession(page, person) {

@@ -1,7 +1,7 @@
 import { expect, onTestFinished } from 'vitest'
-import { eventually, openDevice } from '../support/device'
-import { storedMessages } from '../support/history'
-import { useServer } from '../support/server'
+import { eventually, openDevice } from '../helpers/device'
+import { storedMessages } from '../helpers/history'
+import { useServer } from '../helpers/server'
 
 /** A real server, and devices that close with their test. */
 export function useDevices() {

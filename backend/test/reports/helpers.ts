@@ -1,5 +1,5 @@
 import { announceChange, userRoom } from '../../src/lib/live'
-import { writeHistory } from '../support/history'
+import { writeHistory } from '../helpers/history'
 
 export const file = ({ ana, tandem }, fields = {}) =>
   ana.api.fileReport({ tandemId: tandem.id, reason: 'harassment', description: 'He keeps asking.', ...fields })

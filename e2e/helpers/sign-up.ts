@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { PASSWORD } from '../../backend/test/support/people'
+import { PASSWORD } from '../../backend/test/helpers/people'
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { toInstant } from '../../backend/src/lib/time'
-import { connectedCall } from '../../backend/test/support/calls'
-import { eventFields } from '../../backend/test/support/events'
-import { publishSheet, writeSheet } from '../../backend/test/support/sheets'
+import { connectedCall } from '../../backend/test/helpers/calls'
+import { eventFields } from '../../backend/test/helpers/events'
+import { publishSheet, writeSheet } from '../../backend/test/helpers/sheets'
 
 export const FRENCH = 'Hier je suis allée au marché de Saint-Germain.'
 const ARABIC = 'نلتقي في Room 12 غدًا بعد المحاضرة!'
