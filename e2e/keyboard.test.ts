@@ -106,7 +106,8 @@ test('Enter opens every kind of card, and each tab and test question takes the f
   await expect(page).toHaveTitle('Support · Tandem')
 
   await page.goto('/level/fr')
-  await button(page, /test/i).press('Enter')
+  await expect(heading(page, 'Your French level')).toBeFocused()
+  await button(page, 'Take the placement test').click()
   for (const number of [1, 2]) {
     await expect(page.getByText(`Question ${number} of 20`)).toBeVisible()
     await expect(page.getByRole('heading', { level: 2 })).toBeFocused()

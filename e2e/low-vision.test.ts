@@ -13,15 +13,16 @@ test('a match, a reply and a correction are each announced as what they are', as
   await coordinator.api.decideOnLearners({ learnerIds: [ana.id], decision: 'approve' })
   await expect(button(page, 'Notifications, 1 new')).toBeVisible()
 
-  const tandem = await server.tandem(ana, ben)
+  const pair = { learnerId: ana.id, language: 'fr', partnerId: ben.id, partnerLanguage: 'en' }
+  const { tandemId } = await coordinator.api.pairByHand(pair)
   await expect(announced(page, 'You are matched! Say hello to Ben')).toHaveCount(1)
   await (await coordinator.connect()).sayInSupport('Welcome!', ana)
   await expect(announced(page, 'Your coordinator has written to you')).toHaveCount(1)
 
-  const { seq } = await (await ana.connect()).say(tandem, 'J’ai allé')
+  const { seq } = await (await ana.connect()).say({ id: tandemId }, 'J’ai allé')
   await button(page, 'Message').click()
   await expect(page.getByRole('log')).toContainText('J’ai allé')
-  const correction = { tandemId: tandem.id, clientId: randomUUID(), body: 'Je suis allée', correction: { ofSeq: seq } }
+  const correction = { tandemId, clientId: randomUUID(), body: 'Je suis allée', correction: { ofSeq: seq } }
   await (await ben.connect()).send('message:send', correction)
   await expect(announced(page, 'Ben corrected “J’ai allé” to “Je suis allée”')).toHaveCount(1)
   await expect(announced(page, 'New message from Ben')).toHaveCount(0)
