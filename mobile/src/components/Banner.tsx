@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSpokenAlert } from '@/hooks/useAnnouncement'
 import { useDense, usePalette } from '@/hooks/useLook'
-import { useOnline } from '@/hooks/useOnline'
+import { useOnline } from '@/stores/connection'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 

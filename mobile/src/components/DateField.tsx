@@ -1,7 +1,5 @@
-import { type Control, type FieldValues, type Path } from 'react-hook-form'
 import { View } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
-import { useField } from '@/hooks/useSchemaForm'
 import { DateInput } from './DateInput'
 import type { DateInputProps } from './dateValue'
 import { Field, type FieldProps } from './Field'
@@ -19,18 +17,4 @@ export function DateField({ hint, error, mode = 'date', ...input }: DateFieldPro
       </View>
     </Field>
   )
-}
-
-type FormDateFieldProps<Values extends FieldValues, Output> = Omit<DateFieldProps, 'value' | 'onChange'> & {
-  control: Control<Values, unknown, Output>
-  name: Path<Values>
-}
-
-export function FormDateField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: FormDateFieldProps<Values, Output>) {
-  const field = useField(control, name)
-  return <DateField {...field} value={field.value ?? ''} {...props} />
 }

@@ -19,7 +19,7 @@ interface IconProps {
   color?: string
 }
 
-/** Decoration: whatever holds it carries the name. */
+/** Hidden from screen readers: the control around it has the accessible name. */
 export function Icon({ name, size = 16, tone = 'muted', color }: IconProps) {
   const palette = usePalette()
   return <Glyph name={name} size={size} color={color ?? textColorOf(palette, tone)} aria-hidden />

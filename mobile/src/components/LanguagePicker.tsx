@@ -26,7 +26,7 @@ function LanguageList({ exclude = [], onPick }: LanguageListProps) {
         <SearchField
           label={t('common.languages.search')}
           value={search}
-          onChangeText={setSearch}
+          onChange={setSearch}
           autoFocus={useWide()}
           onSubmitEditing={() => search.trim() && found[0] && onPick(found[0])}
         />

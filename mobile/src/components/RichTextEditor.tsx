@@ -1,5 +1,4 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react'
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Platform, View, type TextInput } from 'react-native'
 import { useWide } from '@/hooks/useLook'
@@ -106,7 +105,7 @@ export function RichTextEditor({ label, value, onChange, ref, ...field }: RichTe
           value={value}
           selection={placed}
           style={{ minHeight: height }}
-          onChangeText={type}
+          onChange={type}
           onSelectionChange={({ nativeEvent }) => {
             selected.current = nativeEvent.selection
             setPlaced(undefined)
@@ -115,31 +114,5 @@ export function RichTextEditor({ label, value, onChange, ref, ...field }: RichTe
         />
       )}
     </View>
-  )
-}
-
-type FormRichTextEditorProps<Values extends FieldValues, Output> = Omit<RichTextEditorProps, 'value' | 'onChange'> & {
-  control: Control<Values, unknown, Output>
-  name: Path<Values>
-}
-
-export function FormRichTextEditor<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: FormRichTextEditorProps<Values, Output>) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name })
-  return (
-    <RichTextEditor
-      ref={ref}
-      value={value ?? ''}
-      onChange={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...props}
-    />
   )
 }

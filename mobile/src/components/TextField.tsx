@@ -1,6 +1,5 @@
 import { countCharacters } from '@tandem/domain/common/text'
 import { useState, type ReactNode, type Ref } from 'react'
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Platform, TextInput, View, type TextInputProps } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
@@ -10,8 +9,9 @@ import { Field, type FieldProps } from './Field'
 import { Icon, type IconName } from './Icon'
 import { Text, useTextStyle } from './Text'
 
-interface TextFieldProps extends TextInputProps, FieldProps {
+export interface TextFieldProps extends Omit<TextInputProps, 'onChange' | 'onChangeText'>, FieldProps {
   label: string
+  onChange?: (text: string) => void
   /** Keeps the label as the accessible name only. */
   hideLabel?: boolean
   /** Shows a counter. Longer text is kept, for the schema to refuse. */
@@ -21,9 +21,8 @@ interface TextFieldProps extends TextInputProps, FieldProps {
   ref?: Ref<TextInput>
 }
 
-export function TextField(props: TextFieldProps) {
-  const { label, hideLabel, hint, error, limit, icon, trailing, secureTextEntry, style, onFocus, onBlur, ...input } =
-    props
+export function TextField({ onChange, onFocus, onBlur, ...props }: TextFieldProps) {
+  const { label, hideLabel, hint, error, limit, icon, trailing, secureTextEntry, style, ...input } = props
   const { t } = useTranslation()
   const palette = usePalette()
   const [focused, setFocused] = useState(false)
@@ -61,6 +60,7 @@ export function TextField(props: TextFieldProps) {
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 self-stretch px-3.5 py-2.5 ${input.multiline ? 'min-h-28' : ''}`}
           style={[font, { outlineWidth: 0 }, directionStyle(input.value ?? ''), style]}
+          onChangeText={onChange}
           onFocus={(event) => {
             setFocused(true)
             onFocus?.(event)
@@ -85,36 +85,10 @@ export function TextField(props: TextFieldProps) {
   )
 }
 
-type FormTextFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
-  control: Control<Values, unknown, Output>
-  name: Path<Values>
-}
-
-export function FormTextField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: FormTextFieldProps<Values, Output>) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name })
-  return (
-    <TextField
-      ref={ref}
-      value={value ?? ''}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...props}
-    />
-  )
-}
-
-export function SearchField(props: TextFieldProps & { value: string; onChangeText: (text: string) => void }) {
+export function SearchField(props: TextFieldProps & { value: string; onChange: (text: string) => void }) {
   const { t } = useTranslation()
   const clear = (
-    <IconButton variant="ghost" icon="xmark" label={t('common.clearSearch')} onPress={() => props.onChangeText('')} />
+    <IconButton variant="ghost" icon="xmark" label={t('common.clearSearch')} onPress={() => props.onChange('')} />
   )
   return (
     <TextField
@@ -129,3 +103,10 @@ export function SearchField(props: TextFieldProps & { value: string; onChangeTex
     />
   )
 }
+
+/** Keyboard and autofill settings for credentials. */
+export const credentialInputs = {
+  email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
+  password: { secureTextEntry: true, autoComplete: 'current-password', autoCapitalize: 'none', autoCorrect: false },
+  newPassword: { secureTextEntry: true, autoComplete: 'new-password', autoCapitalize: 'none', autoCorrect: false },
+} satisfies Record<string, TextInputProps>

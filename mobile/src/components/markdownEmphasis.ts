@@ -37,7 +37,7 @@ function readLetters({ text, start, end }: Edit): Letter[] {
   return letters
 }
 
-/** Marks hug words: a space keeps its format only between two letters that have it, and a line break has none. */
+/** Marks must touch a word: a space keeps its format only between two letters that have it, and a line break has none. */
 function trimFormats(letters: Letter[]): void {
   for (const order of [letters, [...letters].reverse()]) {
     let neighbour = PLAIN
@@ -67,7 +67,7 @@ function spell(letters: Letter[], { star, guard }: { star: string; guard: string
   return written
 }
 
-/** The plainest spelling that reads back as these letters. */
+/** The simplest Markdown that parses back to these letters. */
 function writeLetters(letters: Letter[]): Edit {
   trimFormats(letters)
   const looksOf = (all: Letter[]) => all.map(({ text, bold, italic }) => `${text}${+bold}${+italic}`).join('')

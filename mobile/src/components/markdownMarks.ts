@@ -34,7 +34,7 @@ interface Stars {
   canOpen: boolean
   canClose: boolean
   isInWord: boolean
-  /** Spelling, unless a star that is plainly a mark pairs with it. */
+  /** Part of a word, as in Tutor*innen, unless it pairs with a star that is clearly a mark. */
   mayBeSpelling: boolean
   isFeminineEnding: boolean
 }
@@ -108,7 +108,7 @@ function pairStars(text: string): Mark[] {
 export function findMarks(text: string): Mark[] {
   const marks: Mark[] = []
   const hide = (start: number, length: number, change = {}) => marks.push({ start, end: start + length, change })
-  // What holds no emphasis is overwritten at the same length, so that positions stay true.
+  // Parts that cannot hold emphasis are masked with text of the same length, to keep positions.
   const blank = (part: string) => '_'.repeat(part.length)
   const rest = text
     .replace(LINK, (link: string, label: string, typed: string, start: number) => {

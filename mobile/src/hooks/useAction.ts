@@ -22,7 +22,7 @@ interface Attempt<Output> {
   result: Promise<Output>
 }
 
-/** Across the app, so that doing, undoing and doing again is no double tap. */
+/** Shared by all actions, so that do, undo and do again is not taken for a double tap. */
 let latestAttempt: Attempt<unknown> | undefined
 
 function beginAttempt<Output>(input: string, result: Promise<Output>): Attempt<Output> {

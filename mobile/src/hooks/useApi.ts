@@ -32,7 +32,7 @@ function call<Name extends RouteName>(name: Name, input: unknown) {
 const unannounced: readonly Topic[] = ['events', 'sheets', 'matching']
 const ASK_AGAIN_MS = 15_000
 
-/** A read rests while its screen is covered, and is made again when the screen comes back into view. */
+/** A read pauses while its screen is covered, and reloads when the screen comes back into view. */
 function useFreshness(name: RouteName) {
   const { access, topics } = routes[name]
   const mustAsk = access !== 'coordinator' && topics.some((topic) => unannounced.includes(topic))

@@ -17,6 +17,6 @@ export function useSearch() {
     search,
     isSettled: search === wanted,
     clear: () => setTyped(''),
-    field: { value: typed, onChangeText: setTyped, maxLength: LONGEST_SEARCH },
+    field: { value: typed, onChange: setTyped, maxLength: LONGEST_SEARCH },
   }
 }

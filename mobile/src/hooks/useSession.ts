@@ -1,8 +1,10 @@
 import type { Realtime } from '@tandem/client/realtime'
 import type { DeviceStorage } from '@tandem/client/storage'
-import type { Account } from '@tandem/domain/accounts/account'
+import { audienceOf, type Account } from '@tandem/domain/accounts/account'
+import { admits, type Access } from '@tandem/domain/api/access'
 import type { ServerEventName, ServerEventPayload } from '@tandem/domain/api/events'
 import { createContext, use, useEffect, useEffectEvent, type Context } from 'react'
+import { useSessionStore } from '@/stores/session'
 
 interface Session {
   account: Account
@@ -37,4 +39,10 @@ export function useServerEvent<Name extends ServerEventName>(
   const realtime = useRealtime()
   const onEvent = useEffectEvent(listener)
   useEffect(() => realtime.on(name, (payload) => onEvent(payload)), [realtime, name])
+}
+
+/** Tells whether the user passes one of the server's access rules. */
+export function useAccessCheck(): (access: Access) => boolean {
+  const audience = useSessionStore(({ session }) => audienceOf(session?.account))
+  return (access) => admits(access, audience)
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
-import { useAccessCheck } from '@/hooks/useAccessCheck'
+import { useAccessCheck } from '@/hooks/useSession'
 
 export function NotFoundScreen() {
   const { t } = useTranslation()

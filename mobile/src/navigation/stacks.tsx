@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router'
-import { useAccessCheck } from '@/hooks/useAccessCheck'
+import { useAccessCheck } from '@/hooks/useSession'
 import { RootProviders } from '@/providers/RootProviders'
 import { SessionProvider } from '@/providers/SessionProvider'
 import { useStartUp } from '@/providers/useStartUp'

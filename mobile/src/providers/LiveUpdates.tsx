@@ -12,7 +12,7 @@ import { updateAccount } from '@/stores/session'
 // A socket that comes straight back is not worth a banner.
 const GRACE_MS = 4000
 
-/** A socket of the network that was left is dead, but looks open until its heartbeat has failed for 45 seconds. */
+/** After a change of network the socket is dead, but looks open until its heartbeat has failed for 45 seconds. */
 function reconnectOnNewNetwork(realtime: Realtime): () => void {
   let lastKind: string | undefined
   return watchNetwork((connected, kind) => {

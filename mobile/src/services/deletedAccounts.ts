@@ -16,7 +16,7 @@ async function checkSignedOutAccounts(): Promise<void> {
   }
 }
 
-/** An ended session leaves its account's data for the next sign-in. This drops it once there can be none. */
+/** An ended session leaves its account's data for the next sign-in. This deletes it if the account is gone. */
 export function watchForDeletedAccounts(): () => void {
   const checkIf = (isDue: boolean) => void (isDue && checkSignedOutAccounts())
   const stops = [

@@ -35,7 +35,7 @@ export function serializeWithinBudget(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
 }
 
-// The session saves the account itself, and an older copy here would overwrite it. Reports stay off shared desks.
+// The session saves the account itself, and an older copy here would overwrite it. Reports are too private to save.
 const neverSaved: unknown[] = ['getMe', 'listReports', 'getReport', 'listReportSteps']
 
 const isWorthSaving = (query: Pick<Query, 'queryKey' | 'state'>) =>

@@ -1,5 +1,5 @@
 /** A phone cannot ask before its app is closed. */
 export const warnBeforeClosing = () => (): void => undefined
 
-/** Nor is it told. */
+/** A phone's app is not told when it is closed. */
 export const onClosing = (_listener: () => void) => (): void => undefined

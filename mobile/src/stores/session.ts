@@ -18,7 +18,7 @@ interface SessionState {
 
 export const useSessionStore = create<SessionState>(() => ({ restored: false, session: null, expired: false }))
 
-// A question, or a toast with its Undo, names people and acts for the account that it was shown to.
+// An open question or toast belongs to the account that saw it, so it closes when the session changes.
 useSessionStore.subscribe(({ session }, before) => {
   if (session?.token === before.session?.token) return
   dismissQuestion()

@@ -3,14 +3,14 @@ import { PasswordReset } from '@tandem/domain/accounts/contract'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
+import { FormField } from '@/components/FormField'
 import { Screen } from '@/components/Screen'
-import { FormTextField } from '@/components/TextField'
+import { credentialInputs } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { withDeviceKey } from '@/services/deviceKey'
 import { startSession } from '@/stores/session'
 import { ContactNote } from './components/ContactNote'
-import { inputs } from './inputs'
 
 export function ResetPasswordScreen() {
   const { t } = useTranslation()
@@ -21,8 +21,8 @@ export function ResetPasswordScreen() {
   return (
     <Screen title={t('auth.reset.title')} back="/sign-in">
       <Banner icon="key" message={t('auth.reset.how')} />
-      <FormTextField control={form.control} name="email" label={t('auth.email')} {...inputs.email} />
-      <FormTextField
+      <FormField control={form.control} name="email" label={t('auth.email')} {...credentialInputs.email} />
+      <FormField
         control={form.control}
         name="code"
         label={t('auth.reset.code')}
@@ -30,12 +30,12 @@ export function ResetPasswordScreen() {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormTextField
+      <FormField
         control={form.control}
         name="password"
         label={t('auth.reset.newPassword')}
         hint={t('auth.passwordHint', { count: PASSWORD_MINIMUM })}
-        {...inputs.newPassword}
+        {...credentialInputs.newPassword}
         onSubmitEditing={() => submit()}
       />
       <Banner tone="danger" message={form.formError} />

@@ -3,14 +3,14 @@ import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
+import { FormField } from '@/components/FormField'
 import { Screen } from '@/components/Screen'
-import { FormTextField } from '@/components/TextField'
+import { credentialInputs } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { withDeviceKey } from '@/services/deviceKey'
 import { startSession } from '@/stores/session'
 import { ContactNote } from './components/ContactNote'
-import { inputs } from './inputs'
 
 export function SignInScreen() {
   const { t } = useTranslation()
@@ -21,19 +21,19 @@ export function SignInScreen() {
 
   return (
     <Screen title={t('auth.signIn')} back="/welcome">
-      <FormTextField
+      <FormField
         control={form.control}
         name="email"
         label={t('auth.email')}
-        {...inputs.email}
+        {...credentialInputs.email}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <FormField
         control={form.control}
         name="password"
         label={t('auth.password')}
-        {...inputs.password}
+        {...credentialInputs.password}
         returnKeyType="go"
         onSubmitEditing={() => submit()}
       />

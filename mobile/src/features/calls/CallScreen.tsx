@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { OfflineBanner } from '@/components/Banner'
 import { IconButton } from '@/components/Button'
 import { Heading } from '@/components/Text'
-import { useOnline } from '@/hooks/useOnline'
+import { useOnline } from '@/stores/connection'
 import { CallClock } from './components/CallClock'
 import { CallLobby } from './components/CallLobby'
 import { CallVideos } from './components/CallVideos'
@@ -48,7 +48,7 @@ export function CallScreen({ partner }: { partner: Partner }) {
 
   return (
     <View
-      // It takes the focus in place of a button, which someone who is still typing would press.
+      // The focus goes here, not to a button, so that someone who is still typing presses nothing.
       tabIndex={-1}
       className="flex-1 bg-page web:outline-none"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}

@@ -1,7 +1,6 @@
 import { createCalls, type Calls } from '@tandem/client/calls/calls'
 import { useEffect, useState, type PropsWithChildren } from 'react'
-import { useAccessCheck } from '@/hooks/useAccessCheck'
-import { useRealtime } from '@/hooks/useSession'
+import { useAccessCheck, useRealtime } from '@/hooks/useSession'
 import { newId } from '@/services/ids'
 import { api } from '@/services/server'
 import { onClosing } from '@/services/tabClosing'

@@ -5,7 +5,7 @@ import { Card, HeroCard } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Screen } from '@/components/Screen'
 import { Heading, Text } from '@/components/Text'
-import { studyLinks } from './links'
+import { studyLinks } from './components/QuickLinks'
 
 export function LearnScreen() {
   const { t } = useTranslation()

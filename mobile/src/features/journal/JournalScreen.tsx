@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
 import { useNotebookQuery, useNotebook, useNotebookState } from '@/features/notebook/hooks'
-import { useSyncNotices } from '@/features/notebook/useSyncNotices'
+import { useSyncNotices } from '@/features/notebook/syncNotices'
 import { EntryCard } from './components/EntryCard'
 
 export function JournalScreen() {
@@ -20,7 +20,7 @@ export function JournalScreen() {
   const query = useNotebookQuery(journal, { hasMore })
   const notices = useSyncNotices('journal', query.items)
 
-  // On a full device even the latest entries may be among those that it has no room for.
+  // A full device may not have saved even the latest entries.
   useEffect(() => {
     if (hasMore) loadEntries()
   }, [hasMore, loadEntries])

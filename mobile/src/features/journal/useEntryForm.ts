@@ -9,7 +9,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm'
 
 interface Draft {
   values: JournalFields
-  /** The entry as it was when the writing began, by which the server tells an edit on two devices. */
+  /** The entry as it was when editing began. The server uses it to detect an edit on another device. */
   seen?: JournalEntry
 }
 

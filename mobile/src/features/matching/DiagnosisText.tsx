@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Text } from '@/components/Text'
+import { useRead } from '@/hooks/useApi'
 import { i18n } from '@/i18n'
 import { languageName, languageNames } from '@/i18n/format'
 import { type Reader, SuggestedChange } from './SuggestedChange'
@@ -67,4 +68,10 @@ export function DiagnosisText(props: DiagnosisTextProps) {
       ))}
     </View>
   )
+}
+
+/** Why the signed-in learner is still waiting in this language. It is an aside, so nothing shows until it has loaded. */
+export function MyDiagnosis({ language }: { language: string }) {
+  const diagnosis = useRead('getMyDiagnoses').data?.items.find((item) => item.language === language)
+  return diagnosis ? <DiagnosisText reader="learner" diagnosis={diagnosis} language={language} /> : null
 }

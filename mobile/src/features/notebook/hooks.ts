@@ -4,9 +4,9 @@ import { createContext } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
-import { useOnline } from '@/hooks/useOnline'
 import { useSignedInContext } from '@/hooks/useSession'
 import { confirm } from '@/stores/confirm'
+import { useOnline } from '@/stores/connection'
 import { showError } from '@/stores/toast'
 
 export const NotebookContext = createContext<Notebook | null>(null)
@@ -46,7 +46,7 @@ export function useNotebookQuery<Item>(items: Item[], { hasMore = false } = {}) 
   }
 }
 
-/** Whether the item's last change is held up on this device. The moment that a sync takes does not count. */
+/** True if the item has a change that cannot sync now, because the device is offline or the sync failed. */
 export function useIsUnsynced(id: string): boolean {
   const online = useOnline()
   return useNotebookState(({ unsynced, error }) => unsynced.has(id) && (!online || error !== null))
@@ -62,7 +62,7 @@ function belongsIn(section: Section, { change, item }: QueuedChange): boolean {
 export const useRefusedIn = (section: Section) =>
   useNotebookState(({ refused }) => refused.filter((queued) => belongsIn(section, queued)))
 
-/** Asks, then deletes. Gives whether it did. */
+/** Deletes an item after a confirmation, and resolves to whether it was deleted. */
 export function useConfirmedDelete(): (id: string, title: string) => Promise<boolean> {
   const { t } = useTranslation()
   const notebook = useNotebook()

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { useAccessCheck } from '@/hooks/useAccessCheck'
 import { usePagedRead, useRead } from '@/hooks/useApi'
+import { useAccessCheck } from '@/hooks/useSession'
 
-/** A few, since one step can bring several. */
+/** More than one, because a single action can cause several notifications. */
 export const useLatestNotifications = () => useRead('listNotifications', { limit: 3 })
 
 export const useUnreadNotifications = () => useLatestNotifications().data?.unread ?? 0

@@ -5,7 +5,7 @@ import { setVersions, type FormVersions } from '@/hooks/useEdit'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useAccountStorage } from '@/hooks/useSession'
 
-/** By the session's storage object, so that the edits go with the session. */
+/** Keyed by the session's storage object, so that unsaved edits are dropped when the session ends. */
 const editsBySession = new WeakMap<object, FormVersions>()
 
 /** A browser's Back button cannot be stopped, so edits wait for the next visit. Returns the function to call once saved. */

@@ -31,7 +31,7 @@ export function useReportForm(tandemId: string, firstSeq: number | undefined, on
   const messages = useField(control, 'messageSeqs')
   return {
     reason,
-    description: { value: description, onChangeText: setDescription, error: errors.description?.message },
+    description: { value: description, onChange: setDescription, error: errors.description?.message },
     messages: { ...messages, value: messages.value ?? [] },
     /** Shown by the button too, since the field at fault may be scrolled out of view. */
     problem: form.formError ?? (errors.reason ?? errors.description ?? errors.messageSeqs)?.message,

@@ -6,8 +6,7 @@ import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { useRead } from '@/hooks/useApi'
 import { SheetForm } from './components/SheetForm'
 import { SheetQueryState } from './components/SheetQueryState'
-import { sheetDraftKey } from './hooks'
-import { useNewSheetDraft } from './useNewSheetDraft'
+import { sheetDraftKey, useNewSheetDraft } from './hooks'
 
 export function NewSheetScreen() {
   const { t } = useTranslation()

@@ -12,7 +12,7 @@ import { usePagedRead } from '@/hooks/useApi'
 import { useAccount } from '@/hooks/useSession'
 import { SheetCard } from './components/SheetCard'
 import { SheetFilters } from './components/SheetFilters'
-import { useNewSheetDraft } from './useNewSheetDraft'
+import { useNewSheetDraft } from './hooks'
 
 const views = ['all', 'mine'] as const
 

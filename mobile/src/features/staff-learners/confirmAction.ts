@@ -17,7 +17,7 @@ function confirmDespiteFlags(learners: readonly Learner[]): Promise<boolean> {
 
 /**
  * Those of the learners on whom the coordinator agrees to act, if any. Acting on many asks first, and so does approving
- * a flagged address, which is never approved along with the crowd.
+ * a flagged learner, who is left out when many are approved at once.
  */
 export async function confirmAction(action: ActionName, learners: readonly Learner[]) {
   const flagged = action === 'approve' || action === 'unreject' ? learners.filter(isFlagged) : []

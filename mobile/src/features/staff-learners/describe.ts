@@ -41,7 +41,7 @@ export function listNames(learners: readonly Learner[]): string {
   return formatList(count > 0 ? [...names, i18n.t('learners.more', { count })] : names)
 }
 
-/** Where an active learner stands over these languages. The longest wait comes before any tandem. */
+/** Waiting, matched or paused. If the learner waits in any of these languages, it shows the longest wait. */
 export function matchingTagOf(targets: readonly Target[]): LearnerTag {
   const [since] = targets.flatMap(({ waitingSince }) => waitingSince ?? []).sort()
   if (since) return { label: i18n.t('learners.tag.waiting', { time: timeSince(since) }), tone: 'info' }

@@ -17,7 +17,7 @@ interface Order {
   reason?: string
 }
 
-/** Gives the number of learners changed. After a failure midway it is safe to carry the order out again. */
+/** Gives the number of learners changed. After a failure midway it is safe to repeat. */
 async function carryOut({ action, learners, reason }: Order): Promise<number> {
   const { request } = actions[action]
   let changed = 0

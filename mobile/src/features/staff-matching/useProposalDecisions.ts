@@ -10,7 +10,7 @@ import { confirm } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
 import { hasOpenReport, namesOf, reportedAmong } from './describe'
 
-/** The server takes a few at a time. */
+/** The server confirms one batch for each request. */
 async function confirmEveryClear(which: ClearProposals, onProgress: (done: number) => void): Promise<DecisionResult> {
   const decided: DecisionResult = { done: 0, refused: [] }
   for (;;) {

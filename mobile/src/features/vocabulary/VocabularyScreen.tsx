@@ -7,12 +7,10 @@ import { EmptyState } from '@/components/EmptyState'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
-import { UnsyncedTag } from '@/features/notebook/components/UnsyncedTag'
 import { useNotebookQuery } from '@/features/notebook/hooks'
-import { useSyncNotices } from '@/features/notebook/useSyncNotices'
+import { UnsyncedTag, useSyncNotices } from '@/features/notebook/syncNotices'
 import { ListDialog } from './components/ListDialog'
-import { describeList } from './describe'
-import { useListsByUse } from './hooks'
+import { describeList, useListsByUse } from './lists'
 
 export function VocabularyScreen() {
   const { t } = useTranslation()

@@ -6,9 +6,9 @@ import { MissingItem } from '@/features/notebook/components/MissingItem'
 import { ListDialog } from './components/ListDialog'
 import { WordDialog } from './components/WordDialog'
 import { WordList } from './components/WordList'
-import { useListsByUse, type ListSummary } from './hooks'
+import { useListsByUse, type ListSummary } from './lists'
 
-/** The dialogs stand apart from the list, so that what is being typed outlasts a deletion on another device. */
+/** The dialogs are outside the list, so that typed text survives if another device deletes the list. */
 export function WordListScreen() {
   const { listId } = useLocalSearchParams<{ listId: string }>()
   const { t } = useTranslation()

@@ -14,7 +14,7 @@ import {
 import { useMemo, useState } from 'react'
 import { useRead } from '@/hooks/useApi'
 
-/** With no dictionary on the device and no server in reach, a script without spaces falls into its characters. */
+/** With no dictionary on the device and no server in reach, text without spaces is split into characters. */
 function useWordsOf(text: string): Span[] {
   const asksServer = isUnspaced(text) && !hasDictionary()
   const fromServer = useRead('splitWords', { text }, { enabled: asksServer, staleTime: Infinity }).data?.words

@@ -7,7 +7,7 @@ import { useNotebook } from '@/features/notebook/hooks'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { languageName } from '@/i18n/format'
 import { showToast } from '@/stores/toast'
-import { useListsByUse } from './hooks'
+import { useListsByUse } from './lists'
 import { useWordChoice } from './useWordChoice'
 
 export type WordFromChat = ReturnType<typeof useWordFromChat>
@@ -47,7 +47,7 @@ export function useWordFromChat(excerpt: Excerpt, language: string, onSaved: () 
     if (!list && !(await listForm.trigger(undefined, { shouldFocus: true }))) return
     const fields = list ?? ListFields.parse(listForm.getValues())
     const listId = list?.id ?? (await notebook.create({ kind: 'list', ...fields }))
-    // Should the word now fail, trying again makes no second list.
+    // If saving the word fails, a retry must not make a second list.
     pickList(listId)
     await notebook.create({ kind: 'word', listId, ...word })
     const open = { label: t('vocabulary.fromChat.open'), onPress: () => router.push(`/vocabulary/${listId}`) }

@@ -35,7 +35,7 @@ export interface AccountActions {
   onChangePassword: () => void
 }
 
-/** Who is signed in, and the way out. */
+/** Who is signed in, and the account's actions. */
 export function AccountFooter({ onChangePassword }: AccountActions) {
   const { t } = useTranslation()
   const { displayName, university } = useAccount()

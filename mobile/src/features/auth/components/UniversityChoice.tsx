@@ -25,7 +25,7 @@ export function UniversityChoice({ universities }: { universities: University[] 
   return (
     <>
       {universities.length >= SEARCH_FROM && (
-        <SearchField label={t('auth.welcome.search')} value={search} onChangeText={setSearch} />
+        <SearchField label={t('auth.welcome.search')} value={search} onChange={setSearch} />
       )}
       {found.length === 0 && <Text tone="muted">{t('auth.welcome.noMatch')}</Text>}
       <View role="radiogroup" aria-label={t('auth.welcome.choose')} className="gap-2">

@@ -10,7 +10,7 @@ interface CallButtonProps {
   tone?: Tone
 }
 
-/** During a call, it brings that call back. */
+/** Starts a call, or reopens the one that is under way. */
 export function CallButton({ tandem: { id, partner }, iconOnly, tone = 'info' }: CallButtonProps) {
   const { t } = useTranslation()
   const calls = useCalls()

@@ -14,7 +14,7 @@ function statusOf({ call, isJoining }: CallState): string {
   return isRingingIncoming({ call }) ? i18n.t('calls.incoming') : describeCall(call)
 }
 
-/** Before the pictures and after them: who it is, and how the call stands. */
+/** Shown before and after the video: the partner's name and the state of the call. */
 export function CallLobby({ name }: { name: string }) {
   const { t } = useTranslation()
   const status = useCallState(statusOf)

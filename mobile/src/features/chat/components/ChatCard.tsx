@@ -11,7 +11,7 @@ import { useConversation, useDraft, useTypists, useUnsent } from '@/features/con
 import { formatDay, formatTime, languageName } from '@/i18n/format'
 
 interface Preview {
-  /** Apart from the text, which keeps its own direction. */
+  /** A separate Text, so that the message keeps its own writing direction. */
   prefix?: string
   tone?: InkTone
   text?: string

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
-import { FormTextField } from '@/components/TextField'
+import { FormField } from '@/components/FormField'
 import type { ActionFormProps } from '@/features/conversation/extensions'
 import { useConversations } from '@/features/conversation/hooks/useConversations'
 import { isStored } from '@/features/conversation/rows'
@@ -34,7 +34,7 @@ export function CorrectionForm({ message, onDirtyChange, onDone }: ActionFormPro
 
   return (
     <>
-      <FormTextField
+      <FormField
         control={control}
         name="body"
         label={t('corrections.text')}
@@ -48,7 +48,7 @@ export function CorrectionForm({ message, onDirtyChange, onDone }: ActionFormPro
           <CorrectionDiff original={original} corrected={corrected} />
         </View>
       )}
-      <FormTextField
+      <FormField
         control={control}
         name="note"
         label={t('corrections.note')}

@@ -6,7 +6,7 @@ import { UserText } from '@/components/Text'
 import { useConversations, useDraft } from '@/features/conversation/hooks/useConversations'
 import { copyText } from '@/services/clipboard'
 
-/** Stands where the composer was, and hands back whatever was still being written in it. */
+/** Replaces the composer once the tandem has ended, and offers any unsent draft for copying. */
 export function EndedNotice({ tandemId }: { tandemId: string }) {
   const { t } = useTranslation()
   const { drafts } = useConversations()

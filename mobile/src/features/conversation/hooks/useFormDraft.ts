@@ -6,7 +6,7 @@ import { useConversations, useDraft } from './useConversations'
 
 function readDraft(text: string): FormVersions {
   const { seen, ...values } = JSON.parse(text)
-  // A draft that does not say what its author saw must replace nothing unasked.
+  // Without `seen`, every field counts as unseen, so saving asks before it overwrites anything.
   return { values, seen: seen ?? pickFields({}, Object.keys(values)) }
 }
 

@@ -1,6 +1,6 @@
 import type { Timeline } from '@tandem/client/conversations/state'
 import { useEffect, useState } from 'react'
-import { useOnline } from '@/hooks/useOnline'
+import { useOnline } from '@/stores/connection'
 import { useConversations } from './useConversations'
 
 /** Loads history back to a message, and is true meanwhile. It gives up where the history cannot be reached. */

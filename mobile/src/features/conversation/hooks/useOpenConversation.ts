@@ -9,7 +9,7 @@ import { useShowsOwnFailures } from './useFailureToast'
 
 /** More than this at once came from catching up, not from a partner who is writing now. */
 const LIVE_BURST = 3
-/** A reader who is back at the end no longer needs more than this, and each new message would pay for it. */
+/** A longer timeline is shortened once the reader is back at its end, because it slows down each new message. */
 const LONG_TIMELINE = 300
 /** Scrolling sends one read mark, once it has rested for this long. */
 const SCROLL_REST_MS = 400
@@ -75,7 +75,7 @@ export function useOpenConversation(id: string, extras: ExtraItem[], inFront: bo
     rows,
     scroller,
     isAway: seenKey === null,
-    /** Where reading resumes. What arrives out of sight has its turn when the reader is back. */
+    /** Where the list scrolls to. While the screen is covered, new messages do not move it. */
     firstUnreadKey: inFront || unread === 0 ? rows.find(({ startsUnread }) => startsUnread)?.key : undefined,
     onSeen: (key: string | null) => setSeenKey(inFront || key === null ? key : undefined),
     onReach,

@@ -8,7 +8,7 @@ import { Heading } from '@/components/Text'
 import { useRead } from '@/hooks/useApi'
 import { EventCard } from './EventCard'
 
-/** For Home. While there is no event to show, for whatever reason, it is just the way to Events. */
+/** The next event, on Home. With none to show, it is a plain link to Events. */
 export function NextEvent() {
   const { t } = useTranslation()
   const router = useRouter()

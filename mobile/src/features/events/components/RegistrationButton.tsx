@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { Text } from '@/components/Text'
 import { useWrite } from '@/hooks/useApi'
-import { useOnline } from '@/hooks/useOnline'
 import { readKey } from '@/services/queries'
 import { confirm } from '@/stores/confirm'
+import { useOnline } from '@/stores/connection'
 import { showToast } from '@/stores/toast'
 
 /** For an event that is open or full. */

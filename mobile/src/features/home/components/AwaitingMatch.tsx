@@ -8,7 +8,7 @@ import { modeName } from '@/i18n/format'
 import { StatusHero } from './StatusHero'
 import { UnmatchedLanguageCard } from './UnmatchedLanguageCard'
 
-/** Where the search stands in each language that has no tandem. */
+/** The state of the partner search in each language that has no tandem. */
 export function AwaitingMatch({ profile }: { profile: Profile }) {
   const { t } = useTranslation()
   const router = useRouter()

@@ -5,7 +5,12 @@ import { Card } from '@/components/Card'
 import { IconTile } from '@/components/Icon'
 import { Heading, Text } from '@/components/Text'
 import { useCramped } from '@/hooks/useLook'
-import { studyLinks } from '../links'
+
+export const studyLinks = [
+  { name: 'sheets', icon: 'file-lines', tone: 'info' },
+  { name: 'vocabulary', icon: 'spell-check', tone: 'primary' },
+  { name: 'journal', icon: 'feather-pointed', tone: 'accent' },
+] as const
 
 export function QuickLinks() {
   const { t } = useTranslation()

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { ChoiceChips, MultiChips } from '@/components/Chips'
-import { FormDateField } from '@/components/DateField'
-import { FormRichTextEditor } from '@/components/RichTextEditor'
+import { DateField } from '@/components/DateField'
+import { FormField } from '@/components/FormField'
+import { RichTextEditor } from '@/components/RichTextEditor'
 import { Screen } from '@/components/Screen'
-import { skillOptions } from '@/components/traitOptions'
+import { skillOptions } from '@/components/traits'
 import { useField } from '@/hooks/useSchemaForm'
 import { moodIcons, moodName } from '../describe'
 import { useEntryForm } from '../useEntryForm'
@@ -30,8 +31,9 @@ export function EntryEditor({ entry }: { entry?: JournalEntry }) {
       }
     >
       {isRestored && <Banner message={t('journal.draftRestored')} />}
-      <FormDateField control={control} name="date" label={t('journal.date')} />
-      <FormRichTextEditor
+      <FormField as={DateField} control={control} name="date" label={t('journal.date')} />
+      <FormField
+        as={RichTextEditor}
         control={control}
         name="body"
         label={t('journal.body')}

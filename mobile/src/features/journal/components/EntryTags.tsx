@@ -1,8 +1,8 @@
 import type { JournalEntry } from '@tandem/domain/notebook/items'
 import { useTranslation } from 'react-i18next'
 import { Tag, TagRow } from '@/components/Tag'
-import { skillIcons } from '@/components/traitIcons'
-import { UnsyncedTag } from '@/features/notebook/components/UnsyncedTag'
+import { skillIcons } from '@/components/traits'
+import { UnsyncedTag } from '@/features/notebook/syncNotices'
 import { skillName } from '@/i18n/format'
 import { moodIcons, moodName } from '../describe'
 

@@ -2,9 +2,9 @@ import { PASSWORD_MINIMUM, type University } from '@tandem/domain/accounts/accou
 import type { SignUp } from '@tandem/domain/accounts/contract'
 import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { FormTextField } from '@/components/TextField'
+import { FormField } from '@/components/FormField'
+import { credentialInputs } from '@/components/TextField'
 import { ContactNote } from '@/features/auth/components/ContactNote'
-import { inputs } from '@/features/auth/inputs'
 import { formatDomains } from '@/i18n/format'
 import { NameInput } from './ProfileInputs'
 
@@ -15,21 +15,21 @@ export function AccountInputs({ university, onDone }: { university: University; 
   return (
     <>
       <NameInput />
-      <FormTextField
+      <FormField
         control={control}
         name="email"
         label={t('auth.email')}
         hint={t('onboarding.fields.emailHint', { domains })}
-        {...inputs.email}
+        {...credentialInputs.email}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
+      <FormField
         control={control}
         name="password"
         label={t('auth.password')}
         hint={t('auth.passwordHint', { count: PASSWORD_MINIMUM })}
-        {...inputs.newPassword}
+        {...credentialInputs.newPassword}
         onSubmitEditing={onDone}
       />
       {formState.errors.email && <ContactNote university={university} />}

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AvailabilityGrid } from '@/components/AvailabilityGrid'
 import { MultiChips } from '@/components/Chips'
+import { FormField } from '@/components/FormField'
 import { IconTile } from '@/components/Icon'
 import { LanguagesPicker } from '@/components/LanguagePicker'
 import { RadioCard } from '@/components/RadioCard'
-import { FormTextField } from '@/components/TextField'
-import { interestIcons, modeIcons } from '@/components/traitIcons'
-import { skillOptions } from '@/components/traitOptions'
+import { interestIcons, modeIcons, skillOptions } from '@/components/traits'
 import { useField } from '@/hooks/useSchemaForm'
 import { interestName, modeName } from '@/i18n/format'
 
@@ -24,7 +23,7 @@ export function NameInput() {
   const { t } = useTranslation()
   const { control } = useFormContext<ProfileFields>()
   return (
-    <FormTextField
+    <FormField
       control={control}
       name="displayName"
       label={t('onboarding.fields.displayName')}
@@ -40,7 +39,7 @@ export function BioInput() {
   const { t } = useTranslation()
   const { control } = useFormContext<ProfileFields>()
   return (
-    <FormTextField
+    <FormField
       control={control}
       name="bio"
       label={t('onboarding.fields.bio')}

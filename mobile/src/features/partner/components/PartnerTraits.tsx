@@ -4,7 +4,7 @@ import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Tag, TagRow } from '@/components/Tag'
 import { Text } from '@/components/Text'
-import { interestIcons, skillIcons } from '@/components/traitIcons'
+import { interestIcons, skillIcons } from '@/components/traits'
 import { useAccount } from '@/hooks/useSession'
 import { describeLevel, formatList, interestName, languageName, languageNames, skillName } from '@/i18n/format'
 

@@ -15,7 +15,7 @@ interface Week {
   timeZone: string
 }
 
-/** Undefined where this device does not know a zone. Within one zone, any other gives the same times. */
+/** Undefined if this device does not know one of the zones. When both share a zone, which one does not matter. */
 function findSharedTime(own: Week, theirs: Week, viewerZone: string, now: Date) {
   const zones = [own.timeZone, theirs.timeZone, viewerZone]
   const isOneZone = new Set(zones).size === 1

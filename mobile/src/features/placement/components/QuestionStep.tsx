@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/ProgressBar'
 import { RadioCard } from '@/components/RadioCard'
 import { Screen } from '@/components/Screen'
 import { languageProps, Text } from '@/components/Text'
-import { useOnline } from '@/hooks/useOnline'
+import { useOnline } from '@/stores/connection'
 import { useAnswer } from '../hooks'
 import { Prompt } from './Prompt'
 

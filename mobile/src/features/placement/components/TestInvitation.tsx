@@ -5,8 +5,8 @@ import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Text } from '@/components/Text'
 import { useRead } from '@/hooks/useApi'
-import { useOnline } from '@/hooks/useOnline'
 import { confirm } from '@/stores/confirm'
+import { useOnline } from '@/stores/connection'
 import { useStartTest } from '../hooks'
 
 /** Starts, resumes or retakes the test, from inside a hero card. */

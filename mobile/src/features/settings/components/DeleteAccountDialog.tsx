@@ -1,9 +1,9 @@
 import { AccountDeletion } from '@tandem/domain/settings/contract'
 import { useTranslation } from 'react-i18next'
 import { FormDialog } from '@/components/FormDialog'
+import { FormField } from '@/components/FormField'
 import { Text } from '@/components/Text'
-import { FormTextField } from '@/components/TextField'
-import { inputs } from '@/features/auth/inputs'
+import { credentialInputs } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useAccount } from '@/hooks/useSession'
@@ -34,11 +34,11 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
     >
       <Text>{t('settings.deletion.removed')}</Text>
       <Text tone="muted">{t('settings.deletion.kept')}</Text>
-      <FormTextField
+      <FormField
         control={form.control}
         name="password"
         label={t('settings.deletion.password')}
-        {...inputs.password}
+        {...credentialInputs.password}
       />
     </FormDialog>
   )

@@ -1,8 +1,6 @@
 import { type MyTandem, tandemRoutes } from '@tandem/domain/tandems/contract'
 import { useTranslation } from 'react-i18next'
-import { FormDialog } from '@/components/FormDialog'
-import { Text } from '@/components/Text'
-import { FormTextField } from '@/components/TextField'
+import { ReasonDialog } from '@/components/ReasonDialog'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { showToast } from '@/stores/toast'
@@ -19,24 +17,15 @@ export function LeaveTandemDialog({ tandem, onClose }: { tandem: MyTandem; onClo
   })
 
   return (
-    <FormDialog
+    <ReasonDialog
+      form={form}
       title={t('settings.tandems.endTitle', { name: tandem.partner.displayName })}
-      tone="danger"
+      message={t('settings.tandems.endMessage')}
+      field={{ name: 'note', label: t('settings.tandems.note'), hint: t('settings.tandems.noteHint'), optional: true }}
       submitLabel={t('settings.tandems.end')}
       submitting={leave.isPending}
-      error={form.formError}
-      hasUnsavedText={form.formState.isDirty}
-      onSubmit={form.handleSubmit((input) => leave.mutate(input))}
+      onSubmit={leave.mutate}
       onClose={onClose}
-    >
-      <Text tone="muted">{t('settings.tandems.endMessage')}</Text>
-      <FormTextField
-        multiline
-        control={form.control}
-        name="note"
-        label={t('settings.tandems.note')}
-        hint={t('settings.tandems.noteHint')}
-      />
-    </FormDialog>
+    />
   )
 }

@@ -2,9 +2,9 @@ import { PASSWORD_MINIMUM } from '@tandem/domain/accounts/account'
 import { PasswordChange } from '@tandem/domain/settings/contract'
 import { useTranslation } from 'react-i18next'
 import { FormDialog } from '@/components/FormDialog'
+import { FormField } from '@/components/FormField'
 import { Text } from '@/components/Text'
-import { FormTextField } from '@/components/TextField'
-import { inputs } from '@/features/auth/inputs'
+import { credentialInputs } from '@/components/TextField'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { showToast } from '@/stores/toast'
@@ -31,18 +31,18 @@ export function PasswordDialog({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <Text tone="muted">{t('settings.password.hint')}</Text>
-      <FormTextField
+      <FormField
         control={form.control}
         name="password"
         label={t('settings.password.current')}
-        {...inputs.password}
+        {...credentialInputs.password}
       />
-      <FormTextField
+      <FormField
         control={form.control}
         name="newPassword"
         label={t('settings.password.new')}
         hint={t('auth.passwordHint', { count: PASSWORD_MINIMUM })}
-        {...inputs.newPassword}
+        {...credentialInputs.newPassword}
         onSubmitEditing={() => submit()}
       />
     </FormDialog>

@@ -5,7 +5,7 @@ import { Chip, ChoiceChips, type Option } from '@/components/Chips'
 import { Dialog } from '@/components/Dialog'
 import { LanguagePicker } from '@/components/LanguagePicker'
 import { TagRow } from '@/components/Tag'
-import { levelOptions, skillOptions } from '@/components/traitOptions'
+import { levelOptions, skillOptions } from '@/components/traits'
 
 interface FilterChipProps<Value> {
   label: string

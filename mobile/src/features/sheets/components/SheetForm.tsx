@@ -5,12 +5,12 @@ import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { ChoiceChips, MultiChips } from '@/components/Chips'
 import { EditConflictDialog } from '@/components/EditConflictDialog'
+import { FormField } from '@/components/FormField'
 import { LanguagePicker } from '@/components/LanguagePicker'
-import { FormRichTextEditor } from '@/components/RichTextEditor'
+import { RichTextEditor } from '@/components/RichTextEditor'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
-import { FormTextField } from '@/components/TextField'
-import { levelOptions, skillOptions } from '@/components/traitOptions'
+import { levelOptions, skillOptions } from '@/components/traits'
 import { useEdit } from '@/hooks/useEdit'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
 import { useField } from '@/hooks/useSchemaForm'
@@ -52,11 +52,12 @@ export function SheetForm({ title, draftKey, sheet, onSaved }: SheetFormProps) {
     <Screen title={title} back="/sheets" footer={footer}>
       {sheet?.status === 'approved' && <Banner tone="warning" message={t('sheets.editor.approvedNote')} />}
       <Banner tone="warning" title={t('sheets.status.rejected')} message={sheet?.reason ?? undefined} />
-      <FormTextField control={control} name="title" label={t('sheets.fields.title')} limit={sheetLimits.title} />
+      <FormField control={control} name="title" label={t('sheets.fields.title')} limit={sheetLimits.title} />
       <LanguagePicker label={t('sheets.fields.language')} {...useField(control, 'language')} />
       <ChoiceChips label={t('sheets.fields.level')} options={levelOptions} {...useField(control, 'level')} />
       <MultiChips label={t('sheets.fields.skills')} options={skillOptions()} {...useField(control, 'skills')} />
-      <FormRichTextEditor
+      <FormField
+        as={RichTextEditor}
         control={control}
         name="body"
         label={t('sheets.fields.body')}

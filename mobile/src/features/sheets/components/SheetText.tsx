@@ -5,7 +5,7 @@ import { Divider } from '@/components/ListRow'
 import { RichText } from '@/components/RichText'
 import { Tag, TagRow } from '@/components/Tag'
 import { TextLanguageContext, Text, UserText } from '@/components/Text'
-import { skillIcons } from '@/components/traitIcons'
+import { skillIcons } from '@/components/traits'
 import { languageName, skillName } from '@/i18n/format'
 
 export const statusLooks = {
@@ -46,4 +46,13 @@ export function SheetText({ sheet }: { sheet: ActivitySheet }) {
       </View>
     </TextLanguageContext>
   )
+}
+
+/** "French · B1 · Speaking, Listening" */
+export function describeSheet({
+  language,
+  level,
+  skills,
+}: Pick<SheetSummary, 'language' | 'level' | 'skills'>): string {
+  return [languageName(language), level, skills.map(skillName).join(', ')].join(' · ')
 }

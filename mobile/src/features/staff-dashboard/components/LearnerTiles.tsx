@@ -59,7 +59,7 @@ export function WaitingTiles() {
   )
 }
 
-/** Figures that ask for nothing. `WaitingTiles` says when they failed to load. */
+/** Counts that need no action. `WaitingTiles` says when they failed to load. */
 export function StatusTiles() {
   const { t } = useTranslation()
   const counts = useRead('getLearnerCounts').data

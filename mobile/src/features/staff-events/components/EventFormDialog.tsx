@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { EditConflictDialog } from '@/components/EditConflictDialog'
 import { FormDialog } from '@/components/FormDialog'
-import { FormTextField } from '@/components/TextField'
+import { FormField } from '@/components/FormField'
 import { useFormDraft } from '@/features/conversation/hooks/useFormDraft'
 import { useWrite } from '@/hooks/useApi'
 import { useEdit } from '@/hooks/useEdit'
@@ -58,11 +58,11 @@ export function EventFormDialog({ event, onClose, onCreated }: EventFormDialogPr
     >
       <Banner icon="pen" message={wasRestored ? t('events.form.restored') : undefined} />
       <Banner message={event?.placesTaken ? t('events.form.notice', { count: event.placesTaken }) : undefined} />
-      <FormTextField control={form.control} name="title" label={t('events.form.title')} />
+      <FormField control={form.control} name="title" label={t('events.form.title')} />
       <StartInputs form={form} />
       <PlaceInputs form={form} />
-      <FormTextField control={form.control} name="capacity" label={t('events.form.capacity')} inputMode="numeric" />
-      <FormTextField
+      <FormField control={form.control} name="capacity" label={t('events.form.capacity')} inputMode="numeric" />
+      <FormField
         multiline
         control={form.control}
         name="description"

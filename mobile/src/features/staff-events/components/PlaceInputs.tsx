@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { ChoiceChips } from '@/components/Chips'
-import { FormTextField } from '@/components/TextField'
+import { FormField } from '@/components/FormField'
 import { useField } from '@/hooks/useSchemaForm'
 import { useAccount } from '@/hooks/useSession'
 import type { EventForm } from '../useEventForm'
@@ -21,7 +21,7 @@ export function PlaceInputs({ form: { control } }: { form: EventForm }) {
         hint={t(online && isPartner ? 'events.form.openTo.partners' : 'events.form.openTo.own')}
         {...kind}
       />
-      <FormTextField
+      <FormField
         control={control}
         name="location"
         label={t(online ? 'events.form.wayIn' : 'events.form.place')}

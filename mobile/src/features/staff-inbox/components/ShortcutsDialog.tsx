@@ -4,7 +4,6 @@ import { Dialog } from '@/components/Dialog'
 import { Text } from '@/components/Text'
 import { SwitchRow } from '@/components/Toggles'
 import { shortcutKeys, shortcuts, useShortcutSetting } from '../hooks/useShortcuts'
-import { KeyCap } from './KeyCap'
 
 const rows = [
   ...shortcuts.map((name) => ({ name, keys: shortcutKeys[name].map((key) => key.toUpperCase()) })),
@@ -35,5 +34,15 @@ export function ShortcutsDialog({ onClose }: { onClose: () => void }) {
         onChange={(value) => useShortcutSetting.setState({ enabled: value })}
       />
     </Dialog>
+  )
+}
+
+export function KeyCap({ name }: { name: string }) {
+  return (
+    <View className="min-w-6 items-center rounded-md border border-b-2 border-edge bg-surface px-1.5">
+      <Text variant="label" tone="muted">
+        {name}
+      </Text>
+    </View>
   )
 }

@@ -32,7 +32,7 @@ export function useComposerMode(learnerId: string, startingDraft: string | undef
     }
   }, [drafts, learnerId, startingDraft])
 
-  /** It goes after whatever was typed. Only an earlier pick that is still untouched gives way. */
+  /** Appends the text to the reply. It replaces an earlier pick only if that was not edited. */
   function addToReply(text: string) {
     const current = drafts.get(learnerId)
     const kept = current === lastAdded.current ? '' : current.trimEnd()

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useWrite } from '@/hooks/useApi'
 import { showToast } from '@/stores/toast'
 
-/** The two ways off Needs attention without writing. Either can be undone from its toast. */
+/** Takes a learner off Needs attention, as dismissed or as meeting in person. The toast offers Undo. */
 export function useDismissAttention({ learner, draft, mayMeetInPerson }: AttentionEntry) {
   const { t } = useTranslation()
   const undo = useWrite('undoAttentionDismissal')

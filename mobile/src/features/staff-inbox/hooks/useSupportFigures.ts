@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@tandem/domain/common/values'
 import { usePagedRead, useRead } from '@/hooks/useApi'
 
-/** Waits grow, follow-ups fall due and tandems stall with no event to say so. */
+/** Waiting times, due follow-ups and stalled tandems change with time alone, so no event announces them. */
 export const refetchEveryMinute = { refetchInterval: MINUTE_MS }
 
 export const useSupportFigures = () => useRead('getSupportFigures', {}, refetchEveryMinute)

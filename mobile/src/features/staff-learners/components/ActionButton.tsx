@@ -9,9 +9,9 @@ import { DecisionDialog } from './DecisionDialog'
 
 interface ActionButtonProps {
   action: ActionName
-  /** It acts on those of them whom the action fits, and is hidden when there are none. */
+  /** The button acts on those to whom the action applies, and is hidden if there are none. */
   among: readonly Learner[]
-  /** Says on how many it acts. */
+  /** Adds the number of learners to the label. */
   counted?: boolean
   onDone?: () => void
 }

@@ -1,9 +1,7 @@
 import { LearnerDecision, REASON_LIMIT, type Learner } from '@tandem/domain/learners/contract'
 import type { Decision } from '@tandem/domain/learners/decisions'
 import { useTranslation } from 'react-i18next'
-import { FormDialog } from '@/components/FormDialog'
-import { Text } from '@/components/Text'
-import { FormTextField } from '@/components/TextField'
+import { ReasonDialog } from '@/components/ReasonDialog'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { batchesOf, type ActionName } from '../actions'
 import { describeWho, listNames } from '../describe'
@@ -29,27 +27,21 @@ export function DecisionDialog({ action, decision, learners, onClose, onDone }: 
   })
 
   return (
-    <FormDialog
+    <ReasonDialog
+      form={form}
       title={t(`learners.actions.${action}.title`, { who: describeWho(learners) })}
-      tone="danger"
+      names={learners.length > 1 ? listNames(learners) : undefined}
+      message={t(`learners.actions.${action}.message`)}
+      field={{
+        name: 'reason',
+        label: t('learners.reason.label'),
+        hint: t('learners.reason.hint'),
+        limit: REASON_LIMIT,
+      }}
       submitLabel={t(`learners.actions.${action}.label`)}
       submitting={write.isPending}
-      error={form.formError}
-      hasUnsavedText={form.formState.isDirty}
-      onSubmit={form.handleSubmit(({ reason }) => write.mutate({ action, learners, reason }))}
+      onSubmit={({ reason }) => write.mutate({ action, learners, reason })}
       onClose={onClose}
-    >
-      {learners.length > 1 && <Text variant="strong">{listNames(learners)}</Text>}
-      <Text tone="muted">{t(`learners.actions.${action}.message`)}</Text>
-      <FormTextField
-        multiline
-        autoFocus
-        control={form.control}
-        name="reason"
-        label={t('learners.reason.label')}
-        hint={t('learners.reason.hint')}
-        limit={REASON_LIMIT}
-      />
-    </FormDialog>
+    />
   )
 }

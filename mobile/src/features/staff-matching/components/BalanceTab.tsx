@@ -9,7 +9,7 @@ import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { useRead } from '@/hooks/useApi'
 import { languageName } from '@/i18n/format'
-import { LegendItem } from './LegendItem'
+import { LegendItem } from './ScoreBar'
 
 const fills = { learners: 'bg-warning', ownSpeakers: 'bg-info', partnerSpeakers: 'bg-accent' }
 type Series = keyof typeof fills

@@ -1,8 +1,6 @@
 import { tandemRoutes } from '@tandem/domain/tandems/contract'
 import { useTranslation } from 'react-i18next'
-import { FormDialog } from '@/components/FormDialog'
-import { Text } from '@/components/Text'
-import { FormTextField } from '@/components/TextField'
+import { ReasonDialog } from '@/components/ReasonDialog'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { showToast } from '@/stores/toast'
@@ -26,24 +24,15 @@ export function EndTandemsDialog({ tandems, onClose }: EndTandemsDialogProps) {
   })
 
   return (
-    <FormDialog
+    <ReasonDialog
+      form={form}
       title={t('matching.tandems.endTitle', { count, names: namesOf(tandems[0]!.learners) })}
-      tone="danger"
+      message={t('matching.tandems.endMessage')}
+      field={{ name: 'note', label: t('matching.tandems.note'), hint: t('matching.tandems.noteHint'), optional: true }}
       submitLabel={t('matching.tandems.endConfirm', { count })}
       submitting={end.isPending}
-      error={form.formError}
-      hasUnsavedText={form.formState.isDirty}
-      onSubmit={form.handleSubmit((input) => end.mutate(input))}
+      onSubmit={end.mutate}
       onClose={onClose}
-    >
-      <Text tone="muted">{t('matching.tandems.endMessage')}</Text>
-      <FormTextField
-        multiline
-        control={form.control}
-        name="note"
-        label={t('matching.tandems.note')}
-        hint={t('matching.tandems.noteHint')}
-      />
-    </FormDialog>
+    />
   )
 }

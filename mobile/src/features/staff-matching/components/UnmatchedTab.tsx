@@ -38,7 +38,7 @@ function UnmatchedRow({ learner, waitingSince, cause, privateCause }: UnmatchedS
   )
 }
 
-/** The list has a row for each language. With those whom it leaves out, the learners add up to the Dashboard's figure. */
+/** The list has a row for each language. Listed and unlisted learners add up to the Dashboard's figure. */
 function UnmatchedCount({ unmatched, unmatchedLearners, waitingLearners }: MatchingCounts) {
   const { t } = useTranslation()
   const learners = t('matching.unmatched.learners', { count: unmatchedLearners })

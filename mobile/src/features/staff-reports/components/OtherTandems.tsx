@@ -6,7 +6,7 @@ import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { formatDate } from '@/i18n/format'
 
-/** Who else the reported learner can write to. Only their own university gets any. */
+/** Who else the reported learner can write to. Only their own university sees these. */
 export function OtherTandems({ report: { reported, otherTandems } }: { report: Report }) {
   const { t } = useTranslation()
   const router = useRouter()

@@ -5,7 +5,7 @@ import { TagRow } from '@/components/Tag'
 import { useTakeStep } from '../hooks'
 import { needsText, stepLooks, type ActionWithText } from '../looks'
 
-/** Writing to a learner is on that learner's card. */
+/** The report's next steps. The buttons that write to a learner are on PartyCard. */
 export function StepButtons({ report, onWrite }: { report: Report; onWrite: (action: ActionWithText) => void }) {
   const { t } = useTranslation()
   const step = useTakeStep()

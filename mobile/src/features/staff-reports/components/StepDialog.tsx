@@ -1,9 +1,7 @@
 import type { Report } from '@tandem/domain/reports/report'
 import { NewStep, textLimitOf } from '@tandem/domain/reports/steps'
 import { useTranslation } from 'react-i18next'
-import { FormDialog } from '@/components/FormDialog'
-import { Text } from '@/components/Text'
-import { FormTextField } from '@/components/TextField'
+import { ReasonDialog } from '@/components/ReasonDialog'
 import { Checkbox } from '@/components/Toggles'
 import { useField, useSchemaForm } from '@/hooks/useSchemaForm'
 import { useTakeStep } from '../hooks'
@@ -31,32 +29,24 @@ export function StepDialog({
   }
 
   return (
-    <FormDialog
+    <ReasonDialog
+      form={form}
       title={t(`staffReports.actions.${action}.title`, names)}
+      message={
+        reachesNobody
+          ? t('staffReports.detail.otherUnstaffed', { contactEmail: other.contactEmail })
+          : t(`staffReports.actions.${action}.message`)
+      }
+      field={{ name: 'text', label: t(`staffReports.actions.${action}.field`), limit: textLimitOf(action) }}
       tone={stepLooks[action].tone === 'danger' ? 'danger' : 'primary'}
       submitLabel={t(`staffReports.actions.${action}.label`)}
       submitting={step.isPending}
-      error={form.formError}
-      hasUnsavedText={!!form.formState.dirtyFields.text}
-      onSubmit={form.handleSubmit((values) => step.mutate(values))}
+      onSubmit={step.mutate}
       onClose={onClose}
     >
-      <Text tone="muted">
-        {reachesNobody
-          ? t('staffReports.detail.otherUnstaffed', { contactEmail: other.contactEmail })
-          : t(`staffReports.actions.${action}.message`)}
-      </Text>
-      <FormTextField
-        multiline
-        autoFocus
-        control={form.control}
-        name="text"
-        label={t(`staffReports.actions.${action}.field`)}
-        limit={textLimitOf(action)}
-      />
       {action === 'resolve' && report.isTandemActive && (
         <Checkbox label={t('staffReports.endTandemToo')} value={!!endTandem.value} onChange={endTandem.onChange} />
       )}
-    </FormDialog>
+    </ReasonDialog>
   )
 }

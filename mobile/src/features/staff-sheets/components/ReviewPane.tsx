@@ -53,7 +53,7 @@ export function ReviewPane({ sheetId, onClose }: { sheetId: string; onClose: () 
         actions={sheet && <Tag label={t(`sheets.moderation.status.${sheet.status}`)} {...statusLooks[sheet.status]} />}
       />
       {sheet ? (
-        // A copy from an earlier visit gives way to the one that is being fetched.
+        // A cached copy from an earlier visit is replaced by the one being fetched.
         <Review key={String(query.isFetchedAfterMount)} latest={sheet} onDecided={onClose} />
       ) : (
         <View className="p-4">

@@ -3,8 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
-import { FormDialog } from '@/components/FormDialog'
-import { FormTextField } from '@/components/TextField'
+import { ReasonDialog } from '@/components/ReasonDialog'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { showToast } from '@/stores/toast'
@@ -28,7 +27,7 @@ function useDecision(onDecided: () => void, onError?: (error: Error) => unknown)
   })
 }
 
-function DecisionDialog({
+function VerdictDialog({
   sheet,
   verdict,
   onDecided,
@@ -38,26 +37,20 @@ function DecisionDialog({
   const form = useSchemaForm(SheetDecision, { sheetId: sheet.id, revision: sheet.revision, verdict, reason: '' })
   const decide = useDecision(onDecided, form.showRefusal)
   return (
-    <FormDialog
+    <ReasonDialog
+      form={form}
       title={t(`sheets.moderation.reasonFor.${verdict}`, { title: sheet.title })}
-      tone="danger"
+      field={{
+        name: 'reason',
+        label: t('sheets.moderation.reason'),
+        hint: t('sheets.moderation.reasonHint'),
+        limit: sheetLimits.reason,
+      }}
       submitLabel={t(`sheets.moderation.verdict.${verdict}`)}
       submitting={decide.isPending}
-      error={form.formError}
-      hasUnsavedText={form.formState.isDirty}
-      onSubmit={form.handleSubmit((decision) => decide.mutate(decision))}
+      onSubmit={decide.mutate}
       onClose={onClose}
-    >
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label={t('sheets.moderation.reason')}
-        hint={t('sheets.moderation.reasonHint')}
-        limit={sheetLimits.reason}
-        multiline
-        autoFocus
-      />
-    </FormDialog>
+    />
   )
 }
 
@@ -91,7 +84,7 @@ export function VerdictButtons({ sheet, hidden, onDecided }: VerdictProps & { hi
         )
       })}
       {refusing && (
-        <DecisionDialog sheet={sheet} verdict={refusing} onDecided={onDecided} onClose={() => setRefusing(undefined)} />
+        <VerdictDialog sheet={sheet} verdict={refusing} onDecided={onDecided} onClose={() => setRefusing(undefined)} />
       )}
     </View>
   )

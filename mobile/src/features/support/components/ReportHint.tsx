@@ -6,8 +6,8 @@ import { Button } from '@/components/Button'
 import { TagRow } from '@/components/Tag'
 import { PartnerChoice } from '@/features/reports/components/PartnerChoice'
 import { useOpenReportForm } from '@/features/reports/hooks'
-import { useAccessCheck } from '@/hooks/useAccessCheck'
 import { usePagedRead } from '@/hooks/useApi'
+import { useAccessCheck } from '@/hooks/useSession'
 
 /** Harassment goes to Report, which keeps the evidence and reaches the other university too. */
 export function ReportHint() {

@@ -6,7 +6,7 @@ import { useNotebook } from '@/features/notebook/hooks'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useAccount } from '@/hooks/useSession'
-import type { ListSummary } from '../hooks'
+import type { ListSummary } from '../lists'
 import { DeleteButton } from './DeleteButton'
 import { ListInputs } from './inputs'
 

@@ -6,7 +6,7 @@ import { WordTouchContext, type FindExcerpt } from '@/features/conversation/long
 import { ignoreNextTap, isTouchScreen } from '@/services/touch'
 import { SaveWordDialog } from './SaveWordDialog'
 
-/** One gesture serves the whole conversation. The text under the finger says what it is as the touch begins. */
+/** One gesture serves the whole conversation. Each text reports the touched word when a touch begins. */
 function createLongPress(onHeld: (excerpt: Excerpt) => void) {
   // Not a variable: the gesture's callbacks are compiled as worklets, which would capture it by value.
   const touched: { find?: FindExcerpt } = {}

@@ -6,8 +6,8 @@ import { Card } from '@/components/Card'
 import { Tappable } from '@/components/Tappable'
 import { languageProps, Text, UserText } from '@/components/Text'
 import { Checkbox } from '@/components/Toggles'
-import { UnsyncedTag } from '@/features/notebook/components/UnsyncedTag'
 import { useNotebook } from '@/features/notebook/hooks'
+import { UnsyncedTag } from '@/features/notebook/syncNotices'
 import { showError } from '@/stores/toast'
 
 interface WordCardProps {

@@ -8,9 +8,8 @@ import { PagedList } from '@/components/PagedList'
 import { Screen } from '@/components/Screen'
 import { SearchField } from '@/components/TextField'
 import { useNotebookQuery } from '@/features/notebook/hooks'
-import { useSyncNotices } from '@/features/notebook/useSyncNotices'
-import { describeList } from '../describe'
-import { useWordsIn, type ListSummary } from '../hooks'
+import { useSyncNotices } from '@/features/notebook/syncNotices'
+import { describeList, useWordsIn, type ListSummary } from '../lists'
 import { WordCard } from './WordCard'
 
 const SEARCHABLE_FROM = 8
@@ -31,7 +30,7 @@ export function WordList({ list, onEdit, onAdd }: WordListProps) {
   const header = (
     <View className="gap-3">
       {notices}
-      {isSearchable && <SearchField label={t('vocabulary.list.search')} value={search} onChangeText={setSearch} />}
+      {isSearchable && <SearchField label={t('vocabulary.list.search')} value={search} onChange={setSearch} />}
     </View>
   )
 

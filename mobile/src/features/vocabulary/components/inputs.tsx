@@ -3,8 +3,8 @@ import type { ListFields, WordFields } from '@tandem/domain/notebook/items'
 import { useMemo } from 'react'
 import { useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { FormField } from '@/components/FormField'
 import { LanguagePicker } from '@/components/LanguagePicker'
-import { FormTextField } from '@/components/TextField'
 import { useNotebookState } from '@/features/notebook/hooks'
 import { useField } from '@/hooks/useSchemaForm'
 
@@ -25,7 +25,7 @@ export function WordInputs(props: InputsProps<WordFields> & { listId?: string; w
 
   return (
     <>
-      <FormTextField
+      <FormField
         {...oneLine}
         name="term"
         label={t('vocabulary.word.term')}
@@ -33,14 +33,14 @@ export function WordInputs(props: InputsProps<WordFields> & { listId?: string; w
         autoCorrect={false}
         autoFocus={focus === 'term'}
       />
-      <FormTextField
+      <FormField
         {...oneLine}
         name="translation"
         label={t('vocabulary.word.translation')}
         placeholder={t('vocabulary.word.later')}
         autoFocus={focus === 'translation'}
       />
-      <FormTextField
+      <FormField
         control={control}
         name="example"
         label={t('vocabulary.word.example')}
@@ -56,7 +56,7 @@ export function ListInputs({ control, focus, onSubmit }: InputsProps<ListFields>
   const { t } = useTranslation()
   return (
     <>
-      <FormTextField
+      <FormField
         control={control}
         name="name"
         label={t('vocabulary.list.name')}

@@ -27,7 +27,7 @@ function WhyItEnded({ ending: { reason, by, note } }: { ending: Ending }) {
 function FlagsAndSituations({ detail: { thread, context, situations } }: { detail: ThreadDetail }) {
   const { t } = useTranslation()
   const { id, status } = thread.learner
-  // Reports are no part of the context, which the learner reads too.
+  // Reports are read separately, because the learner can see the context.
   const learner = useRead('getLearner', { learnerId: id }).data
   const approve = useLearnerAction()
   // Goals are listed under the profile, and would crowd out what is wrong.

@@ -68,10 +68,10 @@ export function AttentionList({ openId, onOpen }: AttentionListProps) {
   const ids = entries.items.map(({ learner }) => learner.id)
   useNextThreadKeys(ids, openId, onOpen)
 
-  function openWithDraft(learnerId: string) {
+  function openWithDraft(learnerId: string, draftWantedAt: number) {
     // Coordinators get no event for a chat message, so the row may be out of date.
     reloadTopics(client, ['support'])
-    onOpen(learnerId, { draftWantedAt: Date.now() })
+    onOpen(learnerId, { draftWantedAt })
   }
 
   return (
@@ -82,7 +82,7 @@ export function AttentionList({ openId, onOpen }: AttentionListProps) {
         <AttentionRow
           entry={entry}
           selected={entry.learner.id === openId}
-          onPress={() => openWithDraft(entry.learner.id)}
+          onPress={() => openWithDraft(entry.learner.id, Date.now())}
         />
       )}
       empty={

@@ -24,7 +24,7 @@ import { formatList, languageName } from '@/i18n/format'
 import { SavedReplyEditor } from './SavedReplyEditor'
 
 interface SavedRepliesDialogProps {
-  /** Set in a thread, where a reply is filled in and picked. Elsewhere replies are only kept. */
+  /** Given inside a thread, where a reply can be picked. Without it, replies can only be edited. */
   inThread?: { detail: ThreadDetail; onPick: (text: string) => void }
   onClose: () => void
 }

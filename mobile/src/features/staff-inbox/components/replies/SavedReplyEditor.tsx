@@ -10,7 +10,7 @@ import { Chip } from '@/components/Chips'
 import { Dialog } from '@/components/Dialog'
 import { EditConflictDialog } from '@/components/EditConflictDialog'
 import { Field } from '@/components/Field'
-import { FormTextField } from '@/components/TextField'
+import { FormField } from '@/components/FormField'
 import { useWrite } from '@/hooks/useApi'
 import { useEdit } from '@/hooks/useEdit'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
@@ -63,8 +63,8 @@ export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undef
       }
     >
       <Banner tone="danger" message={formError} />
-      <FormTextField control={control} name="title" label={t('inbox.replies.titleField')} />
-      <FormTextField
+      <FormField control={control} name="title" label={t('inbox.replies.titleField')} />
+      <FormField
         control={control}
         name="body"
         label={t('inbox.replies.bodyField')}

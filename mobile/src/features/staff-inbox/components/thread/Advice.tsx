@@ -11,7 +11,7 @@ import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
 import { useWide } from '@/hooks/useLook'
 import { shortcutKeys, useHasShortcuts } from '../../hooks/useShortcuts'
-import { KeyCap } from '../KeyCap'
+import { KeyCap } from '../ShortcutsDialog'
 import { situationLooks } from '../situationLooks'
 
 function Why({ draft, lines }: { draft: Draft; lines?: number }) {
@@ -31,7 +31,7 @@ function Why({ draft, lines }: { draft: Draft; lines?: number }) {
   )
 }
 
-/** In sight while the learner is owed a word and none is being written. A phone has room for only the first. */
+/** Suggested drafts, shown while a reply is due and the composer is empty. A phone shows only the first. */
 export function Suggestions({ detail, onPick }: { detail: ThreadDetail; onPick: (text: string) => void }) {
   const { t } = useTranslation()
   const { thread, drafts, attention } = detail

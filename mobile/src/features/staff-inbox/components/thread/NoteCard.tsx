@@ -9,7 +9,7 @@ import { useAccount } from '@/hooks/useSession'
 import { formatTime } from '@/i18n/format'
 import { confirm } from '@/stores/confirm'
 
-/** Full width, amber, dashed and locked: nothing that a message ever is. */
+/** A private note, styled so that it cannot be mistaken for a message. */
 export function NoteCard({ learnerId, note }: { learnerId: string; note: Note }) {
   const { t } = useTranslation()
   const isOwn = useAccount().id === note.author.id

@@ -13,7 +13,7 @@ import { MessageComposer } from '@/features/conversation/components/MessageCompo
 import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { useCrossedMessages } from '../../hooks/useCrossedMessages'
 
-/** Holds a reply back while it has a gap, and once if it crossed with another message. */
+/** Refuses a reply with an unfilled placeholder, and warns once if another message arrived while it was written. */
 export function ReplyComposer({ ref, thread }: { ref: Ref<ComposerHandle>; thread: Thread }) {
   const { t } = useTranslation()
   const { learner } = thread

@@ -18,7 +18,7 @@ import { HandOverDialog } from './HandOverDialog'
 interface ThreadHeaderProps {
   detail: ThreadDetail
   onClose: () => void
-  /** Missing while the context stands beside the thread. */
+  /** Left out when the context is already shown beside the thread. */
   onOpenContext: (() => void) | undefined
 }
 

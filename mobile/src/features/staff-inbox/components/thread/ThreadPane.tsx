@@ -22,9 +22,9 @@ import { ThreadHeader } from './ThreadHeader'
 /** The least width at which the rail, the inbox, a readable thread and the context all fit. */
 const THREE_PANES = 1240
 
-/** What a row of a list brings along to the thread that it opens. */
+/** How a thread opens, depending on the row that was pressed. */
 export interface OpenThreadOptions {
-  /** When its row of Needs attention was chosen. Only facts that are read after that fill an empty reply. */
+  /** When the Needs attention row was pressed. The reply is prefilled only from data loaded after that. */
   draftWantedAt?: number
   /** The message that a search found. */
   foundSeq?: number

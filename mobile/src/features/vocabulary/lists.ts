@@ -2,6 +2,8 @@ import { searchable, searchFor } from '@tandem/domain/common/search'
 import type { VocabEntry, VocabList } from '@tandem/domain/notebook/items'
 import { useMemo } from 'react'
 import { useNotebookState } from '@/features/notebook/hooks'
+import { i18n } from '@/i18n'
+import { languageName } from '@/i18n/format'
 
 export interface ListSummary extends VocabList {
   total: number
@@ -31,7 +33,7 @@ export function useListsByUse(): ListSummary[] {
 export function useWordsIn(listId: string, search: string): VocabEntry[] {
   const words = useNotebookState((state) => state.words.filter((word) => word.listId === listId))
   const isSearching = search !== ''
-  // Folded once, not at each key.
+  // Case and accents are folded once, not at each keystroke.
   const texts = useMemo(
     () => (isSearching ? words.map(({ term, translation }) => searchable(`${term} ${translation}`)) : undefined),
     [words, isSearching],
@@ -40,4 +42,11 @@ export function useWordsIn(listId: string, search: string): VocabEntry[] {
     const isFound = searchFor(search)
     return texts ? words.filter((_, index) => isFound(texts[index]!)) : words
   }, [words, texts, search])
+}
+
+/** "French · 12 words · 3 mastered" */
+export function describeList({ language, total, mastered }: ListSummary): string {
+  const parts = [languageName(language), i18n.t('vocabulary.list.words', { count: total })]
+  if (mastered > 0) parts.push(i18n.t('vocabulary.list.mastered', { count: mastered }))
+  return parts.join(' · ')
 }

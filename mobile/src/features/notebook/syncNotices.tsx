@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
+import { Tag } from '@/components/Tag'
 import { errorMessage } from '@/i18n/format'
 import { RefusedChanges } from './components/RefusedChanges'
-import { useNotebook, useRefusedIn, useSyncFailure, type Section } from './hooks'
+import { useIsUnsynced, useNotebook, useRefusedIn, useSyncFailure, type Section } from './hooks'
 
-/** What stands above a section's items when a sync has failed or a change was refused. An empty list shows its own failure. */
+/** The notices above a section's items when a sync has failed or a change was refused. An empty list shows its own failure. */
 export function useSyncNotices(section: Section, items: unknown[]): ReactElement | undefined {
   const { t } = useTranslation()
   const { sync } = useNotebook()
@@ -27,4 +28,9 @@ export function useSyncNotices(section: Section, items: unknown[]): ReactElement
       {refused.length > 0 && <RefusedChanges refused={refused} />}
     </View>
   )
+}
+
+export function UnsyncedTag({ id }: { id: string }) {
+  const { t } = useTranslation()
+  return useIsUnsynced(id) && <Tag icon="clock" label={t('notebook.heldUp')} />
 }

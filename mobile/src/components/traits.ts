@@ -1,4 +1,5 @@
-import type { Interest, Mode, Skill } from '@tandem/domain/profiles/traits'
+import { levels, skills, type Interest, type Mode, type Skill } from '@tandem/domain/profiles/traits'
+import { skillName } from '@/i18n/format'
 import type { IconName } from './Icon'
 
 export const modeIcons: Record<Mode, IconName> = { in_person: 'mug-hot', online: 'laptop', both: 'earth-europe' }
@@ -32,3 +33,7 @@ export const interestIcons: Record<Interest, IconName> = {
   coding: 'code',
   cycling: 'bicycle',
 }
+
+export const levelOptions = levels.map((value) => ({ value, label: value }))
+
+export const skillOptions = () => skills.map((value) => ({ value, label: skillName(value), icon: skillIcons[value] }))
