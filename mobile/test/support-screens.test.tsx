@@ -1,10 +1,11 @@
 import { expect, jest, test } from '@jest/globals'
 import type { Draft } from '@tandem/domain/support/advice'
-import type { LearnerContext } from '@tandem/domain/support/context'
+import type { TandemContext, LearnerContext } from '@tandem/domain/support/context'
 import type { ThreadDetail } from '@tandem/domain/support/contract'
 import { starterTopics, type Thread } from '@tandem/domain/support/thread'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { InboxScreen } from '@/features/staff-inbox/InboxScreen'
+import { TandemFacts } from '@/features/support/components/TandemFacts'
 import { SupportScreen } from '@/features/support/SupportScreen'
 import type { Replies } from './fakeServer'
 import { coordinator, idOf, learner, pageOf, profile, target, university } from './fixtures'
@@ -145,4 +146,14 @@ test("a follow-up date comes from the platform's picker", async () => {
   act(() => picker.onValueChange({}, new Date(2027, 2, 28, 23, 30)))
   await press('Set date')
   await waitFor(() => expect(setFollowUp).toHaveBeenCalledWith({ learnerId: id, date: '2027-03-28' }))
+})
+
+test.each([
+  [false, 'French, level not set'],
+  [true, 'French, A0'],
+])("a partner's level reads A0 only once it is set (%s)", async (isPartnerLevelSet, shown) => {
+  const facts = { teaching: 'fr', mode: 'online', ageDays: 1, sharedHours: 0, sent: 0, received: 0 }
+  const tandem = { ...facts, partner: { displayName: 'Ben' }, partnerLevel: 'A0', isPartnerLevelSet } as TandemContext
+  renderScreen(<TandemFacts tandem={tandem} learnerName={displayName} />)
+  expect(await screen.findByText(shown)).toBeTruthy()
 })

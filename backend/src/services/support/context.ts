@@ -40,6 +40,7 @@ function describeActive(tandem: TandemRow, learnerId: string, sources: Sources):
     ageDays: daysSince(basics.startedAt, now),
     level: levelIn(own, basics.learning),
     partnerLevel: levelIn(theirs, basics.teaching),
+    isPartnerLevelSet: theirs.targets.some(({ language, levelSource }) => language === basics.teaching && levelSource),
     sharedHours: sharedHours(ownTime, theirTime),
     sharedTimes: sharedRanges(ownTime, theirTime, timeZone, at),
     sharedInterests: own.interests.filter((interest) => theirs.interests.includes(interest)),

@@ -45,6 +45,7 @@ export const TandemContext = TandemBasics.extend({
   ageDays: z.number(),
   level: Level.describe("The learner's, in the language that they learn."),
   partnerLevel: Level.describe("The partner's, in the language that they learn."),
+  isPartnerLevelSet: z.boolean().describe('False until the partner gives a level. `partnerLevel` is A0 meanwhile.'),
   sharedHours: z.number().describe('Hours a week in which both are free.'),
   sharedTimes: z.array(TimeRange).describe("On the clock of the learner's university."),
   sharedInterests: z.array(Interest),

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
-import { languageName, modeName, timeSince } from '@/i18n/format'
+import { languageName, levelSourceName, modeName, timeSince } from '@/i18n/format'
 import { Fact } from './ContextParts'
 
 const RANGES_SHOWN = 3
@@ -56,6 +56,8 @@ function SharedTime({ tandem: { sharedHours, sharedTimes } }: { tandem: TandemCo
 export function TandemFacts({ tandem, learnerName }: TandemFactsProps) {
   const { t } = useTranslation()
   const { partner, lastActivityAt } = tandem
+  // A copy that an older app saved has no flag.
+  const partnerLevel = tandem.isPartnerLevelSet === false ? levelSourceName(null).toLowerCase() : tandem.partnerLevel
   return (
     <View className="gap-3 rounded-xl bg-page p-3">
       <View className="flex-row items-center gap-2">
@@ -70,10 +72,7 @@ export function TandemFacts({ tandem, learnerName }: TandemFactsProps) {
         </View>
       </View>
       <View className="gap-1">
-        <Fact
-          label={t('support.context.partnerLearns')}
-          value={`${languageName(tandem.teaching)}, ${tandem.partnerLevel}`}
-        />
+        <Fact label={t('support.context.partnerLearns')} value={`${languageName(tandem.teaching)}, ${partnerLevel}`} />
         <Fact label={t('support.context.mode')} value={modeName(tandem.mode)} />
         <Fact label={t('support.context.age')} value={t('support.context.days', { count: tandem.ageDays })} />
         <SharedTime tandem={tandem} />
