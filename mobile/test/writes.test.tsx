@@ -4,8 +4,9 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { Button } from '@/components/Button'
 import { useWrite } from '@/hooks/useApi'
-import { learner } from './fixtures'
-import { press, renderScreen } from './render'
+import { i18n } from '@/i18n'
+import { learner, target } from './fixtures'
+import { press, renderApp, renderScreen } from './render'
 
 function SaveButton({ onError }: { onError?: () => void }) {
   const save = useWrite('editProfile', { onError })
@@ -32,4 +33,22 @@ test('a refusal follows its author to another screen', async () => {
   await act(async () => router.replace('/'))
   await act(async () => refuse(new Refusal('invalid', 'Too long.')))
   expect(await screen.findByText('Your last change did not go through. Too long.')).toBeTruthy()
+})
+
+test.each([
+  { does: 'goes back from its own screen', movedTo: undefined },
+  { does: 'leaves alone the screen that its author has moved on to', movedTo: '/settings' },
+])('a slow save $does', async ({ movedTo }) => {
+  let succeed: () => void
+  const setLevel = () => new Promise<typeof learner>((resolve) => (succeed = () => resolve(learner)))
+  const app = renderApp('/me', { replies: { setLevel } })
+  await act(async () => router.push(`/level/${target.language}`))
+  await press(i18n.t('onboarding.level.beginner'))
+  if (movedTo) {
+    await act(async () => router.back())
+    await act(async () => router.push(movedTo))
+  }
+  await act(async () => succeed())
+  expect(await screen.findByText(i18n.t('onboarding.level.saved', { language: 'German', level: 'A0' }))).toBeTruthy()
+  expect(app.getPathname()).toBe(movedTo ?? '/me')
 })

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/Screen'
 import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { useRead } from '@/hooks/useApi'
+import { useIfFocused } from '@/hooks/useGoBack'
 import { SheetForm } from './components/SheetForm'
 import { SheetQueryState } from './components/SheetQueryState'
 import { sheetDraftKey, useNewSheetDraft } from './hooks'
@@ -11,7 +12,7 @@ import { sheetDraftKey, useNewSheetDraft } from './hooks'
 export function NewSheetScreen() {
   const { t } = useTranslation()
   const router = useRouter()
-  const showSheet = ({ id }: ActivitySheet) => router.replace(`/sheets/${id}`)
+  const showSheet = useIfFocused(({ id }: ActivitySheet) => router.replace(`/sheets/${id}`))
   useNewSheetDraft(showSheet)
   return <SheetForm title={t('sheets.create')} draftKey={sheetDraftKey()} onSaved={showSheet} />
 }
@@ -21,7 +22,7 @@ export function EditSheetScreen() {
   const { sheetId } = useLocalSearchParams<{ sheetId: string }>()
   const query = useRead('getSheet', { sheetId })
   const router = useRouter()
-  const showSheet = () => router.dismissTo(`/sheets/${sheetId}`)
+  const showSheet = useIfFocused(() => router.dismissTo(`/sheets/${sheetId}`))
   const title = t('sheets.editor.editTitle')
   const draftKey = sheetDraftKey(sheetId)
 

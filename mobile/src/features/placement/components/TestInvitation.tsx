@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Text } from '@/components/Text'
 import { useRead } from '@/hooks/useApi'
+import { useIfFocused } from '@/hooks/useGoBack'
 import { confirm } from '@/stores/confirm'
 import { useOnline } from '@/stores/connection'
 import { useStartTest } from '../hooks'
@@ -16,7 +17,8 @@ export function TestInvitation({ language }: { language: string }) {
   const online = useOnline()
   const { data, isLoading } = useRead('getPlacement', { language })
   const attempt = data?.attempt
-  const start = useStartTest(language, () => router.replace(`/placement/${language}`))
+  const openTest = useIfFocused(() => router.replace(`/placement/${language}`))
+  const start = useStartTest(language, openTest)
   const number = attempt?.question?.number ?? 1
   const isUnderWay = number > 1
   const opening = attempt?.result ? t('placement.retake') : t('placement.start')
