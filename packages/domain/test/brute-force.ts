@@ -39,7 +39,7 @@ export function plainGraph(
 ): DenseGraph {
   return {
     ...shape,
-    weight: (u, v, needed) => (weight(u, v) < needed ? 0 : weight(u, v)),
+    weight,
     weigherFor: (group) => (u) => new Int32Array(group.map((v) => weight(u, v))),
     isExcluded: () => false,
     hasPriority: () => false,

@@ -2,20 +2,25 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { bruteForce, plainGraph } from '../../test/brute-force'
 import { bestMatching } from './best-matching'
-import type { DenseGraph } from './dense-graph'
+import type { DenseGraph, FacingGroups } from './dense-graph'
 
 type Weight = (u: number, v: number) => number
 const range = (length: number) => Array.from({ length }, (_, index) => index)
 
-function completeGraph(vertexCount: number, maxWeight: number, weight: Weight): DenseGraph {
-  const facingGroups = range(vertexCount).map((u) => ({ left: [u], right: range(u) }))
-  return plainGraph({ vertexCount, maxWeight, facingGroups }, weight)
+/** Every two vertices face each other once: the halves of the list, then the halves of each half. */
+function halves(vertices: number[]): FacingGroups[] {
+  if (vertices.length < 2) return []
+  const [left, right] = [vertices.slice(0, vertices.length >> 1), vertices.slice(vertices.length >> 1)]
+  return [{ left, right }, ...halves(left), ...halves(right)]
 }
 
-function solve(graph: DenseGraph) {
+const completeGraph = (vertexCount: number, maxWeight: number, weight: Weight) =>
+  plainGraph({ vertexCount, maxWeight, facingGroups: halves(range(vertexCount)) }, weight)
+
+function solve(graph: DenseGraph, keptBytes?: number) {
   let rounds = 0
-  const pairs = bestMatching(graph, (done) => (rounds = done))
-  const weights = pairs.map(([u, v]) => graph.weight(u, v, 0))
+  const pairs = bestMatching(graph, { keptBytes, onRound: (done) => (rounds = done) })
+  const weights = pairs.map(([u, v]) => graph.weight(u, v))
   expect(new Set(pairs.flat()).size).toBe(2 * pairs.length)
   expect(weights).not.toContain(0)
   const withPriority = pairs.flat().filter(graph.hasPriority).length
@@ -71,6 +76,20 @@ test.each([1, 1_000_000])('equals brute force with priorities and weights up to 
       },
     ),
     { seed: 4, numRuns: 300 },
+  )
+})
+
+test('the result is as good when few or no weights are kept between rounds', () => {
+  const COUNT = 121
+  const anyNumbers = fc.noBias(fc.array(fc.nat(999), { minLength: COUNT, maxLength: COUNT }))
+  fc.assert(
+    fc.property(anyNumbers, (numbers) => {
+      const weight = (u, v) => ((numbers[u] ^ numbers[v]) % 3 ? numbers[u] * numbers[v] : 0)
+      const graph = { ...completeGraph(COUNT, 1_000_000, weight), hasPriority: (vertex) => vertex % 3 === 0 }
+      const { outcome } = solve(graph)
+      expect([solve(graph, 0).outcome, solve(graph, 3000).outcome]).toEqual([outcome, outcome])
+    }),
+    { seed: 5, numRuns: 5 },
   )
 })
 

@@ -13,11 +13,8 @@ export interface DenseGraph {
   /** Every edge is in exactly one of these. No vertex is on both sides of the same one. */
   readonly facingGroups: readonly FacingGroups[]
   readonly maxWeight: number
-  /**
-   * A whole number up to `maxWeight`, the same either way round, or 0 where there is no edge. Called very often, so it
-   * may give 0 as soon as it sees that the weight is below `needed`.
-   */
-  weight(u: number, v: number, needed: number): number
+  /** A whole number up to `maxWeight`, the same either way round, or 0 where there is no edge. */
+  weight(u: number, v: number): number
   /** The same weights for a whole group at once, which is several times as fast for each edge. */
   weigherFor(group: readonly number[]): GroupWeigher
   /** Rules an edge out whatever its weight. Called only for the few edges that are about to be used. */

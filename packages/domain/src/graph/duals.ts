@@ -1,8 +1,7 @@
-import { Blossom, type Part, type Vertex } from './blossom'
+import { Blossom, NONE, type Part } from './blossom'
+import type { MatchingState } from './matching-state'
 
-const NONE = -1
-
-/** The duals of a matching at one moment, laid out so that any pair of vertices is priced in constant time. */
+/** The duals of a matching at one moment, laid out so that those of any edge add up in constant time. */
 export class Duals {
   readonly ofVertex: Float64Array
   /** Vertices share a number here when they share a blossom. */
@@ -12,14 +11,19 @@ export class Duals {
   /** `least[k][p]` is the total dual of the blossoms that hold all the places from p to p + 2^k. */
   private readonly least: Float64Array[]
 
-  constructor(vertices: readonly Vertex[]) {
-    this.ofVertex = new Float64Array(vertices.map((vertex) => vertex.dualAt()))
-    this.clusterOf = new Int32Array(vertices.map((vertex) => (vertex.parent ? vertex.cluster.top.base.id : NONE)))
-    this.placeOf = new Int32Array(vertices.length)
-    const tops = vertices
-      .filter((vertex) => vertex.parent && vertex.cluster.top.base === vertex)
-      .map((base) => base.cluster.top)
-    this.least = [this.placeVertices(tops)]
+  constructor(state: MatchingState) {
+    this.ofVertex = new Float64Array(state.vertexCount)
+    this.clusterOf = new Int32Array(state.vertexCount).fill(NONE)
+    this.placeOf = new Int32Array(state.vertexCount)
+    const outermost: Blossom[] = []
+    for (let vertex = 0; vertex < state.vertexCount; vertex++) {
+      this.ofVertex[vertex] = state.dualAt(vertex)
+      const part = state.outermostAround(vertex)
+      if (typeof part === 'number') continue
+      this.clusterOf[vertex] = part.cluster
+      if (part.base === vertex) outermost.push(part)
+    }
+    this.least = [this.placeVertices(outermost)]
     for (let span = 1; span < this.least[this.least.length - 1]!.length; span *= 2) {
       const shorter = this.least[this.least.length - 1]!
       this.least.push(shorter.subarray(span).map((dual, place) => Math.min(dual, shorter[place]!)))
@@ -41,9 +45,9 @@ export class Duals {
   }
 
   /** Returns, for each place, the total dual of the blossoms that also hold the next place. */
-  private placeVertices(tops: Part[]): Float64Array {
+  private placeVertices(outermost: Part[]): Float64Array {
     const sharedWithNext: number[] = []
-    const pending = tops.map((part) => ({ part, around: 0, withNext: 0 }))
+    const pending = outermost.map((part) => ({ part, around: 0, withNext: 0 }))
     for (let next = pending.pop(); next; next = pending.pop()) {
       const { part, withNext } = next
       if (part instanceof Blossom) {
@@ -51,7 +55,7 @@ export class Duals {
         // The first child comes off the stack last, so it borders on whatever follows the blossom.
         part.children.forEach((child, i) => pending.push({ part: child, around, withNext: i ? around : withNext }))
       } else {
-        this.placeOf[part.id] = sharedWithNext.length
+        this.placeOf[part] = sharedWithNext.length
         sharedWithNext.push(withNext)
       }
     }

@@ -1,25 +1,33 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import type { Blossom } from './blossom'
-import { type Part, verticesOf } from './blossom'
+import { type Blossom, NONE, verticesOf } from './blossom'
 import { Duals } from './duals'
-import { type Edge, SparseMatching } from './sparse-matching'
+import type { MatchingState } from './matching-state'
+import { SparseMatching } from './sparse-matching'
 
-function blossomsAround(part: Part): Blossom[] {
+type Edge = { raised: number; other: number; weight: number }
+
+function solveWith(matching: SparseMatching, edges: Edge[]) {
+  for (const { raised, other, weight } of edges) matching.addEdge(raised, other, weight)
+  matching.solve()
+}
+
+function blossomsAround(state: MatchingState, vertex: number): Blossom[] {
   const blossoms = []
-  for (let blossom = part.parent; blossom; blossom = blossom.parent) blossoms.push(blossom)
+  for (let blossom = state.parentOf(vertex); blossom; blossom = blossom.parent) blossoms.push(blossom)
   return blossoms
 }
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0)
 
 /** Duals that cover every edge bound every matching's weight, so a matching that meets the bound is the best. */
-function expectProofOfOptimum({ vertices }: SparseMatching, edges: Edge[]) {
-  const duals = new Duals(vertices)
-  const blossoms = [...new Set(vertices.flatMap(blossomsAround))]
+function expectProofOfOptimum({ state }: SparseMatching, edges: Edge[]) {
+  const duals = new Duals(state)
+  const mates = [...state.mate]
+  const blossoms = [...new Set(mates.flatMap((_, vertex) => blossomsAround(state, vertex)))]
   const uncovered = edges.filter(({ raised, other, weight }) => {
-    const aroundOther = blossomsAround(vertices[other])
-    const common = blossomsAround(vertices[raised]).filter((blossom) => aroundOther.includes(blossom))
+    const aroundOther = blossomsAround(state, other)
+    const common = blossomsAround(state, raised).filter((blossom) => aroundOther.includes(blossom))
     const shared = sum(common.map((blossom) => 2 * blossom.halfDual))
     if (duals.isInBlossom(raised)) expect(duals.sharedBy(raised, other)).toBe(shared)
     return duals.ofVertex[raised] + duals.ofVertex[other] + shared < weight
@@ -28,10 +36,10 @@ function expectProofOfOptimum({ vertices }: SparseMatching, edges: Edge[]) {
 
   const values = [...duals.ofVertex, ...blossoms.map((blossom) => blossom.halfDual)]
   expect(values.filter((value) => value < 0 || !Number.isInteger(2 * value))).toEqual([])
-  expect(vertices.every((vertex) => !vertex.mate || vertex.mate.mate === vertex)).toBe(true)
+  expect(mates.every((mate, vertex) => mate === NONE || mates[mate] === vertex)).toBe(true)
 
-  const matched = edges.filter(({ raised, other }) => vertices[raised].mate === vertices[other])
-  expect(2 * matched.length).toBe(vertices.filter((vertex) => vertex.mate).length)
+  const matched = edges.filter(({ raised, other }) => mates[raised] === other)
+  expect(2 * matched.length).toBe(mates.filter((mate) => mate !== NONE).length)
   const bound = sum([...duals.ofVertex, ...blossoms.map((blossom) => blossom.halfDual * (blossom.size - 1))])
   expect(sum(matched.map((edge) => edge.weight))).toBe(bound)
 }
@@ -52,7 +60,7 @@ test.each([
       const matching = new SparseMatching(count)
       const step = Math.ceil(edges.length / batches)
       for (let start = 0; start < edges.length; start += step) {
-        matching.addEdges(edges.slice(start, start + step))
+        solveWith(matching, edges.slice(start, start + step))
         expectProofOfOptimum(matching, edges.slice(0, start + step))
       }
     }),
@@ -73,12 +81,12 @@ test('blossoms nested 20,000 deep are built, priced and turned without recursion
     ]
   }).flat()
   const matching = new SparseMatching(count + 1)
-  matching.addEdges(edges)
-  const { vertices } = matching
-  expect(blossomsAround(vertices[0]).length).toBeGreaterThan(DEPTH / 2)
-  expect(verticesOf(vertices[0].cluster.top)).toHaveLength(count)
-  expect(new Duals(vertices).sharedBy(0, 1)).toBeGreaterThan(0)
+  solveWith(matching, edges)
+  const { state } = matching
+  expect(blossomsAround(state, 0).length).toBeGreaterThan(DEPTH / 2)
+  expect(verticesOf(state.outermostAround(0))).toHaveLength(count)
+  expect(new Duals(state).sharedBy(0, 1)).toBeGreaterThan(0)
 
-  matching.addEdges([{ raised: count, other: 0, weight: 1e6 }])
-  expect(vertices.every((vertex) => vertex.mate?.mate === vertex)).toBe(true)
+  solveWith(matching, [{ raised: count, other: 0, weight: 1e6 }])
+  expect(state.mate.every((mate, vertex) => state.mate[mate] === vertex)).toBe(true)
 })

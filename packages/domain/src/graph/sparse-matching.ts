@@ -1,66 +1,59 @@
 import { Adjacency } from './adjacency'
-import { Blossom, expand, Vertex } from './blossom'
 import { Forest } from './forest'
-
-export interface Edge {
-  /** The end whose dual rises to cover the edge. Either end gives the same result, though not as fast. */
-  readonly raised: number
-  readonly other: number
-  readonly weight: number
-}
+import { MatchingState } from './matching-state'
 
 /**
- * A matching of maximum weight in a graph that gains edges, with the duals that prove it: no dual is negative, the
- * duals cover every edge's weight and meet it exactly on matched edges, and an unmatched vertex has a dual of zero.
+ * A matching of maximum weight in a graph that gains edges, with the duals that prove it. A dual is a number on a vertex
+ * or a blossom, and duals cover an edge when those that hold it add up to its weight or more. No dual is negative, every
+ * edge is covered and matched ones exactly, and an unmatched vertex has a dual of zero.
+ *
  * Whole weights keep every dual a multiple of one half, so the arithmetic is exact.
  */
 export class SparseMatching {
-  readonly vertices: readonly Vertex[]
+  readonly state: MatchingState
   private readonly adjacency: Adjacency
   private readonly forest: Forest
 
   constructor(vertexCount: number) {
-    this.vertices = Array.from({ length: vertexCount }, (_, id) => new Vertex(id))
+    this.state = new MatchingState(vertexCount)
     this.adjacency = new Adjacency(vertexCount)
-    this.forest = new Forest(this.vertices, this.adjacency)
+    this.forest = new Forest(this.state, this.adjacency)
   }
 
-  /** Adds edges and makes the matching the best again, keeping what they do not disturb. Returns their number. */
-  addEdges(edges: Iterable<Edge>): number {
-    let count = 0
-    for (const edge of edges) {
-      this.addEdge(edge)
-      count++
-    }
-    if (count > 0) this.forest.search()
-    return count
-  }
-
-  private addEdge({ raised, other, weight }: Edge): void {
+  /** The dual of `raised` rises to cover the edge. Either end gives the same result, though not as fast. */
+  addEdge(raised: number, other: number, weight: number): void {
     this.adjacency.add(raised, other, weight)
     this.adjacency.add(other, raised, weight)
-    cover(this.vertices[raised]!, this.vertices[other]!, weight)
+    this.cover(raised, other, weight)
   }
-}
 
-/** Raises a vertex's dual until the edge is covered, and undoes the matches that this makes slack. */
-function cover(vertex: Vertex, other: Vertex, weight: number): void {
-  while (vertex.dualAt() + other.dualAt() < weight) {
-    const { cluster } = vertex
-    const { top } = cluster
-    if (top instanceof Blossom) {
-      // Handing a blossom's dual to its vertices leaves the edges inside it as tight as they were.
-      if (top.halfDual > 0) unmatch(top.base)
-      cluster.shift += top.halfDual
-      expand(top)
-    } else {
-      unmatch(vertex)
-      vertex.ownDual += weight - vertex.dualAt() - other.dualAt()
+  /** Makes the matching the best again after new edges. The parts of it that they do not disturb are kept. */
+  solve(): void {
+    this.forest.search()
+  }
+
+  pairs(): [number, number][] {
+    const pairs: [number, number][] = []
+    this.state.mate.forEach((mate, vertex) => {
+      if (vertex < mate) pairs.push([vertex, mate])
+    })
+    return pairs
+  }
+
+  /** Raises a vertex's dual until the edge is covered, and undoes the matches that are then more than covered. */
+  private cover(vertex: number, other: number, weight: number): void {
+    const { state } = this
+    while (state.dualAt(vertex) + state.dualAt(other) < weight) {
+      const part = state.outermostAround(vertex)
+      if (typeof part === 'number') {
+        state.unmatch(vertex)
+        state.ownDual[vertex]! += weight - state.dualAt(vertex) - state.dualAt(other)
+      } else {
+        // Handing a blossom's dual to its vertices leaves the edges inside it covered as they were.
+        if (part.halfDual > 0) state.unmatch(part.base)
+        state.sharedDual[part.cluster]! += part.halfDual
+        state.expand(part)
+      }
     }
   }
-}
-
-function unmatch(vertex: Vertex): void {
-  if (vertex.mate) vertex.mate.mate = null
-  vertex.mate = null
 }

@@ -1,5 +1,6 @@
+import { countBits } from '../common/bits'
 import type { GroupWeigher } from '../graph/dense-graph'
-import { sharedQuarters } from '../profiles/shared-time'
+import { type FreeTime, sharedQuarters } from '../profiles/shared-time'
 import { interests, SLOT_COUNT } from '../profiles/traits'
 import { addTo } from './counting'
 import { pointsFrom, THRESHOLD_POINTS } from './score'
@@ -9,55 +10,60 @@ import type { Seat } from './seat'
 const QUARTER_BITS = 9
 const ONE_INTEREST = 1 << QUARTER_BITS
 
+// A gain is one number too: what is added to a tally in the low bits, and above them whose tally it is.
+const GAIN_BITS = QUARTER_BITS + 1
+
+/** Someone who has `trait` gets `tally` added to theirs. */
+interface Overlap {
+  readonly trait: number
+  readonly tally: number
+}
+
 /** The slots and interests of some seats, numbered. The same slot in two time zones has two numbers. */
 class Traits {
   /** Seat i has the traits from `start[i]` up to `start[i + 1]` in `ofSeats`. */
-  readonly start = [0]
-  readonly ofSeats: number[] = []
-  private readonly offsets: number[]
-  private readonly overlaps = new Map<number, Overlap[]>()
+  readonly start: Int32Array
+  readonly ofSeats: Int32Array
+  private used = 0
+  /** The first traits: each slot of each time zone. */
+  private readonly slots: FreeTime[]
+  private readonly slotOverlaps: (Overlap[] | undefined)[]
 
   constructor(seats: readonly Seat[]) {
-    this.offsets = [...new Set(seats.map((seat) => seat.utcOffset))]
-    const firstInterest = this.offsets.length * SLOT_COUNT
+    const offsets = [...new Set(seats.map((seat) => seat.utcOffset))]
+    this.slots = offsets.flatMap((utcOffset) =>
+      Array.from({ length: SLOT_COUNT }, (_, slot) => ({ freeSlots: 1 << slot, utcOffset })),
+    )
+    this.slotOverlaps = this.slots.map(() => undefined)
+    this.start = new Int32Array(seats.length + 1)
+    this.ofSeats = new Int32Array(seats.reduce((sum, seat) => sum + countBits(seat.freeSlots) + seat.interestCount, 0))
+
     const otherInterests = new Map<string, number>()
-    for (const seat of seats) {
-      this.addBits(seat.freeSlots, this.offsets.indexOf(seat.utcOffset) * SLOT_COUNT)
-      this.addBits(seat.interestBits, firstInterest)
-      for (const tag of seat.otherInterests) {
-        if (!otherInterests.has(tag)) otherInterests.set(tag, firstInterest + interests.length + otherInterests.size)
-        this.ofSeats.push(otherInterests.get(tag)!)
-      }
-      this.start.push(this.ofSeats.length)
+    const addOtherInterest = (tag: string) => {
+      if (!otherInterests.has(tag)) otherInterests.set(tag, this.slots.length + interests.length + otherInterests.size)
+      this.ofSeats[this.used++] = otherInterests.get(tag)!
     }
+    seats.forEach((seat, index) => {
+      this.addBits(seat.freeSlots, offsets.indexOf(seat.utcOffset) * SLOT_COUNT)
+      this.addBits(seat.interestBits, this.slots.length)
+      seat.otherInterests.forEach(addOtherInterest)
+      this.start[index + 1] = this.used
+    })
   }
 
   /** An interest overlaps only itself. A slot also overlaps slots of other time zones. */
   overlapsOf(trait: number): Overlap[] {
-    const slotCount = this.offsets.length * SLOT_COUNT
-    if (trait >= slotCount) return [{ trait, tally: ONE_INTEREST }]
-    let overlaps = this.overlaps.get(trait)
-    if (overlaps) return overlaps
-    this.overlaps.set(trait, (overlaps = []))
-    for (let other = 0; other < slotCount; other++) {
-      const tally = sharedQuarters(this.freeTimeOf(trait), this.freeTimeOf(other))
-      if (tally > 0) overlaps.push({ trait: other, tally })
-    }
-    return overlaps
-  }
-
-  private freeTimeOf(slot: number) {
-    return { freeSlots: 1 << (slot % SLOT_COUNT), utcOffset: this.offsets[Math.floor(slot / SLOT_COUNT)]! }
+    if (trait >= this.slots.length) return [{ trait, tally: ONE_INTEREST }]
+    return (this.slotOverlaps[trait] ??= this.slots
+      .map((slot, other) => ({ trait: other, tally: sharedQuarters(this.slots[trait]!, slot) }))
+      .filter(({ tally }) => tally > 0))
   }
 
   private addBits(bits: number, firstTrait: number): void {
-    for (let rest = bits; rest !== 0; rest &= rest - 1) this.ofSeats.push(firstTrait + 31 - Math.clz32(rest & -rest))
+    for (let rest = bits; rest !== 0; rest &= rest - 1) {
+      this.ofSeats[this.used++] = firstTrait + 31 - Math.clz32(rest & -rest)
+    }
   }
-}
-
-interface Overlap {
-  readonly trait: number
-  readonly tally: number
 }
 
 /**
@@ -67,7 +73,7 @@ interface Overlap {
 class GroupIndex {
   /** For each trait, the places in the group of those who have it. */
   private readonly holders = new Map<number, number[]>()
-  /** For each trait asked about so far: a place in the group, what the trait adds to its tally, the next place… */
+  /** For each trait asked about so far, what it adds to the tallies of the group. */
   private readonly gains = new Map<number, number[]>()
   private readonly interestCounts: number[] = []
   private readonly levelRanks: number[] = []
@@ -99,7 +105,10 @@ class GroupIndex {
 
   private addToTallies(gains: number[]): void {
     const { result } = this
-    for (let i = 0; i < gains.length; i += 2) result[gains[i]!]! += gains[i + 1]!
+    for (let i = 0; i < gains.length; i++) {
+      const gain = gains[i]!
+      result[gain >> GAIN_BITS]! += gain & ((1 << GAIN_BITS) - 1)
+    }
   }
 
   private turnTalliesToPoints({ interestCount, levelRank }: Seat): void {
@@ -121,7 +130,8 @@ class GroupIndex {
   private findGains(trait: number): number[] {
     const gains: number[] = []
     for (const overlap of this.traits.overlapsOf(trait)) {
-      this.holders.get(overlap.trait)?.forEach((place) => gains.push(place, overlap.tally))
+      const places = this.holders.get(overlap.trait) ?? []
+      for (let i = 0; i < places.length; i++) gains.push((places[i]! << GAIN_BITS) | overlap.tally)
     }
     this.gains.set(trait, gains)
     return gains

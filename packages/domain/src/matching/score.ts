@@ -30,17 +30,16 @@ const partByLevels = tabulate(
   (difference) => scoreWeights.level * (1 - Math.abs(difference - WIDEST_GAP) / WIDEST_GAP),
 )
 
-const timePart = (a: Seat, b: Seat) => partByQuarters[sharedQuarters(a, b)]!
+const timePart = (quarters: number) => partByQuarters[quarters]!
 
-const levelPart = (a: Seat, b: Seat) => partByLevels[a.levelRank - b.levelRank + WIDEST_GAP]!
+const levelPart = (difference: number) => partByLevels[difference + WIDEST_GAP]!
 
 /** `listed` counts both learners' interests, so a shared one counts twice. */
-const partByInterests = (shared: number, listed: number) => scoreWeights.interests * (shared / (listed - shared || 1))
+const interestsPart = (shared: number, listed: number) => scoreWeights.interests * (shared / (listed - shared || 1))
 
-function interestsPart(a: Seat, b: Seat): number {
-  let shared = countBits(a.interestBits & b.interestBits)
-  if (a.otherInterests.length > 0) shared += countCommon(a.otherInterests, b.otherInterests)
-  return partByInterests(shared, a.interestCount + b.interestCount)
+function sharedInterests(a: Seat, b: Seat): number {
+  const ofApp = countBits(a.interestBits & b.interestBits)
+  return a.otherInterests.length === 0 ? ofApp : ofApp + countCommon(a.otherInterests, b.otherInterests)
 }
 
 function countCommon(a: readonly string[], b: readonly string[]): number {
@@ -51,20 +50,13 @@ function countCommon(a: readonly string[], b: readonly string[]): number {
 
 const toPoints = (score: number) => (score * FULL_POINTS + 0.5) | 0
 
-/** The pair's score in points, whether or not the rules allow the pair. It may be 0 for any score below `needed`. */
-export function pointsOf(a: Seat, b: Seat, needed = 0): number {
-  const withoutTime = interestsPart(a, b) + levelPart(a, b)
-  if (toPoints(withoutTime + scoreWeights.time) < needed) return 0
-  return toPoints(withoutTime + timePart(a, b))
-}
+/** A score in points, for a caller that has already counted what the two share. */
+export const pointsFrom = (quarters: number, shared: number, listed: number, levelDifference: number): number =>
+  toPoints(interestsPart(shared, listed) + levelPart(levelDifference) + timePart(quarters))
 
-/** The same score, for a caller that has already counted what the two share. */
-export const pointsFrom = (quarters: number, sharedInterests: number, listedInterests: number, levelGap: number) =>
-  toPoints(
-    partByInterests(sharedInterests, listedInterests) +
-      partByLevels[levelGap + WIDEST_GAP]! +
-      partByQuarters[quarters]!,
-  )
+/** The pair's score in points, whether or not the rules allow the pair. */
+export const pointsOf = (a: Seat, b: Seat): number =>
+  pointsFrom(sharedQuarters(a, b), sharedInterests(a, b), a.interestCount + b.interestCount, a.levelRank - b.levelRank)
 
 /** The pair's score, from 0 to 1. */
 export const scoreOf = (a: Seat, b: Seat): number => pointsOf(a, b) / FULL_POINTS
@@ -77,6 +69,10 @@ export const ScoreParts = z
 export type ScoreParts = z.infer<typeof ScoreParts>
 
 export function scorePartsOf(a: Seat, b: Seat): ScoreParts {
-  const rounded = (part: typeof timePart) => toPoints(part(a, b)) / FULL_POINTS
-  return { time: rounded(timePart), interests: rounded(interestsPart), level: rounded(levelPart) }
+  const rounded = (part: number) => toPoints(part) / FULL_POINTS
+  return {
+    time: rounded(timePart(sharedQuarters(a, b))),
+    interests: rounded(interestsPart(sharedInterests(a, b), a.interestCount + b.interestCount)),
+    level: rounded(levelPart(a.levelRank - b.levelRank)),
+  }
 }

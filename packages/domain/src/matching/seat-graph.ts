@@ -78,8 +78,8 @@ export function seatGraph(seats: readonly Seat[], excludedPairs: Cohort['exclude
     vertexCount: seats.length,
     facingGroups: byLanguages(seats).flatMap((groups) => byMode(groups, seats)),
     maxWeight: FULL_POINTS,
-    weight(u, v, needed) {
-      const points = pointsOf(seats[u]!, seats[v]!, needed)
+    weight(u, v) {
+      const points = pointsOf(seats[u]!, seats[v]!)
       return points >= THRESHOLD_POINTS ? points : 0
     },
     weigherFor: groupScorer(seats),

@@ -73,19 +73,13 @@ test('a cohort of hundreds gets what solving all of its possible pairs at once g
       const weightOf = (a: Seat, b: Seat) =>
         PAIR_BONUS + LONG_WAITER_BONUS * (Number(a.isLongWaiter) + Number(b.isLongWaiter)) + pointsOf(a, b)
       const whole = new SparseMatching(seats.length)
-      whole.addEdges(
-        seats.flatMap((a, raised) =>
-          seats
-            .slice(0, raised)
-            .flatMap((b, other) =>
-              !whyForbidden(a, b) && mayPropose(cohort, a, b) ? { raised, other, weight: weightOf(a, b) } : [],
-            ),
-        ),
+      seats.forEach((a, u) =>
+        seats.slice(0, u).forEach((b, v) => {
+          if (!whyForbidden(a, b) && mayPropose(cohort, a, b)) whole.addEdge(u, v, weightOf(a, b))
+        }),
       )
-      const best = whole.vertices.reduce(
-        (sum, { id, mate }) => sum + (id < mate?.id ? weightOf(seats[id], seats[mate.id]) : 0),
-        0,
-      )
+      whole.solve()
+      const best = whole.pairs().reduce((sum, [u, v]) => sum + weightOf(seats[u], seats[v]), 0)
       const { pairs, withPriority, total } = outcomeOf(seats, matchCohort(cohort))
       expect(pairs * PAIR_BONUS + withPriority * LONG_WAITER_BONUS + total).toBe(best)
     }),
@@ -147,7 +141,7 @@ test('scoring a whole group at once gives the score of each pair', () => {
       const graph = seatGraph(seats, [])
       const group = [...seats.keys()].reverse().filter((_, place) => place % 3 < 2)
       const weigh = graph.weigherFor(group)
-      for (const u of seats.keys()) expect([...weigh(u)]).toEqual(group.map((v) => graph.weight(u, v, 0)))
+      for (const u of seats.keys()) expect([...weigh(u)]).toEqual(group.map((v) => graph.weight(u, v)))
     }),
     { seed: 10 },
   )

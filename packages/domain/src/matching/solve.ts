@@ -13,17 +13,29 @@ type SeatPair = [Seat, Seat]
 /** The number of rounds is not known ahead, but each is shorter than the last. */
 const progressAfter = (rounds: number) => 1 - 0.7 ** rounds
 
-/** By language and learner, so that ties are broken the same way whatever the order of the cohort. */
+function sortedGroups(seats: readonly Seat[], keyOf: (seat: Seat) => string | undefined): Seat[][] {
+  const groups = new Map<string | undefined, Seat[]>()
+  seats.forEach((seat) => addTo(groups, keyOf(seat), seat))
+  return [...groups.keys()].sort().map((key) => groups.get(key)!)
+}
+
+/**
+ * By languages and learner, so that ties are broken the same way whatever the order of the cohort. Copying the seats puts
+ * those with the same languages together in memory, where the solver reads them faster.
+ */
 function orderedSeats(cohort: Cohort): Seat[] {
-  const byLanguage = new Map<string, Seat[]>()
-  for (const seat of seatsOf(cohort)) addTo(byLanguage, seat.language, seat)
-  return [...byLanguage.keys()]
-    .sort()
-    .flatMap((language) => byLanguage.get(language)!.sort((a, b) => (a.learnerId < b.learnerId ? -1 : 1)))
+  const ordered: Seat[] = []
+  for (const learning of sortedGroups(seatsOf(cohort), (seat) => seat.language)) {
+    for (const alike of sortedGroups(learning, (seat) => seat.teaches[0])) {
+      alike.sort((a, b) => (a.learnerId < b.learnerId ? -1 : 1)).forEach((seat) => ordered.push({ ...seat }))
+    }
+  }
+  return ordered
 }
 
 function bestPairs(seats: readonly Seat[], { excludedPairs }: Cohort, onProgress?: ProgressListener): SeatPair[] {
-  const pairs = bestMatching(seatGraph(seats, excludedPairs), (rounds) => onProgress?.(progressAfter(rounds)))
+  const onRound = (rounds: number) => onProgress?.(progressAfter(rounds))
+  const pairs = bestMatching(seatGraph(seats, excludedPairs), { onRound })
   return pairs.map(([u, v]) => [seats[u]!, seats[v]!])
 }
 
