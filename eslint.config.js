@@ -40,6 +40,16 @@ export default defineConfig(
     plugins: { layers: layerRules },
     rules: { 'layers/order': ['error', layers], 'layers/no-circle': 'error' },
   },
+  {
+    files: ['backend/src/**'],
+    ignores: ['backend/src/services/{conversations,notifications}/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['**/by-key'], message: "This is for the chat's hot path. Use a model." }] },
+      ],
+    },
+  },
   forbidImports(
     ['packages/domain/**'],
     ['@tandem/**', 'node:*', 'react*', 'axios', 'sequelize'],

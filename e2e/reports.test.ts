@@ -1,6 +1,6 @@
-import { eraseAccount } from '../backend/src/services/use-cases/delete-account'
-import { file } from '../backend/test/reports/helpers'
+import { deleteAccount } from '../backend/src/services/use-cases/delete-account'
 import { writeHistory } from '../backend/test/helpers/history'
+import { file } from '../backend/test/reports/helpers'
 import { openActions } from './chat/screen'
 import { expect, PHONE, test } from './helpers/fixtures'
 import { button, inSheet, topSheet } from './helpers/locators'
@@ -100,7 +100,7 @@ test('reports: every way to approve warns of an address that was reported before
   const world = await server.pair()
   const { uniB, ben, coordinatorB } = world
   await file(world)
-  await eraseAccount(ben.id)
+  await deleteAccount(ben.id)
   const again = await server.learner(uniB, { displayName: 'Benoît', email: ben.email, status: 'pending' })
   await server.learner(uniB, { displayName: 'Cleo', status: 'pending' })
 

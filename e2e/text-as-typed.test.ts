@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { openDesk, writeIn } from '../backend/test/support-thread/helpers'
 import { writeHistory } from '../backend/test/helpers/history'
+import { setUpSupport, writeIn } from '../backend/test/support-thread/helpers'
 import { bubbles } from './chat/screen'
-import { holdWithMouse, wordSheet } from './notebook/screen'
 import { DESKTOP, expect, test } from './helpers/fixtures'
 import { button, field } from './helpers/locators'
+import { holdWithMouse, wordSheet } from './notebook/screen'
 
 /** Does what Chrome's translator does: it puts <font> elements in place of every text that is open to it. */
 const translate = (page) =>
@@ -98,7 +98,7 @@ test('a language is found by the other names that people use', async ({ server, 
 })
 
 test('a search of the inbox opens the thread at the note that it found', async ({ server, openApp }) => {
-  const { ana, carla, aboutAna } = await openDesk(server)
+  const { ana, carla, aboutAna } = await setUpSupport(server)
   await carla.api.addSupportNote({ ...aboutAna, body: 'Leaves for Köln in May' })
   for (let count = 1; count <= 70; count++) await writeIn(ana, ana, `Question ${count}`)
   const page = await openApp(carla, '/coordinator/support', { viewport: DESKTOP })

@@ -1,9 +1,9 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { isIPv6, type AddressInfo } from 'node:net'
-import { choresOf } from './jobs'
+import { jobsOf } from './jobs'
 import { acceptWork } from './lib/drain'
-import { startChores } from './lib/jobs'
+import { startJobs } from './lib/jobs'
 import { setLiveServer } from './lib/live'
 import { log } from './lib/log'
 import { settings } from './lib/settings'
@@ -35,13 +35,13 @@ export async function startServer(webFolder?: string): Promise<RunningServer> {
     await cluster?.leave()
     throw error
   })
-  const stopChores = startChores([...choresOf(io), ...(cluster?.chores ?? [])])
+  const stopJobs = startJobs([...jobsOf(io), ...(cluster?.jobs ?? [])])
 
   const { address, port } = http.address() as AddressInfo
   return {
     url: `http://${isIPv6(address) ? `[${address}]` : address}:${port}`,
     async stop() {
-      await shutDown(stopChores)
+      await shutDown(stopJobs)
       setLiveServer(undefined)
       await cluster?.leave()
     },

@@ -18,9 +18,9 @@ export function prepareShutdown(http: HttpServer, io: SocketServer) {
   const links = new Set<Socket>()
   http.on('connection', (link) => links.add(link.once('close', () => links.delete(link))))
 
-  return async (stopChores: () => Promise<unknown>): Promise<void> => {
+  return async (stopJobs: () => Promise<unknown>): Promise<void> => {
     const closed = new Promise((resolve) => http.close(resolve))
-    const drained = await endsWithin(DRAIN_MS, Promise.all([drain(), stopChores()]))
+    const drained = await endsWithin(DRAIN_MS, Promise.all([drain(), stopJobs()]))
     if (!drained) log.warn('stopping with work unfinished', { waitedMs: DRAIN_MS })
 
     // Unlike io.close, this first sends what is buffered.

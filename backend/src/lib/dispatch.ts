@@ -60,8 +60,7 @@ export interface SocketContext {
 export type EventHandlers<Declared extends Record<string, Operation>> = HandlersOf<Declared, SocketContext>
 
 export interface RequestContext {
-  /** The client's network address. */
-  address: string
+  ip: string
 }
 
 export type RouteHandlers<Declared extends Record<string, Route>> = HandlersOf<Declared, RequestContext>

@@ -2,8 +2,8 @@ import { createHmac } from 'node:crypto'
 import { select } from './database/sql'
 
 /**
- * Gives the function that hashes an address without its `+tag`, with the installation's own key. The rule can never
- * change, because a deleted account has no address left to hash again.
+ * Gives the function that hashes an e-mail without its `+tag`, with the installation's own key. The rule can never
+ * change, because a deleted account has no e-mail left to hash again.
  */
 export async function loadMailboxHasher(): Promise<(email: string) => string> {
   const [key] = await select<{ secret: string }>('SELECT secret FROM mailboxKey')

@@ -8,7 +8,7 @@ import { settings } from './settings'
 export interface RateLimit {
   /** Counts one use, or refuses and says how long to wait. */
   spend(key: string): Promise<void>
-  forget(key: string): Promise<void>
+  reset(key: string): Promise<void>
 }
 
 interface Allowance {
@@ -29,7 +29,7 @@ function createCounter({ name, uses, seconds }: Allowance): Counter {
   if (!redis) return local
   const keyPrefix = redisKey(`limits:${name}`)
   const shared = new RateLimiterRedis({ ...limit, keyPrefix, storeClient: redis, insuranceLimiter: local })
-  // A key may be an e-mail or network address, which Redis need not hold in the clear.
+  // A key may be an e-mail or IP address, which Redis need not hold in the clear.
   return { consume: (key) => shared.consume(digest(key)), delete: (key) => shared.delete(digest(key)) }
 }
 
@@ -51,6 +51,6 @@ export function rateLimit(options: Allowance & { message: string }): RateLimit {
       counts()
         .consume(key)
         .then(() => undefined, refuse),
-    forget: async (key) => void (await counts().delete(key)),
+    reset: async (key) => void (await counts().delete(key)),
   }
 }

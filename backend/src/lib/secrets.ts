@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto'
 import { hash, verify } from '@node-rs/argon2'
-import { takingTurns } from './concurrency'
+import { limitConcurrency } from './concurrency'
 
 // More at once would take the whole thread pool, and with it file and DNS work.
-const queued = takingTurns(2)
+const queued = limitConcurrency(2)
 
 // Keyboards differ in how they spell an accent, and the same password must work on each.
 export const hashPassword = (password: string) => queued(() => hash(password.normalize('NFKC')))

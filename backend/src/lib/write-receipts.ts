@@ -1,8 +1,8 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { DAY_MS } from '@tandem/domain/common/values'
 import { inBatches } from './collections'
-import { deleteByKeys, insertRows, selectByKeys, updateRows } from './database/by-key'
-import { select } from './database/sql'
+import { insertIntoTable, updateInTable } from './database/bulk-write'
+import { execute, select } from './database/sql'
 import { DONE } from './dispatch'
 import { seal, unseal } from './sealing'
 import { digest } from './secrets'
@@ -11,7 +11,7 @@ import { digest } from './secrets'
 // so it is encrypted with the request's key and token, neither of which the server stores.
 
 const KEPT_MS = DAY_MS
-const REMOVAL_BATCH = 200
+const DELETION_BATCH = 200
 const UUIDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g
 
 interface KeyedWrite {
@@ -26,22 +26,23 @@ export function receiptFor({ key, token = '', actorId = '' }: KeyedWrite) {
 
   return {
     async find() {
-      const [row] = await selectByKeys<{ sealedReply: string | null }>('SELECT sealedReply FROM writeReceipts', [
+      const [row] = await select<{ sealedReply: string | null }>(
+        'SELECT sealedReply FROM writeReceipts WHERE id = :id',
         { id },
-      ])
+      )
       return row && { replyTo: (request: string) => openReply(row.sealedReply, secretFor(request)) }
     },
 
     /** Makes the write and stores its receipt, inside the caller's transaction. */
     async storeWith(request: string, write: () => Promise<unknown>): Promise<unknown> {
       // Inserted first, so that a repeat which arrives meanwhile waits on this key and then fails, having done nothing.
-      await insertRows('writeReceipts', [{ id, createdAt: Date.now() }])
+      await insertIntoTable('writeReceipts', [{ id, createdAt: Date.now() }])
       const reply = await write()
       const text = JSON.stringify(reply)
-      await updateRows('writeReceipts', [{ id, sealedReply: seal(text, secretFor(request)) }])
+      await updateInTable('writeReceipts', [{ id, sealedReply: seal(text, secretFor(request)) }])
       const mentioned = text === JSON.stringify(DONE) ? [] : `${actorId} ${request} ${text}`.match(UUIDS)
       const mentions = [...new Set(mentioned)].map((mentionedId) => ({ receiptId: id, mentionedId }))
-      await insertRows('writeReceiptMentions', mentions)
+      await insertIntoTable('writeReceiptMentions', mentions)
       return reply
     },
   }
@@ -56,17 +57,23 @@ function openReply(sealedReply: string | null, secret: string): unknown {
 }
 
 /** Empties the replies to and about this user. Their receipts stay, so that a repeat still does nothing. */
-export async function eraseRepliesAbout(userId: string): Promise<void> {
-  const mention = [{ mentionedId: userId }]
-  const rows = await selectByKeys<{ receiptId: string }>('SELECT receiptId FROM writeReceiptMentions', mention)
-  await updateRows(
-    'writeReceipts',
-    rows.map(({ receiptId }) => ({ id: receiptId, sealedReply: null })),
+export async function deleteStoredRepliesAbout(userId: string): Promise<void> {
+  const rows = await select<{ id: string }>(
+    'SELECT receiptId AS id FROM writeReceiptMentions WHERE mentionedId = :userId',
+    { userId },
   )
-  await deleteByKeys('writeReceiptMentions', mention)
+  await updateInTable(
+    'writeReceipts',
+    rows.map(({ id }) => ({ id, sealedReply: null })),
+  )
+  await execute('DELETE FROM writeReceiptMentions WHERE mentionedId = :userId', { userId })
 }
 
-export async function removeOldWriteReceipts(now = Date.now()): Promise<void> {
-  const old = await select('SELECT id FROM writeReceipts WHERE createdAt < :before', { before: now - KEPT_MS })
-  await inBatches(old, REMOVAL_BATCH, (keys) => deleteByKeys('writeReceipts', keys))
+export async function deleteOldWriteReceipts(now = Date.now()): Promise<void> {
+  const old = await select<{ id: string }>('SELECT id FROM writeReceipts WHERE createdAt < :before', {
+    before: now - KEPT_MS,
+  })
+  await inBatches(old, DELETION_BATCH, (batch) =>
+    execute('DELETE FROM writeReceipts WHERE id IN (:ids)', { ids: batch.map(({ id }) => id) }),
+  )
 }

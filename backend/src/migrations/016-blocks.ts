@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto'
-import { insertRows, updateRows } from '../lib/database/by-key'
+import { insertIntoTable, updateInTable } from '../lib/database/bulk-write'
 import { execute, select } from '../lib/database/sql'
 import { loadMailboxHasher } from '../lib/mailbox'
 import { addColumn, createIndex, createTable } from './schema'
@@ -20,7 +20,7 @@ async function freezeEndedTandems(): Promise<void> {
 async function hashMailboxes(): Promise<void> {
   await createTable('mailboxKey', 'secret CHAR(64) PRIMARY KEY')
   if ((await select('SELECT secret FROM mailboxKey')).length === 0)
-    await insertRows('mailboxKey', [{ secret: randomBytes(32).toString('hex') }])
+    await insertIntoTable('mailboxKey', [{ secret: randomBytes(32).toString('hex') }])
   await addColumn('users', 'mailboxHash', 'CHAR(64)')
   await addColumn('users', 'leftSuspended', 'BOOLEAN NOT NULL DEFAULT FALSE')
   await createIndex('users', ['mailboxHash'])
@@ -32,7 +32,7 @@ async function hashMailboxes(): Promise<void> {
      FROM users WHERE role = 'learner'`,
   )
   const hash = await loadMailboxHasher()
-  await updateRows(
+  await updateInTable(
     'users',
     learners.flatMap(({ id, email }) => (email ? { id, mailboxHash: hash(email) } : [])),
   )
@@ -50,7 +50,7 @@ async function blockTaggedAccounts(): Promise<void> {
        AND NOT EXISTS (SELECT 1 FROM tandems WHERE learnerAId = a.id AND learnerBId = b.id)
        AND NOT EXISTS (SELECT 1 FROM tandems WHERE learnerAId = b.id AND learnerBId = a.id)`,
   )
-  await insertRows('blocks', missing)
+  await insertIntoTable('blocks', missing)
 }
 
 export async function up(): Promise<void> {

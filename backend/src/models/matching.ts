@@ -20,7 +20,6 @@ export const RunRow = defineTable('matchingRuns', {
 })
 export type RunRow = InstanceType<typeof RunRow>
 
-/** While it is open, its two seats are in `proposedSeats`, whose key allows a seat one proposal. */
 export const ProposalRow = defineTable('proposals', {
   id: column.id(),
   ...pairColumns,
@@ -32,6 +31,13 @@ export const ProposalRow = defineTable('proposals', {
   firstProposedAt: column.createdAt(),
 })
 export type ProposalRow = InstanceType<typeof ProposalRow>
+
+/** The two seats of each open proposal. The key allows a seat one proposal. */
+export const ProposedSeatRow = defineTable('proposedSeats', {
+  userId: column.text().key(),
+  language: column.text().key(),
+  proposalId: column.text(),
+})
 
 export const RejectedPairRow = defineTable('rejectedPairs', {
   learnerAId: column.text().key(),

@@ -12,14 +12,14 @@ export const pairColumns = {
   score: column.number(),
 }
 
-export const withLearner = (learnerIds: string | string[]) => ({
+export const whereEitherLearner = (learnerIds: string | string[]) => ({
   [Op.or]: [{ learnerAId: learnerIds }, { learnerBId: learnerIds }],
 })
 
-export const withLearnerOf = (universityId: string) => ({
+export const whereEitherUniversity = (universityId: string) => ({
   [Op.or]: [{ universityAId: universityId }, { universityBId: universityId }],
 })
 
-/** For pairs that were found by id. `withLearnerOf` would have SQLite go through all of the university's. */
-export const hasLearnerOf = (universityId: string) => (pair: { universityAId: string; universityBId: string }) =>
+/** For pairs that were found by id. `whereEitherUniversity` would have SQLite go through all of the university's. */
+export const includesUniversity = (universityId: string) => (pair: { universityAId: string; universityBId: string }) =>
   pair.universityAId === universityId || pair.universityBId === universityId

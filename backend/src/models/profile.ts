@@ -26,7 +26,7 @@ export const SeatRow = defineTable('seats', {
   askToLookAgain: column.flag().default(false),
   /** The active tandem. Being one column, it cannot hold two. */
   tandemId: column.text().nullable(),
-  /** Set exactly while the seat is open; `refreshSeats` keeps it so. */
+  /** Set exactly while the seat is open; `updateSeatsAndProposals` keeps it so. */
   waitingSince: column.instant().nullable(),
 })
 export type SeatRow = InstanceType<typeof SeatRow>

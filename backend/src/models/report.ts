@@ -33,7 +33,7 @@ export const ReportMessageRow = defineTable('reportMessages', {
 })
 
 /** Where a report stands at one of its universities. */
-export const ReportShareRow = defineTable('reportShares', {
+export const ReportHandlingRow = defineTable('reportShares', {
   reportId: column.text().key(),
   universityId: column.text().key(),
   isReviewed: column.flag().default(false),
@@ -41,7 +41,7 @@ export const ReportShareRow = defineTable('reportShares', {
   /** The report's, so that one index orders a university's list. */
   createdAt: column.instant(),
 })
-export type ReportShareRow = InstanceType<typeof ReportShareRow>
+export type ReportHandlingRow = InstanceType<typeof ReportHandlingRow>
 
 export const ReportStepRow = defineTable('reportSteps', {
   reportId: column.text().key(),

@@ -24,6 +24,15 @@ export const FirstReplyRow = defineTable('firstReplies', {
   waitedMs: column.number(),
 })
 
+/** A support message's text, folded for search. */
+export const SupportTextRow = defineTable('supportTexts', {
+  universityId: column.text().key(),
+  learnerId: column.text().key(),
+  seq: column.number().key(),
+  sentAt: column.instant(),
+  folded: column.text(),
+})
+
 export const NoteRow = defineTable('supportNotes', {
   id: column.id(),
   learnerId: column.text(),

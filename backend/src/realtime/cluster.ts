@@ -2,7 +2,7 @@ import { topics } from '@tandem/domain/api/declare'
 import type { Socket } from 'socket.io'
 import { createHeartbeat } from '../lib/cluster/heartbeat'
 import { linkToRedis, redisRefusal } from '../lib/cluster/redis'
-import type { Chore } from '../lib/jobs'
+import type { Job } from '../lib/jobs'
 import { log } from '../lib/log'
 import { recheckSockets, type SocketServer } from './sockets'
 
@@ -13,7 +13,7 @@ const CATCH_UPS_PER_BEAT = 100
 const BEATS_PER_ROUND_WHILE_CUT_OFF = 5
 
 export interface Cluster {
-  chores: Chore[]
+  jobs: Job[]
   leave(): Promise<void>
 }
 
@@ -58,7 +58,7 @@ export async function joinCluster(url: string, io: SocketServer): Promise<Cluste
 
   return {
     // Apart, so that a slow database does not make this server look dead.
-    chores: [
+    jobs: [
       { name: 'beating for the other servers', everyMs: BEAT_MS, run: beat },
       { name: 'making up for lost events', everyMs: BEAT_MS, run: repair },
     ],

@@ -3,7 +3,7 @@ import { httpStatusOfRefusal, Refusal } from '@tandem/domain/common/refusal'
 import compression from 'compression'
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express'
 import helmet from 'helmet'
-import { checkDatabase } from '../lib/database/health'
+import { requireHealthyDatabase } from '../lib/database/health'
 import { asRefusal } from '../lib/dispatch'
 import { beginWork, stoppingRefusal, stopSignal } from '../lib/drain'
 import { log } from '../lib/log'
@@ -74,7 +74,7 @@ export function createApp(webFolder?: string): Express {
   app.use(refuseWhileStopping)
   app.use('/api', neverCache, compression())
   app.get('/api/health', async (_request, response) => {
-    await checkDatabase()
+    await requireHealthyDatabase()
     response.json({ status: 'ok' })
   })
   app.use(API_PREFIX, createApiRouter())

@@ -2,7 +2,7 @@ import { hasBody, IDEMPOTENCY_HEADER, type Route } from '@tandem/domain/api/decl
 import { routes, type RouteName } from '@tandem/domain/api/routes'
 import { Refusal } from '@tandem/domain/common/refusal'
 import express, { Router, type Request, type RequestHandler } from 'express'
-import { takingTurns } from '../lib/concurrency'
+import { limitConcurrency } from '../lib/concurrency'
 import { parseInput, type AnyHandler, type RequestContext } from '../lib/dispatch'
 import { rateLimit } from '../lib/rate-limit'
 import { authenticate } from '../services/accounts/sessions'
@@ -25,17 +25,17 @@ function bodyOf(request: Request): object | undefined {
 }
 
 function serve(route: Route, handle: AnyHandler<RequestContext>): RequestHandler {
-  const inTurn = takingTurns(route.method === 'get' ? Infinity : WRITES_AT_ONCE_PER_ROUTE)
+  const inTurn = limitConcurrency(route.method === 'get' ? Infinity : WRITES_AT_ONCE_PER_ROUTE)
   return async (request, response) => {
-    const address = request.ip ?? ''
+    const ip = request.ip ?? ''
     const token = request.headers.authorization?.replace(/^Bearer /i, '')
     const actor = route.access === 'anyone' ? undefined : await authenticate(token)
-    await (actor ? requestsOfAccount.spend(actor.id) : requestsOfStrangers.spend(address))
+    await (actor ? requestsOfAccount.spend(actor.id) : requestsOfStrangers.spend(ip))
     const idempotencyKey = request.get(IDEMPOTENCY_HEADER)
     const readInput = () =>
       parseInput(route, { ...(hasBody(route) ? bodyOf(request) : request.query), ...request.params })
     const call = { actor, token, idempotencyKey, readInput }
-    response.json(await inTurn(() => runOnce(route, call, (input) => handle({ input, actor, address }))))
+    response.json(await inTurn(() => runOnce(route, call, (input) => handle({ input, actor, ip }))))
   }
 }
 

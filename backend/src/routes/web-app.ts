@@ -3,7 +3,7 @@ import expressStaticGzip from 'express-static-gzip'
 
 const HAS_CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/
 
-/** Serves the web build, compressed ahead of time, and its page for every address inside the app. */
+/** Serves the web build, compressed ahead of time, and its page for every URL inside the app. */
 export function createWebAppRouter(folder: string): Router {
   const files = expressStaticGzip(folder, {
     enableBrotli: true,

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 import { asOf } from '../../src/demo/network/clock'
 import { settleOverdueCalls } from '../../src/services/calls/finish'
 import { keepAlive } from '../../src/services/calls/signalling'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { callingDevice, connectedCall } from '../helpers/calls'
 import { refusalOf, useServer } from '../helpers/server'
 
@@ -139,7 +139,7 @@ const endings = [
     'Ben',
   ],
   ['a block', ({ ben, tandem }) => ben.api.blockPartner({ tandemId: tandem.id }), 'Ben'],
-  ['deletion', ({ ben }) => eraseAccount(ben.id), 'Deleted user'],
+  ['deletion', ({ ben }) => deleteAccount(ben.id), 'Deleted user'],
 ] as const
 
 test.each(endings)('%s ends the call, and no other can start', async (_name, endTandem, partnerName) => {

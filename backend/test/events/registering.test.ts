@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@tandem/domain/common/values'
 import { expect, test } from 'vitest'
 import { RegistrationRow } from '../../src/models/event'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { editUniversity } from '../../src/services/use-cases/edit-university'
 import { dayIn } from '../helpers/events'
 import { refusalOf, useServer } from '../helpers/server'
@@ -122,6 +122,6 @@ test('deleting an account removes its registrations, past ones too', async () =>
   const ana = await learner()
   for (const days of [3, 9]) await ana.api.registerForEvent(await publish({ date: dayIn(days) }))
   setToday(dayIn(6))
-  await eraseAccount(ana.id)
+  await deleteAccount(ana.id)
   expect(await RegistrationRow.count({ where: { userId: ana.id } })).toBe(0)
 })

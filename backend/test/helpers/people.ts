@@ -6,7 +6,7 @@ import { hashPassword } from '../../src/lib/secrets'
 import { UserRow } from '../../src/models/user'
 import { addCoordinator } from '../../src/services/accounts/coordinators'
 import { authenticate, startSession } from '../../src/services/accounts/sessions'
-import { chooseLevel, refreshSeats } from '../../src/services/profiles/seats'
+import { chooseLevel, updateSeatsAndProposals } from '../../src/services/profiles/seats'
 import { startTandems } from '../../src/services/tandems/start'
 import { addUniversity } from '../../src/services/universities/universities'
 import { registerLearner } from '../../src/services/use-cases/sign-up'
@@ -78,7 +78,7 @@ export function createPeople(urlOf: () => string) {
     const { account } = await registerLearner(application, await sharedPasswordHash())
     await UserRow.update({ status }, { where: { id: account.id } })
     if (level) for (const language of application.targetLanguages) await chooseLevel(account.id, language, level)
-    await refreshSeats([{ id: account.id, universityId: at.id }])
+    await updateSeatsAndProposals([{ id: account.id, universityId: at.id }])
     return person(account.id)
   }
 

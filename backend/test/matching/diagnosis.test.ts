@@ -3,7 +3,7 @@ import { transaction } from '../../src/lib/database/transaction'
 import { BlockRow } from '../../src/models/tandem'
 import { causesOf, diagnoseSeats } from '../../src/services/matching/diagnosis'
 import { setLooking } from '../../src/services/profiles/seats'
-import { trimChanges } from '../../src/services/proposals/network-changes'
+import { deleteOldNetworkChanges } from '../../src/services/proposals/network-changes'
 import { editUniversity } from '../../src/services/use-cases/edit-university'
 import { createPeople, freeAt } from '../helpers/people'
 import { spawnServer } from '../helpers/process'
@@ -94,7 +94,7 @@ test('a server that has fallen behind the log of changes reads the network again
   expect(await diagnosisOf(ana)).toMatchObject({ cause: 'awaiting_run' })
   await transaction(async () => {
     await setLooking([ben.id], false)
-    await trimChanges(0)
+    await deleteOldNetworkChanges(0)
   })
   expect(await diagnosisOf(ana)).toMatchObject({ cause: 'paired_elsewhere' })
 })

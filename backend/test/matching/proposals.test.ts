@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from 'vitest'
 import { ProposalRow } from '../../src/models/matching'
 import { BlockRow } from '../../src/models/tandem'
 import { lapseOldProposals } from '../../src/services/proposals/proposals'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { editUniversity } from '../../src/services/use-cases/edit-university'
 import { freeAt } from '../helpers/people'
 import { useServer } from '../helpers/server'
@@ -66,7 +66,7 @@ test.each(Object.keys(changes))('a change between proposal and confirmation is r
 test('a deleted account frees the seat that it was proposed to', async () => {
   const { ben, carla } = await twoUniversities(server)
   const [proposal] = await runMatching(carla)
-  await eraseAccount(ben.id)
+  await deleteAccount(ben.id)
   expect((await confirm(carla, proposal)).refused).toMatchObject([{ reason: 'inactive' }])
   expect((await carla.api.listUnmatched()).items).toMatchObject([{ learner: { displayName: 'Ana' } }])
 })

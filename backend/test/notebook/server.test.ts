@@ -4,7 +4,7 @@ import { expect, onTestFinished, test, vi } from 'vitest'
 import { CallRow } from '../../src/models/call'
 import { NotebookItemRow, NotebookReceiptRow } from '../../src/models/notebook'
 import { writeItems } from '../../src/services/notebook/items'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { useServer } from '../helpers/server'
 import { creation, entryFields, listFields, storedItems, wordFields } from './items'
 
@@ -102,7 +102,7 @@ test("a linked call must be one of the author's own", async () => {
 test('deleting the account removes its notebook', async () => {
   const ana = await someone()
   await send(ana, creation(entryFields('Private')))
-  await eraseAccount(ana.id)
+  await deleteAccount(ana.id)
   const owned = { where: { userId: ana.id } }
   expect([await NotebookItemRow.count(owned), await NotebookReceiptRow.count(owned)]).toEqual([0, 0])
 })

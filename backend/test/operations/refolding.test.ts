@@ -8,7 +8,7 @@ import { supportThreadRules } from '../../src/services/support/messages'
 import { requireUniversityByIdOrName } from '../../src/services/universities/universities'
 import { editUniversity } from '../../src/services/use-cases/edit-university'
 import { useServer } from '../helpers/server'
-import { openDesk } from '../support-thread/helpers'
+import { setUpSupport } from '../support-thread/helpers'
 
 const server = useServer()
 const TEXT = 'Jörg’s מִטְבָّח E-Mail ١٢ علی コーヒー $1 :id ?'
@@ -24,7 +24,7 @@ const readFolded = () =>
   Promise.all(foldedColumns.map(([table, column]) => select(`SELECT ${column} FROM ${table} ORDER BY 1`)))
 
 test('the migration folds stored text as new text is folded, over several pages, and can run again', async () => {
-  const { ana, learner, carla, aboutAna } = await openDesk(server)
+  const { ana, learner, carla, aboutAna } = await setUpSupport(server)
   for (const { id, actor } of [ana, await learner(TEXT)]) {
     const message = { rules: supportThreadRules, conversationId: id, sender: actor }
     await appendMessages(

@@ -7,7 +7,7 @@ import Sqlite from 'better-sqlite3'
 import { expect, onTestFinished, test } from 'vitest'
 import { closeDatabase, openDatabase } from '../../src/database'
 import { DEMO_PASSWORD, emailOf } from '../../src/demo/network/universities'
-import { insertRows } from '../../src/lib/database/by-key'
+import { insertIntoTable } from '../../src/lib/database/bulk-write'
 import { connect, sequelize } from '../../src/lib/database/connection'
 import { select } from '../../src/lib/database/sql'
 import { transaction } from '../../src/lib/database/transaction'
@@ -39,7 +39,7 @@ async function recreateOnMysql(url: string, tables) {
     await sequelize.query('SET FOREIGN_KEY_CHECKS = 0')
     for (const [table, rows] of Object.entries(tables)) {
       await sequelize.query(`DELETE FROM ${table}`)
-      await insertRows(table, rows)
+      await insertIntoTable(table, rows)
     }
   })
   await closeDatabase()

@@ -3,11 +3,11 @@ import { execute, select } from '../../src/lib/database/sql'
 import { transaction } from '../../src/lib/database/transaction'
 import { migrations } from '../../src/migrations'
 import { MutedSubjectRow } from '../../src/models/notification'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { frenchSpeaker, handPair } from '../matching/helpers'
-import { reportedPair } from '../reports/helpers'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { writeHistory } from '../helpers/history'
 import { refusalOf, useServer } from '../helpers/server'
+import { frenchSpeaker, handPair } from '../matching/helpers'
+import { reportedPair } from '../reports/helpers'
 
 const server = useServer()
 
@@ -38,7 +38,7 @@ test('a block stored by 0.1.0 lets nothing through, and reaches an account that 
 
 test('an account that 0.1.0 deleted is known again by its report, and its leftovers go', async () => {
   const { uniB, ben, coordinatorB } = await reportedPair(server)
-  await eraseAccount(ben.id)
+  await deleteAccount(ben.id)
   await MutedSubjectRow.create({ userId: ben.id, subject: 'events' })
   await upgrade()
 

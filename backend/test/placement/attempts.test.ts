@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest'
 import { AttemptRow } from '../../src/models/placement'
 import { banks } from '../../src/services/placement/bank'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { fifteenOfTwenty, keyTo } from '../helpers/placement'
 import { refusalOf, useServer } from '../helpers/server'
 
@@ -149,6 +149,6 @@ test('an attempt goes with its language, and with the account', async () => {
   const stored = () => AttemptRow.count({ where: { userId: learner.id } })
   await learner.api.editProfile({ targetLanguages: ['de'] })
   expect(await stored()).toBe(1)
-  await eraseAccount(learner.id)
+  await deleteAccount(learner.id)
   expect(await stored()).toBe(0)
 })

@@ -2,7 +2,7 @@ import { bands, GAP, testedLanguages } from '@tandem/domain/placement/bands'
 import { MOST_IN_BAND } from '@tandem/domain/placement/next-band'
 import { describe, expect, test } from 'vitest'
 import { banks } from '../../src/services/placement/bank'
-import { drawItem } from '../../src/services/placement/draw'
+import { drawItem } from '../../src/services/placement/bank/draw'
 import { itemsOf } from '../helpers/placement'
 
 describe.each(testedLanguages)('the %s bank', (language) => {

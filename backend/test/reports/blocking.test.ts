@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest'
 import { BlockRow } from '../../src/models/tandem'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { emptyQueue, frenchSpeaker, handPair, proposalsOf, runMatching } from '../matching/helpers'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { refusalOf, useServer } from '../helpers/server'
+import { emptyQueue, frenchSpeaker, handPair, proposalsOf, runMatching } from '../matching/helpers'
 import { file, reportedPair } from './helpers'
 
 const server = useServer()
@@ -44,10 +44,10 @@ test('a block ends both tandems of a pair, and can be repeated', async () => {
 test('a report outlives both accounts, without the name of the reporter', async () => {
   const { ana, ben, coordinatorB, tandem, about } = await reportedPair(server)
   await ana.api.blockPartner({ tandemId: tandem.id })
-  await eraseAccount(ben.id)
+  await deleteAccount(ben.id)
   expect((await ana.api.listMyReports({})).items).toMatchObject([{ partnerName: 'Deleted user', block: 'made' }])
   expect(await BlockRow.count({ where: { blockedId: ben.id } })).toBe(1)
-  await eraseAccount(ana.id)
+  await deleteAccount(ana.id)
   expect(await coordinatorB.api.getReport(about)).toMatchObject({
     reporter: { displayName: 'Deleted user' },
     reported: { displayName: 'Ben', own: { email: ben.email, account: null } },
@@ -58,7 +58,7 @@ test('a report outlives both accounts, without the name of the reporter', async 
 
 test('a new account with a reported address is flagged, and is never paired with the reporter', async () => {
   const { uniB, ana, ben, coordinatorA, coordinatorB, about } = await reportedPair(server)
-  await eraseAccount(ben.id)
+  await deleteAccount(ben.id)
   const again = await server.learner(uniB, { ...frenchSpeaker, email: ben.email, status: 'pending' })
   expect((await coordinatorB.api.listLearners({})).items).toMatchObject([{ id: again.id, earlierReports: 1 }])
   expect((await coordinatorB.api.listReports({ learnerId: again.id })).items).toMatchObject([{ id: about.reportId }])
@@ -74,7 +74,7 @@ test('a new account with a reported address is flagged, and is never paired with
 
 test('an address that was reported before is not approved along with others', async () => {
   const { uniB, ben, coordinatorB } = await reportedPair(server)
-  await eraseAccount(ben.id)
+  await deleteAccount(ben.id)
   const again = await server.learner(uniB, { email: ben.email, status: 'pending' })
   const cleo = await server.learner(uniB, { status: 'pending' })
   const approve = (...learners) =>

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
-import { emptyQueue, frenchSpeaker, handPair, runMatching } from '../matching/helpers'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { refusalOf, useServer } from '../helpers/server'
+import { emptyQueue, frenchSpeaker, handPair, runMatching } from '../matching/helpers'
 import { file } from './helpers'
 
 const server = useServer()
@@ -15,7 +15,7 @@ const decide = ({ api }, decision, ...learners) =>
 
 const suspend = ({ ben, coordinatorB }) => decide(coordinatorB, 'suspend', ben)
 const block = ({ ana, tandem }) => ana.api.blockPartner({ tandemId: tandem.id })
-const erase = ({ ben }) => eraseAccount(ben.id)
+const erase = ({ ben }) => deleteAccount(ben.id)
 const signUp = async (world) => (world.again = await signUpAs(world.ben.email, world.ben))
 const signUpTagged = async (world) => (world.again = await signUpAs(tagged(world.ben), world.ben))
 
@@ -56,7 +56,7 @@ test.each([
   const world = await server.pair()
   const { uniA, ana, ben, coordinatorA } = world
   await act(world)
-  for (const { id } of [ana, ben, await signUpAs(tagged(ben), ben)]) await eraseAccount(id)
+  for (const { id } of [ana, ben, await signUpAs(tagged(ben), ben)]) await deleteAccount(id)
   const benAgain = await signUpAs(tagged(ben, 'a+b'), ben, { status: 'active' })
   const anaAgain = await server.learner(uniA, { email: ana.email })
 

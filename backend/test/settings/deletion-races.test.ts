@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { setTimeout as pause } from 'node:timers/promises'
 import { expect, test } from 'vitest'
-import { insertRows } from '../../src/lib/database/by-key'
+import { insertIntoTable } from '../../src/lib/database/bulk-write'
 import { select } from '../../src/lib/database/sql'
 import { transaction } from '../../src/lib/database/transaction'
 import { createTable } from '../../src/migrations/schema'
 import { notify } from '../../src/services/notifications/notifier'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { useServer } from '../helpers/server'
 
 const server = useServer()
@@ -18,7 +18,7 @@ test('no row outlives a deletion that overtakes its request', async () => {
   await new Promise((erased) => {
     // The pause keeps the commit back until the requests have been admitted.
     deletion = transaction(() =>
-      eraseAccount(ana.id)
+      deleteAccount(ana.id)
         .then(erased)
         .then(() => pause(1000)),
     )
@@ -37,20 +37,20 @@ test('no row outlives a deletion that overtakes its request', async () => {
 test('a deletion empties a table that it has never heard of', async () => {
   const { ana, ben } = await server.pair()
   await createTable('bookmarks', 'userId CHAR(36) PRIMARY KEY')
-  await insertRows('bookmarks', [{ userId: ana.id }, { userId: ben.id }])
-  await eraseAccount(ana.id)
+  await insertIntoTable('bookmarks', [{ userId: ana.id }, { userId: ben.id }])
+  await deleteAccount(ana.id)
   expect(await select('SELECT userId FROM bookmarks')).toEqual([{ userId: ben.id }])
 })
 
 test('an account that had no partner and no suspension leaves no hash of its mailbox', async () => {
   const { id } = await server.learner(await server.university())
-  await eraseAccount(id)
+  await deleteAccount(id)
   expect(await select('SELECT mailboxHash FROM users WHERE id = :id', { id })).toEqual([{ mailboxHash: null }])
 })
 
 test('a device is told to drop an account only if the server knows it to be deleted', async () => {
   const { ana, ben } = await server.pair()
-  await eraseAccount(ana.id)
+  await deleteAccount(ana.id)
   const ask = (accountId) => server.apiFor().getAccountDeletion({ accountId })
   const answers = await Promise.all([ana.id, ben.id, randomUUID()].map(ask))
   expect(answers.map(({ deleted }) => deleted)).toEqual([true, false, false])

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { select } from '../../src/lib/database/sql'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { freeAt } from '../helpers/people'
 import { refusalOf, useServer } from '../helpers/server'
 import { judge, publishSheet, writeSheet } from '../helpers/sheets'
@@ -115,7 +115,7 @@ test("deleting an account removes its sheets, and their titles from others' thre
   const { ana, author, publish, attach } = await openCampus('nl')
   const sheet = await publish("Zebulon's kitchen", { body: 'By Zebulon.' })
   await attach('sheet', sheet)
-  await eraseAccount(author.id)
+  await deleteAccount(author.id)
   expect(await ana.api.getAttachment({ kind: 'sheet', id: sheet.id })).toEqual({ state: 'gone' })
   for (const table of ['sheets', 'messages', 'notifications', 'supportTexts'])
     expect(JSON.stringify(await select(`SELECT * FROM ${table}`))).not.toMatch(/zebulon/i)

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { sheetLimits } from '@tandem/domain/sheets/sheet'
 import { expect, test } from 'vitest'
-import { insertRows } from '../../src/lib/database/by-key'
+import { insertIntoTable } from '../../src/lib/database/bulk-write'
 import { SheetRow } from '../../src/models/sheet'
-import { readAll } from '../support-thread/helpers'
 import { refusalOf, useServer } from '../helpers/server'
 import { judge, publishSheet, sheetFields, writeSheet } from '../helpers/sheets'
+import { readAll } from '../support-thread/helpers'
 
 const server = useServer()
 const titles = ({ items }) => items.map(({ title }) => title).sort()
@@ -111,7 +111,7 @@ test('an author at the limit can still edit, but not add', async () => {
   const sheet = await writeSheet(ana)
   const row = { ...(await SheetRow.findByPk(sheet.id, { raw: true })), body: 'Copy.' }
   const copies = Array.from({ length: sheetLimits.perAuthor - 1 }, () => ({ ...row, id: randomUUID() }))
-  await insertRows('sheets', copies)
+  await insertIntoTable('sheets', copies)
   expect(await refusalOf(writeSheet(ana))).toMatchObject({ code: 'conflict' })
   expect(await edit(ana, sheet, { title: 'Edited' })).toMatchObject({ title: 'Edited' })
 })

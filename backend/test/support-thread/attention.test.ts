@@ -1,16 +1,16 @@
 import { HOUR_MS } from '@tandem/domain/common/values'
 import { expect, test } from 'vitest'
 import { DismissalRow } from '../../src/models/support'
-import { clearHealthyTandems } from '../../src/services/support/healthy-tandems'
+import { markHealthyTandems } from '../../src/services/support/healthy-tandems'
 import { numbered, writeHistory } from '../helpers/history'
 import { refusalOf, useServer } from '../helpers/server'
-import { chatIn, daysAgo, namesIn, openDesk, readAll, waitSince, writeIn } from './helpers'
+import { chatIn, daysAgo, namesIn, readAll, setUpSupport, waitSince, writeIn } from './helpers'
 
 const server = useServer()
 const listedFor = async ({ api }) => namesIn(await api.listNeedsAttention({})).sort()
 
 test('a learner is listed after two weeks without a partner, with the cause, which both sides see', async () => {
-  const { learner, carla } = await openDesk(server)
+  const { learner, carla } = await setUpSupport(server)
   const bo = await learner('Bo', { targetLanguages: ['is'] })
   await waitSince(bo, daysAgo(13.99))
   expect(await listedFor(carla)).toEqual([])
@@ -26,7 +26,7 @@ test('a learner is listed after two weeks without a partner, with the cause, whi
 })
 
 test('a learner who was contacted leaves the list for two weeks, and one in the inbox is never on it', async () => {
-  const { ana, learner, carla } = await openDesk(server)
+  const { ana, learner, carla } = await setUpSupport(server)
   const [bo, cy] = [await learner('Bo'), await learner('Cy')]
   for (const one of [ana, bo, cy]) await waitSince(one, daysAgo(40))
   await writeIn(ana, carla, 'How are you?', daysAgo(14))
@@ -37,7 +37,7 @@ test('a learner who was contacted leaves the list for two weeks, and one in the 
 })
 
 test('a dismissal lasts two weeks, for every coordinator, and can be taken back', async () => {
-  const { ana, carla, dan, aboutAna } = await openDesk(server)
+  const { ana, carla, dan, aboutAna } = await setUpSupport(server)
   await waitSince(ana, daysAgo(40))
   await Promise.all([carla, dan].map(({ api }) => api.dismissAttention(aboutAna)))
   expect(await listedFor(dan)).toEqual([])
@@ -52,7 +52,7 @@ test('a dismissal lasts two weeks, for every coordinator, and can be taken back'
 })
 
 test('"they meet in person" takes both learners off for good, and is refused for an online pair', async () => {
-  const { ana, frenchSpeaker, carla, aboutAna } = await openDesk(server)
+  const { ana, frenchSpeaker, carla, aboutAna } = await setUpSupport(server)
   const tandem = await server.tandem(ana, await frenchSpeaker('Bo'), { createdAt: daysAgo(30) })
   const meeting = { ...aboutAna, meetInPersonTandemId: tandem.id }
   expect((await carla.api.listNeedsAttention({})).items).toMatchObject(Array(2).fill({ mayMeetInPerson: true }))
@@ -73,7 +73,7 @@ test('"they meet in person" takes both learners off for good, and is refused for
 })
 
 test('the list agrees with each thread, and names each learner once, at any page size', async () => {
-  const { learner, frenchSpeaker, carla } = await openDesk(server)
+  const { learner, frenchSpeaker, carla } = await setUpSupport(server)
   const chats = {
     lively: 'a1 b1',
     unstarted: '',
@@ -99,7 +99,7 @@ test('the list agrees with each thread, and names each learner once, at any page
   await waitSince(named('unstarted'), daysAgo(20), 'de')
   await waitSince(named('silent'), sameMoment, 'de')
 
-  await clearHealthyTandems()
+  await markHealthyTandems()
   const whole = await carla.api.listNeedsAttention({})
   expect(Object.fromEntries(whole.items.map(({ learner, draft }) => [learner.displayName, draft.kind]))).toEqual({
     quiet: 'no_partner',
@@ -121,13 +121,13 @@ test('the list agrees with each thread, and names each learner once, at any page
 })
 
 test('clearing healthy tandems ahead of time delays neither a silence nor an exchange that turns one-sided', async () => {
-  const { ana, learner, frenchSpeaker, carla } = await openDesk(server)
+  const { ana, learner, frenchSpeaker, carla } = await setUpSupport(server)
   const [bo, cy, di] = [await frenchSpeaker('Bo'), await learner('Cy'), await frenchSpeaker('Di')]
   const fading = await server.tandem(ana, bo, { createdAt: daysAgo(30) })
   const tilting = await server.tandem(cy, di, { createdAt: daysAgo(30) })
   for (const one of [ana, bo]) await chatIn(fading, one, 'Salut', daysAgo(7))
   for (const one of [cy, di]) await chatIn(tilting, one, 'Salut', daysAgo(1))
-  await clearHealthyTandems(Date.now() - HOUR_MS)
+  await markHealthyTandems(Date.now() - HOUR_MS)
   for (let sent = 0; sent < 7; sent++) await chatIn(tilting, cy, 'Salut')
   expect(await listedFor(carla)).toEqual(['Ana', 'Bo'])
   await chatIn(tilting, cy, 'Salut')
@@ -135,12 +135,12 @@ test('clearing healthy tandems ahead of time delays neither a silence nor an exc
 })
 
 test("an exchange that turns one-sided as a partner's messages grow old is listed on time", async () => {
-  const { ana, frenchSpeaker, carla } = await openDesk(server)
+  const { ana, frenchSpeaker, carla } = await setUpSupport(server)
   const bo = await frenchSpeaker('Bo')
   const tandem = await server.tandem(ana, bo, { createdAt: daysAgo(30) })
   await writeHistory(tandem, [bo], numbered(10), daysAgo(14.01))
   await writeHistory(tandem, [bo, ...Array(10).fill(ana)], numbered(11), daysAgo(1))
-  await clearHealthyTandems(Date.now() - HOUR_MS)
+  await markHealthyTandems(Date.now() - HOUR_MS)
   expect(await listedFor(carla)).toEqual(['Ana', 'Bo'])
 })
 
@@ -154,7 +154,7 @@ test.each([
 ])(
   '%s in "%s": contact %d days ago came too early to count, and %d days ago counts',
   async (kind, chat, early, late) => {
-    const { ana, frenchSpeaker, carla, aboutAna } = await openDesk(server)
+    const { ana, frenchSpeaker, carla, aboutAna } = await setUpSupport(server)
     const pair = { a: ana, b: await frenchSpeaker('Bo') }
     const tandem = await server.tandem(pair.a, pair.b, { createdAt: daysAgo(12) })
     for (const line of chat.split(' ').filter(Boolean))
@@ -174,7 +174,7 @@ test.each([
 )
 
 test('contact about a long wait does not hide a tandem that goes wrong afterwards', async () => {
-  const { learner, frenchSpeaker, carla } = await openDesk(server)
+  const { learner, frenchSpeaker, carla } = await setUpSupport(server)
   const cy = await learner('Cy', { targetLanguages: ['fr', 'de'] })
   await server.tandem(cy, await frenchSpeaker('Bo'), { createdAt: daysAgo(4) })
   await waitSince(cy, daysAgo(40), 'de')

@@ -1,10 +1,10 @@
 import { inboxFilters } from '@tandem/domain/support/thread'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { clearHealthyTandems } from '../../src/services/support/healthy-tandems'
+import { markHealthyTandems } from '../../src/services/support/healthy-tandems'
 import { numbered, writeHistory } from '../helpers/history'
 import { useServer } from '../helpers/server'
-import { dateIn, daysAgo, namesIn, openDesk, readAll, waitSince, writeIn } from './helpers'
+import { dateIn, daysAgo, namesIn, readAll, setUpSupport, waitSince, writeIn } from './helpers'
 
 const server = useServer()
 
@@ -34,12 +34,12 @@ async function expectFiguresToEqualLists({ api }, learners) {
 test('whatever happens, each figure equals its list, and Needs attention agrees with every thread', async () => {
   const histories = fc.array(fc.tuple(fc.constantFrom(...Object.keys(steps)), fc.nat(2)), { minLength: 4 })
   const holds = fc.asyncProperty(histories, async (history) => {
-    const desk = await openDesk(server)
+    const desk = await setUpSupport(server)
     const learners = [desk.ana, await desk.frenchSpeaker('Bo'), await desk.learner('Cy')]
     const tandem = await server.tandem(learners[0], learners[1], { createdAt: daysAgo(20) })
     await writeHistory(tandem, learners, numbered(2), daysAgo(1))
     await waitSince(learners[2], daysAgo(20))
-    await clearHealthyTandems()
+    await markHealthyTandems()
     for (const [step, who] of history) await steps[step]({ ...desk, tandem }, learners[who])
     await expectFiguresToEqualLists(desk.carla, learners)
   })

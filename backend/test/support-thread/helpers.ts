@@ -36,7 +36,7 @@ export async function readAll(list, input, limit) {
 }
 
 /** A university on UTC, with the coordinators Carla and Dan and the learner Ana. */
-export async function openDesk(server) {
+export async function setUpSupport(server) {
   const uni = await server.university({ timeZone: 'UTC' })
   const learner = (displayName, fields = {}) => server.learner(uni, { displayName, ...fields })
   const ana = await learner('Ana')

@@ -6,7 +6,7 @@ import { announceNewDays } from '../../src/services/support/calendar'
 import { supportThreadRules } from '../../src/services/support/messages'
 import { removeCoordinator } from '../../src/services/use-cases/delete-account'
 import { refusalOf, useServer } from '../helpers/server'
-import { dateIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './helpers'
+import { dateIn, daysAgo, namesIn, readAll, setUpSupport, writeIn } from './helpers'
 
 const server = useServer()
 const threadOf = async (coordinator, { id }) => (await coordinator.api.getSupportThread({ learnerId: id })).thread
@@ -14,7 +14,7 @@ const heardOfSupport = (socket) => () =>
   socket.received('data:changed').some(({ topics }) => topics.includes('support'))
 
 test.each(['pending', 'active', 'rejected', 'suspended'])('a %s learner reaches the inbox, live', async (status) => {
-  const { learner, carla } = await openDesk(server)
+  const { learner, carla } = await setUpSupport(server)
   const bo = await learner('Bo', { status })
   const [carlaLive, boLive] = [await carla.connect(), await bo.connect()]
   await boLive.sayInSupport('Help, please')
@@ -30,7 +30,7 @@ test.each(['pending', 'active', 'rejected', 'suspended'])('a %s learner reaches 
 })
 
 test('the longest wait comes first, and writing again keeps the place', async () => {
-  const { ana, learner, carla } = await openDesk(server)
+  const { ana, learner, carla } = await setUpSupport(server)
   const [bo, cy, di] = [await learner('Bo'), await learner('Cy'), await learner('Di')]
   const first = await writeIn(bo, bo, 'One', daysAgo(3))
   await writeIn(ana, ana, 'Two', daysAgo(2))
@@ -48,7 +48,7 @@ test('the longest wait comes first, and writing again keeps the place', async ()
 })
 
 test("a message to a resolved thread, or to a colleague's, is waiting for every coordinator", async () => {
-  const { ana, carla, dan, aboutAna } = await openDesk(server)
+  const { ana, carla, dan, aboutAna } = await setUpSupport(server)
   await writeIn(ana, dan, 'Hello', daysAgo(9))
   await writeIn(ana, ana, 'Thanks', daysAgo(8))
   await dan.api.resolveThread(aboutAna)
@@ -62,7 +62,7 @@ test("a message to a resolved thread, or to a colleague's, is waiting for every 
 })
 
 test('resolving never hides a message that was not seen, and reopening gives the place back', async () => {
-  const { ana, carla, aboutAna } = await openDesk(server)
+  const { ana, carla, aboutAna } = await setUpSupport(server)
   const { sentAt } = await writeIn(ana, ana, 'One', daysAgo(2))
   await writeIn(ana, ana, 'Two')
   expect(await refusalOf(carla.api.resolveThread({ ...aboutAna, seenSeq: 1 }))).toMatchObject({ code: 'conflict' })
@@ -75,21 +75,21 @@ test('resolving never hides a message that was not seen, and reopening gives the
 })
 
 test('of two coordinators who reply at once, the one whose reply is first keeps the learner', async () => {
-  const { ana, carla, dan } = await openDesk(server)
+  const { ana, carla, dan } = await setUpSupport(server)
   const sockets = [await carla.connect(), await dan.connect()]
   const replies = await Promise.all(sockets.map((socket) => socket.sayInSupport('Hello', ana)))
   expect((await threadOf(dan, ana)).coordinator.id).toBe(replies.find(({ seq }) => seq === 1).senderId)
 })
 
 test('messages that share a commit move the thread in their order', async () => {
-  const { ana, carla } = await openDesk(server)
+  const { ana, carla } = await setUpSupport(server)
   const base = { rules: supportThreadRules, conversationId: ana.id, body: 'Hello' }
   await appendMessages([ana, carla, ana].map(({ actor }) => ({ ...base, sender: actor, clientId: randomUUID() })))
   expect(await threadOf(carla, ana)).toMatchObject({ state: 'waiting', coordinator: { id: carla.id }, lastSeq: 3 })
 })
 
 test('a thread is handed over to a colleague only, and goes back to everyone when they are removed', async () => {
-  const { ana, carla, dan, aboutAna } = await openDesk(server)
+  const { ana, carla, dan, aboutAna } = await setUpSupport(server)
   const outsider = await server.coordinator(await server.university())
   await writeIn(ana, carla, 'Hello')
   const colleagues = await carla.api.listColleagues({})
@@ -113,7 +113,7 @@ test('a thread is handed over to a colleague only, and goes back to everyone whe
 })
 
 test('a follow-up date outlasts thanks, replies and resolving, until it is due and acted on', async () => {
-  const { ana, carla, aboutAna } = await openDesk(server)
+  const { ana, carla, aboutAna } = await setUpSupport(server)
   const due = async () => namesIn(await carla.api.listInbox({ filter: 'follow_up' }))
   await carla.api.setFollowUp({ ...aboutAna, date: dateIn(5) })
   await writeIn(ana, carla, 'I will ask again next week')
@@ -130,19 +130,19 @@ test('a follow-up date outlasts thanks, replies and resolving, until it is due a
 })
 
 test.each([dateIn(-1), '2999-02-30', 'next week'])('%s is refused as a follow-up date', async (date) => {
-  const { carla, aboutAna } = await openDesk(server)
+  const { carla, aboutAna } = await setUpSupport(server)
   expect(await refusalOf(carla.api.setFollowUp({ ...aboutAna, date }))).toMatchObject({ field: 'date' })
 })
 
 test('an open inbox is told to reload when a new day begins', async () => {
-  const { carla } = await openDesk(server)
+  const { carla } = await setUpSupport(server)
   const carlaLive = await carla.connect()
   await announceNewDays(Date.now() + DAY_MS)
   await expect.poll(heardOfSupport(carlaLive)).toBe(true)
 })
 
 test('the usual reply time counts from the first unanswered message, and shows from the fifth reply', async () => {
-  const { ana, carla } = await openDesk(server)
+  const { ana, carla } = await setUpSupport(server)
   for (const hours of [1, 2, 3, 4, 20]) {
     expect((await ana.api.getMySupport({})).usualReplyMs).toBeNull()
     const askedAt = daysAgo(30 - hours)

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { select } from '../../src/lib/database/sql'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
+import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { everythingReadBy } from '../helpers/reads'
 import { refusalOf, useServer } from '../helpers/server'
-import { chatIn, dateIn, daysAgo, namesIn, openDesk, writeIn } from './helpers'
+import { chatIn, dateIn, daysAgo, namesIn, setUpSupport, writeIn } from './helpers'
 
 const server = useServer()
 const MARKER = 'xylophone'
@@ -13,7 +13,7 @@ const endingOf = async ({ api }, { id }) =>
   (await api.getSupportThread({ learnerId: id })).context.earlierTandems[0].ending
 
 test('a word in a private note is in no response, frame or notification that the learner gets', async () => {
-  const { ana, carla, dan, aboutAna } = await openDesk(server)
+  const { ana, carla, dan, aboutAna } = await setUpSupport(server)
   const [anaLive, danLive] = [await ana.connect(), await dan.connect()]
   await anaLive.sayInSupport('Hello')
   await carla.api.addSupportNote({ ...aboutAna, body: `Plays the ${MARKER}` })
@@ -35,7 +35,7 @@ test('a word in a private note is in no response, frame or notification that the
 })
 
 test('a note answers nobody, is stored once when resent, and is deleted by its author only', async () => {
-  const { ana, carla, dan, aboutAna } = await openDesk(server)
+  const { ana, carla, dan, aboutAna } = await setUpSupport(server)
   await writeIn(ana, ana, 'Hello')
   const note = { ...aboutAna, body: 'Call her', clientId: randomUUID() }
   const { id: noteId } = await carla.api.addSupportNote(note)
@@ -92,7 +92,7 @@ test("a university is not told that another suspended its learner's partner", as
 })
 
 test('deleting an account removes its thread, notes and searchable copies', async () => {
-  const { ana, carla, aboutAna } = await openDesk(server)
+  const { ana, carla, aboutAna } = await setUpSupport(server)
   await writeIn(ana, ana, MARKER)
   await writeIn(ana, carla, 'Hello')
   await carla.api.addSupportNote({ ...aboutAna, body: MARKER })
@@ -105,7 +105,7 @@ test('deleting an account removes its thread, notes and searchable copies', asyn
     )
   expect(await rowsLeft()).toEqual([1, 2, 1, 1, 1])
 
-  await eraseAccount(ana.id)
+  await deleteAccount(ana.id)
   expect(await rowsLeft()).toEqual([0, 0, 0, 0, 0])
   for (const search of [MARKER, 'deleted']) expect(namesIn(await carla.api.listInbox({ search }))).toEqual([])
   expect(await refusalOf(carla.api.getSupportThread(aboutAna))).toMatchObject({ code: 'not_found' })

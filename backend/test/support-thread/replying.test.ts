@@ -5,12 +5,12 @@ import { SavedReplyRow, ThreadRow } from '../../src/models/support'
 import { appendMessages } from '../../src/services/conversations/append'
 import { supportThreadRules } from '../../src/services/support/messages'
 import { refusalOf, useServer } from '../helpers/server'
-import { dateIn, daysAgo, openDesk, waitSince, writeIn } from './helpers'
+import { dateIn, daysAgo, setUpSupport, waitSince, writeIn } from './helpers'
 
 const server = useServer()
 
 test("a saved reply is filled with one language's values, and each language has its own", async () => {
-  const { learner, frenchSpeaker, carla } = await openDesk(server)
+  const { learner, frenchSpeaker, carla } = await setUpSupport(server)
   const cy = await learner('Cy', { targetLanguages: ['nl', 'ko'] })
   await server.tandem(cy, await frenchSpeaker('Bo'))
   await waitSince(cy, daysAgo(20), 'ko')
@@ -25,7 +25,7 @@ test("a saved reply is filled with one language's values, and each language has 
 })
 
 test.each(['{{name}}', '{{ Prénom }}', '{{learner}', '{partner}}'])('%s is caught on saving a reply', async (typed) => {
-  const { carla } = await openDesk(server)
+  const { carla } = await setUpSupport(server)
   const fields = { title: 'Hello', body: '{{ Learner }}, try {{c1::a cloze}} or {der, die, das}.' }
   const { id: replyId } = await carla.api.addSavedReply(fields)
   const wrong = { ...fields, body: `Hi ${typed}, from {{coordinator}}` }
@@ -37,14 +37,14 @@ test.each(['{{name}}', '{{ Prénom }}', '{{learner}', '{partner}}'])('%s is caug
 })
 
 test('a reply that was saved with an unknown placeholder is still listed', async () => {
-  const { carla } = await openDesk(server)
+  const { carla } = await setUpSupport(server)
   const { id } = await carla.api.addSavedReply({ title: 'Hello', body: 'Hi' })
   await SavedReplyRow.update({ body: 'Hi {{name}}' }, { where: { id } })
   expect((await carla.api.listSavedReplies({})).items).toMatchObject([{ body: 'Hi {{name}}' }])
 })
 
 test("of two coordinators' replies in one commit, the second is held back", async () => {
-  const { ana, carla, dan } = await openDesk(server)
+  const { ana, carla, dan } = await setUpSupport(server)
   await writeIn(ana, ana, 'Can you help?')
   const reply = { rules: supportThreadRules, conversationId: ana.id, body: 'Of course', afterSeq: 1 } as const
   const group = [carla, dan, carla].map(({ actor }) => ({ ...reply, sender: actor, clientId: randomUUID() }))
@@ -52,7 +52,7 @@ test("of two coordinators' replies in one commit, the second is held back", asyn
 })
 
 test('reopening gives back the due follow-up that resolving took, unless a reply has dealt with it', async () => {
-  const { ana, carla, dan, aboutAna } = await openDesk(server)
+  const { ana, carla, dan, aboutAna } = await setUpSupport(server)
   await writeIn(ana, ana, 'Can you help?')
   await ThreadRow.update({ followUpOn: dateIn(-2) }, { where: aboutAna })
   const { thread: before } = await carla.api.getSupportThread(aboutAna)

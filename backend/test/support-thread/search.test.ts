@@ -4,15 +4,15 @@ import { expect, test } from 'vitest'
 import { sqlite } from '../../src/lib/database/connection'
 import { appendMessages } from '../../src/services/conversations/append'
 import { supportThreadRules } from '../../src/services/support/messages'
-import { onMysql } from '../operations/installation'
 import { refusalOf, useServer } from '../helpers/server'
-import { chatIn, daysAgo, namesIn, openDesk, readAll, writeIn } from './helpers'
+import { onMysql } from '../operations/installation'
+import { chatIn, daysAgo, namesIn, readAll, setUpSupport, writeIn } from './helpers'
 
 const server = useServer()
 const AWKWARD = "$1 :name '; PRAGMA foreign_keys; <b>x</b> {name} 100% \\ :limit ?"
 
 test('search finds names first, then the latest matching message of each thread, at any page size', async () => {
-  const { ana, learner, carla } = await openDesk(server)
+  const { ana, learner, carla } = await setUpSupport(server)
   const [jose, bo] = [await learner('José'), await learner('Bo')]
   await learner('Maria Jose')
   await writeIn(jose, jose, 'José here', daysAgo(1))
@@ -38,7 +38,7 @@ test("search never looks into another university's threads, nor into a tandem's 
 })
 
 test('awkward text is stored and found as typed, in messages, notes and saved replies', async () => {
-  const { ana, carla, aboutAna } = await openDesk(server)
+  const { ana, carla, aboutAna } = await setUpSupport(server)
   expect((await (await carla.connect()).sayInSupport(AWKWARD, ana)).body).toBe(AWKWARD)
   await carla.api.addSupportNote({ ...aboutAna, body: AWKWARD })
   const { id: replyId } = await carla.api.addSavedReply({ title: 'Plain', body: 'Plain' })
@@ -53,7 +53,7 @@ test('awkward text is stored and found as typed, in messages, notes and saved re
 })
 
 test('saved replies are shared within a university, and searched by title and text', async () => {
-  const { carla, dan } = await openDesk(server)
+  const { carla, dan } = await setUpSupport(server)
   const outsider = await server.coordinator(await server.university())
   const titles = async ({ api }, search?) => (await api.listSavedReplies({ search })).items.map(({ title }) => title)
   await carla.api.addSavedReply({ title: 'Rooms', body: 'Meet at the café.' })
@@ -67,7 +67,7 @@ test('saved replies are shared within a university, and searched by title and te
 })
 
 test('a saved reply that names the partner of a learner who has none cannot go out until it is filled', async () => {
-  const { ana, carla, aboutAna } = await openDesk(server)
+  const { ana, carla, aboutAna } = await setUpSupport(server)
   const carlaLive = await carla.connect()
   const { placeholderValues } = await carla.api.getSupportThread(aboutAna)
   const text = fillPlaceholders('Hi {{learner}}, how is {{language}} with {{partner}}?', placeholderValues)
@@ -80,7 +80,7 @@ test('a saved reply that names the partner of a learner who has none cannot go o
 })
 
 test('a list goes on after a title that folding makes three times as long', async () => {
-  const { carla } = await openDesk(server)
+  const { carla } = await setUpSupport(server)
   const titles = ['한'.repeat(80), '힘']
   for (const title of titles) await carla.api.addSavedReply({ title, body: 'Hello' })
   const { nextCursor: cursor } = await carla.api.listSavedReplies({ limit: 1 })
@@ -94,7 +94,7 @@ test.each([
   ['Visa', '"visa"'],
   ['علی', 'علي'],
 ])('every search finds %s by %s', async (text, search) => {
-  const { ana, learner, carla } = await openDesk(server)
+  const { ana, learner, carla } = await setUpSupport(server)
   await learner(text)
   await writeIn(ana, ana, `About ${text} again`)
   await carla.api.addSavedReply({ title: 'Advice', body: text })
@@ -108,7 +108,7 @@ test.each([
 })
 
 test('a name and a word find the thread that has both', async () => {
-  const { ana, learner, carla } = await openDesk(server)
+  const { ana, learner, carla } = await setUpSupport(server)
   const bo = await learner('Bo')
   for (const writer of [ana, bo]) await writeIn(writer, writer, 'My visa is late')
   await writeIn(ana, ana, 'Thanks')
@@ -125,7 +125,7 @@ test('a tandem is found by the names of both partners', async () => {
 })
 
 test("a note is found by its university's coordinators, until it is deleted", async () => {
-  const { ana, carla, dan, aboutAna } = await openDesk(server)
+  const { ana, carla, dan, aboutAna } = await setUpSupport(server)
   const outsider = await server.coordinator(await server.university())
   const found = async ({ api }, search) => (await api.listInbox({ search })).items.map((entry) => entry.found)
   await writeIn(ana, ana, 'My exam is soon', daysAgo(1))
@@ -140,7 +140,7 @@ test("a note is found by its university's coordinators, until it is deleted", as
 })
 
 test.skipIf(onMysql)('a search looks at each message of a long thread once', async () => {
-  const { ana, carla } = await openDesk(server)
+  const { ana, carla } = await setUpSupport(server)
   const bodies = Array.from({ length: 400 }, (_, index) => (index < 200 ? 'visa' : 'thanks'))
   await appendMessages(
     bodies.map((body) => ({

@@ -10,7 +10,7 @@ import { useServer } from '../helpers/server'
 import { everyTable, sendWithKey } from './helpers'
 
 // Nothing but the requests may change the database.
-vi.mock('../../src/lib/jobs', () => ({ startChores: () => async () => undefined }))
+vi.mock('../../src/lib/jobs', () => ({ startJobs: () => async () => undefined }))
 
 const hashing = vi.hoisted(() => ({ onStart: () => undefined as unknown }))
 vi.mock('@node-rs/argon2', async (original) => {
@@ -86,11 +86,11 @@ test('deleting an account empties the replies to it and about it', async () => {
 })
 
 test('receipts go after a day', async () => {
-  const { removeOldWriteReceipts } = await import('../../src/lib/write-receipts')
+  const { deleteOldWriteReceipts } = await import('../../src/lib/write-receipts')
   const { ana } = await server.pair()
   await ana.api.editProfile({ bio: 'Hello' })
-  await removeOldWriteReceipts()
+  await deleteOldWriteReceipts()
   expect((await everyTable())['writeReceipts']).not.toEqual([])
-  await removeOldWriteReceipts(Date.now() + DAY_MS + 1)
+  await deleteOldWriteReceipts(Date.now() + DAY_MS + 1)
   expect(await everyTable()).toMatchObject({ writeReceipts: [], writeReceiptMentions: [] })
 })

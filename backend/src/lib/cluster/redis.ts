@@ -37,7 +37,7 @@ export let redis: Redis | undefined
 export const redisKey = (name: string) => `tandem:${sequelize.getDatabaseName()}:${name}`
 export const eventStream = () => redisKey('events')
 
-/** Says what went wrong without the address's password. */
+/** Says what went wrong without the URL's password. */
 export const redisRefusal = (url: string, { code, message }: NodeJS.ErrnoException) =>
   new Refusal('unavailable', `REDIS_URL: Redis at ${new URL(url).host} cannot be used (${code ?? message}).`)
 

@@ -1,84 +1,92 @@
+import { DataTypes, type Model, type ModelStatic } from 'sequelize'
 import { inChunks } from '../collections'
-import { sequelize, sqlite } from './connection'
+import { columnsOf, ROWS_PER_STATEMENT, updateInTable, valuesOf, writeRows } from './bulk-write'
+import { sqlite } from './connection'
 import { execute, forUpdate, select } from './sql'
-import { currentTransaction, transaction } from './transaction'
+import type { PlainRow } from './table'
+import { currentTransaction } from './transaction'
 
-// Work on many rows at once, for the hot paths. On SQLite each row is one call of a prepared statement, which costs
-// far less than a query through Sequelize. On MySQL round trips are the cost, so one statement covers many rows.
-// The objects of one call have the same properties, which are column names. Flags come back as 0 or 1, JSON as text.
+// Only for the chat's hot path: messages, read marks and their notices. On SQLite each key is one call of a prepared
+// statement, which costs far less than a query through Sequelize. On MySQL one statement covers many keys.
 
-const ROWS_PER_STATEMENT = 500
+export type ColumnOf<Row extends Model> = keyof PlainRow<Row> & string
+type SomeColumns<Row extends Model> = NoInfer<Partial<PlainRow<Row>>>
 
-const columnsOf = (rows: object[]) => Object.keys(rows[0] ?? {})
+interface SelectOptions<Other extends Model, Joined> {
+  lock?: boolean
+  /** Adds a text column from the rows whose `on` is this row's id. It is null where there is no such row. */
+  leftJoin?: { model: ModelStatic<Other>; on: ColumnOf<Other>; column: Joined }
+}
+
 const equalities = (columns: string[], joiner: string) => columns.map((column) => `${column} = ?`).join(joiner)
-const anyOf = (keys: object[]) => keys.map(() => equalities(columnsOf(keys), ' AND ')).join(' OR ')
 
-function valuesOf(row: object, columns: string[]): unknown[] {
-  return columns.map((column) => {
-    const value = (row as Record<string, unknown>)[column] ?? null
-    return typeof value === 'boolean' ? Number(value) : value
-  })
-}
-
-function valuesOfAll(rows: object[]): unknown[] {
-  const columns = columnsOf(rows)
-  return rows.flatMap((row) => valuesOf(row, columns))
-}
-
-/** `forOne` takes the values of `columns` from each row on SQLite; `forMany` does the same job on MySQL. */
-async function write<Row extends object>(
-  rows: Row[],
-  forOne: { sql: string; columns: string[] },
-  forMany: (chunk: Row[]) => Promise<unknown>,
-): Promise<void> {
-  if (rows.length === 0) return
-  if (!currentTransaction()) return transaction(() => write(rows, forOne, forMany))
-  if (sqlite) {
-    const statement = sqlite.prepared(forOne.sql, { inTransaction: true })
-    for (const row of rows) statement.run(valuesOf(row, forOne.columns))
-  } else {
-    for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) await forMany(chunk)
-  }
-}
-
-/** Runs a SELECT that has no WHERE for the rows with these keys, which should be distinct. */
-export async function selectByKeys<Row extends object>(sql: string, keys: object[], { lock = false } = {}) {
-  const found: Row[] = []
+/** A condition for any of these keys, and its values. */
+function anyOf(keys: object[]) {
   const columns = columnsOf(keys)
-  if (sqlite && keys.length > 0) {
+  const one = equalities(columns, ' AND ')
+  return { where: keys.map(() => one).join(' OR '), values: keys.flatMap((key) => valuesOf(key, columns)) }
+}
+
+async function selectStored(sql: string, keys: object[], lock: boolean) {
+  const found: Record<string, unknown>[] = []
+  if (sqlite) {
+    const columns = columnsOf(keys)
     const inTransaction = currentTransaction() !== undefined
     const statement = sqlite.prepared(`${sql} WHERE ${equalities(columns, ' AND ')}`, { inTransaction })
-    for (const key of keys) found.push(...(statement.all(valuesOf(key, columns)) as Row[]))
+    for (const key of keys) found.push(...(statement.all(valuesOf(key, columns)) as typeof found))
   } else {
-    for (const chunk of inChunks(keys, ROWS_PER_STATEMENT)) {
-      found.push(...(await select<Row>(`${sql} WHERE ${anyOf(chunk)} ${lock ? forUpdate() : ''}`, valuesOfAll(chunk))))
-    }
+    for (const { where, values } of inChunks(keys, ROWS_PER_STATEMENT).map(anyOf))
+      found.push(...(await select<Record<string, unknown>>(`${sql} WHERE ${where} ${lock ? forUpdate() : ''}`, values)))
   }
   return found
 }
 
-/** Inserts rows as they are, without a model's defaults or JSON encoding. */
-export function insertRows(table: string, rows: object[]): Promise<void> {
-  const columns = columnsOf(rows)
-  const sql = `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})`
-  return write(rows, { sql, columns }, (chunk) => sequelize.getQueryInterface().bulkInsert(table, chunk))
+/** These columns of the rows with these keys, which should be distinct. */
+export async function selectByKeys<
+  Row extends Model,
+  Column extends ColumnOf<Row>,
+  Other extends Model = Model,
+  Joined extends ColumnOf<Other> = never,
+>(
+  model: ModelStatic<Row>,
+  columns: readonly Column[],
+  keys: SomeColumns<Row>[],
+  { lock = false, leftJoin }: SelectOptions<Other, Joined> = {},
+) {
+  if (keys.length === 0) return []
+  const sql = leftJoin
+    ? `SELECT ${[...columns, leftJoin.column].join()} FROM ${model.tableName}
+       LEFT JOIN ${leftJoin.model.tableName} ON ${leftJoin.on} = id`
+    : `SELECT ${columns.join()} FROM ${model.tableName}`
+  const rows = await selectStored(sql, keys, lock)
+  if (rows.length === 0) return []
+  const attributes = model.getAttributes()
+  for (const column of columns) {
+    // Both databases give a flag as 0 or 1.
+    if (attributes[column].type instanceof DataTypes.BOOLEAN)
+      for (const row of rows) if (row[column] !== null) row[column] = Boolean(row[column])
+  }
+  return rows as (Pick<PlainRow<Row>, Column> & { [Name in Joined]: PlainRow<Other>[Name] | null })[]
 }
 
 /** Gives the row with each `id` the other values beside it. */
-export function updateRows<Row extends { id: string }>(table: string, rows: Row[]): Promise<void> {
+export function updateByIds<Row extends Model>(
+  { tableName }: ModelStatic<Row>,
+  rows: (SomeColumns<Row> & { id: string })[],
+): Promise<void> {
   const changed = columnsOf(rows).filter((column) => column !== 'id')
-  const sql = `UPDATE ${table} SET ${equalities(changed, ', ')} WHERE id = ?`
-  return write(rows, { sql, columns: [...changed, 'id'] }, (chunk) => {
-    const cases = changed.map((column) => `${column} = CASE id ${'WHEN ? THEN ? '.repeat(chunk.length)}END`)
-    const values = changed.flatMap((column) => chunk.flatMap((row) => valuesOf(row, ['id', column])))
-    return execute(`UPDATE ${table} SET ${cases.join(', ')} WHERE id IN (?)`, [...values, chunk.map(({ id }) => id)])
-  })
+  const sql = `UPDATE ${tableName} SET ${equalities(changed, ', ')} WHERE id = ?`
+  return writeRows(rows, { sql, columns: [...changed, 'id'] }, (chunk) => updateInTable(tableName, chunk))
 }
 
-export function deleteByKeys(table: string, keys: object[]): Promise<void> {
+export function deleteByKeys<Row extends Model>(
+  { tableName }: ModelStatic<Row>,
+  keys: SomeColumns<Row>[],
+): Promise<void> {
   const columns = columnsOf(keys)
-  const sql = `DELETE FROM ${table} WHERE ${equalities(columns, ' AND ')}`
-  return write(keys, { sql, columns }, (chunk) =>
-    execute(`DELETE FROM ${table} WHERE ${anyOf(chunk)}`, valuesOfAll(chunk)),
-  )
+  const sql = `DELETE FROM ${tableName} WHERE ${equalities(columns, ' AND ')}`
+  return writeRows(keys, { sql, columns }, (chunk) => {
+    const { where, values } = anyOf(chunk)
+    return execute(`DELETE FROM ${tableName} WHERE ${where}`, values)
+  })
 }

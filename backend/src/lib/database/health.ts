@@ -14,7 +14,7 @@ export function noteFailedWrite(error: unknown): void {
 }
 
 /** Refuses unless the database is in place, answers, and has been storing what it is given. */
-export async function checkDatabase(): Promise<void> {
+export async function requireHealthyDatabase(): Promise<void> {
   const answers = select('SELECT name FROM migrations LIMIT 1').then(Boolean, () => false)
   const isReachable = await Promise.race([answers, sleep(ANSWER_MS, false, { ref: false })])
   if (!isReachable || sqlite?.findLoss()) throw new Refusal('unavailable', 'The database cannot be reached.')

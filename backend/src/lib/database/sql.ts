@@ -1,5 +1,6 @@
 import { searchable, searchTerms } from '@tandem/domain/common/search'
-import { literal, QueryTypes } from 'sequelize'
+import { literal, Op, QueryTypes } from 'sequelize'
+import { inChunks } from '../collections'
 import { isSqlite, sequelize } from './connection'
 
 // For joins, in SQL that SQLite and MySQL share. `:name` takes an escaped value, or a list that is not empty.
@@ -20,6 +21,9 @@ export const forUpdate = () => (isSqlite() ? '' : 'FOR UPDATE')
 
 /** A condition for which no index is chosen, so that a list is read in its order and only until its page is full. */
 export const asFilterOnly = (condition: string) => literal(`CASE WHEN ${condition} THEN 1 END = 1`)
+
+/** Conditions, one a query, for the rows with these keys of several columns. With IN, SQLite may use only the first column. */
+export const whereAnyKey = <Key extends object>(keys: Key[]) => inChunks(keys, 200).map((chunk) => ({ [Op.or]: chunk }))
 
 /** An indexed column has a length, and folding can lengthen a text many times over. */
 export const fitToIndex = (folded: string) => Array.from(folded).slice(0, 240).join('')

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto'
-import { DataTypes, Model, type ModelAttributeColumnOptions, type ModelStatic, type Optional } from 'sequelize'
+import {
+  DataTypes,
+  Model,
+  type Attributes,
+  type ModelAttributeColumnOptions,
+  type ModelStatic,
+  type Optional,
+} from 'sequelize'
 import { onEveryConnect, sequelize } from './connection'
 
 /** How a column looks from JavaScript. Its SQL type, keys and indexes are in the migrations. */
@@ -48,6 +55,11 @@ type WithDefault<Of extends Columns> = {
   [Name in keyof Of]: Of[Name]['types']['hasDefault'] extends true ? Name : never
 }[keyof Of]
 type Row<Of extends Columns> = Model<Values<Of>, Optional<Values<Of>, WithDefault<Of>>> & Values<Of>
+
+/** A row without its model around it: a JSON column holds its text. */
+export type PlainRow<Of extends Model> = {
+  [Name in keyof Attributes<Of>]: NonNullable<Attributes<Of>[Name]> extends object ? string : Attributes<Of>[Name]
+}
 
 /** A Sequelize model whose types follow from its columns. */
 export function defineTable<Of extends Columns>(tableName: string, columns: Of): ModelStatic<Row<Of>> {

@@ -9,9 +9,9 @@ import { isDeletedAccount } from '../../services/users/owned-rows'
 
 export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
   listUniversities: ({ input }) => listPartnerUniversities(input),
-  signUp: ({ input, address }) => signUp(input, address),
-  signIn: ({ input, address }) => signIn(input, address),
-  resetPassword: ({ input, address }) => resetPassword(input, address),
+  signUp: ({ input, ip }) => signUp(input, ip),
+  signIn: ({ input, ip }) => signIn(input, ip),
+  resetPassword: ({ input, ip }) => resetPassword(input, ip),
   signOut: ({ actor }) => signOut(actor),
   getAccountDeletion: async ({ input }) => ({ deleted: await isDeletedAccount(input.accountId) }),
   getMe: ({ actor }) => getAccount(actor.id),

@@ -1,8 +1,8 @@
 import type { Routes } from '@tandem/domain/api/routes'
 import type { RouteHandlers } from '../../lib/dispatch'
 import { accountHandlers } from './accounts'
-import { attachmentHandlers } from './attachments'
 import { callHandlers } from './calls'
+import { cardHandlers } from './cards'
 import { conversationHandlers } from './conversations'
 import { eventHandlers } from './events'
 import { learnerHandlers } from './learners'
@@ -19,7 +19,7 @@ import { tandemHandlers } from './tandems'
 
 export const routeHandlers: RouteHandlers<Routes> = {
   ...accountHandlers,
-  ...attachmentHandlers,
+  ...cardHandlers,
   ...callHandlers,
   ...conversationHandlers,
   ...eventHandlers,

@@ -7,6 +7,6 @@ import { deleteOwnAccount } from '../../services/use-cases/delete-account'
 export const settingsHandlers: RouteHandlers<typeof settingsRoutes> = {
   getNotificationChoices: ({ actor }) => getNotificationChoices(actor.id),
   chooseNotifications: ({ actor, input }) => chooseNotifications(actor.id, input.subject, input.wanted),
-  changePassword: ({ actor, input, address }) => changePassword(actor, input, address),
-  deleteAccount: ({ actor, input, address }) => deleteOwnAccount(actor, input.password, address),
+  changePassword: ({ actor, input, ip }) => changePassword(actor, input, ip),
+  deleteAccount: ({ actor, input, ip }) => deleteOwnAccount(actor, input.password, ip),
 }

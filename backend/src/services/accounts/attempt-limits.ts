@@ -1,16 +1,16 @@
 import { rateLimit, type RateLimit } from '../../lib/rate-limit'
 import { digest, isRightPassword } from '../../lib/secrets'
 
-// A whole campus may share one address, so the tight limits count an account and the address has a loose one.
+// A whole campus may share one ip, so the tight limits count an account and the address has a loose one.
 const message = 'Too many attempts.'
 const attemptsFromAddress = rateLimit({ name: 'attempts', uses: 3000, seconds: 600, message })
 const guessesInAMinute = rateLimit({ name: 'guesses', uses: 10, seconds: 60, message })
 const guessesInAnHour = rateLimit({ name: 'account-guesses', uses: 100, seconds: 3600, message })
 
-export const limitAttemptsFrom = (address: string) => attemptsFromAddress.spend(address)
+export const limitAttemptsFrom = (ip: string) => attemptsFromAddress.spend(ip)
 
-export interface Guesser {
-  address: string
+export interface AttemptSource {
+  ip: string
   /** Names a device that has signed in to the account. It is counted apart, so that strangers cannot lock it out. */
   knownDevice?: string
 }
@@ -22,16 +22,20 @@ interface Secret {
 }
 
 /** Checks a password or a reset code within the limits. Only wrong guesses add up. */
-export async function isRightGuess(typed: string, secret: Secret, { address, knownDevice }: Guesser): Promise<boolean> {
+export async function verifySecret(
+  typed: string,
+  secret: Secret,
+  { ip, knownDevice }: AttemptSource,
+): Promise<boolean> {
   // With the hash in the key, a new secret starts a new count, even one that the command line has set.
   const target = `${secret.kind} ${secret.email} ${digest(secret.hash ?? '')}`
-  const counts: [RateLimit, string][] = [[guessesInAMinute, `${target} ${knownDevice ?? address}`]]
-  // A code is too long to guess from any number of addresses, and is the way back in for an owner who is locked out.
+  const counts: [RateLimit, string][] = [[guessesInAMinute, `${target} ${knownDevice ?? ip}`]]
+  // A code is too long to guess from any number of IPs, and is the way back in for an owner who is locked out.
   if (secret.kind === 'password') counts.push([guessesInAnHour, `${target} ${knownDevice ?? 'strangers'}`])
 
   for (const [limit, key] of counts) await limit.spend(key)
-  if (!knownDevice) await limitAttemptsFrom(address)
+  if (!knownDevice) await limitAttemptsFrom(ip)
   if (!(await isRightPassword(typed, secret.hash))) return false
-  await Promise.all(counts.map(([limit, key]) => limit.forget(key)))
+  await Promise.all(counts.map(([limit, key]) => limit.reset(key)))
   return true
 }

@@ -1,7 +1,7 @@
 import { digest } from '../../lib/secrets'
 import { KnownDeviceRow } from '../../models/user'
 
-// Each has its own allowance of wrong passwords, so their number is what bounds guessing.
+// Each known device may try its own number of wrong passwords, so the devices are limited too.
 const DEVICES_PER_ACCOUNT = 10
 
 // With the account's id in it, the hash does not show which accounts share a device.

@@ -11,7 +11,7 @@ import { hashPassword } from '../../lib/secrets'
 import { toInstant } from '../../lib/time'
 import { ResetCodeRow, UserRow } from '../../models/user'
 import { lockUsers } from '../users/users'
-import { isRightGuess } from './attempt-limits'
+import { verifySecret } from './attempt-limits'
 import { findKnownDevice } from './known-devices'
 import { signOutEverywhere, startSession } from './sessions'
 import { checkOwnPassword } from './sign-in'
@@ -40,7 +40,7 @@ export async function issueResetCode({ id }: UserRow) {
   })
 }
 
-/** Whoever knew the old password, or held a reset code, is shut out. */
+/** Also ends the account's other sessions, and deletes its reset code. */
 export function replacePassword(userId: string, passwordHash: string, keepSessionId?: string): Promise<void> {
   return transaction(async () => {
     await UserRow.update({ passwordHash }, { where: { id: userId } })
@@ -49,13 +49,13 @@ export function replacePassword(userId: string, passwordHash: string, keepSessio
   })
 }
 
-export async function resetPassword(reset: PasswordReset, address: string): Promise<SignedIn> {
+export async function resetPassword(reset: PasswordReset, ip: string): Promise<SignedIn> {
   const { email, code, password, deviceKey } = reset
   const user = await UserRow.findOne({ where: { email } })
   const issued =
     user && (await ResetCodeRow.findOne({ where: { userId: user.id, expiresAt: { [Op.gt]: Date.now() } } }))
-  const guesser = { address, knownDevice: await findKnownDevice(user?.id, deviceKey) }
-  const isRight = await isRightGuess(plainCode(code), { kind: 'code', email, hash: issued?.codeHash }, guesser)
+  const source = { ip, knownDevice: await findKnownDevice(user?.id, deviceKey) }
+  const isRight = await verifySecret(plainCode(code), { kind: 'code', email, hash: issued?.codeHash }, source)
   const wrong = new Refusal('invalid', 'This code is wrong, used or expired. Ask your coordinator for a new one.', {
     field: 'code',
   })
@@ -71,8 +71,8 @@ export async function resetPassword(reset: PasswordReset, address: string): Prom
   })
 }
 
-export async function changePassword(actor: Actor, { password, newPassword }: PasswordChange, address: string) {
-  const whileItHolds = await checkOwnPassword(actor, password, address)
+export async function changePassword(actor: Actor, { password, newPassword }: PasswordChange, ip: string) {
+  const withCheckedPassword = await checkOwnPassword(actor, password, ip)
   const passwordHash = await hashPassword(newPassword)
-  await whileItHolds((userId) => replacePassword(userId, passwordHash, actor.sessionId))
+  await withCheckedPassword((userId) => replacePassword(userId, passwordHash, actor.sessionId))
 }

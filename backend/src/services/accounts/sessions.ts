@@ -3,7 +3,8 @@ import type { Account, SignedIn } from '@tandem/domain/accounts/account'
 import { DAY_MS } from '@tandem/domain/common/values'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { selectByKeys } from '../../lib/database/by-key'
+import { inBatches } from '../../lib/collections'
+import { select } from '../../lib/database/sql'
 import { dropSockets, sessionRoom } from '../../lib/live'
 import { digest } from '../../lib/secrets'
 import { SessionRow, UserRow } from '../../models/user'
@@ -22,14 +23,12 @@ export async function startSession(userId: string, deviceKey?: string): Promise<
   return { token, account: await getAccount(userId) }
 }
 
-/** The users behind those of the sessions that still hold. */
+/** The users of these sessions, without expired sessions and deleted accounts. */
 export async function actorsOfSessions(sessionIds: string[]) {
-  const actors = await selectByKeys<Actor & { expiresAt: number }>(
-    `SELECT users.id, role, status, universityId, displayName, sessions.id AS sessionId, expiresAt
-     FROM sessions JOIN users ON users.id = sessions.userId`,
-    sessionIds.map((id) => ({ 'sessions.id': id })),
-  )
-  return actors.filter(({ status, expiresAt }) => status !== 'deleted' && expiresAt > Date.now())
+  const sql = `SELECT users.id, role, status, universityId, displayName, sessions.id AS sessionId, expiresAt
+    FROM sessions JOIN users ON users.id = sessions.userId WHERE sessions.id IN (:ids)`
+  const batches = await inBatches(sessionIds, 500, (ids) => select<Actor & { expiresAt: number }>(sql, { ids }))
+  return batches.flat().filter(({ status, expiresAt }) => status !== 'deleted' && expiresAt > Date.now())
 }
 
 export async function authenticate(token: unknown): Promise<Actor | undefined> {
@@ -55,7 +54,7 @@ export async function signOutEverywhere(userId: string, exceptSessionId?: string
   await endSessions(sessions.map(({ id }) => id).filter((id) => id !== exceptSessionId))
 }
 
-export async function removeExpiredSessions(): Promise<void> {
+export async function deleteExpiredSessions(): Promise<void> {
   await SessionRow.destroy({ where: { expiresAt: { [Op.lt]: Date.now() } } })
 }
 

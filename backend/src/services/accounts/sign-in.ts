@@ -5,7 +5,7 @@ import type { Actor } from '../../lib/actor'
 import { transaction } from '../../lib/database/transaction'
 import { UserRow } from '../../models/user'
 import { lockUsers } from '../users/users'
-import { isRightGuess, type Guesser } from './attempt-limits'
+import { verifySecret, type AttemptSource } from './attempt-limits'
 import { findKnownDevice } from './known-devices'
 import { startSession } from './sessions'
 
@@ -13,10 +13,10 @@ import { startSession } from './sessions'
  * Refuses a wrong password. For a right one, gives a way to act on the account in a transaction, which refuses too if
  * the password has been replaced meanwhile.
  */
-export async function checkPassword({ email, password, deviceKey }: SignIn, from: Guesser, wrongMessage: string) {
+export async function checkPassword({ email, password, deviceKey }: SignIn, from: AttemptSource, wrongMessage: string) {
   const user = await UserRow.findOne({ where: { email } })
-  const guesser = { knownDevice: await findKnownDevice(user?.id, deviceKey), ...from }
-  const isRight = await isRightGuess(password, { kind: 'password', email, hash: user?.passwordHash }, guesser)
+  const source = { knownDevice: await findKnownDevice(user?.id, deviceKey), ...from }
+  const isRight = await verifySecret(password, { kind: 'password', email, hash: user?.passwordHash }, source)
   const wrong = new Refusal('invalid', wrongMessage, { field: 'password' })
   if (!user || !isRight) throw wrong
   return <Result>(act: (userId: string) => Promise<Result>) =>
@@ -27,14 +27,14 @@ export async function checkPassword({ email, password, deviceKey }: SignIn, from
     })
 }
 
-export async function signIn(credentials: SignIn, address: string): Promise<SignedIn> {
-  const whileItHolds = await checkPassword(credentials, { address }, 'The e-mail address or the password is wrong.')
-  return whileItHolds((userId) => startSession(userId, credentials.deviceKey))
+export async function signIn(credentials: SignIn, ip: string): Promise<SignedIn> {
+  const withCheckedPassword = await checkPassword(credentials, { ip }, 'The e-mail address or the password is wrong.')
+  return withCheckedPassword((userId) => startSession(userId, credentials.deviceKey))
 }
 
 /** A change to an account asks for its password, since anyone may pick up a phone that is signed in. */
-export async function checkOwnPassword({ id, sessionId }: Actor, password: string, address: string) {
+export async function checkOwnPassword({ id, sessionId }: Actor, password: string, ip: string) {
   const user = await UserRow.findByPk(id, { rejectOnEmpty: true })
-  const guesser = { address, knownDevice: sessionId }
-  return checkPassword({ email: user.email ?? '', password }, guesser, 'This is not your current password.')
+  const source = { ip, knownDevice: sessionId }
+  return checkPassword({ email: user.email ?? '', password }, source, 'This is not your current password.')
 }

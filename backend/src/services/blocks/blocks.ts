@@ -1,10 +1,10 @@
 import { Op } from 'sequelize'
 import { select } from '../../lib/database/sql'
-import { withLearner } from '../../models/pair'
+import { whereEitherLearner } from '../../models/pair'
 import type { ReportRow } from '../../models/report'
 import { BlockRow, TandemRow } from '../../models/tandem'
-import { followChanges } from '../proposals/recheck'
-import { ACCOUNTS_OF_MAILBOX, isInUse, loadMailboxAccounts } from '../users/mailboxes'
+import { recheckProposalsOf } from '../proposals/recheck'
+import { ACCOUNTS_OF_MAILBOX_SQL, isInUse, loadMailboxAccounts } from '../users/mailboxes'
 import { lockUsers } from '../users/users'
 
 // A block is stored for every pair of accounts of the two mailboxes, so whoever reads `blocks` needs no more than ids.
@@ -31,8 +31,8 @@ async function storeBlocks(blocks: Block[]): Promise<void> {
   if (blocks.length === 0) return
   await lockUsers(blocks.flatMap(({ blockerId, blockedId }) => [blockerId, blockedId]))
   await BlockRow.bulkCreate(blocks, { ignoreDuplicates: true })
-  // Not `refreshSeats` for both: when the tandem had ended already, that would tell the partner of a change.
-  await followChanges([...new Set(blocks.map(({ blockerId }) => blockerId))])
+  // Not `updateSeatsAndProposals` for both: when the tandem had ended already, that would tell the partner of a change.
+  await recheckProposalsOf([...new Set(blocks.map(({ blockerId }) => blockerId))])
 }
 
 /** Makes every account of one learner block every account of the other, and gives those blocks. */
@@ -45,7 +45,10 @@ export async function blockMailbox(blockerId: string, blockedId: string): Promis
 /** Keeps the reported learner's other accounts from the reporter. Whether to block a partner is the reporter's choice. */
 export async function blockOtherAccounts({ reporterId, reportedId }: ReportRow): Promise<void> {
   const pairs = await pairsOfMailboxes(reporterId, reportedId)
-  const tandems = await TandemRow.findAll({ where: withLearner(pairs.map(({ blockerId }) => blockerId)), raw: true })
+  const tandems = await TandemRow.findAll({
+    where: whereEitherLearner(pairs.map(({ blockerId }) => blockerId)),
+    raw: true,
+  })
   const partners = new Set(tandems.flatMap(({ learnerAId: a, learnerBId: b }) => [`${a} ${b}`, `${b} ${a}`]))
   await storeBlocks(pairs.filter(({ blockerId, blockedId }) => !partners.has(`${blockerId} ${blockedId}`)))
 }
@@ -56,7 +59,7 @@ const COUNTERPARTS = [
   'reporterId, 1 FROM mailbox JOIN reports ON reportedId = accountId',
   'reportedId, 0 FROM mailbox JOIN reports ON reporterId = accountId',
 ]
-  .map((part) => `SELECT ${part.replace('mailbox', ACCOUNTS_OF_MAILBOX)}`)
+  .map((part) => `SELECT ${part.replace('mailbox', ACCOUNTS_OF_MAILBOX_SQL)}`)
   .join(' UNION ')
 
 /** Keeps a new account from everyone with whom its mailbox has a block or a report, whichever of them made it. */
@@ -76,6 +79,6 @@ export async function inheritBlocks(learnerId: string): Promise<void> {
 }
 
 /** For a deleted account that never had a partner: all its blocks are copies of those of its mailbox. */
-export async function forgetInheritedBlocks(userId: string): Promise<void> {
+export async function deleteInheritedBlocks(userId: string): Promise<void> {
   await BlockRow.destroy({ where: { [Op.or]: [{ blockerId: userId }, { blockedId: userId }] } })
 }

@@ -7,14 +7,14 @@ import { findPage, orderBy } from '../../lib/database/paging'
 import { transaction } from '../../lib/database/transaction'
 import { CallPartyRow, CallRow } from '../../models/call'
 import { lockUsers } from '../users/users'
-import { learnerIdsOf, liveViewOf, presenterOf } from './views'
+import { learnerIdsOf, loadCallView, loadLiveCallView } from './views'
 
-const withLearner = (learnerId: string) => ({ [Op.or]: [{ callerId: learnerId }, { calleeId: learnerId }] })
+const whereEitherLearner = (learnerId: string) => ({ [Op.or]: [{ callerId: learnerId }, { calleeId: learnerId }] })
 
 export const noSuchCall = () => new Refusal('not_found', 'This call was not found.')
 
 export const findOwnCall = (learnerId: string, callId: string) =>
-  CallRow.findOne({ where: { id: callId, ...withLearner(learnerId) } })
+  CallRow.findOne({ where: { id: callId, ...whereEitherLearner(learnerId) } })
 
 /** Someone else's call is refused just like one that does not exist. */
 async function requireOwnCall(learnerId: string, callId: string): Promise<CallRow> {
@@ -38,7 +38,7 @@ export function changeOwnCall(
   return transaction(async () => {
     const call = await lockCall(await requireOwnCall(learnerId, callId))
     await change(call)
-    return (await liveViewOf(call))(learnerId)
+    return (await loadLiveCallView(call))(learnerId)
   })
 }
 
@@ -49,7 +49,7 @@ export async function findCurrentCall(learnerId: string): Promise<CallRow | null
 
 export async function getCurrentCall(learnerId: string): Promise<{ call: LiveCall | null }> {
   const call = await findCurrentCall(learnerId)
-  return { call: call && (await liveViewOf(call))(learnerId) }
+  return { call: call && (await loadLiveCallView(call))(learnerId) }
 }
 
 export async function listMyCalls(learnerId: string, filter: CallFilter): Promise<Page<CallSession>> {
@@ -58,7 +58,7 @@ export async function listMyCalls(learnerId: string, filter: CallFilter): Promis
     CallRow,
     {
       where: {
-        ...withLearner(learnerId),
+        ...whereEitherLearner(learnerId),
         ...(tandemId && { tandemId }),
         ...(answered !== undefined && { answeredAt: { [answered ? Op.not : Op.is]: null } }),
       },
@@ -66,6 +66,6 @@ export async function listMyCalls(learnerId: string, filter: CallFilter): Promis
     },
     filter,
   )
-  const present = await presenterOf(page.items)
-  return { ...page, items: page.items.map((call) => present(call, learnerId)) }
+  const toCall = await loadCallView(page.items)
+  return { ...page, items: page.items.map((call) => toCall(call, learnerId)) }
 }

@@ -9,8 +9,8 @@ import { findPublishedSheet, toSheet } from '../sheets/browse'
 
 type Reader = Pick<Actor, 'id' | 'universityId' | 'status'>
 
-/** A coordinator sees it as their university's learners do. */
-export async function getAttachment(reader: Reader, { kind, id }: CardRequest): Promise<CardContent> {
+/** A card's sheet or event as it is now. A coordinator sees it as their university's learners do. */
+export async function getCard(reader: Reader, { kind, id }: CardRequest): Promise<CardContent> {
   if (reader.status !== 'active') return { state: 'locked' }
   if (kind === 'sheet') {
     const row = await findPublishedSheet(reader.id, id)
@@ -33,8 +33,8 @@ const obstacles: Record<Exclude<CardState, 'available'>, string> = {
   full: 'The attached event is full.',
 }
 
-/** What a support message stores of its attachment, if the learner can use it. */
-export async function resolveAttachment(
+/** What a support message stores of its card, if the learner can use it. */
+export async function resolveCard(
   sender: Actor,
   learnerId: string,
   request: CardRequest,
@@ -42,7 +42,7 @@ export async function resolveAttachment(
   if (sender.role !== 'coordinator')
     return new Refusal('forbidden', 'Only a coordinator can attach a sheet or an event.')
   const learner = await UserRow.findByPk(learnerId, { rejectOnEmpty: true })
-  const { state, event } = await getAttachment(learner, request)
+  const { state, event } = await getCard(learner, request)
   if (state !== 'available')
     return new Refusal(state === 'gone' ? 'not_found' : 'conflict', obstacles[state], { field: 'attachment' })
   // A sheet's title is a learner's text. It is not copied, so that it goes when the sheet or the account does.

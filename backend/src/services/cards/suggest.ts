@@ -23,7 +23,7 @@ async function findSent(learnerId: string): Promise<Set<string>> {
   return new Set(rows.flatMap(({ extras }) => (JSON.parse(extras ?? '{}') as MessageExtras).attachment?.id ?? []))
 }
 
-/** The newest few of each way to fit, so that the work does not grow with the number of sheets. */
+/** The newest few sheets for each language and level, so that the work does not grow with the number of sheets. */
 async function findCandidates(learnerId: string, { targets, goals }: Profile, search?: string) {
   const ways = targets.flatMap(({ language, level: own }): WhereOptions[][] =>
     search
@@ -47,7 +47,7 @@ async function findCandidates(learnerId: string, { targets, goals }: Profile, se
     .map(({ id, title, language, level, skillBits }) => ({ id, title, language, level, skills: toSkills(skillBits) }))
 }
 
-export async function suggestAttachments(coordinator: Actor, learnerId: string, search = '') {
+export async function suggestCards(coordinator: Actor, learnerId: string, search = '') {
   const { status, profile } = await getLearner(coordinator, learnerId)
   if (status !== 'active') return { sheets: [], events: [] }
   const { id: universityId, timeZone } = await requireUniversity(coordinator.universityId)

@@ -1,32 +1,41 @@
 import { randomUUID } from 'node:crypto'
 import { Refusal } from '@tandem/domain/common/refusal'
-import type { ConversationKind, Message } from '@tandem/domain/conversations/message'
+import type { Message } from '@tandem/domain/conversations/message'
 import { byId } from '../../lib/collections'
-import { insertRows, selectByKeys } from '../../lib/database/by-key'
+import { insertRows } from '../../lib/database/bulk-write'
+import { selectByKeys } from '../../lib/database/by-key'
 import { holdUsers, transaction } from '../../lib/database/transaction'
 import { groupCommit } from '../../lib/group-commit'
 import { emitTo } from '../../lib/live'
-import type { StoredMessage } from '../../models/conversation'
+import { MessageRow, type StoredMessage } from '../../models/conversation'
 import { notifyEach, type Notice } from '../notifications/notifier'
-import { firstUnreadNotices, growthColumns, saveGrowth, type GrowingConversation } from './counters'
+import { counterColumns, firstUnreadNotices, updateCounters, type ConversationCounters } from './counters'
 import { findConversations, noSuchConversation, roomsOf, sideOf } from './participants'
 import type { ConversationRules, Outgoing } from './rules'
 import { toMessage } from './views'
 
+// prettier-ignore
+const messageColumns = ['conversationId', 'seq', 'id', 'side', 'senderId', 'clientId', 'sentAt', 'body', 'extras'] as const
+
 const sendKey = (senderId: string, clientId: string) => `${senderId} ${clientId}`
 
 // The row lock is what makes seq gapless, and the same as commit order, across servers.
-async function lockConversations(group: Outgoing[]): Promise<Map<string, GrowingConversation>> {
-  const conversations = await findConversations(group, growthColumns, { lock: true })
+async function lockConversations(group: Outgoing[]): Promise<Map<string, ConversationCounters>> {
+  const conversations = await findConversations(group, counterColumns, { lock: true })
   return byId([...conversations.values()].map((row) => Object.assign(row, { added: { a: 0, b: 0 } })))
 }
 
 async function findAlreadyStored(group: Outgoing[]): Promise<Map<string, Message>> {
-  const rows = await selectByKeys<StoredMessage & { kind: ConversationKind }>(
-    'SELECT messages.*, (SELECT kind FROM conversations WHERE id = conversationId) AS kind FROM messages',
-    group.map(({ sender, clientId }) => ({ senderId: sender.id, clientId })),
+  const keys = group.map(({ sender, clientId }) => ({ senderId: sender.id, clientId }))
+  const rows = await selectByKeys(MessageRow, messageColumns, keys)
+  if (rows.length === 0) return new Map()
+  const conversations = await findConversations(rows, [])
+  return new Map(
+    rows.map((row) => [
+      sendKey(row.senderId, row.clientId),
+      toMessage(row, conversations.get(row.conversationId)!.kind),
+    ]),
   )
-  return new Map(rows.map((row) => [sendKey(row.senderId, row.clientId), toMessage(row, row.kind)]))
 }
 
 /** Stores a group of messages in one commit, and then delivers them. A refusal of one leaves the others alone. */
@@ -41,13 +50,13 @@ export function appendMessages<Request>(
     )
     const conversations = await lockConversations(group)
     const stored = await findAlreadyStored(group)
-    const changed = new Map<GrowingConversation, ConversationRules>()
+    const changed = new Map<ConversationCounters, ConversationRules>()
     const rows: StoredMessage[] = []
     const results: (Message | Refusal)[] = []
 
     function append(
       outgoing: Outgoing,
-      conversation: GrowingConversation,
+      conversation: ConversationCounters,
       side: Message['side'],
       extras: string | null,
     ) {
@@ -80,8 +89,8 @@ export function appendMessages<Request>(
       }
     }
 
-    await insertRows('messages', rows)
-    await saveGrowth([...changed.keys()], sentAt)
+    await insertRows(MessageRow, rows)
+    await updateCounters([...changed.keys()], sentAt)
     const notices: Notice[] = []
     for (const [conversation, rules] of changed) {
       if (rules.afterStoring)

@@ -1,19 +1,19 @@
 import { otherSide, Side } from '@tandem/domain/conversations/message'
-import { updateRows } from '../../lib/database/by-key'
-import type { ConversationRow } from '../../models/conversation'
+import { updateByIds } from '../../lib/database/by-key'
+import { ConversationRow } from '../../models/conversation'
 import type { Notice } from '../notifications/notifier'
-import { columnsOf, type Participants } from './participants'
+import { sideColumns, type Participants } from './participants'
 import type { ConversationRules } from './rules'
 
-export const growthColumns = ['lastSeq', 'unreadA', 'unreadB', 'lastSentAtA', 'lastSentAtB'] as const
+export const counterColumns = ['lastSeq', 'unreadA', 'unreadB', 'lastSentAtA', 'lastSentAtB'] as const
 
-/** A conversation while a group of messages is added to it. Only `lastSeq` and `added` have moved on. */
-export type GrowingConversation = Participants &
-  Pick<ConversationRow, 'id' | 'readOnly' | (typeof growthColumns)[number]> & { added: Record<Side, number> }
+/** A conversation while a group of messages is added to it. `lastSeq` and `added` count them; the rest is as stored. */
+export type ConversationCounters = Participants &
+  Pick<ConversationRow, 'id' | 'readOnly' | (typeof counterColumns)[number]> & { added: Record<Side, number> }
 
-export function saveGrowth(conversations: GrowingConversation[], sentAt: number): Promise<void> {
-  return updateRows(
-    'conversations',
+export function updateCounters(conversations: ConversationCounters[], sentAt: number): Promise<void> {
+  return updateByIds(
+    ConversationRow,
     conversations.map(({ id, lastSeq, unreadA, unreadB, lastSentAtA, lastSentAtB, added }) => ({
       id,
       lastSeq,
@@ -27,10 +27,10 @@ export function saveGrowth(conversations: GrowingConversation[], sentAt: number)
 }
 
 /** A learner is notified of the first unread message; that one entry stands for the rest. */
-export function firstUnreadNotices(conversation: GrowingConversation, rules: ConversationRules): Notice[] {
+export function firstUnreadNotices(conversation: ConversationCounters, rules: ConversationRules): Notice[] {
   return Side.options.flatMap((side) => {
-    const userId = conversation[columnsOf[side].learnerId]
-    const isFirstUnread = conversation.added[otherSide(side)] > 0 && conversation[columnsOf[side].unread] === 0
+    const userId = conversation[sideColumns[side].learnerId]
+    const isFirstUnread = conversation.added[otherSide(side)] > 0 && conversation[sideColumns[side].unread] === 0
     return userId && isFirstUnread ? rules.noticeFor(userId, conversation.id) : []
   })
 }

@@ -7,7 +7,7 @@ import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { findPage, orderBy } from '../../lib/database/paging'
 import { ConversationRow, MessageRow, type StoredMessage } from '../../models/conversation'
-import { withLearner } from '../../models/pair'
+import { whereEitherLearner } from '../../models/pair'
 import { requireSide, sideOf } from './participants'
 import { toConversation, toMessage } from './views'
 
@@ -20,7 +20,7 @@ async function lastMessagesOf(
 }
 
 export async function listConversations(learner: Actor, request: PageRequest): Promise<Page<Conversation>> {
-  const where = learner.status === 'active' ? withLearner(learner.id) : { id: learner.id }
+  const where = learner.status === 'active' ? whereEitherLearner(learner.id) : { id: learner.id }
   const page = await findPage(ConversationRow, { where, order: orderBy('DESC', 'lastActivityAt', 'id') }, request)
   const lastMessages = await lastMessagesOf(page.items)
   return {

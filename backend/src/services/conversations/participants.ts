@@ -1,9 +1,8 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Side } from '@tandem/domain/conversations/message'
-import type { Attributes } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
-import { selectByKeys } from '../../lib/database/by-key'
+import { selectByKeys, type ColumnOf } from '../../lib/database/by-key'
 import { coordinatorsRoom, userRoom } from '../../lib/live'
 import { ConversationRow } from '../../models/conversation'
 
@@ -28,7 +27,7 @@ export function roomOf({ learnerAId, learnerBId, universityId }: Participants, s
 export const roomsOf = (conversation: Participants) => [roomOf(conversation, 'a'), roomOf(conversation, 'b')]
 
 /** The names of a side's own columns. */
-export const columnsOf = {
+export const sideColumns = {
   a: { learnerId: 'learnerAId', readSeq: 'readSeqA', unread: 'unreadA' },
   b: { learnerId: 'learnerBId', readSeq: 'readSeqB', unread: 'unreadB' },
 } as const
@@ -43,18 +42,12 @@ export async function requireSide(actor: Actor, conversationId: string, { lock =
 }
 
 /** The conversations that a group names, by id: who takes part, whether it is read-only, and these further columns. */
-export async function findConversations<Column extends keyof Attributes<ConversationRow> = never>(
+export async function findConversations<Column extends ColumnOf<ConversationRow> = never>(
   group: { conversationId: string }[],
   columns: readonly Column[],
   options?: { lock: boolean },
 ) {
-  const ids = new Set(group.map(({ conversationId }) => conversationId))
-  const selected = ['id, kind, learnerAId, learnerBId, universityId, readOnly', ...columns].join(', ')
-  return byId(
-    await selectByKeys<Participants & Pick<ConversationRow, 'id' | 'readOnly' | Column>>(
-      `SELECT ${selected} FROM conversations`,
-      [...ids].map((id) => ({ id })),
-      options,
-    ),
-  )
+  const keys = [...new Set(group.map(({ conversationId }) => conversationId))].map((id) => ({ id }))
+  const selected = ['id', 'kind', 'learnerAId', 'learnerBId', 'universityId', 'readOnly', ...columns] as const
+  return byId(await selectByKeys(ConversationRow, selected, keys, options))
 }

@@ -3,18 +3,18 @@ import type { ReadMark } from '@tandem/domain/conversations/contract'
 import { otherSide, type Side } from '@tandem/domain/conversations/message'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { updateRows } from '../../lib/database/by-key'
+import { updateByIds } from '../../lib/database/by-key'
 import { holdUsers, transaction } from '../../lib/database/transaction'
 import { groupCommit } from '../../lib/group-commit'
 import { emitTo, userRoom } from '../../lib/live'
-import { MessageRow, type ConversationRow } from '../../models/conversation'
+import { ConversationRow, MessageRow } from '../../models/conversation'
 import { markConversationNoticesRead } from '../notifications/list'
 import {
-  columnsOf,
   findConversations,
   noSuchConversation,
   roomOf,
   roomsOf,
+  sideColumns,
   sideOf,
   type Participants,
 } from './participants'
@@ -57,7 +57,7 @@ function moveReadMarks(group: Reading[]): Promise<(ReadMark | Refusal)[]> {
         results.push(noSuchConversation())
         continue
       }
-      const own = columnsOf[side]
+      const own = sideColumns[side]
       const readSeq = Math.max(Math.min(seq, conversation.lastSeq), conversation[own.readSeq])
       const mark = { conversationId, side, readSeq, unread: conversation[own.unread] }
       results.push(mark)
@@ -72,8 +72,8 @@ function moveReadMarks(group: Reading[]): Promise<(ReadMark | Refusal)[]> {
       rules.find(({ kind }) => kind === conversation.kind)?.afterReading?.(actor)
     }
 
-    await updateRows(
-      'conversations',
+    await updateByIds(
+      ConversationRow,
       [...moved].map((id) => {
         const { readSeqA, readSeqB, unreadA, unreadB } = conversations.get(id)!
         return { id, readSeqA, readSeqB, unreadA, unreadB }

@@ -8,7 +8,7 @@ import {
 } from '@tandem/domain/conversations/message'
 import { toInstant } from '../../lib/time'
 import type { ConversationRow, StoredMessage } from '../../models/conversation'
-import { columnsOf } from './participants'
+import { sideColumns } from './participants'
 
 export function toMessage(stored: StoredMessage, kind: ConversationKind): Message {
   const { id, conversationId, seq, side, senderId, clientId, body, sentAt, extras } = stored
@@ -29,9 +29,9 @@ export function toConversation(row: ConversationRow, side: Side, lastMessage: St
     side,
     readOnly: row.readOnly,
     lastSeq: row.lastSeq,
-    readSeq: row[columnsOf[side].readSeq],
-    otherReadSeq: (side === 'a' ? row.readSeqAtEndB : row.readSeqAtEndA) ?? row[columnsOf[otherSide(side)].readSeq],
-    unread: row[columnsOf[side].unread],
+    readSeq: row[sideColumns[side].readSeq],
+    otherReadSeq: (side === 'a' ? row.readSeqAtEndB : row.readSeqAtEndA) ?? row[sideColumns[otherSide(side)].readSeq],
+    unread: row[sideColumns[side].unread],
     lastMessage: lastMessage ? toMessage(lastMessage, row.kind) : null,
   }
 }

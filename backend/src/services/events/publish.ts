@@ -35,7 +35,7 @@ function requireAhead(event: EventRow): void {
 }
 
 /** No edit may take away a place that someone has. */
-async function requireRoomFor(registrantIds: string[], { capacity, online, universityId }: EventRow): Promise<void> {
+async function requirePlacesFor(registrantIds: string[], { capacity, online, universityId }: EventRow): Promise<void> {
   if (capacity < registrantIds.length) {
     const message = `${registrantIds.length} learners are registered, so there cannot be fewer places.`
     throw new Refusal('invalid', message, { field: 'capacity' })
@@ -67,7 +67,7 @@ export function editEvent(coordinator: Actor, eventId: string, edit: Edit<EventF
     const registrantIds = await lockRegistrants(eventId)
     const fields = mergeOrReplace(EventFields, await toFields(event), edit)
     event.set(await toColumns(coordinator, fields))
-    await requireRoomFor(registrantIds, event)
+    await requirePlacesFor(registrantIds, event)
     const hasMoved = event.changed('startsAt') || event.changed('location') || event.changed('online')
     await event.save()
     await announce(event, registrantIds, hasMoved ? 'event_changed' : undefined)

@@ -1,8 +1,7 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { phaseOf, type LearnerEvent } from '@tandem/domain/events/event'
 import type { Actor } from '../../lib/actor'
-import { deleteByKeys } from '../../lib/database/by-key'
-import { select } from '../../lib/database/sql'
+import { select, whereAnyKey } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { EventRow, RegistrationRow } from '../../models/event'
@@ -19,7 +18,7 @@ export const whyClosed = {
 const announceTo = (learner: Actor, organiserId: string) =>
   announceChange([userRoom(learner.id), coordinatorsRoom(organiserId)], 'events')
 
-export function register(learner: Actor, eventId: string): Promise<LearnerEvent> {
+export function registerForEvent(learner: Actor, eventId: string): Promise<LearnerEvent> {
   return transaction(async () => {
     await lockActiveLearner(learner.id, 'Only active learners can register.')
     await EventRow.findByPk(eventId, { attributes: ['id'], lock: true })
@@ -50,9 +49,7 @@ export async function freePlacesOf(userIds: string[], { from = Date.now() } = {}
      WHERE userId IN (:userIds) AND startsAt > :from`,
     { userIds, from },
   )
-  await deleteByKeys(
-    'registrations',
-    places.map(({ eventId, userId }) => ({ eventId, userId })),
-  )
+  const keys = places.map(({ eventId, userId }) => ({ eventId, userId }))
+  for (const where of whereAnyKey(keys)) await RegistrationRow.destroy({ where })
   announceChange([...new Set(places.map(({ universityId }) => coordinatorsRoom(universityId)))], 'events')
 }

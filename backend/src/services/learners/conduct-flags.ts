@@ -1,9 +1,9 @@
 import type { ConductFlags } from '@tandem/domain/learners/contract'
 import { groupBy } from '../../lib/collections'
 import { select } from '../../lib/database/sql'
-import { ACCOUNTS_OF_MAILBOX, loadMailboxAccounts } from '../users/mailboxes'
+import { ACCOUNTS_OF_MAILBOX_SQL, loadMailboxAccounts } from '../users/mailboxes'
 
-// What coordinators should know of a learner's address, whichever of its accounts it happened to.
+// Reports, suspensions and blocks that coordinators should know of, across all accounts of a learner's mailbox.
 
 interface Involvement {
   learnerId: string
@@ -22,7 +22,7 @@ export async function reportsInvolving(learnerIds: string[]): Promise<Involvemen
   return select<Involvement>(
     `SELECT ${columns('0')} FROM users JOIN reports ON reporterId = users.id WHERE users.id IN (:learnerIds)
      UNION ALL SELECT ${columns('reportedId <> users.id')}
-     FROM ${ACCOUNTS_OF_MAILBOX} JOIN users ON users.id = mailbox.learnerId JOIN reports ON reportedId = accountId`,
+     FROM ${ACCOUNTS_OF_MAILBOX_SQL} JOIN users ON users.id = mailbox.learnerId JOIN reports ON reportedId = accountId`,
     { learnerIds },
   )
 }
@@ -31,7 +31,7 @@ export async function reportsInvolving(learnerIds: string[]): Promise<Involvemen
 async function findBlockedBefore(learnerIds: string[]): Promise<Set<string>> {
   if (learnerIds.length === 0) return new Set()
   const rows = await select<{ learnerId: string }>(
-    `SELECT learnerId FROM ${ACCOUNTS_OF_MAILBOX} JOIN blocks ON blockedId = accountId
+    `SELECT learnerId FROM ${ACCOUNTS_OF_MAILBOX_SQL} JOIN blocks ON blockedId = accountId
      WHERE accountId <> learnerId AND (
        EXISTS (SELECT 1 FROM tandems WHERE learnerAId = blockerId AND learnerBId = blockedId) OR
        EXISTS (SELECT 1 FROM tandems WHERE learnerAId = blockedId AND learnerBId = blockerId))`,

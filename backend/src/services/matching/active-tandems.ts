@@ -8,7 +8,7 @@ import { holdsEveryTerm, select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { loadCallActivity } from '../calls/call-activity'
 import { learnerIdsOf, seatsOfPair, type Pair } from '../proposals/check-pairs'
-import { ownFirst, presenterFor } from './views'
+import { loadMatchingViews, ownFirst } from './views'
 
 interface Row extends Pair {
   id: string
@@ -52,11 +52,11 @@ export async function listActiveTandems(coordinator: Actor, filter: TandemFilter
     { universityId: coordinator.universityId, language, afterTime, afterId, rows: limit + 1 },
   )
   const page = toPage(rows, limit, (row) => [row[column], row.id])
-  const present = await presenterFor(coordinator, learnerIdsOf(page.items))
+  const views = await loadMatchingViews(coordinator, learnerIdsOf(page.items))
   const calls = await loadCallActivity(page.items.map(({ id }) => id))
   const items = page.items.map((row) => ({
     id: row.id,
-    learners: ownFirst(seatsOfPair(row).map(present.member)),
+    learners: ownFirst(seatsOfPair(row).map(views.member)),
     mode: row.mode,
     startedAt: toInstant(row.createdAt),
     messageCount: row.lastSeq,

@@ -19,14 +19,14 @@ import {
   seatsOfPair,
   tandemColumns,
 } from '../proposals/check-pairs'
-import { barsOf, type Bar } from '../proposals/excluded-pairs'
-import { keyOf, readSeatStates, type SeatId, type SeatState } from '../proposals/seat-states'
+import { loadExcludedPairs, type ExclusionReason } from '../proposals/excluded-pairs'
+import { readSeatStates, seatKey, type SeatId, type SeatState } from '../proposals/seat-states'
 import { startTandems } from '../tandems/start'
 import { lockUsers } from '../users/users'
 import { diagnoseSeats } from './diagnosis'
 import { currentNetwork } from './network-cache'
 import { loadReportedLearners } from './reported-learners'
-import { presenterFor } from './views'
+import { loadMatchingViews } from './views'
 
 async function requireOwnSeat(coordinator: Actor, { userId, language }: SeatId): Promise<SeatState> {
   await requireOwnLearner(coordinator, userId)
@@ -35,28 +35,31 @@ async function requireOwnSeat(coordinator: Actor, { userId, language }: SeatId):
   return state
 }
 
-/** A presenter that also tells which proposal each of these seats would give up. */
-async function presenterWithProposals(coordinator: Actor, states: SeatState[]) {
+/** Adds a view of the proposal that pairing each of these seats by hand would replace. */
+async function loadViewsWithProposals(coordinator: Actor, states: SeatState[]) {
   const proposals = await ProposalRow.findAll({ where: { id: states.flatMap(({ proposalId }) => proposalId ?? []) } })
-  const present = await presenterFor(coordinator, [...states.map(({ userId }) => userId), ...learnerIdsOf(proposals)])
+  const views = await loadMatchingViews(coordinator, [
+    ...states.map(({ userId }) => userId),
+    ...learnerIdsOf(proposals),
+  ])
   const proposalById = byId(proposals)
 
   function givesUp({ userId, proposalId }: SeatState): ReplacedProposal | null {
     const proposal = proposalId && proposalById.get(proposalId)
     if (!proposal) return null
-    const members = seatsOfPair(proposal).map(present.member)
+    const members = seatsOfPair(proposal).map(views.member)
     const partner = members.find(({ id }) => id !== userId)!
     return { score: proposal.score, partnerName: members.some(({ isOwn }) => isOwn) ? partner.displayName : null }
   }
-  return { ...present, givesUp }
+  return { ...views, givesUp }
 }
 
 export async function getSeat(coordinator: Actor, seat: SeatId): Promise<SeatDetail> {
   const state = await requireOwnSeat(coordinator, seat)
-  const present = await presenterWithProposals(coordinator, [state])
+  const views = await loadViewsWithProposals(coordinator, [state])
   const [diagnosis = null] = await diagnoseSeats([seat])
   const { isActive, hasTandem } = state
-  return { learner: present.holder(state), isActive, hasTandem, diagnosis, givesUp: present.givesUp(state) }
+  return { learner: views.holder(state), isActive, hasTandem, diagnosis, givesUp: views.givesUp(state) }
 }
 
 type Rank = [points: number, key: string]
@@ -65,46 +68,51 @@ const compareRanks = ([pointsA, keyA]: Rank, [pointsB, keyB]: Rank) =>
 
 export async function listCandidates(coordinator: Actor, seat: SeatId, request: PageRequest): Promise<Page<Candidate>> {
   const own = await requireOwnSeat(coordinator, seat)
-  const bars = (await barsOf([own.userId])).get(own.userId)
+  const exclusions = (await loadExcludedPairs([own.userId])).get(own.userId)
   const after = request.cursor ? (positionOf(request.cursor, 2) as Rank) : undefined
   const ranked = (await currentNetwork())
     .reciprocalTo(own)
     .flatMap(({ waiting }) => [...waiting])
-    .filter((other) => !obstacleByHand(own, other, bars?.get(other.userId)))
-    .map((other) => ({ other, rank: [pointsOf(own.seat, other.seat), keyOf(other)] as Rank }))
+    .filter((other) => !obstacleByHand(own, other, exclusions?.get(other.userId)))
+    .map((other) => ({ other, rank: [pointsOf(own.seat, other.seat), seatKey(other)] as Rank }))
     .filter(({ rank }) => !after || compareRanks(rank, after) > 0)
     .sort((a, b) => compareRanks(a.rank, b.rank))
   const page = toPage(ranked, request.limit, ({ rank }) => rank)
 
   const others = page.items.map(({ other }) => other)
-  return { ...page, items: await toCandidates(coordinator, own, others, bars) }
+  return { ...page, items: await toCandidates(coordinator, own, others, exclusions) }
 }
 
 /** Of the partner's languages that the learner can teach, this tries the best one in which the partner is waiting. */
 export async function previewPair(coordinator: Actor, seat: SeatId, partnerId: string) {
   const own = await requireOwnSeat(coordinator, seat)
   await requireOwnLearner(coordinator, partnerId)
-  const bars = (await barsOf([own.userId])).get(own.userId)
+  const exclusions = (await loadExcludedPairs([own.userId])).get(own.userId)
   const [other] = (await readSeatStates([partnerId]))
     .filter((state) => canTeach(own.seat, state.seat))
     .sort((a, b) => +b.isWaiting - +a.isWaiting || pointsOf(own.seat, b.seat) - pointsOf(own.seat, a.seat))
-  const obstacle = other && obstacleByHand(own, other, bars?.get(partnerId))
+  const obstacle = other && obstacleByHand(own, other, exclusions?.get(partnerId))
   if (!other || obstacle) return { candidate: null, refusal: obstacleMessages[obstacle ?? 'languages'] }
-  const [candidate] = await toCandidates(coordinator, own, [other], bars)
+  const [candidate] = await toCandidates(coordinator, own, [other], exclusions)
   return { candidate: candidate!, refusal: null }
 }
 
-async function toCandidates(coordinator: Actor, own: SeatState, others: SeatState[], bars?: Map<string, Bar>) {
-  const present = await presenterWithProposals(coordinator, others)
+async function toCandidates(
+  coordinator: Actor,
+  own: SeatState,
+  others: SeatState[],
+  exclusions?: Map<string, ExclusionReason>,
+) {
+  const views = await loadViewsWithProposals(coordinator, others)
   return others.map((other): Candidate => {
     const isProposed = own.proposalId !== null && own.proposalId === other.proposalId
-    const bar = bars?.get(other.userId)
+    const exclusion = exclusions?.get(other.userId)
     return {
-      ...present.fit(own, other),
-      partner: present.holder(other),
+      ...views.fit(own, other),
+      partner: views.holder(other),
       isProposed,
-      givesUp: isProposed ? null : present.givesUp(other),
-      history: bar === 'rejected' || bar === 'ended' ? bar : null,
+      givesUp: isProposed ? null : views.givesUp(other),
+      history: exclusion === 'rejected' || exclusion === 'ended' ? exclusion : null,
     }
   })
 }

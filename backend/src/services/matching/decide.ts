@@ -7,28 +7,28 @@ import type { Actor } from '../../lib/actor'
 import { byId, inBatches } from '../../lib/collections'
 import { transaction } from '../../lib/database/transaction'
 import { ProposalRow, RejectedPairRow } from '../../models/matching'
-import { hasLearnerOf } from '../../models/pair'
+import { includesUniversity } from '../../models/pair'
 import {
   checkPairs,
   learnerIdsOf,
   obstacleMessages,
   proposalColumns,
   tandemColumns,
-  type Refused,
+  type RefusedPair,
 } from '../proposals/check-pairs'
 import {
   closeProposals,
   hasExpired,
   lapseProposals,
-  openAt,
   openProposalsOf,
-  reviewProposals,
+  recheckProposals,
+  whereOpenAt,
 } from '../proposals/proposals'
 import { startTandems } from '../tandems/start'
 import { lockUsers } from '../users/users'
 import { HAS_NO_WARNING, loadReportedLearners } from './reported-learners'
 
-type Decision = (open: ProposalRow[]) => Promise<{ done: number; refused: Refused<ProposalRow>[] }>
+type Decision = (open: ProposalRow[]) => Promise<{ done: number; refused: RefusedPair<ProposalRow>[] }>
 
 /** Applies a decision to those of the proposals that are still open once their learners are locked. */
 function decideLocked(batch: ProposalRow[], decision: Decision): Promise<DecisionResult> {
@@ -73,7 +73,7 @@ const confirmation =
   async (open) => {
     const { allowed, refused } = await checkPairs(open)
     const held = despiteWarnings ? [] : allowed.filter((checked) => proposalColumns(checked).hasWarning)
-    await reviewProposals(held.map(({ pair }) => pair))
+    await recheckProposals(held.map(({ pair }) => pair))
     const reported = await loadReportedLearners(coordinator)
     const confirmed: typeof allowed = []
     for (const checked of allowed.filter((one) => !held.includes(one))) {
@@ -97,12 +97,12 @@ const rejection: Decision = async (open) => {
   )
   await closeProposals(open, 'rejected')
   // Two bilingual learners may have been proposed to each other twice.
-  await reviewProposals(await openProposalsOf(learnerIdsOf(open)))
+  await recheckProposals(await openProposalsOf(learnerIdsOf(open)))
   return { done: open.length, refused: [] }
 }
 
 async function requireProposals({ universityId }: Actor, ids: string[]): Promise<ProposalRow[]> {
-  const proposals = (await ProposalRow.findAll({ where: { id: ids } })).filter(hasLearnerOf(universityId))
+  const proposals = (await ProposalRow.findAll({ where: { id: ids } })).filter(includesUniversity(universityId))
   if (proposals.length < new Set(ids).size) throw new Refusal('not_found', 'This proposal was not found.')
   return proposals
 }
@@ -121,7 +121,7 @@ export async function rejectProposals(coordinator: Actor, ids: string[]): Promis
 
 export async function confirmClearProposals(coordinator: Actor, { language, proposedBy }: ClearProposals) {
   const where = {
-    [Op.and]: [openAt(coordinator.universityId, language), literal(HAS_NO_WARNING)],
+    [Op.and]: [whereOpenAt(coordinator.universityId, language), literal(HAS_NO_WARNING)],
     ...(proposedBy && { firstProposedAt: { [Op.lte]: Date.parse(proposedBy) } }),
   }
   const proposals = await ProposalRow.findAll({ where, limit: DECISION_BATCH })

@@ -9,24 +9,24 @@ import {
 import type { SeatDiagnosis } from '@tandem/domain/matching/schemas'
 import { LANGUAGE_LIMIT } from '@tandem/domain/profiles/profile'
 import { SeatRow } from '../../models/profile'
-import { barsOf, type Bar } from '../proposals/excluded-pairs'
+import { loadExcludedPairs, type ExclusionReason } from '../proposals/excluded-pairs'
 import type { SeatId, SeatState } from '../proposals/seat-states'
 import type { Network } from './network'
 import { currentNetwork } from './network-cache'
-import { findPrivately, nameApplicants } from './private-findings'
+import { findPrivateCause, nameApplicants } from './private-findings'
 
-type Explain<Result> = (state: SeatState, network: Network, bars: ReadonlyMap<string, Bar>) => Result
+type Explain<Result> = (state: SeatState, network: Network, exclusions: ReadonlyMap<string, ExclusionReason>) => Result
 
 async function explainEach<Result>(seats: SeatId[], explain: Explain<Result>): Promise<(Result | null)[]> {
-  const bars = await barsOf(seats.map(({ userId }) => userId))
+  const exclusions = await loadExcludedPairs(seats.map(({ userId }) => userId))
   const network = await currentNetwork()
   return seats.map((seat) => {
     const state = network.find(seat)
-    return state?.isWaiting ? explain(state, network, bars.get(seat.userId) ?? new Map()) : null
+    return state?.isWaiting ? explain(state, network, exclusions.get(seat.userId) ?? new Map()) : null
   })
 }
 
-const diagnose: Explain<SeatDiagnosis> = ({ userId, learner, seat, proposalId }, network, bars) => {
+const diagnose: Explain<SeatDiagnosis> = ({ userId, learner, seat, proposalId }, network, exclusions) => {
   const others: OtherSeat[] = []
   for (const { open, taken } of network.speakersOf(seat.language).values()) {
     for (const other of open) others.push(other)
@@ -36,14 +36,14 @@ const diagnose: Explain<SeatDiagnosis> = ({ userId, learner, seat, proposalId },
   }
   const mayAddNative = (language: string) =>
     learner.nativeLanguages.length < LANGUAGE_LIMIT && !network.find({ userId, language })
-  const diagnosis = diagnoseSeat(seat, others, new Set(bars.keys()), mayAddNative)
+  const diagnosis = diagnoseSeat(seat, others, new Set(exclusions.keys()), mayAddNative)
   return { ...diagnosis, language: seat.language, isProposed: proposalId !== null }
 }
 
 /** The cause is set by whoever gets furthest through the rules, so the search stops once nobody can get further. */
-const findCause: Explain<UnmatchedCause> = (state, network, bars) => {
+const findCause: Explain<UnmatchedCause> = (state, network, exclusions) => {
   if (state.proposalId) return 'awaiting_run'
-  const barred = new Set(bars.keys())
+  const excluded = new Set(exclusions.keys())
   const reciprocal = network.reciprocalTo(state)
   const speakers = [...network.speakersOf(state.language).values()]
   const searches: [UnmatchedCause, Set<SeatState>[]][] = [
@@ -57,7 +57,7 @@ const findCause: Explain<UnmatchedCause> = (state, network, bars) => {
     for (const set of sets) {
       for (const other of set) {
         if (furthest >= enough) break
-        furthest = Math.max(furthest, stagesPassed(state.seat, other, barred))
+        furthest = Math.max(furthest, stagesPassed(state.seat, other, excluded))
       }
     }
   }
@@ -69,9 +69,9 @@ async function explainFully<Result extends { cause: UnmatchedCause }>(
   seats: SeatId[],
   explain: Explain<Result>,
 ): Promise<((Result & PrivateFindings) | null)[]> {
-  const explained = await explainEach(seats, (state, network, bars) => {
-    const result = explain(state, network, bars)
-    return { result, found: findPrivately(state, result.cause, network, bars) }
+  const explained = await explainEach(seats, (state, network, exclusions) => {
+    const result = explain(state, network, exclusions)
+    return { result, found: findPrivateCause(state, result.cause, network, exclusions) }
   })
   const named = await nameApplicants(explained.flatMap((one) => one?.found ?? []))
   return explained.map((one) => one && { ...one.result, ...named(one.found) })

@@ -1,5 +1,5 @@
 import type { RunSummary } from '@tandem/domain/matching/schemas'
-import { type Attributes, Op, UniqueConstraintError } from 'sequelize'
+import { Op, UniqueConstraintError, type Attributes } from 'sequelize'
 import { select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { stopSignal } from '../../lib/drain'
@@ -7,7 +7,7 @@ import { RunRow } from '../../models/matching'
 import { announceRun } from './runs'
 
 const LEASE_MS = 20_000
-/** A run that two servers have died under may be what kills them. */
+/** A run fails after two servers have died during it, since it may be the cause. */
 const MOST_ATTEMPTS = 2
 
 const released = { hasLease: null, leaseEndsAt: null }

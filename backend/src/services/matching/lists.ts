@@ -8,17 +8,17 @@ import { toInstant } from '../../lib/time'
 import { ProposalRow } from '../../models/matching'
 import { SeatRow } from '../../models/profile'
 import { checkPairs, learnerIdsOf } from '../proposals/check-pairs'
-import { openAt, PROPOSAL_LIFE_MS } from '../proposals/proposals'
+import { PROPOSAL_LIFE_MS, whereOpenAt } from '../proposals/proposals'
 import { causesOf } from './diagnosis'
 import { currentNetwork } from './network-cache'
 import { HAS_NO_WARNING } from './reported-learners'
-import { ownFirst, presenterFor } from './views'
+import { loadMatchingViews, ownFirst } from './views'
 
 export async function listProposals(coordinator: Actor, filter: MatchingFilter): Promise<Page<Proposal>> {
   const page = await findPage(
     ProposalRow,
     {
-      where: openAt(coordinator.universityId, filter.language),
+      where: whereOpenAt(coordinator.universityId, filter.language),
       order: [
         ['score', 'DESC'],
         ['id', 'ASC'],
@@ -27,12 +27,12 @@ export async function listProposals(coordinator: Actor, filter: MatchingFilter):
     filter,
   )
   const { allowed } = await checkPairs(page.items)
-  const present = await presenterFor(coordinator, learnerIdsOf(page.items))
+  const views = await loadMatchingViews(coordinator, learnerIdsOf(page.items))
   const items = allowed.map(({ pair, a, b }): Proposal => ({
-    ...present.fit(a, b),
+    ...views.fit(a, b),
     id: pair.id,
     status: 'proposed',
-    learners: ownFirst([a, b].map(present.holder)),
+    learners: ownFirst([a, b].map(views.holder)),
     proposedAt: toInstant(pair.proposedAt),
     lapsesAt: toInstant(pair.proposedAt + PROPOSAL_LIFE_MS),
   }))
@@ -62,7 +62,7 @@ export async function listUnmatched(coordinator: Actor, filter: MatchingFilter):
     },
     filter,
   )
-  const present = await presenterFor(
+  const views = await loadMatchingViews(
     coordinator,
     page.items.map(({ userId }) => userId),
   )
@@ -70,14 +70,14 @@ export async function listUnmatched(coordinator: Actor, filter: MatchingFilter):
   const network = await currentNetwork()
   const items = page.items.flatMap((seat, index) => {
     const [state, why] = [network.find(seat), causes[index]]
-    return state && why ? { learner: present.holder(state), waitingSince: toInstant(seat.waitingSince!), ...why } : []
+    return state && why ? { learner: views.holder(state), waitingSince: toInstant(seat.waitingSince!), ...why } : []
   })
   return { ...page, items }
 }
 
 export async function countMatching({ universityId }: Actor, language?: string): Promise<MatchingCounts> {
   const [totals] = (await ProposalRow.findAll({
-    where: openAt(universityId, language),
+    where: whereOpenAt(universityId, language),
     attributes: [
       [literal('COUNT(*)'), 'proposals'],
       [literal(`COUNT(NULLIF(${HAS_NO_WARNING}, FALSE))`), 'withoutWarning'],

@@ -10,17 +10,17 @@ import { Network } from './network'
 
 // Each server keeps the network in memory. Before every use it reads again whoever has changed, on any server.
 
-interface View {
+interface Cache {
   network: Network
   version: number
   /** For each university, what its learners' seats were built with. */
   universities: Map<string, string>
 }
 
-let view: View | undefined
-onEveryConnect(() => (view = undefined))
+let cache: Cache | undefined
+onEveryConnect(() => (cache = undefined))
 
-async function readUniversities(): Promise<View['universities']> {
+async function readUniversities(): Promise<Cache['universities']> {
   const at = matchingMoment()
   const rows = await select<{ id: string; timeZone: string; isPartner: number }>(
     'SELECT id, timeZone, isPartner FROM universities',
@@ -38,8 +38,8 @@ async function learnersAt(universityId: string): Promise<string[]> {
 async function catchUp(): Promise<Network> {
   const version = await networkVersion()
   const universities = await readUniversities()
-  const logged = view && (await learnersChangedBetween(view.version, version))
-  const known = (logged && view) || { network: new Network(), universities: new Map() }
+  const logged = cache && (await learnersChangedBetween(cache.version, version))
+  const known = (logged && cache) || { network: new Network(), universities: new Map() }
 
   const changed = [logged ?? []]
   for (const [id, traits] of universities) if (known.universities.get(id) !== traits) changed.push(await learnersAt(id))
@@ -47,12 +47,12 @@ async function catchUp(): Promise<Network> {
     const states = groupBy(await readSeatStates(learnerIds), ({ userId }) => userId)
     for (const id of learnerIds) known.network.replaceLearner(id, states.get(id) ?? [])
   })
-  view = { network: known.network, version, universities }
+  cache = { network: known.network, version, universities }
   return known.network
 }
 
 const oneAtATime = pLimit(1)
-// The view outlives any transaction, so it must never see a change that may yet be rolled back.
+// The cache outlives any transaction, so it must never see a change that may yet be rolled back.
 const outsideTransactions = AsyncLocalStorage.snapshot()
 
 /** The network with every change that was committed before this call. */

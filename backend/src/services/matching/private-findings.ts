@@ -7,14 +7,14 @@ import {
   type UnmatchedCause,
 } from '@tandem/domain/matching/diagnosis'
 import { obstacleByHand } from '../proposals/check-pairs'
-import type { Bar } from '../proposals/excluded-pairs'
-import { keyOf, type SeatState } from '../proposals/seat-states'
+import type { ExclusionReason } from '../proposals/excluded-pairs'
+import { seatKey, type SeatState } from '../proposals/seat-states'
 import { loadNames } from '../users/users'
 import type { Network } from './network'
 
 /** A speaker whom the learner's own diagnosis leaves out, and how far they would get through the rules. */
 interface LeftOut {
-  because: Bar | 'awaiting_approval'
+  because: ExclusionReason | 'awaiting_approval'
   speaker: SeatState
   stages: number
 }
@@ -26,29 +26,29 @@ interface Found {
 
 const NOBODY: ReadonlySet<string> = new Set()
 
-function hasHandCandidate(own: SeatState, network: Network, bars: ReadonlyMap<string, Bar>): boolean {
+function hasHandCandidate(own: SeatState, network: Network, exclusions: ReadonlyMap<string, ExclusionReason>): boolean {
   for (const { waiting } of network.reciprocalTo(own))
-    for (const other of waiting) if (!obstacleByHand(own, other, bars.get(other.userId))) return true
+    for (const other of waiting) if (!obstacleByHand(own, other, exclusions.get(other.userId))) return true
   return false
 }
 
-/** Looks among the university's applicants, and the learners whom this one is kept from, for a truer cause. */
-export function findPrivately(
+/** Looks among the university's applicants, and the learners excluded for this one, for a cause that only coordinators see. */
+export function findPrivateCause(
   own: SeatState,
   cause: UnmatchedCause,
   network: Network,
-  bars: ReadonlyMap<string, Bar>,
+  exclusions: ReadonlyMap<string, ExclusionReason>,
 ): Found {
-  const barred = [...bars.keys()].flatMap((id) => network.seatsOf(id)).filter(({ isActive }) => isActive)
-  const [leftOut] = [...barred, ...network.applyingAt(own.seat.universityId)]
+  const excluded = [...exclusions.keys()].flatMap((id) => network.seatsOf(id)).filter(({ isActive }) => isActive)
+  const [leftOut] = [...excluded, ...network.applyingAt(own.seat.universityId)]
     .map((speaker): LeftOut => ({
-      because: bars.get(speaker.userId) ?? 'awaiting_approval',
+      because: exclusions.get(speaker.userId) ?? 'awaiting_approval',
       speaker,
       stages: stagesPassed(own.seat, { seat: speaker.seat, isOpen: speaker.isOpen || speaker.isApplying }, NOBODY),
     }))
     .filter(({ stages }) => stages > unmatchedCauses.indexOf(cause))
-    .sort((a, b) => b.stages - a.stages || (keyOf(a.speaker) < keyOf(b.speaker) ? -1 : 1))
-  return { leftOut, canPairByHand: hasHandCandidate(own, network, bars) }
+    .sort((a, b) => b.stages - a.stages || (seatKey(a.speaker) < seatKey(b.speaker) ? -1 : 1))
+  return { leftOut, canPairByHand: hasHandCandidate(own, network, exclusions) }
 }
 
 /** Reads the applicants' names in one query, and gives a function that completes each of the findings. */

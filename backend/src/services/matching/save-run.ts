@@ -5,12 +5,12 @@ import { inBatches } from '../../lib/collections'
 import { holdUsers } from '../../lib/database/transaction'
 import { ProposalRow } from '../../models/matching'
 import { learnerIdsOf, seatsOfPair, type Pair } from '../proposals/check-pairs'
-import { closeProposals, openAt, PAIR_BATCH, propose } from '../proposals/proposals'
-import { keyOf } from '../proposals/seat-states'
+import { closeProposals, PAIR_BATCH, propose, whereOpenAt } from '../proposals/proposals'
+import { seatKey } from '../proposals/seat-states'
 import type { Lease } from './lease'
 import { currentNetwork } from './network-cache'
 
-const pairKey = (pair: Pair) => seatsOfPair(pair).map(keyOf).sort().join()
+const pairKey = (pair: Pair) => seatsOfPair(pair).map(seatKey).sort().join()
 
 /**
  * Replaces the university's proposals with these pairs, in short transactions.
@@ -18,10 +18,10 @@ const pairKey = (pair: Pair) => seatsOfPair(pair).map(keyOf).sort().join()
  * The run was overtaken if it broke up proposals for pairs whose seats were taken while it was solving.
  */
 export async function saveRun(lease: Lease, pairs: Pair[], onProgress: ProgressListener) {
-  const standing = await ProposalRow.findAll({ where: openAt(lease.universityId), raw: true })
+  const existing = await ProposalRow.findAll({ where: whereOpenAt(lease.universityId), raw: true })
   const unsaved = new Map(pairs.map((pair) => [pairKey(pair), pair]))
   let replaced = 0
-  await inBatches(standing, PAIR_BATCH, async (batch) => {
+  await inBatches(existing, PAIR_BATCH, async (batch) => {
     const kept = batch.filter((proposal) => unsaved.delete(pairKey(proposal)))
     replaced += batch.length - kept.length
     await lease.guard(async () => {

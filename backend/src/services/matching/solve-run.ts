@@ -5,8 +5,8 @@ import { inBatches } from '../../lib/collections'
 import { stopSignal } from '../../lib/drain'
 import { startWorker } from '../../lib/workers'
 import { ProposalRow } from '../../models/matching'
-import { barsOf } from '../proposals/excluded-pairs'
-import { openAt } from '../proposals/proposals'
+import { loadExcludedPairs } from '../proposals/excluded-pairs'
+import { whereOpenAt } from '../proposals/proposals'
 import { matchingMoment, READ_BATCH } from '../proposals/seat-states'
 import { allUniversities } from '../universities/universities'
 import type { CohortPart, SolveRequest, WorkerReply } from './matching.worker'
@@ -14,15 +14,15 @@ import { currentNetwork } from './network-cache'
 
 /** The network's open seats, and those in the proposals that this run replaces. */
 async function sendCohort(universityId: string, send: (message: CohortPart | SolveRequest) => void): Promise<void> {
-  const proposals = await ProposalRow.findAll({ where: openAt(universityId), attributes: ['id'], raw: true })
+  const proposals = await ProposalRow.findAll({ where: whereOpenAt(universityId), attributes: ['id'], raw: true })
   const replaced = new Set<string | null>(proposals.map(({ id }) => id))
   const network = await currentNetwork()
   const seats = network.filter(({ isOpen, isWaiting, proposalId }) => isOpen || (isWaiting && replaced.has(proposalId)))
   await inBatches(seats, READ_BATCH, async (batch) => {
-    const bars = await barsOf(batch.map(({ userId }) => userId))
+    const exclusions = await loadExcludedPairs(batch.map(({ userId }) => userId))
     send({
       learners: batch.map(({ learner, target }) => ({ ...learner, targets: [target] })),
-      excludedPairs: [...bars].flatMap(([id, others]) => [...others.keys()].map((other) => [id, other] as const)),
+      excludedPairs: [...exclusions].flatMap(([id, others]) => [...others.keys()].map((other) => [id, other] as const)),
     })
   })
   send({ universityId, at: matchingMoment(), universities: await allUniversities() })

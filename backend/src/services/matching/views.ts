@@ -11,7 +11,7 @@ import { loadReportedLearners } from './reported-learners'
 export const ownFirst = <One extends Member>(learners: One[]) => learners.sort((a, b) => +b.isOwn - +a.isOwn)
 
 /** Shows these learners, and pairs of them, as one coordinator may see them. */
-export async function presenterFor(coordinator: Actor, learnerIds: string[]) {
+export async function loadMatchingViews(coordinator: Actor, learnerIds: string[]) {
   const names = await loadNames(learnerIds)
   const { timeZone } = await requireUniversity(coordinator.universityId)
   const reported = await loadReportedLearners(coordinator)

@@ -9,7 +9,7 @@ import {
 } from '@tandem/domain/notebook/changes'
 import { requireBelowLimit, type ItemKind, type StoredItem } from '@tandem/domain/notebook/items'
 import { findOwnCall } from '../calls/own-calls'
-import { countItems, findItems, findWordsOf, removeWordsOf, writeItems } from './items'
+import { countItems, deleteWordsOf, findItems, findWordsOf, writeItems } from './items'
 
 const listIdOf = (item: StoredItem | undefined) => (item?.kind === 'word' ? item.listId : undefined)
 const callIdOf = (item: StoredItem | undefined) => (item?.kind === 'journal' ? item.callSessionId : undefined)
@@ -37,10 +37,10 @@ export async function openEditor(userId: string, changes: Change[]) {
     counts.set(kind, count + 1)
   }
 
-  /** The list's mark is saved first, so that its revision is above those of the words that go. */
+  /** The list's deletion is saved first, so that its revision is above those of the deleted words. */
   async function emptyList(listId: string) {
     await save()
-    await removeWordsOf(userId, listId)
+    await deleteWordsOf(userId, listId)
     for (const item of items.values()) if (listIdOf(item) === listId) items.delete(item.id)
   }
 
@@ -57,7 +57,7 @@ export async function openEditor(userId: string, changes: Change[]) {
     const current = items.get(targetOf(change))
     if (current && change.action === 'delete' && change.seen) await requireAllSeen(current, new Set(change.seen))
     const written = applyChange(current, change)
-    // A tick on something that is gone is not worth a word; typed text is.
+    // An edit of a deleted item is ignored, unless it holds typed text that would be lost.
     if (change.action === 'edit' && written.length === 0 && typedTextOf(change)) {
       throw new Refusal('not_found', 'What you edited has been deleted on another device, or was never saved.')
     }

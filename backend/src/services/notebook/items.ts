@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import type { ItemKind, StoredItem } from '@tandem/domain/notebook/items'
 import { byId } from '../../lib/collections'
-import { deleteByKeys, insertRows, selectByKeys } from '../../lib/database/by-key'
-import { select } from '../../lib/database/sql'
-import { NotebookItemRow } from '../../models/notebook'
+import { insertRows } from '../../lib/database/bulk-write'
+import { select, whereAnyKey } from '../../lib/database/sql'
+import { NotebookItemRow, NotebookWriteRow } from '../../models/notebook'
 
 export const toItem = ({ content }: { content: string }) => JSON.parse(content) as StoredItem
 
@@ -13,7 +13,8 @@ export async function latestRevision(userId: string): Promise<number> {
 
 export async function findItems(userId: string, ids: string[]): Promise<Map<string, StoredItem>> {
   const keys = [...new Set(ids)].map((id) => ({ userId, id }))
-  return byId((await selectByKeys<{ content: string }>('SELECT content FROM notebookItems', keys)).map(toItem))
+  const rows = await Promise.all(whereAnyKey(keys).map((where) => NotebookItemRow.findAll({ where })))
+  return byId(rows.flat().map(({ content }) => content))
 }
 
 export async function findWordsOf(userId: string, listId: string): Promise<StoredItem[]> {
@@ -28,12 +29,9 @@ export async function writeItems(userId: string, items: StoredItem[]): Promise<v
   if (items.length === 0) return
   // Following the clock keeps new revisions above those that a restored backup has lost and a device has seen.
   const first = Math.max((await latestRevision(userId)) + 1, Date.now())
-  await deleteByKeys(
-    'notebookItems',
-    items.map(({ id }) => ({ userId, id })),
-  )
+  for (const where of whereAnyKey(items.map(({ id }) => ({ userId, id })))) await NotebookItemRow.destroy({ where })
   await insertRows(
-    'notebookItems',
+    NotebookItemRow,
     items.map((item, index) => ({
       userId,
       id: item.id,
@@ -43,10 +41,10 @@ export async function writeItems(userId: string, items: StoredItem[]): Promise<v
       content: JSON.stringify(item),
     })),
   )
-  await insertRows('notebookWrites', [{ userId, revision: first + items.length - 1, id: randomUUID() }])
+  await insertRows(NotebookWriteRow, [{ userId, revision: first + items.length - 1, id: randomUUID() }])
 }
 
-/** They need no marks of their own: a device drops the words of a list that is deleted. */
-export async function removeWordsOf(userId: string, listId: string): Promise<void> {
+/** The words' deletions are not recorded: a device drops the words of a list that is deleted. */
+export async function deleteWordsOf(userId: string, listId: string): Promise<void> {
   await NotebookItemRow.destroy({ where: { userId, kind: 'word', listId } })
 }

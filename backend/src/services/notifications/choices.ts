@@ -1,8 +1,9 @@
 import type { NotificationKind } from '@tandem/domain/notifications/notification'
-import { type NotificationSubject, subjectOf } from '@tandem/domain/notifications/subjects'
+import { subjectOf, type NotificationSubject } from '@tandem/domain/notifications/subjects'
 import { selectByKeys } from '../../lib/database/by-key'
 import { announceChange, userRoom } from '../../lib/live'
 import { MutedSubjectRow } from '../../models/notification'
+import { UserRow } from '../../models/user'
 
 export async function getNotificationChoices(userId: string) {
   const rows = await MutedSubjectRow.findAll({ where: { userId } })
@@ -18,10 +19,10 @@ export async function chooseNotifications(userId: string, subject: NotificationS
 
 /** Leaves out what its user has muted, and everything for an account that has been deleted meanwhile. */
 export async function onlyWanted<Notice extends { userId: string; kind: NotificationKind }>(notices: Notice[]) {
-  const rows = await selectByKeys<{ id: string; status: string; subject: NotificationSubject | null }>(
-    'SELECT id, status, subject FROM users LEFT JOIN mutedSubjects ON userId = id',
-    [...new Set(notices.map(({ userId }) => userId))].map((id) => ({ id })),
-  )
+  const keys = [...new Set(notices.map(({ userId }) => userId))].map((id) => ({ id }))
+  const rows = await selectByKeys(UserRow, ['id', 'status'], keys, {
+    leftJoin: { model: MutedSubjectRow, on: 'userId', column: 'subject' },
+  })
   const deleted = new Set(rows.filter(({ status }) => status === 'deleted').map(({ id }) => id))
   const muted = new Set(rows.flatMap(({ id, subject }) => (subject ? `${id} ${subject}` : [])))
   return notices.filter(({ userId, kind }) => !deleted.has(userId) && !muted.has(`${userId} ${subjectOf[kind]}`))

@@ -1,6 +1,6 @@
 import type { PageRequest } from '@tandem/domain/common/paging'
 import type { Notification } from '@tandem/domain/notifications/notification'
-import { selectByKeys, updateRows } from '../../lib/database/by-key'
+import { selectByKeys, updateByIds } from '../../lib/database/by-key'
 import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { NotificationRow } from '../../models/notification'
@@ -31,12 +31,13 @@ export async function markNotificationsRead(userId: string, which: { id?: string
 export async function markConversationNoticesRead(
   readers: { userId: string; conversationId: string }[],
 ): Promise<void> {
-  const unread = await selectByKeys<{ id: string; userId: string }>(
-    'SELECT id, userId FROM notifications',
+  const unread = await selectByKeys(
+    NotificationRow,
+    ['id', 'userId'],
     readers.map((reader) => ({ ...reader, isRead: false })),
   )
-  await updateRows(
-    'notifications',
+  await updateByIds(
+    NotificationRow,
     unread.map(({ id }) => ({ id, isRead: true })),
   )
   announceNotices(unread.map(({ userId }) => userId))

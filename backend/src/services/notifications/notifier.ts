@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import type { NotificationKind, NotificationPayload } from '@tandem/domain/notifications/notification'
-import { deleteByKeys, insertRows } from '../../lib/database/by-key'
+import { insertRows } from '../../lib/database/bulk-write'
+import { deleteByKeys } from '../../lib/database/by-key'
 import { holdUsers, transaction } from '../../lib/database/transaction'
 import { announceChange } from '../../lib/live'
+import { NotificationRow } from '../../models/notification'
 import { onlyWanted } from './choices'
 
 export type Notice = {
@@ -47,8 +49,8 @@ async function addToLists(notices: Notice[]): Promise<void> {
   )
   const wanted = await onlyWanted(notices)
   const replaced = wanted.flatMap(({ userId, conversationId }) => (conversationId ? [{ userId, conversationId }] : []))
-  await deleteByKeys('notifications', replaced)
-  await insertRows('notifications', wanted.map(toRow))
+  await deleteByKeys(NotificationRow, replaced)
+  await insertRows(NotificationRow, wanted.map(toRow))
   announceNotices(wanted.map(({ userId }) => userId))
 }
 

@@ -3,7 +3,7 @@ import { Op } from 'sequelize'
 import { byId } from '../../lib/collections'
 import { BlockRow, TandemRow } from '../../models/tandem'
 import { UserRow } from '../../models/user'
-import { partsOf } from './find-tandems'
+import { tandemSeenBy } from './find-tandems'
 
 // What a learner may see of another comes from here. A former partner is shown as they were when the tandem ended,
 // however it ended: nothing that they do later gets through, and a block cannot be told from any other end.
@@ -19,7 +19,7 @@ export async function loadPartners(tandemIds: string[]) {
   const learners = byId(await UserRow.findAll({ where: { id: [...new Set(learnerIds)] }, raw: true }))
   return (tandemId: string, learnerId: string) => {
     const tandem = tandems.get(tandemId)!
-    const partner = learners.get(partsOf(tandem, learnerId).partnerId)!
+    const partner = learners.get(tandemSeenBy(tandem, learnerId).partnerId)!
     const isDeleted = partner.status === 'deleted'
     return {
       id: partner.id,

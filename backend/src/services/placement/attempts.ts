@@ -9,7 +9,7 @@ import { AttemptRow } from '../../models/placement'
 import { recordLevel, requireSeat } from '../profiles/seats'
 import { lockUsers } from '../users/users'
 import { banks } from './bank'
-import type { Bank } from './bank/item'
+import type { Bank } from './bank/draw'
 import { askNext, promptsOf, toAttempt } from './progress'
 
 function requireBank(language: string): Bank {

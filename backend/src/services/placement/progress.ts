@@ -2,8 +2,7 @@ import type { Attempt, PlacementResult, Question } from '@tandem/domain/placemen
 import { nextBand } from '@tandem/domain/placement/next-band'
 import { placedLevel, scoreBands, type Answer } from '@tandem/domain/placement/score'
 import type { AskedItem, AttemptRow } from '../../models/placement'
-import type { Bank } from './bank/item'
-import { drawItem } from './draw'
+import { drawItem, type Bank } from './bank/draw'
 
 type Progress = Pick<AttemptRow, 'items' | 'choices'>
 

@@ -8,9 +8,9 @@ import { signInNeeded } from '../../lib/dispatch'
 import { announceChange, userRoom } from '../../lib/live'
 import { ProfileRow, SeatRow } from '../../models/profile'
 import type { UserRow } from '../../models/user'
-import { activeTandemsOf, partsOf } from '../partners/find-tandems'
+import { activeTandemsOf, tandemSeenBy } from '../partners/find-tandems'
 import { lockUsers, nameColumns } from '../users/users'
-import { refreshSeats } from './seats'
+import { updateSeatsAndProposals } from './seats'
 import { updateTandemModes } from './tandem-modes'
 
 type Languages = Pick<ProfileFields, 'nativeLanguages' | 'targetLanguages'>
@@ -42,7 +42,7 @@ export async function createProfile(learner: UserRow, fields: Omit<ProfileFields
   const { targetLanguages, ...traits } = fields
   await ProfileRow.create({ userId: learner.id, ...traits })
   await setTargets(learner, targetLanguages, [])
-  await refreshSeats([learner])
+  await updateSeatsAndProposals([learner])
 }
 
 export function editProfile(userId: string, edit: Edit<ProfileFields>): Promise<void> {
@@ -59,7 +59,7 @@ export function editProfile(userId: string, edit: Edit<ProfileFields>): Promise<
     }
     const languages: Languages = mergeEdit<ProfileFields>(current, edit)
     refuseClash(languages)
-    const tandems = (await activeTandemsOf([userId])).map((tandem) => partsOf(tandem, userId))
+    const tandems = (await activeTandemsOf([userId])).map((tandem) => tandemSeenBy(tandem, userId))
     for (const { learning, teaching } of tandems) {
       refuseRemoval(learning, 'targetLanguages', languages.targetLanguages)
       refuseRemoval(teaching, 'nativeLanguages', teachableBy(languages.nativeLanguages, learning))
@@ -68,7 +68,7 @@ export function editProfile(userId: string, edit: Edit<ProfileFields>): Promise<
     if (displayName) await learner.update(nameColumns(displayName))
     await profile.update(traits)
     await setTargets(learner, languages.targetLanguages, seats)
-    await refreshSeats([learner])
+    await updateSeatsAndProposals([learner])
     await updateTandemModes(userId)
     announceChange([userId, ...tandems.map(({ partnerId }) => partnerId)].map(userRoom), 'tandems')
   })

@@ -5,11 +5,11 @@ import { execute } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import { SeatRow } from '../../models/profile'
-import { followChanges } from '../proposals/recheck'
+import { recheckProposalsOf } from '../proposals/recheck'
 import { lockUsers } from '../users/users'
 
 /** Follows every change to learners' status, profiles or tandems: works out which seats are open, and tells the apps. */
-export async function refreshSeats(learners: { id: string; universityId: string }[]): Promise<void> {
+export async function updateSeatsAndProposals(learners: { id: string; universityId: string }[]): Promise<void> {
   if (learners.length === 0) return
   const userIds = learners.map(({ id }) => id)
   await execute(
@@ -19,7 +19,7 @@ export async function refreshSeats(learners: { id: string; universityId: string 
      WHERE userId IN (:userIds)`,
     { userIds, now: Date.now() },
   )
-  await followChanges(userIds)
+  await recheckProposalsOf(userIds)
   announceChange(userIds.map(userRoom), 'me', 'matching', 'support')
   announceChange(
     learners.map(({ universityId }) => coordinatorsRoom(universityId)),
@@ -55,7 +55,7 @@ export function recordLevel(
       testScore: testScore ?? null,
       testedAt: levelSource === 'tested' ? Date.now() : null,
     })
-    await refreshSeats(learners)
+    await updateSeatsAndProposals(learners)
   })
 }
 
@@ -69,6 +69,6 @@ export function setLooking(userIds: string[], looking: boolean, language?: strin
       { looking, askToLookAgain: false },
       { where: { userId: userIds, ...(language && { language }) } },
     )
-    await refreshSeats(learners)
+    await updateSeatsAndProposals(learners)
   })
 }

@@ -10,10 +10,10 @@ export async function networkVersion(): Promise<number> {
 }
 
 /**
- * Tells every server's view of the network to read these learners again.
+ * Tells every server's cache of the network to read these learners again.
  * The counter's row stays locked until the commit, so versions become visible in order and none is missed.
  */
-export async function logChange(learnerIds: string[]): Promise<void> {
+export async function logNetworkChange(learnerIds: string[]): Promise<void> {
   if (learnerIds.length === 0) return
   await beforeCommit(async () => {
     await execute('UPDATE networkVersion SET version = version + 1')
@@ -33,6 +33,6 @@ export async function learnersChangedBetween(after: number, upTo: number): Promi
   return rows.length === upTo - after ? rows.flatMap(({ learnerIds }) => learnerIds.split(',')) : undefined
 }
 
-export async function trimChanges(kept = CHANGES_KEPT): Promise<void> {
+export async function deleteOldNetworkChanges(kept = CHANGES_KEPT): Promise<void> {
   await execute('DELETE FROM networkChanges WHERE version <= :last', { last: (await networkVersion()) - kept })
 }

@@ -3,14 +3,14 @@ import { DAY_MS } from '@tandem/domain/common/values'
 import type { Obstacle } from '@tandem/domain/matching/schemas'
 import { Op, type Attributes } from 'sequelize'
 import { groupBy, inBatches } from '../../lib/collections'
-import { deleteByKeys, insertRows } from '../../lib/database/by-key'
+import { insertRows } from '../../lib/database/bulk-write'
 import { execute, select } from '../../lib/database/sql'
 import { holdUsers, transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
-import { ProposalRow } from '../../models/matching'
-import { withLearnerOf } from '../../models/pair'
-import { checkPairs, learnerIdsOf, proposalColumns, seatsOfPair, type Pair, type Refused } from './check-pairs'
-import { logChange } from './network-changes'
+import { ProposalRow, ProposedSeatRow } from '../../models/matching'
+import { whereEitherUniversity } from '../../models/pair'
+import { checkPairs, learnerIdsOf, proposalColumns, seatsOfPair, type Pair, type RefusedPair } from './check-pairs'
+import { logNetworkChange } from './network-changes'
 
 type StoredProposal = Attributes<ProposalRow>
 
@@ -22,10 +22,10 @@ const CLOSED_KEPT_MS = 30 * DAY_MS
 export const hasExpired = ({ proposedAt }: StoredProposal) => proposedAt + PROPOSAL_LIFE_MS <= Date.now()
 
 /** A condition: open proposals that include one of the university's learners. */
-export const openAt = (universityId: string, language?: string) => ({
+export const whereOpenAt = (universityId: string, language?: string) => ({
   [Op.and]: [
     { closedBecause: null },
-    withLearnerOf(universityId),
+    whereEitherUniversity(universityId),
     language ? { [Op.or]: [{ languageA: language }, { languageB: language }] } : {},
   ],
 })
@@ -46,7 +46,7 @@ function announceProposals(proposals: StoredProposal[]): void {
 }
 
 async function recordChange(proposals: StoredProposal[]): Promise<void> {
-  await logChange(learnerIdsOf(proposals))
+  await logNetworkChange(learnerIdsOf(proposals))
   announceProposals(proposals)
 }
 
@@ -64,9 +64,9 @@ export function propose(pairs: Pair[]): Promise<number> {
       proposedAt,
       firstProposedAt: proposedAt,
     }))
-    await insertRows('proposals', proposals)
+    await insertRows(ProposalRow, proposals)
     await insertRows(
-      'proposedSeats',
+      ProposedSeatRow,
       proposals.flatMap((one) => seatsOfPair(one).map((seat) => ({ ...seat, proposalId: one.id }))),
     )
     await recordChange(proposals)
@@ -86,7 +86,7 @@ export async function closeProposals(proposals: StoredProposal[], because: Obsta
   })
 }
 
-export async function lapseProposals(refused: Refused<StoredProposal>[]): Promise<void> {
+export async function lapseProposals(refused: RefusedPair<StoredProposal>[]): Promise<void> {
   for (const [obstacle, group] of groupBy(refused, ({ obstacle }) => obstacle)) {
     await closeProposals(
       group.map(({ pair }) => pair),
@@ -96,7 +96,7 @@ export async function lapseProposals(refused: Refused<StoredProposal>[]): Promis
 }
 
 /** Lapses those of the proposals that now fail a rule, and brings the others' scores and warnings up to date. */
-export async function reviewProposals(proposals: ProposalRow[]): Promise<void> {
+export async function recheckProposals(proposals: ProposalRow[]): Promise<void> {
   await holdUsers(learnerIdsOf(proposals), 'exclusive')
   const { allowed, refused } = await checkPairs(proposals)
   await lapseProposals(refused)
@@ -117,5 +117,5 @@ export async function lapseOldProposals(): Promise<void> {
     attributes: ['id'],
     raw: true,
   })
-  await inBatches(old, PAIR_BATCH, (batch) => deleteByKeys('proposals', batch))
+  await inBatches(old, PAIR_BATCH, (batch) => ProposalRow.destroy({ where: { id: batch.map(({ id }) => id) } }))
 }

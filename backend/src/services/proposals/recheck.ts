@@ -1,17 +1,17 @@
 import { RejectedPairRow } from '../../models/matching'
-import { withLearner } from '../../models/pair'
-import { logChange } from './network-changes'
-import { closeProposals, openProposalsOf, reviewProposals } from './proposals'
+import { whereEitherLearner } from '../../models/pair'
+import { logNetworkChange } from './network-changes'
+import { closeProposals, openProposalsOf, recheckProposals } from './proposals'
 
 /** Follows every change to these learners' status, profiles, tandems or blocks, inside its transaction. */
-export async function followChanges(learnerIds: string[]): Promise<void> {
-  await reviewProposals(await openProposalsOf(learnerIds))
-  await logChange(learnerIds)
+export async function recheckProposalsOf(learnerIds: string[]): Promise<void> {
+  await recheckProposals(await openProposalsOf(learnerIds))
+  await logNetworkChange(learnerIds)
 }
 
 /** For an account that is being deleted. */
-export async function forgetInMatching(learnerId: string): Promise<void> {
+export async function deleteMatchingDataOf(learnerId: string): Promise<void> {
   await closeProposals(await openProposalsOf([learnerId]), 'inactive')
-  await RejectedPairRow.destroy({ where: withLearner(learnerId) })
-  await logChange([learnerId])
+  await RejectedPairRow.destroy({ where: whereEitherLearner(learnerId) })
+  await logNetworkChange([learnerId])
 }

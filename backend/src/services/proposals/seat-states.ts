@@ -9,7 +9,7 @@ export interface SeatId {
   language: string
 }
 
-export const keyOf = ({ userId, language }: SeatId) => `${userId} ${language}`
+export const seatKey = ({ userId, language }: SeatId) => `${userId} ${language}`
 
 /** A seat as the rules need it, with where it stands. It is open while it waits and is in no proposal. */
 export interface SeatState extends SeatId, OtherSeat {

@@ -9,21 +9,21 @@ import { byId } from '../../lib/collections'
 import { findPage, orderBy } from '../../lib/database/paging'
 import { holdsEveryTerm } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
-import { ReportMessageRow, ReportRow, ReportShareRow } from '../../models/report'
+import { ReportHandlingRow, ReportMessageRow, ReportRow } from '../../models/report'
 import { BlockRow } from '../../models/tandem'
 import { reportsInvolving } from '../learners/conduct-flags'
 import { requireOwnLearner } from '../learners/directory'
-import { activeTandemsBetween, activeTandemsOf, partsOf } from '../partners/find-tandems'
+import { activeTandemsBetween, activeTandemsOf, tandemSeenBy } from '../partners/find-tandems'
 import { requireUniversity } from '../universities/universities'
 import { coordinatorIdsOf, loadNames } from '../users/users'
+import { handlingsOf, requireReport, type HandledReport } from './handling'
 import { loadParties } from './parties'
-import { requireReport, sharesOf, type SharedReport } from './shares'
 
 export const countOpenReports = ({ universityId }: Actor) =>
-  ReportShareRow.count({ where: { universityId, isResolved: false } })
+  ReportHandlingRow.count({ where: { universityId, isResolved: false } })
 
-function basicsOf({ report: { id, reason, createdAt }, own, shares }: Omit<SharedReport, 'other'>) {
-  return { id, reason, status: statusForUniversity(own, shares), createdAt: toInstant(createdAt) }
+function basicsOf({ report: { id, reason, createdAt }, own, handlings }: Omit<HandledReport, 'other'>) {
+  return { id, reason, status: statusForUniversity(own, handlings), createdAt: toInstant(createdAt) }
 }
 
 async function reportIdsOf(coordinator: Actor, learnerId: string): Promise<string[]> {
@@ -44,7 +44,7 @@ export async function listReports(coordinator: Actor, filter: ReportFilter): Pro
   }
   const direction = resolved || learnerId || search ? 'DESC' : 'ASC'
   const page = await findPage(
-    ReportShareRow,
+    ReportHandlingRow,
     {
       where: { universityId: coordinator.universityId, ...chosen },
       order: orderBy(direction, 'createdAt', 'reportId'),
@@ -53,17 +53,17 @@ export async function listReports(coordinator: Actor, filter: ReportFilter): Pro
   )
   const ids = page.items.map(({ reportId }) => reportId)
   const reports = byId(await ReportRow.findAll({ where: { id: ids } }))
-  const shares = await sharesOf(ids)
+  const handlings = await handlingsOf(ids)
   const partiesOf = await loadParties(coordinator, [...reports.values()])
   const items = page.items.map((own) => {
     const report = reports.get(own.reportId)!
-    return { ...basicsOf({ report, own, shares: shares.get(report.id)! }), ...partiesOf(report) }
+    return { ...basicsOf({ report, own, handlings: handlings.get(report.id)! }), ...partiesOf(report) }
   })
   return { ...page, items }
 }
 
 /** Who and what a step would act on, and so which steps are possible. */
-export async function situationOf(coordinator: Actor, { report, own, other }: SharedReport) {
+export async function loadStepOptions(coordinator: Actor, { report, own, other }: HandledReport) {
   const { reporter, reported } = (await loadParties(coordinator, [report]))(report)
   const tandems = await activeTandemsBetween(report.reporterId, report.reportedId)
   const actions = actionsIn({
@@ -77,7 +77,7 @@ export async function situationOf(coordinator: Actor, { report, own, other }: Sh
   return { reporter, reported, tandems, actions }
 }
 
-async function describeUniversity({ universityId, isResolved }: ReportShareRow): Promise<Report['otherUniversity']> {
+async function describeUniversity({ universityId, isResolved }: ReportHandlingRow): Promise<Report['otherUniversity']> {
   const { name, contactEmail } = await requireUniversity(universityId)
   const hasCoordinator = (await coordinatorIdsOf(universityId)).length > 0
   return { name, contactEmail, hasCoordinator, hasResolved: isResolved }
@@ -87,7 +87,7 @@ async function otherTandemsOf(reported: Party, reporterId: string): Promise<Repo
   const learnerId = reported.own?.account?.id
   if (!learnerId) return []
   const tandems = (await activeTandemsOf([learnerId]))
-    .map((tandem) => ({ tandem, ...partsOf(tandem, learnerId) }))
+    .map((tandem) => ({ tandem, ...tandemSeenBy(tandem, learnerId) }))
     .filter(({ partnerId }) => partnerId !== reporterId)
   const names = await loadNames(tandems.map(({ partnerId }) => partnerId))
   return tandems.map(({ tandem, partnerId }) => {
@@ -97,13 +97,13 @@ async function otherTandemsOf(reported: Party, reporterId: string): Promise<Repo
 }
 
 export async function getReport(coordinator: Actor, reportId: string): Promise<Report> {
-  const shared = await requireReport(coordinator, reportId)
-  const { report, other } = shared
-  const { reporter, reported, tandems, actions } = await situationOf(coordinator, shared)
+  const handled = await requireReport(coordinator, reportId)
+  const { report, other } = handled
+  const { reporter, reported, tandems, actions } = await loadStepOptions(coordinator, handled)
   const messages = await ReportMessageRow.findAll({ where: { reportId }, order: ['seq'], raw: true })
   const block = await BlockRow.findOne({ where: { blockerId: report.reporterId, blockedId: report.reportedId } })
   return {
-    ...basicsOf(shared),
+    ...basicsOf(handled),
     reporter,
     reported,
     description: report.description,

@@ -4,19 +4,19 @@ import { HOUR_MS } from '@tandem/domain/common/values'
 import type { MyReport, NewReport } from '@tandem/domain/reports/report'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { insertRows } from '../../lib/database/by-key'
+import { insertRows } from '../../lib/database/bulk-write'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, userRoom } from '../../lib/live'
 import { rateLimit } from '../../lib/rate-limit'
 import { MessageRow } from '../../models/conversation'
-import { ReportRow, ReportShareRow } from '../../models/report'
+import { ReportHandlingRow, ReportMessageRow, ReportRow } from '../../models/report'
 import type { UserRow } from '../../models/user'
 import { blockOtherAccounts } from '../blocks/blocks'
 import { toMessage } from '../conversations/views'
-import { partsOf, requireOwnTandem } from '../partners/find-tandems'
+import { requireOwnTandem, tandemSeenBy } from '../partners/find-tandems'
 import { lockUsers } from '../users/users'
+import { alertCoordinators, announceProposalWarnings, announceToCoordinators } from './handling'
 import { toMyReports } from './my-reports'
-import { alertCoordinators, announceProposalWarnings, announceToCoordinators } from './shares'
 
 const filings = rateLimit({
   name: 'reports',
@@ -25,7 +25,7 @@ const filings = rateLimit({
   message: 'You have sent many reports. You can still write to Support.',
 })
 
-/** A repeat is known by its content, so that it survives a reload, and a report edited after a lost reply is kept. */
+/** Finds the same report from the last hour. Comparing content works after a reload, and lets an edited report through. */
 async function findRepeated(reporterId: string, filed: NewReport): Promise<ReportRow | undefined> {
   const contentOf = ({ tandemId, reason, description, messageSeqs }: NewReport) =>
     JSON.stringify([tandemId, reason, description, messageSeqs])
@@ -43,12 +43,12 @@ async function copyMessages({ id: reportId, tandemId, reporterId, messageSeqs }:
     reportId,
     seq: stored.seq,
     id: stored.id,
-    author: stored.senderId === reporterId ? 'reporter' : 'reported',
+    author: stored.senderId === reporterId ? ('reporter' as const) : ('reported' as const),
     body: stored.body,
     correctionNote: toMessage(stored, 'tandem').correction?.note || null,
     sentAt: stored.sentAt,
   }))
-  await insertRows('reportMessages', copies)
+  await insertRows(ReportMessageRow, copies)
 }
 
 /** Nothing here may reach the reported learner, not even word that something has changed. */
@@ -64,14 +64,14 @@ async function store(reporter: Actor, reported: UserRow, filed: NewReport): Prom
   await copyMessages(report)
   await blockOtherAccounts(report)
   const universityIds = [...new Set([reporter.universityId, reported.universityId])]
-  const shares = await ReportShareRow.bulkCreate(
+  const handlings = await ReportHandlingRow.bulkCreate(
     universityIds.map((universityId) => ({ reportId: report.id, universityId, createdAt: report.createdAt })),
   )
-  for (const share of shares) {
-    const kind = share.universityId === reporter.universityId ? 'report_filed' : 'report_escalated'
-    await alertCoordinators(share, { kind, payload: { reportId: report.id } })
+  for (const handling of handlings) {
+    const kind = handling.universityId === reporter.universityId ? 'report_filed' : 'report_escalated'
+    await alertCoordinators(handling, { kind, payload: { reportId: report.id } })
   }
-  announceToCoordinators(shares)
+  announceToCoordinators(handlings)
   await announceProposalWarnings(report)
   announceChange([userRoom(reporter.id)], 'reports')
   return report
@@ -80,7 +80,7 @@ async function store(reporter: Actor, reported: UserRow, filed: NewReport): Prom
 export async function fileReport(reporter: Actor, input: NewReport): Promise<MyReport> {
   await filings.spend(reporter.id)
   const filed = { ...input, messageSeqs: [...input.messageSeqs].sort((a, b) => a - b) }
-  const { partnerId } = partsOf(await requireOwnTandem(reporter.id, filed.tandemId), reporter.id)
+  const { partnerId } = tandemSeenBy(await requireOwnTandem(reporter.id, filed.tandemId), reporter.id)
   const report = await transaction(async () => {
     const reported = (await lockUsers([reporter.id, partnerId])).find(({ id }) => id === partnerId)!
     return (await findRepeated(reporter.id, filed)) ?? store(reporter, reported, filed)

@@ -5,12 +5,12 @@ import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { ReportRow } from '../../models/report'
 import { loadOwnBlocks, loadPartners } from '../partners/views'
-import { sharesOf } from './shares'
+import { handlingsOf } from './handling'
 
 export async function toMyReports(reporterId: string, reports: ReportRow[]): Promise<MyReport[]> {
   const partnerIn = await loadPartners(reports.map(({ tandemId }) => tandemId))
   const blockOf = await loadOwnBlocks(reporterId)
-  const shares = await sharesOf(reports.map(({ id }) => id))
+  const handlings = await handlingsOf(reports.map(({ id }) => id))
 
   return reports.map(({ id, tandemId, reason, description, messageSeqs, createdAt }) => {
     // The name that the report keeps of a deleted account is for coordinators.
@@ -22,7 +22,7 @@ export async function toMyReports(reporterId: string, reports: ReportRow[]): Pro
       reason,
       description,
       messageCount: messageSeqs.length,
-      status: statusForReporter(shares.get(id)!),
+      status: statusForReporter(handlings.get(id)!),
       block: blockOf(partner),
       createdAt: toInstant(createdAt),
     }

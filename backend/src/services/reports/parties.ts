@@ -8,7 +8,7 @@ import { isInUse, loadMailboxAccounts } from '../users/mailboxes'
 
 type Account = Pick<UserRow, 'id' | 'status'>
 
-/** The two learners of each report, as this coordinator may see them: an address only of their own. */
+/** The two learners of each report, as this coordinator may see them: with an e-mail only for their own university's. */
 export async function loadParties({ universityId }: Actor, reports: ReportRow[]) {
   const ids = reports.flatMap(({ reporterId, reportedId }) => [reporterId, reportedId])
   const found = await UserRow.findAll({ where: { id: ids }, raw: true })

@@ -9,9 +9,9 @@ import {
   alertCoordinators,
   announceToCoordinators,
   requireReport,
+  type HandledReport,
   type ReportNotice,
-  type SharedReport,
-} from './shares'
+} from './handling'
 
 const noticeOf = (reportId: string, action: ReturnType<typeof actionSeenElsewhere>): ReportNotice =>
   action === 'escalate'
@@ -21,7 +21,7 @@ const noticeOf = (reportId: string, action: ReturnType<typeof actionSeenElsewher
 /** Adds a step to the history, and tells the other university of it. The caller holds the lock on the report's two learners. */
 export async function recordStep(
   coordinator: Actor,
-  { report: { id: reportId }, shares, other }: SharedReport,
+  { report: { id: reportId }, handlings, other }: HandledReport,
   action: ReportAction,
   text = '',
 ): Promise<void> {
@@ -29,7 +29,7 @@ export async function recordStep(
   const { id: coordinatorId, displayName: coordinatorName, universityId } = coordinator
   await ReportStepRow.create({ reportId, seq, coordinatorId, coordinatorName, universityId, action, text })
   if (other) await alertCoordinators(other, noticeOf(reportId, actionSeenElsewhere(action)))
-  announceToCoordinators(shares)
+  announceToCoordinators(handlings)
 }
 
 export async function listSteps(coordinator: Actor, reportId: string, request: PageRequest): Promise<Page<ReportStep>> {

@@ -19,7 +19,7 @@ export function announceSheets({ id, universityId }: Author): void {
 
 export const listMySheets = (author: Actor, request: PageRequest) => findSheets({ authorId: author.id }, request)
 
-async function requireRoom(authorId: string): Promise<void> {
+async function requireBelowLimit(authorId: string): Promise<void> {
   if ((await SheetRow.count({ where: { authorId } })) >= sheetLimits.perAuthor)
     throw new Refusal('conflict', `You can have at most ${sheetLimits.perAuthor} sheets. Delete one to add another.`)
 }
@@ -51,7 +51,7 @@ export function saveSheet(author: Actor, id: string, { basedOn, ...edit }: Sheet
       if (isChanged || sheet.status === 'rejected') await sheet.set(submission).save()
     } else {
       if (edit.seen && !SheetFields.safeParse(edit).success) throw sheetNotFound()
-      await requireRoom(author.id)
+      await requireBelowLimit(author.id)
       sheet = await SheetRow.create({
         id,
         authorId: author.id,
@@ -71,6 +71,6 @@ export async function deleteSheet(author: Actor, id: string): Promise<void> {
 }
 
 /** Approved sheets go too: their text may name their author, and nobody would be left to correct them. */
-export async function eraseSheetsOf(author: Author): Promise<void> {
+export async function deleteSheetsOf(author: Author): Promise<void> {
   if ((await SheetRow.destroy({ where: { authorId: author.id } })) > 0) announceSheets(author)
 }

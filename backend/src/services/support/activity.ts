@@ -46,7 +46,7 @@ export async function loadActivity(tandemIds: string[], now: number): Promise<Ma
   return byId(rows.map((row) => ({ ...row, ...calls.get(row.id) })))
 }
 
-/** By tandem id: the turns that were recent at any contact that still counts. */
+/** By tandem id: who wrote when, far enough back to judge the chat as it was at a coordinator's last contact. */
 export async function loadChatTurns(tandemIds: string[], now: number): Promise<Map<string, ChatTurn[]>> {
   if (tandemIds.length === 0) return new Map()
   const turns = await select<ChatTurn & { id: string }>(
@@ -58,8 +58,8 @@ export async function loadChatTurns(tandemIds: string[], now: number): Promise<M
 
 const latestOf = (...instants: (number | null | undefined)[]) => Math.max(...instants.map((at) => at ?? 0)) || null
 
-/** The activity from one learner's side. A call is a sign of both. */
-export function pulseOf(activity: ActivityRow, learnerId: string): TandemActivity {
+/** The activity from one learner's side. A call counts for both learners. */
+export function activityOf(activity: ActivityRow, learnerId: string): TandemActivity {
   const a = { lastActive: latestOf(activity.lastActiveA, activity.lastCallAt), recent: activity.recentA }
   const b = { lastActive: latestOf(activity.lastActiveB, activity.lastCallAt), recent: activity.recentB }
   const [own, partner] = learnerId === activity.learnerAId ? [a, b] : [b, a]

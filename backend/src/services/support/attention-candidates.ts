@@ -2,17 +2,17 @@ import { DAY_MS } from '@tandem/domain/common/values'
 import type { SupportContact } from '@tandem/domain/support/attention'
 import { thresholds } from '@tandem/domain/support/tandem-problem'
 import { select } from '../../lib/database/sql'
-import { isNotCleared } from './healthy-tandems'
+import { isNotMarkedHealthy } from './healthy-tandems'
 
 /** An open seat, or one learner's side of an active tandem, that is old enough to need attention. */
-export interface Candidate extends SupportContact {
+export interface AttentionCandidate extends SupportContact {
   since: number
   learnerId: string
   tandemId: string | null
 }
 
-export type Place = Pick<Candidate, 'since' | 'learnerId'>
-export const byPlace = (a: Place, b: Place) =>
+export type ListPosition = Pick<AttentionCandidate, 'since' | 'learnerId'>
+export const byListPosition = (a: ListPosition, b: ListPosition) =>
   a.since - b.since || Number(a.learnerId > b.learnerId) - Number(a.learnerId < b.learnerId)
 
 const contactColumns = `COALESCE(t.state, 'empty') AS state, d.dismissedAt,
@@ -40,7 +40,7 @@ const sources = [
   },
   ...['A', 'B'].map((side) => ({
     from: 'tandems s',
-    where: `s.university${side}Id = :universityId AND s.status = 'active' AND ${isNotCleared}
+    where: `s.university${side}Id = :universityId AND s.status = 'active' AND ${isNotMarkedHealthy}
       AND NOT EXISTS (SELECT 1 FROM inPersonTandems WHERE tandemId = s.id)`,
     since: 's.createdAt',
     learnerId: `s.learner${side}Id`,
@@ -49,11 +49,11 @@ const sources = [
   })),
 ]
 
-/** The next candidates after a place. This only narrows: the domain's rules decide who is listed. */
-export async function findCandidates(universityId: string, after: Place, limit: number, now: number) {
-  const found: Candidate[][] = []
+/** The next candidates after a position. This only narrows: the domain's rules decide who is listed. */
+export async function findCandidates(universityId: string, after: ListPosition, limit: number, now: number) {
+  const found: AttentionCandidate[][] = []
   for (const { from, where, since, learnerId, tandemId, days } of sources) {
-    const rows = await select<Candidate>(
+    const rows = await select<AttentionCandidate>(
       `SELECT ${since} AS since, ${learnerId} AS learnerId, ${tandemId} AS tandemId, ${contactColumns}
        FROM ${from} LEFT JOIN conversations c ON c.id = ${learnerId} ${contactJoins}
        WHERE ${where} AND ${since} BETWEEN :since AND :latest AND (${since} > :since OR ${learnerId} > :learnerId)
@@ -64,7 +64,7 @@ export async function findCandidates(universityId: string, after: Place, limit: 
     found.push(rows)
   }
   // Past the end of a source that filled its limit, there may be candidates that have not been read.
-  const [end] = found.flatMap((rows) => rows[limit - 1] ?? []).sort(byPlace)
-  const candidates = found.flat().filter((candidate) => !end || byPlace(candidate, end) <= 0)
-  return { candidates: candidates.sort(byPlace), end }
+  const [end] = found.flatMap((rows) => rows[limit - 1] ?? []).sort(byListPosition)
+  const candidates = found.flat().filter((candidate) => !end || byListPosition(candidate, end) <= 0)
+  return { candidates: candidates.sort(byListPosition), end }
 }

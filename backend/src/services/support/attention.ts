@@ -18,34 +18,34 @@ import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { DismissalRow, InPersonTandemRow } from '../../models/support'
 import { requireSide } from '../conversations/participants'
 import { requireOwnTandem } from '../partners/find-tandems'
-import { loadActivity, loadChatTurns, pulseOf } from './activity'
-import { findCandidates, type Candidate, type Place } from './attention-candidates'
+import { activityOf, loadActivity, loadChatTurns } from './activity'
+import { findCandidates, type AttentionCandidate, type ListPosition } from './attention-candidates'
 import { loadContexts } from './context'
 
 const LARGEST_BATCH = 1000
 
-/** Leaves out whom the rules clear on activity alone, since a whole context costs far more. */
-async function withoutHealthy(candidates: Candidate[], now: number): Promise<Candidate[]> {
-  const activity = await loadActivity([...new Set(candidates.flatMap(({ tandemId }) => tandemId ?? []))], now)
+/** Drops the tandems whose activity alone shows that they need no attention, before the costly contexts are loaded. */
+async function withoutHealthy(candidates: AttentionCandidate[], now: number): Promise<AttentionCandidate[]> {
+  const rows = await loadActivity([...new Set(candidates.flatMap(({ tandemId }) => tandemId ?? []))], now)
   const troubled = candidates.flatMap((candidate) => {
     const { tandemId, learnerId } = candidate
-    const pulse = tandemId && pulseOf(activity.get(tandemId)!, learnerId)
-    return pulse && problemOf(pulse, now) ? { candidate, tandemId, pulse } : []
+    const activity = tandemId && activityOf(rows.get(tandemId)!, learnerId)
+    return activity && problemOf(activity, now) ? { candidate, tandemId, activity } : []
   })
   const turns = await loadChatTurns(
-    troubled.flatMap(({ candidate, tandemId, pulse }) => (needsChatTurns(candidate, pulse, now) ? tandemId : [])),
+    troubled.flatMap(({ candidate, tandemId, activity }) => (needsChatTurns(candidate, activity, now) ? tandemId : [])),
     now,
   )
   const unattended = new Set(
-    troubled.flatMap(({ candidate, tandemId, pulse }) =>
-      isTandemLookedAfter(candidate, pulse, now, turns.get(tandemId)) ? [] : candidate,
+    troubled.flatMap(({ candidate, tandemId, activity }) =>
+      isTandemLookedAfter(candidate, activity, now, turns.get(tandemId)) ? [] : candidate,
     ),
   )
   return candidates.filter((candidate) => !candidate.tandemId || unattended.has(candidate))
 }
 
 /** Why each of these learners is under Needs attention, if they are. */
-export async function findConcerns(
+export async function findAttentionReasons(
   learners: { context: OwnContext; contact: SupportContact }[],
   now: number,
 ): Promise<(AttentionReason | undefined)[]> {
@@ -56,8 +56,8 @@ export async function findConcerns(
   return learners.map(({ context, contact }) => attentionReasonOf(context, now, contact, turns))
 }
 
-/** A learner with several concerns is listed once, at the place of the first. */
-async function toEntries(candidates: Candidate[], now: number): Promise<(AttentionEntry & Place)[]> {
+/** A learner with several reasons is listed once, at the place of the first. */
+async function toEntries(candidates: AttentionCandidate[], now: number): Promise<(AttentionEntry & ListPosition)[]> {
   const contacts = new Map(candidates.map((candidate) => [candidate.learnerId, candidate]))
   const contexts = await loadContexts([...contacts.keys()], now)
   const learners = [...contexts].map(([learnerId, context]) => ({
@@ -65,11 +65,11 @@ async function toEntries(candidates: Candidate[], now: number): Promise<(Attenti
     context,
     contact: contacts.get(learnerId)!,
   }))
-  const concerns = await findConcerns(learners, now)
+  const reasons = await findAttentionReasons(learners, now)
   return learners.flatMap(({ learnerId, context }, index) => {
-    const concern = concerns[index]
-    const isHere = candidates.some((one) => one.learnerId === learnerId && one.since === concern?.since)
-    return isHere ? { ...concern!, learnerId, learner: { id: learnerId, displayName: context.displayName } } : []
+    const reason = reasons[index]
+    const isHere = candidates.some((one) => one.learnerId === learnerId && one.since === reason?.since)
+    return isHere ? { ...reason!, learnerId, learner: { id: learnerId, displayName: context.displayName } } : []
   })
 }
 
@@ -79,9 +79,9 @@ export async function listNeedsAttention(
 ): Promise<Page<AttentionEntry>> {
   const now = Date.now()
   const [since, learnerId] = cursor ? positionOf(cursor, 2) : [0, '']
-  let after: Place | undefined = { since: Number(since) || 0, learnerId: String(learnerId) }
-  const entries = new Map<string, AttentionEntry & Place>()
-  const troubled: Candidate[] = []
+  let after: ListPosition | undefined = { since: Number(since) || 0, learnerId: String(learnerId) }
+  const entries = new Map<string, AttentionEntry & ListPosition>()
+  const troubled: AttentionCandidate[] = []
   let batchSize = limit + 1
   while (entries.size <= limit && (after || troubled.length > 0)) {
     const needed = limit + 1 - entries.size

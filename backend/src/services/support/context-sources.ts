@@ -1,6 +1,6 @@
 import { EARLIER_TANDEMS_SHOWN } from '@tandem/domain/support/context'
 import { byId, groupBy } from '../../lib/collections'
-import { withLearner } from '../../models/pair'
+import { whereEitherLearner } from '../../models/pair'
 import { TandemRow } from '../../models/tandem'
 import { UserRow } from '../../models/user'
 import { diagnoseSeats } from '../matching/diagnosis'
@@ -12,8 +12,8 @@ import { loadActivity } from './activity'
 const memberIdsOf = (tandem: TandemRow) => learnersOf(tandem).map(({ id }) => id)
 
 /** All that the contexts of these learners are made from, in a fixed number of queries. */
-export async function loadSources(learnerIds: string[], now: number) {
-  const tandems = await TandemRow.findAll({ where: withLearner(learnerIds), order: ['createdAt', 'id'] })
+export async function loadContextSources(learnerIds: string[], now: number) {
+  const tandems = await TandemRow.findAll({ where: whereEitherLearner(learnerIds), order: ['createdAt', 'id'] })
   const active = tandems.filter(({ status }) => status === 'active')
   const ended = tandems.filter(({ status }) => status === 'ended').sort((a, b) => b.endedAt! - a.endedAt!)
   const userIds = [...learnerIds, ...tandems.flatMap(memberIdsOf), ...ended.flatMap(({ endedById }) => endedById ?? [])]
@@ -49,4 +49,4 @@ export async function loadSources(learnerIds: string[], now: number) {
       diagnosed.get(learnerId)?.find((seat) => seat.language === language)?.diagnosis ?? null,
   }
 }
-export type Sources = Awaited<ReturnType<typeof loadSources>>
+export type ContextSources = Awaited<ReturnType<typeof loadContextSources>>

@@ -6,13 +6,13 @@ import { daysSince } from '@tandem/domain/support/tandem-problem'
 import { toInstant } from '../../lib/time'
 import type { TandemRow } from '../../models/tandem'
 import { noSuchConversation } from '../conversations/participants'
-import { partsOf } from '../partners/find-tandems'
+import { tandemSeenBy } from '../partners/find-tandems'
 import { partnerNameIn } from '../partners/views'
-import { pulseOf } from './activity'
-import { loadSources, type Sources } from './context-sources'
+import { activityOf } from './activity'
+import { loadContextSources, type ContextSources } from './context-sources'
 
-function basicsOf(tandem: TandemRow, learnerId: string, { users, universityOf }: Sources) {
-  const { partnerId, learning, teaching } = partsOf(tandem, learnerId)
+function basicsOf(tandem: TandemRow, learnerId: string, { users, universityOf }: ContextSources) {
+  const { partnerId, learning, teaching } = tandemSeenBy(tandem, learnerId)
   const user = users.get(partnerId)!
   const universityName = user.status === 'deleted' ? null : universityOf(partnerId).name
   // The name can end up in a reply, so it is the one that the learner knows.
@@ -23,9 +23,9 @@ function basicsOf(tandem: TandemRow, learnerId: string, { users, universityOf }:
 const levelIn = ({ targets }: Profile, language: string) =>
   targets.find((target) => target.language === language)?.level ?? 'A0'
 
-function describeActive(tandem: TandemRow, learnerId: string, sources: Sources): TandemContext | undefined {
+function describeActive(tandem: TandemRow, learnerId: string, sources: ContextSources): TandemContext | undefined {
   const { now, profiles, activity, universityOf } = sources
-  const { partnerId } = partsOf(tandem, learnerId)
+  const { partnerId } = tandemSeenBy(tandem, learnerId)
   const [own, theirs] = [profiles.get(learnerId), profiles.get(partnerId)]
   // An account was deleted between two of the reads.
   if (!own || !theirs) return undefined
@@ -36,7 +36,7 @@ function describeActive(tandem: TandemRow, learnerId: string, sources: Sources):
   const theirTime = freeTimeOf(theirs.availability, universityOf(partnerId).timeZone, at)
   return {
     ...basics,
-    ...pulseOf(activity.get(tandem.id)!, learnerId),
+    ...activityOf(activity.get(tandem.id)!, learnerId),
     ageDays: daysSince(basics.startedAt, now),
     level: levelIn(own, basics.learning),
     partnerLevel: levelIn(theirs, basics.teaching),
@@ -47,17 +47,17 @@ function describeActive(tandem: TandemRow, learnerId: string, sources: Sources):
   }
 }
 
-function describeEnded(tandem: TandemRow, learnerId: string, sources: Sources) {
+function describeEnded(tandem: TandemRow, learnerId: string, sources: ContextSources) {
   const { users } = sources
   const ended = { reason: tandem.endReason!, note: tandem.endNote, endedBy: users.get(tandem.endedById ?? '') ?? null }
   return {
     ...basicsOf(tandem, learnerId, sources),
     endedAt: toInstant(tandem.endedAt!),
-    ending: endingFor(users.get(learnerId)!, partsOf(tandem, learnerId).partnerId, ended),
+    ending: endingFor(users.get(learnerId)!, tandemSeenBy(tandem, learnerId).partnerId, ended),
   }
 }
 
-function describeLearner(learnerId: string, profile: Profile, sources: Sources): LearnerContext {
+function describeLearner(learnerId: string, profile: Profile, sources: ContextSources): LearnerContext {
   const { now } = sources
   const { displayName, email, status, statusReason, createdAt } = sources.users.get(learnerId)!
   const joinedAt = toInstant(createdAt)
@@ -86,7 +86,7 @@ function describeLearner(learnerId: string, profile: Profile, sources: Sources):
 export async function loadContexts(learnerIds: string[], now: number): Promise<Map<string, LearnerContext>> {
   const contexts = new Map<string, LearnerContext>()
   if (learnerIds.length === 0) return contexts
-  const sources = await loadSources(learnerIds, now)
+  const sources = await loadContextSources(learnerIds, now)
   for (const id of learnerIds) {
     const profile = sources.profiles.get(id)
     if (profile) contexts.set(id, describeLearner(id, profile, sources))

@@ -6,25 +6,25 @@ import {
   type TandemActivity,
 } from '@tandem/domain/support/tandem-problem'
 import { inBatches } from '../../lib/collections'
-import { updateRows } from '../../lib/database/by-key'
+import { updateInTable } from '../../lib/database/bulk-write'
 import { select } from '../../lib/database/sql'
-import { loadActivity, pulseOf } from './activity'
+import { activityOf, loadActivity } from './activity'
 
-export const CLEARING_PAUSE_MS = 15 * MINUTE_MS
-const CLEARED_FOR_MS = 2 * HOUR_MS
+export const MARKING_PAUSE_MS = 15 * MINUTE_MS
+const MARK_LASTS_MS = 2 * HOUR_MS
 const BATCH = 200
-/** The room left to a pair who call, whose chat cannot count as one-sided. */
+/** The allowance left to a pair who call, whose chat cannot count as one-sided. */
 const AMPLE_MESSAGES = 1000
 
 /** A condition on the tandem `s` at `:now`. It reads the count that a chat keeps anyway, so sending pays nothing. */
-export const isNotCleared = `(s.clearedUntil <= :now
+export const isNotMarkedHealthy = `(s.clearedUntil <= :now
   OR s.clearedUntilSeq <= (SELECT lastSeq FROM conversations WHERE id = s.id))`
 
-/** How many new messages it would take to bring a tandem into trouble before `until`. */
-function roomOf(current: TandemActivity, later: TandemActivity, now: number, until: number): number {
-  // "They meet in person" can be taken back at any moment, so it clears nothing here.
-  const hasTrouble = (pulse: TandemActivity, at: number) => problemOf({ ...pulse, meetsInPerson: false }, at)
-  if (hasTrouble(current, now) || hasTrouble(later, until)) return 0
+/** How many new messages it would take to give a tandem a problem before `until`. */
+function messagesUntilProblem(current: TandemActivity, later: TandemActivity, now: number, until: number): number {
+  // "They meet in person" can be taken back at any moment, so it is ignored here.
+  const hasProblem = (activity: TandemActivity, at: number) => problemOf({ ...activity, meetsInPerson: false }, at)
+  if (hasProblem(current, now) || hasProblem(later, until)) return 0
   return later.calls > 0 ? AMPLE_MESSAGES : messagesUntilOneSided(current, later)
 }
 
@@ -32,20 +32,25 @@ function roomOf(current: TandemActivity, later: TandemActivity, now: number, unt
  * Marks the tandems that will do well for the next while, so that Needs attention need not count their messages.
  * A mark lapses before any silence would be listed, and at the first message that could make the chat one-sided.
  */
-export async function clearHealthyTandems(now = Date.now()): Promise<void> {
-  const until = now + CLEARED_FOR_MS
+export async function markHealthyTandems(now = Date.now()): Promise<void> {
+  const until = now + MARK_LASTS_MS
   const due = await select<{ id: string }>(
-    `SELECT id FROM tandems s WHERE status = 'active' AND createdAt <= :latest AND ${isNotCleared}`,
-    { latest: now - thresholds.notStartedDays * DAY_MS, now: now + 2 * CLEARING_PAUSE_MS },
+    `SELECT id FROM tandems s WHERE status = 'active' AND createdAt <= :latest AND ${isNotMarkedHealthy}`,
+    { latest: now - thresholds.notStartedDays * DAY_MS, now: now + 2 * MARKING_PAUSE_MS },
   )
   await inBatches(due, BATCH, async (batch) => {
     const ids = batch.map(({ id }) => id)
     const [current, later] = [await loadActivity(ids, now), await loadActivity(ids, until)]
-    const marks = [...current.values()].flatMap((activity) => {
-      const { id, learnerAId, lastSeq } = activity
-      const room = roomOf(pulseOf(activity, learnerAId), pulseOf(later.get(id)!, learnerAId), now, until)
-      return room > 0 ? { id, clearedUntil: until, clearedUntilSeq: lastSeq + room } : []
+    const marks = [...current.values()].flatMap((row) => {
+      const { id, learnerAId, lastSeq } = row
+      const allowance = messagesUntilProblem(
+        activityOf(row, learnerAId),
+        activityOf(later.get(id)!, learnerAId),
+        now,
+        until,
+      )
+      return allowance > 0 ? { id, clearedUntil: until, clearedUntilSeq: lastSeq + allowance } : []
     })
-    await updateRows('tandems', marks)
+    await updateInTable('tandems', marks)
   })
 }

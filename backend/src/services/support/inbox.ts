@@ -15,7 +15,7 @@ import { describeThreads } from './views'
 
 function conditionsOf({ id, universityId }: Actor, today: string) {
   return {
-    // Whoever the learner's own coordinator is: they may be away.
+    // Includes colleagues' threads, since they may be away.
     waiting: { universityId, state: 'waiting' },
     mine: { coordinatorId: id, state: { [Op.ne]: 'resolved' } },
     follow_up: { universityId, followUpOn: { [Op.lte]: today } },

@@ -3,14 +3,15 @@ import { searchable } from '@tandem/domain/common/search'
 import type { CardRequest, MessageExtras } from '@tandem/domain/conversations/message'
 import { gapMessage } from '@tandem/domain/support/placeholders'
 import { afterMessage, openWaitOf } from '@tandem/domain/support/state'
-import { Op } from 'sequelize'
-import { insertRows } from '../../lib/database/by-key'
+import { Op, type Attributes } from 'sequelize'
+import { insertRows } from '../../lib/database/bulk-write'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
 import { MessageRow, type StoredMessage } from '../../models/conversation'
-import { resolveAttachment } from '../cards/resolve'
+import { FirstReplyRow, SupportTextRow } from '../../models/support'
+import { resolveCard } from '../cards/resolve'
 import type { ConversationRules, Outgoing } from '../conversations/rules'
 import { todayAt } from './calendar'
-import { changeStanding } from './thread-state'
+import { updateThreadStatus } from './thread-status'
 
 /** What a support message may hold beside its text. */
 interface SupportRequest {
@@ -24,8 +25,8 @@ export async function recordSupportMessages(universityId: string, messages: Stor
   const { conversationId: learnerId, sentAt } = messages.at(-1)!
   const keyOf = ({ seq, sentAt }: StoredMessage) => ({ universityId, learnerId, seq, sentAt })
   const today = await todayAt(universityId, sentAt)
-  const firstReplies: object[] = []
-  await changeStanding({ id: learnerId, universityId, lastActivityAt: sentAt }, (thread) => {
+  const firstReplies: Attributes<InstanceType<typeof FirstReplyRow>>[] = []
+  await updateThreadStatus({ id: learnerId, universityId, lastActivityAt: sentAt }, (thread) => {
     for (const message of messages) {
       const waitingSince = openWaitOf(thread)
       if (message.side === 'b' && waitingSince !== null)
@@ -34,15 +35,15 @@ export async function recordSupportMessages(universityId: string, messages: Stor
     }
     return thread
   })
-  await insertRows('firstReplies', firstReplies)
+  await insertRows(FirstReplyRow, firstReplies)
   await insertRows(
-    'supportTexts',
+    SupportTextRow,
     messages.map((message) => ({ ...keyOf(message), folded: searchable(message.body) })),
   )
 }
 
 /** Whether someone else wrote while this reply waited on its device. */
-async function hasCrossed(
+async function hasUnseenMessage(
   { conversationId, sender, afterSeq }: Outgoing<SupportRequest>,
   unsaved: StoredMessage[],
 ): Promise<boolean> {
@@ -63,7 +64,7 @@ export const supportThreadRules: ConversationRules<SupportRequest> = {
     if (sender.role === 'coordinator') {
       const gaps = gapMessage(body)
       if (gaps) return new Refusal('invalid', gaps, { field: 'body' })
-      if (await hasCrossed(outgoing, unsaved))
+      if (await hasUnseenMessage(outgoing, unsaved))
         return new Refusal(
           'conflict',
           'Another message arrived before this reply went. Read it, then send again or discard.',
@@ -71,7 +72,7 @@ export const supportThreadRules: ConversationRules<SupportRequest> = {
       extras.senderName = sender.displayName
     }
     if (attachment) {
-      const card = await resolveAttachment(sender, conversationId, attachment)
+      const card = await resolveCard(sender, conversationId, attachment)
       if (card instanceof Refusal) return card
       extras.attachment = card
     }

@@ -12,7 +12,7 @@ import { toInstant } from '../../lib/time'
 import { NoteRow } from '../../models/support'
 import { UserRow } from '../../models/user'
 import { requireSide } from '../conversations/participants'
-import { changeStanding } from './thread-state'
+import { updateThreadStatus } from './thread-status'
 
 function toNote({ id, body, afterSeq, createdAt }: NoteRow, author: Person): Note {
   return { id, author, body, afterSeq, createdAt: toInstant(createdAt) }
@@ -39,7 +39,7 @@ export function addNote(coordinator: Actor, { learnerId, body, clientId = random
       (await NoteRow.findOne({ where })) ??
       (await NoteRow.create({ ...where, body, folded: searchable(body), afterSeq: conversation.lastSeq }))
     // A note answers nobody, but a thread that holds one should be in the inbox.
-    await changeStanding(conversation, (thread) => thread)
+    await updateThreadStatus(conversation, (thread) => thread)
     return toNote(note, coordinator)
   })
 }

@@ -8,7 +8,7 @@ import { MessageRow } from '../../models/conversation'
 import { requireSide } from '../conversations/participants'
 import { lockUsers } from '../users/users'
 import { todayAt } from './calendar'
-import { changeStanding } from './thread-state'
+import { updateThreadStatus } from './thread-status'
 import { describeThread } from './views'
 
 type Change = (thread: ThreadStatus, facts: { today: string; lastSeq: number }) => ThreadStatus
@@ -17,7 +17,7 @@ function actOnThread(coordinator: Actor, learnerId: string, change: Change): Pro
   return transaction(async () => {
     const { conversation } = await requireSide(coordinator, learnerId, { lock: true })
     const today = await todayAt(coordinator.universityId)
-    await changeStanding(conversation, (thread) => change(thread, { today, lastSeq: conversation.lastSeq }))
+    await updateThreadStatus(conversation, (thread) => change(thread, { today, lastSeq: conversation.lastSeq }))
     return describeThread(learnerId, today)
   })
 }

@@ -7,7 +7,7 @@ import type { Actor } from '../../lib/actor'
 import { ThreadRow } from '../../models/support'
 import { UserRow } from '../../models/user'
 import { requireSide } from '../conversations/participants'
-import { findConcerns } from './attention'
+import { findAttentionReasons } from './attention'
 import { loadContact } from './attention-candidates'
 import { todayAt } from './calendar'
 import { loadContext } from './context'
@@ -21,14 +21,14 @@ export async function getThread(coordinator: Actor, learnerId: string): Promise<
   const thread = await describeThread(learnerId, today)
   const context = await loadContext(learnerId, now)
   const contact = (await loadContact(learnerId)) ?? NO_CONTACT
-  const [concern] = await findConcerns([{ context, contact }], now)
+  const [reason] = await findAttentionReasons([{ context, contact }], now)
   const situations = advise(context, now)
   return {
     thread,
     context,
     situations,
-    drafts: offeredDrafts(situations, concern?.draft),
-    attention: concern ? { ...concern, learner: thread.learner } : null,
+    drafts: offeredDrafts(situations, reason?.draft),
+    attention: reason ? { ...reason, learner: thread.learner } : null,
     placeholderValues: placeholderValuesOf(context, coordinator),
     placeholdersByLanguage: context.targets.map((target) => ({
       language: target.language,

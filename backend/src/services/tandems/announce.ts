@@ -2,11 +2,11 @@ import { announceChange, coordinatorsRoom, userRoom } from '../../lib/live'
 import type { TandemRow } from '../../models/tandem'
 import { notifyEach } from '../notifications/notifier'
 import { learnersOf } from '../partners/find-tandems'
-import { refreshSeats } from '../profiles/seats'
+import { updateSeatsAndProposals } from '../profiles/seats'
 
 export async function announceTandems(kind: 'tandem_started' | 'tandem_ended', tandems: TandemRow[]): Promise<void> {
   const learners = tandems.flatMap(learnersOf)
-  await refreshSeats(learners)
+  await updateSeatsAndProposals(learners)
   await notifyEach(
     tandems.flatMap((tandem) =>
       learnersOf(tandem).map(({ id }) => ({ userId: id, kind, payload: { tandemId: tandem.id } })),

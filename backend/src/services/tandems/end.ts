@@ -3,11 +3,11 @@ import type { Actor } from '../../lib/actor'
 import { execute } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, userRoom } from '../../lib/live'
-import { hasLearnerOf, withLearner } from '../../models/pair'
+import { includesUniversity, whereEitherLearner } from '../../models/pair'
 import { SeatRow } from '../../models/profile'
 import { TandemRow } from '../../models/tandem'
 import { endCallsOf } from '../calls/finish'
-import { activeTandemsOf, learnersOf, noSuchTandem, partsOf, requireOwnTandem } from '../partners/find-tandems'
+import { activeTandemsOf, learnersOf, noSuchTandem, requireOwnTandem, tandemSeenBy } from '../partners/find-tandems'
 import { idsAcrossBlocks } from '../partners/views'
 import { lockUsers } from '../users/users'
 import { announceTandems } from './announce'
@@ -58,7 +58,9 @@ export async function leaveTandem(learner: Actor, tandemId: string, note: string
 }
 
 export async function endTandemsAsCoordinator(coordinator: Actor, tandemIds: string[], note: string): Promise<void> {
-  const tandems = (await TandemRow.findAll({ where: { id: tandemIds } })).filter(hasLearnerOf(coordinator.universityId))
+  const tandems = (await TandemRow.findAll({ where: { id: tandemIds } })).filter(
+    includesUniversity(coordinator.universityId),
+  )
   if (tandems.length < new Set(tandemIds).size) throw noSuchTandem()
   await endTandems(tandems, { reason: 'coordinator', byId: coordinator.id, note })
 }
@@ -67,13 +69,13 @@ export async function endTandemsAsCoordinator(coordinator: Actor, tandemIds: str
  * For a deleted learner: drops the notes that they ended tandems with, and takes their name off partners' screens.
  * Gives whether they ever had a partner.
  */
-export async function forgetInTandems(learnerId: string): Promise<boolean> {
-  const tandems = await TandemRow.findAll({ where: withLearner(learnerId) })
+export async function deleteTandemDetailsOf(learnerId: string): Promise<boolean> {
+  const tandems = await TandemRow.findAll({ where: whereEitherLearner(learnerId) })
   await TandemRow.update({ endNote: null }, { where: { id: tandems.map(({ id }) => id), endedById: learnerId } })
   await TandemRow.update({ nameAtEndA: null }, { where: { learnerAId: learnerId } })
   await TandemRow.update({ nameAtEndB: null }, { where: { learnerBId: learnerId } })
   const acrossBlocks = new Set(await idsAcrossBlocks(learnerId))
-  const partnerIds = tandems.map((tandem) => partsOf(tandem, learnerId).partnerId)
+  const partnerIds = tandems.map((tandem) => tandemSeenBy(tandem, learnerId).partnerId)
   announceChange(partnerIds.filter((id) => !acrossBlocks.has(id)).map(userRoom), 'tandems')
   return tandems.length > 0
 }

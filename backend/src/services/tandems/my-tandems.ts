@@ -2,9 +2,9 @@ import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import type { MyTandem } from '@tandem/domain/tandems/contract'
 import { findPage } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
-import { withLearner } from '../../models/pair'
+import { whereEitherLearner } from '../../models/pair'
 import { TandemRow } from '../../models/tandem'
-import { partsOf, requireOwnTandem } from '../partners/find-tandems'
+import { requireOwnTandem, tandemSeenBy } from '../partners/find-tandems'
 import { loadOwnBlocks, loadPartners } from '../partners/views'
 import { loadProfiles } from '../profiles/profiles'
 import { loadUniversities } from '../universities/universities'
@@ -17,7 +17,7 @@ async function seenBy(learnerId: string, tandems: TandemRow[]): Promise<MyTandem
   const blockOf = await loadOwnBlocks(learnerId)
 
   return tandems.map((tandem) => {
-    const { learning, teaching } = partsOf(tandem, learnerId)
+    const { learning, teaching } = tandemSeenBy(tandem, learnerId)
     const partner = partnerIn(tandem.id, learnerId)
     const { id: partnerId, displayName, universityId } = partner
     return {
@@ -44,7 +44,7 @@ export async function listMyTandems(learnerId: string, request: PageRequest): Pr
   const page = await findPage(
     TandemRow,
     {
-      where: withLearner(learnerId),
+      where: whereEitherLearner(learnerId),
       order: [
         ['status', 'ASC'],
         ['createdAt', 'DESC'],

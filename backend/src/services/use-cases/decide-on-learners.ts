@@ -9,13 +9,13 @@ import { freePlacesOf } from '../events/registrations'
 import { loadConductFlags, reportsInvolving } from '../learners/conduct-flags'
 import { requireOwnLearners } from '../learners/directory'
 import { notifyEach } from '../notifications/notifier'
-import { refreshSeats } from '../profiles/seats'
-import { requireReport } from '../reports/shares'
+import { updateSeatsAndProposals } from '../profiles/seats'
+import { requireReport } from '../reports/handling'
 import { recordStep } from '../reports/steps'
 import { endTandemsOf } from '../tandems/end'
 import { lockUsers } from '../users/users'
 
-/** An address that was suspended, reported or blocked before is left out of a crowd's approval. */
+/** Approving many at once skips learners whose mailbox was suspended, reported or blocked before, unless all were. */
 async function approvableAmong(learnerIds: string[]): Promise<string[]> {
   const flagsOf = await loadConductFlags(learnerIds)
   const unflagged = learnerIds.filter((id) => !earlierConductFlagOf(flagsOf(id)))
@@ -27,7 +27,7 @@ export function decideOnLearners(
   coordinator: Actor,
   { learnerIds, decision, reason, seenStatus }: LearnerDecision,
 ): Promise<number> {
-  // Approving several never reverses a rejection unasked.
+  // Approving several learners affects only pending ones, unless the request names another status.
   const expected = seenStatus ?? (decision === 'approve' && learnerIds.length > 1 ? 'pending' : undefined)
   return transaction(async () => {
     await requireOwnLearners(coordinator, learnerIds)
@@ -40,7 +40,7 @@ export function decideOnLearners(
     await UserRow.update({ status, statusReason: needsReason(decision) ? reason : null }, { where: { id: ids } })
     if (decision === 'suspend') await endTandemsOf(ids, { reason: 'suspension', byId: coordinator.id })
     if (status !== 'active') await freePlacesOf(ids)
-    await refreshSeats(learners)
+    await updateSeatsAndProposals(learners)
     const payload = { status, ...(decision === 'reinstate' && { reinstated: true }) }
     await notifyEach(ids.map((userId) => ({ userId, kind: 'application_decided', payload })))
     dropSockets(ids.map(userRoom))
@@ -56,11 +56,11 @@ export function decideAndRecordSuspensions(coordinator: Actor, decided: LearnerD
     const outcome = await decideOnLearners(coordinator, decided)
     for (const { learnerId, reportId, isOpen } of await reportsInvolving(suspended.map(({ id }) => id))) {
       if (isOpen === null) continue
-      const shared = await requireReport(coordinator, reportId)
-      const { reporterId, reportedId } = shared.report
-      if (reporterId === learnerId || statusForReporter(shared.shares) === 'resolved') continue
+      const handled = await requireReport(coordinator, reportId)
+      const { reporterId, reportedId } = handled.report
+      if (reporterId === learnerId || statusForReporter(handled.handlings) === 'resolved') continue
       await lockUsers([reporterId, reportedId])
-      await recordStep(coordinator, shared, 'suspend')
+      await recordStep(coordinator, handled, 'suspend')
     }
     return outcome
   })

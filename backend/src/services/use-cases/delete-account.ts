@@ -3,39 +3,39 @@ import { DELETED_USER_NAME } from '@tandem/domain/tandems/contract'
 import type { Actor } from '../../lib/actor'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
-import { eraseRepliesAbout } from '../../lib/write-receipts'
+import { deleteStoredRepliesAbout } from '../../lib/write-receipts'
 import { findCoordinator } from '../accounts/coordinators'
 import { signOutEverywhere } from '../accounts/sessions'
 import { checkOwnPassword } from '../accounts/sign-in'
-import { forgetInheritedBlocks } from '../blocks/blocks'
+import { deleteInheritedBlocks } from '../blocks/blocks'
 import { freePlacesOf } from '../events/registrations'
 import { requireOwnLearner } from '../learners/directory'
-import { forgetInMatching } from '../proposals/recheck'
-import { eraseSheetsOf } from '../sheets/write'
-import { deleteSupportThread, releaseThreadsOf } from '../support/thread-state'
-import { endTandemsOf, forgetInTandems } from '../tandems/end'
+import { deleteMatchingDataOf } from '../proposals/recheck'
+import { deleteSheetsOf } from '../sheets/write'
+import { deleteSupportThread, releaseThreadsOf } from '../support/thread-status'
+import { deleteTandemDetailsOf, endTandemsOf } from '../tandems/end'
 import { requireUniversity } from '../universities/universities'
-import { removeOwnedRows } from '../users/owned-rows'
+import { deleteOwnedRows } from '../users/owned-rows'
 import { coordinatorIdsOf, lockUsers, nameColumns } from '../users/users'
 
 /** Removes all that an account stored. Its chat messages stay with the partner, from "Deleted user", and blocks hold. */
-export function eraseAccount(userId: string): Promise<void> {
+export function deleteAccount(userId: string): Promise<void> {
   return transaction(async () => {
     const [user] = await lockUsers([userId])
     if (!user || user.status === 'deleted') return
     const leftSuspended = user.status === 'suspended'
     await endTandemsOf([userId], { reason: 'account_deleted' })
-    const hadPartner = await forgetInTandems(userId)
+    const hadPartner = await deleteTandemDetailsOf(userId)
     const keepsMailbox = leftSuspended || hadPartner
-    if (!keepsMailbox) await forgetInheritedBlocks(userId)
+    if (!keepsMailbox) await deleteInheritedBlocks(userId)
     await signOutEverywhere(userId)
     await deleteSupportThread(userId)
     await releaseThreadsOf(userId)
     await freePlacesOf([userId], { from: 0 })
-    await forgetInMatching(userId)
-    await eraseSheetsOf(user)
-    await removeOwnedRows(userId)
-    await eraseRepliesAbout(userId)
+    await deleteMatchingDataOf(userId)
+    await deleteSheetsOf(user)
+    await deleteOwnedRows(userId)
+    await deleteStoredRepliesAbout(userId)
     await user.update({
       ...nameColumns(DELETED_USER_NAME),
       status: 'deleted',
@@ -49,9 +49,9 @@ export function eraseAccount(userId: string): Promise<void> {
   })
 }
 
-export async function deleteOwnAccount(learner: Actor, password: string, address: string): Promise<void> {
-  const whileItHolds = await checkOwnPassword(learner, password, address)
-  await whileItHolds(eraseAccount)
+export async function deleteOwnAccount(learner: Actor, password: string, ip: string): Promise<void> {
+  const withCheckedPassword = await checkOwnPassword(learner, password, ip)
+  await withCheckedPassword(deleteAccount)
 }
 
 /** Says whether that was the university's last coordinator. */
@@ -69,7 +69,7 @@ export function removeCoordinator(email: string, { evenIfLast = false } = {}): P
           'Add another first, or repeat this with --even-if-last.',
       )
     }
-    await eraseAccount(id)
+    await deleteAccount(id)
     return { wasLast }
   })
 }
@@ -79,6 +79,6 @@ export function removeApplication(coordinator: Actor, learnerId: string): Promis
     await lockUsers([learnerId])
     const { status } = await requireOwnLearner(coordinator, learnerId)
     if (status !== 'rejected') throw new Refusal('conflict', 'Only a rejected application can be removed.')
-    await eraseAccount(learnerId)
+    await deleteAccount(learnerId)
   })
 }

@@ -11,12 +11,12 @@ import { limitAttemptsFrom } from '../accounts/attempt-limits'
 import { startSession } from '../accounts/sessions'
 import { inheritBlocks } from '../blocks/blocks'
 import { createProfile } from '../profiles/edit-profile'
-import { openSupportThread } from '../support/thread-state'
+import { openSupportThread } from '../support/thread-status'
 import { findTakingSignUps } from '../universities/universities'
 import { nameColumns } from '../users/users'
 
-export async function signUp({ password, ...application }: SignUp, address: string): Promise<SignedIn> {
-  await limitAttemptsFrom(address)
+export async function signUp({ password, ...application }: SignUp, ip: string): Promise<SignedIn> {
+  await limitAttemptsFrom(ip)
   return registerLearner(application, await hashPassword(password))
 }
 

@@ -8,15 +8,15 @@ import { transaction } from '../../lib/database/transaction'
 import { announceChange, userRoom } from '../../lib/live'
 import { appendMessages } from '../conversations/append'
 import { notify } from '../notifications/notifier'
-import { situationOf } from '../reports/browse'
-import { announceProposalWarnings, requireReport, type SharedReport } from '../reports/shares'
+import { loadStepOptions } from '../reports/browse'
+import { announceProposalWarnings, requireReport, type HandledReport } from '../reports/handling'
 import { recordStep } from '../reports/steps'
 import { supportThreadRules } from '../support/messages'
 import { endTandems } from '../tandems/end'
 import { lockUsers } from '../users/users'
 import { decideOnLearners } from './decide-on-learners'
 
-type Step = SharedReport & Awaited<ReturnType<typeof situationOf>> & { coordinator: Actor; text: string }
+type Step = HandledReport & Awaited<ReturnType<typeof loadStepOptions>> & { coordinator: Actor; text: string }
 
 const NO_ACCOUNT = 'You can write only to a learner who has an account at your university.'
 const obstacles: Partial<Record<ReportAction, string>> = {
@@ -64,20 +64,20 @@ export function takeStep(coordinator: Actor, { reportId, action, text, endTandem
     const { reporterId, reportedId } = (await requireReport(coordinator, reportId)).report
     const reporter = (await lockUsers([reporterId, reportedId])).find(({ id }) => id === reporterId)!
     // Read again, since a colleague may have acted before the lock was free.
-    const shared = await requireReport(coordinator, reportId)
-    const step = { ...shared, ...(await situationOf(coordinator, shared)), coordinator, text }
+    const handled = await requireReport(coordinator, reportId)
+    const step = { ...handled, ...(await loadStepOptions(coordinator, handled)), coordinator, text }
     if (!step.actions.includes(action)) throw new Refusal('conflict', obstacles[action]!)
 
-    const statusBefore = statusForReporter(shared.shares)
+    const statusBefore = statusForReporter(handled.handlings)
     const endsTandemToo = action === 'resolve' && endTandem && step.actions.includes('end_tandem')
     if (endsTandemToo) await carryOut('end_tandem', { ...step, text: '' })
     await carryOut(action, step)
-    await shared.own.update({ isReviewed: true })
+    await handled.own.update({ isReviewed: true })
 
-    const status = statusForReporter(shared.shares)
+    const status = statusForReporter(handled.handlings)
     if (status === statusBefore) return
     announceChange([userRoom(reporterId)], 'reports')
-    await announceProposalWarnings(shared.report)
+    await announceProposalWarnings(handled.report)
     if (status === 'resolved' && reporter.status !== 'deleted') await notify(reporterId, 'report_closed', { reportId })
   })
 }

@@ -2,10 +2,10 @@ import { groupBy } from '../../lib/collections'
 import { select } from '../../lib/database/sql'
 import type { UserRow } from '../../models/user'
 
-// Accounts that share a mailbox count as one person, so that signing up again sheds no suspension, block or report.
+// Accounts that share a mailbox count as one person, so that signing up again escapes no suspension, block or report.
 
 /** SQL for the pairs of `learnerId`, from `:learnerIds`, and each `accountId` of that mailbox, their own included. */
-export const ACCOUNTS_OF_MAILBOX = `(
+export const ACCOUNTS_OF_MAILBOX_SQL = `(
   SELECT id AS learnerId, id AS accountId FROM users WHERE id IN (:learnerIds)
   UNION SELECT known.id, same.id FROM users known JOIN users same ON same.mailboxHash = known.mailboxHash
   WHERE known.id IN (:learnerIds)) mailbox`
@@ -15,7 +15,7 @@ type MailboxAccount = Pick<UserRow, 'id' | 'status' | 'universityId'> & { learne
 /** Gives the function that lists the accounts of a learner's mailbox, deleted ones too, oldest first. */
 export async function loadMailboxAccounts(learnerIds: string[]) {
   const sql = `SELECT learnerId, id, status, universityId, leftSuspended
-    FROM ${ACCOUNTS_OF_MAILBOX} JOIN users ON users.id = accountId ORDER BY createdAt`
+    FROM ${ACCOUNTS_OF_MAILBOX_SQL} JOIN users ON users.id = accountId ORDER BY createdAt`
   const accounts = learnerIds.length > 0 ? await select<MailboxAccount>(sql, { learnerIds }) : []
   const byLearner = groupBy(accounts, ({ learnerId }) => learnerId)
   return (learnerId: string) => byLearner.get(learnerId) ?? []

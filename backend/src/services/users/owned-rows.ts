@@ -1,4 +1,3 @@
-import { selectByKeys } from '../../lib/database/by-key'
 import { isSqlite } from '../../lib/database/connection'
 import { execute, select } from '../../lib/database/sql'
 import { holdUsers } from '../../lib/database/transaction'
@@ -14,18 +13,18 @@ const OWNED_TABLES = {
     WHERE table_schema = DATABASE() AND column_name = 'userId'`,
 }
 
-export async function removeOwnedRows(userId: string): Promise<void> {
+export async function deleteOwnedRows(userId: string): Promise<void> {
   for (const { tableName } of await select<{ tableName: string }>(OWNED_TABLES[isSqlite() ? 'sqlite' : 'mysql']))
     await execute(`DELETE FROM ${tableName} WHERE userId = :userId`, { userId })
 }
 
 /** False for an id that is unknown, as that of a newer account is after a restore. */
 export async function isDeletedAccount(id: string): Promise<boolean> {
-  const [user] = await selectByKeys<{ status: string }>('SELECT status FROM users', [{ id }])
+  const [user] = await select<{ status: string }>('SELECT status FROM users WHERE id = :id', { id })
   return user?.status === 'deleted'
 }
 
-/** Ends a write's transaction, and undoes it if a deletion has overtaken the request. */
+/** The last step of a write: it rolls the write back if the account was deleted meanwhile. */
 export async function refuseIfDeleted(userId: string): Promise<void> {
   await holdUsers([userId], 'shared')
   if (await isDeletedAccount(userId)) throw signInNeeded()

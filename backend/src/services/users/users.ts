@@ -29,7 +29,7 @@ interface Named {
   universityName: string
 }
 
-/** By user id. It holds no address, so another university may see it. */
+/** By user id. It holds no e-mail, so another university may see it. */
 export async function loadNames(ids: string[]): Promise<Map<string, Named>> {
   if (ids.length === 0) return new Map()
   const sql = `SELECT users.id, displayName, universityId, universities.name AS universityName

@@ -1,4 +1,4 @@
-import type { Bank } from './item'
+import type { Bank } from './draw'
 
 // prettier-ignore
 export const spanish: Bank = {

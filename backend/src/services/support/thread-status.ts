@@ -11,7 +11,7 @@ interface SupportConversation {
 }
 
 /** The one way in which a thread changes. The caller holds the lock on its conversation. */
-export async function changeStanding(
+export async function updateThreadStatus(
   { id: learnerId, universityId, lastActivityAt }: SupportConversation,
   change: (thread: ThreadStatus) => ThreadStatus,
 ): Promise<void> {
