@@ -1,7 +1,7 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { inChunks } from './collections'
 import { isOutage, isRejectedRow } from './database/errors'
-import { currentTransaction } from './database/transaction'
+import { isInTransaction } from './database/transaction-scope'
 import { logFailure } from './log'
 
 interface Waiting<Item, Result> {
@@ -54,7 +54,7 @@ export function groupCommit<Item, Result>(
   return (item) =>
     new Promise((resolve, reject) => {
       // A caller's own transaction must not take in other people's items, nor wait for a group that waits for it.
-      if (currentTransaction()) return void settle([{ item, resolve, reject }])
+      if (isInTransaction()) return void settle([{ item, resolve, reject }])
       waiting.push({ item, resolve, reject })
       if (!busy) setImmediate(commitNextGroup)
       busy = true

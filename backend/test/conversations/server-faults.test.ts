@@ -29,9 +29,10 @@ async function rejectMessagesSaying(body: string) {
 function failNextCommit() {
   const failure = new Error('The commit failed.')
   if (!sqlite) return vi.spyOn(sequelize.getQueryInterface(), 'commitTransaction').mockRejectedValueOnce(failure)
-  vi.spyOn(sqlite.Database.prototype, 'commit').mockImplementationOnce(() => {
-    throw failure
-  })
+  const begin = sqlite.transaction
+  vi.spyOn(sqlite, 'transaction').mockImplementationOnce((work) =>
+    begin(() => work().then(() => Promise.reject(failure))),
+  )
 }
 
 test('a row that the database rejects, or that is refused, fails no other in its group', async () => {

@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3'
 import { expect, onTestFinished, test } from 'vitest'
 import { CHECKPOINT_PAGES } from '../../src/lib/database/checkpoints'
 import { createSqliteDriver } from '../../src/lib/database/sqlite-driver'
+import { inScope } from '../../src/lib/database/transaction-scope'
 import { scratchInstallation } from '../helpers/database'
 
 const LOG_BYTES = CHECKPOINT_PAGES * 4096
@@ -14,12 +15,8 @@ async function openScratchFile() {
   const file = join(environment.DATA_DIR, 'checkpoints.sqlite')
   const driver = createSqliteDriver(file)
 
-  async function commit(sql: string): Promise<void> {
-    const connection = await driver.begin()
-    driver.prepared(sql, { inTransaction: true }).run()
-    connection.commit()
-    connection.close()
-  }
+  const scope = { isOpen: true, beforeCommit: [], afterCommit: [] }
+  const commit = (sql: string) => driver.transaction(() => inScope(scope, async () => void driver.prepared(sql).run()))
 
   await commit('CREATE TABLE blobs (content BLOB)')
   const store = (bytes: number) => commit(`INSERT INTO blobs VALUES (randomblob(${bytes}))`)

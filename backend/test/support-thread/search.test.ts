@@ -152,7 +152,7 @@ test.skipIf(onMysql)('a search looks at each message of a long thread once', asy
     })),
   )
   let looks = 0
-  const { database } = sqlite.prepared('SELECT 1', { inTransaction: false })
+  const { database } = sqlite.prepared('SELECT 1')
   database.function('instr', (text, part) => (looks++, text?.indexOf(part) + 1))
 
   expect((await carla.api.listInbox({ search: 'visa' })).items).toMatchObject([{ found: { seq: 200 } }])

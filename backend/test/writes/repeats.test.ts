@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { routes } from '@tandem/domain/api/routes'
 import { DAY_MS } from '@tandem/domain/common/values'
 import { expect, test, vi } from 'vitest'
-import { currentTransaction } from '../../src/lib/database/transaction'
+import { isInTransaction } from '../../src/lib/database/transaction-scope'
 import { cases, makeWorld } from '../access/world'
 import { eventFields } from '../helpers/events'
 import { PASSWORD } from '../helpers/people'
@@ -14,7 +14,7 @@ vi.mock('../../src/lib/jobs', () => ({ startJobs: () => async () => undefined })
 
 const hashing = vi.hoisted(() => ({ onStart: () => undefined as unknown }))
 vi.mock('@node-rs/argon2', async (original) => {
-  const argon2: any = await original()
+  const argon2 = await original()
   const watched =
     (work) =>
     (...input) => (hashing.onStart(), work(...input))
@@ -33,7 +33,7 @@ test.each(writes)('%s acts once and gives one reply, however it is repeated', as
   const world = await makeWorld(server)
   const send = repeatable(name, world[owner], await input(world, world[owner]))
   let hashedInTransaction = false
-  hashing.onStart = () => (hashedInTransaction ||= !!currentTransaction())
+  hashing.onStart = () => (hashedInTransaction ||= !!isInTransaction())
 
   const [first, atOnce] = await Promise.all([send(), send()])
   expect(first).toMatchObject({ status: 200 })

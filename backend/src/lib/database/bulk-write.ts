@@ -3,7 +3,8 @@ import { inChunks } from '../collections'
 import { sequelize, sqlite } from './connection'
 import { execute } from './sql'
 import type { PlainRow } from './table'
-import { currentTransaction, transaction } from './transaction'
+import { transaction } from './transaction'
+import { isInTransaction } from './transaction-scope'
 
 // Writes of many rows that Sequelize cannot do. The rows of one call have the same properties, which are column names.
 
@@ -25,9 +26,9 @@ export async function writeRows<Row extends object>(
   forMany: (chunk: Row[]) => Promise<unknown>,
 ): Promise<void> {
   if (rows.length === 0) return
-  if (!currentTransaction()) return transaction(() => writeRows(rows, forOne, forMany))
+  if (!isInTransaction()) return transaction(() => writeRows(rows, forOne, forMany))
   if (sqlite) {
-    const statement = sqlite.prepared(forOne.sql, { inTransaction: true })
+    const statement = sqlite.prepared(forOne.sql)
     for (const row of rows) statement.run(valuesOf(row, forOne.columns))
   } else {
     for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) await forMany(chunk)

@@ -4,7 +4,6 @@ import { columnsOf, ROWS_PER_STATEMENT, updateInTable, valuesOf, writeRows } fro
 import { sqlite } from './connection'
 import { execute, forUpdate, select } from './sql'
 import type { PlainRow } from './table'
-import { currentTransaction } from './transaction'
 
 // Only for the chat's hot path: messages, read marks and their notices. On SQLite each key is one call of a prepared
 // statement, which costs far less than a query through Sequelize. On MySQL one statement covers many keys.
@@ -31,8 +30,7 @@ async function selectStored(sql: string, keys: object[], lock: boolean) {
   const found: Record<string, unknown>[] = []
   if (sqlite) {
     const columns = columnsOf(keys)
-    const inTransaction = currentTransaction() !== undefined
-    const statement = sqlite.prepared(`${sql} WHERE ${equalities(columns, ' AND ')}`, { inTransaction })
+    const statement = sqlite.prepared(`${sql} WHERE ${equalities(columns, ' AND ')}`)
     for (const key of keys) found.push(...(statement.all(valuesOf(key, columns)) as typeof found))
   } else {
     for (const { where, values } of inChunks(keys, ROWS_PER_STATEMENT).map(anyOf))

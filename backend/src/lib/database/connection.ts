@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs'
 import { dirname } from 'node:path'
-import { Sequelize, Transaction, type Options } from 'sequelize'
+import { Sequelize, type Options } from 'sequelize'
 import { createSqliteDriver, type SqliteDriver } from './sqlite-driver'
 
 export let sequelize: Sequelize
@@ -22,17 +22,7 @@ const commonOptions: Options = { logging: false, retry: { max: 0 }, define: { ti
 function connectSqlite(file: string): Sequelize {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
   sqlite = createSqliteDriver(file)
-  const connection = new Sequelize({
-    ...commonOptions,
-    dialect: 'sqlite',
-    storage: file,
-    dialectModule: sqlite,
-    transactionType: Transaction.TYPES.IMMEDIATE,
-  })
-  // Sequelize leaves this empty for SQLite, and a failed commit would then keep the writer for good.
-  const { connectionManager } = connection
-  connectionManager.destroyConnection = async (broken) => connectionManager.releaseConnection(broken)
-  return connection
+  return new Sequelize({ ...commonOptions, dialect: 'sqlite', storage: file, dialectModule: sqlite })
 }
 
 function connectMysql(url: string): Sequelize {

@@ -3,6 +3,7 @@ import Sqlite from 'better-sqlite3'
 import { createCheckpoints } from './checkpoints'
 import { watchFile } from './file-watch'
 import { snapshot } from './snapshot'
+import { isInTransaction } from './transaction-scope'
 
 // Sequelize's own SQLite driver is deprecated and fails under concurrent transactions.
 // This offers the part of its interface that Sequelize calls, on better-sqlite3.
@@ -83,25 +84,21 @@ export function createSqliteDriver(file: string) {
 
   function afterWrite(): void {
     watch.assertInPlace()
-    if (!writer.sqlite.inTransaction) checkpoints.startIfDue()
+    checkpoints.startIfDue()
   }
 
   class Database {
-    /** Set while this connection's transaction has the writer. */
-    endTurn?: () => void
-
-    constructor(_file?: string, _mode?: number, opened?: (error: null) => void) {
-      if (opened) queueMicrotask(() => opened(null))
+    constructor(_file: string, _mode: number, opened: (error: null) => void) {
+      queueMicrotask(() => opened(null))
     }
 
     all(sql: string, ...rest: [Callback] | [Parameters?, Callback?]): void {
       const [parameters = [], callback] = typeof rest[0] === 'function' ? [[], rest[0]] : [rest[0], rest[1]]
-      if (this.endTurn) return answer(writer, sql, parameters, callback)
+      if (isInTransaction()) return answer(writer, sql, parameters, callback)
       if (/^\s*(SELECT|WITH|PRAGMA|EXPLAIN)\b/i.test(sql)) return answer(forReading(), sql, parameters, callback)
       void takeTurn().then((endTurn) => {
         answer(writer, sql, parameters, callback, afterWrite)
-        if (writer.sqlite.inTransaction) this.endTurn = endTurn
-        else endTurn()
+        endTurn()
       })
     }
 
@@ -111,39 +108,31 @@ export function createSqliteDriver(file: string) {
       work()
     }
 
-    commit(): void {
-      writer.prepared('COMMIT').run()
-      afterWrite()
-    }
-
-    /** Rolls back what was not committed, and passes the writer on. */
     close(closed?: (error: null) => void): void {
-      try {
-        if (this.endTurn && writer.sqlite.inTransaction) writer.sqlite.exec('ROLLBACK')
-      } finally {
-        this.endTurn?.()
-        this.endTurn = undefined
-      }
       closed?.(null)
     }
   }
 
   return {
     Database,
-    /** Waits for the writer, and gives a connection whose transaction has begun. */
-    async begin() {
-      const connection = Object.assign(new Database(), { endTurn: await takeTurn() })
+    /** Waits for the writer, and commits what `work` does on it. */
+    async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
+      const endTurn = await takeTurn()
       try {
         watch.assertNoKnownLoss()
         writer.prepared('BEGIN IMMEDIATE').run()
-        return connection
+        const result = await work()
+        writer.prepared('COMMIT').run()
+        afterWrite()
+        return result
       } catch (error) {
-        connection.close()
+        if (writer.sqlite.inTransaction) writer.sqlite.exec('ROLLBACK')
         throw error
+      } finally {
+        endTurn()
       }
     },
-    prepared: (sql: string, { inTransaction }: { inTransaction: boolean }) =>
-      (inTransaction ? writer : forReading()).prepared(sql),
+    prepared: (sql: string) => (isInTransaction() ? writer : forReading()).prepared(sql),
     findLoss: watch.findLoss,
     copyTo: (target: string) => snapshot(reader.sqlite, target),
     async close() {

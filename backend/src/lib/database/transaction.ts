@@ -1,81 +1,43 @@
-import { AsyncLocalStorage } from 'node:async_hooks'
-import { Sequelize, Transaction } from 'sequelize'
+import { AsyncResource } from 'node:async_hooks'
+import { Sequelize, type Transaction } from 'sequelize'
 import { logFailure } from '../log'
 import { sequelize, sqlite } from './connection'
 import { isDeadlock } from './errors'
 import { noteFailedWrite } from './health'
-import type { SqliteDriver } from './sqlite-driver'
-import { UserBusy, UserLocks, type LockMode } from './user-locks'
+import { currentScope, inScope, isInTransaction, type Extension, type LockMode, type Scope } from './transaction-scope'
+import { UserBusy, UserLocks } from './user-locks'
 
-type Extension = (work: () => Promise<unknown>) => Promise<unknown>
-
-interface Scope {
-  transaction?: Transaction | null
-  /** Unset on SQLite, whose one writer needs no locks. */
-  userLocks?: UserLocks
-  beforeCommit: (() => Promise<unknown>)[]
-  afterCommit: (() => void)[]
-  /** Awaits the next transaction. */
-  extension?: Extension
-}
-
-const scopes = new AsyncLocalStorage<Scope>()
-let openScopes = 0
 const DEADLOCK_RETRIES = 5
 
-export const currentTransaction = () => scopes.getStore()?.transaction ?? undefined
-
-// Every query made inside `transaction` joins it, so none can forget to.
 Sequelize.useCLS({
-  bind: AsyncLocalStorage.bind,
+  bind: AsyncResource.bind,
   run: (work: () => void) => work(),
-  get: currentTransaction,
+  get: () => currentScope()?.transaction ?? undefined,
   set: (_key: string, transaction: Transaction | null) => {
-    const scope = scopes.getStore()
+    const scope = currentScope()
     if (scope) scope.transaction = transaction
   },
 })
 
-/** Begins and commits on the driver itself, since Sequelize's way takes more CPU than storing a message does. */
-async function onSqlite<Result>(driver: SqliteDriver, scope: Scope, work: () => Promise<Result>): Promise<Result> {
-  const connection = await driver.begin()
-  const open = Object.assign(new Transaction(sequelize, {}), { connection, finished: '' })
-  scope.transaction = open
-  try {
-    const result = await work()
-    connection.commit()
-    return result
-  } finally {
-    open.finished = 'ended'
-    scope.transaction = null
-    connection.close()
-  }
-}
-
-async function attemptOnce<Result>(scope: Scope, work: () => Promise<Result>): Promise<Result> {
+function attemptOnce<Result>(scope: Scope, work: () => Promise<Result>): Promise<Result> {
   async function allSteps() {
-    if (scope.userLocks) await scope.userLocks.waitForAll()
-    const result = await work()
-    for (const step of scope.beforeCommit) await step()
-    return result
+    scope.isOpen = true
+    try {
+      if (scope.userLocks) await scope.userLocks.waitForAll()
+      const result = await work()
+      for (const step of scope.beforeCommit) await step()
+      return result
+    } finally {
+      scope.isOpen = false
+    }
   }
-  return inScope(scope, () => (sqlite ? onSqlite(sqlite, scope, allSteps) : sequelize.transaction(allSteps)))
-}
-
-async function inScope<Result>(scope: Scope, work: () => Promise<Result>): Promise<Result> {
-  openScopes++
-  try {
-    return await scopes.run(scope, work)
-  } finally {
-    // While it is on, the storage slows every promise and socket write of the process. `run` turns it on again.
-    if (--openScopes === 0) scopes.disable()
-  }
+  return inScope(scope, () => (sqlite ? sqlite.transaction(allSteps) : sequelize.transaction(allSteps)))
 }
 
 /** Runs `work` atomically, or as part of the transaction around it. On MySQL it may be rolled back and run again. */
 export async function transaction<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (currentTransaction()) return work()
-  const outer = scopes.getStore()
+  if (isInTransaction()) return work()
+  const outer = currentScope()
   if (outer?.extension) {
     const { extension } = outer
     outer.extension = undefined
@@ -104,11 +66,11 @@ export function extendNextTransaction<Result>(extension: Extension, work: () => 
 
 /** Locks these users until the transaction around it ends. It may be called at any point of the transaction. */
 export const holdUsers = (ids: string[], mode: LockMode): Promise<void> | undefined =>
-  currentTransaction() && scopes.getStore()?.userLocks?.add(ids, mode)
+  isInTransaction() ? currentScope()!.userLocks?.add(ids, mode) : undefined
 
 /** Makes a step the last of the transaction around it. For a row that every transaction wants, and so locks last. */
 export const beforeCommit = (step: () => Promise<unknown>): Promise<void> =>
-  transaction(async () => void scopes.getStore()!.beforeCommit.push(step))
+  transaction(async () => void currentScope()!.beforeCommit.push(step))
 
 function runEffect(effect: () => void): void {
   try {
@@ -120,7 +82,7 @@ function runEffect(effect: () => void): void {
 
 /** Puts off an effect until the transaction around it is on disk, and drops it on a rollback. */
 export function afterCommit(effect: () => void): void {
-  const scope = scopes.getStore()
-  if (scope?.transaction) scope.afterCommit.push(effect)
+  const scope = currentScope()
+  if (scope?.isOpen) scope.afterCommit.push(effect)
   else effect()
 }

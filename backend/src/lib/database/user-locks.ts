@@ -1,8 +1,6 @@
 import { isLockBusy } from './errors'
 import { select } from './sql'
-
-/** `exclusive` is for changing what is a user's. `shared` only keeps others from doing so. */
-export type LockMode = 'exclusive' | 'shared'
+import type { LockMode } from './transaction-scope'
 
 const clauses: Record<LockMode, string> = {
   exclusive: 'FOR UPDATE',

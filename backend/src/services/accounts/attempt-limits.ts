@@ -1,13 +1,13 @@
 import { rateLimit, type RateLimit } from '../../lib/rate-limit'
 import { digest, isRightPassword } from '../../lib/secrets'
 
-// A whole campus may share one ip, so the tight limits count an account and the address has a loose one.
+// A whole campus may share one IP address, so the tight limits are per account, and the limit per IP is loose.
 const message = 'Too many attempts.'
-const attemptsFromAddress = rateLimit({ name: 'attempts', uses: 3000, seconds: 600, message })
+const attemptsFromIp = rateLimit({ name: 'attempts', uses: 3000, seconds: 600, message })
 const guessesInAMinute = rateLimit({ name: 'guesses', uses: 10, seconds: 60, message })
 const guessesInAnHour = rateLimit({ name: 'account-guesses', uses: 100, seconds: 3600, message })
 
-export const limitAttemptsFrom = (ip: string) => attemptsFromAddress.spend(ip)
+export const limitAttemptsFrom = (ip: string) => attemptsFromIp.spend(ip)
 
 export interface AttemptSource {
   ip: string

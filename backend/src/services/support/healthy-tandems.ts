@@ -13,7 +13,7 @@ import { activityOf, loadActivity } from './activity'
 export const MARKING_PAUSE_MS = 15 * MINUTE_MS
 const MARK_LASTS_MS = 2 * HOUR_MS
 const BATCH = 200
-/** The allowance left to a pair who call, whose chat cannot count as one-sided. */
+/** For a pair who call each other: their chat never counts as one-sided. */
 const AMPLE_MESSAGES = 1000
 
 /** A condition on the tandem `s` at `:now`. It reads the count that a chat keeps anyway, so sending pays nothing. */
