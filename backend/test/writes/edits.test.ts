@@ -99,7 +99,7 @@ test('a cancellation reaches a learner who muted events', async () => {
   const event = { eventId: (await coordinatorA.api.createEvent(eventFields())).id }
   await ana.api.registerForEvent(event)
   await ana.api.chooseNotifications({ subject: 'events', wanted: false })
-  await coordinatorA.api.editEvent(eventFields({ ...event, time: '19:00' }) as any)
+  await coordinatorA.api.editEvent(eventFields({ ...event, time: '19:00' }))
   await coordinatorA.api.cancelEvent(event)
   const kinds = (await ana.api.listNotifications()).items.map(({ kind }) => kind)
   expect(kinds.filter((kind) => kind.startsWith('event'))).toEqual(['event_cancelled'])
