@@ -24,7 +24,6 @@ interface AvailabilityGridProps extends FieldProps {
 export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGridProps) {
   const { t } = useTranslation()
   const toggle = (inGroup: (slot: Slot) => boolean) => () => onChange(toggleSlots(value, inGroup))
-  const partName = (part: Slot['part']) => t(`names.dayPart.${part}`).toLowerCase()
 
   return (
     <Field {...field}>
@@ -45,7 +44,7 @@ export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGrid
           {dayParts.map((part) => (
             <Tappable
               key={part}
-              aria-label={t('common.week.everyDay', { part: partName(part) })}
+              aria-label={t(`common.week.everyDay.${part}`)}
               onPress={toggle((slot) => slot.part === part)}
               className="min-h-11 flex-1 items-center justify-center"
             >
@@ -61,7 +60,7 @@ export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGrid
         {weekdays.map((day) => (
           <View key={day} {...arrowRow} className="flex-row gap-1.5">
             <Tappable
-              aria-label={t('common.week.allDay', { day: t(`names.weekday.${day}`) })}
+              aria-label={t('common.week.allDay', { day })}
               onPress={toggle((slot) => slot.day === day)}
               className="w-14 justify-center"
             >
@@ -76,7 +75,7 @@ export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGrid
                   key={part}
                   role="checkbox"
                   aria-checked={value[index] === 1}
-                  aria-label={t('common.week.slot', { day: t(`names.weekday.${day}`), part: partName(part) })}
+                  aria-label={t(`common.week.slot.${part}`, { day })}
                   onPress={toggle((slot) => slot.index === index)}
                   className={`h-11 flex-1 items-center justify-center rounded-xl border-2 ${value[index] ? 'border-primary bg-primary' : 'border-edge bg-surface'}`}
                 >

@@ -33,7 +33,7 @@ export function DateInput({ label, mode, value, onChange, min, max }: DateInputP
   return (
     <>
       <Tappable
-        aria-label={`${label}: ${shown}`}
+        aria-label={t('common.labelled', { label, value: shown })}
         aria-expanded={unfolded}
         onPress={open}
         className="min-h-11 grow flex-row items-center justify-between gap-3 px-3.5"

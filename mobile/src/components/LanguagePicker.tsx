@@ -1,8 +1,9 @@
 import { findLanguages } from '@tandem/domain/common/language-search'
-import { languageName, languageOwnName } from '@tandem/domain/common/languages'
+import { languageOwnName } from '@tandem/domain/common/languages'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
+import { languageName } from '@/i18n/format'
 import { useWide } from '@/hooks/useLook'
 import { Chip } from './Chips'
 import { Dialog } from './Dialog'
@@ -75,7 +76,7 @@ function LanguageOpener({
     <>
       <Chip
         label={text}
-        aria-label={t('common.languages.opener', { label, value: text })}
+        aria-label={t('common.labelled', { label, value: text })}
         icon={adds ? 'plus' : 'language'}
         trailingIcon={adds ? undefined : 'chevron-down'}
         onPress={() => setOpen(true)}

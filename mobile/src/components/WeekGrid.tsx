@@ -22,15 +22,13 @@ export function WeekGrid({ label, value, highlight }: WeekGridProps) {
   const marked = highlight ?? value
   const spoken = slots
     .filter(({ index }) => marked[index])
-    .map(({ day, part }) =>
-      t('common.week.slot', { day: t(`names.weekday.${day}`), part: t(`names.dayPart.${part}`).toLowerCase() }),
-    )
+    .map(({ day, part }) => t(`common.week.slot.${part}`, { day }))
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`${label}: ${formatList(spoken) || t('common.week.nothing')}`}
+      aria-label={t('common.labelled', { label, value: formatList(spoken) || t('common.week.nothing') })}
       className="max-w-md gap-1"
     >
       <View className="flex-row gap-1 pl-[76px]">

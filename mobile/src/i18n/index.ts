@@ -1,20 +1,31 @@
-import { createInstance } from 'i18next'
+import './pluralRules'
+import type { AppSentences } from '@tandem/i18n/catalogue'
+import * as english from '@tandem/i18n/en/index'
+import type { FormatInputs } from '@tandem/i18n/formats'
+import type { Locale } from '@tandem/i18n/locales'
+import type { AnyPhrase } from '@tandem/i18n/phrase'
+import { createTranslator } from '@tandem/i18n/translator'
 import { initReactI18next } from 'react-i18next'
-import { en } from './en'
 import { isolateRightToLeft } from './textDirection'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en }
+    resources: { translation: AppSentences }
+    // A chain of formats takes what its first one takes.
+    interpolationFormatTypeMap: FormatInputs & {
+      [Name in keyof FormatInputs as `${Name},${string}`]: FormatInputs[Name]
+    }
   }
 }
 
-export const i18n = createInstance()
+// React shows text as text, so values need no HTML escaping, only a guard on their direction.
+const translator = createTranslator({ escape: isolateRightToLeft })
+export const { i18n, addLocale } = translator
+initReactI18next.init(i18n)
+addLocale('en', english)
 
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  resources: { en: { translation: en } },
-  initAsync: false,
-  // React shows text as text, so values need no HTML escaping, only a guard on their direction.
-  interpolation: { escape: isolateRightToLeft },
-})
+export const currentLocale = () => i18n.language as Locale
+export const currentFormats = () => translator.formatsOf(currentLocale())
+
+/** Puts what a rule returned into the interface language. */
+export const say = (phrase: AnyPhrase) => translator.say(currentLocale(), phrase)

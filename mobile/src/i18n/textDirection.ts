@@ -8,7 +8,7 @@ export function isRightToLeft(text: string): boolean {
 }
 
 /**
- * Keeps a right-to-left name or title from reordering the English around it. The mark before the isolate is for a
+ * Keeps a right-to-left name or title from reordering the sentence around it. The mark before the isolate is for a
  * sentence that starts with the name, which would otherwise take the name's direction.
  */
 export const isolateRightToLeft = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text)

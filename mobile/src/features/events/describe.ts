@@ -1,10 +1,9 @@
 import { wallTimeAt, zoneName } from '@tandem/domain/common/zones'
 import { LISTED_AFTER_START_MS, phaseOf, type CommunityEvent } from '@tandem/domain/events/event'
 import type { Tone } from '@tandem/theme/colors'
-import { format } from 'date-fns/format'
 import { fromDateValue, toDateValue } from '@/components/dateValue'
 import { i18n } from '@/i18n'
-import { formatDateTime, formatTime } from '@/i18n/format'
+import { formatDateTime, formatTime, formatWeekday } from '@/i18n/format'
 
 /** The start on the viewer's clock, and on the organiser's where that shows something else. */
 export function describeTime({ startsAt, organiser }: CommunityEvent): { own: string; organisers?: string } {
@@ -12,7 +11,7 @@ export function describeTime({ startsAt, organiser }: CommunityEvent): { own: st
   const there = wallTimeAt(start.getTime(), organiser.utcOffset)
   const sameDay = there.date === toDateValue(start)
   if (sameDay && there.time === formatTime(start)) return { own: formatDateTime(start) }
-  const time = sameDay ? there.time : `${format(fromDateValue(there.date), 'EEE')} ${there.time}`
+  const time = sameDay ? there.time : `${formatWeekday(fromDateValue(there.date))} ${there.time}`
   return {
     own: i18n.t('events.ownTime', { time: formatDateTime(start) }),
     organisers: i18n.t('events.organiserTime', { time, place: zoneName(organiser.timeZone) }),

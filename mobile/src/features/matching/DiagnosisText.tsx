@@ -6,7 +6,6 @@ import { Button } from '@/components/Button'
 import { Text } from '@/components/Text'
 import { useRead } from '@/hooks/useApi'
 import { i18n } from '@/i18n'
-import { languageName, languageNames } from '@/i18n/format'
 import { type Reader, SuggestedChange } from './SuggestedChange'
 
 interface DiagnosisTextProps {
@@ -18,7 +17,7 @@ interface DiagnosisTextProps {
 
 /** A few words, for a coordinator's tag or list row. */
 export const causeName = ({ cause, privateCause }: { cause: UnmatchedCause; privateCause?: PrivateCause | null }) =>
-  i18n.t(`matching.diagnosis.cause.${privateCause?.kind ?? cause}`)
+  i18n.t(`diagnosis.cause.${privateCause?.kind ?? cause}`)
 
 /** The learners whom each cause is about: those who got furthest through the rules. */
 const countedBy = {
@@ -30,17 +29,16 @@ const countedBy = {
   awaiting_run: 'openCandidates',
 } as const satisfies Record<UnmatchedCause, keyof Diagnosis>
 
-function explain({ diagnosis, language: code, reader }: DiagnosisTextProps): string {
+function explain({ diagnosis, language, reader }: DiagnosisTextProps): string {
   const { cause, privateCause, speakersWant, isProposed } = diagnosis
-  const language = languageName(code)
-  if (isProposed) return i18n.t(`matching.diagnosis.${reader}.proposed`)
+  if (isProposed) return i18n.t(`diagnosis.${reader}.proposed`)
   if (privateCause?.kind === 'awaiting_approval') {
     const key = privateCause.wouldBeCandidate ? 'awaiting_approval' : 'awaiting_approval_only'
-    return i18n.t(`matching.diagnosis.coordinator.${key}`, { language, name: privateCause.applicant.displayName })
+    return i18n.t(`diagnosis.coordinator.${key}`, { language, name: privateCause.applicant.displayName })
   }
-  if (privateCause) return i18n.t(`matching.diagnosis.coordinator.${privateCause.kind}`, { language })
+  if (privateCause) return i18n.t(`diagnosis.coordinator.${privateCause.kind}`, { language })
   const count = diagnosis[countedBy[cause]]
-  return i18n.t(`matching.diagnosis.${reader}.${cause}`, { count, language, wanted: languageNames(speakersWant) })
+  return i18n.t(`diagnosis.${reader}.${cause}`, { count, language, wanted: speakersWant })
 }
 
 /** Why a seat has no partner, and what would help. */
@@ -52,13 +50,13 @@ export function DiagnosisText(props: DiagnosisTextProps) {
     <View className="gap-2">
       <Text variant="small">
         {explain(props)}
-        {canPairByHand && cause !== 'awaiting_run' && ` ${t('matching.diagnosis.coordinator.byHand')}`}
+        {canPairByHand && cause !== 'awaiting_run' && ` ${t('diagnosis.coordinator.byHand')}`}
       </Text>
       {privateCause?.kind === 'awaiting_approval' && (
         <View className="flex-row">
           <Button
             icon="user-clock"
-            label={t('matching.diagnosis.coordinator.openApplication')}
+            label={t('diagnosis.coordinator.openApplication')}
             onPress={() => router.navigate(`/coordinator/learners?status=pending&learner=${privateCause.applicant.id}`)}
           />
         </View>

@@ -14,7 +14,7 @@ import { TestInvitation } from '@/features/placement/components/TestInvitation'
 import { useWrite } from '@/hooks/useApi'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useAccount } from '@/hooks/useSession'
-import { describeLevel, languageName, levelName } from '@/i18n/format'
+import { describeLevel, levelName } from '@/i18n/format'
 import { updateAccount } from '@/stores/session'
 import { showToast } from '@/stores/toast'
 import { confirmLosingTestedLevels } from './testedLevels'
@@ -24,9 +24,9 @@ const selfAssessedLevels = levels.filter((level) => level !== 'A0')
 function LevelChoice({ target }: { target: Target }) {
   const { t } = useTranslation()
   const goBack = useGoBack()
-  const language = languageName(target.language)
+  const { language } = target
   const [picked, setPicked] = useState(target.levelSource === 'self_assessed' ? target.level : undefined)
-  const hasTest = hasPlacementTest(target.language)
+  const hasTest = hasPlacementTest(language)
   const setLevel = useWrite('setLevel', {
     onSuccess(account, { level }) {
       updateAccount(account)
@@ -35,7 +35,7 @@ function LevelChoice({ target }: { target: Target }) {
     },
   })
   async function save(level: Level) {
-    if (await confirmLosingTestedLevels([target], 'replacing')) setLevel.mutate({ language: target.language, level })
+    if (await confirmLosingTestedLevels([target], 'replacing')) setLevel.mutate({ language, level })
   }
   const saving = setLevel.isPending ? setLevel.variables.level : undefined
   const beginner = (
@@ -68,7 +68,7 @@ function LevelChoice({ target }: { target: Target }) {
           )}
           {!hasTest && <Text tone="onSolid">{t('onboarding.level.why')}</Text>}
         </View>
-        {hasTest ? <TestInvitation language={target.language} /> : beginner}
+        {hasTest ? <TestInvitation language={language} /> : beginner}
       </HeroCard>
       {hasTest && beginner}
       <Heading>{t('onboarding.level.pick')}</Heading>

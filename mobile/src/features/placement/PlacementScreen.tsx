@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
 import { useRead } from '@/hooks/useApi'
-import { languageName } from '@/i18n/format'
 import { QuestionStep } from './components/QuestionStep'
 import { ResultStep } from './components/ResultStep'
 
@@ -13,7 +12,7 @@ function PlacementTest({ language }: { language: string }) {
   const router = useRouter()
   const query = useRead('getPlacement', { language })
   const attempt = query.data?.attempt
-  const title = t('placement.title', { language: languageName(language) })
+  const title = t('placement.title', { language })
   const levelStep = `/level/${language}` as const
 
   if (attempt?.result) return <ResultStep title={title} language={language} result={attempt.result} />

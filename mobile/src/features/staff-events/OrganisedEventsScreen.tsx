@@ -25,7 +25,7 @@ export function OrganisedEventsScreen() {
     <>
       <Header
         title={t('events.title')}
-        actions={<Button icon="plus" label={t('events.organising.create')} onPress={() => setCreating(true)} />}
+        actions={<Button icon="plus" label={t('staffEvents.create')} onPress={() => setCreating(true)} />}
       />
       <EventList period={period} openId={openId} onOpen={open} onPeriod={(period) => router.setParams({ period })} />
     </>
@@ -39,8 +39,8 @@ export function OrganisedEventsScreen() {
         placeholder={
           <EmptyState
             icon="calendar-days"
-            title={t('events.organising.placeholder.title')}
-            message={t('events.organising.placeholder.message')}
+            title={t('staffEvents.placeholder.title')}
+            message={t('staffEvents.placeholder.message')}
           />
         }
       />

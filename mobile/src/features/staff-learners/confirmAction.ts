@@ -2,13 +2,13 @@ import { earlierConductFlagOf, type Learner } from '@tandem/domain/learners/cont
 import { i18n } from '@/i18n'
 import { confirm } from '@/stores/confirm'
 import type { ActionName } from './actions'
-import { describeWho, isFlagged, listNames } from './describe'
+import { nameOrCount, isFlagged, listNames } from './describe'
 
 function confirmDespiteFlags(learners: readonly Learner[]): Promise<boolean> {
   const [trouble, ...others] = new Set(learners.map(earlierConductFlagOf))
   const which = trouble && others.length === 0 ? trouble : 'several'
   return confirm({
-    title: i18n.t(`staffReports.flags.approveTitle.${which}`, { who: describeWho(learners) }),
+    title: i18n.t(`staffReports.flags.approveTitle.${which}`, nameOrCount(learners)),
     message: i18n.t('staffReports.flags.approveMessage'),
     confirmLabel: i18n.t('staffReports.flags.approveAnyway'),
     destructive: true,
@@ -26,7 +26,7 @@ export async function confirmAction(action: ActionName, learners: readonly Learn
   if (learners.length === 1) return learners
   const leftOut = flagged.length > 0 ? ` ${i18n.t('staffReports.flags.leftOut', { names: listNames(flagged) })}` : ''
   const agreed = await confirm({
-    title: i18n.t(`learners.actions.${action}.title`, { who: describeWho(others) }),
+    title: i18n.t(`learners.actions.${action}.title`, nameOrCount(others)),
     message: i18n.t(`learners.actions.${action}.message`) + leftOut,
     confirmLabel: i18n.t(`learners.actions.${action}.label`),
   })

@@ -3,7 +3,7 @@ import { appliesTo } from '@tandem/domain/learners/decisions'
 import type { Target } from '@tandem/domain/profiles/profile'
 import type { Tone } from '@tandem/theme/colors'
 import { i18n } from '@/i18n'
-import { formatList, languageName, statusName, timeSince } from '@/i18n/format'
+import { formatList, languageName, statusName, msSince } from '@/i18n/format'
 
 export const statusTones = {
   pending: 'warning',
@@ -28,9 +28,11 @@ export function describeExchange({ profile }: Learner): string {
   })
 }
 
-/** The learner's name, or "12 learners". */
-export const describeWho = (learners: readonly Learner[]) =>
-  i18n.t('learners.who', { count: learners.length, name: learners[0]?.displayName ?? '' })
+/** For a sentence that names one learner, and counts several. */
+export const nameOrCount = (learners: readonly Learner[]) => ({
+  count: learners.length,
+  name: learners[0]?.displayName ?? '',
+})
 
 const NAMES_SHOWN = 5
 
@@ -44,7 +46,7 @@ export function listNames(learners: readonly Learner[]): string {
 /** Waiting, matched or paused. If the learner waits in any of these languages, it shows the longest wait. */
 export function matchingTagOf(targets: readonly Target[]): LearnerTag {
   const [since] = targets.flatMap(({ waitingSince }) => waitingSince ?? []).sort()
-  if (since) return { label: i18n.t('learners.tag.waiting', { time: timeSince(since) }), tone: 'info' }
+  if (since) return { label: i18n.t('learners.tag.waiting', { time: msSince(since) }), tone: 'info' }
   return targets.some(({ tandemId }) => tandemId)
     ? { label: i18n.t('learners.tag.matched'), tone: 'primary' }
     : { label: i18n.t('learners.tag.paused'), tone: 'neutral' }
@@ -58,7 +60,6 @@ export function learnerTagOf(learner: Learner): LearnerTag {
   const trouble = earlierConductFlagOf(learner)
   if (status === 'pending' && trouble) return { label: i18n.t(`staffReports.flags.tag.${trouble}`), tone: 'danger' }
   if (status === 'active') return matchingTagOf(profile.targets)
-  const label =
-    status === 'pending' ? i18n.t('learners.tag.pending', { time: timeSince(createdAt) }) : statusName(status)
+  const label = status === 'pending' ? i18n.t('learners.tag.pending', { time: msSince(createdAt) }) : statusName(status)
   return { label, tone: statusTones[status] }
 }

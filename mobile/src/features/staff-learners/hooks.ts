@@ -7,7 +7,7 @@ import { api } from '@/services/server'
 import { showToast } from '@/stores/toast'
 import { actions, batchesOf, type ActionName } from './actions'
 import { confirmAction } from './confirmAction'
-import { describeWho } from './describe'
+import { nameOrCount } from './describe'
 
 export const usePendingCount = () => useRead('getLearnerCounts').data?.pending ?? 0
 
@@ -30,8 +30,8 @@ async function carryOut({ action, learners, reason }: Order): Promise<number> {
 
 function report(changed: number, { action, learners }: Order): void {
   if (changed === 0) return showToast(i18n.t('learners.nothingChanged'))
-  const who = changed === learners.length ? describeWho(learners) : i18n.t('learners.some', { count: changed })
-  showToast(i18n.t(`learners.actions.${action}.done`, { who }))
+  const who = changed === learners.length ? nameOrCount(learners) : { count: changed, name: i18n.t('learners.unnamed') }
+  showToast(i18n.t(`learners.actions.${action}.done`, who))
 }
 
 interface Callbacks {

@@ -1,9 +1,9 @@
 import type { Fit, Member, SeatHolder } from '@tandem/domain/matching/schemas'
 import type { Mode } from '@tandem/domain/profiles/traits'
 import { i18n } from '@/i18n'
-import { formatList, languageName, levelName, levelSourceName, modeName } from '@/i18n/format'
+import { formatList, formatNumber, languageName, levelName, levelSourceName, modeName } from '@/i18n/format'
 
-export const formatScore = (score: number) => score.toFixed(2)
+export const formatScore = (score: number) => formatNumber(score, 2)
 
 export const namesOf = (learners: readonly Pick<Member, 'displayName'>[]) =>
   formatList(learners.map(({ displayName }) => displayName))

@@ -21,7 +21,7 @@ function Queue({ openId, onOpen }: { openId: string | undefined; onOpen: (id: st
   const waiting = useSheetsWaiting()
   const options = SheetStatus.options.map((value) => ({
     value,
-    label: t(`sheets.moderation.status.${value}`),
+    label: t(`staffSheets.status.${value}`),
     count: value === 'pending' ? waiting : undefined,
   }))
   return (
@@ -30,12 +30,7 @@ function Queue({ openId, onOpen }: { openId: string | undefined; onOpen: (id: st
       <PagedList
         query={usePagedRead('listSheetsToModerate', { status })}
         header={
-          <SegmentedTabs
-            label={t('sheets.moderation.statuses')}
-            options={options}
-            value={status}
-            onChange={setStatus}
-          />
+          <SegmentedTabs label={t('staffSheets.statuses')} options={options} value={status} onChange={setStatus} />
         }
         renderItem={(sheet) => (
           <ListRow
@@ -45,16 +40,12 @@ function Queue({ openId, onOpen }: { openId: string | undefined; onOpen: (id: st
             onPress={() => onOpen(sheet.id)}
           >
             <Text variant="caption" tone="muted" className="text-left">
-              {t('sheets.moderation.sent', { authorName: sheet.authorName, when: timeAgo(sheet.submittedAt) })}
+              {t('staffSheets.sent', { authorName: sheet.authorName, when: timeAgo(sheet.submittedAt) })}
             </Text>
           </ListRow>
         )}
         empty={
-          <EmptyState
-            icon="file-lines"
-            title={t(`sheets.moderation.empty.${status}`)}
-            message={t('sheets.moderation.emptyHint')}
-          />
+          <EmptyState icon="file-lines" title={t(`staffSheets.empty.${status}`)} message={t('staffSheets.emptyHint')} />
         }
       />
     </>
@@ -75,8 +66,8 @@ export function ModerationScreen() {
         placeholder={
           <EmptyState
             icon="file-lines"
-            title={t('sheets.moderation.placeholder')}
-            message={t('sheets.moderation.placeholderHint')}
+            title={t('staffSheets.placeholder')}
+            message={t('staffSheets.placeholderHint')}
           />
         }
       />

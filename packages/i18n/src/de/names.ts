@@ -13,21 +13,13 @@ export const names: Translation<'names'> = {
     C2: 'Proficient',
   },
   levelSource: { beginner: 'Starting out', self_assessed: 'Self-assessed', tested: 'Tested', none: 'Level not set' },
+  levelWithSource: { self_assessed: '{{level}} (self-assessed)', tested: '{{level}} (tested)' },
   status: {
     pending: 'Pending approval',
     active: 'Active',
     rejected: 'Rejected',
     suspended: 'Suspended',
     deleted: 'Deleted',
-  },
-  weekday: {
-    monday: 'Monday',
-    tuesday: 'Tuesday',
-    wednesday: 'Wednesday',
-    thursday: 'Thursday',
-    friday: 'Friday',
-    saturday: 'Saturday',
-    sunday: 'Sunday',
   },
   weekdayShort: {
     monday: 'Mon',

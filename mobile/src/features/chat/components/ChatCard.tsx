@@ -8,7 +8,7 @@ import { Card } from '@/components/Card'
 import { Badge, Tag } from '@/components/Tag'
 import { Text, UserText, type InkTone } from '@/components/Text'
 import { useConversation, useDraft, useTypists, useUnsent } from '@/features/conversation/hooks/useConversations'
-import { formatDay, formatTime, languageName } from '@/i18n/format'
+import { formatDay, formatTime } from '@/i18n/format'
 
 interface Preview {
   /** A separate Text, so that the message keeps its own writing direction. */
@@ -58,7 +58,7 @@ export function ChatCard({ tandem }: { tandem: MyTandem }) {
           </Text>
         </View>
         <Text variant="caption" tone="muted" numberOfLines={1} className="text-left">
-          {t('chat.languages', { learning: languageName(learning), teaching: languageName(teaching) })}
+          {t('chat.languages', { languages: [learning, teaching] })}
         </Text>
         <View className="min-h-5 flex-row items-center gap-1">
           {!!prefix && (

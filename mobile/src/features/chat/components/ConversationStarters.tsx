@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/EmptyState'
 import { Icon, type IconName } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { useAccount } from '@/hooks/useSession'
-import { interestName, languageName } from '@/i18n/format'
 
 /** First messages to edit and send, made from what the two have in common. */
 export function ConversationStarters({ tandem, onChoose }: { tandem: MyTandem; onChoose: (text: string) => void }) {
@@ -16,17 +15,12 @@ export function ConversationStarters({ tandem, onChoose }: { tandem: MyTandem; o
   const facts = {
     me: displayName,
     name: tandem.partner.displayName,
-    learning: languageName(tandem.learning),
-    teaching: languageName(tandem.teaching),
+    learning: tandem.learning,
+    teaching: tandem.teaching,
   }
   const starters: [IconName, string][] = [
     ['hand', t('chat.starters.hello', facts)],
-    [
-      'heart',
-      shared
-        ? t('chat.starters.interest', { interest: interestName(shared).toLowerCase() })
-        : t('chat.starters.word', facts),
-    ],
+    ['heart', shared ? t('chat.starters.interest', { interest: shared }) : t('chat.starters.word', facts)],
     ['calendar-days', t(tandem.mode === 'in_person' ? 'chat.starters.meet' : 'chat.starters.talk', facts)],
   ]
 

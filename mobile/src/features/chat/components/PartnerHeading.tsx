@@ -5,7 +5,6 @@ import { Avatar } from '@/components/Avatar'
 import { HeaderTitle } from '@/components/HeaderTitle'
 import { Tappable } from '@/components/Tappable'
 import { useCramped } from '@/hooks/useLook'
-import { languageName } from '@/i18n/format'
 import { useLocalTime } from '../hooks'
 
 export function PartnerHeading({ tandem: { id, status, partner, learning, teaching } }: { tandem: MyTandem }) {
@@ -13,9 +12,7 @@ export function PartnerHeading({ tandem: { id, status, partner, learning, teachi
   const router = useRouter()
   const cramped = useCramped()
   const time = useLocalTime(status === 'active' ? partner.university?.timeZone : undefined)
-  const subtitle = time
-    ? t('chat.localTime', { time })
-    : t('chat.languages', { learning: languageName(learning), teaching: languageName(teaching) })
+  const subtitle = time ? t('chat.localTime', { time }) : t('chat.languages', { languages: [learning, teaching] })
 
   return (
     <Tappable

@@ -9,7 +9,7 @@ import { SwitchRow } from '@/components/Toggles'
 import { MyDiagnosis } from '@/features/matching/DiagnosisText'
 import { TargetRow } from '@/features/me/components/TargetRow'
 import { useWrite } from '@/hooks/useApi'
-import { languageName, timeAgo } from '@/i18n/format'
+import { timeAgo } from '@/i18n/format'
 import { updateAccount } from '@/stores/session'
 
 function Looking({ target }: { target: Target }) {
@@ -17,7 +17,7 @@ function Looking({ target }: { target: Target }) {
   const setLooking = useWrite('setLooking', { onSuccess: updateAccount })
   const change = (looking: boolean) => setLooking.mutate({ language: target.language, looking })
   const asked = setLooking.isPending ? setLooking.variables.looking : undefined
-  const language = languageName(target.language)
+  const { language } = target
 
   if (target.askToLookAgain) {
     return (

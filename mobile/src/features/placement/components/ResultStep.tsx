@@ -9,7 +9,7 @@ import { ProgressBar } from '@/components/ProgressBar'
 import { Screen } from '@/components/Screen'
 import { Heading, Text } from '@/components/Text'
 import { useGoBack } from '@/hooks/useGoBack'
-import { languageName, levelName } from '@/i18n/format'
+import { levelName } from '@/i18n/format'
 
 function BandRow({ score }: { score: BandScore }) {
   const { t } = useTranslation()
@@ -43,7 +43,7 @@ export function ResultStep({ title, language, result: { level, correct, bands } 
       <HeroCard tone="primary">
         <View className="gap-1">
           <Text variant="label" tone="onSolid">
-            {t('placement.result.heading', { language: languageName(language) })}
+            {t('placement.result.heading', { language })}
           </Text>
           <Heading variant="display" tone="onSolid">
             {levelName(level)}

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { Spinner } from '@/components/QueryState'
 import { usePagedRead } from '@/hooks/useApi'
-import { formatDate, languageName } from '@/i18n/format'
+import { formatDate } from '@/i18n/format'
 import { useOpenReportForm } from '../hooks'
 
 /** Asks which tandem a report is about. Ended ones count too. */
@@ -21,7 +21,7 @@ export function PartnerChoice({ onClose }: { onClose: () => void }) {
       subtitle={
         endedAt
           ? t('reports.pointer.ended', { date: formatDate(endedAt) })
-          : t('chat.languages', { learning: languageName(learning), teaching: languageName(teaching) })
+          : t('chat.languages', { languages: [learning, teaching] })
       }
       onPress={() => {
         onClose()

@@ -23,7 +23,7 @@ function FilterChip<Value>({ label, anyLabel, options, value, onChange }: Filter
     <>
       <Chip
         label={shown}
-        aria-label={t('common.languages.opener', { label, value: shown })}
+        aria-label={t('common.labelled', { label, value: shown })}
         selected={value !== undefined}
         trailingIcon="chevron-down"
         onPress={() => setOpen(true)}

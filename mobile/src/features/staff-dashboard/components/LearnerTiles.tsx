@@ -45,8 +45,8 @@ export function WaitingTiles() {
             <LearnerTile view="pending" count={pending} />
             <LearnerTile view="unmatched" count={unmatched} />
             <Tile
-              label={t('sheets.moderation.waiting')}
-              hint={t('sheets.moderation.waitingHint')}
+              label={t('staffSheets.waiting')}
+              hint={t('staffSheets.waitingHint')}
               value={sheetsWaiting}
               icon="file-lines"
               tone="warning"

@@ -11,14 +11,14 @@ import { EventFormDialog } from './EventFormDialog'
 export function EventActions({ event }: { event: OrganisedEvent }) {
   const { t } = useTranslation()
   const [editing, setEditing] = useState(false)
-  const cancel = useWrite('cancelEvent', { onSuccess: () => showToast(t('events.organising.cancel.done')) })
+  const cancel = useWrite('cancelEvent', { onSuccess: () => showToast(t('staffEvents.cancel.done')) })
 
   async function askToCancel() {
     const agreed = await confirm({
-      title: t('events.organising.cancel.title', { title: event.title }),
-      message: t('events.organising.cancel.message', { count: event.placesTaken }),
-      confirmLabel: t('events.organising.cancel.label'),
-      cancelLabel: t('events.organising.cancel.keep'),
+      title: t('staffEvents.cancel.title', { title: event.title }),
+      message: t('staffEvents.cancel.message', { count: event.placesTaken }),
+      confirmLabel: t('staffEvents.cancel.label'),
+      cancelLabel: t('staffEvents.cancel.keep'),
       destructive: true,
     })
     if (agreed) cancel.mutate({ eventId: event.id })
@@ -33,7 +33,7 @@ export function EventActions({ event }: { event: OrganisedEvent }) {
             variant="outline"
             tone="danger"
             icon="calendar-xmark"
-            label={t('events.organising.cancel.label')}
+            label={t('staffEvents.cancel.label')}
             loading={cancel.isPending}
             onPress={askToCancel}
           />

@@ -29,7 +29,7 @@ export function EventDetail({ eventId, onClose }: { eventId: string; onClose: ()
             {!!event.description && <MessageText text={event.description} />}
             <EventActions event={event} />
           </Card>
-          <Heading>{t('events.organising.registrants')}</Heading>
+          <Heading>{t('staffEvents.registrants')}</Heading>
         </View>
       )}
     </QueryState>
@@ -42,7 +42,7 @@ export function EventDetail({ eventId, onClose }: { eventId: string; onClose: ()
           <PagedList
             query={registrants}
             header={summary}
-            empty={<Text tone="muted">{t('events.organising.nobody')}</Text>}
+            empty={<Text tone="muted">{t('staffEvents.nobody')}</Text>}
             renderItem={({ displayName, email, universityName, registeredAt }) => (
               <ListRow
                 title={displayName}

@@ -32,7 +32,7 @@ export function EventFormDialog({ event, onClose, onCreated }: EventFormDialogPr
   }
 
   function onSuccess(saved: CommunityEvent) {
-    showToast(t(event ? 'common.saved' : 'events.form.published'))
+    showToast(t(event ? 'common.saved' : 'staffEvents.form.published'))
     close()
     onCreated?.(saved)
   }
@@ -48,38 +48,44 @@ export function EventFormDialog({ event, onClose, onCreated }: EventFormDialogPr
 
   return (
     <FormDialog
-      title={t(event ? 'events.form.edit' : 'events.organising.create')}
-      submitLabel={t(event ? 'common.save' : 'events.form.publish')}
+      title={t(event ? 'staffEvents.form.edit' : 'staffEvents.create')}
+      submitLabel={t(event ? 'common.save' : 'staffEvents.form.publish')}
       submitting={create.isPending || edit.isPending}
       error={form.problem}
       hasUnsavedText={isDirty}
       onSubmit={submit}
       onClose={close}
     >
-      <Banner icon="pen" message={wasRestored ? t('events.form.restored') : undefined} />
-      <Banner message={event?.placesTaken ? t('events.form.notice', { count: event.placesTaken }) : undefined} />
-      <FormField control={form.control} name="title" label={t('events.form.title')} />
+      <Banner icon="pen" message={wasRestored ? t('staffEvents.form.restored') : undefined} />
+      <Banner message={event?.placesTaken ? t('staffEvents.form.notice', { count: event.placesTaken }) : undefined} />
+      <FormField control={form.control} name="title" label={t('staffEvents.form.title')} />
       <StartInputs form={form} />
       <PlaceInputs form={form} />
-      <FormField control={form.control} name="capacity" label={t('events.form.capacity')} inputMode="numeric" />
+      <FormField control={form.control} name="capacity" label={t('staffEvents.form.capacity')} inputMode="numeric" />
       <FormField
         multiline
         control={form.control}
         name="description"
-        label={t('events.form.description')}
+        label={t('staffEvents.form.description')}
         limit={eventLimits.description}
       />
       <EditConflictDialog
         conflict={edit.conflict}
         fields={{
-          title: { label: t('events.form.title') },
-          date: { label: t('events.form.date'), show: (date) => formatDay(`${date}T12:00`) },
-          time: { label: t('events.form.time') },
-          occurrence: { label: t('events.form.time'), show: (which) => which && t(`events.form.occurrence.${which}`) },
-          online: { label: t('events.form.kind'), show: (online) => t(online ? 'events.online' : 'events.inPerson') },
-          location: { label: t(edit.conflict?.mine.online ? 'events.form.wayIn' : 'events.form.place') },
-          capacity: { label: t('events.form.capacity') },
-          description: { label: t('events.form.description') },
+          title: { label: t('staffEvents.form.title') },
+          date: { label: t('staffEvents.form.date'), show: (date) => formatDay(`${date}T12:00`) },
+          time: { label: t('staffEvents.form.time') },
+          occurrence: {
+            label: t('staffEvents.form.time'),
+            show: (which) => which && t(`staffEvents.form.occurrence.${which}`),
+          },
+          online: {
+            label: t('staffEvents.form.kind'),
+            show: (online) => t(online ? 'events.online' : 'events.inPerson'),
+          },
+          location: { label: t(edit.conflict?.mine.online ? 'staffEvents.form.wayIn' : 'staffEvents.form.place') },
+          capacity: { label: t('staffEvents.form.capacity') },
+          description: { label: t('staffEvents.form.description') },
         }}
       />
     </FormDialog>

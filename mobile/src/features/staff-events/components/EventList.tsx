@@ -19,28 +19,23 @@ interface EventListProps {
 export function EventList({ period, openId, onPeriod, onOpen }: EventListProps) {
   const { t } = useTranslation()
   const events = usePagedRead('listOrganisedEvents', { period })
-  const periods = EventPeriod.options.map((value) => ({ value, label: t(`events.organising.periods.${value}`) }))
+  const periods = EventPeriod.options.map((value) => ({ value, label: t(`staffEvents.periods.${value}`) }))
   return (
     <PagedList
       query={events}
       header={
-        <SegmentedTabs
-          label={t('events.organising.periods.label')}
-          options={periods}
-          value={period}
-          onChange={onPeriod}
-        />
+        <SegmentedTabs label={t('staffEvents.periods.label')} options={periods} value={period} onChange={onPeriod} />
       }
       empty={
         <EmptyState
           icon="calendar-days"
-          title={t(`events.organising.empty.${period}.title`)}
-          message={t(`events.organising.empty.${period}.message`)}
+          title={t(`staffEvents.empty.${period}.title`)}
+          message={t(`staffEvents.empty.${period}.message`)}
         />
       }
       renderItem={(event) => {
         const { capacity, placesTaken } = event
-        const taken = { label: t('events.organising.taken', { capacity, placesTaken }) }
+        const taken = { label: t('staffEvents.taken', { capacity, placesTaken }) }
         const tag = period === 'past' && event.status === 'scheduled' ? undefined : eventTagOf(event)
         return (
           <ListRow

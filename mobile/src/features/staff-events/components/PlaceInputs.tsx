@@ -13,19 +13,19 @@ export function PlaceInputs({ form: { control } }: { form: EventForm }) {
   return (
     <>
       <ChoiceChips
-        label={t('events.form.kind')}
+        label={t('staffEvents.form.kind')}
         options={[
           { value: false, icon: 'location-dot', label: t('events.inPerson') },
           { value: true, icon: 'video', label: t('events.online') },
         ]}
-        hint={t(online && isPartner ? 'events.form.openTo.partners' : 'events.form.openTo.own')}
+        hint={t(online && isPartner ? 'staffEvents.form.openTo.partners' : 'staffEvents.form.openTo.own')}
         {...kind}
       />
       <FormField
         control={control}
         name="location"
-        label={t(online ? 'events.form.wayIn' : 'events.form.place')}
-        hint={online ? t('events.form.wayInHint') : undefined}
+        label={t(online ? 'staffEvents.form.wayIn' : 'staffEvents.form.place')}
+        hint={online ? t('staffEvents.form.wayInHint') : undefined}
         autoCapitalize={online ? 'none' : 'sentences'}
         autoCorrect={!online}
       />

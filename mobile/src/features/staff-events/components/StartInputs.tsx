@@ -20,7 +20,7 @@ export function StartInputs({ form: { control } }: { form: EventForm }) {
   const occurrence = useController({ control, name: 'occurrence' })
 
   const propsOf = ({ field, fieldState }: typeof date | typeof time) => ({
-    label: t(`events.form.${field.name}`),
+    label: t(`staffEvents.form.${field.name}`),
     value: field.value,
     error: fieldState.error?.message,
     onChange(value: string) {
@@ -37,13 +37,16 @@ export function StartInputs({ form: { control } }: { form: EventForm }) {
           <DateField {...propsOf(date)} min={toDateValue(new Date())} />
         </View>
         <View className={wide ? 'flex-1' : ''}>
-          <DateField {...propsOf(time)} mode="time" hint={t('events.form.zone', { place: zoneName(timeZone) })} />
+          <DateField {...propsOf(time)} mode="time" hint={t('staffEvents.form.zone', { place: zoneName(timeZone) })} />
         </View>
       </View>
       {!!(occurrence.field.value ?? occurrence.fieldState.error) && (
         <ChoiceChips
-          label={t('events.form.occurrence.label', { time: time.field.value })}
-          options={ClockOccurrence.options.map((value) => ({ value, label: t(`events.form.occurrence.${value}`) }))}
+          label={t('staffEvents.form.occurrence.label', { time: time.field.value })}
+          options={ClockOccurrence.options.map((value) => ({
+            value,
+            label: t(`staffEvents.form.occurrence.${value}`),
+          }))}
           value={occurrence.field.value ?? undefined}
           error={occurrence.fieldState.error?.message}
           onChange={occurrence.field.onChange}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ReasonDialog } from '@/components/ReasonDialog'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { batchesOf, type ActionName } from '../actions'
-import { describeWho, listNames } from '../describe'
+import { nameOrCount, listNames } from '../describe'
 import { useLearnerAction } from '../hooks'
 
 interface DecisionDialogProps {
@@ -29,7 +29,7 @@ export function DecisionDialog({ action, decision, learners, onClose, onDone }: 
   return (
     <ReasonDialog
       form={form}
-      title={t(`learners.actions.${action}.title`, { who: describeWho(learners) })}
+      title={t(`learners.actions.${action}.title`, nameOrCount(learners))}
       names={learners.length > 1 ? listNames(learners) : undefined}
       message={t(`learners.actions.${action}.message`)}
       field={{

@@ -19,7 +19,7 @@ export function SearchControls({ learnerId, target: { language, looking } }: { l
   const router = useRouter()
   const setLooking = useWrite('setLearnersLooking')
   const action = looking ? 'pause' : 'resume'
-  const named = { language: languageName(language) }
+  const named = { language }
   return (
     <TagRow>
       {looking && (

@@ -8,7 +8,6 @@ import { Dialog } from '@/components/Dialog'
 import { Text } from '@/components/Text'
 import { useWrite } from '@/hooks/useApi'
 import { useAccount } from '@/hooks/useSession'
-import { formatDateTime } from '@/i18n/format'
 import { showToast } from '@/stores/toast'
 import { resetMailLink, type ResetCode } from '../resetMail'
 
@@ -31,7 +30,7 @@ function IssuedCode({ issued, name }: { issued: ResetCode; name: string }) {
         </Text>
       </View>
       <Text variant="small" tone="muted">
-        {t('learners.reset.validity', { until: formatDateTime(issued.expiresAt) })}
+        {t('learners.reset.validity', { until: issued.expiresAt })}
       </Text>
       <Banner tone="warning" message={t('learners.reset.warning', { email: issued.email })} />
       <View className="gap-2">

@@ -37,18 +37,17 @@ function Bar({ balance, series, scale }: { balance: LanguageBalance; series: Ser
 
 function BalanceRow({ balance, scale }: { balance: LanguageBalance; scale: number }) {
   const { t } = useTranslation()
-  const language = languageName(balance.language)
-  const offered = balance.offered.map(languageName).join(t('matching.balance.or'))
+  const { language, offered } = balance
   return (
     <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1.5 border-t border-line pt-3">
       <View
         accessible
         role="img"
-        aria-label={t('matching.balance.row', { ...balance, language })}
+        aria-label={t('matching.balance.row', { ...balance })}
         className="min-w-64 flex-1 flex-row items-center gap-3"
       >
         <Text variant="strong" className="w-24">
-          {language}
+          {languageName(language)}
         </Text>
         <View className="flex-1">
           <Bar balance={balance} series={['learners']} scale={scale} />

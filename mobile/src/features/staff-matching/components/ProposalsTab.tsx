@@ -10,7 +10,6 @@ import { SelectableRow } from '@/components/SelectableRow'
 import { TagRow } from '@/components/Tag'
 import { usePagedRead, useRead } from '@/hooks/useApi'
 import { type Selection, useSelection } from '@/hooks/useSelection'
-import { languageName } from '@/i18n/format'
 import { describePair, namesOf } from '../describe'
 import { useMatchingParams } from '../useMatchingParams'
 import { useProposalDecisions } from '../useProposalDecisions'
@@ -73,11 +72,7 @@ export function ProposalsTab({ language, filter }: TabProps) {
         empty={
           <EmptyState
             icon="shuffle"
-            title={
-              language
-                ? t('matching.proposals.emptyIn', { language: languageName(language) })
-                : t('matching.proposals.empty')
-            }
+            title={language ? t('matching.proposals.emptyIn', { language }) : t('matching.proposals.empty')}
             message={t(unmatched === 0 ? 'matching.proposals.nobodyToPair' : 'matching.proposals.emptyHint')}
           />
         }

@@ -20,7 +20,9 @@ export function RunStatus({ run }: { run: Run | null }) {
         {t(run.summary.partly ? 'matching.run.summaryPartly' : 'matching.run.summary', {
           partly: run.summary.partly ?? 0,
           withPartner: t('matching.run.withPartner', { count: run.summary.withPartner }),
-          left: t('matching.run.left', { count: run.summary.left }),
+          left: t(run.summary.partly ? 'matching.run.leftWithoutAny' : 'matching.run.left', {
+            count: run.summary.left,
+          }),
         })}
       </Text>
     )

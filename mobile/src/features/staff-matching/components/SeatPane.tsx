@@ -13,7 +13,6 @@ import { TagRow } from '@/components/Tag'
 import { Heading, Text } from '@/components/Text'
 import { causeName, DiagnosisText } from '@/features/matching/DiagnosisText'
 import { usePagedRead, useRead } from '@/hooks/useApi'
-import { languageName } from '@/i18n/format'
 import { levelOf } from '../describe'
 import type { SeatRef } from '../useMatchingParams'
 import { CandidateRow } from './CandidateRow'
@@ -60,8 +59,7 @@ export function SeatPane({ seat, onClose }: { seat: SeatRef; onClose: () => void
   const candidates = usePagedRead('listCandidates', { ...seat, limit: 20 })
 
   const learner = query.data?.learner
-  const learning =
-    learner && t('matching.byHand.learning', { language: languageName(seat.language), level: levelOf(learner) })
+  const learning = learner && t('matching.byHand.learning', { language: seat.language, level: levelOf(learner) })
 
   return (
     <>

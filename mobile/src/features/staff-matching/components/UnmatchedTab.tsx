@@ -41,12 +41,11 @@ function UnmatchedRow({ learner, waitingSince, cause, privateCause }: UnmatchedS
 /** The list has a row for each language. Listed and unlisted learners add up to the Dashboard's figure. */
 function UnmatchedCount({ unmatched, unmatchedLearners, waitingLearners }: MatchingCounts) {
   const { t } = useTranslation()
-  const learners = t('matching.unmatched.learners', { count: unmatchedLearners })
   const proposed = waitingLearners - unmatchedLearners
   return [
     unmatched > unmatchedLearners
-      ? t('matching.unmatched.countByLanguage', { learners, rows: unmatched })
-      : t('matching.unmatched.count', { learners }),
+      ? t('matching.unmatched.countByLanguage', { count: unmatchedLearners, rows: unmatched })
+      : t('matching.unmatched.count', { count: unmatchedLearners }),
     proposed > 0 && ` ${t('matching.unmatched.proposed', { count: proposed })}`,
   ]
 }
@@ -58,11 +57,7 @@ function NobodyUnmatched({ language, areProposed }: { language?: string; areProp
     <EmptyState
       icon="circle-check"
       tone="primary"
-      title={
-        language
-          ? t(`matching.unmatched.${who}In`, { language: languageName(language) })
-          : t(`matching.unmatched.${who}`)
-      }
+      title={language ? t(`matching.unmatched.${who}In`, { language }) : t(`matching.unmatched.${who}`)}
       message={t('matching.unmatched.emptyHint')}
     />
   )

@@ -21,7 +21,7 @@ function Review({ latest, onDecided }: { latest: ActivitySheet; onDecided: () =>
     <>
       <ScrollView key={read.revision} tabIndex={0}>
         <View className="w-full max-w-[760px] gap-3 p-4">
-          <Banner tone="warning" title={t('sheets.moderation.reason')} message={latest.reason ?? undefined} />
+          <Banner tone="warning" title={t('staffSheets.reason')} message={latest.reason ?? undefined} />
           <Card>
             <SheetText sheet={read} />
           </Card>
@@ -29,9 +29,9 @@ function Review({ latest, onDecided }: { latest: ActivitySheet; onDecided: () =>
       </ScrollView>
       <View className="border-t border-line bg-surface px-4 py-3">
         {hasChanged ? (
-          <Banner tone="warning" message={t('sheets.moderation.changed')}>
+          <Banner tone="warning" message={t('staffSheets.changed')}>
             <View className="items-start">
-              <Button variant="outline" label={t('sheets.moderation.readAgain')} onPress={() => setRead(latest)} />
+              <Button variant="outline" label={t('staffSheets.readAgain')} onPress={() => setRead(latest)} />
             </View>
           </Banner>
         ) : null}
@@ -50,7 +50,7 @@ export function ReviewPane({ sheetId, onClose }: { sheetId: string; onClose: () 
       <DetailHeader
         title={t('sheets.one')}
         onClose={onClose}
-        actions={sheet && <Tag label={t(`sheets.moderation.status.${sheet.status}`)} {...statusLooks[sheet.status]} />}
+        actions={sheet && <Tag label={t(`staffSheets.status.${sheet.status}`)} {...statusLooks[sheet.status]} />}
       />
       {sheet ? (
         // A cached copy from an earlier visit is replaced by the one being fetched.

@@ -21,7 +21,7 @@ function useDecision(onDecided: () => void, onError?: (error: Error) => unknown)
   return useWrite('decideOnSheet', {
     onError,
     onSuccess(_done, { verdict }) {
-      showToast(t(`sheets.moderation.done.${verdict}`))
+      showToast(t(`staffSheets.done.${verdict}`))
       onDecided()
     },
   })
@@ -39,14 +39,14 @@ function VerdictDialog({
   return (
     <ReasonDialog
       form={form}
-      title={t(`sheets.moderation.reasonFor.${verdict}`, { title: sheet.title })}
+      title={t(`staffSheets.reasonFor.${verdict}`, { title: sheet.title })}
       field={{
         name: 'reason',
-        label: t('sheets.moderation.reason'),
-        hint: t('sheets.moderation.reasonHint'),
+        label: t('staffSheets.reason'),
+        hint: t('staffSheets.reasonHint'),
         limit: sheetLimits.reason,
       }}
-      submitLabel={t(`sheets.moderation.verdict.${verdict}`)}
+      submitLabel={t(`staffSheets.verdict.${verdict}`)}
       submitting={decide.isPending}
       onSubmit={decide.mutate}
       onClose={onClose}
@@ -63,7 +63,7 @@ export function VerdictButtons({ sheet, hidden, onDecided }: VerdictProps & { hi
   return (
     <View className="flex-row gap-2">
       {open.map((verdict) => {
-        const label = t(`sheets.moderation.verdict.${verdict}`)
+        const label = t(`staffSheets.verdict.${verdict}`)
         return isRefusing(verdict) ? (
           <Button
             key={verdict}

@@ -28,7 +28,7 @@ function StatusLine({ context: { status, statusReason, daysWaiting, joinedAt } }
         />
         <Text variant="small" tone="muted">
           {status === 'pending'
-            ? t('support.context.waitingForApproval', { days: t('support.context.days', { count: daysWaiting ?? 0 }) })
+            ? t('support.context.waitingForApproval', { count: daysWaiting ?? 0 })
             : t('support.context.joined', { date: formatDate(joinedAt) })}
         </Text>
       </View>
@@ -76,7 +76,7 @@ export function ContextCard<Context extends OwnContext>(props: ContextCardProps<
               <Text variant="label">{tandem.partner.displayName}</Text>
               <Text variant="small" tone="muted">
                 {t('support.context.period', {
-                  language: languageName(tandem.learning),
+                  language: tandem.learning,
                   from: formatDate(tandem.startedAt),
                   to: formatDate(tandem.endedAt),
                 })}

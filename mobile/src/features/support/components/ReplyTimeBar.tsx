@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
-import { formatSpan } from '@/i18n/format'
+import { atLeastAMinute } from '@/i18n/format'
 
 interface ReplyTimeBarProps {
   usualReplyMs: number | null | undefined
@@ -16,7 +16,7 @@ export function ReplyTimeBar({ usualReplyMs, onOpenContext }: ReplyTimeBarProps)
     <View className="flex-row items-center justify-center gap-3 border-b-2 border-line px-4">
       {usualReplyMs != null && (
         <Text variant="caption" tone="muted" className="flex-1 py-1">
-          {t('support.usualReply', { time: formatSpan(usualReplyMs) })}
+          {t('support.usualReply', { time: atLeastAMinute(usualReplyMs) })}
         </Text>
       )}
       <Tappable className="min-h-11 shrink flex-row items-center gap-2" onPress={onOpenContext}>

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
-import { languageName, levelSourceName, modeName, timeSince } from '@/i18n/format'
+import { languageName, levelSourceName, modeName, msSince } from '@/i18n/format'
 import { Fact } from './ContextParts'
 
 const RANGES_SHOWN = 3
@@ -81,7 +81,7 @@ export function TandemFacts({ tandem, learnerName }: TandemFactsProps) {
           tone={lastActivityAt ? undefined : 'warning'}
           value={
             lastActivityAt
-              ? t('support.context.ago', { time: timeSince(lastActivityAt) })
+              ? t('support.context.ago', { time: msSince(lastActivityAt) })
               : t('support.context.notStarted')
           }
         />

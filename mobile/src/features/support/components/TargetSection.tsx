@@ -6,7 +6,7 @@ import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { DiagnosisText } from '@/features/matching/DiagnosisText'
 import { useAccount } from '@/hooks/useSession'
-import { formatDate, languageName, levelName, levelSourceName } from '@/i18n/format'
+import { formatDate, levelName, levelSourceName } from '@/i18n/format'
 import { Section } from './ContextParts'
 import { TandemFacts } from './TandemFacts'
 
@@ -21,11 +21,10 @@ function Seat({ context, target }: TargetSectionProps) {
   const tandem = context.tandems.find(({ id }) => id === target.tandemId)
   if (tandem) return <TandemFacts tandem={tandem} learnerName={context.displayName} />
   if (target.daysWaiting !== null) {
-    const days = t('support.context.days', { count: target.daysWaiting })
     return (
       <>
         <Text variant="label" tone="warning">
-          {t('support.context.waitingForPartner', { days })}
+          {t('support.context.waitingForPartner', { count: target.daysWaiting })}
         </Text>
         {target.diagnosis && <DiagnosisText diagnosis={target.diagnosis} language={target.language} reader={role} />}
       </>
@@ -44,7 +43,7 @@ export function TargetSection({ context, target, children }: PropsWithChildren<T
   const { t } = useTranslation()
   const { language, level, levelSource, testedAt } = target
   return (
-    <Section title={t('support.context.learning', { language: languageName(language) })}>
+    <Section title={t('support.context.learning', { language })}>
       <View className="flex-row flex-wrap items-center gap-2">
         {levelSource && <Tag tone="info" label={levelName(level)} />}
         <Text variant="small" tone="muted">

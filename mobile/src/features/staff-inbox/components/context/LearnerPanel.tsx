@@ -10,16 +10,23 @@ import { ReportFlags } from '@/features/staff-learners/components/ReportFlags'
 import { useLearnerAction } from '@/features/staff-learners/hooks'
 import { ContextCard } from '@/features/support/components/ContextCard'
 import { useRead } from '@/hooks/useApi'
+import { i18n } from '@/i18n'
 import { situationLooks } from '../situationLooks'
 import { TargetActions } from './TargetActions'
 
-function WhyItEnded({ ending: { reason, by, note } }: { ending: Ending }) {
+function describeEnding({ reason, by }: Ending): string {
+  if (reason === 'account_deleted') return i18n.t('inbox.context.endedByDeletion')
+  const ended = by ? i18n.t(`inbox.context.endedBy.${by}`) : i18n.t('inbox.context.ended')
+  const hasCause = reason === 'report' || reason === 'block' || reason === 'suspension'
+  return hasCause ? `${ended} · ${i18n.t(`inbox.context.endedBecause.${reason}`)}` : ended
+}
+
+function WhyItEnded({ ending }: { ending: Ending }) {
   const { t } = useTranslation()
-  const who = by && reason !== 'account_deleted' ? ` ${t(`inbox.context.endedBy.${by}`)}` : ''
   return (
     <>
-      <Text variant="small">{t(`inbox.context.ending.${reason}`) + who}</Text>
-      {!!note && <UserText variant="small">{`“${note}”`}</UserText>}
+      <Text variant="small">{describeEnding(ending)}</Text>
+      {!!ending.note && <UserText variant="small">{t('common.quoted', { text: ending.note })}</UserText>}
     </>
   )
 }

@@ -9,7 +9,7 @@ import { fromDateValue } from '@/components/dateValue'
 import { Header } from '@/components/Screen'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
 import { useWide } from '@/hooks/useLook'
-import { formatDate, timeSince } from '@/i18n/format'
+import { formatDate, msSince } from '@/i18n/format'
 import { useResolveThread } from '../../hooks/useResolveThread'
 import { useShortcuts } from '../../hooks/useShortcuts'
 import { FollowUpDialog } from './FollowUpDialog'
@@ -46,7 +46,7 @@ export function ThreadHeader({ detail: { thread, today }, onClose, onOpenContext
     <>
       <Header
         title={name}
-        subtitle={t(`inbox.state.${state}`, { time: waitingSince ? timeSince(waitingSince) : '' })}
+        subtitle={t(`inbox.state.${state}`, { time: waitingSince ? msSince(waitingSince) : 0 })}
         back={!wide && onClose}
         leading={wide && <Avatar name={name} />}
         actions={

@@ -1,0 +1,26 @@
+import type { Translation } from '../catalogue'
+
+export const conversation: Translation<'conversation'> = {
+  message: 'Message',
+  send: 'Send',
+  you: 'You',
+  messagesWith: 'Messages with {{name}}',
+  newMessages: 'New messages',
+  unreadMessages_one: '1 new message',
+  unreadMessages_other: '{{count}} new messages',
+  belowUnread: 'Your message is below the ones that you have not read yet.',
+  refused: 'Your message was not sent. {{reason}}',
+  show: 'Show',
+  jumpToLatest: 'Jump to the latest',
+  loadOlder: 'Load earlier messages',
+  olderOffline: "Earlier messages will load when you're back online.",
+  typing_one: '{{names}} is typing…',
+  typing_other: '{{names}} are typing…',
+  arrived: '{{author}}: {{text}}',
+  actionsFor: 'Actions for “{{text}}”',
+  copy: 'Copy',
+  copied: 'Copied',
+  notCopied: "That couldn't be copied. Select the text instead.",
+  discard: 'Discard',
+  delivery: { queued: 'Queued', failed: 'Not sent', sent: 'Sent', read: 'Read' },
+}

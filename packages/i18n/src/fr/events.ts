@@ -1,0 +1,38 @@
+import type { Translation } from '../catalogue'
+
+export const events: Translation<'events'> = {
+  title: 'Events',
+  one: 'Event',
+  next: 'Next event',
+  all: 'All events',
+  online: 'Online',
+  inPerson: 'In person',
+  organiserTime: '{{time}} in {{place}}',
+  ownTime: '{{time}} your time',
+  organisedBy: 'Organised by {{name}}',
+  about: 'About',
+  placesLeft_one: '{{count}} place left',
+  placesLeft_other: '{{count}} places left',
+  placesTaken_one: '{{taken}} of {{count}} place taken',
+  placesTaken_other: '{{taken}} of {{count}} places taken',
+  tag: { registered: 'Registered', full: 'Full', cancelled: 'Cancelled', started: 'Started', over: 'Over' },
+  empty: {
+    title: 'No events coming up',
+    message: "Your university's events appear here, with online ones from its partners.",
+    suggest: 'Suggest one to your coordinator',
+  },
+  wayInLater: 'Register to see how to join.',
+  wayInMissing: 'How to join has not been announced yet.',
+  cancelledNotice: 'This event is cancelled.',
+  register: 'Register',
+  registered: 'You are registered',
+  fullHint: 'A place opens when someone cancels.',
+  cancelRegistration: 'Cancel registration',
+  registrationCancelled: 'Your registration is cancelled',
+  giveUp: {
+    title: 'Give up your place?',
+    message: 'This event is full, so you may not get it back.',
+    confirm: 'Give it up',
+    keep: 'Keep my place',
+  },
+}

@@ -1,0 +1,43 @@
+import type { Translation } from '../catalogue'
+
+export const staffEvents: Translation<'staffEvents'> = {
+  create: 'New event',
+  periods: { label: 'Which events', upcoming: 'Upcoming', past: 'Past' },
+  empty: {
+    upcoming: { title: 'No events coming up', message: 'Choose New event, and your learners will see it on Home.' },
+    past: { title: 'No past events', message: 'An event moves here after it has taken place.' },
+  },
+  placeholder: { title: 'Choose an event', message: 'Its details and those registered appear here.' },
+  taken: '{{placesTaken}}/{{capacity}}',
+  registrants: 'Registered',
+  nobody: 'Nobody is registered.',
+  cancel: {
+    label: 'Cancel event',
+    title: 'Cancel “{{title}}”?',
+    message_zero: 'Nobody is registered. This cannot be undone.',
+    message_one: 'The one learner registered will be notified. This cannot be undone.',
+    message_other: 'The {{count}} learners registered will be notified. This cannot be undone.',
+    keep: 'Keep it',
+    done: 'The event is cancelled',
+  },
+  form: {
+    edit: 'Edit event',
+    title: 'Title',
+    date: 'Day',
+    time: 'Start time',
+    zone: '{{place}} time',
+    occurrence: { label: 'Which {{time}}?', first: 'Before the clocks go back', second: 'After they go back' },
+    kind: 'How it takes place',
+    openTo: { own: 'Open to your own learners.', partners: 'Open to learners of partner universities too.' },
+    place: 'Where to meet',
+    wayIn: 'How to join',
+    wayInHint: 'A link, for example. Only those registered see it, and you can add it later.',
+    capacity: 'Number of places',
+    description: 'Description (optional)',
+    notice_one: 'A new time or place notifies the one learner registered.',
+    notice_other: 'A new time or place notifies the {{count}} learners registered.',
+    restored: 'This is what you had typed and not saved.',
+    publish: 'Publish',
+    published: 'The event is published',
+  },
+}
