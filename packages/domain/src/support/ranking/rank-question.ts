@@ -1,4 +1,4 @@
-import { questionTopics, urgentTopics, type QuestionTopic } from '../question-topics'
+import { questionTopics, urgentTopics, type QuestionTopic, type UrgentTopic } from '../question-topics'
 import { trainedScorer, type Scorer, type Scores } from './model'
 
 export type QuestionRanking = {
@@ -9,57 +9,76 @@ export type QuestionRanking = {
   isUrgent: boolean
 }
 
-const CHARACTERS_READ = 4000
-const SENTENCES_READ = 60
-export const limits = { recognised: 0.15, filler: 0.4, urgent: 0.25, urgentSentence: 0.4 }
-const URGENT_PLACE = 2
+type Clause = { text: string; scores: Scores }
 
-/** Keeps both ends of what is too long: people come to the point either at once or last. */
-function bothEnds<Items extends { length: number; slice(start: number, end?: number): Items }>(
-  items: Items,
-  limit: number,
-): Items[] {
-  return items.length <= limit ? [items] : [items.slice(0, limit / 2), items.slice(-limit / 2)]
+const CHARACTERS_READ = 6000
+const CLAUSE_END = /[.,;:!?¿…\n]+| (?:but|mais|aber|pero) /i
+const SENTENCE_END = /[.!?…\n]+/
+const SHORT_SENTENCE = 25
+
+/** Chosen on examples that were left out of training. `urgent` marks just under one ordinary message in 20 there. */
+const leastScore = {
+  recognised: 0.15,
+  besideThanks: 0.06,
+  filler: 0.3,
+  urgent: 0.3,
+  urgentSentence: 0.4,
+  urgentShortSentence: 0.7,
 }
 
-function sentencesOf(messages: string[]): string[] {
-  const text = bothEnds(messages.join('\n'), CHARACTERS_READ).join('\n')
-  const sentences = text.split(/[.!?…\n]+/).filter((sentence) => /\p{L}/u.test(sentence))
-  return bothEnds(sentences, SENTENCES_READ).flat()
+/** Keeps both ends of what is too long: people come to the point either at once or last. */
+function bounded(text: string): string {
+  if (text.length <= CHARACTERS_READ) return text
+  return `${text.slice(0, CHARACTERS_READ / 2)}\n${text.slice(-CHARACTERS_READ / 2)}`
 }
 
 const bestFirst = <Topic extends QuestionTopic>(topics: readonly Topic[], scores: Scores) =>
   [...topics].sort((a, b) => scores[b] - scores[a])
 
-export function rankWith(score: Scorer, messages: string[]): QuestionRanking {
-  const sentences = sentencesOf(messages).map((text) => ({ text, scores: score(text) }))
-  // Greetings count only where nothing else was said, and thanks only where nothing was asked.
-  const said = sentences.filter(({ scores }) => !isMostly('none', scores))
-  const asked = said.filter(({ scores }) => !isMostly('thanks', scores))
-  const readings = [asked, said].map((kept) => score(kept.map(({ text }) => text).join('\n')))
-  const scores = readings.find(namesTopic) ?? readings[1]!
+const namesTopic = (scores: Scores) =>
+  questionTopics.some((topic) => scores[topic] > Math.max(leastScore.recognised, scores.none))
 
+const without = (label: keyof Scores, clauses: Clause[]) =>
+  clauses.filter(({ scores }) => scores[label] < Math.max(leastScore.filler, ...Object.values(scores)))
+
+const textOf = (clauses: Clause[]) => clauses.map(({ text }) => text).join(' ')
+
+function withAmongFirstThree(topic: QuestionTopic, topics: QuestionTopic[]): QuestionTopic[] {
+  return [...new Set([...topics.slice(0, 2), topic, ...topics])]
+}
+
+/** Greetings and filler are left out, and so are thanks if anything was asked. */
+function rankSubject(question: string, score: Scorer): { scores: Scores; topics: QuestionTopic[] } {
+  const clauses = [...new Set(question.split(CLAUSE_END))].map((text) => ({ text, scores: score(text) }))
+  const said = without('none', clauses)
+  const scores = score(textOf(without('thanks', said)))
   const topics = bestFirst(questionTopics, scores)
-  // One alarming sentence is enough, however much ordinary text surrounds it.
-  const urgentTopic = bestFirst(urgentTopics, scores).find(
-    (topic) => scores[topic] >= limits.urgent || sentences.some(({ scores }) => scores[topic] >= limits.urgentSentence),
-  )
-  if (urgentTopic && topics.indexOf(urgentTopic) > URGENT_PLACE) {
-    topics.splice(URGENT_PLACE, 0, ...topics.splice(topics.indexOf(urgentTopic), 1))
-  }
-  const isUrgent = urgentTopic !== undefined
-  return { topics, isRecognised: isUrgent || namesTopic(scores), isUrgent }
+
+  const withThanks = score(textOf(said))
+  if (question.includes('?') || bestFirst(questionTopics, withThanks)[0] !== 'thanks') return { scores, topics }
+  // "Thanks, we found a room" reads much like "Thanks, we need a room", so both stay near the top.
+  return namesTopic(scores) && withThanks[topics[0]!] >= leastScore.besideThanks
+    ? { scores, topics: withAmongFirstThree('thanks', topics) }
+    : { scores: withThanks, topics: [...new Set(['thanks' as const, ...topics])] }
 }
 
-function isMostly(label: keyof Scores, scores: Scores): boolean {
-  return scores[label] >= Math.max(limits.filler, ...Object.values(scores))
-}
-
-function namesTopic(scores: Scores): boolean {
-  return questionTopics.some((topic) => scores[topic] > Math.max(limits.recognised, scores.none))
+/** One alarming sentence is enough, however much ordinary text surrounds it. */
+function urgentTopicOf(question: string, whole: Scores, score: Scorer): UrgentTopic | undefined {
+  const sentences = [...new Set(question.split(SENTENCE_END))].map((text) => ({
+    scores: score(text),
+    // A single word decides a short one, such as "I was tired".
+    least: text.length < SHORT_SENTENCE ? leastScore.urgentShortSentence : leastScore.urgentSentence,
+  }))
+  const readings = [{ scores: whole, least: leastScore.urgent }, ...sentences]
+  return bestFirst(urgentTopics, whole).find((topic) => readings.some(({ scores, least }) => scores[topic] >= least))
 }
 
 /** Ranks a learner's unanswered messages, oldest first. The first call waits for the training. */
 export async function rankQuestion(messages: string[]): Promise<QuestionRanking> {
-  return rankWith(await trainedScorer(), messages)
+  const score = await trainedScorer()
+  const question = bounded(messages.join('\n'))
+  const { scores, topics } = rankSubject(question, score)
+  const urgentTopic = urgentTopicOf(question, scores, score)
+  if (urgentTopic) return { topics: withAmongFirstThree(urgentTopic, topics), isRecognised: true, isUrgent: true }
+  return { topics, isRecognised: namesTopic(scores), isUrgent: false }
 }

@@ -1,8 +1,8 @@
-import type { Vector } from './features'
+import type { Vector } from './vocabulary'
 
 export type Sample = { vector: Vector; label: number }
 
-const PASSES = 4
+const PASSES = 3
 /** Higher values fit the examples less closely. */
 const SOFTNESS = 0.5
 
