@@ -2,7 +2,7 @@ import { parseOrRefuse } from '@tandem/domain/common/refusal'
 import { countCharacters } from '@tandem/domain/common/text'
 import { MESSAGE_LIMIT, MessageBody } from '@tandem/domain/conversations/message'
 import type { Tone } from '@tandem/theme/colors'
-import { useImperativeHandle, useRef, useState, type Ref } from 'react'
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View, type TextInput } from 'react-native'
 import { IconButton } from '@/components/Button'
@@ -34,6 +34,8 @@ export interface ComposerProps {
   submitLabel?: string
   submitIcon?: IconName
   autoFocus?: boolean
+  /** A button before the field. */
+  leading?: ReactNode
 }
 
 const COUNTER_FROM = MESSAGE_LIMIT - 200
@@ -95,6 +97,7 @@ export function Composer(props: ComposerProps) {
         </View>
       )}
       <View className="flex-row items-end gap-2">
+        {props.leading}
         <View
           className={`flex-1 overflow-hidden ${shape}`}
           style={{

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { useConversations } from '../hooks/useConversations'
 import { Composer, type ComposerProps } from './Composer'
 
-interface MessageComposerProps extends Partial<Pick<ComposerProps, 'ref' | 'label' | 'placeholder' | 'autoFocus'>> {
+interface MessageComposerProps extends Partial<
+  Pick<ComposerProps, 'ref' | 'label' | 'placeholder' | 'autoFocus' | 'leading'>
+> {
   to: ConversationRef
   /** Sent along with the text. */
   messageExtras?: Omit<OutgoingMessage, 'body'>
