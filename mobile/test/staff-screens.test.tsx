@@ -32,7 +32,11 @@ test('the Dashboard shows the counts, and approves an application', async () => 
   expect(await screen.findByRole('link', { name: 'Unmatched: 3' })).toBeTruthy()
   await press('Approve José Ruiz')
   await waitFor(() =>
-    expect(decideOnLearners).toHaveBeenCalledWith({ learnerIds: [applicant.id], decision: 'approve' }),
+    expect(decideOnLearners).toHaveBeenCalledWith({
+      learnerIds: [applicant.id],
+      decision: 'approve',
+      seenStatus: 'pending',
+    }),
   )
 })
 

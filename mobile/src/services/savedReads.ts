@@ -1,10 +1,12 @@
 import type { DeviceStorage } from '@tandem/client/storage'
+import { routes, type RouteName } from '@tandem/domain/api/routes'
 import { jsonBytes } from '@tandem/domain/common/bytes'
 import { DAY_MS } from '@tandem/domain/common/values'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import type { InfiniteData, Query } from '@tanstack/react-query'
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client'
 import Constants from 'expo-constants'
+import { z } from 'zod'
 import { topicsOf } from './queries'
 
 // Leaves most of a browser's 5 MB to the outbox and drafts, which cannot be fetched again.
@@ -35,6 +37,21 @@ export function serializeWithinBudget(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
 }
 
+const RELEASE = Constants.expoConfig?.version ?? ''
+
+/** Of the reads that another release saved, keeps those that still have the shape which the screens expect. */
+function deserializeForRelease(saved: string): PersistedClient {
+  const client = JSON.parse(saved) as PersistedClient
+  if (client.buster === RELEASE) return client
+  const queries = client.clientState.queries.flatMap(({ state, ...query }) => {
+    const output: z.ZodType | undefined = routes[query.queryKey[0] as RouteName]?.output
+    const schema = output && isPaged(state.data) ? z.looseObject({ pages: z.array(output) }) : output
+    const parsed = schema?.safeParse(state.data)
+    return parsed?.success ? [{ ...query, state: { ...state, data: parsed.data } }] : []
+  })
+  return { ...client, buster: RELEASE, clientState: { mutations: [], queries } }
+}
+
 // The session saves the account itself, and an older copy here would overwrite it. Reports are too private to save.
 const neverSaved: unknown[] = ['getMe', 'listReports', 'getReport', 'listReportSteps']
 
@@ -46,9 +63,14 @@ export function savedReadOptions(
   storage: DeviceStorage | undefined,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({ storage, key: 'reads', serialize: serializeWithinBudget }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'reads',
+      serialize: serializeWithinBudget,
+      deserialize: deserializeForRelease,
+    }),
     maxAge: 30 * DAY_MS,
-    buster: Constants.expoConfig?.version,
+    buster: RELEASE,
     dehydrateOptions: { shouldDehydrateQuery: isWorthSaving },
   }
 }
