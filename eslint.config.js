@@ -36,7 +36,7 @@ export default defineConfig(
   { files: tests, languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['**/*.test.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}', '**/*.d.ts'],
     plugins: { layers: layerRules },
     rules: { 'layers/order': ['error', layers], 'layers/no-circle': 'error' },
   },
