@@ -18,6 +18,7 @@ import * as reportHistory from './017-report-history'
 import * as firstProposed from './018-first-proposed'
 import * as supportMarks from './019-support-marks'
 import * as notebookWrites from './020-notebook-writes'
+import * as localeAndPreferredName from './024-locale-and-preferred-name'
 import type { Migration } from './schema'
 
 /** Once released, a migration never changes: add a new one at the end. */
@@ -42,4 +43,5 @@ export const migrations: Migration[] = [
   { name: '018-first-proposed', up: firstProposed.up },
   { name: '019-support-marks', up: supportMarks.up },
   { name: '020-notebook-writes', up: notebookWrites.up },
+  { name: '024-locale-and-preferred-name', up: localeAndPreferredName.up },
 ]

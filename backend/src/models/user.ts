@@ -1,4 +1,5 @@
 import type { Role, Status } from '@tandem/domain/accounts/account'
+import type { Locale } from '@tandem/i18n/locales'
 import { column, defineTable } from '../lib/database/table'
 
 /** A deleted account keeps its row, without name, address or password, for the messages that point at it. */
@@ -8,6 +9,9 @@ export const UserRow = defineTable('users', {
   universityId: column.text(),
   displayName: column.text(),
   foldedName: column.text(),
+  preferredName: column.text().nullable(),
+  /** The interface language. Null until one of the account's devices has told it. */
+  locale: column.text<Locale>().nullable(),
   email: column.text().nullable(),
   passwordHash: column.text().nullable(),
   status: column.text<Status>(),
