@@ -14,13 +14,13 @@ export function cannotOpen(error: unknown): Refusal {
   const what = settings.DATABASE_URL
     ? 'DATABASE_URL: Cannot use this database'
     : `DATA_DIR: Cannot open ${sqliteFile()}`
-  return new Refusal('unavailable', `${what} (${code ?? name}).`)
+  return Refusal.inWords('unavailable', `${what} (${code ?? name}).`)
 }
 
 /** Connects to the database that the settings name, and brings it up to date. */
 export async function openDatabase(): Promise<void> {
   if (settings.DATABASE_URL && new URL(settings.DATABASE_URL).pathname.length <= 1)
-    throw new Refusal('invalid', "DATABASE_URL: End it with the database's name, such as /tandem.")
+    throw Refusal.inWords('invalid', "DATABASE_URL: End it with the database's name, such as /tandem.")
   try {
     connect(settings.DATABASE_URL ? { url: settings.DATABASE_URL } : { file: sqliteFile() })
   } catch (error) {

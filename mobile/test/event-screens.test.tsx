@@ -60,7 +60,7 @@ async function pick(field: RegExp, mode: DateMode, change: (shown: Date) => unkn
 
 test("a coordinator enters a start with the phone's pickers, and says which of a repeated time is meant", async () => {
   const createEvent = jest.fn((input: { occurrence?: unknown }) => {
-    if (!input.occurrence) throw new Refusal('invalid', '02:30 comes twice.', { field: 'occurrence' })
+    if (!input.occurrence) throw Refusal.inWords('invalid', '02:30 comes twice.', { field: 'occurrence' })
     return cafe
   })
   const registrant = { id: idOf(72), displayName: 'Yui', universityName: 'Hoshimi', email: null }

@@ -20,7 +20,7 @@ export const server = {
 export const api = new Proxy({} as Api, {
   get: (_, name: RouteName) => async (input: unknown) => {
     const reply: unknown = server.replies[name]
-    if (reply === undefined) throw new Refusal('not_found', `The test gave no reply for ${name}.`)
+    if (reply === undefined) throw Refusal.inWords('not_found', `The test gave no reply for ${name}.`)
     return typeof reply === 'function' ? reply(input) : reply
   },
 })

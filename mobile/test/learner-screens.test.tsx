@@ -29,7 +29,7 @@ test('Welcome shows whom to write to at the chosen university', async () => {
 })
 
 test("Sign-in shows the server's refusal", async () => {
-  const signIn = () => Promise.reject(new Refusal('invalid', 'That password is not right.'))
+  const signIn = () => Promise.reject(Refusal.inWords('invalid', 'That password is not right.'))
   renderScreen(<SignInScreen />, { account: null, replies: { signIn } })
   await typeInto('University e-mail', learner.email)
   await typeInto('Password', 'wrong')
@@ -38,7 +38,7 @@ test("Sign-in shows the server's refusal", async () => {
 })
 
 test("a password reset shows the server's refusal beside the code", async () => {
-  const resetPassword = () => Promise.reject(new Refusal('invalid', 'That code has expired.', { field: 'code' }))
+  const resetPassword = () => Promise.reject(Refusal.inWords('invalid', 'That code has expired.', { field: 'code' }))
   renderScreen(<ResetPasswordScreen />, { account: null, replies: { resetPassword } })
   await typeInto('University e-mail', learner.email)
   await typeInto('Code', 'K7QD-2MXH-9TRA')

@@ -105,7 +105,7 @@ test('a proposal that the other university decides on cannot be confirmed', asyn
 })
 
 test('pairing by hand says what would be given up, and shows a refusal', async () => {
-  const pairByHand = () => Promise.reject(new Refusal('conflict', 'There is a block.'))
+  const pairByHand = () => Promise.reject(Refusal.inWords('conflict', 'There is a block.'))
   const givesUp = { score: 0.9, partnerName: null }
   show(
     { pair: camille.id, language: 'de' },

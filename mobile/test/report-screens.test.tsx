@@ -101,7 +101,7 @@ test('Reports shows the attached messages, and keeps the text of a step that is 
       listReports: pageOf(report),
       getReport: report,
       listReportSteps: pageOf(),
-      takeReportStep: () => Promise.reject(new Refusal('conflict', 'A colleague was first.')),
+      takeReportStep: () => Promise.reject(Refusal.inWords('conflict', 'A colleague was first.')),
     },
   })
   expect(await screen.findByText('Where do you live?')).toBeTruthy()

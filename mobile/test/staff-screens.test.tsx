@@ -46,7 +46,7 @@ test('Learners says how students get in while there are none', async () => {
 })
 
 test('Learners says why the list did not load', async () => {
-  renderLearners({ listLearners: () => Promise.reject(new Refusal('invalid', 'This search is not possible.')) })
+  renderLearners({ listLearners: () => Promise.reject(Refusal.inWords('invalid', 'This search is not possible.')) })
   expect(await screen.findByText('This search is not possible.')).toBeTruthy()
 })
 

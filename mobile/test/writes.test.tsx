@@ -31,7 +31,7 @@ test('a refusal follows its author to another screen', async () => {
   renderScreen(<SaveButton onError={jest.fn()} />, { replies: { editProfile } })
   await press('Save')
   await act(async () => router.replace('/'))
-  await act(async () => refuse(new Refusal('invalid', 'Too long.')))
+  await act(async () => refuse(Refusal.inWords('invalid', 'Too long.')))
   expect(await screen.findByText('Your last change did not go through. Too long.')).toBeTruthy()
 })
 

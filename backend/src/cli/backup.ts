@@ -10,13 +10,13 @@ import { settings } from '../lib/settings'
 /** Only reads, and does not migrate: a backup made just before an upgrade still suits the release before. */
 function backUp(target: string): void {
   if (settings.DATABASE_URL) {
-    throw new Refusal(
+    throw Refusal.inWords(
       'invalid',
       'DATABASE_URL is set, and this command copies only SQLite. For MySQL or MariaDB use: mysqldump --single-transaction DATABASE',
     )
   }
   const source = sqliteFile()
-  if (!existsSync(source)) throw new Refusal('not_found', `There is no database at ${source}. Check DATA_DIR.`)
+  if (!existsSync(source)) throw Refusal.inWords('not_found', `There is no database at ${source}. Check DATA_DIR.`)
 
   let database: Sqlite.Database | undefined
   try {
@@ -24,7 +24,7 @@ function backUp(target: string): void {
     snapshot(database, target)
   } catch (error) {
     if (error instanceof Refusal) throw error
-    throw new Refusal('unavailable', `No backup was written to ${target}: ${(error as Error).message}`)
+    throw Refusal.inWords('unavailable', `No backup was written to ${target}: ${(error as Error).message}`)
   } finally {
     database?.close()
   }

@@ -8,7 +8,7 @@ async function readJson(file: string): Promise<unknown> {
   try {
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)))
   } catch (error) {
-    throw new Refusal('invalid', `Cannot read ${file} as JSON in UTF-8: ${(error as Error).message}`)
+    throw Refusal.inWords('invalid', `Cannot read ${file} as JSON in UTF-8: ${(error as Error).message}`)
   }
 }
 

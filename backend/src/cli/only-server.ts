@@ -14,7 +14,7 @@ function lockDataFolder(): Sqlite.Database {
     )
   } catch (error) {
     if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw cannotOpen(error)
-    throw new Refusal(
+    throw Refusal.inWords(
       'conflict',
       `DATA_DIR: Another server is using ${settings.DATA_DIR}. Stop it first. Several servers need DATABASE_URL and REDIS_URL.`,
     )

@@ -24,10 +24,10 @@ This installation has no accounts yet. Add a university and its first coordinato
 function explainListening(error: NodeJS.ErrnoException): never {
   const { HOST, PORT } = settings
   if (error.code === 'EADDRINUSE')
-    throw new Refusal('conflict', `Port ${PORT} is in use. Stop what uses it, or set PORT to another.`)
+    throw Refusal.inWords('conflict', `Port ${PORT} is in use. Stop what uses it, or set PORT to another.`)
   if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error
-  if (error.code === 'EACCES') throw new Refusal('invalid', `PORT: This user may not listen on port ${PORT}.`)
-  throw new Refusal('invalid', `HOST: ${HOST} is not an address of this machine.`)
+  if (error.code === 'EACCES') throw Refusal.inWords('invalid', `PORT: This user may not listen on port ${PORT}.`)
+  throw Refusal.inWords('invalid', `HOST: ${HOST} is not an address of this machine.`)
 }
 
 /** Serves until the process is told to stop, or its database is gone. */

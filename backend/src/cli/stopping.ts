@@ -48,5 +48,5 @@ export function refuseIfDatabaseLost(): void {
   if (!loss) return
   const advice = loss === 'removed' ? rescue() : 'Restore the backup again, now that the server has stopped.'
   const fate = loss === 'removed' ? 'deleted, moved or replaced' : 'overwritten'
-  throw new Refusal('unavailable', `${sqliteFile()} was ${fate} while the server ran. ${advice}`)
+  throw Refusal.inWords('unavailable', `${sqliteFile()} was ${fate} while the server ran. ${advice}`)
 }

@@ -5,6 +5,7 @@ import { Command } from 'commander'
 import dotenv from 'dotenv'
 import { logFailure } from '../lib/log'
 import { loadSettings } from '../lib/settings'
+import { inWords } from '../lib/wording'
 import { registerBackup } from './backup'
 import { registerCoordinator } from './coordinator'
 import { registerDemo } from './demo'
@@ -27,7 +28,7 @@ registerMatch(program)
 function readEnvFile(): void {
   const code: string | undefined = dotenv.config({ quiet: true }).error?.code
   if (code && code !== 'ENOENT' && code !== 'EISDIR')
-    throw new Refusal('invalid', `Cannot read ${resolve('.env')} (${code}).`)
+    throw Refusal.inWords('invalid', `Cannot read ${resolve('.env')} (${code}).`)
 }
 
 try {
@@ -35,7 +36,7 @@ try {
   loadSettings(process.env)
   await program.parseAsync()
 } catch (error) {
-  if (error instanceof Refusal) console.error(`error: ${error.message}`)
+  if (error instanceof Refusal) console.error(`error: ${inWords('en', error.wording)}`)
   else logFailure('the command', error)
   process.exitCode = 1
 }

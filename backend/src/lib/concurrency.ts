@@ -7,8 +7,7 @@ const LONGEST_QUEUE = 1000
 export function limitConcurrency(atOnce: number) {
   const limit = pLimit(atOnce)
   return <Result>(work: () => Promise<Result>): Promise<Result> => {
-    if (limit.pendingCount >= LONGEST_QUEUE)
-      throw new Refusal('unavailable', 'The server is busy. Try again in a minute.')
+    if (limit.pendingCount >= LONGEST_QUEUE) throw new Refusal('unavailable', 'refusals.server.busy')
     return limit(work)
   }
 }

@@ -3,6 +3,7 @@ import { admits } from '@tandem/domain/api/access'
 import type { Operation, Route } from '@tandem/domain/api/declare'
 import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
 import type { Done } from '@tandem/domain/common/values'
+import type { Locale } from '@tandem/i18n/locales'
 import type { z } from 'zod'
 import type { Actor } from './actor'
 import { refuseOversized } from './input-size'
@@ -26,14 +27,14 @@ export type AnyHandler<Context> = (call: { input: unknown; actor: Actor | undefi
 export const DONE: Done = { done: true }
 
 const denials = {
-  pending: 'Your coordinator has not approved your account yet.',
-  rejected: 'Your application was not accepted. You can still write to Support.',
-  suspended: 'Your account is suspended. You can still write to Support.',
-  active: 'Only coordinators can do this.',
-  coordinator: 'Only learners can do this.',
-}
+  pending: 'refusals.access.pending',
+  rejected: 'refusals.access.rejected',
+  suspended: 'refusals.access.suspended',
+  active: 'refusals.access.coordinatorsOnly',
+  coordinator: 'refusals.access.learnersOnly',
+} as const
 
-export const signInNeeded = () => new Refusal('unauthenticated', 'Please sign in again.')
+export const signInNeeded = () => new Refusal('unauthenticated', 'refusals.access.signIn')
 
 export function authorise({ access }: Operation, actor: Actor | undefined): void {
   const audience = audienceOf(actor)
@@ -50,17 +51,21 @@ export function parseInput(operation: Operation, input: unknown): unknown {
 export function asRefusal(error: unknown, during: string): Refusal {
   if (error instanceof Refusal) return error
   logFailure(during, error)
-  return new Refusal('unavailable', 'Something went wrong on the server. Please try again.')
+  return new Refusal('unavailable', 'refusals.server.failed')
 }
 
 export interface SocketContext {
   socketId: string
+  /** What is kept for as long as the socket is open. */
+  connection: { locale: Locale }
 }
 
 export type EventHandlers<Declared extends Record<string, Operation>> = HandlersOf<Declared, SocketContext>
 
 export interface RequestContext {
   ip: string
+  /** For a reply that holds a sentence. */
+  locale: Locale
 }
 
 export type RouteHandlers<Declared extends Record<string, Route>> = HandlersOf<Declared, RequestContext>

@@ -8,7 +8,7 @@ let onIdle: (() => void) | undefined
 /** Aborted once the server begins to stop. Long work hands itself back then. */
 export const stopSignal = () => stopping.signal
 
-export const stoppingRefusal = () => new Refusal('unavailable', 'The server is restarting. Please try again.')
+export const stoppingRefusal = () => new Refusal('unavailable', 'refusals.server.restarting')
 
 /** Call this before a request or event is handled, and its result once the answer is written. */
 export function beginWork(): () => void {

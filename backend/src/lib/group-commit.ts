@@ -15,7 +15,7 @@ const LARGEST_GROUP = 400
 /** Unlike an outage this is final, so that no outbox repeats the item for ever. */
 function refuseRow(error: unknown): Refusal {
   logFailure('storing a row', error)
-  return new Refusal('conflict', 'The database refused to store this.')
+  return new Refusal('conflict', 'refusals.server.notStored')
 }
 
 /**

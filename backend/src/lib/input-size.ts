@@ -13,9 +13,9 @@ export function refuseOversized(input: unknown): void {
       ? value.byteLength
       : (Array.isArray(value) ? value : Object.keys(value)).length
     const field = path.join('.').slice(0, 200) || undefined
-    if (size > LONGEST_LIST) throw new Refusal('invalid', 'A list can have at most 1,000 items.', { field })
+    if (size > LONGEST_LIST) throw new Refusal('invalid', 'refusals.request.listTooLong', { field })
     if ((values += size) > MOST_VALUES || path.length > DEEPEST)
-      throw new Refusal('invalid', 'A request can hold at most 20,000 values, nested 12 deep.', { field })
+      throw new Refusal('invalid', 'refusals.request.tooManyValues', { field })
     for (const [key, item] of Object.entries(value)) if (typeof item === 'object') walk(item, [...path, key])
   }
   walk(input, [])

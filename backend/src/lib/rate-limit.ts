@@ -1,5 +1,6 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
+import { HOUR_MS, MINUTE_MS } from '@tandem/domain/common/values'
+import type { PhraseKey } from '@tandem/i18n/phrase'
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible'
 import { redis, redisKey } from './cluster/redis'
 import { digest } from './secrets'
@@ -33,7 +34,7 @@ function createCounter({ name, uses, seconds }: Allowance): Counter {
   return { consume: (key) => shared.consume(digest(key)), delete: (key) => shared.delete(digest(key)) }
 }
 
-export function rateLimit(options: Allowance & { message: string }): RateLimit {
+export function rateLimit(options: Allowance & { message: PhraseKey<'refusals.tooOften.'> }): RateLimit {
   let counter: Counter | undefined
   // Made on first use, when the settings have been read.
   const counts = () => (counter ??= createCounter(options))
@@ -42,8 +43,9 @@ export function rateLimit(options: Allowance & { message: string }): RateLimit {
     if (!(rejection instanceof RateLimiterRes)) throw rejection
     // A count is dropped by a timer, but its time left is read from the clock, which may have stepped back.
     const retryAfterMs = Math.min(rejection.msBeforeNext, options.seconds * 1000)
-    const wait = formatDistanceStrict(0, retryAfterMs, { roundingMethod: 'ceil' })
-    throw new Refusal('rate_limited', `${options.message} Try again in ${wait}.`, { retryAfterMs })
+    const unit = [HOUR_MS, MINUTE_MS].find((each) => retryAfterMs >= each) ?? 1000
+    const wait = Math.ceil(retryAfterMs / unit) * unit
+    throw new Refusal('rate_limited', { key: options.message, facts: { wait } }, { retryAfterMs })
   }
 
   return {

@@ -54,8 +54,11 @@ export function loadSettings(environment: Record<string, string | undefined>): v
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])
   const { data, error } = Settings.safeParse(Object.fromEntries(given))
   if (error)
-    throw new Refusal('invalid', error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'))
+    throw Refusal.inWords('invalid', error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'))
   if (data.REDIS_URL && !data.DATABASE_URL)
-    throw new Refusal('invalid', 'REDIS_URL: Servers cannot share SQLite. Set DATABASE_URL too, or unset REDIS_URL.')
+    throw Refusal.inWords(
+      'invalid',
+      'REDIS_URL: Servers cannot share SQLite. Set DATABASE_URL too, or unset REDIS_URL.',
+    )
   settings = data
 }

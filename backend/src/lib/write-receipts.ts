@@ -50,9 +50,9 @@ export function receiptFor({ key, token = '', actorId = '' }: KeyedWrite) {
 export type Receipt = ReturnType<typeof receiptFor>
 
 function openReply(sealedReply: string | null, secret: string): unknown {
-  if (sealedReply === null) throw new Refusal('conflict', 'This was done, and the account has since been deleted.')
+  if (sealedReply === null) throw new Refusal('conflict', 'refusals.request.doneThenDeleted')
   const text = unseal(sealedReply, secret)
-  if (text === undefined) throw new Refusal('invalid', 'This Idempotency-Key was used for another request.')
+  if (text === undefined) throw new Refusal('invalid', 'refusals.request.keyReused')
   return JSON.parse(text)
 }
 

@@ -9,7 +9,7 @@ async function applyPending(): Promise<void> {
   const storage = new SequelizeStorage({ sequelize, tableName: 'migrations' })
   const unknown = (await storage.executed()).find((name) => !migrations.some((known) => known.name === name))
   if (unknown) {
-    throw new Refusal(
+    throw Refusal.inWords(
       'conflict',
       `This database is from a newer release (it has migration ${unknown}). Upgrade Tandem to open it.`,
     )
@@ -24,7 +24,8 @@ export function migrate(): Promise<void> {
     if (isSqlite()) return applyPending()
     const lockName = "SHA2(CONCAT(DATABASE(), ':migrations'), 256)"
     const [lock] = await select<{ taken: number }>(`SELECT GET_LOCK(${lockName}, 3600) AS taken`)
-    if (!lock?.taken) throw new Refusal('unavailable', 'Another server has been migrating this database for an hour.')
+    if (!lock?.taken)
+      throw Refusal.inWords('unavailable', 'Another server has been migrating this database for an hour.')
     await applyPending().finally(() => select(`SELECT RELEASE_LOCK(${lockName})`))
   })
 }

@@ -1,5 +1,6 @@
 import type { Server as HttpServer } from 'node:http'
 import { setImmediate as nextTurn } from 'node:timers/promises'
+import { chooseLocale, type Locale } from '@tandem/i18n/locales'
 import pLimit from 'p-limit'
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io'
 import type { Actor } from '../lib/actor'
@@ -7,13 +8,11 @@ import { inChunks } from '../lib/collections'
 import { asRefusal, signInNeeded } from '../lib/dispatch'
 import { beginWork, stoppingRefusal, stopSignal } from '../lib/drain'
 import { coordinatorsRoom, sessionRoom, userRoom } from '../lib/live'
+import { acceptedLocale, refusalBody } from '../lib/wording'
 import { actorsOfSessions, authenticate } from '../services/accounts/sessions'
 import { register as registerForNotices } from '../services/notifications/notifier'
-import { answerEvent } from './events'
+import { answerEvent, type SocketData } from './events'
 
-interface SocketData {
-  actor: Actor
-}
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>
 type SignedInSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>
 
@@ -25,15 +24,19 @@ const fewAtATime = pLimit(16)
 const waitForTurn = () => fewAtATime(() => nextTurn())
 
 async function admit(socket: SignedInSocket, next: (error?: Error) => void) {
+  const { auth, headers } = socket.handshake
+  // A browser cannot set the headers of a WebSocket.
+  socket.data.locale =
+    typeof auth.locale === 'string' ? chooseLocale([auth.locale.slice(0, 35)]) : acceptedLocale(headers)
   try {
     await waitForTurn()
-    const actor = await authenticate(socket.handshake.auth.token)
+    const actor = await authenticate(auth.token)
     if (!actor) throw signInNeeded()
     socket.data.actor = actor
     next()
   } catch (error) {
-    const refusal = asRefusal(error, 'a socket handshake')
-    next(Object.assign(new Error(refusal.message), { data: refusal.toBody() }))
+    const data = refusalBody(asRefusal(error, 'a socket handshake'), socket.data.locale)
+    next(Object.assign(new Error(data.error.message), { data }))
   }
 }
 
@@ -47,9 +50,9 @@ function listen(socket: SignedInSocket) {
   registerForNotices(id, socket)
   socket.onAny((name: unknown, ...rest: unknown[]) => {
     const acknowledge = typeof rest.at(-1) === 'function' ? (rest.pop() as (ack: unknown) => void) : undefined
-    if (stopSignal().aborted) return acknowledge?.(stoppingRefusal().toBody())
+    if (stopSignal().aborted) return acknowledge?.(refusalBody(stoppingRefusal(), socket.data.locale))
     const endWork = beginWork()
-    void answerEvent(String(name), rest[0], socket.data.actor, socket.id).then((ack) => {
+    void answerEvent(String(name), rest[0], socket.data, socket.id).then((ack) => {
       acknowledge?.(ack)
       endWork()
     })

@@ -8,6 +8,7 @@ import { asRefusal } from '../lib/dispatch'
 import { beginWork, stoppingRefusal, stopSignal } from '../lib/drain'
 import { log } from '../lib/log'
 import { settings } from '../lib/settings'
+import { acceptedLocale, refusalBody } from '../lib/wording'
 import { createApiRouter } from './router'
 import { createWebAppRouter } from './web-app'
 
@@ -49,14 +50,13 @@ const neverCache: RequestHandler = (_request, response, next) => {
 }
 
 const notFound: RequestHandler = () => {
-  throw new Refusal('not_found', 'There is nothing at this address.')
+  throw new Refusal('not_found', 'refusals.request.nothingHere')
 }
 
 /** Express and its body parser mark the client's faults with a status. */
 function refusalOf(error: { status?: number }, during: string): Refusal {
-  if (error.status === 413) return new Refusal('too_large', 'This request is larger than 1 MB.')
-  if (error.status && error.status < 500)
-    return new Refusal('malformed', 'This request could not be read. Send JSON, in UTF-8.')
+  if (error.status === 413) return new Refusal('too_large', 'refusals.request.tooLarge')
+  if (error.status && error.status < 500) return new Refusal('malformed', 'refusals.request.unreadable')
   return asRefusal(error, during)
 }
 
@@ -64,7 +64,10 @@ const refuse: ErrorRequestHandler = (error, request, response, _next) => {
   const refusal = refusalOf(error, `${request.method} ${request.path}`)
   const { retryAfterMs } = refusal.details
   if (retryAfterMs) response.setHeader('Retry-After', Math.ceil(retryAfterMs / 1000))
-  response.status(httpStatusOfRefusal[refusal.code]).json(refusal.toBody())
+  response
+    .status(httpStatusOfRefusal[refusal.code])
+    .vary('Accept-Language')
+    .json(refusalBody(refusal, acceptedLocale(request.headers)))
 }
 
 export function createApp(webFolder?: string): Express {

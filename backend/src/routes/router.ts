@@ -5,12 +5,13 @@ import express, { Router, type Request, type RequestHandler } from 'express'
 import { limitConcurrency } from '../lib/concurrency'
 import { parseInput, type AnyHandler, type RequestContext } from '../lib/dispatch'
 import { rateLimit } from '../lib/rate-limit'
+import { acceptedLocale, replyAsJson } from '../lib/wording'
 import { authenticate } from '../services/accounts/sessions'
 import { openApiDocument } from './openapi'
 import { runOnce } from './run-once'
 import { routeHandlers } from './v1'
 
-const message = 'Too many requests.'
+const message = 'refusals.tooOften.requests'
 const requestsOfAccount = rateLimit({ name: 'requests', uses: 1200, seconds: 60, message })
 const requestsOfStrangers = rateLimit({ name: 'stranger-requests', uses: 6000, seconds: 60, message })
 
@@ -19,8 +20,7 @@ const WRITES_AT_ONCE_PER_ROUTE = 4
 
 function bodyOf(request: Request): object | undefined {
   const isOtherType = request.is('json') === false && request.headers['content-length'] !== '0'
-  if (isOtherType || Array.isArray(request.body))
-    throw new Refusal('malformed', 'Send a JSON object, with the header Content-Type: application/json.')
+  if (isOtherType || Array.isArray(request.body)) throw new Refusal('malformed', 'refusals.request.notJson')
   return request.body
 }
 
@@ -35,7 +35,9 @@ function serve(route: Route, handle: AnyHandler<RequestContext>): RequestHandler
     const readInput = () =>
       parseInput(route, { ...(hasBody(route) ? bodyOf(request) : request.query), ...request.params })
     const call = { actor, token, idempotencyKey, readInput }
-    response.json(await inTurn(() => runOnce(route, call, (input) => handle({ input, actor, ip }))))
+    const locale = acceptedLocale(request.headers)
+    const reply = await inTurn(() => runOnce(route, call, (input) => handle({ input, actor, ip, locale })))
+    response.type('json').send(replyAsJson(reply, locale))
   }
 }
 

@@ -1,4 +1,5 @@
 import { IDEMPOTENCY_HEADER, takesReceipt, type Route } from '@tandem/domain/api/declare'
+import { fault } from '@tandem/domain/common/faults'
 import { parseOrRefuse } from '@tandem/domain/common/refusal'
 import { z } from 'zod'
 import type { Actor } from '../lib/actor'
@@ -8,7 +9,7 @@ import { receiptFor } from '../lib/write-receipts'
 import { refuseIfDeleted } from '../services/users/owned-rows'
 
 export const IdempotencyKey = z
-  .uuidv4(`${IDEMPOTENCY_HEADER} must be a random UUID.`)
+  .uuidv4(fault('refusals.request.keyNotRandom'))
   .toLowerCase()
   .optional()
   .describe('A repeat with the same key, within a day, changes nothing and gets the first reply.')

@@ -1,6 +1,7 @@
 import { afterAll, afterEach, beforeAll } from 'vitest'
 import { closeDatabase, openDatabase } from '../../src/database'
 import { loadSettings } from '../../src/lib/settings'
+import { refusalBody } from '../../src/lib/wording'
 import { startServer } from '../../src/server'
 import { scratchInstallation } from './database'
 import { createPeople } from './people'
@@ -31,6 +32,6 @@ export function useServer(extraSettings = {}) {
 export function refusalOf(call) {
   return call.then(
     (result) => Promise.reject(new Error(`Expected a refusal, but got ${JSON.stringify(result)}`)),
-    (error) => (error.name === 'Refusal' ? error.toBody().error : Promise.reject(error)),
+    (error) => (error.name === 'Refusal' ? refusalBody(error, 'en').error : Promise.reject(error)),
   )
 }

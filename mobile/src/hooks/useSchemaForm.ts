@@ -1,16 +1,42 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import { readFault, withStockFaults } from '@tandem/domain/common/faults'
 import { Refusal } from '@tandem/domain/common/refusal'
-import { useController, useForm, type Control, type DefaultValues, type FieldValues, type Path } from 'react-hook-form'
+import {
+  useController,
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+} from 'react-hook-form'
 import type { z } from 'zod'
 import { i18n } from '@/i18n'
-import { errorMessage } from '@/i18n/format'
+import { errorMessage, inWords } from '@/i18n/format'
+
+/** Errors are nested as their fields are. */
+function putInWords(errors: object): void {
+  if ('message' in errors && typeof errors.message === 'string') errors.message = inWords(readFault(errors.message))
+  for (const [name, inner] of Object.entries(errors)) if (name !== 'ref' && inner instanceof Object) putInWords(inner)
+}
+
+function resolverFor<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+): Resolver<Input, unknown, Output> {
+  const resolve = zodResolver<Input, unknown, Output, typeof schema>(schema, withStockFaults)
+  return async (values, context, options) => {
+    const result = await resolve(values, context, options)
+    putInWords(result.errors)
+    return result
+  }
+}
 
 /** A form checked by one of the domain's schemas, the same one that the server uses. */
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
 ) {
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues })
+  const form = useForm<Input, unknown, Output>({ resolver: resolverFor(schema), defaultValues })
 
   /** Puts the server's message beside the field that it names, or else in `formError`. Returns that field. */
   function showRefusal(error: unknown): Path<Input> | undefined {

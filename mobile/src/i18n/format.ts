@@ -1,5 +1,6 @@
-import { currentFormats, currentLocale, i18n } from '.'
+import { currentFormats, currentLocale, i18n, say } from '.'
 import type { Status } from '@tandem/domain/accounts/account'
+import type { Wording } from '@tandem/domain/common/faults'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { MINUTE_MS } from '@tandem/domain/common/values'
 import {
@@ -87,5 +88,9 @@ export function formatDay(moment: Moment): string {
 export const formatDateTime = (moment: Moment) =>
   i18n.t('common.dayAndTime', { day: formatDay(moment), time: formatTime(moment) })
 
+/** What a server has said stays as it is. */
+export const inWords = (wording: Wording = '') => (typeof wording === 'string' ? wording : say(wording))
+
 /** A refusal is written for the user; any other error is not. */
-export const errorMessage = (error: unknown) => (error instanceof Refusal ? error.message : i18n.t('common.unexpected'))
+export const errorMessage = (error: unknown) =>
+  error instanceof Refusal ? inWords(error.wording) : i18n.t('common.unexpected')

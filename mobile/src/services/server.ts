@@ -1,5 +1,6 @@
 import { createApi } from '@tandem/client/api'
 import { connectRealtime, type Realtime } from '@tandem/client/realtime'
+import { currentLocale } from '@/i18n'
 import { openAccountStorage } from '@/storage/accountStorage'
 import { markSessionExpired, useSessionStore } from '@/stores/session'
 import { newId } from './ids'
@@ -8,6 +9,7 @@ import { serverUrl } from './serverUrl'
 export const api = createApi({
   serverUrl,
   getToken: () => useSessionStore.getState().session?.token ?? null,
+  getLocale: currentLocale,
   onUnauthenticated: markSessionExpired,
   newId,
   openStorage() {
@@ -20,7 +22,10 @@ let open: { token: string; realtime: Realtime } | undefined
 
 /** The session's one socket, opened on first use and closed with the session. Features get it from `useRealtime`. */
 export function realtimeFor(token: string): Realtime {
-  open ??= { token, realtime: connectRealtime({ serverUrl, token, onUnauthenticated: markSessionExpired }) }
+  open ??= {
+    token,
+    realtime: connectRealtime({ serverUrl, token, getLocale: currentLocale, onUnauthenticated: markSessionExpired }),
+  }
   return open.realtime
 }
 

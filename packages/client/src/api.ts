@@ -12,6 +12,8 @@ const WRITE_TIMEOUT_MS = 60_000
 export interface ApiOptions {
   serverUrl: string
   getToken: () => string | null
+  /** The language of refusals. Without it they follow the browser's, or else are in English. */
+  getLocale?: () => string
   /** The server no longer accepts this token. */
   onUnauthenticated?: (token: string) => void
   /** Makes a random UUID, where there is no global `crypto`. */
@@ -28,12 +30,12 @@ type Arguments<Name extends RouteName> =
 /** One method a route. Each resolves to the route's output or rejects with a Refusal. */
 export type Api = { [Name in RouteName]: (...input: Arguments<Name>) => Promise<RouteOutput<Name>> }
 
-export const unreachable = () =>
-  new Refusal('unavailable', 'The server could not be reached. Check your connection and try again.')
+export const unreachable = () => new Refusal('unavailable', 'rules.device.unreachable')
 
 export function createApi({
   serverUrl,
   getToken,
+  getLocale,
   onUnauthenticated,
   newId = () => crypto.randomUUID(),
   openStorage,
@@ -52,7 +54,11 @@ export function createApi({
       const response = await http.request({
         method: route.method,
         url,
-        headers: { Authorization: token && `Bearer ${token}`, [IDEMPOTENCY_HEADER]: key },
+        headers: {
+          Authorization: token && `Bearer ${token}`,
+          [IDEMPOTENCY_HEADER]: key,
+          'Accept-Language': getLocale?.(),
+        },
         timeout: route.method === 'get' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
         ...(hasBody(route) ? { data: rest } : { params: rest }),
       })

@@ -12,6 +12,8 @@ import { unreachable } from './api'
 export interface RealtimeOptions {
   serverUrl: string
   token: string
+  /** The language of refusals, which may change while the socket is open. */
+  getLocale?: () => string
   /** The server no longer accepts this token. */
   onUnauthenticated?: (token: string) => void
   ackTimeoutMs?: number
@@ -32,9 +34,13 @@ export interface Realtime {
 }
 
 export function connectRealtime(options: RealtimeOptions): Realtime {
-  const { serverUrl, token, onUnauthenticated, ackTimeoutMs = 10_000, reconnectDelayMs = 1000 } = options
+  const { serverUrl, token, getLocale, onUnauthenticated, ackTimeoutMs = 10_000, reconnectDelayMs = 1000 } = options
+  let toldLocale: string | undefined
   const socket = io(serverUrl, {
-    auth: { token },
+    auth(give) {
+      toldLocale = getLocale?.()
+      give({ token, locale: toldLocale })
+    },
     transports: ['websocket'],
     forceNew: true,
     reconnectionDelay: reconnectDelayMs,
@@ -47,6 +53,12 @@ export function connectRealtime(options: RealtimeOptions): Realtime {
     const typedListener = listener as (payload: unknown) => void
     socket.on(name, typedListener)
     return () => void socket.off(name, typedListener)
+  }
+
+  function tellLocale() {
+    const locale = getLocale?.()
+    if (locale !== toldLocale) socket.emit('locale:set', { locale })
+    toldLocale = locale
   }
 
   function close() {
@@ -74,6 +86,7 @@ export function connectRealtime(options: RealtimeOptions): Realtime {
     },
     async send(name, input) {
       if (!socket.connected) throw unreachable()
+      tellLocale()
       const connectionId = socket.id
       const ack = await socket
         .timeout(ackTimeoutMs)

@@ -28,18 +28,18 @@ test("copies give way one at a time, another account's first, and unsent work ne
     await storage.setItem(`account:ana:outbox:${count}`, '')
     expect(gone()).toEqual(copies.slice(0, count))
   }
-  await expect(storage.setItem('account:ana:outbox:4', '')).rejects.toThrow('no room')
+  await expect(storage.setItem('account:ana:outbox:4', '')).rejects.toThrow('rules.device.full')
   expect(gone()).toEqual(copies)
 })
 
 test("a copy does not displace its own account's copies", async () => {
   const { storage, gone } = fullWith(['account:ana:notebook:copy:0'])
-  await expect(storage.setItem('account:ana:reads', '')).rejects.toThrow('no room')
+  await expect(storage.setItem('account:ana:reads', '')).rejects.toThrow('rules.device.full')
   expect(gone()).toEqual([])
 })
 
 test('another failure is not called a full device, and costs no copy', async () => {
   const { storage, gone } = fullWith(['account:ana:reads'], 'The operation is insecure.')
-  await expect(storage.setItem('account:ana:outbox:1', '')).rejects.toThrow('may store data')
+  await expect(storage.setItem('account:ana:outbox:1', '')).rejects.toThrow('rules.device.notSaved')
   expect(gone()).toEqual([])
 })

@@ -42,10 +42,7 @@ export function withCacheEviction(storage: DeviceStorage): DeviceStorage {
       () => true,
       (error: unknown) => {
         if (isFull(error)) return false
-        throw new Refusal(
-          'invalid',
-          'This device would not save that. Check that the app may store data, then try again.',
-        )
+        throw new Refusal('invalid', 'rules.device.notSaved')
       },
     )
 
@@ -56,8 +53,7 @@ export function withCacheEviction(storage: DeviceStorage): DeviceStorage {
       .sort((a, b) => Number(isOwn(a)) - Number(isOwn(b)) || copyRankOf(a) - copyRankOf(b))
     while (!(await fits(key, value))) {
       const next = copies.shift()
-      if (!next)
-        throw new Refusal('too_large', 'This device has no room to save that. Free some space, then try again.')
+      if (!next) throw new Refusal('too_large', 'rules.device.full')
       await storage.removeItem(next)
     }
   }

@@ -39,7 +39,7 @@ export const eventStream = () => redisKey('events')
 
 /** Says what went wrong without the URL's password. */
 export const redisRefusal = (url: string, { code, message }: NodeJS.ErrnoException) =>
-  new Refusal('unavailable', `REDIS_URL: Redis at ${new URL(url).host} cannot be used (${code ?? message}).`)
+  Refusal.inWords('unavailable', `REDIS_URL: Redis at ${new URL(url).host} cannot be used (${code ?? message}).`)
 
 export type RedisLink = Awaited<ReturnType<typeof linkToRedis>>
 

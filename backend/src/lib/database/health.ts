@@ -17,7 +17,7 @@ export function noteFailedWrite(error: unknown): void {
 export async function requireHealthyDatabase(): Promise<void> {
   const answers = select('SELECT name FROM migrations LIMIT 1').then(Boolean, () => false)
   const isReachable = await Promise.race([answers, sleep(ANSWER_MS, false, { ref: false })])
-  if (!isReachable || sqlite?.findLoss()) throw new Refusal('unavailable', 'The database cannot be reached.')
+  if (!isReachable || sqlite?.findLoss()) throw new Refusal('unavailable', 'refusals.server.databaseAway')
   if (performance.now() - storageFailedAt < UNHEALTHY_FOR_MS)
-    throw new Refusal('unavailable', 'The database cannot be written to. Its disk may be full.')
+    throw new Refusal('unavailable', 'refusals.server.databaseFull')
 }

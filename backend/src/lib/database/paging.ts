@@ -11,7 +11,7 @@ export function positionOf(cursor: string, length: number): Position {
   try {
     return Position.length(length).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()))
   } catch {
-    throw new Refusal('invalid', 'This cursor does not belong to this list.', { field: 'cursor' })
+    throw new Refusal('invalid', 'refusals.request.foreignCursor', { field: 'cursor' })
   }
 }
 

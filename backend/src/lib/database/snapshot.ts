@@ -18,7 +18,7 @@ function checkCopy(file: string): void {
 }
 
 function refuseIfTaken(target: string): void {
-  if (existsSync(target)) throw new Refusal('conflict', `${target} exists already. Give the backup another name.`)
+  if (existsSync(target)) throw Refusal.inWords('conflict', `${target} exists already. Give the backup another name.`)
 }
 
 /** Copies the database as of one moment, while others write to it. `target` appears whole or not at all. */

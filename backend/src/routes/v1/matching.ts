@@ -3,7 +3,7 @@ import type { RouteHandlers } from '../../lib/dispatch'
 import { listActiveTandems } from '../../services/matching/active-tandems'
 import { languageBalance } from '../../services/matching/balance'
 import { getSeat, listCandidates, pairByHand, previewPair } from '../../services/matching/by-hand'
-import { confirmClearProposals, confirmProposals, rejectProposals } from '../../services/matching/decide'
+import { confirmClearProposals, confirmProposals, rejectProposals, withMessages } from '../../services/matching/decide'
 import { diagnoseLearner } from '../../services/matching/diagnosis'
 import { countMatching, listProposals, listUnmatched } from '../../services/matching/lists'
 import { latestRun, queueRun } from '../../services/matching/runs'
@@ -14,15 +14,17 @@ export const matchingHandlers: RouteHandlers<typeof matchingRoutes> = {
   getLatestRun: async ({ actor }) => ({ run: await latestRun(actor.universityId) }),
   getMatchingCounts: ({ actor, input }) => countMatching(actor, input.language),
   listProposals: ({ actor, input }) => listProposals(actor, input),
-  confirmProposals: ({ actor, input }) => confirmProposals(actor, input),
-  confirmClearProposals: ({ actor, input }) => confirmClearProposals(actor, input),
-  rejectProposals: ({ actor, input }) => rejectProposals(actor, input.proposalIds),
+  confirmProposals: async ({ actor, input, locale }) => withMessages(locale, await confirmProposals(actor, input)),
+  confirmClearProposals: async ({ actor, input, locale }) =>
+    withMessages(locale, await confirmClearProposals(actor, input)),
+  rejectProposals: async ({ actor, input, locale }) =>
+    withMessages(locale, await rejectProposals(actor, input.proposalIds)),
   listUnmatched: ({ actor, input }) => listUnmatched(actor, input),
   getSeat: ({ actor, input }) => getSeat(actor, { userId: input.learnerId, language: input.language }),
   listCandidates: ({ actor, input }) =>
     listCandidates(actor, { userId: input.learnerId, language: input.language }, input),
-  previewPair: ({ actor, input }) =>
-    previewPair(actor, { userId: input.learnerId, language: input.language }, input.partnerId),
+  previewPair: ({ actor, input, locale }) =>
+    previewPair(actor, { userId: input.learnerId, language: input.language }, input.partnerId, locale),
   pairByHand: async ({ actor, input }) => ({ tandemId: await pairByHand(actor, input) }),
   getLanguageBalance: async ({ actor }) => ({ items: await languageBalance(actor.universityId) }),
   listActiveTandems: ({ actor, input }) => listActiveTandems(actor, input),

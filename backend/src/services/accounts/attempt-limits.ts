@@ -2,7 +2,7 @@ import { rateLimit, type RateLimit } from '../../lib/rate-limit'
 import { digest, isRightPassword } from '../../lib/secrets'
 
 // A whole campus may share one IP address, so the tight limits are per account, and the limit per IP is loose.
-const message = 'Too many attempts.'
+const message = 'refusals.tooOften.attempts'
 const attemptsFromIp = rateLimit({ name: 'attempts', uses: 3000, seconds: 600, message })
 const guessesInAMinute = rateLimit({ name: 'guesses', uses: 10, seconds: 60, message })
 const guessesInAnHour = rateLimit({ name: 'account-guesses', uses: 100, seconds: 3600, message })

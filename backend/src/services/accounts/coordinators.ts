@@ -17,13 +17,13 @@ export async function addCoordinator(
   passwordHash: string,
 ): Promise<string> {
   const row = { ...fields, ...nameColumns(displayName), passwordHash, role: 'coordinator', status: 'active' } as const
-  const taken = () => new Refusal('conflict', `${fields.email} has an account already.`)
+  const taken = () => Refusal.inWords('conflict', `${fields.email} has an account already.`)
   return (await UserRow.create(row).catch(ifTaken(taken))).id
 }
 
 export async function findCoordinator(email: string): Promise<UserRow> {
   const coordinator = await UserRow.findOne({ where: { email, role: 'coordinator' } })
-  if (!coordinator) throw new Refusal('not_found', `There is no coordinator ${email}.`)
+  if (!coordinator) throw Refusal.inWords('not_found', `There is no coordinator ${email}.`)
   return coordinator
 }
 

@@ -34,7 +34,7 @@ export async function issueResetCode({ id }: UserRow) {
   const codeHash = await hashPassword(plainCode(code))
   return transaction(async () => {
     const [user] = await lockUsers([id])
-    if (!user?.email) throw new Refusal('not_found', 'This account has been deleted.')
+    if (!user?.email) throw new Refusal('not_found', 'refusals.accounts.deleted')
     await ResetCodeRow.upsert({ userId: id, codeHash, expiresAt })
     return { code, email: user.email, expiresAt: toInstant(expiresAt) }
   })
@@ -56,7 +56,7 @@ export async function resetPassword(reset: PasswordReset, ip: string): Promise<S
     user && (await ResetCodeRow.findOne({ where: { userId: user.id, expiresAt: { [Op.gt]: Date.now() } } }))
   const source = { ip, knownDevice: await findKnownDevice(user?.id, deviceKey) }
   const isRight = await verifySecret(plainCode(code), { kind: 'code', email, hash: issued?.codeHash }, source)
-  const wrong = new Refusal('invalid', 'This code is wrong, used or expired. Ask your coordinator for a new one.', {
+  const wrong = new Refusal('invalid', 'refusals.accounts.wrongCode', {
     field: 'code',
   })
   if (!issued || !isRight) throw wrong

@@ -11,7 +11,7 @@ import { learnerIdsOf, loadCallView, loadLiveCallView } from './views'
 
 const whereEitherLearner = (learnerId: string) => ({ [Op.or]: [{ callerId: learnerId }, { calleeId: learnerId }] })
 
-export const noSuchCall = () => new Refusal('not_found', 'This call was not found.')
+export const noSuchCall = () => new Refusal('not_found', 'refusals.calls.notFound')
 
 export const findOwnCall = (learnerId: string, callId: string) =>
   CallRow.findOne({ where: { id: callId, ...whereEitherLearner(learnerId) } })

@@ -14,7 +14,7 @@ import { announceCall, loadLiveCallView } from './views'
 /** A device, and the socket that it has now. */
 export type CallEndpoint = CallDevice & { socketId: string }
 
-const rings = rateLimit({ name: 'rings', uses: 20, seconds: 600, message: 'You have called many times.' })
+const rings = rateLimit({ name: 'rings', uses: 20, seconds: 600, message: 'refusals.tooOften.rings' })
 
 async function answer(call: CallRow, endpoint: CallEndpoint): Promise<void> {
   const answeredAt = Date.now()
@@ -25,8 +25,7 @@ async function answer(call: CallRow, endpoint: CallEndpoint): Promise<void> {
 }
 
 async function ring(tandemId: string, callerId: string, calleeId: string, endpoint: CallEndpoint): Promise<CallRow> {
-  if (await CallPartyRow.findByPk(calleeId))
-    throw new Refusal('conflict', 'Your partner is in another call. Try again later, or send a message.')
+  if (await CallPartyRow.findByPk(calleeId)) throw new Refusal('conflict', 'refusals.calls.partnerBusy')
   const call = await CallRow.create({ tandemId, callerId, calleeId })
   const shared = { callId: call.id, deadline: call.startedAt + settings.CALL_RING_SECONDS * 1000 }
   await CallPartyRow.bulkCreate([
@@ -43,12 +42,12 @@ export async function startCall(learnerId: string, tandemId: string, endpoint: C
     const tandem = await requireOwnTandem(learnerId, tandemId)
     const { partnerId } = tandemSeenBy(tandem, learnerId)
     await lockUsers([learnerId, partnerId])
-    if ((await tandem.reload()).status !== 'active') throw new Refusal('tandem_ended', 'This tandem has ended.')
+    if ((await tandem.reload()).status !== 'active') throw new Refusal('tandem_ended', 'refusals.tandems.ended')
 
     const current = await findCurrentCall(learnerId)
     const bothCall = current?.status === 'ringing' && current.callerId === partnerId
     if (bothCall) await answer(current, endpoint)
-    else if (current) throw new Refusal('conflict', 'You are already in a call, perhaps on another device.')
+    else if (current) throw new Refusal('conflict', 'refusals.calls.alreadyInCall')
     const call = current ?? (await ring(tandemId, learnerId, partnerId, endpoint))
     return (await loadLiveCallView(call))(learnerId)
   })

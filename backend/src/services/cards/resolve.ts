@@ -25,26 +25,19 @@ export async function getCard(reader: Reader, { kind, id }: CardRequest): Promis
   }
 }
 
-const obstacles: Record<Exclude<CardState, 'available'>, string> = {
-  gone: 'This attachment is no longer available.',
-  locked: 'Only active learners can open sheets and events.',
-  cancelled: 'The attached event is cancelled.',
-  started: 'The attached event has started.',
-  full: 'The attached event is full.',
-}
-
 /** What a support message stores of its card, if the learner can use it. */
 export async function resolveCard(
   sender: Actor,
   learnerId: string,
   request: CardRequest,
 ): Promise<MessageExtras['attachment'] | Refusal> {
-  if (sender.role !== 'coordinator')
-    return new Refusal('forbidden', 'Only a coordinator can attach a sheet or an event.')
+  if (sender.role !== 'coordinator') return new Refusal('forbidden', 'refusals.attachments.coordinatorsOnly')
   const learner = await UserRow.findByPk(learnerId, { rejectOnEmpty: true })
   const { state, event } = await getCard(learner, request)
   if (state !== 'available')
-    return new Refusal(state === 'gone' ? 'not_found' : 'conflict', obstacles[state], { field: 'attachment' })
+    return new Refusal(state === 'gone' ? 'not_found' : 'conflict', `refusals.attachments.${state}`, {
+      field: 'attachment',
+    })
   // A sheet's title is a learner's text. It is not copied, so that it goes when the sheet or the account does.
   return { ...request, title: event?.title ?? '' }
 }

@@ -32,7 +32,7 @@ export const sideColumns = {
   b: { learnerId: 'learnerBId', readSeq: 'readSeqB', unread: 'unreadB' },
 } as const
 
-export const noSuchConversation = () => new Refusal('not_found', 'This conversation was not found.')
+export const noSuchConversation = () => new Refusal('not_found', 'refusals.chat.notFound')
 
 export async function requireSide(actor: Actor, conversationId: string, { lock = false } = {}) {
   const conversation = await ConversationRow.findByPk(conversationId, { lock })

@@ -11,7 +11,6 @@ import { UserRow } from '../../models/user'
 import { notifyEach } from '../notifications/notifier'
 import { requireUniversity } from '../universities/universities'
 import { requireOwnEvent } from './organised'
-import { whyClosed } from './registrations'
 import { toEvent } from './views'
 
 async function toColumns({ universityId }: Actor, fields: EventFields) {
@@ -31,18 +30,18 @@ async function lockRegistrants(eventId: string): Promise<string[]> {
 }
 
 function requireAhead(event: EventRow): void {
-  if (!isAhead(event)) throw new Refusal('conflict', whyClosed[event.status === 'cancelled' ? 'cancelled' : 'started'])
+  if (!isAhead(event))
+    throw new Refusal('conflict', `refusals.events.closed.${event.status === 'cancelled' ? 'cancelled' : 'started'}`)
 }
 
 /** No edit may take away a place that someone has. */
 async function requirePlacesFor(registrantIds: string[], { capacity, online, universityId }: EventRow): Promise<void> {
   if (capacity < registrantIds.length) {
-    const message = `${registrantIds.length} learners are registered, so there cannot be fewer places.`
-    throw new Refusal('invalid', message, { field: 'capacity' })
+    const facts = { registered: registrantIds.length }
+    throw new Refusal('invalid', { key: 'refusals.events.placesTaken', facts }, { field: 'capacity' })
   }
   if (!online && (await UserRow.count({ where: { id: registrantIds, universityId: { [Op.ne]: universityId } } }))) {
-    const message = 'Learners of other universities are registered, so this event has to stay online.'
-    throw new Refusal('invalid', message, { field: 'online' })
+    throw new Refusal('invalid', 'refusals.events.staysOnline', { field: 'online' })
   }
 }
 

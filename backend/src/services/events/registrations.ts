@@ -9,23 +9,17 @@ import { lockActiveLearner } from '../users/users'
 import { toLearnerEvent } from './views'
 import { getEvent, requireVisibleEvent } from './visible'
 
-export const whyClosed = {
-  cancelled: 'This event is cancelled.',
-  started: 'This event has already started.',
-  full: 'This event is full.',
-}
-
 const announceTo = (learner: Actor, organiserId: string) =>
   announceChange([userRoom(learner.id), coordinatorsRoom(organiserId)], 'events')
 
 export function registerForEvent(learner: Actor, eventId: string): Promise<LearnerEvent> {
   return transaction(async () => {
-    await lockActiveLearner(learner.id, 'Only active learners can register.')
+    await lockActiveLearner(learner.id, 'refusals.events.activeOnly')
     await EventRow.findByPk(eventId, { attributes: ['id'], lock: true })
     const event = await getEvent(learner, eventId)
     const phase = phaseOf(event)
     if (event.registered && phase !== 'cancelled') return event
-    if (phase !== 'open') throw new Refusal('conflict', whyClosed[phase])
+    if (phase !== 'open') throw new Refusal('conflict', `refusals.events.closed.${phase}`)
     await RegistrationRow.create({ eventId, userId: learner.id })
     announceTo(learner, event.organiser.id)
     return getEvent(learner, eventId)

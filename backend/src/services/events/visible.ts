@@ -11,7 +11,7 @@ import { toLearnerEvent, toLearnerEvents } from './views'
 
 type Learner = Pick<Actor, 'id' | 'universityId'>
 
-export const eventNotFound = () => new Refusal('not_found', 'This event was not found.')
+export const eventNotFound = () => new Refusal('not_found', 'refusals.events.notFound')
 
 /** Their university's events, and online ones where both universities are partners. */
 function openTo({ universityId }: Learner) {

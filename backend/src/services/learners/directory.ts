@@ -25,7 +25,7 @@ export async function requireOwnLearners(coordinator: Actor, ids: string[]): Pro
   // An account that was deleted meanwhile holds up none of the others.
   const learners = own.filter(({ status }) => status !== 'deleted')
   if (own.length < new Set(ids).size || learners.length === 0)
-    throw new Refusal('not_found', 'This learner was not found at your university.')
+    throw new Refusal('not_found', 'refusals.accounts.learnerNotFound')
   return learners
 }
 

@@ -1,24 +1,18 @@
-import { languageName } from '@tandem/domain/common/languages'
 import type { Page, PageRequest } from '@tandem/domain/common/paging'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { HandPair } from '@tandem/domain/matching/contract'
 import { canTeach } from '@tandem/domain/matching/rules'
 import type { Candidate, ReplacedProposal, SeatDetail } from '@tandem/domain/matching/schemas'
 import { pointsOf } from '@tandem/domain/matching/score'
+import type { Locale } from '@tandem/i18n/locales'
+import { say } from '@tandem/i18n/server'
 import type { Actor } from '../../lib/actor'
 import { byId } from '../../lib/collections'
 import { positionOf, toPage } from '../../lib/database/paging'
 import { transaction } from '../../lib/database/transaction'
 import { ProposalRow } from '../../models/matching'
 import { requireOwnLearner } from '../learners/directory'
-import {
-  checkPairs,
-  learnerIdsOf,
-  obstacleByHand,
-  obstacleMessages,
-  seatsOfPair,
-  tandemColumns,
-} from '../proposals/check-pairs'
+import { checkPairs, learnerIdsOf, obstacleByHand, seatsOfPair, tandemColumns } from '../proposals/check-pairs'
 import { loadExcludedPairs, type ExclusionReason } from '../proposals/excluded-pairs'
 import { readSeatStates, seatKey, type SeatId, type SeatState } from '../proposals/seat-states'
 import { startTandems } from '../tandems/start'
@@ -31,7 +25,7 @@ import { loadMatchingViews } from './views'
 async function requireOwnSeat(coordinator: Actor, { userId, language }: SeatId): Promise<SeatState> {
   await requireOwnLearner(coordinator, userId)
   const state = (await readSeatStates([userId])).find((seat) => seat.language === language)
-  if (!state) throw new Refusal('not_found', `This learner is not learning ${languageName(language)}.`)
+  if (!state) throw new Refusal('not_found', { key: 'refusals.matching.notLearning', facts: { language } })
   return state
 }
 
@@ -84,7 +78,7 @@ export async function listCandidates(coordinator: Actor, seat: SeatId, request: 
 }
 
 /** Of the partner's languages that the learner can teach, this tries the best one in which the partner is waiting. */
-export async function previewPair(coordinator: Actor, seat: SeatId, partnerId: string) {
+export async function previewPair(coordinator: Actor, seat: SeatId, partnerId: string, locale: Locale) {
   const own = await requireOwnSeat(coordinator, seat)
   await requireOwnLearner(coordinator, partnerId)
   const exclusions = (await loadExcludedPairs([own.userId])).get(own.userId)
@@ -92,7 +86,8 @@ export async function previewPair(coordinator: Actor, seat: SeatId, partnerId: s
     .filter((state) => canTeach(own.seat, state.seat))
     .sort((a, b) => +b.isWaiting - +a.isWaiting || pointsOf(own.seat, b.seat) - pointsOf(own.seat, a.seat))
   const obstacle = other && obstacleByHand(own, other, exclusions?.get(partnerId))
-  if (!other || obstacle) return { candidate: null, refusal: obstacleMessages[obstacle ?? 'languages'] }
+  if (!other || obstacle)
+    return { candidate: null, refusal: say(locale, { key: `refusals.obstacles.${obstacle ?? 'languages'}` }) }
   const [candidate] = await toCandidates(coordinator, own, [other], exclusions)
   return { candidate: candidate!, refusal: null }
 }
@@ -125,13 +120,13 @@ export function pairByHand(coordinator: Actor, chosen: HandPair): Promise<string
     await lockUsers([learnerId, partnerId])
     const pair = { learnerAId: learnerId, languageA: language, learnerBId: partnerId, languageB: partnerLanguage }
     const { allowed, refused } = await checkPairs([pair], obstacleByHand)
-    if (refused[0]) throw new Refusal('conflict', obstacleMessages[refused[0].obstacle])
+    if (refused[0]) throw new Refusal('conflict', `refusals.obstacles.${refused[0].obstacle}`)
     const { a, b } = allowed[0]!
     const obstacle = (await loadReportedLearners(coordinator)).obstacleTo([a, b], despiteReport)
     if (obstacle) {
       throw new Refusal(
         'conflict',
-        obstacleMessages[obstacle],
+        `refusals.obstacles.${obstacle}`,
         obstacle === 'open_report' ? { field: 'despiteReport' } : {},
       )
     }

@@ -2,20 +2,15 @@ import { Refusal } from '@tandem/domain/common/refusal'
 import { DECISION_BATCH, type ChosenProposals, type ClearProposals } from '@tandem/domain/matching/contract'
 import { ReportWarning } from '@tandem/domain/matching/rules'
 import type { DecisionResult } from '@tandem/domain/matching/schemas'
+import type { Locale } from '@tandem/i18n/locales'
+import { say } from '@tandem/i18n/server'
 import { literal, Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
 import { byId, inBatches } from '../../lib/collections'
 import { transaction } from '../../lib/database/transaction'
 import { ProposalRow, RejectedPairRow } from '../../models/matching'
 import { includesUniversity } from '../../models/pair'
-import {
-  checkPairs,
-  learnerIdsOf,
-  obstacleMessages,
-  proposalColumns,
-  tandemColumns,
-  type RefusedPair,
-} from '../proposals/check-pairs'
+import { checkPairs, learnerIdsOf, proposalColumns, tandemColumns, type RefusedPair } from '../proposals/check-pairs'
 import {
   closeProposals,
   hasExpired,
@@ -28,10 +23,21 @@ import { startTandems } from '../tandems/start'
 import { lockUsers } from '../users/users'
 import { HAS_NO_WARNING, loadReportedLearners } from './reported-learners'
 
+interface Decided {
+  done: number
+  refused: Omit<DecisionResult['refused'][number], 'message'>[]
+}
+
+/** Gives each refused proposal its reason in words. */
+export const withMessages = <Result extends Decided>(locale: Locale, { refused, ...rest }: Result) => ({
+  ...rest,
+  refused: refused.map((one) => ({ ...one, message: say(locale, { key: `refusals.obstacles.${one.reason}` }) })),
+})
+
 type Decision = (open: ProposalRow[]) => Promise<{ done: number; refused: RefusedPair<ProposalRow>[] }>
 
 /** Applies a decision to those of the proposals that are still open once their learners are locked. */
-function decideLocked(batch: ProposalRow[], decision: Decision): Promise<DecisionResult> {
+function decideLocked(batch: ProposalRow[], decision: Decision): Promise<Decided> {
   return transaction(async () => {
     const learners = byId(await lockUsers(learnerIdsOf(batch)))
     const proposals = await ProposalRow.findAll({ where: { id: batch.map(({ id }) => id) }, lock: true })
@@ -51,13 +57,12 @@ function decideLocked(batch: ProposalRow[], decision: Decision): Promise<Decisio
         proposalId: pair.id,
         names: learnerIdsOf([pair]).map((id) => learners.get(id)!.displayName),
         reason: obstacle,
-        message: obstacleMessages[obstacle],
       })),
     }
   })
 }
 
-async function decide(proposals: ProposalRow[], decision: Decision): Promise<DecisionResult> {
+async function decide(proposals: ProposalRow[], decision: Decision): Promise<Decided> {
   const outcomes = await inBatches(proposals, DECISION_BATCH, (batch) => decideLocked(batch, decision))
   return {
     done: outcomes.reduce((sum, { done }) => sum + done, 0),
@@ -103,19 +108,19 @@ const rejection: Decision = async (open) => {
 
 async function requireProposals({ universityId }: Actor, ids: string[]): Promise<ProposalRow[]> {
   const proposals = (await ProposalRow.findAll({ where: { id: ids } })).filter(includesUniversity(universityId))
-  if (proposals.length < new Set(ids).size) throw new Refusal('not_found', 'This proposal was not found.')
+  if (proposals.length < new Set(ids).size) throw new Refusal('not_found', 'refusals.matching.proposalNotFound')
   return proposals
 }
 
 export async function confirmProposals(
   coordinator: Actor,
   { proposalIds, despiteReport }: ChosenProposals,
-): Promise<DecisionResult> {
+): Promise<Decided> {
   const proposals = await requireProposals(coordinator, proposalIds)
   return decide(proposals, confirmation(coordinator, { despiteWarnings: true, despiteReport }))
 }
 
-export async function rejectProposals(coordinator: Actor, ids: string[]): Promise<DecisionResult> {
+export async function rejectProposals(coordinator: Actor, ids: string[]): Promise<Decided> {
   return decide(await requireProposals(coordinator, ids), rejection)
 }
 

@@ -1,12 +1,18 @@
+import type { Wording } from '@tandem/domain/common/faults'
 import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
 import { Change, CHANGED_ELSEWHERE } from '@tandem/domain/notebook/changes'
-import type { RefusedChange } from '@tandem/domain/notebook/contract'
 import { transaction } from '../../lib/database/transaction'
 import { announceChange, userRoom } from '../../lib/live'
 import { lockActiveLearner } from '../users/users'
 import { openEditor } from './editor'
 import { requireNotebookBookmark } from './read'
 import { addReceipts, findReceipts } from './receipts'
+
+interface RefusedChange {
+  id: string
+  message: Wording
+  fields?: string[]
+}
 
 /** Applies changes in order, each once however often it is sent. Gives those that were refused. */
 export function changeNotebook(
@@ -15,7 +21,7 @@ export function changeNotebook(
   bookmark?: string,
 ): Promise<{ refused: RefusedChange[] }> {
   return transaction(async () => {
-    await lockActiveLearner(userId, 'Your account is not active.')
+    await lockActiveLearner(userId, 'refusals.access.notActive')
     await requireNotebookBookmark(userId, bookmark)
 
     const refused: RefusedChange[] = []
@@ -24,7 +30,7 @@ export function changeNotebook(
         await work()
       } catch (error) {
         if (!(error instanceof Refusal)) throw error
-        refused.push({ id, message: error.message })
+        refused.push({ id, message: error.wording })
       }
     }
 

@@ -49,7 +49,7 @@ export async function openEditor(userId: string, changes: Change[]) {
     if (item.kind === 'list') await save()
     const going = item.kind === 'list' ? [item, ...(await findWordsOf(userId, item.id))] : [item]
     if (going.every((each) => seen.has(fingerprintOf(each)))) return
-    throw new Refusal('conflict', 'It holds text from another device that you had not seen here.')
+    throw new Refusal('conflict', 'refusals.notebook.unseenText')
   }
 
   /** Gives the fields of an edit that were left as they are. Rejects with a Refusal, and then nothing has changed. */
@@ -59,18 +59,18 @@ export async function openEditor(userId: string, changes: Change[]) {
     const written = applyChange(current, change)
     // An edit of a deleted item is ignored, unless it holds typed text that would be lost.
     if (change.action === 'edit' && written.length === 0 && typedTextOf(change)) {
-      throw new Refusal('not_found', 'What you edited has been deleted on another device, or was never saved.')
+      throw new Refusal('not_found', 'refusals.notebook.itemGone')
     }
     const callId = callIdOf(written[0])
     if (callId && callId !== callIdOf(current) && !(await findOwnCall(userId, callId))) {
-      throw new Refusal('invalid', 'The linked call is not one of yours.')
+      throw new Refusal('invalid', 'refusals.notebook.foreignCall')
     }
     for (const item of written) {
       if (item.kind === 'deleted' || item.id === current?.id) continue
       if (item.kind === 'word' && items.get(item.listId)?.kind !== 'list') {
-        throw new Refusal('not_found', 'Its list has been deleted on another device, or was never saved.')
+        throw new Refusal('not_found', 'refusals.notebook.listGone')
       }
-      if (items.has(item.id)) throw new Refusal('conflict', 'The id of this change is taken.')
+      if (items.has(item.id)) throw new Refusal('conflict', 'refusals.notebook.idTaken')
       await makeRoomFor(item.kind)
     }
     for (const item of written) {

@@ -6,7 +6,7 @@ export function activeTandemsOf(learnerIds: string[]): Promise<TandemRow[]> {
   return TandemRow.findAll({ where: { status: 'active', ...whereEitherLearner(learnerIds) } })
 }
 
-export const noSuchTandem = () => new Refusal('not_found', 'This tandem was not found.')
+export const noSuchTandem = () => new Refusal('not_found', 'refusals.tandems.notFound')
 
 /** Someone else's tandem is refused just like one that does not exist. */
 export async function requireOwnTandem(learnerId: string, tandemId: string): Promise<TandemRow> {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto'
-import { languageName } from '@tandem/domain/common/languages'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { hasPlacementTest } from '@tandem/domain/placement/bands'
 import type { Attempt, GivenAnswer } from '@tandem/domain/placement/contract'
@@ -14,7 +13,7 @@ import { askNext, promptsOf, toAttempt } from './progress'
 
 function requireBank(language: string): Bank {
   if (hasPlacementTest(language)) return banks[language]
-  throw new Refusal('not_found', `There is no placement test in ${languageName(language)}. Pick your level instead.`)
+  throw new Refusal('not_found', { key: 'refusals.placement.noTest', facts: { language } })
 }
 
 async function latestAttempt(userId: string, language: string): Promise<AttemptRow | null> {
@@ -48,11 +47,11 @@ export function answerQuestion(userId: string, { language, attemptId, number, ch
   return transaction(async () => {
     await lockUsers([userId])
     const attempt = await latestAttempt(userId, language)
-    if (attempt?.id !== attemptId)
-      throw new Refusal('conflict', 'This test was started again, so that answer is not counted.')
+    if (attempt?.id !== attemptId) throw new Refusal('conflict', 'refusals.placement.restarted')
     const { items, choices, earlierPrompts } = attempt
     if (number <= choices.length) return toAttempt(attempt)
-    if (number > items.length) throw new Refusal('conflict', `Answer question ${items.length} first.`)
+    if (number > items.length)
+      throw new Refusal('conflict', { key: 'refusals.placement.answerFirst', facts: { number: items.length } })
 
     await attempt.update(askNext(requireBank(language), { items, choices: [...choices, choice] }, earlierPrompts))
     const answered = toAttempt(attempt)

@@ -1,5 +1,4 @@
 import { mergeEdit, type Edit } from '@tandem/domain/common/edit'
-import { languageName } from '@tandem/domain/common/languages'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { teachableBy } from '@tandem/domain/matching/teachable'
 import { languageClash, type ProfileFields } from '@tandem/domain/profiles/profile'
@@ -22,11 +21,7 @@ function refuseClash(languages: Languages): void {
 
 function refuseRemoval(language: string, field: keyof Languages, kept: readonly string[]): void {
   if (kept.includes(language)) return
-  throw new Refusal(
-    'invalid',
-    `You have an active tandem in ${languageName(language)}. End it before you remove the language.`,
-    { field },
-  )
+  throw new Refusal('invalid', { key: 'refusals.profile.hasTandem', facts: { language } }, { field })
 }
 
 async function setTargets({ id: userId, universityId }: UserRow, languages: string[], seats: SeatRow[]): Promise<void> {

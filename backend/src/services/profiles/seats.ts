@@ -1,4 +1,3 @@
-import { languageName } from '@tandem/domain/common/languages'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Level, LevelSource } from '@tandem/domain/profiles/traits'
 import { execute } from '../../lib/database/sql'
@@ -31,7 +30,7 @@ export async function updateSeatsAndProposals(learners: { id: string; university
 
 export async function requireSeat(userId: string, language: string): Promise<SeatRow> {
   const seat = await SeatRow.findOne({ where: { userId, language } })
-  if (!seat) throw new Refusal('not_found', `${languageName(language)} is not among the languages you are learning.`)
+  if (!seat) throw new Refusal('not_found', { key: 'refusals.profile.notLearning', facts: { language } })
   return seat
 }
 

@@ -14,25 +14,6 @@ export const seatsOfPair = (pair: Pair): [SeatId, SeatId] => [
 
 export const learnerIdsOf = (pairs: Pair[]) => pairs.flatMap(({ learnerAId, learnerBId }) => [learnerAId, learnerBId])
 
-/** The coordinators of both universities read these, so none says which of the two learners it is about. */
-export const obstacleMessages: Record<Obstacle, string> = {
-  same_learner: 'A learner cannot be their own partner.',
-  languages: 'Their languages do not fit: each must be a native speaker of the language that the other is learning.',
-  mode: 'They have no way to meet: in person needs the same university, and online needs both to allow it at partner universities.',
-  blocked: 'There is a block between these two learners.',
-  open_report: 'A report of misconduct about one of your learners is open. Read it before you pair them.',
-  other_university_decides: 'For now, the other university decides on each tandem of its learner itself.',
-  inactive: 'One of them is not an active learner: pending, suspended or deleted.',
-  has_tandem: 'One of them already has a tandem in this language.',
-  not_looking: 'One of them is not looking for a partner in this language.',
-  low_score: 'Their score has fallen too low. You can still pair them by hand.',
-  ended: 'An earlier tandem of theirs has ended. You can still pair them by hand.',
-  rejected: 'A coordinator has rejected this pair. You can still pair them by hand.',
-  expired: 'This proposal was not confirmed in time, and has lapsed.',
-  replaced: 'A newer matching run has replaced this proposal.',
-  confirmed: 'This proposal has been confirmed already.',
-}
-
 /** What stops even a coordinator who pairs by hand. */
 export function obstacleByHand(a: SeatState, b: SeatState, exclusion: ExclusionReason | undefined): Obstacle | null {
   if (!a.isActive || !b.isActive) return 'inactive'

@@ -22,7 +22,7 @@ const filings = rateLimit({
   name: 'reports',
   uses: 30,
   seconds: 3600,
-  message: 'You have sent many reports. You can still write to Support.',
+  message: 'refusals.tooOften.reports',
 })
 
 /** Finds the same report from the last hour. Comparing content works after a reload, and lets an edited report through. */
@@ -36,7 +36,7 @@ async function findRepeated(reporterId: string, filed: NewReport): Promise<Repor
 async function copyMessages({ id: reportId, tandemId, reporterId, messageSeqs }: ReportRow): Promise<void> {
   const messages = await MessageRow.findAll({ where: { conversationId: tandemId, seq: messageSeqs }, raw: true })
   if (messages.length < messageSeqs.length) {
-    throw new Refusal('invalid', 'Only messages of this tandem can be attached.', { field: 'messageSeqs' })
+    throw new Refusal('invalid', 'refusals.reports.foreignMessages', { field: 'messageSeqs' })
   }
   // A correction also quotes the message that it corrects, which the reporter has not chosen to show.
   const copies = messages.map((stored) => ({

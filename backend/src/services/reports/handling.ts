@@ -18,7 +18,7 @@ export async function handlingsOf(reportIds: string[]): Promise<Map<string, Repo
 export async function requireReport({ universityId }: Actor, reportId: string) {
   const handlings = await ReportHandlingRow.findAll({ where: { reportId } })
   const own = handlings.find((handling) => handling.universityId === universityId)
-  if (!own) throw new Refusal('not_found', 'This report was not found.')
+  if (!own) throw new Refusal('not_found', 'refusals.reports.notFound')
   const report = await ReportRow.findByPk(reportId, { rejectOnEmpty: true })
   return { report, handlings, own, other: handlings.find((handling) => handling !== own) }
 }

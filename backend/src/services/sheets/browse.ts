@@ -11,7 +11,7 @@ import { SheetRow, toSkillBits, toSkills } from '../../models/sheet'
 import { idsAcrossBlocks } from '../partners/views'
 import { loadNames } from '../users/users'
 
-export const sheetNotFound = () => new Refusal('not_found', 'This sheet is no longer available.')
+export const sheetNotFound = () => new Refusal('not_found', 'refusals.sheets.gone')
 
 export const practisesAnyOf = (skills: readonly Skill[]) => literal(`(skillBits & ${toSkillBits(skills)}) > 0`)
 

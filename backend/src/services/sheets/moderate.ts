@@ -25,9 +25,8 @@ export function decideOnSheet({ universityId }: Actor, decision: SheetDecision):
   return transaction(async () => {
     const sheet = await SheetRow.findByPk(sheetId, { lock: true })
     if (sheet?.universityId !== universityId) throw sheetNotFound()
-    if (sheet.revision !== revision)
-      throw new Refusal('conflict', 'The author has changed this sheet. Read it again before you decide.')
-    if (sheet.status !== from) throw new Refusal('conflict', `This sheet is ${sheet.status} already.`)
+    if (sheet.revision !== revision) throw new Refusal('conflict', 'refusals.sheets.changedByAuthor')
+    if (sheet.status !== from) throw new Refusal('conflict', `refusals.sheets.already.${sheet.status}`)
     const approved = to === 'approved'
     await sheet.update({ status: to, reason: approved ? null : reason })
     await notify(sheet.authorId, 'sheet_decided', { sheetId, title: sheet.title, approved })

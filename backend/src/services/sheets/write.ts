@@ -21,7 +21,7 @@ export const listMySheets = (author: Actor, request: PageRequest) => findSheets(
 
 async function requireBelowLimit(authorId: string): Promise<void> {
   if ((await SheetRow.count({ where: { authorId } })) >= sheetLimits.perAuthor)
-    throw new Refusal('conflict', `You can have at most ${sheetLimits.perAuthor} sheets. Delete one to add another.`)
+    throw new Refusal('conflict', { key: 'refusals.sheets.tooMany', facts: { max: sheetLimits.perAuthor } })
 }
 
 const toFields = ({ title, language, level, skillBits, body }: SheetRow): SheetFields => ({
@@ -40,14 +40,14 @@ function toColumns({ skills, ...fields }: SheetFields) {
 export function saveSheet(author: Actor, id: string, { basedOn, ...edit }: SheetEdit): Promise<ActivitySheet> {
   return transaction(async () => {
     // The lock keeps a sheet from outliving an account that is being deleted.
-    await lockActiveLearner(author.id, 'Only active learners can write sheets.')
+    await lockActiveLearner(author.id, 'refusals.sheets.activeOnly')
     const submission = { status: 'pending', reason: null, revision: randomUUID(), submittedAt: Date.now() } as const
     let sheet = await SheetRow.findByPk(id, { lock: true })
     if (sheet) {
       if (sheet.authorId !== author.id) throw sheetNotFound()
       const isChanged = sheet.set(toColumns(mergeOrReplace(SheetFields, toFields(sheet), edit))).changed()
       if (isChanged && basedOn && basedOn !== sheet.revision)
-        throw new Refusal('conflict', 'You have since changed this sheet somewhere else.', { field: 'basedOn' })
+        throw new Refusal('conflict', 'refusals.sheets.changedElsewhere', { field: 'basedOn' })
       if (isChanged || sheet.status === 'rejected') await sheet.set(submission).save()
     } else {
       if (edit.seen && !SheetFields.safeParse(edit).success) throw sheetNotFound()

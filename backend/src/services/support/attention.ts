@@ -103,7 +103,7 @@ export function setDismissed(coordinator: Actor, dismissal: Dismissal, isDismiss
     await requireSide(coordinator, learnerId, { lock: true })
     if (tandemId) {
       const { mode } = await requireOwnTandem(learnerId, tandemId)
-      if (mode === 'online') throw new Refusal('conflict', 'This tandem is online only.')
+      if (mode === 'online') throw new Refusal('conflict', 'refusals.support.onlineOnly')
       await (isDismissed
         ? InPersonTandemRow.bulkCreate([{ tandemId }], { ignoreDuplicates: true })
         : InPersonTandemRow.destroy({ where: { tandemId } }))

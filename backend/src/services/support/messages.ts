@@ -64,11 +64,7 @@ export const supportThreadRules: ConversationRules<SupportRequest> = {
     if (sender.role === 'coordinator') {
       const gaps = gapMessage(body)
       if (gaps) return new Refusal('invalid', gaps, { field: 'body' })
-      if (await hasUnseenMessage(outgoing, unsaved))
-        return new Refusal(
-          'conflict',
-          'Another message arrived before this reply went. Read it, then send again or discard.',
-        )
+      if (await hasUnseenMessage(outgoing, unsaved)) return new Refusal('conflict', 'refusals.support.crossed')
       extras.senderName = sender.displayName
     }
     if (attachment) {

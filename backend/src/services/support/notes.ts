@@ -46,6 +46,6 @@ export function addNote(coordinator: Actor, { learnerId, body, clientId = random
 
 export async function deleteNote(coordinator: Actor, learnerId: string, noteId: string): Promise<void> {
   const deleted = await NoteRow.destroy({ where: { id: noteId, learnerId, authorId: coordinator.id } })
-  if (deleted === 0) throw new Refusal('not_found', 'This note was not found among your own.')
+  if (deleted === 0) throw new Refusal('not_found', 'refusals.support.noteNotFound')
   announceChange([coordinatorsRoom(coordinator.universityId)], 'support')
 }

@@ -18,7 +18,7 @@ const announce = ({ universityId }: Actor) => announceChange([coordinatorsRoom(u
 
 async function requireSavedReply({ universityId }: Actor, id: string) {
   const reply = await SavedReplyRow.findOne({ where: { id, universityId }, lock: true })
-  if (!reply) throw new Refusal('not_found', 'This saved reply was not found.')
+  if (!reply) throw new Refusal('not_found', 'refusals.support.replyNotFound')
   return reply
 }
 

@@ -27,7 +27,7 @@ export function resolveThread(coordinator: Actor, learnerId: string, seenSeq?: n
     await requireSide(coordinator, learnerId, { lock: true })
     const unseen = { conversationId: learnerId, side: 'a', seq: { [Op.gt]: seenSeq } }
     if (seenSeq !== undefined && (await MessageRow.findOne({ where: unseen })))
-      throw new Refusal('conflict', 'The learner has just written again. Read their message before you resolve.')
+      throw new Refusal('conflict', 'refusals.support.wroteAgain')
     return actOnThread(coordinator, learnerId, (thread, { today }) => resolved(thread, today))
   })
 }
@@ -45,15 +45,14 @@ export function handOverThread(coordinator: Actor, learnerId: string, coordinato
       colleague.status === 'active' &&
       colleague.universityId === coordinator.universityId
     if (coordinatorId && !isColleague)
-      throw new Refusal('invalid', 'Choose a coordinator of your university.', { field: 'coordinatorId' })
+      throw new Refusal('invalid', 'refusals.support.foreignCoordinator', { field: 'coordinatorId' })
     return actOnThread(coordinator, learnerId, (thread) => ({ ...thread, coordinatorId }))
   })
 }
 
 export function setFollowUp(coordinator: Actor, learnerId: string, followUpOn: string | null): Promise<Thread> {
   return actOnThread(coordinator, learnerId, (thread, { today }) => {
-    if (followUpOn && followUpOn < today)
-      throw new Refusal('invalid', 'Choose today or a later date.', { field: 'date' })
+    if (followUpOn && followUpOn < today) throw new Refusal('invalid', 'refusals.support.pastDate', { field: 'date' })
     return { ...thread, followUpOn, resolvedFollowUpOn: null }
   })
 }

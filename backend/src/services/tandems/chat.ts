@@ -24,15 +24,13 @@ interface ChatRequest {
 export const tandemChatRules: ConversationRules<ChatRequest> = {
   kind: 'tandem',
   newMessageEvent: 'message:new',
-  whyClosed: ({ readOnly }) =>
-    readOnly ? new Refusal('tandem_ended', 'This tandem has ended, so its chat is read-only.') : undefined,
+  whyClosed: ({ readOnly }) => (readOnly ? new Refusal('tandem_ended', 'refusals.chat.readOnly') : undefined),
   hasExtras: ({ correction }) => correction !== undefined,
 
   async resolveExtras({ conversationId, correction }, side) {
     if (!correction) return {}
     const original = await MessageRow.findOne({ where: { conversationId, seq: correction.ofSeq } })
-    if (!original || original.side === side)
-      return new Refusal('invalid', 'Only a message from your partner can be corrected.')
+    if (!original || original.side === side) return new Refusal('invalid', 'refusals.chat.notCorrectable')
     return { correction: { ...correction, original: original.body } }
   },
 

@@ -15,8 +15,7 @@ async function takeSeats(tandems: TandemRow[]): Promise<void> {
      WHERE userId IN (:userIds) AND tandemId IS NULL AND (SELECT COUNT(*) ${ofSeat}) > 0`,
     { ids: tandems.map(({ id }) => id), userIds: tandems.flatMap(learnersOf).map(({ id }) => id) },
   )
-  if (seated !== 2 * tandems.length)
-    throw new Refusal('conflict', 'One of these learners has a tandem in this language already.')
+  if (seated !== 2 * tandems.length) throw new Refusal('conflict', 'refusals.matching.seatTaken')
 }
 
 /** Starts tandems for pairs that the caller has checked against the matching rules, under `lockUsers`. */

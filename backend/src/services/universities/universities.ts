@@ -16,7 +16,7 @@ function toUniversity(row: UniversityRow): University {
 
 const keyOfName = (name: string) => fitToIndex(fold(name))
 
-const refuseSecondOfName = ifTaken(() => new Refusal('conflict', 'A university of this name exists already.'))
+const refuseSecondOfName = ifTaken(() => new Refusal('conflict', 'refusals.universities.nameTaken'))
 
 export async function addUniversity(fields: UniversityFields): Promise<University> {
   return toUniversity(
@@ -46,7 +46,7 @@ export async function requireUniversityByIdOrName(idOrName: string): Promise<Uni
   const row =
     (await UniversityRow.findOne({ where: { [Op.or]: [{ id: idOrName }, { name: idOrName }] } })) ??
     (await UniversityRow.findOne({ where: { foldedName: keyOfName(idOrName) } }))
-  if (!row) throw new Refusal('not_found', `There is no university "${idOrName}".`)
+  if (!row) throw new Refusal('not_found', { key: 'refusals.universities.notFound', facts: { name: idOrName } })
   return toUniversity(row)
 }
 

@@ -63,7 +63,7 @@ export function removeCoordinator(email: string, { evenIfLast = false } = {}): P
     const wasLast = !colleagues.some((colleague) => colleague.id !== id && colleague.status === 'active')
     if (wasLast && !evenIfLast) {
       const { name } = await requireUniversity(universityId)
-      throw new Refusal(
+      throw Refusal.inWords(
         'conflict',
         `${email} is the last coordinator of ${name}, so nobody would see its reports or support requests. ` +
           'Add another first, or repeat this with --even-if-last.',
@@ -78,7 +78,7 @@ export function removeApplication(coordinator: Actor, learnerId: string): Promis
   return transaction(async () => {
     await lockUsers([learnerId])
     const { status } = await requireOwnLearner(coordinator, learnerId)
-    if (status !== 'rejected') throw new Refusal('conflict', 'Only a rejected application can be removed.')
+    if (status !== 'rejected') throw new Refusal('conflict', 'refusals.accounts.notRejected')
     await deleteAccount(learnerId)
   })
 }

@@ -24,13 +24,13 @@ export async function registerLearner(application: Omit<SignUp, 'password'>, pas
   const { universityId, email, displayName, deviceKey, ...profile } = application
   const university = await findTakingSignUps(universityId)
   if (!university) {
-    throw new Refusal('invalid', 'This university is not taking sign-ups.', { field: 'universityId' })
+    throw new Refusal('invalid', 'refusals.accounts.noSignUps', { field: 'universityId' })
   }
   const mismatch = domainMismatch(email, university)
   if (mismatch) throw new Refusal('invalid', mismatch, { field: 'email' })
 
-  const advice = `Sign in, or write to ${university.contactEmail} if you did not create it.`
-  const taken = () => new Refusal('invalid', `This address has an account already. ${advice}`, { field: 'email' })
+  const facts = { contact: university.contactEmail }
+  const taken = () => new Refusal('invalid', { key: 'refusals.accounts.addressTaken', facts }, { field: 'email' })
 
   const mailboxHash = (await loadMailboxHasher())(email)
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import type { Reason } from '@tandem/domain/common/faults'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Party } from '@tandem/domain/reports/report'
 import { statusForReporter } from '@tandem/domain/reports/status'
@@ -18,16 +19,15 @@ import { decideOnLearners } from './decide-on-learners'
 
 type Step = HandledReport & Awaited<ReturnType<typeof loadStepOptions>> & { coordinator: Actor; text: string }
 
-const NO_ACCOUNT = 'You can write only to a learner who has an account at your university.'
-const obstacles: Partial<Record<ReportAction, string>> = {
-  review: 'This report is in review already.',
-  contact_reporter: NO_ACCOUNT,
-  contact_reported: NO_ACCOUNT,
-  end_tandem: 'Their tandem has ended already, or this report is resolved.',
-  suspend: 'Only an active learner of your own university can be suspended, while the report is open.',
-  escalate: 'Only an open report that concerns another university can be escalated.',
-  resolve: 'This report has been resolved already.',
-  reopen: 'This report is open already.',
+const obstacles: Partial<Record<ReportAction, Reason>> = {
+  review: 'refusals.reports.inReview',
+  contact_reporter: 'refusals.reports.noAccount',
+  contact_reported: 'refusals.reports.noAccount',
+  end_tandem: 'refusals.reports.cannotEnd',
+  suspend: 'refusals.reports.cannotSuspend',
+  escalate: 'refusals.reports.cannotEscalate',
+  resolve: 'refusals.reports.resolved',
+  reopen: 'refusals.reports.open',
 }
 
 const accountIdOf = (party: Party) => party.own!.account!.id

@@ -1,3 +1,4 @@
+import type { Reason } from '@tandem/domain/common/faults'
 import { Refusal } from '@tandem/domain/common/refusal'
 import { byId } from '../../lib/collections'
 import { foldName, select } from '../../lib/database/sql'
@@ -17,9 +18,9 @@ export async function lockUsers(ids: string[]): Promise<UserRow[]> {
 }
 
 /** For a write that must not follow a suspension or a deletion which has come since the request was admitted. */
-export async function lockActiveLearner(id: string, refusal: string): Promise<void> {
+export async function lockActiveLearner(id: string, reason: Reason): Promise<void> {
   const [user] = await lockUsers([id])
-  if (user?.status !== 'active') throw new Refusal('forbidden', refusal)
+  if (user?.status !== 'active') throw new Refusal('forbidden', reason)
 }
 
 interface Named {

@@ -23,6 +23,7 @@ export default {
   },
   signOut: { owner: 'ana', alsoOpenTo: signedInOutsiders },
   getAccountDeletion: { owner: 'ana', alsoOpenTo: outsiders, input: ({ ana }) => ({ accountId: ana.id }) },
+  'locale:set': { owner: 'ana', alsoOpenTo: signedInOutsiders, input: () => ({ locale: 'en' }) },
   getMe: { owner: 'ana', alsoOpenTo: signedInOutsiders },
   editProfile: { ...ownProfile, input: () => ({ bio: 'Hello' }) },
   setLevel: { ...ownProfile, input: () => ({ language: 'fr', level: 'A0' }) },

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react'
 import { create } from 'zustand'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { inWords } from '@/i18n/format'
 import { withDeviceKey } from '@/services/deviceKey'
 import { startSession, useSessionStore } from '@/stores/session'
 import { askForLevels } from './levelQuestions'
@@ -70,9 +71,9 @@ export function useSignUp(university: University) {
 
   function checkDomain(): boolean {
     const email = Email.safeParse(form.getValues('email'))
-    const message = email.success ? domainMismatch(email.data, university) : undefined
-    if (message) form.setError('email', { message }, { shouldFocus: true })
-    return !message
+    const mismatch = email.success ? domainMismatch(email.data, university) : undefined
+    if (mismatch) form.setError('email', { message: inWords(mismatch) }, { shouldFocus: true })
+    return !mismatch
   }
 
   async function next() {

@@ -63,7 +63,7 @@ export function createDelivery({ store, outbox, realtime, restores, role, retryM
       onStored(await transmit(entry))
       await outbox.remove(entry.clientId)
     } catch (error) {
-      if (isFinal(error)) await outbox.fail(entry, error.message)
+      if (isFinal(error)) await outbox.fail(entry, error.wording)
       else pause(conversationId, (error instanceof Refusal && error.details.retryAfterMs) || retryMs)
     }
   }

@@ -1,3 +1,4 @@
+import type { Wording } from '@tandem/domain/common/faults'
 import type { DeviceStorage } from '../storage'
 import { createStoredQueue, queueKey } from '../stored-queue'
 import { createSerialQueue, ignore } from '../serial-queue'
@@ -43,7 +44,7 @@ export function createOutbox(storage: DeviceStorage, store: ConversationsStore) 
         return undefined
       }),
 
-    fail: (entry: UnsentMessage, failure: string) =>
+    fail: (entry: UnsentMessage, failure: Wording) =>
       inTurn(async () => {
         if (!entries().some(({ clientId }) => clientId === entry.clientId)) return
         const failed = { ...entry, failure }

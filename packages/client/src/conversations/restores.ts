@@ -9,9 +9,6 @@ import type { Replica } from './replica'
 import type { ConversationsStore } from './state'
 import { emptyTimeline } from './timeline'
 
-const LOST = 'The server lost this message when it was restored from a backup.'
-const ORIGINAL_LOST = 'The server lost the message that this corrects when it was restored from a backup.'
-
 interface RestoresOptions {
   accountId: string
   api: Api
@@ -40,14 +37,22 @@ export function createRestores({ accountId, api, store, cache, replica, outbox, 
   async function keepAsUnsent(id: string, lost: Message[]) {
     for (const entry of store.getState().outbox) {
       const correctsLost = entry.to.id === id && lost.some(({ seq }) => seq === entry.correction?.ofSeq)
-      if (correctsLost && !entry.failure) await outbox.fail(entry, ORIGINAL_LOST)
+      if (correctsLost && !entry.failure) await outbox.fail(entry, { key: 'rules.device.originalLost' })
     }
     await outbox.reload()
     const kept = new Set(store.getState().outbox.map(({ clientId }) => clientId))
     for (const { senderId, tandemId, clientId, sentAt, body, correction, attachment } of lost) {
       if (senderId !== accountId || kept.has(clientId)) continue
       const to = { kind: tandemId ? 'tandem' : 'support', id } as const
-      await outbox.add({ to, clientId, writtenAt: sentAt, body, correction, attachment, failure: LOST })
+      await outbox.add({
+        to,
+        clientId,
+        writtenAt: sentAt,
+        body,
+        correction,
+        attachment,
+        failure: { key: 'rules.device.messageLost' },
+      })
     }
   }
 

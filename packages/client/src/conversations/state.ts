@@ -1,3 +1,4 @@
+import type { Wording } from '@tandem/domain/common/faults'
 import type { Refusal } from '@tandem/domain/common/refusal'
 import type { Conversation, ConversationKind, Message, MessageExtras, Side } from '@tandem/domain/conversations/message'
 import { createStore, type StoreApi } from 'zustand/vanilla'
@@ -20,7 +21,7 @@ export interface UnsentMessage extends OutgoingMessage {
   /** For a coordinator's reply, the last message that the device knew of when it was queued. */
   afterSeq?: number
   /** Why the server refused it for good. */
-  failure?: string
+  failure?: Wording
 }
 
 export interface Timeline {

@@ -1,3 +1,4 @@
+import type { Wording } from '@tandem/domain/common/faults'
 import type { Change } from '@tandem/domain/notebook/changes'
 import type { NotebookItem } from '@tandem/domain/notebook/items'
 import type { DeviceStorage } from '../storage'
@@ -8,7 +9,7 @@ export interface QueuedChange {
   key: string
   change: Change
   /** Why the server will not take it. It then waits for the learner to insist on it or discard it. */
-  refusal?: string
+  refusal?: Wording
   /** With a refusal, the item and a word's list as the device last knew them, from which they can be made again. */
   item?: NotebookItem
   list?: NotebookItem

@@ -1,3 +1,4 @@
+import type { Wording } from '@tandem/domain/common/faults'
 import {
   applyChange,
   editFrom,
@@ -6,14 +7,17 @@ import {
   targetOf,
   type Change,
 } from '@tandem/domain/notebook/changes'
-import type { RefusedChange } from '@tandem/domain/notebook/contract'
 import type { NotebookItem } from '@tandem/domain/notebook/items'
 import type { ServerCopy } from './server-copy'
 import type { QueuedChange } from './queue'
 import { findItem, type NotebookView } from './view'
 
 /** What the device keeps of a change that the server has refused. */
-export function toRefused(change: Change, { message, fields }: Omit<RefusedChange, 'id'>, copy: ServerCopy) {
+export function toRefused(
+  change: Change,
+  { message, fields }: { message: Wording; fields?: string[] },
+  copy: ServerCopy,
+) {
   const item = change.action === 'create' ? undefined : copy.lastKnown(change.itemId)
   const word = change.action === 'create' ? change.item : item
   const list = word?.kind === 'word' ? copy.lastKnown(word.listId) : undefined

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { fault, type Reason } from '../common/faults'
 import type { Audience } from '../api/access'
 import { countCharacters, requiredText } from '../common/text'
 import { Id, Instant } from '../common/values'
@@ -17,20 +18,20 @@ export function audienceOf(user: { role: Role; status: Status } | null | undefin
 }
 
 export const Email = z
-  .string('Enter your e-mail address.')
+  .string(fault('rules.account.emailMissing'))
   .trim()
   .toLowerCase()
-  .max(254, 'This e-mail address is too long.')
-  .regex(z.regexes.html5Email, 'Enter an e-mail address, such as name@university.example.')
+  .max(254, fault('rules.account.emailTooLong'))
+  .regex(z.regexes.html5Email, fault('rules.account.emailMalformed'))
 
 export const PASSWORD_MINIMUM = 10
 export const Password = z
-  .string('Enter your password.')
-  .min(1, 'Enter your password.')
-  .max(1000, 'This password is too long.')
+  .string(fault('rules.account.passwordMissing'))
+  .min(1, fault('rules.account.passwordMissing'))
+  .max(1000, fault('rules.account.passwordTooLong'))
 export const NewPassword = Password.refine(
   (password) => countCharacters(password) >= PASSWORD_MINIMUM,
-  `Use at least ${PASSWORD_MINIMUM} characters.`,
+  fault({ key: 'rules.account.passwordTooShort', facts: { min: PASSWORD_MINIMUM } }),
 )
 
 const EmailDomain = z
@@ -38,12 +39,12 @@ const EmailDomain = z
   .trim()
   .toLowerCase()
   .overwrite((domain) => domain.replace(/^@/, ''))
-  .regex(z.regexes.domain, 'Give each e-mail domain as in uni.example.')
+  .regex(z.regexes.domain, fault('rules.university.domainMalformed'))
 
 export const UniversityFields = z.object({
-  name: requiredText('The name', 120),
-  country: requiredText('The country', 60),
-  emailDomains: z.array(EmailDomain).min(1, 'List at least one e-mail domain.').max(50),
+  name: requiredText('name', 120),
+  country: requiredText('country', 60),
+  emailDomains: z.array(EmailDomain).min(1, fault('rules.university.domainMissing')).max(50),
   timeZone: TimeZone,
   contactEmail: Email,
   isPartner: z.boolean(),
@@ -56,7 +57,8 @@ export type University = z.infer<typeof University>
 /** The message for an address outside the university's domains, if it is. A subdomain has to be listed too. */
 export function domainMismatch(email: string, { name, emailDomains }: Pick<University, 'name' | 'emailDomains'>) {
   if (emailDomains.includes(email.slice(email.lastIndexOf('@') + 1))) return undefined
-  return `Use your ${name} address, ending in ${emailDomains.map((domain) => `@${domain}`).join(' or ')}.`
+  const domains = emailDomains.map((domain) => `@${domain}`)
+  return { key: 'rules.account.emailElsewhere', facts: { university: name, domains } } satisfies Reason
 }
 
 export const Account = z.object({

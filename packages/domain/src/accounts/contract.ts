@@ -29,7 +29,7 @@ export type SignIn = z.infer<typeof SignIn>
 
 export const PasswordReset = z.object({
   email: Email,
-  code: requiredText('The code', 40),
+  code: requiredText('code', 40),
   password: NewPassword,
   deviceKey,
 })

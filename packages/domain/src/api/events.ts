@@ -1,10 +1,20 @@
 import { z } from 'zod'
 import { callClientEvents, callServerEvents } from '../calls/contract'
+import { Done } from '../common/values'
 import { conversationClientEvents, conversationServerEvents } from '../conversations/contract'
-import { serverEvent, topics } from './declare'
+import { clientEvent, serverEvent, topics } from './declare'
 
 /** Every event that a client may emit. */
-export const clientEvents = { ...callClientEvents, ...conversationClientEvents }
+export const clientEvents = {
+  'locale:set': clientEvent({
+    summary: "Change the language of this socket's refusals",
+    access: 'signedIn',
+    input: z.object({ locale: z.string().max(35) }),
+    output: Done,
+  }),
+  ...callClientEvents,
+  ...conversationClientEvents,
+}
 
 /** Every event that the server emits. */
 export const serverEvents = {

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { fault } from './faults'
 import { Refusal } from './refusal'
 
 // How a device learns that the server was restored from a backup. A conversation and a notebook are each a history whose
@@ -12,7 +13,7 @@ export interface HistoryRecord {
 
 export const Bookmark = z
   .string()
-  .regex(/^\d{1,15}:[0-9a-f-]{36}$/, 'A bookmark is a position, a colon and an id.')
+  .regex(/^\d{1,15}:[0-9a-f-]{36}$/, fault('rules.values.bookmark'))
   .describe('The last record that the client knows of. If the server has lost it, the refusal is `restored`.')
 
 export const toBookmark = ({ position, id }: HistoryRecord) => `${position}:${id}`
@@ -24,7 +25,7 @@ export async function requireBookmark(
 ): Promise<void> {
   if (!bookmark) return
   const [position, id] = bookmark.split(':')
-  if ((await findIdAt(Number(position))) !== id) throw new Refusal('restored', 'The server was restored from a backup.')
+  if ((await findIdAt(Number(position))) !== id) throw new Refusal('restored', 'refusals.request.restored')
 }
 
 export const isRestore = (error: unknown) => error instanceof Refusal && error.code === 'restored'

@@ -43,7 +43,7 @@ export function mergeEdit<Fields extends EditableFields>(current: Fields, edit: 
     (name) => seen[name] !== undefined && !isSameValue(seen[name], current[name]),
   )
   if (contested.length > 0) {
-    throw new Refusal('conflict', 'This was changed somewhere else while you were editing.', {
+    throw new Refusal('conflict', 'refusals.request.editConflict', {
       field: contested[0],
       current: pickFields(current, contested) as Record<string, FieldValue>,
     })

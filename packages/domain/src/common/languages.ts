@@ -1,5 +1,6 @@
 import iso6391 from 'iso-639-1'
 import { z } from 'zod'
+import { fault } from './faults'
 
 export const languageCodes: readonly string[] = iso6391.getAllCodes()
 
@@ -7,7 +8,7 @@ export const Language = z
   .string()
   .trim()
   .toLowerCase()
-  .refine((code): boolean => iso6391.validate(code), 'Use a two-letter ISO 639-1 language code, such as "fr".')
+  .refine((code): boolean => iso6391.validate(code), fault('rules.values.languageCode'))
 
 /** "French" */
 export const languageName = (code: string): string => iso6391.getName(code)

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { inField, isStockFault, readFault, toPhrase, withStockFaults, type Reason, type Wording } from './faults'
 import { FieldValue } from './values'
 
 export const httpStatusOfRefusal = {
@@ -20,7 +21,7 @@ export type RefusalCode = keyof typeof httpStatusOfRefusal
 export const RefusalBody = z.object({
   error: z.object({
     code: z.enum(Object.keys(httpStatusOfRefusal) as [RefusalCode]),
-    message: z.string().describe('Written for the user.'),
+    message: z.string().describe('Written for the user, in the language of `Accept-Language`.'),
     field: z.string().optional().describe('The input at fault, as a dotted path.'),
     retryAfterMs: z.number().optional(),
     current: z.record(z.string(), FieldValue).optional().describe('The values that an edit would replace unseen.'),
@@ -31,36 +32,40 @@ type RefusalDetails = Pick<RefusalBody['error'], 'field' | 'retryAfterMs' | 'cur
 
 /** A "no" with a reason that can be shown to the user. Servers throw it, and the client throws it again. */
 export class Refusal extends Error {
+  readonly wording: Wording
+
   constructor(
     readonly code: RefusalCode,
-    message: string,
+    reason: Reason | { wording: Wording },
     readonly details: RefusalDetails = {},
   ) {
-    super(message)
+    const wording = typeof reason === 'object' && 'wording' in reason ? reason.wording : toPhrase(reason)
+    super(typeof wording === 'string' ? wording : wording.key)
     this.name = 'Refusal'
+    this.wording = wording
+  }
+
+  /** For text that needs no translation: what a server has said, and what only the `tandem` command prints. */
+  static inWords(code: RefusalCode, text: string, details?: RefusalDetails): Refusal {
+    return new Refusal(code, { wording: text }, details)
   }
 
   static fromBody({ error: { code, message, ...details } }: RefusalBody): Refusal {
-    return new Refusal(code, message, details)
+    return Refusal.inWords(code, message, details)
   }
 
   /** Whether the same request may succeed later. */
   get isTemporary(): boolean {
     return this.code === 'rate_limited' || this.code === 'unavailable'
   }
-
-  toBody(): RefusalBody {
-    return { error: { code: this.code, message: this.message, ...this.details } }
-  }
 }
 
-// zod's own messages do not say which field they are about.
-const isStockMessage = (message: string) => /^(Invalid|Too (big|small)|Unrecognized)/.test(message)
-
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = schema.safeParse(input)
+  const result = schema.safeParse(input, withStockFaults)
   if (result.success) return result.data
   const { path, message } = result.error.issues[0]!
   const field = path.join('.') || undefined
-  throw new Refusal('invalid', field && isStockMessage(message) ? `${field}: ${message}` : message, { field })
+  const problem = readFault(message)
+  // A stock message does not say which field it is about.
+  throw new Refusal('invalid', { wording: isStockFault(problem) ? inField(field, problem) : problem }, { field })
 }

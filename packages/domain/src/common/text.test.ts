@@ -1,11 +1,14 @@
 import { expect, test } from 'vitest'
+import { fault } from './faults'
 import { requiredText, spellingOf } from './text'
 
-const Note = requiredText('A note', 5)
+const Note = requiredText('staffNote', 5)
 
 test('length counts code points, after trimming', () => {
   expect(Note.parse(' 😀😀😀😀😀\n')).toBe('😀😀😀😀😀')
-  expect(Note.safeParse('abcde😀').error.issues[0].message).toBe('A note can have at most 5 characters.')
+  expect(Note.safeParse('abcde😀').error.issues[0].message).toBe(
+    fault({ key: 'rules.tooLong.staffNote', facts: { max: 5 } }),
+  )
 })
 
 test('half a surrogate pair is refused', () => {
@@ -21,7 +24,7 @@ test('a word is the same in any case and composition, but not with other accents
 test.each(['\u200b', ' \u2060\u00ad ', '\u3164', '\u2800', '\u200f\ufe0f'])(
   '%j is empty, since nothing shows',
   (text) => {
-    expect(Note.safeParse(text).error.issues).toMatchObject([{ message: 'A note cannot be empty.' }])
+    expect(Note.safeParse(text).error.issues).toMatchObject([{ message: fault('rules.empty.staffNote') }])
   },
 )
 

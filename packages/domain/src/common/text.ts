@@ -1,4 +1,6 @@
+import type { Sentences } from '@tandem/i18n/catalogue'
 import { z } from 'zod'
+import { fault } from './faults'
 
 /** Lengths count Unicode code points, so that an emoji is one character on every side. */
 export function countCharacters(value: string): number {
@@ -14,15 +16,15 @@ export function spellingOf(word: string): string {
 // NUL and half a surrogate pair do not survive a database round trip.
 const isStorable = (value: string) => !value.includes('\0') && !/[\ud800-\udfff]/u.test(value)
 
-/** Trimmed text that may be empty. `label` starts the error messages: "Bio can have…". */
-export function optionalText(label: string, max: number) {
+/** Trimmed text that may be empty. `field` chooses its messages in the catalogue. */
+export function optionalText(field: keyof Sentences['rules']['tooLong'], max: number) {
   return z
-    .string(`${label} must be text.`)
+    .string(fault('rules.values.notText'))
     .trim()
-    .refine(isStorable, `${label} holds a character that cannot be stored.`)
+    .refine(isStorable, fault('rules.values.unstorable'))
     .refine(
       (value) => value.length <= max || (value.length <= 2 * max && countCharacters(value) <= max),
-      `${label} can have at most ${max.toLocaleString('en')} characters.`,
+      fault({ key: `rules.tooLong.${field}`, facts: { max } }),
     )
     .meta({ maxLength: max })
 }
@@ -31,11 +33,11 @@ export function optionalText(label: string, max: number) {
 const VISIBLE = /[^\ufe00-\ufe0f\s\u034f\p{Cc}\u{e0100}-\u{e01ef}\p{Cf}\u115f\u1160\u2800\u3164\uffa0]/u
 
 /** For input only: a reply must also carry what was stored under older rules. */
-export function requiredText(label: string, max: number) {
-  const empty = `${label} cannot be empty.`
-  return optionalText(label, max)
+export function requiredText(field: keyof Sentences['rules']['empty'], max: number) {
+  const empty = fault(`rules.empty.${field}`)
+  return optionalText(field, max)
     .min(1, empty)
     .refine((value) => value === '' || VISIBLE.test(value), empty)
 }
 
-export const Search = optionalText('The search', 100).optional()
+export const Search = optionalText('search', 100).optional()

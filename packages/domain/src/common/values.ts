@@ -1,6 +1,7 @@
 import { z } from 'zod'
+import { fault } from './faults'
 
-export const Id = z.uuid('This is not a valid id.').toLowerCase()
+export const Id = z.uuid(fault('rules.values.id')).toLowerCase()
 
 /** An ISO 8601 moment in UTC, such as 2027-03-28T16:00:00.000Z. */
 export const Instant = z.iso.datetime()
@@ -24,8 +25,8 @@ export const DAY_MS = 24 * HOUR_MS
 export const BULK_LIMIT = 500
 export const IdList = z
   .array(Id)
-  .min(1, 'Choose at least one.')
-  .max(BULK_LIMIT, `Choose at most ${BULK_LIMIT} at a time.`)
+  .min(1, fault('rules.choose.atLeastOne'))
+  .max(BULK_LIMIT, fault({ key: 'rules.choose.atMost', facts: { max: BULK_LIMIT } }))
 
 /** A list in which repeats count once. */
 export function setOf<Item extends z.ZodType>(item: Item) {

@@ -3,7 +3,7 @@ import { optionalText, requiredText } from '../common/text'
 import { Id, Instant } from '../common/values'
 
 export const MESSAGE_LIMIT = 2000
-export const MessageBody = requiredText('A message', MESSAGE_LIMIT)
+export const MessageBody = requiredText('message', MESSAGE_LIMIT)
 
 export const ConversationKind = z.enum(['tandem', 'support'])
 export type ConversationKind = z.infer<typeof ConversationKind>
@@ -20,7 +20,7 @@ export const Seq = z
   .min(0)
   .max(2 ** 31 - 1)
 
-export const CorrectionRequest = z.object({ ofSeq: Seq, note: optionalText('The note', 500).default('') })
+export const CorrectionRequest = z.object({ ofSeq: Seq, note: optionalText('note', 500).default('') })
 export type CorrectionRequest = z.infer<typeof CorrectionRequest>
 
 export const CardRequest = z.object({ kind: z.enum(['sheet', 'event']), id: Id })

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { fault } from '../common/faults'
 import { optionalText, requiredText } from '../common/text'
 import { HOUR_MS, Id, Instant } from '../common/values'
 
@@ -13,30 +14,33 @@ export type EventStatus = z.infer<typeof EventStatus>
 export const ClockOccurrence = z.enum(['first', 'second'])
 export type ClockOccurrence = z.infer<typeof ClockOccurrence>
 
-const CAPACITY_RULE = `Enter a whole number from 1 to ${eventLimits.capacity.toLocaleString('en')}.`
+const CAPACITY_RULE = fault({ key: 'rules.events.capacity', facts: { max: eventLimits.capacity } })
 
 /** On the clock of the organising university. */
 export const Start = z.object({
-  date: z.iso.date('Choose a day.'),
-  time: z.iso.time({ precision: -1, error: 'Choose a time.' }),
+  date: z.iso.date(fault('rules.choose.day')),
+  time: z.iso.time({ precision: -1, error: fault('rules.choose.time') }),
   occurrence: ClockOccurrence.nullish().describe('Needed for a time that comes twice, when the clocks go back.'),
 })
 export type Start = z.infer<typeof Start>
 
 export const EventFields = z
   .object({
-    title: requiredText('The title', eventLimits.title),
-    description: optionalText('The description', eventLimits.description).default(''),
+    title: requiredText('title', eventLimits.title),
+    description: optionalText('description', eventLimits.description).default(''),
     ...Start.shape,
     online: z.boolean(),
-    location: optionalText('The place', eventLimits.location).default('').describe('If online, how to join.'),
+    location: optionalText('place', eventLimits.location).default('').describe('If online, how to join.'),
     capacity: z.coerce
       .number<number | string>(CAPACITY_RULE)
       .int(CAPACITY_RULE)
       .min(1, CAPACITY_RULE)
       .max(eventLimits.capacity, CAPACITY_RULE),
   })
-  .refine(({ online, location }) => online || location !== '', { path: ['location'], message: 'Say where to meet.' })
+  .refine(({ online, location }) => online || location !== '', {
+    path: ['location'],
+    message: fault('rules.events.placeMissing'),
+  })
 export type EventFields = z.infer<typeof EventFields>
 
 export const CommunityEvent = z.object({

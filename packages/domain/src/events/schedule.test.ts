@@ -15,22 +15,27 @@ test('18:00 in Paris on the day the clocks go forward is 16:00 UTC, and 01:00 th
 })
 
 test('the hour that the clocks skip is refused, and the minutes around it are not', () => {
-  for (const time of ['02:00', '02:30', '02:59']) expect(() => inParis('2027-03-28', time)).toThrow('does not exist')
+  for (const time of ['02:00', '02:30', '02:59'])
+    expect(() => inParis('2027-03-28', time)).toThrow('refusals.events.timeSkipped')
   expect(inParis('2027-03-28', '01:59')).toBe('2027-03-28T00:59:00.000Z')
   expect(inParis('2027-03-28', '03:00')).toBe('2027-03-28T01:00:00.000Z')
 })
 
 test('the hour that comes twice needs a choice, which is ignored at any other time', () => {
-  expect(() => inParis('2027-10-31', '02:30')).toThrow('comes twice in Paris')
+  expect(() => inParis('2027-10-31', '02:30')).toThrow(
+    expect.objectContaining({
+      wording: { key: 'refusals.events.timeRepeated', facts: { time: '02:30', place: 'Paris' } },
+    }),
+  )
   expect(inParis('2027-10-31', '02:30', 'first')).toBe('2027-10-31T00:30:00.000Z')
   expect(inParis('2027-10-31', '02:30', 'second')).toBe('2027-10-31T01:30:00.000Z')
   expect(inParis('2027-10-31', '03:00', 'second')).toBe('2027-10-31T02:00:00.000Z')
 })
 
 test('a start that has passed, or whose year looks mistyped, is refused', () => {
-  expect(() => inParis('0027-03-28', '18:00')).toThrow('This day has passed.')
-  expect(() => inParis('2027-01-01', '13:00')).toThrow('This time has passed.')
-  expect(() => inParis('2072-03-28', '18:00')).toThrow('within the next two years')
+  expect(() => inParis('0027-03-28', '18:00')).toThrow('refusals.events.dayPassed')
+  expect(() => inParis('2027-01-01', '13:00')).toThrow('refusals.events.timePassed')
+  expect(() => inParis('2072-03-28', '18:00')).toThrow('refusals.events.tooFarAhead')
 })
 
 test("the machine's own clock change does not shift another zone's time", () => {

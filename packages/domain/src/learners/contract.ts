@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { Account, Status } from '../accounts/account'
 import { route } from '../api/declare'
+import { fault } from '../common/faults'
 import { Language } from '../common/languages'
 import { PageRequest, pageOf, QueryFlag } from '../common/paging'
 import { optionalText, Search } from '../common/text'
@@ -48,11 +49,11 @@ export const LearnerDecision = z
     seenStatus: Status.optional().describe(
       'Learners who no longer have it are skipped. For approving several it is pending unless given.',
     ),
-    reason: optionalText('The reason', REASON_LIMIT).default(''),
+    reason: optionalText('reason', REASON_LIMIT).default(''),
   })
   .refine(({ decision, reason }) => reason !== '' || !needsReason(decision), {
     path: ['reason'],
-    message: 'Give a reason. The learner will read it.',
+    message: fault('rules.decisions.reasonForLearner'),
   })
 export type LearnerDecision = z.infer<typeof LearnerDecision>
 

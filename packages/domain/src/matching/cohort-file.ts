@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { inField, readFault, type Wording } from '../common/faults'
 import { Language } from '../common/languages'
 import { Refusal } from '../common/refusal'
 import { fold } from '../common/search'
@@ -11,7 +12,7 @@ import type { Cohort } from './cohort'
 const LEARNER_LIMIT = 200_000
 const TAG_LIMIT = 100
 
-const Key = requiredText('An id', 200)
+const Key = requiredText('id', 200)
 
 const MOMENT_HINT = 'Use a date or moment such as 2027-03-01T09:00:00Z.'
 
@@ -33,7 +34,7 @@ const Learner = z.object({
   universityId: Key,
   nativeLanguages: setOf(Language).max(LANGUAGE_LIMIT),
   targets: z.array(Target).max(LANGUAGE_LIMIT),
-  interests: setOf(optionalText('An interest', 200).overwrite(fold))
+  interests: setOf(optionalText('interest', 200).overwrite(fold))
     .overwrite((tags) => tags.filter(Boolean))
     .max(TAG_LIMIT),
   availability: Availability,
@@ -51,9 +52,9 @@ const CohortFile = z.object({
 })
 type CohortFile = z.infer<typeof CohortFile>
 
-function refuse(path: readonly PropertyKey[], message: string): never {
+function refuse(path: readonly PropertyKey[], problem: Wording): never {
   const field = z.core.toDotPath(path)
-  throw new Refusal('invalid', field ? `${field}: ${message}` : message, { field })
+  throw new Refusal('invalid', { wording: inField(field, problem) }, { field })
 }
 
 /** Refuses a list in which two items have the same `key`, and returns the keys' values. */
@@ -96,7 +97,7 @@ function checkWaits({ at, learners }: CohortFile): void {
 /** Checks and tidies the JSON of a cohort file. A refusal starts with the field at fault. */
 export function parseCohort(json: unknown): Cohort {
   const result = CohortFile.safeParse(json)
-  if (!result.success) refuse(result.error.issues[0]!.path, result.error.issues[0]!.message)
+  if (!result.success) refuse(result.error.issues[0]!.path, readFault(result.error.issues[0]!.message))
   checkReferences(result.data)
   checkWaits(result.data)
   const { at, universities, learners, blocks } = result.data

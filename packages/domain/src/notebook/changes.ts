@@ -98,7 +98,7 @@ export function editFrom(seen: NotebookItem, values: Record<string, unknown>, id
   return { id, action: 'edit', kind: seen.kind, itemId: seen.id, fields, base, baseBody } as NotebookEdit
 }
 
-export const CHANGED_ELSEWHERE = 'It was changed on another device as well.'
+export const CHANGED_ELSEWHERE = { key: 'rules.notebook.changedElsewhere' } as const
 
 /** The fields in which the edit would replace a value that its author has not seen. */
 export function conflictsOf(current: StoredItem | undefined, change: Change): string[] {

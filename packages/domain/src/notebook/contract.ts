@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { route } from '../api/declare'
 import { Bookmark } from '../common/bookmark'
+import { fault } from '../common/faults'
 import { PageRequest } from '../common/paging'
 import { Id } from '../common/values'
 import { Change } from './changes'
@@ -16,7 +17,7 @@ export const NotebookRange = z.object({
   limit: PageRequest.shape.limit,
   ids: z
     .string()
-    .max(IDS_PER_REQUEST * 37, `Ask for at most ${IDS_PER_REQUEST} items at a time.`)
+    .max(IDS_PER_REQUEST * 37, fault({ key: 'rules.notebook.tooManyIds', facts: { max: IDS_PER_REQUEST } }))
     .transform((ids) => ids.split(','))
     .pipe(z.array(Id))
     .optional()
@@ -61,7 +62,7 @@ export const notebookRoutes = {
     input: z.object({
       changes: z
         .array(z.union([Change, z.looseObject({ id: Id }).describe('A malformed change, which is refused alone.')]))
-        .max(CHANGES_PER_REQUEST, `Send at most ${CHANGES_PER_REQUEST} changes at a time.`),
+        .max(CHANGES_PER_REQUEST, fault({ key: 'rules.notebook.tooManyChanges', facts: { max: CHANGES_PER_REQUEST } })),
       bookmark: Bookmark.optional(),
     }),
     output: z.object({ refused: z.array(RefusedChange) }),

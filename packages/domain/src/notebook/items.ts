@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { fault } from '../common/faults'
 import { Language } from '../common/languages'
 import { Refusal } from '../common/refusal'
 import { optionalText, requiredText } from '../common/text'
@@ -11,13 +12,13 @@ const TERM_LIMIT = 200
 export const EXAMPLE_LIMIT = 500
 export const JOURNAL_LIMIT = 10_000
 
-export const ListFields = z.object({ name: requiredText('The name', 80), language: Language })
+export const ListFields = z.object({ name: requiredText('name', 80), language: Language })
 export type ListFields = z.infer<typeof ListFields>
 
 export const WordFields = z.object({
-  term: requiredText('The word', TERM_LIMIT),
-  translation: optionalText('The translation', TERM_LIMIT),
-  example: optionalText('The example', EXAMPLE_LIMIT),
+  term: requiredText('word', TERM_LIMIT),
+  translation: optionalText('translation', TERM_LIMIT),
+  example: optionalText('example', EXAMPLE_LIMIT),
   mastered: z.boolean(),
 })
 export type WordFields = z.infer<typeof WordFields>
@@ -25,10 +26,10 @@ export type WordFields = z.infer<typeof WordFields>
 export const moods = [1, 2, 3, 4, 5] as const
 
 export const JournalFields = z.object({
-  date: z.iso.date('Choose a day.').describe('A day of the calendar, the same in every time zone.'),
-  body: requiredText('The entry', JOURNAL_LIMIT).describe('Markdown.'),
+  date: z.iso.date(fault('rules.choose.day')).describe('A day of the calendar, the same in every time zone.'),
+  body: requiredText('entry', JOURNAL_LIMIT).describe('Markdown.'),
   skills: setOf(Skill),
-  mood: z.literal(moods, 'Choose how it went.'),
+  mood: z.literal(moods, fault('rules.choose.mood')),
   callSessionId: Id.nullable(),
 })
 export type JournalFields = z.infer<typeof JournalFields>
@@ -64,10 +65,8 @@ export const StoredItem = z.discriminatedUnion('kind', [
 export type StoredItem = z.infer<typeof StoredItem>
 
 export const itemLimits: Record<ItemKind, number> = { list: 200, word: 10_000, journal: 2000 }
-const plurals: Record<ItemKind, string> = { list: 'lists', word: 'words', journal: 'journal entries' }
 
 export function requireBelowLimit(kind: ItemKind, count: number): void {
   if (count < itemLimits[kind]) return
-  const most = `${itemLimits[kind].toLocaleString('en')} ${plurals[kind]}`
-  throw new Refusal('too_large', `You can keep at most ${most}. Delete some to make room.`)
+  throw new Refusal('too_large', { key: `rules.notebook.full.${kind}`, facts: { max: itemLimits[kind] } })
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { Language, languageName } from '../common/languages'
+import { fault, type Reason } from '../common/faults'
+import { Language } from '../common/languages'
 import { optionalText, requiredText } from '../common/text'
 import { Id, Instant, setOf } from '../common/values'
 import { Availability, Interest, Level, LevelSource, Mode, Skill } from './traits'
@@ -7,28 +8,30 @@ import { Availability, Interest, Level, LevelSource, Mode, Skill } from './trait
 export const LANGUAGE_LIMIT = 5
 export const BIO_LIMIT = 300
 
-export const DisplayName = requiredText('Your name', 60).overwrite((name) => name.replace(/\s+/g, ' '))
+export const DisplayName = requiredText('displayName', 60).overwrite((name) => name.replace(/\s+/g, ' '))
 
 const languageList = (emptyMessage: string) =>
-  setOf(Language).min(1, emptyMessage).max(LANGUAGE_LIMIT, `Choose at most ${LANGUAGE_LIMIT} languages.`)
+  setOf(Language)
+    .min(1, emptyMessage)
+    .max(LANGUAGE_LIMIT, fault({ key: 'rules.profile.tooManyLanguages', facts: { max: LANGUAGE_LIMIT } }))
 
 /** What a learner fills in at sign-up, and can edit later. */
 export const ProfileFields = z.object({
   displayName: DisplayName,
-  nativeLanguages: languageList('Choose the language you speak best.'),
-  targetLanguages: languageList('Choose a language to learn.'),
-  goals: setOf(Skill).min(1, 'Choose at least one skill.'),
+  nativeLanguages: languageList(fault('rules.profile.nativeMissing')),
+  targetLanguages: languageList(fault('rules.profile.targetMissing')),
+  goals: setOf(Skill).min(1, fault('rules.choose.skill')),
   interests: setOf(Interest),
-  availability: Availability.refine((slots) => slots.includes(1), 'Choose at least one time when you are free.'),
+  availability: Availability.refine((slots) => slots.includes(1), fault('rules.profile.neverFree')),
   mode: Mode,
-  bio: optionalText('Your bio', BIO_LIMIT),
+  bio: optionalText('bio', BIO_LIMIT),
 })
 export type ProfileFields = z.infer<typeof ProfileFields>
 
 /** The message for a language chosen as both native and target, if there is one. */
-export function languageClash(fields: Pick<ProfileFields, 'nativeLanguages' | 'targetLanguages'>): string | undefined {
+export function languageClash(fields: Pick<ProfileFields, 'nativeLanguages' | 'targetLanguages'>) {
   const clash = fields.targetLanguages.find((language) => fields.nativeLanguages.includes(language))
-  return clash && `${languageName(clash)} cannot be both a native language and one that you are learning.`
+  return clash ? ({ key: 'rules.profile.languageClash', facts: { language: clash } } satisfies Reason) : undefined
 }
 
 export const Target = z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { fault } from '../common/faults'
 
 export const levels = ['A0', 'A1', 'A2', 'B1', 'B2', 'C1', 'C2'] as const
 export const Level = z.enum(levels)
@@ -29,7 +30,7 @@ export const SLOT_COUNT = weekdays.length * dayParts.length
 
 export const Availability = z
   .array(z.literal([0, 1]))
-  .length(SLOT_COUNT, `Availability has ${SLOT_COUNT} slots.`)
+  .length(SLOT_COUNT, fault({ key: 'rules.values.slots', facts: { slots: SLOT_COUNT } }))
   .describe('Index = day × 3 + part, with Monday 0. Parts are 07–12, 12–17 and 17–22 at the university.')
 export type Availability = z.infer<typeof Availability>
 
@@ -43,4 +44,4 @@ export function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const TimeZone = z.string().trim().refine(isTimeZone, 'Use an IANA time zone, such as Europe/Paris.')
+export const TimeZone = z.string().trim().refine(isTimeZone, fault('rules.values.timeZone'))

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { Status } from '../accounts/account'
+import { fault } from '../common/faults'
 import { requiredText } from '../common/text'
 import { Id, Instant, setOf } from '../common/values'
 import { Seq } from '../conversations/message'
@@ -9,7 +10,10 @@ import { ReportAction } from './steps'
 export const DESCRIPTION_LIMIT = 1000
 const ATTACHED_LIMIT = 100
 
-export const ReportReason = z.enum(['harassment', 'inappropriate_content', 'no_show', 'other'], 'Choose a reason.')
+export const ReportReason = z.enum(
+  ['harassment', 'inappropriate_content', 'no_show', 'other'],
+  fault('rules.choose.reason'),
+)
 export type ReportReason = z.infer<typeof ReportReason>
 
 /** While a report for one of these is open, the reported learner is not paired unseen. */
@@ -18,9 +22,9 @@ export const misconductReasons: ReportReason[] = ['harassment', 'inappropriate_c
 export const NewReport = z.object({
   tandemId: Id,
   reason: ReportReason,
-  description: requiredText('The description', DESCRIPTION_LIMIT),
+  description: requiredText('description', DESCRIPTION_LIMIT),
   messageSeqs: setOf(Seq)
-    .max(ATTACHED_LIMIT, `Attach at most ${ATTACHED_LIMIT} messages.`)
+    .max(ATTACHED_LIMIT, fault({ key: 'rules.reports.tooManyMessages', facts: { max: ATTACHED_LIMIT } }))
     .default([])
     .describe("The `seq` of each message to attach, in this tandem's chat."),
 })

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { Status } from '../accounts/account'
+import { fault } from '../common/faults'
 import { countCharacters, optionalText } from '../common/text'
 import { Id, Instant } from '../common/values'
 import { MESSAGE_LIMIT } from '../conversations/message'
@@ -16,25 +17,25 @@ export type ReportAction = z.infer<typeof ReportAction>
 export const textLimitOf = (action: ReportAction) => (action === 'suspend' ? REASON_LIMIT : MESSAGE_LIMIT)
 
 const missingText: Partial<Record<ReportAction, string>> = {
-  contact_reporter: 'Write a message.',
-  contact_reported: 'Write a message.',
-  note: 'Write a note.',
-  suspend: 'Give a reason. The learner will read it.',
-  resolve: 'Say how it was resolved.',
+  contact_reporter: fault('rules.reports.messageMissing'),
+  contact_reported: fault('rules.reports.messageMissing'),
+  note: fault('rules.reports.noteMissing'),
+  suspend: fault('rules.decisions.reasonForLearner'),
+  resolve: fault('rules.reports.resolutionMissing'),
 }
 
 export const NewStep = z
   .object({
     reportId: Id,
     action: ReportAction,
-    text: optionalText('The text', MESSAGE_LIMIT)
+    text: optionalText('text', MESSAGE_LIMIT)
       .default('')
       .describe('The support message, the reason for a suspension, the resolution or a note.'),
     endTandem: z.boolean().default(false).describe('With `resolve`: end the tandem too.'),
   })
   .superRefine(({ action, text }, context) => {
     const limit = textLimitOf(action)
-    const tooLong = countCharacters(text) > limit && `The text can have at most ${limit} characters.`
+    const tooLong = countCharacters(text) > limit && fault({ key: 'rules.tooLong.text', facts: { max: limit } })
     const message = text ? tooLong : missingText[action]
     if (message) context.addIssue({ code: 'custom', path: ['text'], message })
   })

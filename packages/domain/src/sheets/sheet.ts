@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { editOf } from '../common/edit'
+import { fault } from '../common/faults'
 import { Language } from '../common/languages'
 import { optionalText, requiredText } from '../common/text'
 import { Id, Instant, setOf } from '../common/values'
@@ -11,11 +12,11 @@ export const SheetStatus = z.enum(['pending', 'approved', 'rejected'])
 export type SheetStatus = z.infer<typeof SheetStatus>
 
 export const SheetFields = z.object({
-  title: requiredText('The title', sheetLimits.title),
-  language: z.string('Choose a language.').pipe(Language),
-  level: z.enum(levels, 'Choose a level.'),
-  skills: setOf(Skill).min(1, 'Choose at least one skill.'),
-  body: requiredText('The instructions', sheetLimits.body).describe('Markdown.'),
+  title: requiredText('title', sheetLimits.title),
+  language: z.string(fault('rules.choose.language')).pipe(Language),
+  level: z.enum(levels, fault('rules.choose.level')),
+  skills: setOf(Skill).min(1, fault('rules.choose.skill')),
+  body: requiredText('instructions', sheetLimits.body).describe('Markdown.'),
 })
 export type SheetFields = z.infer<typeof SheetFields>
 
@@ -59,10 +60,10 @@ export const SheetDecision = z
     sheetId: Id,
     revision: Id.describe('The one that the coordinator read.'),
     verdict: Verdict,
-    reason: optionalText('The reason', sheetLimits.reason).default(''),
+    reason: optionalText('reason', sheetLimits.reason).default(''),
   })
   .refine(({ verdict, reason }) => reason !== '' || verdicts[verdict].to === 'approved', {
     path: ['reason'],
-    message: 'Give a reason. The author will read it.',
+    message: fault('rules.decisions.reasonForAuthor'),
   })
 export type SheetDecision = z.infer<typeof SheetDecision>

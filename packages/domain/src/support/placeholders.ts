@@ -1,3 +1,4 @@
+import type { Phrase } from '@tandem/i18n/phrase'
 import { z } from 'zod'
 
 /** What a saved reply may leave open. */
@@ -38,19 +39,20 @@ export function findGaps(text: string): Placeholder[] {
 }
 
 /** Why a coordinator cannot send this text yet, if so. */
-export function gapMessage(text: string): string | undefined {
+export function gapMessage(text: string): Phrase<'rules.support.'> | undefined {
   const gaps = findGaps(text)
-  return gaps.length > 0 ? `Fill in ${gaps.map(placeholderToken).join(', ')} before sending.` : undefined
+  return gaps.length > 0
+    ? { key: 'rules.support.gaps', facts: { gaps: gaps.map(placeholderToken).join(', ') } }
+    : undefined
 }
 
 // A name in braces, of which at least one side is double. Other uses of braces, such as a cloze, are just text.
 const likeToken = /\{\{[\p{L}\p{N}_ .-]{1,40}\}\}?|\{[\p{L}\p{N}_ .-]{1,40}\}\}/u
 
 /** Why this text cannot be a saved reply, if so: it has what looks like a placeholder, which nothing would fill. */
-export function unknownPlaceholderMessage(text: string): string | undefined {
+export function unknownPlaceholderMessage(text: string): Phrase<'rules.support.'> | undefined {
   const unknown = likeToken.exec(text.replace(tokens, ''))?.[0]
-  return (
-    unknown &&
-    `${unknown} is not a placeholder, so it would be sent as typed. Use one such as ${placeholderToken('learner')}.`
-  )
+  return unknown
+    ? { key: 'rules.support.unknownPlaceholder', facts: { unknown, example: placeholderToken('learner') } }
+    : undefined
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { Status } from '../accounts/account'
+import { fault } from '../common/faults'
 import { requiredText } from '../common/text'
 import { Id, Instant } from '../common/values'
 import { MESSAGE_LIMIT, Seq, Side } from '../conversations/message'
@@ -18,7 +19,7 @@ export const Person = z.object({ id: Id, displayName: z.string() })
 export type Person = z.infer<typeof Person>
 
 export const FollowUpDate = z.iso
-  .date('Give the date as in 2027-03-28.')
+  .date(fault('rules.values.date'))
   .describe("A calendar date in the university's time zone.")
 
 /** A thread as coordinators see it. Its id, and its conversation's, is the learner's. */
@@ -51,7 +52,7 @@ export const InboxEntry = Thread.extend({
 })
 export type InboxEntry = z.infer<typeof InboxEntry>
 
-export const NoteBody = requiredText('A note', MESSAGE_LIMIT)
+export const NoteBody = requiredText('staffNote', MESSAGE_LIMIT)
 
 /** For coordinators only. */
 export const Note = z.object({
@@ -64,10 +65,10 @@ export const Note = z.object({
 export type Note = z.infer<typeof Note>
 
 export const SavedReplyFields = z.object({
-  title: requiredText('The title', 80),
-  body: requiredText('The reply', MESSAGE_LIMIT).superRefine((body, context) => {
-    const message = unknownPlaceholderMessage(body)
-    if (message) context.addIssue({ code: 'custom', message })
+  title: requiredText('title', 80),
+  body: requiredText('reply', MESSAGE_LIMIT).superRefine((body, context) => {
+    const unknown = unknownPlaceholderMessage(body)
+    if (unknown) context.addIssue({ code: 'custom', message: fault(unknown) })
   }),
 })
 export type SavedReplyFields = z.infer<typeof SavedReplyFields>

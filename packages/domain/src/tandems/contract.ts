@@ -41,7 +41,7 @@ export const MyTandem = z.object({
 })
 export type MyTandem = z.infer<typeof MyTandem>
 
-const EndNote = optionalText('The note', 500).default('').describe('Seen by coordinators only.')
+const EndNote = optionalText('note', 500).default('').describe('Seen by coordinators only.')
 
 export const tandemRoutes = {
   listMyTandems: route({

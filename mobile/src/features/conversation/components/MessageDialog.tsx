@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner'
 import { Dialog } from '@/components/Dialog'
 import { ListRow } from '@/components/ListRow'
 import { Text, UserText } from '@/components/Text'
-import { formatDateTime } from '@/i18n/format'
+import { formatDateTime, inWords } from '@/i18n/format'
 import { copyText } from '@/services/clipboard'
 import { confirmDiscard } from '@/stores/confirm'
 import { showError } from '@/stores/toast'
@@ -61,7 +61,7 @@ export function MessageDialog({ message, contentOf, actions, onClose }: MessageD
               {formatDateTime(isStored(message) ? message.sentAt : message.writtenAt)}
             </Text>
           </View>
-          <Banner tone="danger" title={t('conversation.delivery.failed')} message={failure} />
+          <Banner tone="danger" title={t('conversation.delivery.failed')} message={inWords(failure)} />
           <View className="-mx-4">
             {all.map((action) => (
               <ListRow

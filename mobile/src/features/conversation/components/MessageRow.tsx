@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
 import { usePalette } from '@/hooks/useLook'
-import { formatDay } from '@/i18n/format'
+import { formatDay, inWords } from '@/i18n/format'
 import type { ContentOf } from '../extensions'
 import { isStored, type Row, type ShownMessage } from '../rows'
 import { Bubble } from './Bubble'
@@ -66,7 +66,7 @@ function BubbleWithActions({ author, onOpenActions, ...bubble }: MessageRowProps
       </View>
       {!!failure && (
         <Text variant="small" tone="danger" className="px-2 pb-1 text-right">
-          {failure}
+          {inWords(failure)}
         </Text>
       )}
     </View>

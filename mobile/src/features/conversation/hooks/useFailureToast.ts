@@ -3,6 +3,7 @@ import type { ConversationRef } from '@tandem/client/conversations/state'
 import { router, type Href } from 'expo-router'
 import { useEffect } from 'react'
 import { i18n } from '@/i18n'
+import { inWords } from '@/i18n/format'
 import { showToast } from '@/stores/toast'
 
 const onScreen = new Set<string>()
@@ -32,7 +33,7 @@ export function useFailureToast({ store, accountId }: Conversations): void {
           ({ failure, clientId, to }) => failure && queued.has(clientId) && !onScreen.has(to.id),
         )
         if (!refused?.failure) return
-        showToast(i18n.t('conversation.refused', { reason: refused.failure }), {
+        showToast(i18n.t('conversation.refused', { reason: inWords(refused.failure) }), {
           label: i18n.t('conversation.show'),
           onPress: () => router.navigate(pathOf(refused.to, accountId)),
         })

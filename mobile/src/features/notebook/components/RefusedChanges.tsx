@@ -8,6 +8,7 @@ import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Text, UserText } from '@/components/Text'
+import { inWords } from '@/i18n/format'
 import { copyText } from '@/services/clipboard'
 import { showError } from '@/stores/toast'
 import { useNotebook, useNotebookState } from '../hooks'
@@ -34,7 +35,7 @@ function RefusedDeletion({ queued, item }: { queued: QueuedChange; item: Noteboo
   const { t } = useTranslation()
   const { insist, discard } = useNotebook()
   return (
-    <Banner tone="warning" title={t('notebook.notDeleted')} message={queued.refusal}>
+    <Banner tone="warning" title={t('notebook.notDeleted')} message={inWords(queued.refusal)}>
       <Quote text={textOf(item)} />
       <Answers>
         <Answer label={t('notebook.keep')} run={() => discard(queued)} />
@@ -61,7 +62,7 @@ function Conflict({
   // A word's term says which word is meant.
   const shown = ['term', 'name', ...Object.keys(edit.fields)]
   return (
-    <Banner tone="warning" title={title} message={isText ? queued.refusal : t('notebook.detailsDiffer')}>
+    <Banner tone="warning" title={title} message={isText ? inWords(queued.refusal) : t('notebook.detailsDiffer')}>
       {isText && <Quote label={t('notebook.mine')} text={textOf(pickFields({ ...item, ...edit.fields }, shown))} />}
       <Quote label={t('notebook.saved')} text={textOf(pickFields(item, [...shown, 'body']))} />
       <Answers>
@@ -83,7 +84,7 @@ function RefusedChange({ queued, title }: { queued: QueuedChange; title: string 
 
   const text = typedTextOf(change)
   return (
-    <Banner tone="danger" title={title} message={queued.refusal}>
+    <Banner tone="danger" title={title} message={inWords(queued.refusal)}>
       <Quote text={text} />
       <Answers>
         {!!text && canInsist(queued) && (

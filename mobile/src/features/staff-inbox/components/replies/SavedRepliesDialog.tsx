@@ -20,7 +20,7 @@ import { SearchField } from '@/components/TextField'
 import { usePagedRead } from '@/hooks/useApi'
 import { useWide } from '@/hooks/useLook'
 import { useSearch } from '@/hooks/useSearch'
-import { formatList, languageName } from '@/i18n/format'
+import { formatList, inWords, languageName } from '@/i18n/format'
 import { SavedReplyEditor } from './SavedReplyEditor'
 
 interface SavedRepliesDialogProps {
@@ -41,7 +41,8 @@ function ReplyRow({ reply, values, onPick, onEdit }: ReplyRowProps) {
   const text = fillPlaceholders(reply.body, values ?? {})
   const gaps = values ? findGaps(text).map((gap) => t(`inbox.placeholders.${gap}`)) : []
   const warning =
-    unknownPlaceholderMessage(reply.body) ?? (gaps.length > 0 && t('inbox.replies.gaps', { names: formatList(gaps) }))
+    inWords(unknownPlaceholderMessage(reply.body)) ||
+    (gaps.length > 0 && t('inbox.replies.gaps', { names: formatList(gaps) }))
   return (
     <View className="flex-row items-center pl-1 pr-2">
       <View className="flex-1">

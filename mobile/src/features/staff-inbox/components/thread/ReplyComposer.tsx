@@ -11,6 +11,7 @@ import { useCardDraft } from '@/features/cards/useCardDraft'
 import type { ComposerHandle } from '@/features/conversation/components/Composer'
 import { MessageComposer } from '@/features/conversation/components/MessageComposer'
 import { useDraft } from '@/features/conversation/hooks/useConversations'
+import { inWords } from '@/i18n/format'
 import { useCrossedMessages } from '../../hooks/useCrossedMessages'
 
 /** Refuses a reply with an unfilled placeholder, and warns once if another message arrived while it was written. */
@@ -26,12 +27,12 @@ export function ReplyComposer({ ref, thread }: { ref: Ref<ComposerHandle>; threa
     const crossed = takeCrossed()
     if (!crossed) return true
     const reason = crossed.senderId === learner.id ? 'learnerWrote' : 'colleagueWrote'
-    throw new Refusal('conflict', t(`inbox.compose.${reason}`, { name: crossed.senderName ?? learner.displayName }))
+    throw Refusal.inWords('conflict', t(`inbox.compose.${reason}`, { name: crossed.senderName ?? learner.displayName }))
   }
 
   return (
     <>
-      <Banner tone="danger" message={gap} />
+      <Banner tone="danger" message={inWords(gap)} />
       {card && (
         <View className="flex-row items-center gap-1">
           <View className="shrink">
