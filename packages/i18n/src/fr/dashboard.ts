@@ -1,23 +1,23 @@
 import type { Translation } from '../catalogue'
 
 export const dashboard: Translation<'dashboard'> = {
-  tile: '{{label}}: {{value}}',
-  waiting: 'Waiting for you',
-  reports: { title: 'Reports to handle', all: 'See all {{count}} reports' },
+  tile: '{{label}} : {{value}}',
+  waiting: 'À traiter',
+  reports: { title: 'Signalements à traiter', all: 'Voir les {{count}} signalements' },
   learners: {
-    title: 'Learners',
-    pending: 'Pending approval',
-    pendingHint: 'Cannot be matched yet',
-    unmatched: 'Unmatched',
-    unmatchedHint: 'Learners waiting in a language',
-    active: 'Active',
-    activeHint: 'In the programme',
-    suspended: 'Suspended',
-    suspendedHint: 'Can only use Support',
+    title: 'Membres',
+    pending: 'À valider',
+    pendingHint: 'Pas encore de jumelage possible',
+    unmatched: 'Sans binôme',
+    unmatchedHint: 'En attente dans une langue',
+    active: 'Actifs',
+    activeHint: 'Dans le programme',
+    suspended: 'Suspendus',
+    suspendedHint: 'Accès limité à Conseil',
   },
   applications: {
-    title: 'Applications',
-    all: 'See all {{count}}',
-    approve: 'Approve {{name}}',
+    title: 'Candidatures',
+    all: 'Voir les {{count}}',
+    approve: 'Accepter {{name}}',
   },
 }

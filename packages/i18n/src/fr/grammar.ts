@@ -3,7 +3,7 @@ import type { Grammar } from '../catalogue'
 import { languageNames } from './language-names'
 
 // Spelling does not show whether an h is mute, so those of the catalogue's own words are listed.
-const ELIDES = /^([aeiouàâäéèêëîïíôöóùûüúœæ]|hébreu|hindi|histoire)/i
+const ELIDES = /^([aeiouàáâãäåéèêëìíîïİòóôöøùúûüœæ]|hébreu|hindi|histoire)/i
 const before = (full: string, elided: string) => (words: string) =>
   ELIDES.test(words) ? `${elided}’${words}` : `${full} ${words}`
 

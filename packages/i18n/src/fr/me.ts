@@ -1,6 +1,6 @@
 import type { Translation } from '../catalogue'
 
 export const me: Translation<'me'> = {
-  setLevel: 'Set your level',
-  addBio: 'Add a few words about yourself, so that your partner has something to ask about.',
+  setLevel: 'Indiquer mon niveau',
+  addBio: 'Présentez-vous en quelques mots : votre binôme aura de quoi engager la conversation.',
 }

@@ -1,17 +1,17 @@
 import type { Translation } from '../catalogue'
 
 export const saving: Translation<'saving'> = {
-  lateFailure: 'Your last change did not go through. {{reason}}',
+  lateFailure: 'Votre dernière modification n’a pas abouti. {{reason}}',
   conflict: {
-    title: 'Which version should stay?',
-    message: '“{{label}}” was changed somewhere else while you were editing.',
-    theirs: { title: 'Saved meanwhile', keep: 'Keep the saved version' },
-    mine: { title: 'Yours', keep: 'Replace it with mine' },
-    empty: '(empty)',
+    title: 'Quelle version garder ?',
+    message: 'Le champ « {{label}} » a été modifié ailleurs pendant votre saisie.',
+    theirs: { title: 'Enregistrée entre-temps', keep: 'Garder la version enregistrée' },
+    mine: { title: 'La vôtre', keep: 'La remplacer par la mienne' },
+    empty: '(vide)',
   },
   testedLevel: {
-    message: 'You were placed at {{results}}. To get that back, you would take the test again.',
-    replacing: { title: 'Replace your test result?', confirm: 'Replace it' },
-    removing: { title: 'Remove your test result too?', confirm: 'Remove it' },
+    message: 'Résultat de votre test : {{results}}. Pour le retrouver, il faudrait repasser le test.',
+    replacing: { title: 'Remplacer le résultat de votre test ?', confirm: 'Remplacer' },
+    removing: { title: 'Supprimer aussi le résultat de votre test ?', confirm: 'Supprimer' },
   },
 }
