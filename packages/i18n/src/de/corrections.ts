@@ -1,15 +1,15 @@
 import type { Translation } from '../catalogue'
 
 export const corrections: Translation<'corrections'> = {
-  title: 'Correction',
-  action: 'Correct',
-  text: 'How you would say it',
-  hint: 'One or two changes are easier to learn from than many.',
-  note: 'Note (optional)',
-  notePlaceholder: 'Explain why, or say what was good',
-  send: 'Send correction',
-  unchanged: 'Change something first.',
-  removed: { line: 'Original: {{text}}', parts: 'Removed: {{parts}}.' },
-  added: { line: 'Corrected: {{text}}', parts: 'Added: {{parts}}.' },
-  arrived: '{{author}} corrected “{{original}}” to “{{text}}”',
+  title: 'Korrektur',
+  action: 'Korrigieren',
+  text: 'So würdest du es sagen',
+  hint: 'Aus ein, zwei Änderungen lernt man mehr als aus vielen.',
+  note: 'Anmerkung (optional)',
+  notePlaceholder: 'Erkläre, warum, oder sag, was gut war',
+  send: 'Korrektur senden',
+  unchanged: 'Ändere zuerst etwas.',
+  removed: { line: 'Original: {{text}}', parts: 'Entfernt: {{parts}}.' },
+  added: { line: 'Korrigiert: {{text}}', parts: 'Ergänzt: {{parts}}.' },
+  arrived: '{{author}} hat „{{original}}“ zu „{{text}}“ korrigiert',
 }

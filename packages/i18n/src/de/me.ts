@@ -1,6 +1,6 @@
 import type { Translation } from '../catalogue'
 
 export const me: Translation<'me'> = {
-  setLevel: 'Set your level',
-  addBio: 'Add a few words about yourself, so that your partner has something to ask about.',
+  setLevel: 'Niveau angeben',
+  addBio: 'Schreib ein paar Worte über dich, dann hat dein Gegenüber gleich etwas zum Nachfragen.',
 }
