@@ -1,17 +1,17 @@
 import type { Translation } from '../catalogue'
 
 export const saving: Translation<'saving'> = {
-  lateFailure: 'Your last change did not go through. {{reason}}',
+  lateFailure: 'Deine letzte Änderung wurde nicht übernommen. {{reason}}',
   conflict: {
-    title: 'Which version should stay?',
-    message: '“{{label}}” was changed somewhere else while you were editing.',
-    theirs: { title: 'Saved meanwhile', keep: 'Keep the saved version' },
-    mine: { title: 'Yours', keep: 'Replace it with mine' },
-    empty: '(empty)',
+    title: 'Welche Fassung soll bleiben?',
+    message: '„{{label}}“ wurde an anderer Stelle geändert, während du daran gearbeitet hast.',
+    theirs: { title: 'Inzwischen gespeichert', keep: 'Gespeicherte behalten' },
+    mine: { title: 'Deine Fassung', keep: 'Durch meine ersetzen' },
+    empty: '(leer)',
   },
   testedLevel: {
-    message: 'You were placed at {{results}}. To get that back, you would take the test again.',
-    replacing: { title: 'Replace your test result?', confirm: 'Replace it' },
-    removing: { title: 'Remove your test result too?', confirm: 'Remove it' },
+    message: 'Dein Test ergab {{results}}. Um das zurückzubekommen, müsstest du ihn wiederholen.',
+    replacing: { title: 'Dein Testergebnis ersetzen?', confirm: 'Ersetzen' },
+    removing: { title: 'Auch dein Testergebnis entfernen?', confirm: 'Entfernen' },
   },
 }
