@@ -14,6 +14,7 @@ export const layers = {
   ],
   'backend/src/services': [
     ['use-cases'],
+    ['mail'],
     ['support'],
     ['cards', 'matching', 'reports'],
     ['accounts', 'learners', 'placement', 'tandems'],

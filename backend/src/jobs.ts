@@ -1,9 +1,14 @@
 import { HOUR_MS, MINUTE_MS } from '@tandem/domain/common/values'
 import type { Job } from './lib/jobs'
+import { isMailOn } from './lib/mail/transport'
 import { deleteOldWriteReceipts } from './lib/write-receipts'
 import { recheckSockets, type SocketServer } from './realtime/sockets'
 import { deleteExpiredSessions } from './services/accounts/sessions'
 import { settleOverdueCalls } from './services/calls/finish'
+import { queueDigests } from './services/mail/digest'
+import { sendQueuedMails } from './services/mail/send-queued'
+import { deleteExpiredMail } from './services/mail/status'
+import { queueUnreadMails } from './services/mail/sweep-unread'
 import { currentNetwork } from './services/matching/network-cache'
 import { workOnRuns } from './services/matching/work-on-runs'
 import { deleteOldNotebookReceipts } from './services/notebook/receipts'
@@ -11,6 +16,12 @@ import { deleteOldNetworkChanges } from './services/proposals/network-changes'
 import { lapseOldProposals } from './services/proposals/proposals'
 import { announceNewDays } from './services/support/calendar'
 import { markHealthyTandems, MARKING_PAUSE_MS } from './services/support/healthy-tandems'
+
+const mailJobs: Job[] = [
+  { name: 'sending mail', everyMs: 500, run: sendQueuedMails },
+  { name: 'queueing mail about unread conversations', everyMs: MINUTE_MS, run: queueUnreadMails },
+  { name: 'queueing digests', everyMs: MINUTE_MS, run: queueDigests },
+]
 
 export const jobsOf = (io: SocketServer): Job[] => [
   { name: 'deleting expired sessions', everyMs: HOUR_MS, run: deleteExpiredSessions },
@@ -25,4 +36,6 @@ export const jobsOf = (io: SocketServer): Job[] => [
   { name: 'deleting old receipts of writes', everyMs: HOUR_MS, run: deleteOldWriteReceipts },
   { name: 'bringing back follow-ups', everyMs: MINUTE_MS, run: announceNewDays },
   { name: 'marking healthy tandems', everyMs: MARKING_PAUSE_MS, run: markHealthyTandems },
+  { name: 'deleting expired mail', everyMs: 10 * MINUTE_MS, run: deleteExpiredMail },
+  ...(isMailOn() ? mailJobs : []),
 ]

@@ -1,6 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { isIPv6, type AddressInfo } from 'node:net'
+import type { Router } from 'express'
 import { jobsOf } from './jobs'
 import { acceptWork } from './lib/drain'
 import { startJobs } from './lib/jobs'
@@ -10,6 +11,7 @@ import { settings } from './lib/settings'
 import { joinCluster } from './realtime/cluster'
 import { createSocketServer } from './realtime/sockets'
 import { createApp } from './routes/app'
+import { noteWhetherMailIsOn } from './services/mail/status'
 import { prepareShutdown } from './shutdown'
 
 // Node's 511 would turn most apps away when all reconnect at once.
@@ -23,9 +25,10 @@ export interface RunningServer {
 }
 
 /** Serves the API, the socket and the web build on one port. The database must be open. */
-export async function startServer(webFolder?: string): Promise<RunningServer> {
+export async function startServer(webFolder?: string, extraPages?: Router): Promise<RunningServer> {
   log.level = settings.LOG_LEVEL
-  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(webFolder))
+  await noteWhetherMailIsOn()
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(webFolder, extraPages))
   const io = createSocketServer(http)
   const shutDown = prepareShutdown(http, io)
   const cluster = settings.REDIS_URL ? await joinCluster(settings.REDIS_URL, io) : undefined

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { Command } from 'commander'
+import type { Router } from 'express'
 import { withDatabase } from '../database'
 import { log } from '../lib/log'
 import { settings } from '../lib/settings'
@@ -31,9 +32,12 @@ function explainListening(error: NodeJS.ErrnoException): never {
 }
 
 /** Serves until the process is told to stop, or its database is gone. */
-export async function serveUntilStopped(onListening: (url: string) => Promise<void> | void): Promise<void> {
+export async function serveUntilStopped(
+  onListening: (url: string) => Promise<void> | void,
+  extraPages?: Router,
+): Promise<void> {
   const stopRequested = whenToStop()
-  const server = await startServer(existsSync(WEB_FOLDER) ? WEB_FOLDER : undefined).catch(explainListening)
+  const server = await startServer(existsSync(WEB_FOLDER) ? WEB_FOLDER : undefined, extraPages).catch(explainListening)
   try {
     await onListening(server.url)
     log.info('stopping', { reason: await stopRequested })

@@ -9,6 +9,7 @@ import { inWords } from '../lib/wording'
 import { registerBackup } from './backup'
 import { registerCoordinator } from './coordinator'
 import { registerDemo } from './demo'
+import { registerMail } from './mail'
 import { registerMatch } from './match'
 import { registerServe } from './serve'
 import { registerUniversity } from './university'
@@ -22,6 +23,7 @@ registerDemo(program)
 registerUniversity(program)
 registerCoordinator(program)
 registerBackup(program)
+registerMail(program)
 registerMatch(program)
 
 /** Going on without a file that is there would start an empty installation with the default settings. */

@@ -3,6 +3,7 @@ import { resolve } from 'node:path'
 import { Refusal } from '@tandem/domain/common/refusal'
 import envPaths from 'env-paths'
 import { z } from 'zod'
+import { mailSettings, refusePartialMailSettings } from './mail/settings'
 
 const Proxy = z.union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
 // Express refuses the subnet of all addresses.
@@ -40,7 +41,9 @@ export const Settings = z
     CALL_RING_SECONDS: z.coerce.number().positive().default(45),
     ICE_SERVERS: IceServerList.default([]),
     TURN_SECRET: z.string().optional(),
+    ...mailSettings,
   })
+  .superRefine(refusePartialMailSettings)
   .refine(({ ICE_SERVERS, TURN_SECRET }) => TURN_SECRET || !/(^|,)turn/.test(String(ICE_SERVERS)), {
     path: ['TURN_SECRET'],
     message: 'TURN_SECRET is needed for a TURN server in ICE_SERVERS.',

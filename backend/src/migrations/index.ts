@@ -19,6 +19,7 @@ import * as firstProposed from './018-first-proposed'
 import * as supportMarks from './019-support-marks'
 import * as notebookWrites from './020-notebook-writes'
 import * as localeAndPreferredName from './024-locale-and-preferred-name'
+import * as mail from './022-mail'
 import type { Migration } from './schema'
 
 /** Once released, a migration never changes: add a new one at the end. */
@@ -44,4 +45,5 @@ export const migrations: Migration[] = [
   { name: '019-support-marks', up: supportMarks.up },
   { name: '020-notebook-writes', up: notebookWrites.up },
   { name: '024-locale-and-preferred-name', up: localeAndPreferredName.up },
+  { name: '022-mail', up: mail.up },
 ]

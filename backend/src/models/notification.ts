@@ -11,6 +11,8 @@ export const NotificationRow = defineTable('notifications', {
   conversationId: column.text().nullable(),
   isRead: column.flag().default(false),
   createdAt: column.createdAt(),
+  /** Set once a mail has told of it. While its user's read mark stays there, the conversation gets no other. */
+  readSeqWhenMailed: column.number().nullable(),
 })
 
 export const MutedSubjectRow = defineTable('mutedSubjects', {

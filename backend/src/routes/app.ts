@@ -1,7 +1,7 @@
 import { API_PREFIX } from '@tandem/domain/api/routes'
 import { httpStatusOfRefusal, Refusal } from '@tandem/domain/common/refusal'
 import compression from 'compression'
-import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express'
+import express, { type ErrorRequestHandler, type Express, type RequestHandler, type Router } from 'express'
 import helmet from 'helmet'
 import { requireHealthyDatabase } from '../lib/database/health'
 import { asRefusal } from '../lib/dispatch'
@@ -10,6 +10,7 @@ import { log } from '../lib/log'
 import { settings } from '../lib/settings'
 import { acceptedLocale, refusalBody } from '../lib/wording'
 import { createApiRouter } from './router'
+import { createUnsubscribeRouter } from './unsubscribe-page'
 import { createWebAppRouter } from './web-app'
 
 const securityHeaders = helmet({
@@ -70,7 +71,7 @@ const refuse: ErrorRequestHandler = (error, request, response, _next) => {
     .json(refusalBody(refusal, acceptedLocale(request.headers)))
 }
 
-export function createApp(webFolder?: string): Express {
+export function createApp(webFolder?: string, extraPages?: Router): Express {
   const app = express().set('trust proxy', settings.TRUST_PROXY).set('etag', false)
   app.use(securityHeaders)
   if (log.isLevelEnabled('http')) app.use(logRequest)
@@ -81,6 +82,8 @@ export function createApp(webFolder?: string): Express {
     response.json({ status: 'ok' })
   })
   app.use(API_PREFIX, createApiRouter())
+  app.use(createUnsubscribeRouter())
+  if (extraPages) app.use(extraPages)
   app.use('/api', notFound)
   if (webFolder) app.use(createWebAppRouter(webFolder))
   return app.use(notFound, refuse)

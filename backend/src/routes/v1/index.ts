@@ -6,6 +6,7 @@ import { cardHandlers } from './cards'
 import { conversationHandlers } from './conversations'
 import { eventHandlers } from './events'
 import { learnerHandlers } from './learners'
+import { mailHandlers } from './mail'
 import { matchingHandlers } from './matching'
 import { notebookHandlers } from './notebook'
 import { notificationHandlers } from './notifications'
@@ -24,6 +25,7 @@ export const routeHandlers: RouteHandlers<Routes> = {
   ...conversationHandlers,
   ...eventHandlers,
   ...learnerHandlers,
+  ...mailHandlers,
   ...matchingHandlers,
   ...notebookHandlers,
   ...notificationHandlers,

@@ -6,6 +6,7 @@ import { holdUsers, transaction } from '../../lib/database/transaction'
 import { announceChange } from '../../lib/live'
 import { NotificationRow } from '../../models/notification'
 import { onlyWanted } from './choices'
+import { mailsFor, queueMails } from './mail-queue'
 
 export type Notice = {
   [Kind in NotificationKind]: {
@@ -26,6 +27,7 @@ function toRow({ userId, kind, payload, conversationId }: Notice) {
     conversationId: conversationId ?? null,
     isRead: false,
     createdAt: Date.now(),
+    readSeqWhenMailed: null,
   }
 }
 
@@ -42,7 +44,7 @@ const noticesRoom = (userId: string) => `notices:${userId}`
 /** Makes the users' registered devices reload their list and badge. */
 export const announceNotices = (userIds: string[]) => announceChange(userIds.map(noticesRoom), 'notifications')
 
-async function addToLists(notices: Notice[]): Promise<void> {
+async function storeNotices(notices: Notice[]): Promise<void> {
   await holdUsers(
     notices.map(({ userId }) => userId),
     'shared',
@@ -51,16 +53,18 @@ async function addToLists(notices: Notice[]): Promise<void> {
   const replaced = wanted.flatMap(({ userId, conversationId }) => (conversationId ? [{ userId, conversationId }] : []))
   await deleteByKeys(NotificationRow, replaced)
   await insertRows(NotificationRow, wanted.map(toRow))
+  const mails = mailsFor(wanted)
+  if (mails.length > 0) await queueMails(mails)
   announceNotices(wanted.map(({ userId }) => userId))
 }
 
-/** Keeps a list and a badge count in the app, which need no permission from the device. */
-const inAppNotifier: Notifier = {
+/** Keeps a list and a badge count in the app, which need no permission from the device, and queues mail if it is on. */
+const localNotifier: Notifier = {
   register: (userId, device) => void device.join(noticesRoom(userId)),
-  notify: (userId, kind, payload) => inAppNotifier.notifyEach([{ userId, kind, payload } as Notice]),
+  notify: (userId, kind, payload) => localNotifier.notifyEach([{ userId, kind, payload } as Notice]),
   async notifyEach(notices) {
-    if (notices.length > 0) await transaction(() => addToLists(notices))
+    if (notices.length > 0) await transaction(() => storeNotices(notices))
   },
 }
 
-export const { register, notify, notifyEach } = inAppNotifier
+export const { register, notify, notifyEach } = localNotifier

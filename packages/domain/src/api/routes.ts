@@ -5,6 +5,7 @@ import { callRoutes } from '../calls/contract'
 import { conversationRoutes } from '../conversations/contract'
 import { eventRoutes } from '../events/contract'
 import { learnerRoutes } from '../learners/contract'
+import { mailRoutes } from '../mail/contract'
 import { matchingRoutes } from '../matching/contract'
 import { notebookRoutes } from '../notebook/contract'
 import { notificationRoutes } from '../notifications/contract'
@@ -26,6 +27,7 @@ export const routes = {
   ...conversationRoutes,
   ...eventRoutes,
   ...learnerRoutes,
+  ...mailRoutes,
   ...matchingRoutes,
   ...notebookRoutes,
   ...notificationRoutes,
