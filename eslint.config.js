@@ -16,6 +16,26 @@ const forbidImports = (files, group, message) => ({
 })
 const noBackend = '@tandem/backend/**'
 
+const SHOWN_PROP =
+  '/^(aria-(label|valuetext)|accessibilityHint|.*Label|label|(sub)?title|message|hint|placeholder|caption|error|text)$/'
+const WORDS =
+  ':matches(Literal[raw=/^[\'"].*[A-Za-z]{2}/], TemplateLiteral:has(> TemplateElement[value.raw=/[A-Za-z]{2}/]))'
+const shownPlaces = [
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+  `JSXAttribute[name.name=${SHOWN_PROP}]`,
+  `JSXAttribute[name.name=${SHOWN_PROP}] > JSXExpressionContainer`,
+  `Property[key.name=${SHOWN_PROP}]`,
+  'CallExpression[callee.name=/^(showToast|announce)$/]',
+]
+/** Words that a user would read or hear, written in place or as a branch of a choice. */
+const literalWords = [
+  'JSXText[value=/[A-Za-z]{2}/]',
+  ...shownPlaces.flatMap((place) => [
+    `${place} > ${WORDS}`,
+    `${place} > :matches(ConditionalExpression, LogicalExpression) > ${WORDS}`,
+  ]),
+].map((selector) => ({ selector, message: 'Put these words in packages/i18n, and use their key.' }))
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'data', 'test-results', 'playwright-report', '**/*env.d.ts']),
   js.configs.recommended,
@@ -50,9 +70,10 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['mobile/{app,src}/**'], ignores: tests, rules: { 'no-restricted-syntax': ['error', ...literalWords] } },
   forbidImports(
     ['packages/domain/**'],
-    ['@tandem/**', 'node:*', 'react*', 'axios', 'sequelize'],
+    [noBackend, '@tandem/client/**', '@tandem/i18n/server', 'node:*', 'react*', 'axios', 'sequelize'],
     'The domain is pure: no I/O, and nothing of the layers above it.',
   ),
   forbidImports(['packages/client/**'], [noBackend, 'node:*', 'react*'], 'The client runs anywhere, without React.'),

@@ -1,15 +1,15 @@
-import { findLanguages } from '@tandem/domain/common/language-search'
+import { findLanguages, listLanguages } from '@tandem/domain/common/language-search'
 import { languageOwnName } from '@tandem/domain/common/languages'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
-import { languageName } from '@/i18n/format'
 import { useWide } from '@/hooks/useLook'
+import { languageName } from '@/i18n/format'
 import { Chip } from './Chips'
 import { Dialog } from './Dialog'
 import { Field, type FieldProps } from './Field'
 import { Tappable } from './Tappable'
-import { Text } from './Text'
+import { languageProps, Text } from './Text'
 import { SearchField } from './TextField'
 
 interface LanguageListProps {
@@ -20,7 +20,8 @@ interface LanguageListProps {
 function LanguageList({ exclude = [], onPick }: LanguageListProps) {
   const { t } = useTranslation()
   const [search, setSearch] = useState('')
-  const found = findLanguages(search).filter((code) => !exclude.includes(code))
+  const [languages] = useState(() => listLanguages(languageName))
+  const found = findLanguages(search, languages).filter((code) => !exclude.includes(code))
   return (
     <>
       <View className="px-5 pb-2 pt-1">
@@ -49,7 +50,7 @@ function LanguageList({ exclude = [], onPick }: LanguageListProps) {
             className="min-h-12 flex-row items-center justify-between gap-3 px-5 web:hover:bg-sunken"
           >
             <Text variant="strong">{languageName(code)}</Text>
-            <Text variant="small" tone="muted" numberOfLines={1} className="shrink">
+            <Text variant="small" tone="muted" numberOfLines={1} className="shrink" {...languageProps(code)}>
               {languageOwnName(code)}
             </Text>
           </Tappable>

@@ -1,10 +1,27 @@
-import type { Day } from 'date-fns'
+import type { Day, Locale as DateLocale } from 'date-fns'
 import { formatInTimeZone } from 'date-fns-tz'
 import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict'
 import { isThisYear } from 'date-fns/isThisYear'
-import type { DatePattern, Grammar } from './catalogue'
+
+type DatePattern = 'time' | 'month' | 'date' | 'dateWithYear' | 'day' | 'dayWithYear' | 'longDay'
+
+/** What a language does to the facts in its sentences. */
+export interface Grammar {
+  dateLocale: DateLocale
+  /** In the notation of date-fns. */
+  datePatterns: Record<DatePattern, string>
+  /** By ISO 639-1 code, as written inside a sentence. */
+  languageNames: Record<string, string>
+  /** The word before a list's last item, which can depend on that item. */
+  and: (last: string) => string
+  or: (last: string) => string
+  /** Whether a noun keeps its capital inside a sentence. */
+  capitalisesNouns: boolean
+  /** Formats of this language alone, for articles, elision and case. Their names are in lower case. */
+  forms?: Record<string, (words: string) => string>
+}
 
 export type Moment = string | number | Date
 type Words = string | readonly string[]

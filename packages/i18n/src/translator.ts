@@ -24,7 +24,10 @@ export function createTranslator(interpolation: InterpolationOptions) {
   const translate = i18n.t as (key: string, options: object) => string
   const formats: Record<string, Formats & Record<string, Format>> = {}
 
-  function addLocale(lng: Locale, { grammar, ...sentences }: { grammar: Grammar }): void {
+  function addLocale(
+    lng: Locale,
+    { grammar, scriptMark, ...sentences }: { grammar: Grammar; scriptMark: string },
+  ): void {
     i18n.addResourceBundle(lng, 'translation', withMillions(sentences))
     const interestLabel = (interest: string) => translate(`names.interest.${interest}`, { lng })
     formats[lng] = { ...createFormats(grammar, interestLabel), ...grammar.forms }

@@ -1,12 +1,14 @@
 import type { settingsRoutes } from '@tandem/domain/settings/contract'
 import type { RouteHandlers } from '../../lib/dispatch'
 import { changePassword } from '../../services/accounts/passwords'
+import { setLocale } from '../../services/accounts/locale'
 import { chooseNotifications, getNotificationChoices } from '../../services/notifications/choices'
 import { deleteOwnAccount } from '../../services/use-cases/delete-account'
 
 export const settingsHandlers: RouteHandlers<typeof settingsRoutes> = {
   getNotificationChoices: ({ actor }) => getNotificationChoices(actor.id),
   chooseNotifications: ({ actor, input }) => chooseNotifications(actor.id, input.subject, input.wanted),
+  setLocale: ({ actor, input }) => setLocale(actor, input.locale),
   changePassword: ({ actor, input, ip }) => changePassword(actor, input, ip),
   deleteAccount: ({ actor, input, ip }) => deleteOwnAccount(actor, input.password, ip),
 }

@@ -63,6 +63,8 @@ export async function getAccount(userId: string): Promise<Account> {
   return {
     ...toAccountFields(user),
     role: user.role,
+    preferredName: user.preferredName,
+    locale: user.locale,
     university: await requireUniversity(user.universityId),
     profile: (await loadProfiles([userId])).get(userId) ?? null,
   }

@@ -41,7 +41,7 @@ export async function createProfile(learner: UserRow, fields: Omit<ProfileFields
 }
 
 export function editProfile(userId: string, edit: Edit<ProfileFields>): Promise<void> {
-  const { displayName, targetLanguages, seen, ...traits } = edit
+  const { displayName, preferredName, targetLanguages, seen, ...traits } = edit
   return transaction(async () => {
     const [learner] = await lockUsers([userId])
     const profile = await ProfileRow.findByPk(userId)
@@ -50,6 +50,7 @@ export function editProfile(userId: string, edit: Edit<ProfileFields>): Promise<
     const current = {
       ...profile.get({ plain: true }),
       displayName: learner.displayName,
+      preferredName: learner.preferredName ?? '',
       targetLanguages: seats.map(({ language }) => language),
     }
     const languages: Languages = mergeEdit<ProfileFields>(current, edit)
@@ -61,6 +62,7 @@ export function editProfile(userId: string, edit: Edit<ProfileFields>): Promise<
     }
 
     if (displayName) await learner.update(nameColumns(displayName))
+    if (preferredName !== undefined) await learner.update({ preferredName: preferredName || null })
     await profile.update(traits)
     await setTargets(learner, languages.targetLanguages, seats)
     await updateSeatsAndProposals([learner])

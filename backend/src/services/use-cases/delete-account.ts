@@ -40,6 +40,8 @@ export function deleteAccount(userId: string): Promise<void> {
       ...nameColumns(DELETED_USER_NAME),
       status: 'deleted',
       statusReason: null,
+      preferredName: null,
+      locale: null,
       email: null,
       passwordHash: null,
       leftSuspended,

@@ -21,7 +21,7 @@ export async function signUp({ password, ...application }: SignUp, ip: string): 
 }
 
 export async function registerLearner(application: Omit<SignUp, 'password'>, passwordHash: string): Promise<SignedIn> {
-  const { universityId, email, displayName, deviceKey, ...profile } = application
+  const { universityId, email, displayName, preferredName, locale, deviceKey, ...profile } = application
   const university = await findTakingSignUps(universityId)
   if (!university) {
     throw new Refusal('invalid', 'refusals.accounts.noSignUps', { field: 'universityId' })
@@ -36,7 +36,8 @@ export async function registerLearner(application: Omit<SignUp, 'password'>, pas
 
   return transaction(async () => {
     const fields = { role: 'learner', status: 'pending', universityId, email, mailboxHash, passwordHash } as const
-    const learner = await UserRow.create({ ...fields, ...nameColumns(displayName) }).catch(ifTaken(taken))
+    const names = { ...nameColumns(displayName), preferredName: preferredName || null }
+    const learner = await UserRow.create({ ...fields, ...names, locale }).catch(ifTaken(taken))
     await inheritBlocks(learner.id)
     await createProfile(learner, profile)
     await openSupportThread(learner)

@@ -6,6 +6,7 @@ const anyLearner = { owner: 'ana', alsoOpenTo: ['anotherLearner', 'pending', 're
 export default {
   getNotificationChoices: anyLearner,
   chooseNotifications: { ...anyLearner, input: () => ({ subject: 'messages', wanted: false }) },
+  setLocale: { owner: 'ana', alsoOpenTo: signedInOutsiders, input: () => ({ locale: 'fr' }) },
   changePassword: {
     owner: 'ana',
     alsoOpenTo: signedInOutsiders,

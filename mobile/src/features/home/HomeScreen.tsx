@@ -1,3 +1,4 @@
+import { greetingName } from '@tandem/domain/accounts/account'
 import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/Screen'
 import { NextEvent } from '@/features/events/components/NextEvent'
@@ -11,13 +12,17 @@ import { QuickLinks } from './components/QuickLinks'
 
 export function HomeScreen() {
   const { t } = useTranslation()
-  const { displayName, status, university, profile } = useAccount()
+  const { displayName, preferredName, status, university, profile } = useAccount()
   useLevelQuestions()
   const stopped = status === 'rejected' || status === 'suspended'
   const matched = status === 'active' && profile?.targets.some(({ tandemId }) => tandemId)
 
   return (
-    <Screen title={t('home.greeting', { name: displayName })} subtitle={university.name} actions={<NotificationBell />}>
+    <Screen
+      title={t('home.greeting', { name: greetingName({ displayName, preferredName }) })}
+      subtitle={university.name}
+      actions={<NotificationBell />}
+    >
       {stopped && <InactiveAccountNotice status={status} />}
       {matched && <ActiveTandems />}
       {!stopped && profile && <AwaitingMatch profile={profile} />}

@@ -18,7 +18,7 @@ import {
   GoalInputs,
   LanguageInputs,
   ModeInput,
-  NameInput,
+  NameInputs,
 } from './components/ProfileInputs'
 import { confirmLosingTestedLevels } from './testedLevels'
 import { useUnsavedPreferences } from './useUnsavedPreferences'
@@ -26,9 +26,14 @@ import { useUnsavedPreferences } from './useUnsavedPreferences'
 export function PreferencesScreen() {
   const { t } = useTranslation()
   const goBack = useGoBack()
-  const { displayName, profile } = useAccount()
+  const { displayName, preferredName, profile } = useAccount()
   const { targets, ...traits } = profile!
-  const saved = { ...traits, displayName, targetLanguages: targets.map(({ language }) => language) }
+  const saved = {
+    ...traits,
+    displayName,
+    preferredName: preferredName ?? '',
+    targetLanguages: targets.map(({ language }) => language),
+  }
   const form = useSchemaForm(ProfileFields, saved)
   const allowLeaving = useUnsavedPreferences(form)
   const edit = useEdit('editProfile', {
@@ -57,7 +62,7 @@ export function PreferencesScreen() {
     <FormProvider {...form}>
       <Screen back title={t('onboarding.preferences.title')} footer={footer}>
         <Card title={t('onboarding.preferences.about')}>
-          <NameInput />
+          <NameInputs />
           <BioInput />
         </Card>
         <Card title={t('onboarding.preferences.languages')}>

@@ -5,13 +5,14 @@ import { useEffect, useState } from 'react'
 import { create } from 'zustand'
 import { useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { currentLocale } from '@/i18n'
 import { inWords } from '@/i18n/format'
 import { withDeviceKey } from '@/services/deviceKey'
 import { startSession, useSessionStore } from '@/stores/session'
 import { askForLevels } from './levelQuestions'
 
 const steps = [
-  { name: 'account', fields: ['displayName', 'email', 'password'] },
+  { name: 'account', fields: ['displayName', 'preferredName', 'email', 'password'] },
   { name: 'languages', fields: ['nativeLanguages', 'targetLanguages'] },
   { name: 'goals', fields: ['goals', 'interests'] },
   { name: 'availability', fields: ['availability'] },
@@ -20,6 +21,7 @@ const steps = [
 
 const blank: Omit<SignUp, 'universityId'> = {
   displayName: '',
+  preferredName: '',
   email: '',
   password: '',
   nativeLanguages: [],
@@ -79,7 +81,10 @@ export function useSignUp(university: University) {
   async function next() {
     const checks = [await form.trigger(step.fields, { shouldFocus: true }), checkDomain()]
     if (checks.includes(false)) return
-    if (isLast) await form.handleSubmit(async (values) => signUp.mutate(await withDeviceKey(values)))()
+    if (isLast)
+      await form.handleSubmit(async (values) =>
+        signUp.mutate(await withDeviceKey({ ...values, locale: currentLocale() })),
+      )()
     else setIndex(index + 1)
   }
 

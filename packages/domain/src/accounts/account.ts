@@ -1,3 +1,4 @@
+import { localeCodes } from '@tandem/i18n/locales'
 import { z } from 'zod'
 import { fault, type Reason } from '../common/faults'
 import type { Audience } from '../api/access'
@@ -61,18 +62,28 @@ export function domainMismatch(email: string, { name, emailDomains }: Pick<Unive
   return { key: 'rules.account.emailElsewhere', facts: { university: name, domains } } satisfies Reason
 }
 
+export const InterfaceLanguage = z
+  .enum(localeCodes)
+  .describe('The language of the app, and of what is written for its user.')
+
 export const Account = z.object({
   id: Id,
   role: Role,
   status: Status,
   statusReason: z.string().nullable().describe('Why the learner was rejected or suspended.'),
   displayName: z.string(),
+  preferredName: z.string().nullish(),
+  locale: InterfaceLanguage.nullish(),
   email: z.string(),
   createdAt: Instant,
   university: University,
   profile: Profile.nullable().describe('Null for a coordinator.'),
 })
 export type Account = z.infer<typeof Account>
+
+/** Nothing guesses which part of a name to greet by. */
+export const greetingName = (user: Pick<Account, 'displayName' | 'preferredName'>) =>
+  user.preferredName || user.displayName
 
 export const SignedIn = z.object({ token: z.string(), account: Account })
 export type SignedIn = z.infer<typeof SignedIn>

@@ -4,7 +4,7 @@ import { PageRequest, pageOf } from '../common/paging'
 import { requiredText } from '../common/text'
 import { Done, Id, Nothing } from '../common/values'
 import { ProfileFields } from '../profiles/profile'
-import { Account, Email, NewPassword, Password, SignedIn, University } from './account'
+import { Account, Email, InterfaceLanguage, NewPassword, Password, SignedIn, University } from './account'
 
 const deviceKey = z
   .string()
@@ -19,6 +19,7 @@ export const SignUp = ProfileFields.extend({
   universityId: Id,
   email: Email,
   password: NewPassword,
+  locale: InterfaceLanguage.optional(),
   bio: ProfileFields.shape.bio.default(''),
   deviceKey,
 })

@@ -39,19 +39,19 @@ const otherNames: Record<string, string> = {
   zh: 'Mandarin Cantonese Putonghua 汉语 漢語 普通话 國語 粵語',
 }
 
-function listLanguages() {
-  const byName = [...languageCodes].sort((a, b) => (languageName(a) < languageName(b) ? -1 : 1))
-  return [...new Set([...OFTEN_CHOSEN, ...byName])].map((code) => ({
+/** Every language by its name in the interface, which `nameOf` gives, after those that are often chosen. */
+export function listLanguages(nameOf: (code: string) => string) {
+  const byName = languageCodes
+    .map((code) => ({ code, name: fold(nameOf(code)) }))
+    .sort((a, b) => (a.name < b.name ? -1 : 1))
+  return [...new Set([...OFTEN_CHOSEN, ...byName.map(({ code }) => code)])].map((code) => ({
     code,
-    names: searchable(`${languageName(code)} ${languageOwnName(code)} ${otherNames[code] ?? ''}`),
+    names: searchable(`${nameOf(code)} ${languageName(code)} ${languageOwnName(code)} ${otherNames[code] ?? ''}`),
   }))
 }
 
-let languages: ReturnType<typeof listLanguages> | undefined
-
 /** The codes of the languages that a search finds by any of their names. Names that begin with it come first. */
-export function findLanguages(search: string): string[] {
-  languages ??= listLanguages()
+export function findLanguages(search: string, languages = listLanguages(languageName)): string[] {
   const [isFound, start] = [searchFor(search), ` ${fold(search)}`]
   const found = languages.filter(({ names }) => isFound(names))
   const best = found.filter(({ names }) => ` ${names}`.includes(start))

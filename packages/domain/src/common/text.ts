@@ -31,13 +31,14 @@ export function optionalText(field: keyof Sentences['rules']['tooLong'], max: nu
 
 // Not a space, a control or format character, a variation selector, or a filler that is drawn blank.
 const VISIBLE = /[^\ufe00-\ufe0f\s\u034f\p{Cc}\u{e0100}-\u{e01ef}\p{Cf}\u115f\u1160\u2800\u3164\uffa0]/u
+export const isVisible = (text: string) => VISIBLE.test(text)
 
 /** For input only: a reply must also carry what was stored under older rules. */
 export function requiredText(field: keyof Sentences['rules']['empty'], max: number) {
   const empty = fault(`rules.empty.${field}`)
   return optionalText(field, max)
     .min(1, empty)
-    .refine((value) => value === '' || VISIBLE.test(value), empty)
+    .refine((value) => value === '' || isVisible(value), empty)
 }
 
 export const Search = optionalText('search', 100).optional()

@@ -26,7 +26,7 @@ export function earlierConductFlagOf({ suspendedBefore, earlierReports, blockedB
 }
 
 /** A learner as their own university's coordinators see them. */
-export const Learner = Account.omit({ role: true, university: true }).extend({
+export const Learner = Account.omit({ role: true, university: true, locale: true, preferredName: true }).extend({
   profile: Profile,
   ...ConductFlags.shape,
 })

@@ -1,14 +1,21 @@
 import { z } from 'zod'
 import { fault, type Reason } from '../common/faults'
 import { Language } from '../common/languages'
-import { optionalText, requiredText } from '../common/text'
+import { isVisible, optionalText, requiredText } from '../common/text'
 import { Id, Instant, setOf } from '../common/values'
 import { Availability, Interest, Level, LevelSource, Mode, Skill } from './traits'
 
 export const LANGUAGE_LIMIT = 5
 export const BIO_LIMIT = 300
 
-export const DisplayName = requiredText('displayName', 60).overwrite((name) => name.replace(/\s+/g, ' '))
+const NAME_LIMIT = 60
+const onOneLine = (name: string) => name.replace(/\s+/g, ' ')
+
+export const DisplayName = requiredText('displayName', NAME_LIMIT).overwrite(onOneLine)
+
+const PreferredName = optionalText('displayName', NAME_LIMIT)
+  .overwrite((name) => (isVisible(name) ? onOneLine(name) : ''))
+  .describe('What greetings call the learner. If it is empty, they use the whole name.')
 
 const languageList = (emptyMessage: string) =>
   setOf(Language)
@@ -18,6 +25,7 @@ const languageList = (emptyMessage: string) =>
 /** What a learner fills in at sign-up, and can edit later. */
 export const ProfileFields = z.object({
   displayName: DisplayName,
+  preferredName: PreferredName.optional(),
   nativeLanguages: languageList(fault('rules.profile.nativeMissing')),
   targetLanguages: languageList(fault('rules.profile.targetMissing')),
   goals: setOf(Skill).min(1, fault('rules.choose.skill')),
@@ -47,7 +55,7 @@ export const Target = z.object({
 })
 export type Target = z.infer<typeof Target>
 
-export const Profile = ProfileFields.omit({ displayName: true, targetLanguages: true }).extend({
+export const Profile = ProfileFields.omit({ displayName: true, preferredName: true, targetLanguages: true }).extend({
   targets: z.array(Target),
 })
 export type Profile = z.infer<typeof Profile>

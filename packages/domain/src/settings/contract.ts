@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { NewPassword, Password } from '../accounts/account'
+import { Account, InterfaceLanguage, NewPassword, Password } from '../accounts/account'
 import { route } from '../api/declare'
 import { Done, Nothing } from '../common/values'
 import { NotificationSubject } from '../notifications/subjects'
@@ -29,6 +29,15 @@ export const settingsRoutes = {
     topics: ['me'],
     input: z.object({ subject: NotificationSubject, wanted: z.boolean() }),
     output: NotificationChoices,
+  }),
+  setLocale: route({
+    summary: "Set the account's interface language, which its other devices then follow",
+    method: 'put',
+    path: '/me/locale',
+    access: 'signedIn',
+    topics: ['me', 'support'],
+    input: z.object({ locale: InterfaceLanguage }),
+    output: Account,
   }),
   changePassword: route({
     summary: 'Change the password, which ends all other sessions',

@@ -1,6 +1,6 @@
 import { enUS } from 'date-fns/locale/en-US'
 import iso6391 from 'iso-639-1'
-import type { Grammar } from '../catalogue'
+import type { Grammar } from '../formats'
 
 export const grammar: Grammar = {
   dateLocale: enUS,

@@ -1,3 +1,6 @@
+/** The web build finds this language's script by it. */
+export const scriptMark = 'catalogue:es'
+
 export * from './auth'
 export * from './calls'
 export * from './cards'

@@ -1,3 +1,4 @@
+import { greetingName } from '@tandem/domain/accounts/account'
 import type { MyTandem } from '@tandem/domain/tandems/contract'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,10 +11,10 @@ import { useAccount } from '@/hooks/useSession'
 /** First messages to edit and send, made from what the two have in common. */
 export function ConversationStarters({ tandem, onChoose }: { tandem: MyTandem; onChoose: (text: string) => void }) {
   const { t } = useTranslation()
-  const { displayName, profile } = useAccount()
-  const shared = profile?.interests.find((interest) => tandem.partner.profile?.interests.includes(interest))
+  const account = useAccount()
+  const shared = account.profile?.interests.find((interest) => tandem.partner.profile?.interests.includes(interest))
   const facts = {
-    me: displayName,
+    me: greetingName(account),
     name: tandem.partner.displayName,
     learning: tandem.learning,
     teaching: tandem.teaching,

@@ -6,7 +6,7 @@ import { FormField } from '@/components/FormField'
 import { credentialInputs } from '@/components/TextField'
 import { ContactNote } from '@/features/auth/components/ContactNote'
 import { formatDomains } from '@/i18n/format'
-import { NameInput } from './ProfileInputs'
+import { NameInputs } from './ProfileInputs'
 
 export function AccountInputs({ university, onDone }: { university: University; onDone: () => void }) {
   const { t } = useTranslation()
@@ -14,7 +14,7 @@ export function AccountInputs({ university, onDone }: { university: University; 
   const domains = formatDomains(university.emailDomains)
   return (
     <>
-      <NameInput />
+      <NameInputs />
       <FormField
         control={control}
         name="email"

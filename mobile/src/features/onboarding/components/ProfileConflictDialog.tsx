@@ -13,6 +13,7 @@ export function ProfileConflictDialog({ conflict }: { conflict: EditConflict<Pro
       conflict={conflict}
       fields={{
         displayName: { label: t('onboarding.fields.displayName') },
+        preferredName: { label: t('onboarding.fields.preferredName') },
         bio: { label: t('onboarding.preferences.about') },
         nativeLanguages: { label: t('onboarding.fields.nativeLanguages'), show: languageNames },
         targetLanguages: { label: t('onboarding.fields.targetLanguages'), show: languageNames },

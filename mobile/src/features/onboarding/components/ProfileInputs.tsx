@@ -19,19 +19,31 @@ function useProfileField<Name extends keyof ProfileFields>(name: Name) {
   return useField(useFormContext<ProfileFields>().control, name)
 }
 
-export function NameInput() {
+export function NameInputs() {
   const { t } = useTranslation()
   const { control } = useFormContext<ProfileFields>()
   return (
-    <FormField
-      control={control}
-      name="displayName"
-      label={t('onboarding.fields.displayName')}
-      hint={t('onboarding.fields.displayNameHint')}
-      autoComplete="name"
-      autoCapitalize="words"
-      autoCorrect={false}
-    />
+    <>
+      {' '}
+      <FormField
+        control={control}
+        name="displayName"
+        label={t('onboarding.fields.displayName')}
+        hint={t('onboarding.fields.displayNameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="preferredName"
+        label={t('onboarding.fields.preferredName')}
+        hint={t('onboarding.fields.preferredNameHint')}
+        autoComplete="nickname"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+    </>
   )
 }
 
