@@ -57,8 +57,11 @@ export function connectRealtime(options: RealtimeOptions): Realtime {
 
   function tellLocale() {
     const locale = getLocale?.()
-    if (locale !== toldLocale) socket.emit('locale:set', { locale })
+    if (locale === toldLocale) return
     toldLocale = locale
+    socket.emit('locale:set', { locale }, (ack: object) => {
+      if ('error' in ack) toldLocale = undefined
+    })
   }
 
   function close() {
