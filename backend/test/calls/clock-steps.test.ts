@@ -75,5 +75,7 @@ test('a rate limit asks for no longer a wait when the clock steps back', async (
   const limit = rateLimit({ name: 'steps', uses: 0, seconds: 10, message: 'refusals.tooOften.sends' })
   await refusalOf(limit.spend('someone'))
   await stepClock(-HOUR_MS)
-  expect(await refusalOf(limit.spend('someone'))).toMatchObject({ message: 'You are sending too fast. Try again in 10 seconds.' })
+  expect(await refusalOf(limit.spend('someone'))).toMatchObject({
+    message: 'You are sending too fast. Try again in 10 seconds.',
+  })
 })
