@@ -1,6 +1,6 @@
 import type { Server as HttpServer } from 'node:http'
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { chooseLocale, type Locale } from '@tandem/i18n/locales'
+import { chooseLocale } from '@tandem/i18n/locales'
 import pLimit from 'p-limit'
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io'
 import type { Actor } from '../lib/actor'

@@ -1,4 +1,4 @@
-import { IDEMPOTENCY_HEADER, takesReceipt, type Route } from '@tandem/domain/api/declare'
+import { takesReceipt, type Route } from '@tandem/domain/api/declare'
 import { fault } from '@tandem/domain/common/faults'
 import { parseOrRefuse } from '@tandem/domain/common/refusal'
 import { z } from 'zod'

@@ -1,4 +1,4 @@
-import type { CardContent, CardState } from '@tandem/domain/cards/card'
+import type { CardContent } from '@tandem/domain/cards/card'
 import { stateOfEvent } from '@tandem/domain/cards/suggestions'
 import { Refusal } from '@tandem/domain/common/refusal'
 import type { CardRequest, MessageExtras } from '@tandem/domain/conversations/message'

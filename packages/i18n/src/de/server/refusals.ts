@@ -35,7 +35,7 @@ export const refusals: Translation<'refusals'> = {
   },
   access: {
     signIn: 'Bitte logge dich noch einmal ein.',
-    pending: 'Die Koordination hat dein Konto noch nicht freigegeben.',
+    pending: 'Die Koordination hat dich noch nicht zugelassen.',
     rejected: 'Deine Anmeldung wurde nicht angenommen. Der Beratung kannst du weiterhin schreiben.',
     suspended: 'Dein Konto ist gesperrt. Der Beratung kannst du weiterhin schreiben.',
     notActive: 'Dein Konto ist nicht aktiv.',
@@ -78,17 +78,17 @@ export const refusals: Translation<'refusals'> = {
     mode: 'Die beiden können sich nicht treffen: Vor Ort geht es nur an derselben Hochschule, online nur an Partnerhochschulen und wenn beide es möchten.',
     blocked: 'Zwischen diesen beiden Personen besteht eine Blockierung.',
     open_report:
-      'Zu einer Person deiner Hochschule ist eine Meldung wegen Fehlverhaltens offen. Lies die Meldung, bevor du das Tandem bildest.',
+      'Zu einer Person deiner Hochschule ist eine Meldung wegen Fehlverhaltens offen. Lies die Meldung, bevor du das Tandem vermittelst.',
     other_university_decides:
       'Die andere Hochschule entscheidet vorerst selbst über jedes Tandem der Person, die dort studiert.',
-    inactive: 'Eines der beiden Konten ist nicht aktiv: Es ist noch nicht freigegeben, gesperrt oder gelöscht.',
+    inactive: 'Eines der beiden Konten ist nicht aktiv: Es ist noch nicht zugelassen, gesperrt oder gelöscht.',
     has_tandem: 'Eine der beiden Personen hat schon ein Tandem in dieser Sprache.',
     not_looking: 'Eine der beiden Personen sucht in dieser Sprache kein Tandem.',
-    low_score: 'Die Punktzahl der beiden ist inzwischen zu niedrig. Du kannst das Tandem trotzdem von Hand bilden.',
-    ended: 'Ein früheres Tandem der beiden wurde beendet. Du kannst trotzdem von Hand ein neues bilden.',
-    rejected: 'Die Koordination hat dieses Tandem abgelehnt. Du kannst es trotzdem von Hand bilden.',
+    low_score: 'Die Punktzahl der beiden ist inzwischen zu niedrig. Du kannst das Tandem trotzdem von Hand vermitteln.',
+    ended: 'Ein früheres Tandem der beiden wurde beendet. Du kannst trotzdem von Hand ein neues vermitteln.',
+    rejected: 'Die Koordination hat dieses Tandem abgelehnt. Du kannst es trotzdem von Hand vermitteln.',
     expired: 'Dieser Vorschlag wurde nicht rechtzeitig bestätigt und ist verfallen.',
-    replaced: 'Eine neuere Vermittlungsrunde hat diesen Vorschlag ersetzt.',
+    replaced: 'Ein neueres Matching hat diesen Vorschlag ersetzt.',
     confirmed: 'Dieser Vorschlag wurde schon bestätigt.',
   },
   tandems: {
@@ -108,11 +108,12 @@ export const refusals: Translation<'refusals'> = {
   support: {
     crossed:
       'Vor dieser Antwort ist eine weitere Nachricht eingegangen. Lies sie und sende deine Antwort dann erneut oder verwirf sie.',
-    wroteAgain: 'Die Person hat gerade noch einmal geschrieben. Lies ihre Nachricht, bevor du die Anfrage abschließt.',
+    wroteAgain:
+      'Die Person hat gerade noch einmal geschrieben. Lies ihre Nachricht, bevor du das Gespräch als erledigt markierst.',
     foreignCoordinator: 'Wähle eine Person aus der Koordination deiner Hochschule.',
     pastDate: 'Wähle heute oder ein späteres Datum.',
     noteNotFound: 'Diese Notiz wurde unter deinen eigenen nicht gefunden.',
-    replyNotFound: 'Diese gespeicherte Antwort wurde nicht gefunden.',
+    replyNotFound: 'Dieser Textbaustein wurde nicht gefunden.',
     onlineOnly: 'Dieses Tandem findet nur online statt.',
   },
   attachments: {

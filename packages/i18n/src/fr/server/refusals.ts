@@ -40,7 +40,7 @@ export const refusals: Translation<'refusals'> = {
     suspended: 'Votre compte est suspendu. Vous pouvez toujours écrire dans la rubrique Conseil.',
     notActive: 'Votre compte n’est pas actif.',
     coordinatorsOnly: 'Cette action est réservée à la coordination.',
-    learnersOnly: 'Cette action est réservée aux comptes étudiants.',
+    learnersOnly: 'Cette action est réservée aux membres.',
   },
   accounts: {
     deletedName: 'Compte supprimé',
@@ -76,7 +76,7 @@ export const refusals: Translation<'refusals'> = {
     same_learner: 'On ne peut pas être son propre binôme.',
     languages:
       'Leurs langues ne correspondent pas : chaque personne doit avoir pour langue maternelle celle que l’autre apprend.',
-    mode: 'Ces personnes ne peuvent pas se rencontrer : en présentiel, il faut la même université ; en ligne, il faut l’accord des deux et des universités partenaires.',
+    mode: 'Ces personnes ne peuvent pas se rencontrer : sur place, il faut la même université ; en ligne, il faut l’accord des deux et des universités partenaires.',
     blocked: 'Il existe un blocage entre ces deux personnes.',
     open_report:
       'Un signalement sur le comportement d’une personne de votre université est ouvert. Lisez-le avant de former ce tandem.',
@@ -85,11 +85,11 @@ export const refusals: Translation<'refusals'> = {
     inactive: 'L’un des deux comptes n’est pas actif : il est en attente, suspendu ou supprimé.',
     has_tandem: 'L’une des deux personnes a déjà un tandem dans cette langue.',
     not_looking: 'L’une des deux personnes ne cherche pas de binôme dans cette langue.',
-    low_score: 'Leur score est devenu trop faible. Vous pouvez toujours former ce tandem manuellement.',
-    ended: 'Un précédent tandem entre ces personnes a pris fin. Vous pouvez toujours les réunir manuellement.',
-    rejected: 'La coordination a refusé ce tandem. Vous pouvez toujours le former manuellement.',
+    low_score: 'Leur score est devenu trop faible. Vous pouvez toujours former ce tandem à la main.',
+    ended: 'Un précédent tandem entre ces personnes a pris fin. Vous pouvez toujours les réunir à la main.',
+    rejected: 'La coordination a refusé ce tandem. Vous pouvez toujours le former à la main.',
     expired: 'Cette proposition n’a pas été confirmée à temps et a expiré.',
-    replaced: 'Une mise en relation plus récente a remplacé cette proposition.',
+    replaced: 'Un jumelage plus récent a remplacé cette proposition.',
     confirmed: 'Cette proposition a déjà été confirmée.',
   },
   tandems: {
@@ -108,11 +108,11 @@ export const refusals: Translation<'refusals'> = {
   },
   support: {
     crossed: 'Un autre message est arrivé avant l’envoi de cette réponse. Lisez-le, puis renvoyez-la ou supprimez-la.',
-    wroteAgain: 'Cette personne vient d’écrire à nouveau. Lisez son message avant de clore la conversation.',
+    wroteAgain: 'Cette personne vient d’écrire à nouveau. Lisez son message avant de clore le fil.',
     foreignCoordinator: 'Choisissez une personne de la coordination de votre université.',
     pastDate: 'Choisissez aujourd’hui ou une date ultérieure.',
     noteNotFound: 'Cette note ne figure pas parmi les vôtres.',
-    replyNotFound: 'Cette réponse enregistrée est introuvable.',
+    replyNotFound: 'Cette réponse type est introuvable.',
     onlineOnly: 'Ce tandem se déroule uniquement en ligne.',
   },
   attachments: {
@@ -128,11 +128,11 @@ export const refusals: Translation<'refusals'> = {
     foreignMessages: 'Seuls les messages de ce tandem peuvent être joints.',
     noAccount: 'Vous ne pouvez écrire qu’à une personne qui a un compte dans votre université.',
     inReview: 'Ce signalement est déjà en cours d’examen.',
-    cannotEnd: 'Leur tandem est déjà terminé, ou ce signalement est résolu.',
+    cannotEnd: 'Leur tandem est déjà terminé, ou ce signalement est clos.',
     cannotSuspend:
       'Vous ne pouvez suspendre qu’un compte actif de votre université, tant que le signalement est ouvert.',
     cannotEscalate: 'Seul un signalement ouvert qui concerne une autre université peut être transmis.',
-    resolved: 'Ce signalement est déjà résolu.',
+    resolved: 'Ce signalement est déjà clos.',
     open: 'Ce signalement est déjà ouvert.',
   },
   sheets: {
