@@ -5,11 +5,19 @@ import { scratchInstallation } from '../../backend/test/helpers/database'
 import { createPeople } from '../../backend/test/helpers/people'
 import { spawnServer } from '../../backend/test/helpers/process'
 import { paceClicks } from '../../scripts/browser'
-import { storeSession } from './session'
 
 export { expect }
 export const PHONE = { width: 390, height: 844 }
 export const DESKTOP = { width: 1280, height: 800 }
+
+/** What signing in leaves in a browser, without the cost of loading the app for it. */
+function storageOf({ token, actor, api, connect, ...account }, origin) {
+  const localStorage = [
+    { name: 'session-token', value: token },
+    { name: 'session-account', value: JSON.stringify(account) },
+  ]
+  return { cookies: [], origins: [{ origin, localStorage }] }
+}
 
 export const test = base.extend({
   serverSettings: [{}, { option: true }],
@@ -52,7 +60,8 @@ export const test = base.extend({
     const faults = []
     await use(async (person?, path = '/', { paced = true, ...options } = {}) => {
       const viewport = person?.role === 'coordinator' ? DESKTOP : PHONE
-      const context = await browser.newContext({ viewport, ...options })
+      const storageState = person ? storageOf(await server.person(person.id), server.url) : undefined
+      const context = await browser.newContext({ viewport, storageState, ...options })
       contexts.push(context)
       if (paced) await paceClicks(context)
       context.on('weberror', (error) => faults.push(error.error().stack))
@@ -61,7 +70,6 @@ export const test = base.extend({
           faults.push(`asked for ${request.url()}`)
       })
       const page = await context.newPage()
-      if (person) await storeSession(page, person)
       await page.goto(path)
       return page
     })
