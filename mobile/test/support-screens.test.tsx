@@ -1,8 +1,10 @@
 import { expect, jest, test } from '@jest/globals'
+import { starterTopics } from '@tandem/domain/conversations/message'
 import type { Draft } from '@tandem/domain/support/advice'
 import type { TandemContext, LearnerContext } from '@tandem/domain/support/context'
 import type { ThreadDetail } from '@tandem/domain/support/contract'
-import { starterTopics, type Thread } from '@tandem/domain/support/thread'
+import type { Thread } from '@tandem/domain/support/thread'
+import { forEachLocale } from '@tandem/domain/support/university-facts'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { InboxScreen } from '@/features/staff-inbox/InboxScreen'
 import { TandemFacts } from '@/features/support/components/TandemFacts'
@@ -15,6 +17,8 @@ const { id, displayName, email, createdAt, status } = learner
 const context: LearnerContext = {
   ...profile,
   displayName,
+  greetingName: displayName,
+  locale: 'en',
   email,
   status,
   statusReason: null,
@@ -36,7 +40,7 @@ const thread: Thread = {
   lastSeq: 0,
   lastMessage: null,
 }
-const draft: Draft = {
+const draft = {
   id: 'no_partner de',
   kind: 'no_partner',
   variant: 'mode',
@@ -44,17 +48,29 @@ const draft: Draft = {
   reason: 'Waiting 16 days.',
   language: 'de',
   tandemId: null,
+  basis: 'unasked',
+  step: null,
+  locale: 'en',
   body: 'Hello Camille, would online suit you?',
-}
+  bodies: { en: 'Hello Camille, would online suit you?', fr: 'Bonjour Camille, et en ligne ?' },
+} satisfies Draft
+const seat = (language: string, values: ThreadDetail['placeholderValues']) => ({
+  language,
+  values,
+  valuesIn: forEachLocale(() => values),
+})
+const savedReply = (title: string, body: string) => pageOf({ id: idOf(8), title, body, locale: 'en' as const })
 const attention = { learner: thread.learner, draft, mayMeetInPerson: false }
 const detail: ThreadDetail = {
   thread,
   context,
   situations: [draft],
+  question: [],
   drafts: [draft],
+  urgentDrafts: [],
   attention: null,
   placeholderValues: { learner: 'Camille' },
-  placeholdersByLanguage: [{ language: 'de', values: { learner: 'Camille' } }],
+  placeholdersByLanguage: [seat('de', { learner: 'Camille' })],
   today: '2027-03-01',
 }
 const noMessages = (side: 'a' | 'b'): Replies['listMessages'] => ({
@@ -104,10 +120,7 @@ test('Needs attention opens the thread with its draft, and the context as a dial
 })
 
 test('a saved reply goes after what was typed, and its gap is pointed out', async () => {
-  renderInbox(
-    { learner: id },
-    { listSavedReplies: pageOf({ id: idOf(8), title: 'Meet', body: '{{learner}} and {{partner}}' }) },
-  )
+  renderInbox({ learner: id }, { listSavedReplies: savedReply('Meet', '{{learner}} and {{partner}}') })
   fireEvent.changeText(await replyField(), 'Hello')
   await press('Saved replies')
   await press(/^Meet/)
@@ -117,10 +130,10 @@ test('a saved reply goes after what was typed, and its gap is pointed out', asyn
 
 test('a saved reply is filled for the language that is chosen', async () => {
   const placeholdersByLanguage: ThreadDetail['placeholdersByLanguage'] = [
-    { language: 'de', values: { language: 'German' } },
-    { language: 'ko', values: { language: 'Korean', days_waiting: '20' } },
+    seat('de', { language: 'German' }),
+    seat('ko', { language: 'Korean', days_waiting: '20' }),
   ]
-  const listSavedReplies = pageOf({ id: idOf(8), title: 'Patience', body: '{{days_waiting}} days for {{language}}' })
+  const listSavedReplies = savedReply('Patience', '{{days_waiting}} days for {{language}}')
   renderInbox({ learner: id }, { listSavedReplies, getSupportThread: { ...detail, placeholdersByLanguage } })
   await press('Saved replies')
   expect(await screen.findByText('To fill in: Days waiting')).toBeTruthy()
@@ -130,7 +143,7 @@ test('a saved reply is filled for the language that is chosen', async () => {
 })
 
 test('a stored reply with an unknown placeholder opens for mending instead of going into the reply', async () => {
-  renderInbox({ learner: id }, { listSavedReplies: pageOf({ id: idOf(8), title: 'Greeting', body: 'Hi {{name}}' }) })
+  renderInbox({ learner: id }, { listSavedReplies: savedReply('Greeting', 'Hi {{name}}') })
   await press('Saved replies')
   await press(/^Greeting/)
   await press('Save')

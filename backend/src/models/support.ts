@@ -1,4 +1,6 @@
 import type { ThreadState } from '@tandem/domain/support/thread'
+import type { FactFields, UniversityFact } from '@tandem/domain/support/university-facts'
+import { DEFAULT_LOCALE, type Locale } from '@tandem/i18n/locales'
 import { column, defineTable } from '../lib/database/table'
 
 /** A thread gets its row, and so its place in the inbox, when someone first writes in it or acts on it. */
@@ -50,8 +52,15 @@ export const SavedReplyRow = defineTable('savedReplies', {
   universityId: column.text(),
   title: column.text(),
   body: column.text(),
+  locale: column.text<Locale>().default(DEFAULT_LOCALE),
   foldedTitle: column.text(),
   foldedText: column.text(),
+})
+
+export const UniversityFactRow = defineTable('universityFacts', {
+  universityId: column.text().key(),
+  fact: column.text<UniversityFact>().key(),
+  versions: column.json<Partial<FactFields>>(),
 })
 
 export const DismissalRow = defineTable('dismissals', {

@@ -20,9 +20,14 @@ test('a learner is listed after two weeks without a partner, with the cause, whi
   expect(items).toMatchObject([{ draft: { kind: 'no_partner', variant: 'no_speakers' }, mayMeetInPerson: false }])
   const { attention, drafts, context } = await carla.api.getSupportThread({ learnerId: bo.id })
   expect(attention).toEqual(items[0])
-  expect(drafts[0]).toEqual(items[0].draft)
+  expect(drafts[0]).toEqual({
+    ...items[0].draft,
+    basis: 'unasked',
+    reason: `No open question, so the situation decides. ${items[0].draft.reason}`,
+  })
   expect(context.targets).toMatchObject([{ daysWaiting: 14, diagnosis: { cause: 'no_speakers' } }])
-  expect((await bo.api.getMySupport({})).context.targets).toEqual(context.targets)
+  const { canPairByHand, privateCause, ...diagnosis } = context.targets[0].diagnosis
+  expect((await bo.api.getMySupport({})).context.targets).toEqual([{ ...context.targets[0], diagnosis }])
 })
 
 test('a learner who was contacted leaves the list for two weeks, and one in the inbox is never on it', async () => {

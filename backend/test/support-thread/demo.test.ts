@@ -3,7 +3,6 @@ import { MESSAGE_LIMIT } from '@tandem/domain/conversations/message'
 import { unmatchedCauses } from '@tandem/domain/matching/diagnosis'
 import { skills } from '@tandem/domain/profiles/traits'
 import { situationKinds } from '@tandem/domain/support/advice'
-import { advise } from '@tandem/domain/support/advise'
 import { beforeAll, expect, test } from 'vitest'
 import { fillDemo } from '../../src/demo'
 import { UserRow } from '../../src/models/user'
@@ -28,8 +27,13 @@ test('the demo shows every situation to its first coordinator', () => {
   expect(variantsOf('goal')).toEqual(new Set(skills.flatMap((skill) => [...'ABC'].map((band) => `${skill} ${band}`))))
 })
 
-test('every draft in the demo is short, complete, and asks the learner something at its end', () => {
-  const drafts = details.flatMap(({ context }) => advise(context, Date.now()))
+test('every draft in the demo is short, complete, and asks the learner something at its end', async () => {
+  const pages = await Promise.all(
+    details.map(({ thread }) => helen.api.listDrafts({ learnerId: thread.learner.id, limit: 15 })),
+  )
+  const drafts = pages
+    .flatMap(({ items }) => items)
+    .filter(({ basis }) => ['situation', 'unrecognised', 'unasked'].includes(basis))
   expect(drafts.length).toBeGreaterThan(50)
   for (const { body, reason } of drafts) {
     expect(countCharacters(body)).toBeLessThan(MESSAGE_LIMIT / 3)

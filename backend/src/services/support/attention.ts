@@ -11,6 +11,7 @@ import {
 import type { OwnContext } from '@tandem/domain/support/context'
 import type { Dismissal } from '@tandem/domain/support/contract'
 import { problemOf } from '@tandem/domain/support/tandem-problem'
+import { DEFAULT_LOCALE, type Locale } from '@tandem/i18n/locales'
 import type { Actor } from '../../lib/actor'
 import { positionOf, toPage } from '../../lib/database/paging'
 import { transaction } from '../../lib/database/transaction'
@@ -21,6 +22,8 @@ import { requireOwnTandem } from '../partners/find-tandems'
 import { activityOf, loadActivity, loadChatTurns } from './activity'
 import { findCandidates, type AttentionCandidate, type ListPosition } from './attention-candidates'
 import { loadContexts } from './context'
+import { wordDraft } from './draft-words'
+import { loadUniversityFacts } from './university-facts'
 
 const LARGEST_BATCH = 1000
 
@@ -56,8 +59,10 @@ export async function findAttentionReasons(
   return learners.map(({ context, contact }) => attentionReasonOf(context, now, contact, turns))
 }
 
+type Listed = AttentionReason & ListPosition & { context: OwnContext }
+
 /** A learner with several reasons is listed once, at the place of the first. */
-async function toEntries(candidates: AttentionCandidate[], now: number): Promise<(AttentionEntry & ListPosition)[]> {
+async function toEntries(candidates: AttentionCandidate[], now: number): Promise<Listed[]> {
   const contacts = new Map(candidates.map((candidate) => [candidate.learnerId, candidate]))
   const contexts = await loadContexts([...contacts.keys()], now)
   const learners = [...contexts].map(([learnerId, context]) => ({
@@ -69,18 +74,19 @@ async function toEntries(candidates: AttentionCandidate[], now: number): Promise
   return learners.flatMap(({ learnerId, context }, index) => {
     const reason = reasons[index]
     const isHere = candidates.some((one) => one.learnerId === learnerId && one.since === reason?.since)
-    return isHere ? { ...reason!, learnerId, learner: { id: learnerId, displayName: context.displayName } } : []
+    return isHere ? { ...reason!, learnerId, context } : []
   })
 }
 
 export async function listNeedsAttention(
   { universityId }: Actor,
   { cursor, limit }: PageRequest,
+  reader: Locale = DEFAULT_LOCALE,
 ): Promise<Page<AttentionEntry>> {
   const now = Date.now()
   const [since, learnerId] = cursor ? positionOf(cursor, 2) : [0, '']
   let after: ListPosition | undefined = { since: Number(since) || 0, learnerId: String(learnerId) }
-  const entries = new Map<string, AttentionEntry & ListPosition>()
+  const entries = new Map<string, Listed>()
   const troubled: AttentionCandidate[] = []
   let batchSize = limit + 1
   while (entries.size <= limit && (after || troubled.length > 0)) {
@@ -94,7 +100,14 @@ export async function listNeedsAttention(
       for (const entry of await toEntries(troubled.splice(0, needed), now)) entries.set(entry.learnerId, entry)
     }
   }
-  return toPage([...entries.values()], limit, (entry) => [entry.since, entry.learnerId])
+  const page = toPage([...entries.values()], limit, (entry) => [entry.since, entry.learnerId])
+  const facts = await loadUniversityFacts(universityId)
+  const items = page.items.map(({ learnerId, context, draft, mayMeetInPerson }) => ({
+    learner: { id: learnerId, displayName: context.displayName },
+    draft: wordDraft(draft, { context, facts }, reader),
+    mayMeetInPerson,
+  }))
+  return { ...page, items }
 }
 
 export function setDismissed(coordinator: Actor, dismissal: Dismissal, isDismissed: boolean): Promise<void> {

@@ -3,6 +3,7 @@ import { freeTimeOf, sharedHours, sharedRanges } from '@tandem/domain/profiles/s
 import type { LearnerContext, TandemContext } from '@tandem/domain/support/context'
 import { endingFor } from '@tandem/domain/support/ending'
 import { daysSince } from '@tandem/domain/support/tandem-problem'
+import { DEFAULT_LOCALE } from '@tandem/i18n/locales'
 import { toInstant } from '../../lib/time'
 import type { TandemRow } from '../../models/tandem'
 import { noSuchConversation } from '../conversations/participants'
@@ -59,7 +60,7 @@ function describeEnded(tandem: TandemRow, learnerId: string, sources: ContextSou
 
 function describeLearner(learnerId: string, profile: Profile, sources: ContextSources): LearnerContext {
   const { now } = sources
-  const { displayName, email, status, statusReason, createdAt } = sources.users.get(learnerId)!
+  const { displayName, preferredName, locale, email, status, statusReason, createdAt } = sources.users.get(learnerId)!
   const joinedAt = toInstant(createdAt)
   const targets = profile.targets.map((target) => ({
     ...target,
@@ -70,6 +71,8 @@ function describeLearner(learnerId: string, profile: Profile, sources: ContextSo
   return {
     ...profile,
     displayName,
+    greetingName: preferredName || displayName,
+    locale: locale ?? DEFAULT_LOCALE,
     email: email ?? '',
     universityName: sources.universityOf(learnerId).name,
     status,

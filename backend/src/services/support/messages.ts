@@ -1,6 +1,6 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { searchable } from '@tandem/domain/common/search'
-import type { CardRequest, MessageExtras } from '@tandem/domain/conversations/message'
+import type { CardRequest, MessageExtras, StarterTopic } from '@tandem/domain/conversations/message'
 import { gapMessage } from '@tandem/domain/support/placeholders'
 import { afterMessage, openWaitOf } from '@tandem/domain/support/state'
 import { Op, type Attributes } from 'sequelize'
@@ -16,6 +16,7 @@ import { updateThreadStatus } from './thread-status'
 /** What a support message may hold beside its text. */
 interface SupportRequest {
   attachment?: CardRequest
+  topic?: StarterTopic
   /** The last message that the coordinator had seen. */
   afterSeq?: number
 }
@@ -56,17 +57,18 @@ async function hasUnseenMessage(
 export const supportThreadRules: ConversationRules<SupportRequest> = {
   kind: 'support',
   newMessageEvent: 'support:new',
-  hasExtras: ({ attachment, sender }) => attachment !== undefined || sender.role === 'coordinator',
+  hasExtras: ({ attachment, topic, sender }) =>
+    attachment !== undefined || topic !== undefined || sender.role === 'coordinator',
 
   async resolveExtras(outgoing, _side, unsaved) {
-    const { conversationId, sender, body, attachment } = outgoing
+    const { conversationId, sender, body, attachment, topic } = outgoing
     const extras: MessageExtras = {}
     if (sender.role === 'coordinator') {
       const gaps = gapMessage(body)
       if (gaps) return new Refusal('invalid', gaps, { field: 'body' })
       if (await hasUnseenMessage(outgoing, unsaved)) return new Refusal('conflict', 'refusals.support.crossed')
       extras.senderName = sender.displayName
-    }
+    } else if (topic) extras.topic = topic
     if (attachment) {
       const card = await resolveCard(sender, conversationId, attachment)
       if (card instanceof Refusal) return card

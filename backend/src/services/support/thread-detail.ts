@@ -1,8 +1,9 @@
-import { advise, offeredDrafts } from '@tandem/domain/support/advise'
+import { advise } from '@tandem/domain/support/advise'
 import { NO_CONTACT } from '@tandem/domain/support/attention'
 import type { MySupport, ThreadDetail } from '@tandem/domain/support/contract'
-import { placeholderValuesOf } from '@tandem/domain/support/placeholder-values'
 import { starterTopicsFor } from '@tandem/domain/support/starter-topics'
+import { forEachLocale } from '@tandem/domain/support/university-facts'
+import type { Locale } from '@tandem/i18n/locales'
 import type { Actor } from '../../lib/actor'
 import { ThreadRow } from '../../models/support'
 import { UserRow } from '../../models/user'
@@ -11,10 +12,14 @@ import { findAttentionReasons } from './attention'
 import { loadContact } from './attention-candidates'
 import { todayAt } from './calendar'
 import { loadContext } from './context'
+import { wordDraft, wordSituation } from './draft-words'
+import { suggestDrafts } from './drafts'
 import { usualReplyMsAt } from './inbox'
+import { placeholderValuesIn } from './placeholder-values'
+import { loadUniversityFacts } from './university-facts'
 import { describeThread } from './views'
 
-export async function getThread(coordinator: Actor, learnerId: string): Promise<ThreadDetail> {
+export async function getThread(coordinator: Actor, learnerId: string, reader: Locale): Promise<ThreadDetail> {
   await requireSide(coordinator, learnerId)
   const now = Date.now()
   const today = await todayAt(coordinator.universityId, now)
@@ -22,17 +27,18 @@ export async function getThread(coordinator: Actor, learnerId: string): Promise<
   const context = await loadContext(learnerId, now)
   const contact = (await loadContact(learnerId)) ?? NO_CONTACT
   const [reason] = await findAttentionReasons([{ context, contact }], now)
-  const situations = advise(context, now)
+  const sources = { context, coordinator, facts: await loadUniversityFacts(coordinator.universityId) }
   return {
     thread,
     context,
-    situations,
-    drafts: offeredDrafts(situations, reason?.draft),
-    attention: reason ? { ...reason, learner: thread.learner } : null,
-    placeholderValues: placeholderValuesOf(context, coordinator),
+    situations: advise(context, now).map((plan) => wordSituation(plan, reader)),
+    ...(await suggestDrafts(learnerId, sources, reader, reason?.draft)),
+    attention: reason ? { ...reason, draft: wordDraft(reason.draft, sources, reader), learner: thread.learner } : null,
+    placeholderValues: placeholderValuesIn('en', sources),
     placeholdersByLanguage: context.targets.map((target) => ({
       language: target.language,
-      values: placeholderValuesOf(context, coordinator, target),
+      values: placeholderValuesIn('en', sources, target),
+      valuesIn: forEachLocale((locale) => placeholderValuesIn(locale, sources, target)),
     })),
     today,
   }

@@ -31,6 +31,9 @@ export default {
       return { learnerId: ana.id, noteId: note.id }
     },
   },
+  listDrafts: aboutAna(),
+  getUniversityFacts: ofOwnUniversity,
+  editUniversityFact: { ...ofOwnUniversity, input: () => ({ fact: 'credit', text: '2 ECTS for 20 hours' }) },
   listSavedReplies: ofOwnUniversity,
   addSavedReply: { ...ofOwnUniversity, input: () => reply },
   editSavedReply: ofSavedReply,

@@ -1,3 +1,4 @@
+import type { StarterTopic } from '@tandem/domain/conversations/message'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -19,6 +20,7 @@ import { ContextCard } from './components/ContextCard'
 import { ReplyTimeBar } from './components/ReplyTimeBar'
 import { ReportHint } from './components/ReportHint'
 import { StarterTopics } from './components/StarterTopics'
+import { useTappedTopic } from './useTappedTopic'
 
 export function SupportScreen() {
   const { t } = useTranslation()
@@ -30,6 +32,12 @@ export function SupportScreen() {
   const short = useShort()
   const name = support.data?.coordinatorName
   const pointer = <ReportHint />
+  const { topic, setTopic } = useTappedTopic(id)
+
+  function beginWith(tapped: StarterTopic, opening: string) {
+    composer.current?.insert(opening)
+    setTopic(tapped)
+  }
 
   return (
     <Screen
@@ -42,7 +50,15 @@ export function SupportScreen() {
         )
       }
       scroll={false}
-      footer={<MessageComposer ref={composer} to={{ kind: 'support', id }} label={t('support.composer')} />}
+      footer={
+        <MessageComposer
+          ref={composer}
+          to={{ kind: 'support', id }}
+          label={t('support.composer')}
+          messageExtras={{ topic }}
+          onSent={() => setTopic(undefined)}
+        />
+      }
     >
       {!short && <ReplyTimeBar usualReplyMs={support.data?.usualReplyMs} onOpenContext={openContext} />}
       <MessageList
@@ -52,7 +68,7 @@ export function SupportScreen() {
         header={<View className="px-3 pt-3">{pointer}</View>}
         empty={
           <>
-            <StarterTopics topics={support.data?.topics} onPick={(opening) => composer.current?.insert(opening)} />
+            <StarterTopics topics={support.data?.topics} onPick={beginWith} />
             {pointer}
           </>
         }

@@ -29,7 +29,7 @@ export function createDelivery({ store, outbox, realtime, restores, role, retryM
   const pauses = new Map<string, ReturnType<typeof setTimeout>>()
   let stopped = false
 
-  function transmit({ to, clientId, body, correction, attachment, afterSeq }: UnsentMessage) {
+  function transmit({ to, clientId, body, correction, attachment, topic, afterSeq }: UnsentMessage) {
     return to.kind === 'tandem'
       ? realtime.send('message:send', {
           tandemId: to.id,
@@ -42,6 +42,7 @@ export function createDelivery({ store, outbox, realtime, restores, role, retryM
           clientId,
           body,
           attachment: attachment && { kind: attachment.kind, id: attachment.id },
+          topic,
           afterSeq,
         })
   }

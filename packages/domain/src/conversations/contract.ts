@@ -3,7 +3,7 @@ import { clientEvent, route, serverEvent } from '../api/declare'
 import { Bookmark } from '../common/bookmark'
 import { PageRequest, pageOf } from '../common/paging'
 import { Done, Id } from '../common/values'
-import { CardRequest, Conversation, CorrectionRequest, Message, MessageBody, Seq, Side } from './message'
+import { CardRequest, Conversation, CorrectionRequest, Message, MessageBody, Seq, Side, StarterTopic } from './message'
 
 const QuerySeq = z.coerce.number<number>().pipe(Seq)
 
@@ -63,6 +63,7 @@ export const conversationClientEvents = {
       clientId: Id,
       body: MessageBody,
       attachment: CardRequest.optional(),
+      topic: StarterTopic.optional(),
       afterSeq: Seq.optional().describe("A coordinator's reply is refused if someone else has written since this one."),
     }),
     output: Message,

@@ -26,11 +26,16 @@ export type CorrectionRequest = z.infer<typeof CorrectionRequest>
 export const CardRequest = z.object({ kind: z.enum(['sheet', 'event']), id: Id })
 export type CardRequest = z.infer<typeof CardRequest>
 
+export const starterTopics = ['finding_partner', 'partner_silent', 'what_to_practise', 'my_level', 'other'] as const
+export const StarterTopic = z.enum(starterTopics)
+export type StarterTopic = z.infer<typeof StarterTopic>
+
 export const MessageExtras = z.object({
   correction: CorrectionRequest.extend({ original: z.string() })
     .optional()
     .describe("Set when the body is a corrected copy of a partner's message."),
   attachment: CardRequest.extend({ title: z.string() }).optional(),
+  topic: StarterTopic.optional().describe('The topic that a learner tapped to begin a support message.'),
   senderName: z.string().optional().describe('The coordinator who wrote a support reply.'),
 })
 export type MessageExtras = z.infer<typeof MessageExtras>

@@ -1,10 +1,11 @@
 import { DAY_MS } from '../common/values'
 import type { Side } from '../conversations/message'
-import type { AttentionEntry } from './advice'
-import { toDraft } from './advise'
+import type { SituationKind } from './advice'
 import { RECENT_DAYS, type OwnContext } from './context'
 import { adviceOnActivity, mayMeetInPerson } from './drafts/activity'
-import { adviceOnOpenSeat } from './drafts/waiting'
+import { adviceOnOpenSeat } from './drafts/open-seat'
+import { planOf, seatStoriesOf } from './drafts/seat-story'
+import type { DraftPlan } from './drafts/wording'
 import type { ThreadState } from './thread'
 import { messagesUntilOneSided, thresholds, problemOf, type TandemActivity } from './tandem-problem'
 
@@ -58,7 +59,9 @@ export function isTandemLookedAfter(
     : isLookedAfter(contact, now, silenceBeganAt(tandem))
 }
 
-export interface AttentionReason extends Omit<AttentionEntry, 'learner'> {
+export interface AttentionReason {
+  draft: DraftPlan<SituationKind>
+  mayMeetInPerson: boolean
   /** When the seat opened or the tandem started, which orders the list. */
   since: number
 }
@@ -70,18 +73,21 @@ export function attentionReasonOf(
   contact = NO_CONTACT,
   turnsByTandem?: Map<string, ChatTurn[]>,
 ): AttentionReason | undefined {
-  const aboutSeats = context.targets.flatMap((target) => {
-    const advice = (target.daysWaiting ?? 0) >= thresholds.unmatchedDays && adviceOnOpenSeat(context, target)
+  const seats = seatStoriesOf(context, now)
+  const aboutSeats = seats.flatMap((seat) => {
+    const { target } = seat
+    const advice = (target.daysWaiting ?? 0) >= thresholds.unmatchedDays && adviceOnOpenSeat(seat)
     const since = Date.parse(target.waitingSince!)
     if (!advice || isLookedAfter(contact, now, since)) return []
-    return { since, draft: toDraft(context, advice, target), mayMeetInPerson: false }
+    return { since, draft: planOf(advice, seat), mayMeetInPerson: false }
   })
-  const aboutTandems = context.tandems.flatMap((tandem) => {
-    const advice = adviceOnActivity(tandem, now)
-    if (!advice || isTandemLookedAfter(contact, tandem, now, turnsByTandem?.get(tandem.id))) return []
+  const aboutTandems = seats.flatMap((seat) => {
+    const tandem = seat.pair
+    const advice = adviceOnActivity(seat)
+    if (!tandem || !advice || isTandemLookedAfter(contact, tandem, now, turnsByTandem?.get(tandem.id))) return []
     return {
       since: Date.parse(tandem.startedAt),
-      draft: toDraft(context, advice, { language: tandem.learning, tandemId: tandem.id }),
+      draft: planOf(advice, seat),
       mayMeetInPerson: mayMeetInPerson(tandem),
     }
   })

@@ -1,3 +1,4 @@
+import { localeCodes } from '@tandem/i18n/locales'
 import { z } from 'zod'
 import { Status } from '../accounts/account'
 import { Language } from '../common/languages'
@@ -68,6 +69,8 @@ export type Ending = z.infer<typeof Ending>
 /** What a learner may see of their own context. What a draft says to them is written from this alone. */
 export const OwnContext = Profile.omit({ targets: true, bio: true }).extend({
   displayName: z.string(),
+  greetingName: z.string().describe('What the learner asked to be called, or else their whole name.'),
+  locale: z.enum(localeCodes).describe("The learner's interface language."),
   universityName: z.string(),
   status: Status,
   statusReason: z.string().nullable(),

@@ -1,3 +1,4 @@
+import { localeCodes } from '@tandem/i18n/locales'
 import { z } from 'zod'
 import { route } from '../api/declare'
 import { editOf } from '../common/edit'
@@ -5,7 +6,7 @@ import { Language } from '../common/languages'
 import { PageRequest, pageOf } from '../common/paging'
 import { Search } from '../common/text'
 import { Done, Id, Instant, Nothing } from '../common/values'
-import { Seq } from '../conversations/message'
+import { Seq, StarterTopic } from '../conversations/message'
 import { AttentionEntry, Draft, Situation } from './advice'
 import { LearnerContext, OwnContext } from './context'
 import { PlaceholderValues } from './placeholders'
@@ -18,14 +19,15 @@ import {
   Person,
   SavedReply,
   SavedReplyFields,
-  StarterTopic,
   Thread,
 } from './thread'
+import { FactFields, UniversityFact, UniversityFacts } from './university-facts'
 
 const OneLearner = z.object({ learnerId: Id })
 const ReplyTime = z.number().nullable().describe('The median of recent first replies. Null while there are too few.')
 const forCoordinators = { access: 'coordinator', topics: ['support'] } as const
 const forSavedReplies = { access: 'coordinator', topics: ['savedReplies'] } as const
+const forDrafts = { access: 'coordinator', topics: ['support', 'savedReplies'] } as const
 
 export const InboxRequest = PageRequest.extend({
   filter: InboxFilter.default('waiting'),
@@ -46,13 +48,28 @@ export const ThreadDetail = z.object({
   thread: Thread,
   context: LearnerContext,
   situations: z.array(Situation).describe('Most pressing first.'),
-  drafts: z.array(Draft).describe('At most three. The draft of `attention` is the first.'),
+  question: z.array(z.string()).describe("The learner's latest unanswered messages, oldest first."),
+  drafts: z.array(Draft).describe('At most three, best first. The draft of `attention` is the first.'),
+  urgentDrafts: z.array(Draft).describe('Those for safety and wellbeing, whatever was asked.'),
   attention: AttentionEntry.nullable().describe('Set while the learner is under Needs attention.'),
   placeholderValues: PlaceholderValues.describe('For the first language with a tandem, or else the first.'),
-  placeholdersByLanguage: z.array(z.object({ language: Language, values: PlaceholderValues })),
+  placeholdersByLanguage: z.array(
+    z.object({
+      language: Language,
+      values: PlaceholderValues.describe('In English.'),
+      valuesIn: z.record(z.enum(localeCodes), PlaceholderValues).describe("By a saved reply's `locale`."),
+    }),
+  ),
   today: FollowUpDate,
 })
 export type ThreadDetail = z.infer<typeof ThreadDetail>
+
+export const DraftSearch = PageRequest.extend({
+  ...OneLearner.shape,
+  limit: PageRequest.shape.limit.unwrap().default(10),
+  search: Search.describe("Looks through the drafts' titles and related words, and the saved replies' text."),
+})
+export type DraftSearch = z.infer<typeof DraftSearch>
 
 export const MySupport = z.object({
   coordinatorName: z.string().nullable(),
@@ -132,7 +149,7 @@ const threadRoutes = {
     summary: "A thread with its learner's context and advice. Its messages are those of the conversation.",
     method: 'get',
     path: '/support/threads/:learnerId',
-    ...forCoordinators,
+    ...forDrafts,
     input: OneLearner,
     output: ThreadDetail,
   }),
@@ -234,4 +251,31 @@ const savedReplyRoutes = {
   }),
 }
 
-export const supportRoutes = { ...inboxRoutes, ...threadRoutes, ...noteRoutes, ...savedReplyRoutes }
+const draftRoutes = {
+  listDrafts: route({
+    summary: 'Every draft and saved reply for a learner, best first',
+    method: 'get',
+    path: '/support/threads/:learnerId/drafts',
+    ...forDrafts,
+    input: DraftSearch,
+    output: pageOf(Draft),
+  }),
+  getUniversityFacts: route({
+    summary: 'What drafts say of the university. A fact that has not been entered is empty.',
+    method: 'get',
+    path: '/support/facts',
+    ...forSavedReplies,
+    input: Nothing,
+    output: UniversityFacts,
+  }),
+  editUniversityFact: route({
+    summary: "Enter, change or empty one of the university's facts",
+    method: 'patch',
+    path: '/support/facts/:fact',
+    ...forSavedReplies,
+    input: editOf(FactFields).extend({ fact: UniversityFact }),
+    output: UniversityFacts,
+  }),
+}
+
+export const supportRoutes = { ...inboxRoutes, ...threadRoutes, ...noteRoutes, ...draftRoutes, ...savedReplyRoutes }

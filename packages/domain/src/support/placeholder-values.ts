@@ -1,25 +1,32 @@
-import { languageName } from '../common/languages'
+import type { AnyPhrase } from '@tandem/i18n/phrase'
 import type { OwnContext } from './context'
-import { allOf, timeInWords } from './drafts/wording'
-import type { PlaceholderValues } from './placeholders'
+import { sayingWith, timeInWords } from './drafts/wording'
+import type { Placeholder } from './placeholders'
 
 const usualSeatOf = ({ targets }: OwnContext) => targets.find((seat) => seat.tandemId) ?? targets[0]
 
-/** Partner, language, level and wait all describe one seat: unless told, the first with a tandem, or else the first. */
+const say = sayingWith({})
+
+/**
+ * What a learner's context can fill, with phrases for what depends on the reply's language. Partner, language, level
+ * and wait all describe one seat: unless told, the first with a tandem, or else the first.
+ */
 export function placeholderValuesOf(
   context: OwnContext,
   coordinator: { displayName: string },
   target = usualSeatOf(context),
-): PlaceholderValues {
+): Partial<Record<Placeholder, string | AnyPhrase>> {
+  const { goals, interests, nativeLanguages } = context
   const tandem = context.tandems.find(({ id }) => id === target?.tandemId)
-  const values: PlaceholderValues = {
-    learner: context.displayName,
+  const skills = goals.map((goal) => say(`names.skill.${goal}`))
+  const values = {
+    learner: context.greetingName,
     partner: tandem?.partner.displayName,
-    language: target && languageName(target.language),
-    level: target?.levelSource ? target.level : undefined,
-    native_language: tandem ? languageName(tandem.teaching) : allOf(context.nativeLanguages.map(languageName)),
-    goals: allOf(context.goals),
-    interests: allOf(context.interests.slice(0, 3)),
+    language: target && say('drafts.values.languages', { languages: [target.language] }),
+    level: target?.levelSource && target.level,
+    native_language: say('drafts.values.languages', { languages: tandem ? [tandem.teaching] : nativeLanguages }),
+    goals: goals.length > 0 && { key: 'drafts.values.skills', facts: { skills } },
+    interests: interests.length > 0 && say('drafts.values.interests', { interests: interests.slice(0, 3) }),
     shared_time: tandem?.sharedTimes[0] && timeInWords(tandem.sharedTimes[0]),
     days_waiting: (context.status === 'pending' ? context : target)?.daysWaiting?.toString(),
     university: context.universityName,

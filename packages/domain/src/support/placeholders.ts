@@ -1,7 +1,8 @@
 import type { Phrase } from '@tandem/i18n/phrase'
 import { z } from 'zod'
+import { universityFacts } from './university-facts'
 
-/** What a saved reply may leave open. */
+/** What a saved reply or a draft may leave open. */
 export const placeholders = [
   'learner',
   'partner',
@@ -14,6 +15,7 @@ export const placeholders = [
   'days_waiting',
   'university',
   'coordinator',
+  ...universityFacts,
 ] as const
 export const Placeholder = z.enum(placeholders)
 export type Placeholder = z.infer<typeof Placeholder>

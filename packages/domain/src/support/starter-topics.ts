@@ -1,5 +1,5 @@
+import { starterTopics, type StarterTopic } from '../conversations/message'
 import type { OwnContext } from './context'
-import { starterTopics, type StarterTopic } from './thread'
 import { problemOf } from './tandem-problem'
 
 /** Every topic, with those that fit the learner first. */

@@ -1,3 +1,4 @@
+import { localeCodes } from '@tandem/i18n/locales'
 import { z } from 'zod'
 import { Status } from '../accounts/account'
 import { fault } from '../common/faults'
@@ -64,18 +65,19 @@ export const Note = z.object({
 })
 export type Note = z.infer<typeof Note>
 
+const ReplyLocale = z
+  .enum(localeCodes)
+  .describe('The language in which it is written, and its placeholders are filled.')
+
 export const SavedReplyFields = z.object({
   title: requiredText('title', 80),
   body: requiredText('reply', MESSAGE_LIMIT).superRefine((body, context) => {
     const unknown = unknownPlaceholderMessage(body)
     if (unknown) context.addIssue({ code: 'custom', message: fault(unknown) })
   }),
+  locale: ReplyLocale.optional(),
 })
 export type SavedReplyFields = z.infer<typeof SavedReplyFields>
 
-export const SavedReply = z.object({ id: Id, title: z.string(), body: z.string() })
+export const SavedReply = z.object({ id: Id, title: z.string(), body: z.string(), locale: ReplyLocale })
 export type SavedReply = z.infer<typeof SavedReply>
-
-export const starterTopics = ['finding_partner', 'partner_silent', 'what_to_practise', 'my_level', 'other'] as const
-export const StarterTopic = z.enum(starterTopics)
-export type StarterTopic = z.infer<typeof StarterTopic>

@@ -1,9 +1,9 @@
-import type { SituationKind } from '@tandem/domain/support/advice'
+import type { DraftKind } from '@tandem/domain/support/advice'
 import type { Tone } from '@tandem/theme/colors'
 import type { IconName } from '@/components/Icon'
 
-/** Amber where something is stuck, blue where advice would simply help. */
-export const situationLooks: Record<SituationKind, { icon: IconName; tone: Tone }> = {
+/** Red where someone may be in trouble, amber where something is stuck, blue where advice would simply help. */
+export const situationLooks: Record<DraftKind, { icon: IconName; tone: Tone }> = {
   awaiting_approval: { icon: 'user-clock', tone: 'warning' },
   tandem_ended: { icon: 'link-slash', tone: 'warning' },
   not_started: { icon: 'hourglass-start', tone: 'warning' },
@@ -16,4 +16,25 @@ export const situationLooks: Record<SituationKind, { icon: IconName; tone: Tone 
   complete_beginner: { icon: 'seedling', tone: 'info' },
   level_gap: { icon: 'stairs', tone: 'info' },
   goal: { icon: 'bullseye', tone: 'info' },
+  own_partner: { icon: 'user-plus', tone: 'info' },
+  placement: { icon: 'stairs', tone: 'info' },
+  cancellations: { icon: 'calendar-xmark', tone: 'warning' },
+  change_partner: { icon: 'right-left', tone: 'warning' },
+  first_meeting: { icon: 'mug-hot', tone: 'info' },
+  where_to_meet: { icon: 'location-dot', tone: 'info' },
+  language_balance: { icon: 'scale-unbalanced', tone: 'info' },
+  corrections: { icon: 'pen', tone: 'info' },
+  nerves: { icon: 'seedling', tone: 'info' },
+  conversation_ideas: { icon: 'lightbulb', tone: 'info' },
+  exam: { icon: 'graduation-cap', tone: 'info' },
+  skill_tips: { icon: 'bullseye', tone: 'info' },
+  pause: { icon: 'pause', tone: 'info' },
+  leaving: { icon: 'right-from-bracket', tone: 'info' },
+  credit: { icon: 'graduation-cap', tone: 'info' },
+  technical: { icon: 'gear', tone: 'warning' },
+  privacy: { icon: 'lock', tone: 'info' },
+  thanks: { icon: 'comment', tone: 'info' },
+  safety: { icon: 'flag', tone: 'danger' },
+  wellbeing: { icon: 'life-ring', tone: 'danger' },
+  saved_reply: { icon: 'bookmark', tone: 'accent' },
 }

@@ -1,4 +1,4 @@
-import { starterTopics, type StarterTopic } from '@tandem/domain/support/thread'
+import { starterTopics, type StarterTopic } from '@tandem/domain/conversations/message'
 import type { Tone } from '@tandem/theme/colors'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -19,8 +19,8 @@ const looks: Record<StarterTopic, { name: IconName; tone: Tone }> = {
 interface StarterTopicsProps {
   /** The most fitting first. */
   topics: readonly StarterTopic[] | undefined
-  /** Gets a first sentence, for the learner to finish and send. */
-  onPick: (opening: string) => void
+  /** `opening` is a first sentence, for the learner to finish and send. */
+  onPick: (topic: StarterTopic, opening: string) => void
 }
 
 export function StarterTopics({ topics = starterTopics, onPick }: StarterTopicsProps) {
@@ -37,7 +37,7 @@ export function StarterTopics({ topics = starterTopics, onPick }: StarterTopicsP
             {index > 0 && <Divider />}
             <Tappable
               className="min-h-14 flex-row items-center gap-3 px-4 py-2 web:hover:bg-sunken"
-              onPress={() => onPick(t(`support.topics.${topic}.opening`))}
+              onPress={() => onPick(topic, t(`support.topics.${topic}.opening`))}
             >
               <IconTile {...looks[topic]} size={36} />
               <Text variant="strong" className="flex-1 text-left">

@@ -1,54 +1,88 @@
-import { languageName } from '../../common/languages'
 import { hasPlacementTest } from '../../placement/bands'
 import { levels } from '../../profiles/traits'
-import type { OwnContext, TandemContext } from '../context'
 import { thresholds } from '../tandem-problem'
-import { type Advice } from './wording'
+import { withoutTandem } from './no-tandem'
+import type { PairStory, SeatStory } from './seat-story'
+import type { Advice, Answer } from './wording'
 
-export function adviceOnSharedTime(tandem: TandemContext): Advice | undefined {
-  if (tandem.sharedHours > 0 || tandem.meetsInPerson) return undefined
-  const partner = tandem.partner.displayName
+// Drafts about how well two partners' times and levels fit.
+
+export function answerOnSharedTime(seat: SeatStory): Answer {
+  if (!seat.pair) return withoutTandem(seat, seat.say('pairDrafts.sharedTime.general'))
+  const { say, sharedHours, bothFree } = seat.pair
+  if (sharedHours === 0) {
+    return {
+      reason: [say('advice.reason.noSharedTime')],
+      paragraphs: [
+        [say('pairDrafts.sharedTime.none')],
+        [say('pairDrafts.sharedTime.byMessage'), say('pairDrafts.sharedTime.weekend')],
+        [say('pairDrafts.sharedTime.question')],
+      ],
+    }
+  }
   return {
-    kind: 'no_shared_time',
-    title: 'No time in common',
-    reason: `The free times of the learner and ${tandem.partner.displayName} do not overlap.`,
+    disagrees: true,
+    reason: [say('advice.reason.sharedTime', { hours: sharedHours })],
     paragraphs: [
-      `Your profiles show no time when you and ${partner} are both free. A tandem can still work well by message.`,
-      `You could write in ${languageName(tandem.learning)} one day and in ${languageName(tandem.teaching)} the next, and answer when you have time. To practise speaking too, ask ${partner} if half an hour at the weekend is possible.`,
-      'Would that work for you, or would you prefer a partner with the same free times?',
+      [say('pairDrafts.sharedTime.some'), bothFree],
+      [say('pairDrafts.sharedTime.busyWeeks'), say('pairDrafts.sharedTime.byMessage')],
+      [say('pairDrafts.sharedTime.someQuestion')],
     ],
   }
 }
 
-export function adviceOnLevelGap(context: OwnContext, tandem: TandemContext): Advice | undefined {
-  const { level, partnerLevel } = tandem
-  const lead = levels.indexOf(level) - levels.indexOf(partnerLevel)
-  if (Math.abs(lead) < thresholds.levelGap) return undefined
-  const partner = tandem.partner.displayName
-  const [learning, teaching] = [languageName(tandem.learning), languageName(tandem.teaching)]
-  const isEstimate = context.targets.some(
-    ({ tandemId, levelSource }) => tandemId === tandem.id && levelSource === 'self_assessed',
-  )
-  const closing =
-    isEstimate && hasPlacementTest(tandem.learning)
-      ? 'If you are unsure of your level, the placement test is under Me. Would you like to try the timer next time?'
-      : 'Would you like to try this next time?'
+export function adviceOnSharedTime(seat: SeatStory): Advice | undefined {
+  const { pair } = seat
+  return pair?.sharedHours === 0 && !pair.meetsInPerson
+    ? { kind: 'no_shared_time', ...answerOnSharedTime(seat) }
+    : undefined
+}
+
+/** By how many levels the learner is ahead. Unset unless both have set a level. */
+function leadOf({ band }: SeatStory, { level, partnerLevel, isPartnerLevelSet }: PairStory): number | undefined {
+  return band && isPartnerLevelSet ? levels.indexOf(level) - levels.indexOf(partnerLevel) : undefined
+}
+
+const levelsReason = ({ say, partnerLevel }: PairStory) => say('advice.reason.levels', { partnerLevel })
+
+function onKnownGap({ target }: SeatStory, pair: PairStory, lead: number): Answer {
+  const { say } = pair
+  const variant = lead > 0 ? 'learner_ahead' : 'partner_ahead'
+  const couldTest = target.levelSource === 'self_assessed' && hasPlacementTest(target.language)
   return {
-    kind: 'level_gap',
-    variant: lead > 0 ? 'learner_ahead' : 'partner_ahead',
-    title: 'Large level gap',
-    reason: `The learner is ${level} in ${learning}; ${tandem.partner.displayName} is ${partnerLevel} in ${teaching}.`,
-    paragraphs:
-      lead > 0
-        ? [
-            `Your ${learning} is stronger than ${partner}'s ${teaching}, so it is easy to speak ${learning} all the time.`,
-            `Use a timer to give each language the same time. In the ${teaching} half, speak slowly and let ${partner} finish each sentence before you help. You do not need to explain grammar: you are a partner, not a teacher.`,
-            closing,
-          ]
-        : [
-            `${partner}'s ${teaching} is stronger than your ${learning}, so it is easy to speak ${teaching} all the time. But half of the time is yours!`,
-            `Use a timer, and start with ${learning} while you are fresh. Prepare one small topic before you meet, and take turns of five minutes in each language.`,
-            closing,
-          ],
+    variant,
+    reason: [levelsReason(pair)],
+    paragraphs: [
+      [say('pairDrafts.levelGap.normal'), say(`pairDrafts.levelGap.${variant}`)],
+      [say(`pairDrafts.levelGap.tip.${variant}`)],
+      [say(couldTest ? 'pairDrafts.levelGap.testQuestion' : 'drafts.tryIt')],
+    ],
+  }
+}
+
+export function adviceOnLevelGap(seat: SeatStory): Advice | undefined {
+  const lead = seat.pair && leadOf(seat, seat.pair)
+  if (!lead || Math.abs(lead) < thresholds.levelGap) return undefined
+  return { kind: 'level_gap', ...onKnownGap(seat, seat.pair!, lead) }
+}
+
+/** Levels are estimates, so a difference of one does not say who is ahead. */
+const CLEAR_LEAD = 2
+
+export function answerOnLevelGap(seat: SeatStory): Answer {
+  const { pair } = seat
+  if (!pair) return withoutTandem(seat, seat.say('pairDrafts.levelGap.normal'))
+  const lead = leadOf(seat, pair)
+  const isKnown = lead !== undefined
+  if (isKnown && Math.abs(lead) >= CLEAR_LEAD) return onKnownGap(seat, pair, lead)
+  const { say } = pair
+  return {
+    disagrees: true,
+    reason: [isKnown ? levelsReason(pair) : say('advice.reason.levelsUnknown')],
+    paragraphs: [
+      [say('pairDrafts.levelGap.normal')],
+      [say('pairDrafts.levelGap.tip.unclear')],
+      [say(isKnown ? 'pairDrafts.levelGap.similarQuestion' : 'pairDrafts.levelGap.unknownQuestion')],
+    ],
   }
 }

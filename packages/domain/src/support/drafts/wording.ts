@@ -1,33 +1,44 @@
+import type { AnyPhrase, Facts, Phrase, PhraseKey } from '@tandem/i18n/phrase'
 import type { TimeRange } from '../../profiles/shared-time'
-import type { Interest } from '../../profiles/traits'
-import type { Draft } from '../advice'
-import type { TandemContext } from '../context'
+import type { Draft, DraftKind, PromisedStep, SituationKind } from '../advice'
 
-/** A situation with what to say about it: what is the case, one or two steps, and a question. */
-export type Advice = Pick<Draft, 'kind' | 'title' | 'reason'> & { variant?: string; paragraphs: string[] }
+/** Whole sentences. Those that do not apply are left out. */
+export type Paragraph = (AnyPhrase | false | undefined)[]
 
-export const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1)
-
-/** "1 day", "3 days" */
-export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`
-
-/** An interest as something to talk about. */
-export const topicOf = (interest: Interest | undefined) => (interest === 'reading' ? 'books' : interest)
-
-export const daysAgo = (days: number) => ['today', 'yesterday'][days] ?? `${days} days ago`
-
-const conjunction = new Intl.ListFormat('en-GB', { type: 'conjunction' })
-const disjunction = new Intl.ListFormat('en-GB', { type: 'disjunction' })
-export const allOf = (items: readonly string[]) => conjunction.format(items)
-export const anyOf = (items: readonly string[]) => disjunction.format(items)
-
-/** "Tuesday between 17:00 and 22:00" */
-export const timeInWords = ({ day, from, to }: TimeRange) => `${capitalised(day)} between ${from} and ${to}`
-
-/** A sentence with a time that suits both, or nothing. */
-export function whenBothAreFree({ sharedTimes: [time], mode }: TandemContext): string {
-  return time ? `You are both free on ${timeInWords(time)}${mode === 'online' ? ' (your time)' : ''}.` : ''
+/** What to say, in no language yet: what is the case, one or two steps, and as a rule a question. */
+export interface Answer {
+  variant?: string
+  /** Where the title of the kind would not be true. */
+  title?: AnyPhrase
+  /** The facts behind it, for the coordinator. */
+  reason: Paragraph
+  paragraphs: Paragraph[]
+  step?: PromisedStep
+  /** The facts are not what the question assumes. */
+  disagrees?: boolean
 }
 
-/** Joins sentences, leaving out those that do not apply. */
-export const paragraph = (...sentences: (string | false | undefined)[]) => sentences.filter(Boolean).join(' ')
+/** What to say about a situation, unasked. */
+export type Advice = Answer & { kind: SituationKind }
+
+/** A draft before it is put into words. */
+export type DraftPlan<Kind = Exclude<DraftKind, 'saved_reply'>> = Answer &
+  Pick<Draft, 'id' | 'language' | 'tandemId'> & { kind: Kind }
+
+type Missing<Key extends PhraseKey, Known> = Omit<Facts<Key>, keyof Known>
+
+/** Makes phrases that need only the facts that are not known yet. */
+export const sayingWith =
+  <Known extends object>(known: Known) =>
+  <Key extends PhraseKey>(
+    key: Key,
+    ...[more]: object extends Missing<Key, Known> ? [Missing<Key, Known>?] : [Missing<Key, Known>]
+  ): AnyPhrase => ({ key, facts: { ...known, ...more } })
+
+export function daysAgo(count: number): Phrase<'drafts.'> {
+  if (count > 1) return { key: 'drafts.daysAgo', facts: { count } }
+  return { key: count === 0 ? 'drafts.today' : 'drafts.yesterday' }
+}
+
+/** "Tuesday between 17:00 and 22:00" */
+export const timeInWords = (facts: TimeRange): Phrase<'drafts.'> => ({ key: 'drafts.time', facts })

@@ -21,6 +21,7 @@ import { usePagedRead } from '@/hooks/useApi'
 import { useWide } from '@/hooks/useLook'
 import { useSearch } from '@/hooks/useSearch'
 import { formatList, inWords, languageName } from '@/i18n/format'
+import { placeholderName } from './labels'
 import { SavedReplyEditor } from './SavedReplyEditor'
 
 interface SavedRepliesDialogProps {
@@ -39,7 +40,7 @@ interface ReplyRowProps {
 function ReplyRow({ reply, values, onPick, onEdit }: ReplyRowProps) {
   const { t } = useTranslation()
   const text = fillPlaceholders(reply.body, values ?? {})
-  const gaps = values ? findGaps(text).map((gap) => t(`inbox.placeholders.${gap}`)) : []
+  const gaps = values ? findGaps(text).map(placeholderName) : []
   const warning =
     inWords(unknownPlaceholderMessage(reply.body)) ||
     (gaps.length > 0 && t('inbox.replies.gaps', { names: formatList(gaps) }))
@@ -65,7 +66,7 @@ function usePlaceholderLanguage(detail: ThreadDetail | undefined) {
   const languages = detail?.placeholdersByLanguage ?? []
   const chosen = languages.find(({ language }) => language === wanted) ?? languages[0]
   const options = languages.map(({ language }) => ({ value: language, label: languageName(language) }))
-  return { values: chosen?.values ?? detail?.placeholderValues, choice: { options, value: chosen?.language, onChange } }
+  return { valuesIn: chosen?.valuesIn, choice: { options, value: chosen?.language, onChange } }
 }
 
 export function SavedRepliesDialog({ inThread, onClose }: SavedRepliesDialogProps) {
@@ -74,11 +75,11 @@ export function SavedRepliesDialog({ inThread, onClose }: SavedRepliesDialogProp
   const { search, isSettled, field } = useSearch()
   const replies = usePagedRead('listSavedReplies', { search }, { keepPrevious: true })
   const [editing, setEditing] = useState<SavedReply | 'new'>()
-  const { values, choice } = usePlaceholderLanguage(inThread?.detail)
+  const { valuesIn, choice } = usePlaceholderLanguage(inThread?.detail)
 
   function pick(reply: SavedReply) {
     if (unknownPlaceholderMessage(reply.body)) setEditing(reply)
-    else inThread?.onPick(fillPlaceholders(reply.body, values ?? {}))
+    else inThread?.onPick(fillPlaceholders(reply.body, valuesIn?.[reply.locale] ?? {}))
   }
 
   function pickFirst() {
@@ -111,7 +112,12 @@ export function SavedRepliesDialog({ inThread, onClose }: SavedRepliesDialogProp
       <PagedList
         query={replies}
         renderItem={(reply) => (
-          <ReplyRow reply={reply} values={values} onPick={() => pick(reply)} onEdit={() => setEditing(reply)} />
+          <ReplyRow
+            reply={reply}
+            values={valuesIn?.[reply.locale]}
+            onPick={() => pick(reply)}
+            onEdit={() => setEditing(reply)}
+          />
         )}
         empty={
           <EmptyState

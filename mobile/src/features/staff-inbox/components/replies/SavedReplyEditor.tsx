@@ -15,6 +15,7 @@ import { useWrite } from '@/hooks/useApi'
 import { useEdit } from '@/hooks/useEdit'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { confirm, confirmDiscard } from '@/stores/confirm'
+import { placeholderName } from './labels'
 
 export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undefined; onClose: () => void }) {
   const { t } = useTranslation()
@@ -76,11 +77,7 @@ export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undef
       <Field label={t('inbox.replies.placeholders')} hint={t('inbox.replies.placeholdersHint')}>
         <View className="flex-row flex-wrap gap-2">
           {placeholders.map((placeholder) => (
-            <Chip
-              key={placeholder}
-              label={t(`inbox.placeholders.${placeholder}`)}
-              onPress={() => insert(placeholder)}
-            />
+            <Chip key={placeholder} label={placeholderName(placeholder)} onPress={() => insert(placeholder)} />
           ))}
         </View>
       </Field>

@@ -1,0 +1,42 @@
+/** Choosing and using a draft, and the university's facts that drafts quote. */
+export const drafting = {
+  search: 'Search drafts and saved replies',
+  noMatch: 'No draft matches',
+  noMatchHint: 'Try one word, such as “exam” or “pause”.',
+  wrote: '{{name}} wrote',
+  urgentDrafts: 'Urgent drafts',
+  useDraft: 'Use the draft: {{title}}',
+  language: 'Language of the reply',
+  writtenIn: 'Written in {{language, language}}. Change',
+  readIn: 'Read in {{language, language}}',
+  withoutEdits: 'This is the draft without your edits.',
+  readingHint: 'You are reading in {{own, language}}. The reply will be in {{language, language}}.',
+  replaceTitle: 'Replace your edits?',
+  replaceHint: 'The reply becomes the draft in {{language, language}}, without what you changed or added.',
+  replace: 'Replace',
+  step: 'Offered in the reply:',
+  savedReplyLanguage: 'Written in',
+  savedReplyHint: 'A reply is suggested when its title fits the question.',
+  facts: {
+    title: 'University facts',
+    hint: 'Drafts quote these word for word. Your colleagues share them.',
+    missing: 'Not entered yet',
+    enter: 'Enter: {{name}}',
+    text: 'Text',
+    translate: 'Add other languages',
+    version: 'In {{language, language}} (optional)',
+    names: {
+      credit: 'Credit',
+      meeting_places: 'Meeting places',
+      counselling_contact: 'Counselling contact',
+      emergency_contact: 'Emergency contact',
+    },
+    hints: {
+      credit: 'Say in a sentence or two whether tandems earn credit or a certificate, and how.',
+      meeting_places: 'Say where pairs can meet, and when.',
+      counselling_contact: 'Say whom students can talk to, and how to reach them.',
+      emergency_contact:
+        'Give a number that is answered at any hour. Learners see it when they say that something is urgent.',
+    },
+  },
+} as const

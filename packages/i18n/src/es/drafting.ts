@@ -1,0 +1,42 @@
+import type { Translation } from '../catalogue'
+
+export const drafting: Translation<'drafting'> = {
+  search: 'Buscar borradores y respuestas guardadas',
+  noMatch: 'Ningún borrador coincide',
+  noMatchHint: 'Prueba con una sola palabra, como «examen» o «pausa».',
+  wrote: '{{name}} ha escrito',
+  urgentDrafts: 'Borradores urgentes',
+  useDraft: 'Usar el borrador: {{title}}',
+  language: 'Idioma de la respuesta',
+  writtenIn: 'Escrito en {{language, language}}. Cambiar',
+  readIn: 'Leer en {{language, language}}',
+  withoutEdits: 'Este es el borrador sin tus cambios.',
+  readingHint: 'Estás leyendo en {{own, language}}. La respuesta irá en {{language, language}}.',
+  replaceTitle: '¿Sustituir tus cambios?',
+  replaceHint: 'La respuesta pasará a ser el borrador en {{language, language}}, sin lo que has cambiado o añadido.',
+  replace: 'Sustituir',
+  step: 'La respuesta ofrece:',
+  savedReplyLanguage: 'Idioma del texto',
+  savedReplyHint: 'Una respuesta se sugiere cuando su título encaja con la pregunta.',
+  facts: {
+    title: 'Datos de la universidad',
+    hint: 'Los borradores los citan tal cual. Los comparte toda la coordinación.',
+    missing: 'Sin rellenar',
+    enter: 'Rellenar: {{name}}',
+    text: 'Texto',
+    translate: 'Añadir otros idiomas',
+    version: 'En {{language, language}} (opcional)',
+    names: {
+      credit: 'Créditos',
+      meeting_places: 'Lugares de encuentro',
+      counselling_contact: 'Apoyo psicológico',
+      emergency_contact: 'Contacto de emergencia',
+    },
+    hints: {
+      credit: 'Explica en una o dos frases si el tándem da créditos o un certificado, y cómo.',
+      meeting_places: 'Indica dónde y cuándo pueden quedar los tándems.',
+      counselling_contact: 'Indica con quién puede hablar el alumnado y cómo contactar.',
+      emergency_contact: 'Da un número que se atienda a cualquier hora. Lo ve quien avisa de que algo es urgente.',
+    },
+  },
+}

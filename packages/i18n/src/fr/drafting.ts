@@ -1,0 +1,42 @@
+import type { Translation } from '../catalogue'
+
+export const drafting: Translation<'drafting'> = {
+  search: 'Chercher un brouillon ou une réponse type',
+  noMatch: 'Aucun brouillon ne correspond',
+  noMatchHint: 'Essayez un seul mot, comme « examen » ou « pause ».',
+  wrote: '{{name}} a écrit',
+  urgentDrafts: 'Brouillons d’urgence',
+  useDraft: 'Utiliser le brouillon : {{title}}',
+  language: 'Langue de la réponse',
+  writtenIn: 'Rédigé en {{language, language}}. Changer',
+  readIn: 'Lire en {{language, language}}',
+  withoutEdits: 'Ceci est le brouillon sans vos modifications.',
+  readingHint: 'Vous lisez en {{own, language}}. La réponse sera en {{language, language}}.',
+  replaceTitle: 'Remplacer vos modifications ?',
+  replaceHint: 'La réponse devient le brouillon en {{language, language}}, sans ce que vous avez modifié ou ajouté.',
+  replace: 'Remplacer',
+  step: 'Proposé dans la réponse :',
+  savedReplyLanguage: 'Langue du texte',
+  savedReplyHint: 'Une réponse est suggérée quand son titre correspond à la question.',
+  facts: {
+    title: 'Informations de l’université',
+    hint: 'Les brouillons les citent mot pour mot. Elles sont communes à toute la coordination.',
+    missing: 'À renseigner',
+    enter: 'Renseigner : {{name}}',
+    text: 'Texte',
+    translate: 'Ajouter d’autres langues',
+    version: 'En {{language, language}} (facultatif)',
+    names: {
+      credit: 'Crédits',
+      meeting_places: 'Lieux de rencontre',
+      counselling_contact: 'Soutien psychologique',
+      emergency_contact: 'Contact d’urgence',
+    },
+    hints: {
+      credit: 'Dites en une ou deux phrases si le tandem donne droit à des crédits ou à une attestation, et comment.',
+      meeting_places: 'Dites où et quand les tandems peuvent se retrouver.',
+      counselling_contact: 'Dites à qui l’on peut parler, et comment joindre ce service.',
+      emergency_contact: 'Donnez un numéro qui répond à toute heure. Les membres le voient en signalant une urgence.',
+    },
+  },
+}
