@@ -1,15 +1,15 @@
 import type { Translation } from '../catalogue'
 
 export const corrections: Translation<'corrections'> = {
-  title: 'Correction',
-  action: 'Correct',
-  text: 'How you would say it',
-  hint: 'One or two changes are easier to learn from than many.',
-  note: 'Note (optional)',
-  notePlaceholder: 'Explain why, or say what was good',
-  send: 'Send correction',
-  unchanged: 'Change something first.',
-  removed: { line: 'Original: {{text}}', parts: 'Removed: {{parts}}.' },
-  added: { line: 'Corrected: {{text}}', parts: 'Added: {{parts}}.' },
-  arrived: '{{author}} corrected “{{original}}” to “{{text}}”',
+  title: 'Corrección',
+  action: 'Corregir',
+  text: 'Cómo lo dirías tú',
+  hint: 'Se aprende mejor con uno o dos cambios que con muchos.',
+  note: 'Nota (opcional)',
+  notePlaceholder: 'Explica por qué o di qué estaba bien',
+  send: 'Enviar corrección',
+  unchanged: 'Cambia algo primero.',
+  removed: { line: 'Original: {{text}}', parts: 'Se ha quitado: {{parts}}.' },
+  added: { line: 'Corregido: {{text}}', parts: 'Se ha añadido: {{parts}}.' },
+  arrived: '{{author}} ha corregido «{{original}}» por «{{text}}»',
 }

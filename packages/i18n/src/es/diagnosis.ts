@@ -2,73 +2,81 @@ import type { Translation } from '../catalogue'
 
 export const diagnosis: Translation<'diagnosis'> = {
   cause: {
-    no_speakers: 'No native speakers',
-    speakers_want_other: 'Speakers want another language',
-    mode: 'No way to meet',
-    low_score: 'Too little in common',
-    paired_elsewhere: 'Candidates are taken',
-    awaiting_run: 'Has candidates',
-    awaiting_approval: 'A speaker awaits approval',
-    rejected: 'The pair was rejected',
-    ended: 'Closest is a former partner',
-    blocked: 'Kept apart by a block',
+    no_speakers: 'Nadie lo tiene como lengua materna',
+    speakers_want_other: 'Sus hablantes buscan otro idioma',
+    mode: 'Sin modalidad en común',
+    low_score: 'Muy poco en común',
+    paired_elsewhere: 'Perfiles compatibles ocupados',
+    awaiting_run: 'Hay perfiles compatibles',
+    awaiting_approval: 'Hablante por aprobar',
+    rejected: 'Pareja rechazada',
+    ended: 'Solo encaja una pareja anterior',
+    blocked: 'Lo impide un bloqueo',
   },
   learner: {
     no_speakers:
-      'We have no native speaker of {{language, language}} to offer you at the moment. You stay in the queue.',
+      'Por ahora no podemos ofrecerte a nadie con el {{language, language}} como lengua materna. Sigues en la lista de espera.',
     speakers_want_other_one:
-      'We found one {{language, language}} speaker for you, but they are learning {{wanted, language, list}}.',
+      'Te hemos encontrado una persona que habla {{language, language}}, pero está aprendiendo {{wanted, language, list}}.',
     speakers_want_other_other:
-      'We found {{count}} {{language, language}} speakers for you, but they are learning other languages, such as {{wanted, language, list}}.',
-    mode_one: 'We found one student who fits your languages, but you have no way of meeting in common.',
-    mode_other: 'We found {{count}} students who fit your languages, but you have no way of meeting in common.',
-    low_score_one: 'We found one student you could meet, but you share too little free time.',
-    low_score_other: 'We found {{count}} students you could meet, but you share too little free time.',
-    paired_elsewhere_one: 'One student would suit you, but is not free at the moment.',
-    paired_elsewhere_other: '{{count}} students would suit you, but none is free at the moment.',
-    awaiting_run_one: 'One student could suit you. Your coordinator makes the pairs.',
-    awaiting_run_other: '{{count}} students could suit you. Your coordinator makes the pairs.',
-    proposed: 'We have found a possible partner. A coordinator still has to confirm the match.',
+      'Te hemos encontrado {{count}} personas que hablan {{language, language}}, pero están aprendiendo otros idiomas, como {{wanted, language, list}}.',
+    mode_one:
+      'Hemos encontrado una persona que encaja con tus idiomas, pero no comparte contigo ninguna modalidad de encuentro.',
+    mode_other:
+      'Hemos encontrado {{count}} personas que encajan con tus idiomas, pero no comparten contigo ninguna modalidad de encuentro.',
+    low_score_one:
+      'Hemos encontrado una persona con la que podrías reunirte, pero su tiempo libre coincide muy poco con el tuyo.',
+    low_score_other:
+      'Hemos encontrado {{count}} personas con las que podrías reunirte, pero su tiempo libre coincide muy poco con el tuyo.',
+    paired_elsewhere_one: 'Hay una persona que encajaría contigo, pero ahora no está disponible.',
+    paired_elsewhere_other: 'Hay {{count}} personas que encajarían contigo, pero ahora ninguna está disponible.',
+    awaiting_run_one: 'Hay una persona que podría encajar contigo. La coordinación forma las parejas.',
+    awaiting_run_other: 'Hay {{count}} personas que podrían encajar contigo. La coordinación forma las parejas.',
+    proposed: 'Hemos encontrado una posible pareja de tándem. Falta que la coordinación la confirme.',
   },
   coordinator: {
     no_speakers:
-      'No approved learner here, or at a university that pairs with yours, is a native speaker of {{language, language}}.',
+      'Ninguna persona admitida aquí, ni en una universidad asociada a la tuya, tiene el {{language, language}} como lengua materna.',
     speakers_want_other_one:
-      'Matching finds one {{language, language}} speaker, who is learning {{wanted, language, list}}.',
+      'El emparejamiento encuentra una persona que habla {{language, language}}, pero aprende {{wanted, language, list}}.',
     speakers_want_other_other:
-      'Matching finds {{count}} {{language, language}} speakers, who are learning other languages, such as {{wanted, language, list}}.',
-    mode_one: 'Matching finds one learner who fits the languages, but they have no way of meeting in common.',
-    mode_other: 'Matching finds {{count}} learners who fit the languages, but none has a way of meeting in common.',
-    low_score_one: 'Matching finds one learner they could meet, who scores too low to be proposed.',
-    low_score_other: 'Matching finds {{count}} learners they could meet, who score too low to be proposed.',
-    paired_elsewhere_one: 'The one candidate has a tandem or a proposal, or is not looking.',
-    paired_elsewhere_other: 'All {{count}} candidates have a tandem or a proposal, or are not looking.',
-    awaiting_run_one: 'One candidate is free. Run matching, or pair by hand.',
-    awaiting_run_other: '{{count}} candidates are free. Run matching, or pair by hand.',
-    proposed: 'A partner has been proposed, and is waiting for confirmation in Matching.',
-    awaiting_approval:
-      '{{name}} speaks {{language, language}}, and would be a candidate once you approve their application.',
+      'El emparejamiento encuentra {{count}} personas que hablan {{language, language}}, pero aprenden otros idiomas, como {{wanted, language, list}}.',
+    mode_one:
+      'El emparejamiento encuentra una persona que encaja por idiomas, pero no tienen ninguna modalidad de encuentro en común.',
+    mode_other:
+      'El emparejamiento encuentra {{count}} personas que encajan por idiomas, pero ninguna comparte su modalidad de encuentro.',
+    low_score_one:
+      'El emparejamiento encuentra una persona con la que podría reunirse, pero la puntuación no basta para proponerla.',
+    low_score_other:
+      'El emparejamiento encuentra {{count}} personas con las que podría reunirse, pero la puntuación no basta para proponerlas.',
+    paired_elsewhere_one: 'La única persona compatible ya tiene tándem o propuesta, o no está buscando.',
+    paired_elsewhere_other: 'Las {{count}} personas compatibles ya tienen tándem o propuesta, o no están buscando.',
+    awaiting_run_one: 'Hay una persona compatible libre. Inicia una ronda o empareja a mano.',
+    awaiting_run_other: 'Hay {{count}} personas compatibles libres. Inicia una ronda o empareja a mano.',
+    proposed: 'Hay una pareja propuesta, pendiente de confirmar en Parejas.',
+    awaiting_approval: '{{name}} habla {{language, language}} y sería compatible en cuanto apruebes su solicitud.',
     awaiting_approval_only:
-      '{{name}} speaks {{language, language}} and awaits your approval, though that alone would not make them a candidate.',
+      '{{name}} habla {{language, language}} y espera tu aprobación, aunque eso no bastaría para que fuera compatible.',
     rejected:
-      'The {{language, language}} speaker who comes closest is not proposed, because a coordinator rejected the pair.',
-    ended: 'The {{language, language}} speaker who comes closest is not proposed, because their earlier tandem ended.',
+      'No se propone a quien mejor encaja entre quienes hablan {{language, language}} porque la coordinación rechazó la pareja.',
+    ended:
+      'No se propone a quien mejor encaja entre quienes hablan {{language, language}} porque su tándem anterior terminó.',
     blocked:
-      'The {{language, language}} speaker who comes closest cannot be paired, because there is a block between them.',
-    byHand: 'You can still pair by hand.',
-    openApplication: 'Open the application',
+      'No se puede emparejar con quien mejor encaja entre quienes hablan {{language, language}} porque hay un bloqueo entre ambas personas.',
+    byHand: 'Aun así, puedes emparejar a mano.',
+    openApplication: 'Abrir la solicitud',
   },
   change: {
-    online: 'meeting online too',
-    in_person: 'meeting in person too',
-    slots: 'being free on {{slots, list}}',
+    online: 'aceptar también encuentros en línea',
+    in_person: 'aceptar también encuentros presenciales',
+    slots: 'estar libre {{slots, list}}',
     language: {
-      learner: 'adding {{language, language}} (if you speak it like a native)',
-      coordinator: 'adding {{language, language}} (if they speak it like a native)',
+      learner: 'añadir el {{language, language}} (si lo hablas como una lengua materna)',
+      coordinator: 'añadir el {{language, language}} (si lo habla como una lengua materna)',
     },
-    learner_one: '{{changes, list, capital}} would give you one more possible partner.',
-    learner_other: '{{changes, list, capital}} would give you {{count}} more possible partners.',
-    coordinator_one: '{{changes, list, capital}} would bring one more candidate.',
-    coordinator_other: '{{changes, list, capital}} would bring {{count}} more candidates.',
+    learner_one: '{{changes, list, capital}} te daría una posible pareja de tándem más.',
+    learner_other: '{{changes, list, capital}} te daría {{count}} posibles parejas de tándem más.',
+    coordinator_one: '{{changes, list, capital}} aportaría un perfil compatible más.',
+    coordinator_other: '{{changes, list, capital}} aportaría {{count}} perfiles compatibles más.',
   },
 }

@@ -1,6 +1,6 @@
 import type { Translation } from '../catalogue'
 
 export const me: Translation<'me'> = {
-  setLevel: 'Set your level',
-  addBio: 'Add a few words about yourself, so that your partner has something to ask about.',
+  setLevel: 'Indica tu nivel',
+  addBio: 'Cuenta algo sobre ti para que tu pareja de tándem tenga de qué preguntarte.',
 }

@@ -1,17 +1,17 @@
 import type { Translation } from '../catalogue'
 
 export const saving: Translation<'saving'> = {
-  lateFailure: 'Your last change did not go through. {{reason}}',
+  lateFailure: 'Tu último cambio no se ha aplicado. {{reason}}',
   conflict: {
-    title: 'Which version should stay?',
-    message: '“{{label}}” was changed somewhere else while you were editing.',
-    theirs: { title: 'Saved meanwhile', keep: 'Keep the saved version' },
-    mine: { title: 'Yours', keep: 'Replace it with mine' },
-    empty: '(empty)',
+    title: '¿Qué versión se queda?',
+    message: '«{{label}}» se ha cambiado en otro lugar mientras editabas.',
+    theirs: { title: 'Guardada entretanto', keep: 'Conservar la guardada' },
+    mine: { title: 'La tuya', keep: 'Sustituirla por la mía' },
+    empty: '(vacío)',
   },
   testedLevel: {
-    message: 'You were placed at {{results}}. To get that back, you would take the test again.',
-    replacing: { title: 'Replace your test result?', confirm: 'Replace it' },
-    removing: { title: 'Remove your test result too?', confirm: 'Remove it' },
+    message: 'Tu resultado fue {{results}}. Para recuperarlo tendrías que repetir la prueba.',
+    replacing: { title: '¿Sustituir el resultado de tu prueba?', confirm: 'Sustituirlo' },
+    removing: { title: '¿Quitar también el resultado de tu prueba?', confirm: 'Quitarlo' },
   },
 }
