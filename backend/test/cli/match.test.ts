@@ -5,6 +5,7 @@ import { join } from 'node:path'
 import { parseCohort } from '@tandem/domain/matching/cohort-file'
 import { matchCohort } from '@tandem/domain/matching/solve'
 import { afterAll, expect, test } from 'vitest'
+import { inWords } from '../../src/lib/wording'
 import { TANDEM } from '../helpers/process'
 
 const example = readFileSync(new URL('../../../docs/cohort.example.json', import.meta.url), 'utf8')
@@ -26,6 +27,14 @@ function edited(edit) {
   const cohort = JSON.parse(example)
   edit(cohort)
   return cohort
+}
+
+function printedFaultOf(file) {
+  try {
+    parseCohort(file)
+  } catch (refusal) {
+    return inWords('en', refusal.wording)
+  }
 }
 
 test('prints the pair of the worked example', async () => {
@@ -66,7 +75,7 @@ test.each([
   ['2072-01-04', 'This is after the day of the run'],
 ])('refuses waitingSince %j', (waitingSince, message) => {
   const file = edited(({ learners }) => (learners[1].targets[0].waitingSince = waitingSince))
-  expect(() => parseCohort(file)).toThrow(`learners[1].targets[0].waitingSince: ${message}`)
+  expect(printedFaultOf(file)).toContain(`learners[1].targets[0].waitingSince: ${message}`)
 })
 
 test.each([
@@ -91,5 +100,5 @@ test.each([
   ['blocks[0]: No learner has the id "zoe"', (file) => file.blocks.push(['noah', 'zoe'])],
   ['at: Use a date', (file) => (file.at = '01/02/2027')],
 ])('names the field: %s', (message, edit) => {
-  expect(() => parseCohort(edited(edit))).toThrow(message)
+  expect(printedFaultOf(edited(edit))).toContain(message)
 })

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 import { createApi } from '@tandem/client/api'
 import { io } from 'socket.io-client'
 import { expect, test } from 'vitest'
-import { eraseAccount } from '../../'
 import { PASSWORD, profileFields } from '../helpers/people'
 import { refusalOf, useServer } from '../helpers/server'
 
@@ -108,7 +107,7 @@ test('a coordinator reads in their language why two learners cannot be paired', 
 test("a deleted account is named in the reader's language, and the same words in a message are not", async () => {
   const { ana, ben, tandem } = await server.pair()
   await (await ben.connect()).say(tandem, 'Deleted user')
-  await eraseAccount(ben.id)
+  await ben.api.deleteAccount({ password: PASSWORD })
   const api = apiIn('fr', ana.token)
   expect((await api.getMyTandem({ tandemId: tandem.id })).partner.displayName).toBe('Compte supprimé')
   expect((await api.listMessages({ conversationId: tandem.id })).messages).toMatchObject([{ body: 'Deleted user' }])
