@@ -18,6 +18,12 @@ const securityHeaders = helmet({
     directives: {
       'style-src': ["'self'", "'unsafe-inline'"],
       'font-src': ["'self'"],
+      // Voice notes and photos are fetched with the session's header, and then shown from memory.
+      'img-src': ["'self'", 'data:', 'blob:'],
+      'media-src': ["'self'", 'blob:'],
+      // The voice encoder is WebAssembly, in a worker that it makes itself.
+      'script-src': ["'self'", "'wasm-unsafe-eval'"],
+      'worker-src': ["'self'", 'blob:'],
       // HTTPS is the proxy's job; this would break a trial over plain HTTP on a local network.
       'upgrade-insecure-requests': null,
     },

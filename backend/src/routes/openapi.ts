@@ -7,10 +7,11 @@ import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObj
 import { IdempotencyKey } from './run-once'
 
 const asJson = (schema: z.ZodType) => ({ content: { 'application/json': { schema } } })
+const asFile = (types: readonly string[]) => ({ content: Object.fromEntries(types.map((type) => [type, {}])) })
 const NamedRefusal = RefusalBody.meta({ id: 'Refusal' })
 
 function describe(operationId: string, route: Route): ZodOpenApiOperationObject {
-  const fields = Object.entries(route.input.shape)
+  const fields = Object.entries(route.input.shape).filter(([name]) => !route.takesFile || name !== 'file')
   const isInPath = (name: string) => route.path.split('/').includes(`:${name}`)
   const path = z.object(Object.fromEntries(fields.filter(([name]) => isInPath(name))))
   const rest = z.object(Object.fromEntries(fields.filter(([name]) => !isInPath(name))))
@@ -23,8 +24,9 @@ function describe(operationId: string, route: Route): ZodOpenApiOperationObject 
     ...(hasBody(route)
       ? { requestParams: { path, header }, requestBody: { ...asJson(rest), required: !rest.safeParse({}).success } }
       : { requestParams: { path, header, query: rest } }),
+    ...(route.takesFile && { requestBody: { ...asFile(['application/octet-stream']), required: true } }),
     responses: {
-      200: { description: 'Success', ...asJson(route.output) },
+      200: { description: 'Success', ...(route.givesFile ? asFile(route.givesFile) : asJson(route.output)) },
       default: { description: 'A refusal', ...asJson(NamedRefusal) },
     },
   }

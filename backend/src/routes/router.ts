@@ -1,6 +1,7 @@
 import { hasBody, IDEMPOTENCY_HEADER, type Route } from '@tandem/domain/api/declare'
+import type { FileReply } from '@tandem/domain/api/files'
 import { routes, type RouteName } from '@tandem/domain/api/routes'
-import { Refusal } from '@tandem/domain/common/refusal'
+import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
 import express, { Router, type Request, type RequestHandler } from 'express'
 import { limitConcurrency } from '../lib/concurrency'
 import { parseInput, type AnyHandler, type RequestContext } from '../lib/dispatch'
@@ -9,6 +10,7 @@ import { acceptedLocale, replyAsJson } from '../lib/wording'
 import { authenticate } from '../services/accounts/sessions'
 import { openApiDocument } from './openapi'
 import { runOnce } from './run-once'
+import { readUpload } from './uploads'
 import { routeHandlers } from './v1'
 
 const message = 'refusals.tooOften.requests'
@@ -32,12 +34,17 @@ function serve(route: Route, handle: AnyHandler<RequestContext>): RequestHandler
     const actor = route.access === 'anyone' ? undefined : await authenticate(token)
     await (actor ? requestsOfAccount.spend(actor.id) : requestsOfStrangers.spend(ip))
     const idempotencyKey = request.get(IDEMPOTENCY_HEADER)
-    const readInput = () =>
-      parseInput(route, { ...(hasBody(route) ? bodyOf(request) : request.query), ...request.params })
+    const file = route.takesFile && (await readUpload(route, actor, request, response))
+    function readInput() {
+      const fields = { ...(hasBody(route) ? bodyOf(request) : request.query), ...request.params }
+      return file ? parseOrRefuse(route.input, { ...fields, file }) : parseInput(route, fields)
+    }
     const call = { actor, token, idempotencyKey, readInput }
     const locale = acceptedLocale(request.headers)
     const reply = await inTurn(() => runOnce(route, call, (input) => handle({ input, actor, ip, locale })))
-    response.type('json').send(replyAsJson(reply, locale))
+    if (!route.givesFile) return void response.type('json').send(replyAsJson(reply, locale))
+    const { type, bytes } = reply as FileReply
+    response.type(type).send(bytes)
   }
 }
 

@@ -7,11 +7,16 @@ import { select } from '../../src/lib/database/sql'
 export async function sendWithKey(serverUrl, { name, input, token, key }) {
   const route = routes[name]
   const path = route.path.replace(/:(\w+)/g, (_, field) => input[field])
-  const query = hasBody(route) ? '' : `?${new URLSearchParams(input)}`
+  const { file, ...fields } = input
+  const query = hasBody(route) ? '' : `?${new URLSearchParams(fields)}`
   const response = await fetch(serverUrl + API_PREFIX + path + query, {
     method: route.method.toUpperCase(),
-    headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json', 'Idempotency-Key': key },
-    body: hasBody(route) ? JSON.stringify(input) : undefined,
+    headers: {
+      Authorization: `Bearer ${token}`,
+      'Content-Type': file ? 'application/octet-stream' : 'application/json',
+      'Idempotency-Key': key,
+    },
+    body: hasBody(route) ? JSON.stringify(input) : file,
   })
   return { status: response.status, body: await response.json() }
 }

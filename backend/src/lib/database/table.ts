@@ -31,6 +31,7 @@ export const column = {
   text,
   number,
   flag: () => new Column<boolean>(() => ({ type: DataTypes.BOOLEAN })),
+  bytes: () => new Column<Buffer>(() => ({ type: DataTypes.BLOB })),
   /** Milliseconds since 1970. */
   instant: number,
   createdAt: () => number().default(() => Date.now()),

@@ -30,6 +30,10 @@ export interface Route extends Operation {
    * - `none`: running it again changes nothing and gives the same reply.
    */
   receipt?: 'inOwnTransaction' | 'afterwards' | 'none'
+  /** The body is the input's `file`, and the rest of the input is the query. */
+  takesFile?: true
+  /** The reply is a file of one of these content types, and the output is `FileReply`. */
+  givesFile?: readonly string[]
 }
 
 export const route = <const Declared extends Route>(declared: Declared) => declared
@@ -48,4 +52,5 @@ export const IDEMPOTENCY_HEADER = 'Idempotency-Key'
 
 export const takesReceipt = ({ method, receipt }: Route) => method !== 'get' && receipt !== 'none'
 
-export const hasBody = ({ method }: Route) => method !== 'get' && method !== 'delete'
+/** Whether the input travels as a JSON body. */
+export const hasBody = ({ method, takesFile }: Route) => method !== 'get' && method !== 'delete' && !takesFile

@@ -6,6 +6,9 @@ export const rules: Translation<'rules'> = {
     notSaved:
       'Dieses Gerät hat das nicht gespeichert. Prüfe, ob die App Daten speichern darf, und versuche es noch einmal.',
     full: 'Auf diesem Gerät ist dafür kein Platz. Gib Speicher frei und versuche es noch einmal.',
+    fileTooLarge: 'Diese Datei ist zu groß. Die Grenze liegt bei {{megabytes}} MB.',
+    fileUnreadable:
+      'Diese Datei konnte nicht zum Senden vorbereitet werden. Starte die App neu und sende sie noch einmal.',
     messageLost: 'Diese Nachricht ging verloren, als der Server aus einer Sicherung wiederhergestellt wurde.',
     originalLost:
       'Die hier korrigierte Nachricht ging verloren, als der Server aus einer Sicherung wiederhergestellt wurde.',

@@ -4,6 +4,8 @@ export const rules = {
     unreachable: 'The server could not be reached. Check your connection and try again.',
     notSaved: 'This device would not save that. Check that the app may store data, then try again.',
     full: 'This device has no room to save that. Free some space, then try again.',
+    fileTooLarge: 'This file is too large. The limit is {{megabytes}} MB.',
+    fileUnreadable: 'This file could not be prepared for sending. Restart the app, then send it again.',
     messageLost: 'The server lost this message when it was restored from a backup.',
     originalLost: 'The server lost the message that this corrects when it was restored from a backup.',
   },

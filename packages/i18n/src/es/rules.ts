@@ -6,6 +6,8 @@ export const rules: Translation<'rules'> = {
     notSaved:
       'Este dispositivo no lo ha guardado. Comprueba que la aplicación puede almacenar datos e inténtalo de nuevo.',
     full: 'No queda espacio en este dispositivo para guardarlo. Libera un poco e inténtalo de nuevo.',
+    fileTooLarge: 'Este archivo es demasiado grande. El límite es de {{megabytes}} MB.',
+    fileUnreadable: 'No se ha podido preparar este archivo para enviarlo. Reinicia la aplicación y vuelve a enviarlo.',
     messageLost: 'El servidor perdió este mensaje al restaurarse desde una copia de seguridad.',
     originalLost: 'El servidor perdió el mensaje que corriges al restaurarse desde una copia de seguridad.',
   },

@@ -6,6 +6,8 @@ export const rules: Translation<'rules'> = {
     notSaved:
       'Cet appareil a refusé l’enregistrement. Vérifiez que l’application peut stocker des données, puis réessayez.',
     full: 'Il n’y a plus assez de place sur cet appareil. Libérez de l’espace, puis réessayez.',
+    fileTooLarge: 'Ce fichier est trop volumineux. La limite est de {{megabytes}} Mo.',
+    fileUnreadable: 'Ce fichier n’a pas pu être préparé pour l’envoi. Relancez l’application, puis renvoyez-le.',
     messageLost: 'Le serveur a perdu ce message lors de la restauration d’une sauvegarde.',
     originalLost: 'Le serveur a perdu le message corrigé ici lors de la restauration d’une sauvegarde.',
   },

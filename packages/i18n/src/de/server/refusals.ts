@@ -24,6 +24,17 @@ export const refusals: Translation<'refusals'> = {
     databaseFull: 'Die Datenbank kann nichts speichern. Vielleicht ist ihre Festplatte voll.',
     notStored: 'Die Datenbank hat das Speichern abgelehnt.',
   },
+  media: {
+    notPhoto: 'Diese Datei ist kein lesbares Foto. Sende ein JPEG, PNG oder WebP.',
+    tooManyPixels: 'Ein Foto darf höchstens {{megapixels}} Megapixel haben.',
+    notVoice: 'Diese Datei ist keine lesbare Sprachnachricht. Sende AAC-LC-Ton in einer M4A-Datei.',
+    tooLong: 'Eine Sprachnachricht darf höchstens {{longest, duration}} dauern.',
+    quota:
+      'Du hast die Grenze von {{megabytes}} MB für Sprachnachrichten und Fotos in {{days}} Tagen erreicht. Schreiben kannst du weiterhin.',
+    notUploaded: 'Die Datei dieser Nachricht ist nicht beim Server angekommen.',
+    idTaken: 'Diese ID gehört zu einer anderen Datei. Verwende eine neue, zufällige.',
+    gone: 'Diese Sprachnachricht oder dieses Foto ist nicht mehr verfügbar.',
+  },
   tooOften: {
     requests: 'Zu viele Anfragen. Versuche es in {{wait, duration, dativ}} noch einmal.',
     events: 'Zu viele Aktionen auf einmal. Versuche es in {{wait, duration, dativ}} noch einmal.',

@@ -23,6 +23,17 @@ export const refusals = {
     databaseFull: 'The database cannot be written to. Its disk may be full.',
     notStored: 'The database refused to store this.',
   },
+  media: {
+    notPhoto: 'This file is not a photo that can be read. Send a JPEG, PNG or WebP.',
+    tooManyPixels: 'A photo can have at most {{megapixels}} megapixels.',
+    notVoice: 'This file is not a voice note that can be read. Send AAC-LC sound in an M4A file.',
+    tooLong: 'A voice note can last at most {{longest, duration}}.',
+    quota:
+      'You can send {{megabytes}} MB of voice notes and photos in {{days}} days, and have reached that. Text still works.',
+    notUploaded: 'The file of this message has not reached the server.',
+    idTaken: 'This id belongs to another file. Use a new random one.',
+    gone: 'This voice note or photo is no longer available.',
+  },
   tooOften: {
     requests: 'Too many requests. Try again in {{wait, duration}}.',
     events: 'Too many events. Try again in {{wait, duration}}.',

@@ -24,6 +24,17 @@ export const refusals: Translation<'refusals'> = {
     databaseFull: 'No se puede escribir en la base de datos. Puede que su disco esté lleno.',
     notStored: 'La base de datos no ha aceptado guardar esto.',
   },
+  media: {
+    notPhoto: 'Este archivo no es una foto legible. Envía un JPEG, un PNG o un WebP.',
+    tooManyPixels: 'Una foto puede tener como máximo {{megapixels}} megapíxeles.',
+    notVoice: 'Este archivo no es una nota de voz legible. Envía sonido AAC-LC en un archivo M4A.',
+    tooLong: 'Una nota de voz puede durar como máximo {{longest, duration}}.',
+    quota:
+      'Has alcanzado el límite de {{megabytes}} MB de notas de voz y fotos en {{days}} días. Puedes seguir escribiendo.',
+    notUploaded: 'El archivo de este mensaje no ha llegado al servidor.',
+    idTaken: 'Este identificador pertenece a otro archivo. Usa uno nuevo y aleatorio.',
+    gone: 'Esta nota de voz o foto ya no está disponible.',
+  },
   tooOften: {
     requests: 'Demasiadas peticiones. Inténtalo de nuevo dentro de {{wait, duration}}.',
     events: 'Demasiadas acciones seguidas. Inténtalo de nuevo dentro de {{wait, duration}}.',

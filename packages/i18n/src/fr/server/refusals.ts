@@ -24,6 +24,17 @@ export const refusals: Translation<'refusals'> = {
     databaseFull: 'Impossible d’écrire dans la base de données. Son disque est peut-être plein.',
     notStored: 'La base de données a refusé l’enregistrement.',
   },
+  media: {
+    notPhoto: 'Ce fichier n’est pas une photo lisible. Envoyez un JPEG, un PNG ou un WebP.',
+    tooManyPixels: 'Une photo ne peut pas dépasser {{megapixels}} mégapixels.',
+    notVoice: 'Ce fichier n’est pas un message vocal lisible. Envoyez du son AAC-LC dans un fichier M4A.',
+    tooLong: 'Un message vocal ne peut pas dépasser {{longest, duration}}.',
+    quota:
+      'Vous avez atteint la limite de {{megabytes}} Mo de messages vocaux et de photos en {{days}} jours. Vous pouvez toujours écrire.',
+    notUploaded: 'Le fichier de ce message n’est pas parvenu au serveur.',
+    idTaken: 'Cet identifiant appartient à un autre fichier. Utilisez-en un nouveau, tiré au hasard.',
+    gone: 'Ce message vocal ou cette photo n’est plus disponible.',
+  },
   tooOften: {
     requests: 'Trop de requêtes. Réessayez dans {{wait, duration}}.',
     events: 'Trop d’actions à la suite. Réessayez dans {{wait, duration}}.',
