@@ -183,6 +183,7 @@ export const inbox: Translation<'inbox'> = {
     reply: 'Antwort schreiben',
     note: 'Interne Notiz schreiben',
     draft: 'Antwortvorschlag verwenden',
+    advice: 'Entwurf suchen',
     saved: 'Textbausteine',
     resolve: 'Erledigen oder wieder öffnen',
     followUp: 'Wiedervorlage',

@@ -161,6 +161,7 @@ export const inbox = {
     reply: 'Write a reply',
     note: 'Write a private note',
     draft: 'Use a suggested reply',
+    advice: 'Find any draft',
     saved: 'Saved replies',
     resolve: 'Resolve or reopen',
     followUp: 'Follow up',

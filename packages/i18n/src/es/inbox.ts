@@ -183,6 +183,7 @@ export const inbox: Translation<'inbox'> = {
     reply: 'Escribir una respuesta',
     note: 'Escribir una nota privada',
     draft: 'Usar una respuesta sugerida',
+    advice: 'Buscar un borrador',
     saved: 'Plantillas',
     resolve: 'Resolver o reabrir',
     followUp: 'Seguimiento',

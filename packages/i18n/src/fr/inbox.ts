@@ -172,6 +172,7 @@ export const inbox: Translation<'inbox'> = {
     reply: 'Écrire une réponse',
     note: 'Écrire une note privée',
     draft: 'Utiliser une réponse suggérée',
+    advice: 'Chercher un brouillon',
     saved: 'Réponses types',
     resolve: 'Clore ou rouvrir',
     followUp: 'Relancer',

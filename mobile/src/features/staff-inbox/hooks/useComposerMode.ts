@@ -41,5 +41,12 @@ export function useComposerMode(learnerId: string, startingDraft: string | undef
     write('reply')
   }
 
-  return { composer, mode, write, addToReply }
+  /** Puts a new version in place of the last pick, unless that has been edited. */
+  function revise(text: string) {
+    const [current, before] = [drafts.get(learnerId), lastAdded.current]
+    if (before && current.includes(before)) drafts.set(learnerId, current.split(before).join(text))
+    lastAdded.current = text
+  }
+
+  return { composer, mode, write, addToReply, revise }
 }

@@ -9,6 +9,7 @@ export const shortcutKeys = {
   previous: ['k'],
   search: ['/'],
   draft: ['1', '2', '3'],
+  advice: ['a'],
   reply: ['r'],
   note: ['n'],
   saved: ['s'],

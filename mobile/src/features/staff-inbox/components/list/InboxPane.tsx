@@ -10,6 +10,7 @@ import type { InboxView } from '../../hooks/useInboxParams'
 import { useShortcuts } from '../../hooks/useShortcuts'
 import { hasKeyboard } from '../../keyboard'
 import { SavedRepliesDialog } from '../replies/SavedRepliesDialog'
+import { UniversityFactsDialog } from '../replies/UniversityFactsDialog'
 import { ShortcutsDialog } from '../ShortcutsDialog'
 import type { OpenThreadOptions } from '../thread/ThreadPane'
 import { AttentionList } from './AttentionList'
@@ -30,7 +31,7 @@ export function InboxPane({ view, onShow, ...list }: InboxPaneProps) {
   const searchField = useRef<TextInput>(null)
   const { search: settled, field, clear } = useSearch()
   const search = field.value ? settled : ''
-  const [dialog, setDialog] = useState<'replies' | 'shortcuts'>()
+  const [dialog, setDialog] = useState<'replies' | 'facts' | 'shortcuts'>()
   const closeDialog = () => setDialog(undefined)
   useShortcuts({ search: () => searchField.current?.focus(), help: () => setDialog('shortcuts') })
 
@@ -46,6 +47,7 @@ export function InboxPane({ view, onShow, ...list }: InboxPaneProps) {
         actions={
           <>
             <IconButton icon="bookmark" label={t('inbox.replies.manage')} onPress={() => setDialog('replies')} />
+            <IconButton icon="building-columns" label={t('drafting.facts.title')} onPress={() => setDialog('facts')} />
             {hasKeyboard && wide && (
               <IconButton icon="keyboard" label={t('inbox.shortcuts.title')} onPress={() => setDialog('shortcuts')} />
             )}
@@ -65,6 +67,7 @@ export function InboxPane({ view, onShow, ...list }: InboxPaneProps) {
         <ThreadList key={view} filter={view} {...list} />
       )}
       {dialog === 'replies' && <SavedRepliesDialog onClose={closeDialog} />}
+      {dialog === 'facts' && <UniversityFactsDialog onClose={closeDialog} />}
       {dialog === 'shortcuts' && <ShortcutsDialog onClose={closeDialog} />}
     </>
   )

@@ -26,7 +26,7 @@ import { SavedReplyEditor } from './SavedReplyEditor'
 
 interface SavedRepliesDialogProps {
   /** Given inside a thread, where a reply can be picked. Without it, replies can only be edited. */
-  inThread?: { detail: ThreadDetail; onPick: (text: string) => void }
+  inThread?: { detail: ThreadDetail; onPick: (text: string, locale: SavedReply['locale']) => void }
   onClose: () => void
 }
 
@@ -79,7 +79,7 @@ export function SavedRepliesDialog({ inThread, onClose }: SavedRepliesDialogProp
 
   function pick(reply: SavedReply) {
     if (unknownPlaceholderMessage(reply.body)) setEditing(reply)
-    else inThread?.onPick(fillPlaceholders(reply.body, valuesIn?.[reply.locale] ?? {}))
+    else inThread?.onPick(fillPlaceholders(reply.body, valuesIn?.[reply.locale] ?? {}), reply.locale)
   }
 
   function pickFirst() {

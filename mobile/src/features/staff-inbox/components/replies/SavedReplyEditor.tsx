@@ -1,12 +1,14 @@
 import { MESSAGE_LIMIT } from '@tandem/domain/conversations/message'
 import { placeholders, placeholderToken, type Placeholder } from '@tandem/domain/support/placeholders'
 import { SavedReplyFields, type SavedReply } from '@tandem/domain/support/thread'
+import { locales } from '@tandem/i18n/locales'
 import { useState } from 'react'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
-import { Chip } from '@/components/Chips'
+import { Chip, ChoiceChips } from '@/components/Chips'
 import { Dialog } from '@/components/Dialog'
 import { EditConflictDialog } from '@/components/EditConflictDialog'
 import { Field } from '@/components/Field'
@@ -14,15 +16,17 @@ import { FormField } from '@/components/FormField'
 import { useWrite } from '@/hooks/useApi'
 import { useEdit } from '@/hooks/useEdit'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { currentLocale } from '@/i18n'
 import { confirm, confirmDiscard } from '@/stores/confirm'
-import { placeholderName } from './labels'
+import { localeOptions, placeholderName } from './labels'
 
 export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undefined; onClose: () => void }) {
   const { t } = useTranslation()
-  const saved = { title: reply?.title ?? '', body: reply?.body ?? '' }
+  const saved = { title: reply?.title ?? '', body: reply?.body ?? '', locale: reply?.locale ?? currentLocale() }
   const form = useSchemaForm(SavedReplyFields, saved)
   const { control, formState, formError } = form
   const { isDirty } = formState
+  const { value: locale, onChange: setLocale } = useController({ control, name: 'locale' }).field
   const [caret, setCaret] = useState<number>()
   const outcome = { onSuccess: onClose, onError: form.showRefusal }
   const add = useWrite('addSavedReply', outcome)
@@ -64,7 +68,18 @@ export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undef
       }
     >
       <Banner tone="danger" message={formError} />
-      <FormField control={control} name="title" label={t('inbox.replies.titleField')} />
+      <FormField
+        control={control}
+        name="title"
+        label={t('inbox.replies.titleField')}
+        hint={t('drafting.savedReplyHint')}
+      />
+      <ChoiceChips
+        label={t('drafting.savedReplyLanguage')}
+        options={localeOptions}
+        value={locale}
+        onChange={setLocale}
+      />
       <FormField
         control={control}
         name="body"
@@ -83,7 +98,11 @@ export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undef
       </Field>
       <EditConflictDialog
         conflict={edit.conflict}
-        fields={{ title: { label: t('inbox.replies.titleField') }, body: { label: t('inbox.replies.bodyField') } }}
+        fields={{
+          title: { label: t('inbox.replies.titleField') },
+          body: { label: t('inbox.replies.bodyField') },
+          locale: { label: t('drafting.savedReplyLanguage'), show: (code) => code && locales[code].name },
+        }}
       />
     </Dialog>
   )

@@ -1,21 +1,29 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { gapMessage } from '@tandem/domain/support/placeholders'
 import type { Thread } from '@tandem/domain/support/thread'
+import type { Locale } from '@tandem/i18n/locales'
 import type { Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Banner } from '@/components/Banner'
 import { IconButton } from '@/components/Button'
 import { MessageCard } from '@/features/cards/MessageCard'
 import { useCardDraft } from '@/features/cards/useCardDraft'
 import type { ComposerHandle } from '@/features/conversation/components/Composer'
 import { MessageComposer } from '@/features/conversation/components/MessageComposer'
 import { useDraft } from '@/features/conversation/hooks/useConversations'
-import { inWords } from '@/i18n/format'
 import { useCrossedMessages } from '../../hooks/useCrossedMessages'
+import { GapNotice } from '../drafts/GapNotice'
+
+interface ReplyComposerProps {
+  ref: Ref<ComposerHandle>
+  thread: Thread
+  /** The language of the reply, in which its gaps are filled. */
+  locale: Locale
+  onSent: () => void
+}
 
 /** Refuses a reply with an unfilled placeholder, and warns once if another message arrived while it was written. */
-export function ReplyComposer({ ref, thread }: { ref: Ref<ComposerHandle>; thread: Thread }) {
+export function ReplyComposer({ ref, thread, locale, onSent }: ReplyComposerProps) {
   const { t } = useTranslation()
   const { learner } = thread
   const takeCrossed = useCrossedMessages(thread)
@@ -32,7 +40,7 @@ export function ReplyComposer({ ref, thread }: { ref: Ref<ComposerHandle>; threa
 
   return (
     <>
-      <Banner tone="danger" message={inWords(gap)} />
+      <GapNotice learnerId={learner.id} locale={locale} />
       {card && (
         <View className="flex-row items-center gap-1">
           <View className="shrink">
@@ -48,7 +56,10 @@ export function ReplyComposer({ ref, thread }: { ref: Ref<ComposerHandle>; threa
         placeholder={t('inbox.compose.replyPlaceholder')}
         messageExtras={{ attachment: card }}
         beforeSend={mayBeSent}
-        onSent={clear}
+        onSent={() => {
+          clear()
+          onSent()
+        }}
       />
     </>
   )

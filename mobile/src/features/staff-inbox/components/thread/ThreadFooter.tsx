@@ -1,4 +1,6 @@
+import type { Draft } from '@tandem/domain/support/advice'
 import type { ThreadDetail } from '@tandem/domain/support/contract'
+import type { Locale } from '@tandem/i18n/locales'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -12,9 +14,11 @@ import { Composer } from '@/features/conversation/components/Composer'
 import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { noteDraftKey, useComposerMode, type ComposerMode } from '../../hooks/useComposerMode'
 import { useSaveNote } from '../../hooks/useNotes'
+import { usePickedDraft } from '../../hooks/usePickedDraft'
 import { useShortcuts } from '../../hooks/useShortcuts'
+import { AdviceDialog } from '../drafts/AdviceDialog'
+import { DraftsPanel } from '../drafts/DraftsPanel'
 import { SavedRepliesDialog } from '../replies/SavedRepliesDialog'
-import { AdviceDialog, Suggestions } from './Advice'
 import { ReplyComposer } from './ReplyComposer'
 
 const modeLooks = {
@@ -52,16 +56,22 @@ export function ThreadFooter({ detail, startingDraft }: { detail: ThreadDetail; 
   const { t } = useTranslation()
   const { drafts } = detail
   const { learner } = detail.thread
-  const { composer, mode, write, addToReply } = useComposerMode(learner.id, startingDraft)
+  const writing = useComposerMode(learner.id, startingDraft)
+  const { composer, mode, write } = writing
+  const picked = usePickedDraft(detail, writing)
   const saveNote = useSaveNote(learner.id)
   const { choose } = useCardDraft(learner.id)
   const [dialog, setDialog] = useState<'advice' | 'saved' | 'attach'>()
   const closeDialog = () => setDialog(undefined)
   const draftKeys = { reply: learner.id, note: noteDraftKey(learner.id) }
 
-  function pick(text: string) {
+  function pick(draft: Draft) {
     closeDialog()
-    addToReply(text)
+    picked.pick(draft)
+  }
+  function pickSaved(text: string, locale: Locale) {
+    closeDialog()
+    picked.pickText(text, locale)
   }
   function attach(card: CardRef) {
     closeDialog()
@@ -71,15 +81,16 @@ export function ThreadFooter({ detail, startingDraft }: { detail: ThreadDetail; 
   useShortcuts({
     reply: () => write('reply'),
     note: () => write('note'),
+    advice: () => setDialog('advice'),
     saved: () => setDialog('saved'),
-    draft: (index) => drafts[index] && pick(drafts[index].body),
+    draft: (index) => drafts[index] && pick(drafts[index]),
   })
 
   return (
     <View
       className={`gap-1 border-t px-3 pb-3 pt-1 ${mode === 'note' ? 'border-warning bg-warning-soft' : 'border-line bg-surface'}`}
     >
-      {mode === 'reply' && <Suggestions detail={detail} onPick={pick} />}
+      <DraftsPanel detail={detail} picked={picked} isReplying={mode === 'reply'} />
       <View className="flex-row flex-wrap items-center justify-end">
         <View role="tablist" aria-label={t('inbox.compose.mode')} className="grow flex-row gap-1">
           {(['reply', 'note'] as const).map((each) => (
@@ -109,7 +120,7 @@ export function ThreadFooter({ detail, startingDraft }: { detail: ThreadDetail; 
         />
       </View>
       {mode === 'reply' ? (
-        <ReplyComposer ref={composer} thread={detail.thread} />
+        <ReplyComposer ref={composer} thread={detail.thread} locale={picked.locale} onSent={picked.markSent} />
       ) : (
         <Composer
           ref={composer}
@@ -122,7 +133,7 @@ export function ThreadFooter({ detail, startingDraft }: { detail: ThreadDetail; 
           onSubmit={saveNote}
         />
       )}
-      {dialog === 'advice' && <AdviceDialog drafts={drafts} onPick={pick} onClose={closeDialog} />}
+      {dialog === 'advice' && <AdviceDialog detail={detail} onPick={pick} onClose={closeDialog} />}
       {dialog === 'attach' && (
         <CardPicker
           learner={learner}
@@ -131,7 +142,7 @@ export function ThreadFooter({ detail, startingDraft }: { detail: ThreadDetail; 
           onClose={closeDialog}
         />
       )}
-      {dialog === 'saved' && <SavedRepliesDialog inThread={{ detail, onPick: pick }} onClose={closeDialog} />}
+      {dialog === 'saved' && <SavedRepliesDialog inThread={{ detail, onPick: pickSaved }} onClose={closeDialog} />}
     </View>
   )
 }
