@@ -37,6 +37,7 @@ export const layers = {
     ['staff-inbox'],
     ['staff-matching', 'staff-reports'],
     ['staff-events', 'staff-learners', 'staff-sheets'],
+    ['staff-bulk-message'],
     ['chat', 'home', 'partner', 'support'],
     ['cards', 'journal', 'me', 'onboarding', 'settings', 'vocabulary'],
     ['calls', 'events', 'notebook', 'reports', 'sheets'],

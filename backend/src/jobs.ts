@@ -16,6 +16,7 @@ import { deleteOldNetworkChanges } from './services/proposals/network-changes'
 import { lapseOldProposals } from './services/proposals/proposals'
 import { announceNewDays } from './services/support/calendar'
 import { markHealthyTandems, MARKING_PAUSE_MS } from './services/support/healthy-tandems'
+import { screenSupportMessages } from './services/support/urgent'
 
 const mailJobs: Job[] = [
   { name: 'sending mail', everyMs: 500, run: sendQueuedMails },
@@ -34,6 +35,7 @@ export const jobsOf = (io: SocketServer): Job[] => [
   { name: 'keeping the cached network current', everyMs: 5000, run: currentNetwork },
   { name: "deleting notebooks' old receipts", everyMs: HOUR_MS, run: deleteOldNotebookReceipts },
   { name: 'deleting old receipts of writes', everyMs: HOUR_MS, run: deleteOldWriteReceipts },
+  { name: 'screening support messages', everyMs: 250, run: screenSupportMessages },
   { name: 'bringing back follow-ups', everyMs: MINUTE_MS, run: announceNewDays },
   { name: 'marking healthy tandems', everyMs: MARKING_PAUSE_MS, run: markHealthyTandems },
   { name: 'deleting expired mail', everyMs: 10 * MINUTE_MS, run: deleteExpiredMail },

@@ -1,4 +1,4 @@
-import type { ThreadState } from '@tandem/domain/support/thread'
+import type { ThreadState, UrgentMark } from '@tandem/domain/support/thread'
 import type { FactFields, UniversityFact } from '@tandem/domain/support/university-facts'
 import { DEFAULT_LOCALE, type Locale } from '@tandem/i18n/locales'
 import { column, defineTable } from '../lib/database/table'
@@ -12,10 +12,20 @@ export const ThreadRow = defineTable('supportThreads', {
   coordinatorId: column.text().nullable(),
   followUpOn: column.text().nullable(),
   resolvedFollowUpOn: column.text().nullable(),
+  lastContactAt: column.instant().nullable(),
+  urgentSince: column.instant().nullable(),
+  urgentBy: column.text<UrgentMark['by']>().nullable(),
+  urgentSeq: column.number(),
   /** From `placeInInbox`. */
   place: column.number(),
 })
 export type ThreadRow = InstanceType<typeof ThreadRow>
+
+/** A learner's support message that has yet to be screened for alarming words. */
+export const UnscreenedMessageRow = defineTable('unscreenedMessages', {
+  learnerId: column.text().key(),
+  seq: column.number().key(),
+})
 
 /** A reply that ended a learner's wait. */
 export const FirstReplyRow = defineTable('firstReplies', {

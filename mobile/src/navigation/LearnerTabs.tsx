@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import { useTranslation } from 'react-i18next'
 import { AboveTabBarContext } from '@/components/Screen'
+import { useSavedEmergencyContact } from '@/features/support/useSavedEmergencyContact'
 import { useAccessCheck } from '@/hooks/useSession'
 import { useLearnerBadges } from './badges'
 import { Tab, TabBar } from './components/TabBar'
@@ -14,6 +15,7 @@ function LearnerTabBar({ current }: { current?: string }) {
   const router = useRouter()
   const admits = useAccessCheck()
   const badges = useLearnerBadges()
+  useSavedEmergencyContact()
   return (
     <TabBar>
       {learnerTabs

@@ -1,6 +1,7 @@
 import type { Routes } from '@tandem/domain/api/routes'
 import type { RouteHandlers } from '../../lib/dispatch'
 import { accountHandlers } from './accounts'
+import { bulkMessageHandlers } from './bulk-messages'
 import { callHandlers } from './calls'
 import { cardHandlers } from './cards'
 import { conversationHandlers } from './conversations'
@@ -17,9 +18,11 @@ import { settingsHandlers } from './settings'
 import { sheetHandlers } from './sheets'
 import { supportHandlers } from './support'
 import { tandemHandlers } from './tandems'
+import { urgentHandlers } from './urgent'
 
 export const routeHandlers: RouteHandlers<Routes> = {
   ...accountHandlers,
+  ...bulkMessageHandlers,
   ...cardHandlers,
   ...callHandlers,
   ...conversationHandlers,
@@ -36,4 +39,5 @@ export const routeHandlers: RouteHandlers<Routes> = {
   ...sheetHandlers,
   ...supportHandlers,
   ...tandemHandlers,
+  ...urgentHandlers,
 }

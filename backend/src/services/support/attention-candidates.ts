@@ -15,8 +15,7 @@ export type ListPosition = Pick<AttentionCandidate, 'since' | 'learnerId'>
 export const byListPosition = (a: ListPosition, b: ListPosition) =>
   a.since - b.since || Number(a.learnerId > b.learnerId) - Number(a.learnerId < b.learnerId)
 
-const contactColumns = `COALESCE(t.state, 'empty') AS state, d.dismissedAt,
-  CASE WHEN c.lastSeq > 0 THEN c.lastActivityAt END AS lastMessageAt`
+const contactColumns = `COALESCE(t.state, 'empty') AS state, d.dismissedAt, t.lastContactAt AS lastMessageAt`
 const contactJoins = 'LEFT JOIN supportThreads t ON t.learnerId = c.id LEFT JOIN dismissals d ON d.learnerId = c.id'
 
 export async function loadContact(learnerId: string): Promise<SupportContact | undefined> {
@@ -25,7 +24,7 @@ export async function loadContact(learnerId: string): Promise<SupportContact | u
 }
 
 const isNoContactSince = (start: string) =>
-  `(c.lastSeq = 0 OR c.lastActivityAt <= :rested OR c.lastActivityAt < ${start})
+  `(t.lastContactAt IS NULL OR t.lastContactAt <= :rested OR t.lastContactAt < ${start})
    AND (d.dismissedAt IS NULL OR d.dismissedAt <= :rested OR d.dismissedAt < ${start})`
 
 // Each is read in the order of one index.

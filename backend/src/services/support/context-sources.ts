@@ -11,8 +11,8 @@ import { loadActivity } from './activity'
 
 const memberIdsOf = (tandem: TandemRow) => learnersOf(tandem).map(({ id }) => id)
 
-/** All that the contexts of these learners are made from, in a fixed number of queries. */
-export async function loadContextSources(learnerIds: string[], now: number) {
+/** All that the contexts of these learners are made from, in a fixed number of queries. Diagnosing costs the most. */
+export async function loadContextSources(learnerIds: string[], now: number, { diagnose = true } = {}) {
   const tandems = await TandemRow.findAll({ where: whereEitherLearner(learnerIds), order: ['createdAt', 'id'] })
   const active = tandems.filter(({ status }) => status === 'active')
   const ended = tandems.filter(({ status }) => status === 'ended').sort((a, b) => b.endedAt! - a.endedAt!)
@@ -30,7 +30,7 @@ export async function loadContextSources(learnerIds: string[], now: number) {
       waitingSince ? { userId, language } : [],
     ),
   )
-  const diagnoses = openSeats.length > 0 ? await diagnoseSeats(openSeats) : []
+  const diagnoses = diagnose && openSeats.length > 0 ? await diagnoseSeats(openSeats) : []
   const diagnosed = groupBy(
     openSeats.map((seat, index) => ({ ...seat, diagnosis: diagnoses[index] })),
     ({ userId }) => userId,

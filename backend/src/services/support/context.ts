@@ -86,10 +86,14 @@ function describeLearner(learnerId: string, profile: Profile, sources: ContextSo
 }
 
 /** By learner id. A context is worked out on each read, so it is never out of date. */
-export async function loadContexts(learnerIds: string[], now: number): Promise<Map<string, LearnerContext>> {
+export async function loadContexts(
+  learnerIds: string[],
+  now: number,
+  options?: { diagnose: boolean },
+): Promise<Map<string, LearnerContext>> {
   const contexts = new Map<string, LearnerContext>()
   if (learnerIds.length === 0) return contexts
-  const sources = await loadContextSources(learnerIds, now)
+  const sources = await loadContextSources(learnerIds, now, options)
   for (const id of learnerIds) {
     const profile = sources.profiles.get(id)
     if (profile) contexts.set(id, describeLearner(id, profile, sources))

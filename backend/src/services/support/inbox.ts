@@ -57,10 +57,10 @@ export async function getSupportFigures(coordinator: Actor): Promise<SupportFigu
   const conditions = conditionsOf(coordinator, await todayAt(coordinator.universityId))
   const counts = {} as SupportFigures['counts']
   for (const filter of inboxFilters) counts[filter] = await ThreadRow.count({ where: conditions[filter] })
-  const longestWaiting = await ThreadRow.findOne({ where: conditions.waiting, order: ['place'] })
+  const longestSince: number | null = await ThreadRow.min('waitingSince', { where: conditions.waiting })
   return {
     counts,
-    longestWaitingSince: toInstant(longestWaiting?.waitingSince ?? null),
+    longestWaitingSince: toInstant(longestSince),
     medianFirstReplyMs: await usualReplyMsAt(coordinator.universityId),
   }
 }

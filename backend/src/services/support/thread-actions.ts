@@ -1,5 +1,5 @@
 import { Refusal } from '@tandem/domain/common/refusal'
-import { reopened, resolved, type ThreadStatus } from '@tandem/domain/support/state'
+import { isUrgent, reopened, resolved, withoutUrgentMark, type ThreadStatus } from '@tandem/domain/support/state'
 import type { Thread } from '@tandem/domain/support/thread'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
@@ -34,6 +34,13 @@ export function resolveThread(coordinator: Actor, learnerId: string, seenSeq?: n
 
 export function reopenThread(coordinator: Actor, learnerId: string): Promise<Thread> {
   return actOnThread(coordinator, learnerId, (thread, { lastSeq }) => reopened(thread, lastSeq > 0))
+}
+
+export function clearUrgentMark(coordinator: Actor, learnerId: string, seenSeq: number): Promise<Thread> {
+  return actOnThread(coordinator, learnerId, (thread) => {
+    if (isUrgent(thread) && thread.urgentSeq > seenSeq) throw new Refusal('conflict', 'refusals.support.urgentUnread')
+    return withoutUrgentMark(thread)
+  })
 }
 
 export function handOverThread(coordinator: Actor, learnerId: string, coordinatorId: string | null): Promise<Thread> {

@@ -28,6 +28,13 @@ export function describeNotification(
       }
     case 'support_reply':
       return { text: t('notifications.support_reply'), icon: 'life-ring', tone: 'info', href: '/support' }
+    case 'support_urgent':
+      return {
+        text: t('urgent.notice'),
+        icon: 'triangle-exclamation',
+        tone: 'danger',
+        href: `/coordinator/support?learner=${payload.learnerId}`,
+      }
     case 'application_decided':
       return {
         ...verdictLook(payload.status === 'active'),

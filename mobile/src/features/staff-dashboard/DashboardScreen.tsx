@@ -6,6 +6,7 @@ import { Applications } from './components/Applications'
 import { StatusTiles, WaitingTiles } from './components/LearnerTiles'
 import { OpenReports } from './components/OpenReports'
 import { SupportTiles } from './components/SupportTiles'
+import { UrgentThreads } from './components/UrgentThreads'
 
 export function DashboardScreen() {
   const { t } = useTranslation()
@@ -13,6 +14,7 @@ export function DashboardScreen() {
   return (
     <Screen title={t('navigation.dashboard')} subtitle={university.name}>
       <View className="w-full max-w-[1100px] gap-6">
+        <UrgentThreads />
         <OpenReports />
         <WaitingTiles />
         <SupportTiles />

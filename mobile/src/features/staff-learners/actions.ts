@@ -1,5 +1,5 @@
 import type { Status } from '@tandem/domain/accounts/account'
-import { BULK_LIMIT } from '@tandem/domain/common/values'
+import { inBulkLists } from '@tandem/domain/common/values'
 import type { Learner } from '@tandem/domain/learners/contract'
 import type { Decision } from '@tandem/domain/learners/decisions'
 import type { Tone } from '@tandem/theme/colors'
@@ -45,8 +45,4 @@ export const actions: Record<ActionName, Action> = {
 export const actionNames = Object.keys(actions) as ActionName[]
 
 /** The learners' ids, in lists as long as one request may hold. */
-export function batchesOf(learners: readonly Learner[]): string[][] {
-  return Array.from({ length: Math.ceil(learners.length / BULK_LIMIT) }, (_, batch) =>
-    learners.slice(batch * BULK_LIMIT, (batch + 1) * BULK_LIMIT).map(({ id }) => id),
-  )
-}
+export const batchesOf = (learners: readonly Learner[]) => inBulkLists(learners.map(({ id }) => id))

@@ -1,3 +1,4 @@
+import { readAllPages } from '@tandem/domain/common/paging'
 import type { Learner } from '@tandem/domain/learners/contract'
 import { useMutation } from '@tanstack/react-query'
 import { useSelection } from '@/hooks/useSelection'
@@ -5,18 +6,7 @@ import { api } from '@/services/server'
 import { showError } from '@/stores/toast'
 import type { Filter } from './useLearnersParams'
 
-const LONGEST_PAGE = 200
-
-async function fetchEveryone(filter: Filter): Promise<Learner[]> {
-  const everyone: Learner[] = []
-  let cursor: string | undefined
-  do {
-    const page = await api.listLearners({ ...filter, cursor, limit: LONGEST_PAGE })
-    everyone.push(...page.items)
-    cursor = page.nextCursor ?? undefined
-  } while (cursor)
-  return everyone
-}
+const fetchEveryone = (filter: Filter) => readAllPages((page) => api.listLearners({ ...filter, ...page }))
 
 export function useLearnerSelection(filter: Filter, listed: readonly Learner[]) {
   const selection = useSelection(listed, JSON.stringify(filter))

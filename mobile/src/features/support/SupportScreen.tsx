@@ -20,6 +20,7 @@ import { ContextCard } from './components/ContextCard'
 import { ReplyTimeBar } from './components/ReplyTimeBar'
 import { ReportHint } from './components/ReportHint'
 import { StarterTopics } from './components/StarterTopics'
+import { UrgentButton } from './components/UrgentButton'
 import { useTappedTopic } from './useTappedTopic'
 
 export function SupportScreen() {
@@ -45,9 +46,12 @@ export function SupportScreen() {
       subtitle={name ? t('support.ownCoordinator', { name }) : university.name}
       leading={name ? <Avatar name={name} size={44} /> : <IconTile name="life-ring" />}
       actions={
-        short && (
-          <IconButton variant="ghost" icon="eye" tone="info" label={t('support.seen.title')} onPress={openContext} />
-        )
+        <>
+          {short && (
+            <IconButton variant="ghost" icon="eye" tone="info" label={t('support.seen.title')} onPress={openContext} />
+          )}
+          <UrgentButton />
+        </>
       }
       scroll={false}
       footer={

@@ -168,7 +168,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
     /** Resolves once the message is on the device's disk. Rejects with a Refusal, and then nothing was queued. */
     async send(
       to: ConversationRef,
-      { body, correction, attachment }: OutgoingMessage,
+      { body, correction, ...extras }: OutgoingMessage,
       begunAfterSeq?: number,
     ): Promise<void> {
       const entry = {
@@ -177,7 +177,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
         writtenAt: new Date().toISOString(),
         body: parseOrRefuse(MessageBody, body),
         correction: correction && { ...correction, ...parseOrRefuse(CorrectionRequest, correction) },
-        attachment,
+        ...extras,
         afterSeq: isLearner ? undefined : (begunAfterSeq ?? replica.get(to.id).conversation?.lastSeq),
       }
       await outbox.add(entry)

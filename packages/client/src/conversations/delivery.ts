@@ -29,7 +29,7 @@ export function createDelivery({ store, outbox, realtime, restores, role, retryM
   const pauses = new Map<string, ReturnType<typeof setTimeout>>()
   let stopped = false
 
-  function transmit({ to, clientId, body, correction, attachment, topic, afterSeq }: UnsentMessage) {
+  function transmit({ to, clientId, body, correction, attachment, topic, urgent, afterSeq }: UnsentMessage) {
     return to.kind === 'tandem'
       ? realtime.send('message:send', {
           tandemId: to.id,
@@ -43,6 +43,7 @@ export function createDelivery({ store, outbox, realtime, restores, role, retryM
           body,
           attachment: attachment && { kind: attachment.kind, id: attachment.id },
           topic,
+          urgent,
           afterSeq,
         })
   }

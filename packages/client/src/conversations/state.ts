@@ -9,7 +9,7 @@ export interface ConversationRef {
   id: string
 }
 
-export type OutgoingMessage = { body: string } & Pick<MessageExtras, 'correction' | 'attachment' | 'topic'>
+export type OutgoingMessage = { body: string } & Pick<MessageExtras, 'correction' | 'attachment' | 'topic' | 'urgent'>
 
 /** A message that the server has not acknowledged. */
 export interface UnsentMessage extends OutgoingMessage {

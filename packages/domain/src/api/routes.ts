@@ -14,7 +14,9 @@ import { profileRoutes } from '../profiles/contract'
 import { reportRoutes } from '../reports/contract'
 import { settingsRoutes } from '../settings/contract'
 import { sheetRoutes } from '../sheets/contract'
+import { bulkMessageRoutes } from '../support/bulk-contract'
 import { supportRoutes } from '../support/contract'
+import { urgentRoutes } from '../support/urgent-contract'
 import { tandemRoutes } from '../tandems/contract'
 
 export const API_PREFIX = '/api/v1'
@@ -22,6 +24,7 @@ export const API_PREFIX = '/api/v1'
 /** Every HTTP route. The server, the client, OpenAPI and the access test all read this list. */
 export const routes = {
   ...accountRoutes,
+  ...bulkMessageRoutes,
   ...cardRoutes,
   ...callRoutes,
   ...conversationRoutes,
@@ -38,6 +41,7 @@ export const routes = {
   ...sheetRoutes,
   ...supportRoutes,
   ...tandemRoutes,
+  ...urgentRoutes,
 }
 
 export type Routes = typeof routes

@@ -23,10 +23,18 @@ export const DAY_MS = 24 * HOUR_MS
 
 /** The most records that one request may act on. */
 export const BULK_LIMIT = 500
-export const IdList = z
-  .array(Id)
-  .min(1, fault('rules.choose.atLeastOne'))
-  .max(BULK_LIMIT, fault({ key: 'rules.choose.atMost', facts: { max: BULK_LIMIT } }))
+export const bulkListOf = <Item extends z.ZodType>(item: Item) =>
+  z
+    .array(item)
+    .min(1, fault('rules.choose.atLeastOne'))
+    .max(BULK_LIMIT, fault({ key: 'rules.choose.atMost', facts: { max: BULK_LIMIT } }))
+export const IdList = bulkListOf(Id)
+
+/** Lists as long as one request may hold. */
+export const inBulkLists = <Item>(items: readonly Item[]): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / BULK_LIMIT) }, (_, n) =>
+    items.slice(n * BULK_LIMIT, (n + 1) * BULK_LIMIT),
+  )
 
 /** A list in which repeats count once. */
 export function setOf<Item extends z.ZodType>(item: Item) {

@@ -64,6 +64,7 @@ export const conversationClientEvents = {
       body: MessageBody,
       attachment: CardRequest.optional(),
       topic: StarterTopic.optional(),
+      urgent: z.boolean().optional().describe('From a learner, marks the thread urgent and alerts the coordinators.'),
       afterSeq: Seq.optional().describe("A coordinator's reply is refused if someone else has written since this one."),
     }),
     output: Message,

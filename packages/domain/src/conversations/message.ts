@@ -36,6 +36,8 @@ export const MessageExtras = z.object({
     .describe("Set when the body is a corrected copy of a partner's message."),
   attachment: CardRequest.extend({ title: z.string() }).optional(),
   topic: StarterTopic.optional().describe('The topic that a learner tapped to begin a support message.'),
+  urgent: z.boolean().optional().describe('The learner said that this support message is urgent.'),
+  bulk: z.boolean().optional().describe('A coordinator wrote this support message to many learners at once.'),
   senderName: z.string().optional().describe('The coordinator who wrote a support reply.'),
 })
 export type MessageExtras = z.infer<typeof MessageExtras>

@@ -13,6 +13,7 @@ const notificationPayloads = {
   tandem_started: AboutTandem,
   tandem_ended: AboutTandem,
   support_reply: z.object({}),
+  support_urgent: z.object({ learnerId: Id }),
   application_decided: z.object({
     status: z.enum(['active', 'rejected', 'suspended']),
     reinstated: z.boolean().optional().describe('A suspension was lifted.'),

@@ -1,6 +1,6 @@
 import { wallTimeAt } from '../common/zones'
 import type { Side } from '../conversations/message'
-import type { ThreadState } from './thread'
+import type { ThreadState, UrgentMark } from './thread'
 
 /** Where a thread stands. Instants are milliseconds since 1970. */
 export interface ThreadStatus {
@@ -11,6 +11,13 @@ export interface ThreadStatus {
   followUpOn: string | null
   /** The due date that resolving took away, and reopening gives back. */
   resolvedFollowUpOn: string | null
+  /** The last message that counts as being in touch, which a general notice to many does not. */
+  lastContactAt: number | null
+  /** The urgent mark outlasts a reply. Resolving hides it, and reopening gives it back. */
+  urgentSince: number | null
+  urgentBy: UrgentMark['by'] | null
+  /** The last message that marked the thread, also once the mark is cleared. */
+  urgentSeq: number
 }
 
 export const emptyThreadStatus: ThreadStatus = {
@@ -19,6 +26,10 @@ export const emptyThreadStatus: ThreadStatus = {
   coordinatorId: null,
   followUpOn: null,
   resolvedFollowUpOn: null,
+  lastContactAt: null,
+  urgentSince: null,
+  urgentBy: null,
+  urgentSeq: 0,
 }
 
 export const calendarDateAt = (at: number, timeZone: string) => wallTimeAt(at, timeZone).date
@@ -30,19 +41,51 @@ const followedUp = ({ followUpOn }: ThreadStatus, today: string) =>
 
 export const openWaitOf = ({ state, waitingSince }: ThreadStatus) => (state === 'waiting' ? waitingSince : null)
 
-export function afterMessage(
+export const isUrgent = ({ state, urgentSince }: ThreadStatus) => state !== 'resolved' && urgentSince !== null
+
+export const withoutUrgentMark = (thread: ThreadStatus): ThreadStatus => ({
+  ...thread,
+  urgentSince: null,
+  urgentBy: null,
+})
+
+/** Within one wait, a further call for help adds to the mark. After a reply it is a new one. */
+export function markedUrgent(
   thread: ThreadStatus,
+  by: UrgentMark['by'],
+  { seq, sentAt }: { seq: number; sentAt: number },
+): ThreadStatus {
+  const { urgentSince, urgentBy, urgentSeq, waitingSince } = thread
+  if (seq <= urgentSeq) return thread
+  if (urgentSince === null || urgentSince < (waitingSince ?? 0))
+    return { ...thread, urgentSince: sentAt, urgentBy: by, urgentSeq: seq }
+  return { ...thread, urgentBy: urgentBy === 'learner' ? urgentBy : by, urgentSeq: seq }
+}
+
+export const hasNewUrgentMark = (before: ThreadStatus, after: ThreadStatus) =>
+  isUrgent(after) && (after.urgentSince !== before.urgentSince || after.urgentBy !== before.urgentBy)
+
+export function afterMessage(
+  before: ThreadStatus,
   { side, senderId, sentAt }: { side: Side; senderId: string; sentAt: number },
   today: string,
 ): ThreadStatus {
+  const thread = { ...(before.state === 'resolved' ? withoutUrgentMark(before) : before), lastContactAt: sentAt }
   if (side === 'a') return { ...thread, state: 'waiting', waitingSince: openWaitOf(thread) ?? sentAt }
   return {
+    ...thread,
     state: 'answered',
     waitingSince: null,
     coordinatorId: thread.coordinatorId ?? senderId,
     followUpOn: followedUp(thread, today),
     resolvedFollowUpOn: null,
   }
+}
+
+/** A message to many answers nothing, reopens nothing, and makes no thread its sender's own. */
+export function afterBulkMessage(thread: ThreadStatus, contactAt: number | null): ThreadStatus {
+  const state = thread.state === 'empty' ? 'answered' : thread.state
+  return { ...thread, state, lastContactAt: contactAt ?? thread.lastContactAt }
 }
 
 export function resolved(thread: ThreadStatus, today: string): ThreadStatus {
@@ -58,7 +101,11 @@ export function reopened(thread: ThreadStatus, hasMessages: boolean): ThreadStat
 
 const AFTER_ALL_WAITS = 1e14
 
-/** One ascending number orders the inbox: waiting threads by their wait, then the others, latest first. */
+/**
+ * One ascending number orders the inbox: urgent threads, which alone are below zero, by their mark; then waiting
+ * threads by their wait; then the others, latest first.
+ */
 export function placeInInbox(thread: ThreadStatus, lastActivityAt: number): number {
+  if (isUrgent(thread)) return thread.urgentSince! - AFTER_ALL_WAITS
   return openWaitOf(thread) ?? AFTER_ALL_WAITS - lastActivityAt
 }

@@ -23,11 +23,19 @@ export const FollowUpDate = z.iso
   .date(fault('rules.values.date'))
   .describe("A calendar date in the university's time zone.")
 
+export const UrgentMark = z.object({
+  since: Instant,
+  by: z.enum(['learner', 'wording']),
+  seq: Seq.describe('The last message that marked the thread.'),
+})
+export type UrgentMark = z.infer<typeof UrgentMark>
+
 /** A thread as coordinators see it. Its id, and its conversation's, is the learner's. */
 export const Thread = z.object({
   learner: Person.extend({ status: Status }),
   state: ThreadState,
   waitingSince: Instant.nullable(),
+  urgent: UrgentMark.nullish().describe('Null does not mean that the messages are harmless.'),
   coordinator: Person.nullable().describe("The learner's own coordinator."),
   followUpOn: FollowUpDate.nullable(),
   followUpDue: z.boolean(),
@@ -69,12 +77,15 @@ const ReplyLocale = z
   .enum(localeCodes)
   .describe('The language in which it is written, and its placeholders are filled.')
 
-export const SavedReplyFields = z.object({
-  title: requiredText('title', 80),
-  body: requiredText('reply', MESSAGE_LIMIT).superRefine((body, context) => {
+export const textWithPlaceholders = (field: 'reply' | 'message') =>
+  requiredText(field, MESSAGE_LIMIT).superRefine((body, context) => {
     const unknown = unknownPlaceholderMessage(body)
     if (unknown) context.addIssue({ code: 'custom', message: fault(unknown) })
-  }),
+  })
+
+export const SavedReplyFields = z.object({
+  title: requiredText('title', 80),
+  body: textWithPlaceholders('reply'),
   locale: ReplyLocale.optional(),
 })
 export type SavedReplyFields = z.infer<typeof SavedReplyFields>

@@ -1,5 +1,6 @@
 /** The web build finds this language's script by it. */
 export * from './auth'
+export * from './bulk-message'
 export * from './calls'
 export * from './cards'
 export * from './chat'
@@ -33,5 +34,6 @@ export * from './staff-events'
 export * from './staff-reports'
 export * from './staff-sheets'
 export * from './support'
+export * from './urgent'
 export * from './vocabulary'
 export const scriptMark = 'catalogue:es'

@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { IconButton } from '@/components/Button'
+import { Button, IconButton } from '@/components/Button'
 import { Text } from '@/components/Text'
 import { actionNames } from '../actions'
 import type { LearnerSelection } from '../useLearnerSelection'
 import { ActionButton } from './ActionButton'
 
-export function SelectionBar({ selection: { items: learners, tickAll } }: { selection: LearnerSelection }) {
+interface SelectionBarProps {
+  selection: LearnerSelection
+  onWrite: () => void
+}
+
+export function SelectionBar({ selection: { items: learners, tickAll }, onWrite }: SelectionBarProps) {
   const { t } = useTranslation()
   const clear = () => tickAll(false)
   return (
@@ -18,6 +23,7 @@ export function SelectionBar({ selection: { items: learners, tickAll } }: { sele
         </Text>
       </View>
       <View className="shrink flex-row flex-wrap gap-2">
+        <Button variant="outline" icon="pen" label={t('bulkMessage.write')} onPress={onWrite} />
         {actionNames.map((action) => (
           <ActionButton key={action} counted action={action} among={learners} onDone={clear} />
         ))}

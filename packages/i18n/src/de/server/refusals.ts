@@ -119,6 +119,8 @@ export const refusals: Translation<'refusals'> = {
   support: {
     crossed:
       'Vor dieser Antwort ist eine weitere Nachricht eingegangen. Lies sie und sende deine Antwort dann erneut oder verwirf sie.',
+    urgentUnread:
+      'In diesem Gespräch gibt es eine dringende Nachricht, die du noch nicht gelesen hast. Lies sie und entferne dann die Markierung.',
     wroteAgain:
       'Die Person hat gerade noch einmal geschrieben. Lies ihre Nachricht, bevor du das Gespräch als erledigt markierst.',
     foreignCoordinator: 'Wähle eine Person aus der Koordination deiner Hochschule.',

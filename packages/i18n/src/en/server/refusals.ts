@@ -114,6 +114,7 @@ export const refusals = {
   },
   support: {
     crossed: 'Another message arrived before this reply went. Read it, then send again or discard.',
+    urgentUnread: 'This thread has an urgent message that you have not read yet. Read it, then clear the mark.',
     wroteAgain: 'The learner has just written again. Read their message before you resolve.',
     foreignCoordinator: 'Choose a coordinator of your university.',
     pastDate: 'Choose today or a later date.',

@@ -116,6 +116,7 @@ export const refusals: Translation<'refusals'> = {
   },
   support: {
     crossed: 'Ha llegado otro mensaje antes de enviar esta respuesta. Léelo y después reenvíala o descártala.',
+    urgentUnread: 'Esta conversación tiene un mensaje urgente que aún no has leído. Léelo y después quita la marca.',
     wroteAgain: 'Esta persona acaba de escribir de nuevo. Lee su mensaje antes de dar la consulta por resuelta.',
     foreignCoordinator: 'Elige a alguien de la coordinación de tu universidad.',
     pastDate: 'Elige hoy o una fecha posterior.',

@@ -119,6 +119,7 @@ export const refusals: Translation<'refusals'> = {
   },
   support: {
     crossed: 'Un autre message est arrivé avant l’envoi de cette réponse. Lisez-le, puis renvoyez-la ou supprimez-la.',
+    urgentUnread: 'Ce fil contient un message urgent que vous n’avez pas encore lu. Lisez-le, puis retirez la marque.',
     wroteAgain: 'Cette personne vient d’écrire à nouveau. Lisez son message avant de clore le fil.',
     foreignCoordinator: 'Choisissez une personne de la coordination de votre université.',
     pastDate: 'Choisissez aujourd’hui ou une date ultérieure.',

@@ -8,6 +8,8 @@ import { rowIdOf } from '../../hooks/useNextThreadKeys'
 
 interface LearnerRowProps extends PropsWithChildren {
   learner: Person
+  /** In place of the avatar. */
+  leading?: ReactNode
   /** Beside the name. */
   aside?: ReactNode
   selected: boolean
@@ -15,7 +17,7 @@ interface LearnerRowProps extends PropsWithChildren {
 }
 
 /** A ListRow whose lines all take the full width, which the narrow pane needs. */
-export function LearnerRow({ learner, aside, selected, onPress, children }: LearnerRowProps) {
+export function LearnerRow({ learner, leading, aside, selected, onPress, children }: LearnerRowProps) {
   return (
     <Tappable
       id={rowIdOf(learner.id)}
@@ -23,7 +25,7 @@ export function LearnerRow({ learner, aside, selected, onPress, children }: Lear
       onPress={onPress}
       className={`flex-row gap-2.5 px-3 py-2.5 web:-outline-offset-2 ${selected ? 'bg-info-soft' : 'bg-transparent web:hover:bg-page'}`}
     >
-      <Avatar name={learner.displayName} />
+      {leading ?? <Avatar name={learner.displayName} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text variant="strong" numberOfLines={1} className="flex-1 text-left">

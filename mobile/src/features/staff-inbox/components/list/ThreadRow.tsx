@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { fromDateValue } from '@/components/dateValue'
 import { Icon, type IconName } from '@/components/Icon'
-import { Badge } from '@/components/Tag'
+import { Badge, Tag } from '@/components/Tag'
 import { Text, UserText, type InkTone } from '@/components/Text'
 import { useDraft, useTypists, useUnsent } from '@/features/conversation/hooks/useConversations'
 import { formatDate, formatList, statusName, timeAgo, timeSince } from '@/i18n/format'
@@ -76,6 +76,7 @@ export function ThreadRow({ entry, ...row }: { entry: InboxEntry; selected: bool
   const hasFailed = useUnsent(learner.id).some(({ failure }) => failure)
   return (
     <LearnerRow learner={learner} aside={<When entry={entry} />} {...row}>
+      {entry.urgent && <Tag tone="danger" icon="triangle-exclamation" label={t('urgent.mark')} />}
       <View className="flex-row items-start gap-2">
         <Preview entry={entry} />
         <Badge count={unread} />

@@ -1,5 +1,6 @@
 import type { ThreadDetail } from '@tandem/domain/support/contract'
-import { useState } from 'react'
+import type { Thread } from '@tandem/domain/support/thread'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { Banner } from '@/components/Banner'
@@ -8,7 +9,6 @@ import { Dialog } from '@/components/Dialog'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryState } from '@/components/QueryState'
 import { Header } from '@/components/Screen'
-import { cardContentOf } from '@/features/cards/MessageCard'
 import { MessageList } from '@/features/conversation/components/MessageList'
 import { useRead } from '@/hooks/useApi'
 import { useWide } from '@/hooks/useLook'
@@ -16,8 +16,10 @@ import { useFailedReplyActions } from '../../hooks/useFailedReplyActions'
 import { useNotes } from '../../hooks/useNotes'
 import { refetchEveryMinute } from '../../hooks/useSupportFigures'
 import { LearnerPanel } from '../context/LearnerPanel'
+import { threadContentOf } from './messageContent'
 import { ThreadFooter } from './ThreadFooter'
 import { ThreadHeader } from './ThreadHeader'
+import { UrgentBar } from './UrgentBar'
 
 /** The least width at which the rail, the inbox, a readable thread and the context all fit. */
 const THREE_PANES = 1240
@@ -37,8 +39,11 @@ interface ThreadPaneProps extends OpenThreadOptions {
   onClose: () => void
 }
 
-function Messages({ learnerId, name, foundSeq, foundNoteId }: OpenThreadOptions & { learnerId: string; name: string }) {
+function Messages({ thread, foundSeq, foundNoteId }: OpenThreadOptions & { thread: Thread }) {
   const { t } = useTranslation()
+  const { id: learnerId, displayName: name } = thread.learner
+  const urgentSeq = thread.urgent?.seq
+  const contentOf = useMemo(() => threadContentOf(urgentSeq), [urgentSeq])
   const notes = useNotes(learnerId)
   const actionsFor = useFailedReplyActions()
   return (
@@ -51,7 +56,7 @@ function Messages({ learnerId, name, foundSeq, foundNoteId }: OpenThreadOptions 
       <MessageList
         conversationId={learnerId}
         otherName={name}
-        contentOf={cardContentOf}
+        contentOf={contentOf}
         extras={notes.rows}
         foundSeq={foundSeq}
         foundKey={foundNoteId}
@@ -86,7 +91,8 @@ function OpenThread({
           onClose={onClose}
           onOpenContext={contextBeside ? undefined : () => setContextOpen(true)}
         />
-        <Messages learnerId={learnerId} name={name} foundSeq={foundSeq} foundNoteId={foundNoteId} />
+        {detail.thread.urgent && <UrgentBar learnerId={learnerId} mark={detail.thread.urgent} />}
+        <Messages thread={detail.thread} foundSeq={foundSeq} foundNoteId={foundNoteId} />
         <ThreadFooter detail={detail} startingDraft={startingDraft} />
       </View>
       {contextBeside ? (
