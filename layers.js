@@ -19,7 +19,7 @@ export const layers = {
     ['cards', 'matching', 'reports'],
     ['accounts', 'learners', 'placement', 'tandems'],
     ['blocks', 'notebook', 'profiles'],
-    ['calls', 'conversations', 'events', 'proposals', 'sheets'],
+    ['calls', 'conversations', 'events', 'media', 'proposals', 'sheets'],
     ['notifications', 'partners', 'universities', 'users'],
   ],
   'mobile/src': [
@@ -40,7 +40,9 @@ export const layers = {
     ['staff-bulk-message'],
     ['chat', 'home', 'partner', 'support'],
     ['cards', 'journal', 'me', 'onboarding', 'settings', 'vocabulary'],
-    ['calls', 'events', 'notebook', 'reports', 'sheets'],
+    ['events', 'notebook', 'reports', 'sheets'],
+    ['media'],
+    ['calls'],
     ['auth', 'conversation', 'matching', 'notifications', 'placement'],
   ],
 }

@@ -11,6 +11,7 @@ import { deleteExpiredMail } from './services/mail/status'
 import { queueUnreadMails } from './services/mail/sweep-unread'
 import { currentNetwork } from './services/matching/network-cache'
 import { workOnRuns } from './services/matching/work-on-runs'
+import { eraseUnusedMedia } from './services/media/retention'
 import { deleteOldNotebookReceipts } from './services/notebook/receipts'
 import { deleteOldNetworkChanges } from './services/proposals/network-changes'
 import { lapseOldProposals } from './services/proposals/proposals'
@@ -36,6 +37,7 @@ export const jobsOf = (io: SocketServer): Job[] => [
   { name: "deleting notebooks' old receipts", everyMs: HOUR_MS, run: deleteOldNotebookReceipts },
   { name: 'deleting old receipts of writes', everyMs: HOUR_MS, run: deleteOldWriteReceipts },
   { name: 'screening support messages', everyMs: 250, run: screenSupportMessages },
+  { name: 'erasing unused voice notes and photos', everyMs: MINUTE_MS, run: eraseUnusedMedia },
   { name: 'bringing back follow-ups', everyMs: MINUTE_MS, run: announceNewDays },
   { name: 'marking healthy tandems', everyMs: MARKING_PAUSE_MS, run: markHealthyTandems },
   { name: 'deleting expired mail', everyMs: 10 * MINUTE_MS, run: deleteExpiredMail },

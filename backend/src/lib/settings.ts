@@ -38,6 +38,7 @@ export const Settings = z
       .default('loopback'),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('info'),
     RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+    MEDIA_QUOTA_MB: z.coerce.number().positive().default(200),
     CALL_RING_SECONDS: z.coerce.number().positive().default(45),
     ICE_SERVERS: IceServerList.default([]),
     TURN_SECRET: z.string().optional(),

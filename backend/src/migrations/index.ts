@@ -18,6 +18,7 @@ import * as reportHistory from './017-report-history'
 import * as firstProposed from './018-first-proposed'
 import * as supportMarks from './019-support-marks'
 import * as notebookWrites from './020-notebook-writes'
+import * as media from './021-media'
 import * as mail from './022-mail'
 import * as universityFacts from './023-university-facts'
 import * as localeAndPreferredName from './024-locale-and-preferred-name'
@@ -46,6 +47,7 @@ export const migrations: Migration[] = [
   { name: '018-first-proposed', up: firstProposed.up },
   { name: '019-support-marks', up: supportMarks.up },
   { name: '020-notebook-writes', up: notebookWrites.up },
+  { name: '021-media', up: media.up },
   { name: '022-mail', up: mail.up },
   { name: '023-university-facts', up: universityFacts.up },
   { name: '024-locale-and-preferred-name', up: localeAndPreferredName.up },

@@ -1,3 +1,4 @@
+import type { Media } from '@tandem/domain/media/media'
 import type { AttachedMessage, ReportReason } from '@tandem/domain/reports/report'
 import type { ReportAction } from '@tandem/domain/reports/steps'
 import { column, defineTable } from '../lib/database/table'
@@ -29,6 +30,7 @@ export const ReportMessageRow = defineTable('reportMessages', {
   author: column.text<AttachedMessage['author']>(),
   body: column.text(),
   correctionNote: column.text().nullable(),
+  media: column.json<Media>().nullable(),
   sentAt: column.instant(),
 })
 

@@ -8,7 +8,7 @@ import { tandemChatRules } from '../services/tandems/chat'
 const allRules = [tandemChatRules, supportThreadRules]
 
 export const conversationEventHandlers: EventHandlers<typeof conversationClientEvents> = {
-  'message:send': ({ actor, socketId, input: { tandemId, clientId, body, correction } }) =>
+  'message:send': ({ actor, socketId, input: { tandemId, clientId, body, correction, mediaId } }) =>
     sendMessage({
       rules: tandemChatRules,
       conversationId: tandemId,
@@ -16,6 +16,7 @@ export const conversationEventHandlers: EventHandlers<typeof conversationClientE
       clientId,
       body,
       correction,
+      mediaId,
       socketId,
     }),
   'support:send': ({ actor, socketId, input: { learnerId = actor.id, ...message } }) =>

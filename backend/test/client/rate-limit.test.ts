@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { createConversations } from '@tandem/client/conversations/conversations'
-import { expect, onTestFinished, test, vi } from 'vitest'
+import { expect, onTestFinished, test, vi, vi } from 'vitest'
 import { Disk, eventually, storageOn } from '../helpers/device'
 import { storedBodies, useDevices } from './helpers'
 
@@ -21,7 +21,7 @@ test('a message refused for speed stays queued, and goes in its turn once the wa
   const storage = storageOn(new Disk(), () => true)
   // Its own pause outlasts the test, so only the server's time to wait can bring a retry.
   const options = { account: ana, api: ana.api, realtime, storage, newId: randomUUID, retryMs: 600_000 }
-  const client = createConversations(options)
+  const client = createConversations({ ...options, files: { read: vi.fn(), remove: vi.fn() } })
   onTestFinished(client.start())
   for (const body of ['First', 'Second']) await client.send(chat, { body })
   await eventually(() => expect(refusals().length).toBeGreaterThan(2))

@@ -5,12 +5,15 @@ import { createConversations } from '@tandem/client/conversations/conversations'
 import { hasOlder } from '@tandem/client/conversations/timeline'
 import { connectRealtime } from '@tandem/client/realtime'
 import { withCacheEviction, type DeviceStorage } from '@tandem/client/storage'
+import type { Media, MediaKind } from '@tandem/domain/media/media'
 import { expect, vi } from 'vitest'
 import { openLink } from './link'
 
 /** What a device has stored. Two tabs share one. */
 export class Disk extends Map<string, string> {
   capacity = Infinity
+  /** Unsent voice notes and photos, by id. */
+  files = new Map<string, Uint8Array>()
 
   get used() {
     return [...this.values()].reduce((sum, value) => sum + value.length, 0)
@@ -45,7 +48,19 @@ export async function openDevice(serverUrl: string, person, { disk = new Disk(),
     const realtime = connectRealtime({ serverUrl: link.url, token, ackTimeoutMs, reconnectDelayMs: 20 })
     const api = createApi({ serverUrl: link.url, getToken: () => token })
     const storage = storageOn(disk, () => isRunning)
-    const client = createConversations({ account: person, api, realtime, storage, newId: randomUUID, retryMs: 50 })
+    const files = {
+      read: async ({ id }) => disk.files.get(id),
+      remove: async ({ id }) => void (isRunning && disk.files.delete(id)),
+    }
+    const client = createConversations({
+      account: person,
+      api,
+      realtime,
+      storage,
+      files,
+      newId: randomUUID,
+      retryMs: 50,
+    })
     const stop = client.start()
     function kill() {
       isRunning = false
@@ -69,6 +84,12 @@ export async function openDevice(serverUrl: string, person, { disk = new Disk(),
     bodies: ({ id }) => state().timelines[id]?.messages.map(({ body }) => body) ?? [],
     unread: ({ id }) => state().conversations[id]?.unread,
     online: () => eventually(() => expect(run.realtime.connected).toBe(true)),
+
+    sendFile(to, kind: MediaKind, bytes: Uint8Array, body = '') {
+      const media = { kind, id: randomUUID() } as Media
+      disk.files.set(media.id, bytes)
+      return run.client.send(to, { body, media })
+    },
 
     async goOffline() {
       link.goDown()

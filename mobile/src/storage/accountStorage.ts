@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { accountPrefix, isCacheKey, withCacheEviction, type DeviceStorage } from '@tandem/client/storage'
 import { ignore } from '@tandem/client/serial-queue'
+import { deleteMediaFiles } from './mediaFiles'
 
 const asyncStorage: DeviceStorage = {
   getItem: (key) => AsyncStorage.getItem(key),
@@ -51,4 +52,5 @@ export async function deleteAccountStorage(accountId: string): Promise<void> {
   deletions.set(accountId, (deletions.get(accountId) ?? 0) + 1)
   const keys = await asyncStorage.listKeys(accountPrefix(accountId))
   if (keys.length > 0) await AsyncStorage.multiRemove(keys)
+  await deleteMediaFiles(accountId)
 }

@@ -59,7 +59,9 @@ type Row<Of extends Columns> = Model<Values<Of>, Optional<Values<Of>, WithDefaul
 
 /** A row without its model around it: a JSON column holds its text. */
 export type PlainRow<Of extends Model> = {
-  [Name in keyof Attributes<Of>]: NonNullable<Attributes<Of>[Name]> extends object ? string : Attributes<Of>[Name]
+  [Name in keyof Attributes<Of>]: NonNullable<Attributes<Of>[Name]> extends object
+    ? string | Extract<Attributes<Of>[Name], null>
+    : Attributes<Of>[Name]
 }
 
 /** A Sequelize model whose types follow from its columns. */

@@ -9,6 +9,7 @@ import { eventHandlers } from './events'
 import { learnerHandlers } from './learners'
 import { mailHandlers } from './mail'
 import { matchingHandlers } from './matching'
+import { mediaHandlers } from './media'
 import { notebookHandlers } from './notebook'
 import { notificationHandlers } from './notifications'
 import { placementHandlers } from './placement'
@@ -30,6 +31,7 @@ export const routeHandlers: RouteHandlers<Routes> = {
   ...learnerHandlers,
   ...mailHandlers,
   ...matchingHandlers,
+  ...mediaHandlers,
   ...notebookHandlers,
   ...notificationHandlers,
   ...placementHandlers,

@@ -100,14 +100,18 @@ export async function getReport(coordinator: Actor, reportId: string): Promise<R
   const handled = await requireReport(coordinator, reportId)
   const { report, other } = handled
   const { reporter, reported, tandems, actions } = await loadStepOptions(coordinator, handled)
-  const messages = await ReportMessageRow.findAll({ where: { reportId }, order: ['seq'], raw: true })
+  const messages = await ReportMessageRow.findAll({ where: { reportId }, order: ['seq'] })
   const block = await BlockRow.findOne({ where: { blockerId: report.reporterId, blockedId: report.reportedId } })
   return {
     ...basicsOf(handled),
     reporter,
     reported,
     description: report.description,
-    messages: messages.map((message) => ({ ...message, sentAt: toInstant(message.sentAt) })),
+    messages: messages.map((message) => ({
+      ...message.get(),
+      media: message.media ?? undefined,
+      sentAt: toInstant(message.sentAt),
+    })),
     isTandemActive: tandems.length > 0,
     isBlocked: block !== null,
     otherUniversity: other ? await describeUniversity(other) : null,

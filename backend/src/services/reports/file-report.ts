@@ -13,6 +13,7 @@ import { ReportHandlingRow, ReportMessageRow, ReportRow } from '../../models/rep
 import type { UserRow } from '../../models/user'
 import { blockOtherAccounts } from '../blocks/blocks'
 import { toMessage } from '../conversations/views'
+import { keepMediaWithReport } from '../media/retention'
 import { requireOwnTandem, tandemSeenBy } from '../partners/find-tandems'
 import { lockUsers } from '../users/users'
 import { alertCoordinators, announceProposalWarnings, announceToCoordinators } from './handling'
@@ -34,7 +35,8 @@ async function findRepeated(reporterId: string, filed: NewReport): Promise<Repor
 }
 
 async function copyMessages({ id: reportId, tandemId, reporterId, messageSeqs }: ReportRow): Promise<void> {
-  const messages = await MessageRow.findAll({ where: { conversationId: tandemId, seq: messageSeqs }, raw: true })
+  const rows = await MessageRow.findAll({ where: { conversationId: tandemId, seq: messageSeqs }, raw: true })
+  const messages = rows.map((row) => toMessage(row, 'tandem'))
   if (messages.length < messageSeqs.length) {
     throw new Refusal('invalid', 'refusals.reports.foreignMessages', { field: 'messageSeqs' })
   }
@@ -45,10 +47,12 @@ async function copyMessages({ id: reportId, tandemId, reporterId, messageSeqs }:
     id: stored.id,
     author: stored.senderId === reporterId ? ('reporter' as const) : ('reported' as const),
     body: stored.body,
-    correctionNote: toMessage(stored, 'tandem').correction?.note || null,
-    sentAt: stored.sentAt,
+    correctionNote: stored.correction?.note || null,
+    media: stored.media ? JSON.stringify(stored.media) : null,
+    sentAt: Date.parse(stored.sentAt),
   }))
   await insertRows(ReportMessageRow, copies)
+  await keepMediaWithReport(reportId, messages)
 }
 
 /** Nothing here may reach the reported learner, not even word that something has changed. */

@@ -10,6 +10,7 @@ import { checkOwnPassword } from '../accounts/sign-in'
 import { deleteInheritedBlocks } from '../blocks/blocks'
 import { freePlacesOf } from '../events/registrations'
 import { requireOwnLearner } from '../learners/directory'
+import { withdrawMediaOf } from '../media/retention'
 import { deleteMatchingDataOf } from '../proposals/recheck'
 import { deleteSheetsOf } from '../sheets/write'
 import { deleteSupportThread, releaseThreadsOf } from '../support/thread-status'
@@ -34,6 +35,7 @@ export function deleteAccount(userId: string): Promise<void> {
     await freePlacesOf([userId], { from: 0 })
     await deleteMatchingDataOf(userId)
     await deleteSheetsOf(user)
+    await withdrawMediaOf(userId)
     await deleteOwnedRows(userId)
     await deleteStoredRepliesAbout(userId)
     await user.update({

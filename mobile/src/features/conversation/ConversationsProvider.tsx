@@ -4,7 +4,9 @@ import { useLayoutEffect, useState, type PropsWithChildren } from 'react'
 import { useAccount, useAccountStorage, useRealtime } from '@/hooks/useSession'
 import { useUnsentWork } from '@/hooks/useUnsentWork'
 import { newId } from '@/services/ids'
+import { encodeForUpload } from '@/services/mediaEncoding'
 import { api } from '@/services/server'
+import { openMediaFiles } from '@/storage/mediaFiles'
 import { ConversationsContext } from './hooks/useConversations'
 import { useFailureToast } from './hooks/useFailureToast'
 
@@ -14,7 +16,15 @@ export function ConversationsProvider({ children }: PropsWithChildren) {
   const storage = useAccountStorage()
   const realtime = useRealtime()
   const [conversations] = useState<Conversations>(() =>
-    createConversations({ account: { id, role }, api, realtime, storage, newId }),
+    createConversations({
+      account: { id, role },
+      api,
+      realtime,
+      storage,
+      newId,
+      files: openMediaFiles(id).unsent,
+      encode: encodeForUpload,
+    }),
   )
 
   useLayoutEffect(() => {

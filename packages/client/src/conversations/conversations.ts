@@ -1,8 +1,13 @@
 import type { Account } from '@tandem/domain/accounts/account'
 import { parseOrRefuse } from '@tandem/domain/common/refusal'
 import type { ReadMark } from '@tandem/domain/conversations/contract'
-import { CorrectionRequest, MessageBody, type Conversation, type Message } from '@tandem/domain/conversations/message'
-import type { Api } from '../api'
+import {
+  Caption,
+  CorrectionRequest,
+  MessageBody,
+  type Conversation,
+  type Message,
+} from '@tandem/domain/conversations/message'
 import type { Realtime } from '../realtime'
 import type { DeviceStorage } from '../storage'
 import { ignore } from '../serial-queue'
@@ -18,10 +23,10 @@ import { withMessage, withReadMark } from './summary'
 import { endOf, withNewer } from './timeline'
 import { createTimelines } from './timelines'
 import { createTyping } from './typing'
+import { createUploads, type UploadOptions } from './uploads'
 
-export interface ConversationsOptions {
+export interface ConversationsOptions extends UploadOptions {
   account: Pick<Account, 'id' | 'role'>
-  api: Api
   realtime: Realtime
   storage: DeviceStorage
   /** A random UUID. */
@@ -32,7 +37,8 @@ export interface ConversationsOptions {
 export type Conversations = ReturnType<typeof createConversations>
 
 /** One account's tandem chats and support threads on one device. Screens read `store` and `drafts.store`. */
-export function createConversations({ account, api, realtime, storage, newId, retryMs = 2000 }: ConversationsOptions) {
+export function createConversations(options: ConversationsOptions) {
+  const { account, api, realtime, storage, newId, retryMs = 2000 } = options
   const isLearner = account.role === 'learner'
   const store = createConversationsStore()
   const cache = createCache(storage)
@@ -41,7 +47,17 @@ export function createConversations({ account, api, realtime, storage, newId, re
   const replica = createReplica(store, cache, isLearner)
   const typing = createTyping(store, realtime)
   const restores = createRestores({ accountId: account.id, api, store, cache, replica, outbox, onForgotten: reload })
-  const delivery = createDelivery({ store, outbox, realtime, restores, role: account.role, retryMs, onStored: receive })
+  const uploads = createUploads(store, options)
+  const delivery = createDelivery({
+    store,
+    outbox,
+    realtime,
+    restores,
+    uploads,
+    role: account.role,
+    retryMs,
+    onStored: receive,
+  })
   const fetching = {
     api,
     cache,
@@ -126,12 +142,12 @@ export function createConversations({ account, api, realtime, storage, newId, re
         if (typist.userId !== account.id) typing.show(conversationId, typist)
       }),
       realtime.on('data:changed', ({ topics }) => topics.includes('conversations') && catchUp()),
-      realtime.onConnectionChange((connected) => connected && resume()),
+      realtime.onConnectionChange((connected) => (connected ? resume() : uploads.stop())),
     ]
     if (realtime.connected) resume()
     return () => {
       stops.forEach((stop) => stop())
-      for (const part of [delivery, timelines, typing, replica, list]) part?.stop()
+      for (const part of [delivery, uploads, timelines, typing, replica, list]) part?.stop()
     }
   }
 
@@ -165,7 +181,10 @@ export function createConversations({ account, api, realtime, storage, newId, re
       return () => void sendListeners.delete(listener)
     },
 
-    /** Resolves once the message is on the device's disk. Rejects with a Refusal, and then nothing was queued. */
+    /**
+     * Resolves once the message is on the device's disk. Rejects with a Refusal, and then nothing was queued.
+     * The file of its `media` must be in `files` already.
+     */
     async send(
       to: ConversationRef,
       { body, correction, ...extras }: OutgoingMessage,
@@ -175,7 +194,7 @@ export function createConversations({ account, api, realtime, storage, newId, re
         to,
         clientId: newId(),
         writtenAt: new Date().toISOString(),
-        body: parseOrRefuse(MessageBody, body),
+        body: parseOrRefuse(extras.media ? Caption : MessageBody, body),
         correction: correction && { ...correction, ...parseOrRefuse(CorrectionRequest, correction) },
         ...extras,
         afterSeq: isLearner ? undefined : (begunAfterSeq ?? replica.get(to.id).conversation?.lastSeq),

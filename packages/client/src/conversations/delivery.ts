@@ -5,12 +5,14 @@ import type { Realtime } from '../realtime'
 import type { Outbox } from './outbox'
 import type { Restores } from './restores'
 import type { ConversationsStore, UnsentMessage } from './state'
+import type { Uploads } from './uploads'
 
 interface DeliveryOptions {
   store: ConversationsStore
   outbox: Outbox
   realtime: Realtime
   restores: Restores
+  uploads: Uploads
   role: Role
   retryMs: number
   onStored: (message: Message) => void
@@ -24,18 +26,28 @@ const isFinal = (error: unknown): error is Refusal =>
  * Empties the outbox. Each conversation sends one message at a time and waits for its ack, which is what keeps the
  * order through lost acks, rate limits and a second tab sending the same queue.
  */
-export function createDelivery({ store, outbox, realtime, restores, role, retryMs, onStored }: DeliveryOptions) {
+export function createDelivery({
+  store,
+  outbox,
+  realtime,
+  restores,
+  uploads,
+  role,
+  retryMs,
+  onStored,
+}: DeliveryOptions) {
   const draining = new Set<string>()
   const pauses = new Map<string, ReturnType<typeof setTimeout>>()
   let stopped = false
 
-  function transmit({ to, clientId, body, correction, attachment, topic, urgent, afterSeq }: UnsentMessage) {
+  function transmit({ to, clientId, body, correction, attachment, media, topic, urgent, afterSeq }: UnsentMessage) {
     return to.kind === 'tandem'
       ? realtime.send('message:send', {
           tandemId: to.id,
           clientId,
           body,
           correction: correction && { ofSeq: correction.ofSeq, note: correction.note },
+          mediaId: media?.id,
         })
       : realtime.send('support:send', {
           learnerId: role === 'coordinator' ? to.id : undefined,
@@ -62,6 +74,7 @@ export function createDelivery({ store, outbox, realtime, restores, role, retryM
     try {
       // A correction names its original by position, which a restore may have given to another message.
       if (entry.correction && restores.isInDoubt(conversationId)) return await restores.check(conversationId)
+      if (entry.media) await uploads.upload(conversationId, entry.media)
       onStored(await transmit(entry))
       await outbox.remove(entry.clientId)
     } catch (error) {

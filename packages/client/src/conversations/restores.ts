@@ -41,7 +41,7 @@ export function createRestores({ accountId, api, store, cache, replica, outbox, 
     }
     await outbox.reload()
     const kept = new Set(store.getState().outbox.map(({ clientId }) => clientId))
-    for (const { senderId, tandemId, clientId, sentAt, body, correction, attachment } of lost) {
+    for (const { senderId, tandemId, clientId, sentAt, body, correction, attachment, media } of lost) {
       if (senderId !== accountId || kept.has(clientId)) continue
       const to = { kind: tandemId ? 'tandem' : 'support', id } as const
       await outbox.add({
@@ -51,6 +51,7 @@ export function createRestores({ accountId, api, store, cache, replica, outbox, 
         body,
         correction,
         attachment,
+        media,
         failure: { key: 'rules.device.messageLost' },
       })
     }

@@ -9,7 +9,10 @@ export interface ConversationRef {
   id: string
 }
 
-export type OutgoingMessage = { body: string } & Pick<MessageExtras, 'correction' | 'attachment' | 'topic' | 'urgent'>
+export type OutgoingMessage = { body: string } & Pick<
+  MessageExtras,
+  'correction' | 'attachment' | 'media' | 'topic' | 'urgent'
+>
 
 /** A message that the server has not acknowledged. */
 export interface UnsentMessage extends OutgoingMessage {
@@ -48,13 +51,21 @@ export interface ConversationsState {
   timelines: Record<string, Timeline>
   /** In the order of sending. */
   outbox: UnsentMessage[]
+  /** By media id, how much of each file under way has been sent, from 0 to 1. */
+  uploads: Record<string, number>
   typists: Record<string, Typist[]>
 }
 
 export type ConversationsStore = StoreApi<ConversationsState>
 
 export function createConversationsStore(): ConversationsStore {
-  return createStore<ConversationsState>(() => ({ conversations: {}, timelines: {}, outbox: [], typists: {} }))
+  return createStore<ConversationsState>(() => ({
+    conversations: {},
+    timelines: {},
+    outbox: [],
+    uploads: {},
+    typists: {},
+  }))
 }
 
 export function without<Value>(record: Record<string, Value>, key: string): Record<string, Value> {

@@ -7,6 +7,7 @@ import { eventRoutes } from '../events/contract'
 import { learnerRoutes } from '../learners/contract'
 import { mailRoutes } from '../mail/contract'
 import { matchingRoutes } from '../matching/contract'
+import { mediaRoutes } from '../media/contract'
 import { notebookRoutes } from '../notebook/contract'
 import { notificationRoutes } from '../notifications/contract'
 import { placementRoutes } from '../placement/contract'
@@ -32,6 +33,7 @@ export const routes = {
   ...learnerRoutes,
   ...mailRoutes,
   ...matchingRoutes,
+  ...mediaRoutes,
   ...notebookRoutes,
   ...notificationRoutes,
   ...placementRoutes,

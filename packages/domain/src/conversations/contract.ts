@@ -1,9 +1,21 @@
 import { z } from 'zod'
 import { clientEvent, route, serverEvent } from '../api/declare'
 import { Bookmark } from '../common/bookmark'
+import { fault } from '../common/faults'
 import { PageRequest, pageOf } from '../common/paging'
+import { isVisible } from '../common/text'
 import { Done, Id } from '../common/values'
-import { CardRequest, Conversation, CorrectionRequest, Message, MessageBody, Seq, Side, StarterTopic } from './message'
+import {
+  Caption,
+  CardRequest,
+  Conversation,
+  CorrectionRequest,
+  Message,
+  MessageBody,
+  Seq,
+  Side,
+  StarterTopic,
+} from './message'
 
 const QuerySeq = z.coerce.number<number>().pipe(Seq)
 
@@ -52,7 +64,18 @@ export const conversationClientEvents = {
   'message:send': clientEvent({
     summary: 'Send to a tandem partner. Acknowledged once on disk; a repeated clientId gets the stored message back.',
     access: 'activeLearner',
-    input: z.object({ tandemId: Id, clientId: Id, body: MessageBody, correction: CorrectionRequest.optional() }),
+    input: z
+      .object({
+        tandemId: Id,
+        clientId: Id,
+        body: Caption,
+        correction: CorrectionRequest.optional(),
+        mediaId: Id.optional().describe("The sender's upload to this tandem. Only with one may the body be empty."),
+      })
+      .refine(({ body, mediaId }) => isVisible(body) || mediaId, {
+        path: ['body'],
+        error: fault('rules.empty.message'),
+      }),
     output: Message,
   }),
   'support:send': clientEvent({

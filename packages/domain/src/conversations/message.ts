@@ -1,9 +1,12 @@
 import { z } from 'zod'
 import { optionalText, requiredText } from '../common/text'
 import { Id, Instant } from '../common/values'
+import { Media } from '../media/media'
 
 export const MESSAGE_LIMIT = 2000
 export const MessageBody = requiredText('message', MESSAGE_LIMIT)
+/** The body of a message with a voice note or photo. */
+export const Caption = optionalText('message', MESSAGE_LIMIT)
 
 export const ConversationKind = z.enum(['tandem', 'support'])
 export type ConversationKind = z.infer<typeof ConversationKind>
@@ -38,6 +41,7 @@ export const MessageExtras = z.object({
   topic: StarterTopic.optional().describe('The topic that a learner tapped to begin a support message.'),
   urgent: z.boolean().optional().describe('The learner said that this support message is urgent.'),
   bulk: z.boolean().optional().describe('A coordinator wrote this support message to many learners at once.'),
+  media: Media.optional().describe('A voice note or photo, whose file is at /media/{id}. The body is its caption.'),
   senderName: z.string().optional().describe('The coordinator who wrote a support reply.'),
 })
 export type MessageExtras = z.infer<typeof MessageExtras>

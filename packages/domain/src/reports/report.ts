@@ -4,6 +4,7 @@ import { fault } from '../common/faults'
 import { requiredText } from '../common/text'
 import { Id, Instant, setOf } from '../common/values'
 import { Seq } from '../conversations/message'
+import { Media } from '../media/media'
 import { ReportStatus } from './status'
 import { ReportAction } from './steps'
 
@@ -65,6 +66,7 @@ export const AttachedMessage = z.object({
   author: z.enum(['reporter', 'reported']),
   body: z.string(),
   correctionNote: z.string().nullable(),
+  media: Media.optional(),
   sentAt: Instant,
 })
 export type AttachedMessage = z.infer<typeof AttachedMessage>
