@@ -3,6 +3,7 @@ import { useAccessCheck } from '@/hooks/useSession'
 import { RootProviders } from '@/providers/RootProviders'
 import { SessionProvider } from '@/providers/SessionProvider'
 import { useStartUp } from '@/providers/useStartUp'
+import { LinkAfterSignIn } from './LinkAfterSignIn'
 
 // Each screen draws its own header.
 const screenOptions = { headerShown: false }
@@ -23,6 +24,7 @@ export function RootStack() {
           <Stack.Screen name="(public)" />
         </Stack.Protected>
       </Stack>
+      <LinkAfterSignIn />
     </RootProviders>
   )
 }

@@ -27,6 +27,12 @@ export async function markNotificationsRead(userId: string, which: { id?: string
   if (changed > 0) announceNotices([userId])
 }
 
+export async function markMissedCallsRead(userId: string, tandemId: string): Promise<void> {
+  const missed = await NotificationRow.findAll({ where: { userId, kind: 'missed_call', isRead: false } })
+  const inTandem = missed.filter(({ payload }) => 'tandemId' in payload && payload.tandemId === tandemId)
+  await markNotificationsRead(userId, { id: inTandem.map(({ id }) => id) })
+}
+
 /** For users who have caught up with a conversation. */
 export async function markConversationNoticesRead(
   readers: { userId: string; conversationId: string }[],

@@ -13,6 +13,7 @@ import { MessageList } from '@/features/conversation/components/MessageList'
 import type { MessageAction } from '@/features/conversation/extensions'
 import { useConversationsState } from '@/features/conversation/hooks/useConversations'
 import { isStored, type ShownMessage } from '@/features/conversation/rows'
+import { MarkMissedCallsRead } from '@/features/notifications/components/MarkMissedCallsRead'
 import { ReportButton } from '@/features/reports/components/ReportButton'
 import { useReportActions } from '@/features/reports/hooks'
 import { LongPressToSave } from '@/features/vocabulary/components/LongPressToSave'
@@ -72,6 +73,7 @@ export function ChatScreen() {
         )
       }
     >
+      <MarkMissedCallsRead tandemId={tandemId} />
       <LongPressToSave language={tandem.learning}>
         <MessageList
           conversationId={tandemId}

@@ -4,6 +4,7 @@ import { Screen } from '@/components/Screen'
 import { useAccount } from '@/hooks/useSession'
 import { Applications } from './components/Applications'
 import { StatusTiles, WaitingTiles } from './components/LearnerTiles'
+import { MailTrouble } from './components/MailTrouble'
 import { OpenReports } from './components/OpenReports'
 import { SupportTiles } from './components/SupportTiles'
 import { UrgentThreads } from './components/UrgentThreads'
@@ -16,6 +17,7 @@ export function DashboardScreen() {
       <View className="w-full max-w-[1100px] gap-6">
         <UrgentThreads />
         <OpenReports />
+        <MailTrouble />
         <WaitingTiles />
         <SupportTiles />
         <Applications />

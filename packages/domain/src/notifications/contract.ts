@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { route } from '../api/declare'
 import { PageRequest, pageOf } from '../common/paging'
-import { Done, IdList } from '../common/values'
+import { Done, Id, IdList } from '../common/values'
 import { Notification } from './notification'
 
 export const notificationRoutes = {
@@ -20,7 +20,10 @@ export const notificationRoutes = {
     path: '/notifications/read',
     access: 'signedIn',
     topics: ['notifications'],
-    input: z.object({ ids: IdList.optional() }),
+    input: z.object({
+      ids: IdList.optional(),
+      missedCallsIn: Id.optional().describe('In place of `ids`: the missed calls of this tandem.'),
+    }),
     output: Done,
   }),
 }

@@ -35,3 +35,34 @@ export const notifications: Translation<'notifications'> = {
   report_filed: 'Eine neue Meldung ist eingegangen',
   report_escalated: 'Eine Partnerhochschule hat eine Meldung weitergeleitet',
 }
+
+export const mailChoices: Translation<'mailChoices'> = {
+  title: 'E-Mails',
+  category: {
+    application: 'Entscheidungen zu meinem Konto',
+    tandems: 'Beginn oder Ende eines Tandems',
+    messages: 'Ungelesene Nachrichten',
+    calls: 'Anrufe ohne Rückruf',
+    support: 'Ungelesene Antworten in der Beratung',
+    events: 'Verlegte oder abgesagte Veranstaltungen',
+    reports: 'Neue Meldungen und Notizen von Partnerhochschulen',
+    digest: 'Morgens eine Übersicht der offenen Aufgaben',
+  },
+  hint: {
+    learner:
+      'Sie gehen an {{email}}. Bei Nachrichten, Anrufen und Antworten kommt die E-Mail nach 15 Minuten und nur, wenn die Mitteilung dazu eingeschaltet ist.',
+    coordinator: 'Sie gehen an {{email}} und zitieren nie aus Nachrichten oder Meldungen.',
+  },
+}
+
+export const mailStatus: Translation<'mailStatus'> = {
+  title: 'E-Mails kommen nicht durch',
+  failing:
+    'Der erste Fehler trat am {{since, day}} um {{since, time}} auf. Tandem versucht es weiter. Wenn das so bleibt, wende dich an die Stelle, die euren Server betreibt.',
+  waiting_one: '{{count}} E-Mail an deine Hochschule wartet.',
+  waiting_other: '{{count, number}} E-Mails an deine Hochschule warten.',
+  refused:
+    'Der Mailserver hat die letzte E-Mail an {{names, list}} abgelehnt. Die Neuigkeit ist nur in der App zu sehen.',
+  others_one: '{{count}} weitere Person',
+  others_other: '{{count, number}} weitere Personen',
+}

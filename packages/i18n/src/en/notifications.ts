@@ -33,3 +33,33 @@ export const notifications = {
   report_filed: 'A learner has filed a report',
   report_escalated: 'A partner university has escalated a report',
 } as const
+
+export const mailChoices = {
+  title: 'E-mails',
+  category: {
+    application: 'Decisions on my account',
+    tandems: 'A tandem starts or ends',
+    messages: 'Messages I have not read',
+    calls: 'Calls I have not returned',
+    support: 'Unread replies in Support',
+    events: 'An event moves or is cancelled',
+    reports: 'New reports, and partner universities’ notes',
+    digest: 'A morning digest of what is waiting',
+  },
+  hint: {
+    learner:
+      'They go to {{email}}. Messages, calls and replies wait 15 minutes, and are e-mailed only if their notification is on.',
+    coordinator: 'They go to {{email}}, and never quote a message or a report.',
+  },
+} as const
+
+export const mailStatus = {
+  title: 'E-mail is not getting through',
+  failing:
+    'It first failed on {{since, day}} at {{since, time}}, and Tandem keeps trying. If this lasts, tell whoever runs your server.',
+  waiting_one: '{{count}} e-mail to your university is waiting.',
+  waiting_other: '{{count, number}} e-mails to your university are waiting.',
+  refused: 'The mail server refused the last e-mail to {{names, list}}. They see that news only in the app.',
+  others_one: '{{count}} other',
+  others_other: '{{count, number}} others',
+} as const

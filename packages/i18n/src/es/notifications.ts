@@ -35,3 +35,34 @@ export const notifications: Translation<'notifications'> = {
   report_filed: 'Se ha presentado una denuncia',
   report_escalated: 'Una universidad asociada ha escalado una denuncia',
 }
+
+export const mailChoices: Translation<'mailChoices'> = {
+  title: 'Correos',
+  category: {
+    application: 'Decisiones sobre mi cuenta',
+    tandems: 'Inicio o final de un tándem',
+    messages: 'Mensajes sin leer',
+    calls: 'Llamadas sin devolver',
+    support: 'Respuestas sin leer en Ayuda',
+    events: 'Eventos modificados o cancelados',
+    reports: 'Denuncias nuevas y notas de universidades asociadas',
+    digest: 'Cada mañana, un resumen de lo pendiente',
+  },
+  hint: {
+    learner:
+      'Se envían a {{email}}. Los de mensajes, llamadas y respuestas salen a los 15 minutos, y solo si su notificación está activada.',
+    coordinator: 'Se envían a {{email}} y nunca citan un mensaje ni una denuncia.',
+  },
+}
+
+export const mailStatus: Translation<'mailStatus'> = {
+  title: 'Hay correos que no están saliendo',
+  failing:
+    'Primer fallo: {{since, day}}, {{since, time}}. Tandem sigue intentándolo. Si el problema continúa, avisa a quien administra tu servidor.',
+  waiting_one: 'Hay {{count}} correo en espera para tu universidad.',
+  waiting_other: 'Hay {{count, number}} correos en espera para tu universidad.',
+  refused:
+    'El servidor de correo ha rechazado el último correo para {{names, list}}. Esa novedad solo se ve en la aplicación.',
+  others_one: '{{count}} persona más',
+  others_other: '{{count, number}} personas más',
+}

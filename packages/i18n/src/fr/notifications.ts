@@ -35,3 +35,34 @@ export const notifications: Translation<'notifications'> = {
   report_filed: 'Un membre a fait un signalement',
   report_escalated: 'Une université partenaire vous a transmis un signalement',
 }
+
+export const mailChoices: Translation<'mailChoices'> = {
+  title: 'E-mails',
+  category: {
+    application: 'Décisions sur mon compte',
+    tandems: 'Début ou fin d’un tandem',
+    messages: 'Messages non lus',
+    calls: 'Appels restés sans suite',
+    support: 'Réponses non lues dans Conseil',
+    events: 'Événement modifié ou annulé',
+    reports: 'Nouveaux signalements et notes des universités partenaires',
+    digest: 'Chaque matin, un résumé de ce qui m’attend',
+  },
+  hint: {
+    learner:
+      'Ils sont envoyés à {{email}}. Pour les messages, les appels et les réponses, l’e-mail part après 15 minutes, et seulement si la notification est activée.',
+    coordinator: 'Ils sont envoyés à {{email}} et ne citent jamais un message ni un signalement.',
+  },
+}
+
+export const mailStatus: Translation<'mailStatus'> = {
+  title: 'Des e-mails ne partent pas',
+  failing:
+    'Le premier échec date du {{since, day}} à {{since, time}}, et Tandem continue d’essayer. Si cela dure, prévenez la personne qui gère votre serveur.',
+  waiting_one: '{{count}} e-mail destiné à votre université est en attente.',
+  waiting_other: '{{count, number}} e-mails destinés à votre université sont en attente.',
+  refused:
+    'Le serveur de messagerie a refusé le dernier e-mail destiné à {{names, list}}. L’information n’est visible que dans l’application.',
+  others_one: '{{count}} autre personne',
+  others_other: '{{count, number}} autres personnes',
+}

@@ -44,8 +44,8 @@ export const mail: Translation<'mail'> = {
   },
   report: {
     filed: 'Eine Meldung ist eingegangen',
-    escalated: 'Eine Partneruniversität hat eine Meldung weitergeleitet',
-    note: 'Eine Partneruniversität hat einer Meldung eine Notiz hinzugefügt',
+    escalated: 'Eine Partnerhochschule hat eine Meldung weitergeleitet',
+    note: 'Eine Partnerhochschule hat einer Meldung eine Notiz hinzugefügt',
     text: 'Bitte sieh sie dir bald an. Die Einzelheiten sind vertraulich und stehen deshalb nur in der App.',
   },
   unread: {
