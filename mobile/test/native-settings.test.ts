@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals'
+import { localeCodes } from '@tandem/i18n/locales'
 import { execFileSync } from 'node:child_process'
 
 /** What Expo's own tools would write into the native projects. It needs no platform SDK. */
@@ -7,11 +8,19 @@ function expoTool(command: string) {
   return JSON.parse(execFileSync('npx', ['--no', '--', ...command.split(' '), '--json'], { env, encoding: 'utf8' }))
 }
 
-const { ios, android } = expoTool('expo config --type introspect')._internal.modResults
+const config = expoTool('expo config --type introspect')
+const { ios, android } = config._internal.modResults
 
 test('the iOS app adopts scenes, without which the iOS 27 SDK stops it at launch', () => {
   const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest
   expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1)
+})
+
+test('the iOS app says in each language why it asks for the camera, the microphone and photos', () => {
+  const reasons = ['NSCameraUsageDescription', 'NSMicrophoneUsageDescription', 'NSPhotoLibraryUsageDescription']
+  for (const reason of reasons) expect(ios.infoPlist[reason]).toContain('partner')
+  for (const locale of localeCodes.filter((code) => code !== 'en'))
+    expect(Object.keys(config.locales[locale].ios)).toEqual(reasons)
 })
 
 test('the Android app asks for no overlay or storage permission', () => {

@@ -12,6 +12,8 @@ export interface MessageContent {
   text?: string
   /** The sender's bubble is outlined, not filled, for a card whose colours need a plain ground. */
   outlined?: boolean
+  /** The card's width, at which the text wraps too. */
+  width?: number
   /** What Copy puts on the clipboard. */
   copiedText?: string
   /** What a screen reader says when the message arrives. */

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Icon } from '@/components/Icon'
 import { Text, UserText } from '@/components/Text'
+import { summaryOf } from '@/features/conversation/describe'
 import { useConversation } from '@/features/conversation/hooks/useConversations'
 import { minimise, useCallState } from '../hooks'
 
@@ -30,7 +31,7 @@ export function NewMessages({ tandemId }: { tandemId: string }) {
             </Text>
             {lastMessage?.side !== side && (
               <UserText variant="small" numberOfLines={1}>
-                {lastMessage?.body}
+                {lastMessage && summaryOf(lastMessage)}
               </UserText>
             )}
           </View>

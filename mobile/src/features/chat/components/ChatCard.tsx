@@ -7,6 +7,7 @@ import { Avatar } from '@/components/Avatar'
 import { Card } from '@/components/Card'
 import { Badge, Tag } from '@/components/Tag'
 import { Text, UserText, type InkTone } from '@/components/Text'
+import { summaryOf } from '@/features/conversation/describe'
 import { useConversation, useDraft, useTypists, useUnsent } from '@/features/conversation/hooks/useConversations'
 import { formatDay, formatTime } from '@/i18n/format'
 
@@ -26,15 +27,15 @@ function usePreview({ id, status }: MyTandem): Preview {
   const [failed, unsent] = [outbox.find(({ failure }) => failure), outbox.at(-1)]
   const last = conversation?.lastMessage
 
-  if (failed) return { prefix: t('chat.preview.failed'), tone: 'danger', text: failed.body }
+  if (failed) return { prefix: t('chat.preview.failed'), tone: 'danger', text: summaryOf(failed) }
   if (isTyping) return { prefix: t('chat.preview.typing'), tone: 'info' }
   if (!conversation?.unread) {
     if (draft && status === 'active') return { prefix: t('chat.preview.draft'), tone: 'warning', text: draft }
-    if (unsent) return { prefix: t('chat.preview.queued'), text: unsent.body }
+    if (unsent) return { prefix: t('chat.preview.queued'), text: summaryOf(unsent) }
   }
   if (!last) return conversation && status === 'active' ? { prefix: t('chat.preview.none'), tone: 'primary' } : {}
   if (last.correction) return { prefix: t('chat.preview.correction'), tone: 'accent', text: last.body }
-  return { prefix: last.side === conversation.side ? t('chat.preview.you') : undefined, text: last.body }
+  return { prefix: last.side === conversation.side ? t('chat.preview.you') : undefined, text: summaryOf(last) }
 }
 
 export function ChatCard({ tandem }: { tandem: MyTandem }) {

@@ -26,8 +26,8 @@ export function ChatMenu({ items }: { items: ChatMenuItem[] }) {
 
   return (
     <>
-      <IconButton icon="plus" tone="info" label={t('navigation.more')} onPress={() => setOpen(true)} />
-      <Dialog visible={isOpen} title={t('navigation.more')} onClose={() => setOpen(false)}>
+      <IconButton icon="plus" tone="info" label={t('media.menu')} onPress={() => setOpen(true)} />
+      <Dialog visible={isOpen} title={t('media.menu')} onClose={() => setOpen(false)}>
         <View className="-mx-4">
           {items.map((item) => (
             <ListRow

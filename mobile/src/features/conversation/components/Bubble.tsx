@@ -57,7 +57,7 @@ function shapeOf(dense: boolean, { delivery, startsGroup }: BubbleProps): ViewSt
 
 export function Bubble(props: BubbleProps) {
   const { message, contentOf, at, delivery, endsGroup } = props
-  const { card, text = message.body, outlined } = contentOf(message) ?? {}
+  const { card, text = message.body, outlined, width } = contentOf(message) ?? {}
   const dense = useDense()
   const { fill, border, edge, ink } = colorsOf(usePalette(), dense, delivery, outlined)
   const colors = { backgroundColor: fill, borderColor: border, borderBottomColor: endsGroup && !dense ? edge : border }
@@ -65,7 +65,7 @@ export function Bubble(props: BubbleProps) {
   return (
     <View testID="bubble" className="shrink gap-1 px-3 py-2" style={[shapeOf(dense, props), colors]}>
       {card}
-      <View className="flex-row flex-wrap items-end gap-x-2.5">
+      <View className="flex-row flex-wrap items-end gap-x-2.5" style={{ maxWidth: width }}>
         {!!text && <MessageText text={text} tone={ink} />}
         <Stamp at={at} delivery={delivery} tone={ink ?? (delivery === 'failed' ? 'danger' : 'muted')} />
       </View>

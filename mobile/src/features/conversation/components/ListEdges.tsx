@@ -9,6 +9,7 @@ import { InViewContext, Text } from '@/components/Text'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { formatList } from '@/i18n/format'
 import { useOnline } from '@/stores/connection'
+import { summaryOf } from '../describe'
 import type { ContentOf } from '../extensions'
 import { useTypists } from '../hooks/useConversations'
 
@@ -56,7 +57,8 @@ interface MessageAnnouncerProps {
 export function MessageAnnouncer({ message, author, contentOf }: MessageAnnouncerProps) {
   const { t } = useTranslation()
   const spoken =
-    message && (contentOf(message)?.announcement?.(author) ?? t('conversation.arrived', { author, text: message.body }))
+    message &&
+    (contentOf(message)?.announcement?.(author) ?? t('conversation.arrived', { author, text: summaryOf(message) }))
   useAnnouncement(use(InViewContext) ? spoken : undefined, message?.id)
   return null
 }

@@ -9,6 +9,7 @@ import { formatDateTime, inWords } from '@/i18n/format'
 import { copyText } from '@/services/clipboard'
 import { confirmDiscard } from '@/stores/confirm'
 import { showError } from '@/stores/toast'
+import { summaryOf } from '../describe'
 import type { ContentOf, MessageAction } from '../extensions'
 import { useConversations } from '../hooks/useConversations'
 import { isStored, type ShownMessage } from '../rows'
@@ -31,7 +32,7 @@ export function MessageDialog({ message, contentOf, actions, onClose }: MessageD
   const copy = () => copyText(contentOf(message)?.copiedText ?? message.body)
   const all: MessageAction[] = [
     ...actions.filter(({ destructive }) => !destructive),
-    { label: t('conversation.copy'), icon: 'copy', run: copy },
+    ...(message.body ? [{ label: t('conversation.copy'), icon: 'copy', run: copy } as const] : []),
     ...actions.filter(({ destructive }) => destructive),
   ]
   if (failure) {
@@ -56,7 +57,7 @@ export function MessageDialog({ message, contentOf, actions, onClose }: MessageD
       ) : (
         <>
           <View className="gap-1 rounded-2xl bg-sunken px-4 py-3">
-            <UserText numberOfLines={4}>{message.body}</UserText>
+            <UserText numberOfLines={4}>{summaryOf(message)}</UserText>
             <Text variant="caption" tone="muted">
               {formatDateTime(isStored(message) ? message.sentAt : message.writtenAt)}
             </Text>

@@ -6,6 +6,7 @@ import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
 import { usePalette } from '@/hooks/useLook'
 import { formatDay, inWords } from '@/i18n/format'
+import { summaryOf } from '../describe'
 import type { ContentOf } from '../extensions'
 import { isStored, type Row, type ShownMessage } from '../rows'
 import { Bubble } from './Bubble'
@@ -57,7 +58,7 @@ function BubbleWithActions({ author, onOpenActions, ...bubble }: MessageRowProps
       <View className={`w-full max-w-[620px] items-center ${delivery ? 'flex-row-reverse' : 'flex-row'}`}>
         <Bubble {...bubble} />
         <Tappable
-          aria-label={t('conversation.actionsFor', { text: Array.from(message.body).slice(0, 40).join('') })}
+          aria-label={t('conversation.actionsFor', { text: Array.from(summaryOf(message)).slice(0, 40).join('') })}
           className="h-11 w-11 items-center justify-center rounded-full web:hover:bg-sunken"
           onPress={() => onOpenActions(message)}
         >

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { Field } from '@/components/Field'
 import { PagedList } from '@/components/PagedList'
 import { Checkbox } from '@/components/Toggles'
+import { summaryOf } from '@/features/conversation/describe'
 import { useReportableMessages } from '../hooks'
 import { QuotedMessage } from './QuotedMessage'
 
@@ -32,7 +33,12 @@ export function AttachedMessagesField({ tandem, firstSeq, value, onChange, error
   const nameOf = ({ senderId }: Message) =>
     senderId === tandem.partner.id ? tandem.partner.displayName : t('reports.messages.you')
   const quote = (message: Message) => (
-    <QuotedMessage name={nameOf(message)} sentAt={message.sentAt} body={message.body} note={message.correction?.note} />
+    <QuotedMessage
+      name={nameOf(message)}
+      sentAt={message.sentAt}
+      body={summaryOf(message)}
+      note={message.correction?.note}
+    />
   )
 
   return (
@@ -45,7 +51,7 @@ export function AttachedMessagesField({ tandem, firstSeq, value, onChange, error
             <IconButton
               variant="ghost"
               icon="xmark"
-              label={t('reports.messages.remove', { text: message.body })}
+              label={t('reports.messages.remove', { text: summaryOf(message) })}
               onPress={() => toggle(message)}
             />
           </View>
@@ -71,7 +77,7 @@ export function AttachedMessagesField({ tandem, firstSeq, value, onChange, error
           renderItem={(message) => (
             <View className="px-5 py-2">
               <Checkbox
-                label={t('reports.messages.spoken', { name: nameOf(message), text: message.body })}
+                label={t('reports.messages.spoken', { name: nameOf(message), text: summaryOf(message) })}
                 value={value.includes(message.seq)}
                 onChange={() => toggle(message)}
               >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
+import { MediaCard } from '@/features/media/MediaCard'
 import { QuotedMessage } from '@/features/reports/components/QuotedMessage'
 
 /** The attached messages. A gap is marked, so that two of them are not read as question and answer. */
@@ -13,7 +14,7 @@ export function Evidence({ report }: { report: Report }) {
   return (
     <Card title={t('staffReports.detail.messages')}>
       {messages.length === 0 && <Text tone="muted">{t('staffReports.detail.noMessages')}</Text>}
-      {messages.map(({ seq, author, sentAt, body, correctionNote }, index) => (
+      {messages.map(({ seq, author, sentAt, body, correctionNote, media }, index) => (
         <Fragment key={seq}>
           {index > 0 && messages[index - 1]?.seq !== seq - 1 && (
             <Text variant="caption" tone="muted" className="text-center">
@@ -27,7 +28,9 @@ export function Evidence({ report }: { report: Report }) {
               sentAt={sentAt}
               body={body}
               note={correctionNote}
-            />
+            >
+              {media && <MediaCard media={media} />}
+            </QuotedMessage>
           </View>
         </Fragment>
       ))}

@@ -1,0 +1,96 @@
+import { beforeEach, expect, jest, test } from '@jest/globals'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { ChatScreen } from '@/features/chat/ChatScreen'
+import { deleteAccountStorage } from '@/storage/accountStorage'
+import { files } from './fakeFiles'
+import { microphone, player } from './fakeSound'
+import { learner, pageOf, tandem } from './fixtures'
+import { press, renderScreen, typeInto } from './render'
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+  async launchImageLibraryAsync() {
+    require('./fakeFiles').files.set('file:///cache/picked.heic', Uint8Array.of(9, 9, 9))
+    return { assets: [{ uri: 'file:///cache/picked.heic' }] }
+  },
+}))
+
+jest.mock('expo-image-manipulator', () => {
+  function editing(size: object): object {
+    async function saveAsync() {
+      require('./fakeFiles').files.set('file:///cache/small.jpg', Uint8Array.of(7))
+      return { uri: 'file:///cache/small.jpg', ...size }
+    }
+    return { resize: editing, release() {}, renderAsync: async () => ({ ...size, saveAsync, release() {} }) }
+  }
+  return { SaveFormat: {}, ImageManipulator: { manipulate: () => editing({ width: 3000, height: 4000 }) } }
+})
+
+/** An upload never ends, so its file stays queued. */
+const uploadMedia = jest.fn((_input: object) => new Promise<never>(() => undefined))
+const folders = () => [...files.keys()].map((uri) => uri.replace(/\/[^/]*$/, '')).sort()
+const OWN_FOLDERS = [`file:///cache/media/${learner.id}`, `file:///documents/media/${learner.id}`]
+
+beforeEach(() => {
+  files.clear()
+  uploadMedia.mockClear()
+  Object.assign(microphone, { isAllowed: true, isRecording: false })
+})
+
+async function chooseInChat(item: string) {
+  const conversation = {
+    id: tandem.id,
+    kind: 'tandem',
+    side: 'a',
+    readOnly: false,
+    lastSeq: 0,
+    lastMessage: null,
+    readSeq: 0,
+    otherReadSeq: 0,
+    unread: 0,
+  } as const
+  const replies = { listMyTandems: pageOf(tandem), listMessages: { conversation, messages: [] }, uploadMedia }
+  renderScreen(<ChatScreen />, { params: { tandemId: tandem.id }, replies })
+  await press('Add to the chat')
+  await press(item)
+}
+
+test('a recording that a phone call interrupts can be heard and sent, from a folder that is never purged', async () => {
+  await chooseInChat('Voice note')
+  await screen.findByText('0:12 / 3:00')
+  expect(microphone.options).toMatchObject({ extension: '.m4a', outputFormat: expect.stringMatching(/aac|mpeg4/) })
+  microphone.isRecording = false
+
+  await waitFor(() => expect(folders()).toEqual(OWN_FOLDERS))
+  await press('Play the voice note')
+  await waitFor(() => expect(player.play).toHaveBeenCalled())
+  await press('Send')
+  await screen.findByLabelText('Sending')
+  await waitFor(() =>
+    expect(uploadMedia.mock.calls[0]).toMatchObject([{ kind: 'voice', file: Uint8Array.of(1, 2, 3) }]),
+  )
+
+  await act(() => deleteAccountStorage(learner.id))
+  expect(folders()).toEqual([])
+})
+
+test("a denied microphone leads to the phone's settings", async () => {
+  microphone.isAllowed = false
+  await chooseInChat('Voice note')
+  expect(await screen.findByText('The microphone is blocked')).toBeTruthy()
+  expect(screen.getByRole('button', { name: /settings/i })).toBeTruthy()
+})
+
+test('a denied camera is explained, and a photo from the library is sent small, leaving no original', async () => {
+  await chooseInChat('Photo')
+  await press('Take a photo')
+  await screen.findByText('The camera is blocked')
+  await press('Choose a photo')
+  await typeInto('Caption (optional)', 'La carte')
+  await press('Send')
+
+  await screen.findByLabelText('Open the photo')
+  expect(screen.getByText('carte')).toBeTruthy()
+  await waitFor(() => expect(uploadMedia.mock.calls[0]).toMatchObject([{ kind: 'photo', file: Uint8Array.of(7) }]))
+  expect(folders()).toEqual(OWN_FOLDERS)
+})
