@@ -19,7 +19,7 @@ export const layers = {
     ['cards', 'matching', 'reports'],
     ['accounts', 'learners', 'placement', 'tandems'],
     ['blocks', 'notebook', 'profiles'],
-    ['calls', 'conversations', 'events', 'media', 'proposals', 'sheets'],
+    ['calls', 'conversations', 'events', 'media', 'meetings', 'proposals', 'sheets'],
     ['notifications', 'partners', 'universities', 'users'],
   ],
   'mobile/src': [
@@ -39,7 +39,7 @@ export const layers = {
     ['staff-events', 'staff-learners', 'staff-sheets'],
     ['staff-bulk-message'],
     ['chat', 'home', 'partner', 'support'],
-    ['cards', 'journal', 'me', 'onboarding', 'settings', 'vocabulary'],
+    ['cards', 'journal', 'me', 'meetings', 'onboarding', 'settings', 'vocabulary'],
     ['events', 'notebook', 'reports', 'sheets'],
     ['media'],
     ['calls'],

@@ -23,6 +23,8 @@ import * as mail from './022-mail'
 import * as universityFacts from './023-university-facts'
 import * as localeAndPreferredName from './024-locale-and-preferred-name'
 import * as urgentThreads from './025-urgent-threads'
+import * as meetings from './026-meetings'
+import * as chatSearch from './027-chat-search'
 import type { Migration } from './schema'
 
 /** Once released, a migration never changes: add a new one at the end. */
@@ -52,4 +54,6 @@ export const migrations: Migration[] = [
   { name: '023-university-facts', up: universityFacts.up },
   { name: '024-locale-and-preferred-name', up: localeAndPreferredName.up },
   { name: '025-urgent-threads', up: urgentThreads.up },
+  { name: '026-meetings', up: meetings.up },
+  { name: '027-chat-search', up: chatSearch.up },
 ]
