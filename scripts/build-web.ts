@@ -5,8 +5,11 @@ import { readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
+import { localeCodes } from '@tandem/i18n/locales'
 
 const OUTPUT = 'dist/web'
+const SCRIPTS = '/_expo/static/js/web'
+const LOCALE_PRELOADER = 'scripts/preload-locale.js'
 const STAMP = 'dist/web.sha256'
 const NOT_SOURCE = /^(\.|node_modules$|dist$|test$|ios$|android$|expo-env)|\.test\.tsx?$/
 
@@ -18,7 +21,12 @@ function filesIn(folder: string, skip?: RegExp): string[] {
 
 function fingerprint(brotliQuality: number): string {
   const hash = createHash('sha256').update(String(brotliQuality))
-  const sources = ['package-lock.json', ...filesIn('mobile', NOT_SOURCE), ...filesIn('packages', NOT_SOURCE)]
+  const sources = [
+    'package-lock.json',
+    LOCALE_PRELOADER,
+    ...filesIn('mobile', NOT_SOURCE),
+    ...filesIn('packages', NOT_SOURCE),
+  ]
   for (const file of sources.sort()) hash.update(file).update(readFileSync(file))
   return hash.digest('hex')
 }
@@ -28,6 +36,22 @@ async function precompress(file: string, brotliQuality: number) {
   const params = { [constants.BROTLI_PARAM_QUALITY]: brotliQuality }
   await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }))
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }))
+}
+
+/** Metro gives each language's catalogue a script of its own. The page gets their addresses, and what preloads one. */
+function addLocalePreloader(): void {
+  const scripts = readdirSync(OUTPUT + SCRIPTS)
+  const catalogues = localeCodes.map((locale) => {
+    const script = scripts.find((name) => readFileSync(join(OUTPUT, SCRIPTS, name)).includes(`catalogue:${locale}`))
+    if (!script) throw new Error(`The web build has no script for the language "${locale}".`)
+    return [locale, `${SCRIPTS}/${script}`]
+  })
+  const preloader = readFileSync(LOCALE_PRELOADER)
+  const src = `${SCRIPTS}/preload-locale-${createHash('md5').update(preloader).digest('hex')}.js`
+  writeFileSync(OUTPUT + src, preloader)
+  const tag = `<script async src="${src}" data-catalogues='${JSON.stringify(Object.fromEntries(catalogues))}'></script>`
+  const page = join(OUTPUT, 'index.html')
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</title>', `</title>${tag}`))
 }
 
 /** Exports the web app into dist/web, unless it was built from these very sources. */
@@ -43,6 +67,7 @@ export async function buildWeb(): Promise<void> {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   })
+  addLocalePreloader()
   const compressible = filesIn(OUTPUT).filter((file) => /\.(js|css|ttf|svg|ico)$/.test(file))
   await Promise.all(compressible.map((file) => precompress(file, brotliQuality)))
   writeFileSync(STAMP, stamp)

@@ -1,15 +1,13 @@
 import { beforeEach, expect, test } from '@jest/globals'
 import { unreachable } from '@tandem/client/api'
-import * as spanish from '@tandem/i18n/es/index'
 import { screen } from '@testing-library/react-native'
 import { SignInScreen } from '@/features/auth/SignInScreen'
-import { addLocale, i18n } from '@/i18n'
+import { i18n, showLocale } from '@/i18n'
 import { inWords } from '@/i18n/format'
 import { learner } from './fixtures'
 import { press, renderScreen, typeInto } from './render'
 
-addLocale('es', spanish)
-beforeEach(async () => void (await i18n.changeLanguage('es')))
+beforeEach(async () => void (await showLocale('es')))
 
 test("a form shows its schema's faults and the device's own refusal in the interface language", async () => {
   renderScreen(<SignInScreen />, { account: null, replies: { signIn: () => Promise.reject(unreachable()) } })

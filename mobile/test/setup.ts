@@ -1,4 +1,4 @@
-import { afterEach, jest } from '@jest/globals'
+import { afterEach, beforeEach, jest } from '@jest/globals'
 import { configure } from '@testing-library/react-native'
 import 'react-native-gesture-handler/jestSetup'
 
@@ -16,7 +16,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-camera', () => require('./fakeMedia'))
 jest.mock('expo-video', () => require('./fakeMedia'))
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }))
-jest.mock('expo-localization', () => ({ useCalendars: () => [{ timeZone: 'Europe/Paris' }] }))
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB' }],
+  useCalendars: () => [{ timeZone: 'Europe/Paris' }],
+}))
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }))
 jest.mock('@/services/server', () => require('./fakeServer'))
 // Starting up would read the device's storage over the session that each test arranges.
@@ -24,4 +27,5 @@ jest.mock('@/providers/useStartUp', () => ({ useStartUp: () => true }))
 jest.mock('../global.css', () => ({}))
 
 configure({ asyncUtilTimeout: 10_000 })
+beforeEach(() => require('@/i18n').showLocale('en'))
 afterEach(() => require('@react-native-async-storage/async-storage').clear())

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Dialog } from '@/components/Dialog'
 import { AboveTabBarContext } from '@/components/Screen'
+import { LocaleDialog } from '@/features/locale/LocalePicker'
 import { PasswordDialog } from '@/features/settings/components/PasswordDialog'
 import { DenseContext, useWide } from '@/hooks/useLook'
 import { SessionProvider } from '@/providers/SessionProvider'
 import { useCoordinatorBadges } from './badges'
-import { AccountFooter, RailItem, SideRail, type AccountActions } from './components/SideRail'
+import { AccountFooter, RailItem, SideRail, type AccountActions, type AccountDialog } from './components/SideRail'
 import { Tab, TabBar, type NavigationItemProps } from './components/TabBar'
 import { coordinatorSections, destinationAt, type Destination } from './destinations'
 
@@ -32,7 +33,7 @@ function useSectionItems(): SectionItem[] {
   }))
 }
 
-function PhoneBar({ items, onChangePassword }: AccountActions & { items: SectionItem[] }) {
+function PhoneBar({ items, onOpen }: AccountActions & { items: SectionItem[] }) {
   const { t } = useTranslation()
   const [moreOpen, setMoreOpen] = useState(false)
   const more = items.filter(({ hasTab }) => !hasTab)
@@ -62,7 +63,7 @@ function PhoneBar({ items, onChangePassword }: AccountActions & { items: Section
             <RailItem key={item.label} {...item} onPress={closingMore(item.onPress)} />
           ))}
         </View>
-        <AccountFooter onChangePassword={closingMore(onChangePassword)} />
+        <AccountFooter onOpen={(dialog) => closingMore(() => onOpen(dialog))()} />
       </Dialog>
     </>
   )
@@ -71,12 +72,12 @@ function PhoneBar({ items, onChangePassword }: AccountActions & { items: Section
 function Workspace() {
   const wide = useWide()
   const items = useSectionItems()
-  const [changingPassword, setChangingPassword] = useState(false)
-  const changePassword = () => setChangingPassword(true)
+  const [dialog, setDialog] = useState<AccountDialog>()
+  const close = () => setDialog(undefined)
   return (
     <View className={`flex-1 bg-page ${wide ? 'flex-row' : ''}`}>
       {wide && (
-        <SideRail onChangePassword={changePassword}>
+        <SideRail onOpen={setDialog}>
           {items.map((item) => (
             <RailItem key={item.label} {...item} />
           ))}
@@ -87,8 +88,9 @@ function Workspace() {
           <Slot />
         </AboveTabBarContext>
       </View>
-      {!wide && <PhoneBar items={items} onChangePassword={changePassword} />}
-      {changingPassword && <PasswordDialog onClose={() => setChangingPassword(false)} />}
+      {!wide && <PhoneBar items={items} onOpen={setDialog} />}
+      {dialog === 'locale' && <LocaleDialog onClose={close} />}
+      {dialog === 'password' && <PasswordDialog onClose={close} />}
     </View>
   )
 }

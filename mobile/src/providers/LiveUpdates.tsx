@@ -2,6 +2,7 @@ import type { Realtime } from '@tandem/client/realtime'
 import { topics } from '@tandem/domain/api/declare'
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
+import { useAccountLocale } from '@/features/locale/useAccountLocale'
 import { useRead } from '@/hooks/useApi'
 import { useRealtime, useServerEvent } from '@/hooks/useSession'
 import { watchNetwork } from '@/services/network'
@@ -56,6 +57,7 @@ export function LiveUpdates() {
   const client = useQueryClient()
   useServerEvent('data:changed', (changed) => reloadTopics(client, changed.topics))
   useConnectionWatch()
+  useAccountLocale()
 
   const { data: account } = useRead('getMe')
   useEffect(() => {

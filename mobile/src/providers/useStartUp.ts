@@ -3,7 +3,7 @@ import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { iconFont } from '@/components/Icon'
 import { listenForArrowKeys } from '@/services/arrowKeys'
@@ -11,12 +11,16 @@ import { declareBoldFont } from '@/services/boldFont'
 import { watchForDeletedAccounts } from '@/services/deletedAccounts'
 import { watchNetwork } from '@/services/network'
 import { cacheAppForOffline } from '@/services/offlineCopy'
+import { keepPageInLocale } from '@/services/pageLocale'
 import { tokenStorage } from '@/storage/tokenStorage'
 import { useConnectionStore } from '@/stores/connection'
+import { loadSavedLocale } from '@/stores/locale'
 import { loadSavedSession, useSessionStore } from '@/stores/session'
 
 void SplashScreen.preventAutoHideAsync()
 void loadSavedSession()
+keepPageInLocale()
+const localeLoaded = loadSavedLocale()
 listenForArrowKeys()
 tokenStorage.onChangeElsewhere(() => void loadSavedSession())
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))
@@ -25,11 +29,13 @@ watchNetwork((hasNetwork) => {
   onlineManager.setOnline(hasNetwork)
 })
 
-/** True once the fonts and the saved session are there. The splash screen stays until then. */
+/** True once the fonts, the language and the saved session are there. The splash screen stays until then. */
 export function useStartUp(): boolean {
   const [fontsLoaded, fontError] = useFonts({ Nunito_600SemiBold, Nunito_800ExtraBold, ...iconFont })
   const restored = useSessionStore((state) => state.restored)
-  const ready = restored && (fontsLoaded || fontError !== null)
+  const [hasLocale, setHasLocale] = useState(false)
+  useEffect(() => void localeLoaded.then(() => setHasLocale(true)), [])
+  const ready = restored && hasLocale && (fontsLoaded || fontError !== null)
   useEffect(() => {
     if (!ready) return
     declareBoldFont()

@@ -8,6 +8,7 @@ import { Logo } from '@/components/Logo'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
 import { Heading, Text } from '@/components/Text'
+import { LocalePicker } from '@/features/locale/LocalePicker'
 import { useSessionStore } from '@/stores/session'
 import { ContactNote } from './components/ContactNote'
 import { UniversityChoice } from './components/UniversityChoice'
@@ -33,8 +34,11 @@ export function WelcomeScreen() {
   )
   return (
     <Screen footer={footer}>
+      <View className="flex-row justify-end">
+        <LocalePicker as="chip" />
+      </View>
       {expired && <Banner tone="warning" message={t('auth.expired')} />}
-      <View className="items-center gap-2 pb-2 pt-4">
+      <View className="items-center gap-2 pb-2">
         <Logo size={88} />
         <Text variant="heading" tone="info">
           {t('navigation.appName')}

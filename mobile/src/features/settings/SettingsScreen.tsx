@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Screen } from '@/components/Screen'
+import { LocalePicker } from '@/features/locale/LocalePicker'
 import { useAccessCheck } from '@/hooks/useSession'
 import { DeleteAccountDialog } from './components/DeleteAccountDialog'
 import { NotificationChoices } from './components/NotificationChoices'
@@ -28,6 +29,7 @@ export function SettingsScreen() {
             onPress={() => router.push('/preferences')}
           />
         )}
+        <LocalePicker as="row" />
         <ListRow icon="key" title={t('settings.password.title')} onPress={() => setOpen('password')} />
       </Card>
       <NotificationChoices />

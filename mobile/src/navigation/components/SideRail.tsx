@@ -31,12 +31,14 @@ export function RailItem({ label, icon, selected, badge, onPress }: NavigationIt
   )
 }
 
+export type AccountDialog = 'locale' | 'password'
+
 export interface AccountActions {
-  onChangePassword: () => void
+  onOpen: (dialog: AccountDialog) => void
 }
 
 /** Who is signed in, and the account's actions. */
-export function AccountFooter({ onChangePassword }: AccountActions) {
+export function AccountFooter({ onOpen }: AccountActions) {
   const { t } = useTranslation()
   const { displayName, university } = useAccount()
   const signOut = useSignOut()
@@ -50,13 +52,14 @@ export function AccountFooter({ onChangePassword }: AccountActions) {
           {university.name}
         </Text>
       </View>
-      <RailItem label={t('settings.password.title')} icon="key" onPress={onChangePassword} />
+      <RailItem label={t('settings.locale.title')} icon="globe" onPress={() => onOpen('locale')} />
+      <RailItem label={t('settings.password.title')} icon="key" onPress={() => onOpen('password')} />
       <RailItem label={t('navigation.signOut')} icon="right-from-bracket" onPress={signOut} />
     </View>
   )
 }
 
-export function SideRail({ children, onChangePassword }: PropsWithChildren<AccountActions>) {
+export function SideRail({ children, onOpen }: PropsWithChildren<AccountActions>) {
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
   return (
@@ -71,7 +74,7 @@ export function SideRail({ children, onChangePassword }: PropsWithChildren<Accou
         <Text variant="title">{t('navigation.appName')}</Text>
       </View>
       <ScrollView contentContainerStyle={{ gap: 2, padding: 3 }}>{children}</ScrollView>
-      <AccountFooter onChangePassword={onChangePassword} />
+      <AccountFooter onOpen={onOpen} />
     </View>
   )
 }

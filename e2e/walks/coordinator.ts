@@ -1,11 +1,10 @@
-import { DEMO_PASSWORD, emailOf } from '../backend/src/demo/network/universities'
-import { scratchInstallation } from '../backend/test/helpers/database'
-import { spawnServer } from '../backend/test/helpers/process'
-import { expectAccessible } from './helpers/axe'
-import { DESKTOP, expect, PHONE, test as base } from './helpers/fixtures'
+import { DEMO_PASSWORD, emailOf } from '../../backend/src/demo/network/universities'
+import { scratchInstallation } from '../../backend/test/helpers/database'
+import { spawnServer } from '../../backend/test/helpers/process'
+import { DESKTOP, expect, PHONE, test as base } from '../helpers/fixtures'
 
 /** The demo has some of everything that a coordinator sees. */
-const test = base.extend({
+export const demoTest = base.extend({
   // eslint-disable-next-line no-empty-pattern
   baseURL: async ({}, use) => {
     const installation = await scratchInstallation()
@@ -41,36 +40,19 @@ const tours: [path: string, shows: string, ...steps: Step[]][] = [
   ['/sheets', 'Draw my street', [/^Draw my street/, 'You need paper'], [/^Reject$/, 'The author reads this']],
 ]
 
-const looks = {
-  'light on a desktop': { colorScheme: 'light', viewport: DESKTOP },
-  'dark on a phone': { colorScheme: 'dark', viewport: PHONE },
-} as const
-
-test("axe finds no serious fault on a coordinator's screens", async ({ page }) => {
-  test.slow()
-  async function show(look: keyof typeof looks) {
-    await page.emulateMedia({ colorScheme: looks[look].colorScheme })
-    await page.setViewportSize(looks[look].viewport)
-    // The app hears of both changes with the next frame.
-    await page.evaluate(() => new Promise(requestAnimationFrame))
-  }
-  async function judge(shows: string | RegExp, where: string) {
-    await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible()
-    await expectAccessible(page, `${where}: ${shows}`)
+/** Goes through every screen of a coordinator in the demo, and calls `judge` on each. */
+export async function walkAsCoordinator(page, judge) {
+  async function check(shows: string | RegExp, options = {}) {
+    const isShown = () => expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible()
+    await isShown()
+    await judge(String(shows), { isShown, ...options })
   }
   function press(name: RegExp) {
     const [button, tab, box] = (['button', 'tab', 'checkbox'] as const).map((role) => page.getByRole(role, { name }))
     return button.or(tab).or(box).last().click()
   }
-  /** In both looks, from the desktop and back to it. */
-  async function check(shows: string | RegExp) {
-    await judge(shows, 'light on a desktop')
-    await show('dark on a phone')
-    await judge(shows, 'dark on a phone')
-    await show('light on a desktop')
-  }
 
-  await show('light on a desktop')
+  await page.setViewportSize(DESKTOP)
   await page.goto('/sign-in')
   await page.getByLabel('E-mail').fill(emailOf('helen', 'harrowmere'))
   await page.getByLabel('Password', { exact: true }).fill(DEMO_PASSWORD)
@@ -86,14 +68,14 @@ test("axe finds no serious fault on a coordinator's screens", async ({ page }) =
     }
   }
 
-  await show('dark on a phone')
+  await page.setViewportSize(PHONE)
   await page.goto('/coordinator/support')
   await press(/^Hannah/)
   await press(/^Context/)
-  await judge('About Hannah Brooks', 'the context as a sheet')
+  await check('About Hannah Brooks', { isPhoneOnly: true })
   await page.keyboard.press(ESCAPE)
   await press(/^More/)
-  await judge('Sign out', 'More')
+  await check('Sign out', { isPhoneOnly: true })
   await press(/^Change password/)
-  await judge('Current password', 'More')
-})
+  await check('Current password', { isPhoneOnly: true })
+}

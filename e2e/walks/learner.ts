@@ -1,30 +1,16 @@
-import { bubbles, openActions } from './chat/screen'
-import { holdWithMouse } from './notebook/screen'
-import { expectAccessible } from './helpers/axe'
-import { DESKTOP, expect, PHONE, test } from './helpers/fixtures'
-import { enrol, FRENCH, makePeople } from './helpers/learner-world'
-import { button } from './helpers/locators'
-import { storeSession } from './helpers/session'
-import { addLanguage, enterAccount, nextStep } from './helpers/sign-up'
+import { bubbles, openActions } from '../chat/screen'
+import { holdWithMouse } from '../notebook/screen'
+import { expect } from '../helpers/fixtures'
+import { enrol, FRENCH, makePeople } from '../helpers/learner-world'
+import { button } from '../helpers/locators'
+import { storeSession } from '../helpers/session'
+import { addLanguage, enterAccount, nextStep } from '../helpers/sign-up'
 
-const looks = [
-  { colorScheme: 'light', viewport: PHONE },
-  { colorScheme: 'dark', viewport: DESKTOP },
-] as const
-
-/** A browser tells the app of a new size or scheme with its next frame. */
-const twoFrames = () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))
-
-function toursOf(page) {
-  /** Judges the screen in both looks, once it shows `text`. */
+function toursOf(page, judge) {
+  /** Judges the screen, once it shows `text`. */
   async function check(screen: string, text: string | RegExp) {
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible()
-    for (const { colorScheme, viewport } of looks) {
-      await page.emulateMedia({ colorScheme })
-      await page.setViewportSize(viewport)
-      await page.evaluate(twoFrames)
-      await expectAccessible(page, `${screen}, ${colorScheme}`)
-    }
+    await judge(screen)
   }
   async function visit(path: string, text: string | RegExp) {
     await page.goto(path)
@@ -131,12 +117,11 @@ function toursOf(page) {
   return { signedOut, applicant, talking, studying, account }
 }
 
-test('axe finds nothing serious on any screen of a visitor or a learner', async ({ server, openApp }) => {
-  // About a hundred passes of axe, which a busy machine makes several times slower.
-  test.setTimeout(600_000)
+/** Goes through every screen of a visitor and a learner. `judgeOf(page)` gives what to do on each. */
+export async function walkAsLearner({ server, openApp }, judgeOf) {
   const people = await makePeople(server)
   const page = await openApp(undefined, '/', { permissions: ['camera', 'microphone'] })
-  const tours = toursOf(page)
+  const tours = toursOf(page, await judgeOf(page))
   await tours.signedOut(people)
   await storeSession(page, people.ana)
   await tours.applicant(people)
@@ -144,4 +129,4 @@ test('axe finds nothing serious on any screen of a visitor or a learner', async 
   await tours.talking(world)
   await tours.studying(world)
   await tours.account()
-})
+}
