@@ -12,7 +12,8 @@ function installation() {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'tandem-demo-'))
   onTestFinished(() => rmSync(DATA_DIR, { recursive: true, force: true }))
   const servers = { DATABASE_URL: 'mysql://127.0.0.1:1/real', REDIS_URL: 'redis://127.0.0.1:1' }
-  return { DATA_DIR, HOST: '0.0.0.0', PORT: '0', LOG_LEVEL: 'error', ...servers }
+  const mail = { SMTP_URL: 'smtp://127.0.0.1:1', MAIL_FROM: 'tandem@uni.example', PUBLIC_URL: 'https://uni.example' }
+  return { DATA_DIR, HOST: '0.0.0.0', PORT: '0', LOG_LEVEL: 'error', ...servers, ...mail }
 }
 
 async function startDemo(environment: NodeJS.ProcessEnv, ...options: string[]) {
@@ -62,6 +63,18 @@ test('the demo has learners in every state, and one unmatched for each cause', a
   for (const [handle, cause] of Object.entries(causes)) {
     expect((await (await demo.atMain(handle)).api.getMyDiagnoses()).items, handle).toMatchObject([{ cause }])
   }
+})
+
+test('the demo shows its mail on a page, and uses no mail server', async () => {
+  const demo = await startDemo(installation())
+  const [helen, amara] = [await demo.atMain('helen'), await demo.atMain('amara')]
+  const read = async (path) => (await fetch(demo.url + path)).text()
+  expect(demo.output()).toContain(`${demo.url}/api/demo/mail`)
+
+  await helen.api.decideOnLearners({ learnerIds: [amara.id], decision: 'approve' })
+  const link = /href="([^"]+)"[^>]*>amara@harrowmere.example: Your application is approved/
+  await expect.poll(() => read('/api/demo/mail')).toMatch(link)
+  expect(await read((await read('/api/demo/mail')).match(link)[1])).toContain('<a href="/"')
 })
 
 test('a second start keeps what was done, and --reset discards it unless the demo is running', async () => {

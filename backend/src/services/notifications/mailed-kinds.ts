@@ -95,6 +95,16 @@ const mailedKinds: { [Kind in NotificationKind]?: MailedKind<NotificationPayload
   },
   event_changed: eventMail('changed'),
   event_cancelled: eventMail('cancelled'),
+  support_urgent: {
+    category: 'urgent',
+    isUrgent: true,
+    write: ({ learnerId }) => ({
+      subject: { key: 'mail.urgent.subject' },
+      text: { key: 'mail.urgent.text' },
+      button: 'mail.open.support',
+      path: `/coordinator/support?learner=${learnerId}`,
+    }),
+  },
   report_filed: reportMail('filed'),
   report_escalated: reportMail('escalated'),
   report_step: { ...reportMail('note'), appliesTo: ({ action }) => action === 'note' },

@@ -6,7 +6,7 @@ import { Instant, Nothing } from '../common/values'
 /** Each has a switch in Settings. Mails with a code have none. */
 export const mailCategoriesOf = {
   learner: ['application', 'tandems', 'messages', 'calls', 'support', 'events'],
-  coordinator: ['reports', 'digest'],
+  coordinator: ['reports', 'urgent', 'digest'],
 } as const satisfies Record<Role, string[]>
 
 export const MailCategory = z.enum([...mailCategoriesOf.learner, ...mailCategoriesOf.coordinator])

@@ -46,6 +46,7 @@ export const mailChoices: Translation<'mailChoices'> = {
     support: 'Ungelesene Antworten in der Beratung',
     events: 'Verlegte oder abgesagte Veranstaltungen',
     reports: 'Neue Meldungen und Notizen von Partnerhochschulen',
+    urgent: 'Dringende Anfragen in der Beratung',
     digest: 'Morgens eine Übersicht der offenen Aufgaben',
   },
   hint: {

@@ -44,6 +44,7 @@ export const mailChoices = {
     support: 'Unread replies in Support',
     events: 'An event moves or is cancelled',
     reports: 'New reports, and partner universities’ notes',
+    urgent: 'Urgent support threads',
     digest: 'A morning digest of what is waiting',
   },
   hint: {

@@ -46,6 +46,7 @@ export const mailChoices: Translation<'mailChoices'> = {
     support: 'Respuestas sin leer en Ayuda',
     events: 'Eventos modificados o cancelados',
     reports: 'Denuncias nuevas y notas de universidades asociadas',
+    urgent: 'Consultas urgentes en Ayuda',
     digest: 'Cada mañana, un resumen de lo pendiente',
   },
   hint: {

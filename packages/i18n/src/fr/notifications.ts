@@ -46,6 +46,7 @@ export const mailChoices: Translation<'mailChoices'> = {
     support: 'Réponses non lues dans Conseil',
     events: 'Événement modifié ou annulé',
     reports: 'Nouveaux signalements et notes des universités partenaires',
+    urgent: 'Demandes urgentes dans Conseil',
     digest: 'Chaque matin, un résumé de ce qui m’attend',
   },
   hint: {

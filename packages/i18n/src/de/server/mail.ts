@@ -48,6 +48,10 @@ export const mail: Translation<'mail'> = {
     note: 'Eine Partnerhochschule hat einer Meldung eine Notiz hinzugefügt',
     text: 'Bitte sieh sie dir bald an. Die Einzelheiten sind vertraulich und stehen deshalb nur in der App.',
   },
+  urgent: {
+    subject: 'Eine dringende Anfrage wartet in der Beratung',
+    text: 'Bitte lies sie so bald wie möglich. Wer geschrieben hat und worum es geht, steht nur in der App.',
+  },
   unread: {
     subject: 'Neues für dich in Tandem',
     messages_one: 'Eine neue Nachricht von {{name}}',
@@ -98,6 +102,7 @@ export const mail: Translation<'mail'> = {
       support: 'Antworten der Koordination',
       events: 'geänderte oder abgesagte Veranstaltungen',
       reports: 'Meldungen',
+      urgent: 'dringende Anfragen',
       digest: 'die offenen Aufgaben des Tages',
     },
   },

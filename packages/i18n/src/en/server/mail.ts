@@ -40,6 +40,10 @@ export const mail = {
     note: 'A partner university has added a note to a report',
     text: 'Please look at it soon. The details are confidential, so they are only in the app.',
   },
+  urgent: {
+    subject: 'A learner has an urgent request in Support',
+    text: 'Please read it as soon as you can. Who wrote, and what, is only in the app.',
+  },
   unread: {
     subject: 'You have news in Tandem',
     messages_one: 'A new message from {{name}}',
@@ -89,6 +93,7 @@ export const mail = {
       support: 'replies from your coordinator',
       events: 'changed or cancelled events',
       reports: 'reports',
+      urgent: 'urgent support threads',
       digest: 'what is waiting for you each morning',
     },
   },

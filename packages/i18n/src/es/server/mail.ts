@@ -45,6 +45,10 @@ export const mail: Translation<'mail'> = {
     note: 'Una universidad asociada ha añadido una nota a una denuncia',
     text: 'Revísala cuanto antes. Los detalles son confidenciales, así que solo aparecen en la aplicación.',
   },
+  urgent: {
+    subject: 'Hay una consulta urgente en Ayuda',
+    text: 'Léela en cuanto puedas. Quién ha escrito y qué dice solo aparece en la aplicación.',
+  },
   unread: {
     subject: 'Tienes novedades en Tandem',
     messages_one: 'Un mensaje nuevo de {{name}}',
@@ -95,6 +99,7 @@ export const mail: Translation<'mail'> = {
       support: 'las respuestas de la coordinación',
       events: 'los eventos modificados o cancelados',
       reports: 'las denuncias',
+      urgent: 'las consultas urgentes',
       digest: 'lo que te espera cada mañana',
     },
   },

@@ -48,6 +48,10 @@ export const mail: Translation<'mail'> = {
     note: 'Une université partenaire a ajouté une note à un signalement',
     text: 'Merci d’en prendre connaissance rapidement. Les détails, confidentiels, ne figurent que dans l’application.',
   },
+  urgent: {
+    subject: 'Une demande urgente vous attend dans Conseil',
+    text: 'Merci de la lire dès que possible. Le nom de la personne et son message ne figurent que dans l’application.',
+  },
   unread: {
     subject: 'Du nouveau pour vous sur Tandem',
     messages_one: '{{name}} vous a envoyé un message',
@@ -98,6 +102,7 @@ export const mail: Translation<'mail'> = {
       support: 'les réponses de la coordination',
       events: 'les événements modifiés ou annulés',
       reports: 'les signalements',
+      urgent: 'les demandes urgentes',
       digest: 'ce qui vous attend chaque matin',
     },
   },
