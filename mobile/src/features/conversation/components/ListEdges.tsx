@@ -13,18 +13,29 @@ import { summaryOf } from '../describe'
 import type { ContentOf } from '../extensions'
 import { useTypists } from '../hooks/useConversations'
 
-/** Above the oldest loaded message. Its height never changes, so it moves nothing. */
-export function OlderMessages({ state, onRetry }: { state: Timeline['older']; onRetry: () => void }) {
+const edgeTexts = {
+  older: { offline: 'conversation.olderOffline', load: 'conversation.loadOlder' },
+  newer: { offline: 'messages.newer.offline', load: 'messages.newer.load' },
+} as const
+
+interface MoreMessagesProps {
+  edge: keyof typeof edgeTexts
+  state: Timeline['older']
+  onRetry: () => void
+}
+
+/** Where the loaded messages stop. Its height never changes, so it moves nothing. */
+export function MoreMessages({ edge, state, onRetry }: MoreMessagesProps) {
   const { t } = useTranslation()
   const online = useOnline()
   return (
     <View className="h-16 items-center justify-center px-4">
       {!online ? (
         <Text variant="small" tone="muted" className="text-center">
-          {t('conversation.olderOffline')}
+          {t(edgeTexts[edge].offline)}
         </Text>
       ) : state === 'failed' ? (
-        <Button small variant="outline" label={t('conversation.loadOlder')} onPress={onRetry} />
+        <Button small variant="outline" label={t(edgeTexts[edge].load)} onPress={onRetry} />
       ) : (
         <ActivityIndicator size={20} animating={state === 'loading'} aria-label={t('common.loading')} />
       )}

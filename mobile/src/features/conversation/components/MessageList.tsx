@@ -1,5 +1,5 @@
 import { hasOlder } from '@tandem/client/conversations/timeline'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { IconButton } from '@/components/Button'
@@ -8,10 +8,10 @@ import { useInFront } from '@/hooks/useInFront'
 import { useOnline } from '@/stores/connection'
 import type { ContentOf, MessageAction } from '../extensions'
 import { useConversations } from '../hooks/useConversations'
-import { useLoadBackTo } from '../hooks/useLoadBackTo'
+import { useExcerpt } from '../hooks/useExcerpt'
 import { useOpenConversation } from '../hooks/useOpenConversation'
 import { isStored, type ExtraItem, type ShownMessage } from '../rows'
-import { MessageAnnouncer, OlderMessages, TypingIndicator } from './ListEdges'
+import { MessageAnnouncer, MoreMessages, TypingIndicator } from './ListEdges'
 import { MessageDialog } from './MessageDialog'
 import { MessageRow } from './MessageRow'
 import { MessageScroller } from './MessageScroller'
@@ -28,6 +28,8 @@ interface MessageListProps {
   extras?: ExtraItem[]
   /** Opens at this message and marks it, as for a search. */
   foundSeq?: number
+  /** Change it to go to the same message again. */
+  foundVisit?: number
   /** The extra to mark in place of that message, which it follows. */
   foundKey?: string
   /** Gives a message its card. Keep the function stable, or every row is drawn again. */
@@ -45,15 +47,17 @@ function OpenList({ contentOf, actionsFor, ...props }: MessageListProps) {
   const online = useOnline()
   const [chosen, setChosen] = useState<ShownMessage>()
   const inFront = useInFront() && !chosen
+  const { excerpt, isLoading: isSeeking, hasNewer, extend, leave } = useExcerpt(id, foundSeq)
   const { conversation, timeline, rows, scroller, isAway, firstUnreadKey, onSeen, onReach } = useOpenConversation(
     id,
     extras,
     inFront,
+    excerpt,
   )
-  const isSeeking = useLoadBackTo(id, timeline, foundSeq)
   const found = rows.find(({ message }) => message && isStored(message) && message.seq === foundSeq)
 
-  const loadOlder = () => void conversations.loadOlder(id)
+  const loadOlder = () => void (excerpt ? extend('older') : conversations.loadOlder(id))
+  const loadNewer = () => void extend('newer')
   const authorOf = (message?: ShownMessage) =>
     message && isStored(message) && message.senderId !== conversations.accountId
       ? (message.senderName ?? otherName)
@@ -82,6 +86,7 @@ function OpenList({ contentOf, actionsFor, ...props }: MessageListProps) {
         </ScrollView>
       ) : (
         <MessageScroller
+          key={excerpt ? 'excerpt' : 'timeline'}
           ref={scroller}
           label={t('conversation.messagesWith', { name: otherName })}
           rows={rows}
@@ -91,11 +96,28 @@ function OpenList({ contentOf, actionsFor, ...props }: MessageListProps) {
             )
             return key === (foundKey ?? found?.key) ? <View className="bg-warning-soft pb-2">{drawn}</View> : drawn
           }}
-          header={hasOlder(timeline) ? <OlderMessages state={timeline.older} onRetry={loadOlder} /> : <>{header}</>}
-          footer={<TypingIndicator conversationId={id} />}
+          header={
+            hasOlder(timeline) ? (
+              <MoreMessages edge="older" state={timeline.older} onRetry={loadOlder} />
+            ) : (
+              <>{header}</>
+            )
+          }
+          footer={
+            excerpt && hasNewer ? (
+              <MoreMessages edge="newer" state={excerpt.newer} onRetry={loadNewer} />
+            ) : (
+              <TypingIndicator conversationId={id} />
+            )
+          }
           stopAtKey={found?.key ?? firstUnreadKey}
           onNearStart={online && timeline.older === 'idle' ? loadOlder : undefined}
-          onSeen={onSeen}
+          hasNewer={hasNewer}
+          onNearEnd={online && excerpt?.newer === 'idle' ? loadNewer : undefined}
+          onSeen={(key) => {
+            if (key) leave()
+            onSeen(key)
+          }}
           onReach={onReach}
         />
       )}
@@ -106,7 +128,7 @@ function OpenList({ contentOf, actionsFor, ...props }: MessageListProps) {
             tone="info"
             label={t('conversation.jumpToLatest')}
             badge={conversation?.unread}
-            onPress={() => scroller.current?.jumpToLatest()}
+            onPress={() => (excerpt ? leave() : scroller.current?.jumpToLatest())}
           />
         </View>
       )}
@@ -125,5 +147,8 @@ function OpenList({ contentOf, actionsFor, ...props }: MessageListProps) {
 
 /** The messages of any conversation. It fills its parent, and marks as read what the reader reaches. */
 export function MessageList(props: MessageListProps) {
-  return <OpenList key={`${props.conversationId}:${props.foundSeq}`} {...props} />
+  const { conversationId: id, foundSeq, foundVisit } = props
+  const conversations = useConversations()
+  useEffect(() => conversations.open(id), [conversations, id])
+  return <OpenList key={`${id}:${foundSeq}:${foundVisit}`} {...props} />
 }

@@ -12,13 +12,14 @@ const wholeRows = { itemVisiblePercentThreshold: 100, minimumViewTime: 3 * LAYOU
 /** Inverted, so that the end is offset 0: it stays put when the keyboard opens, and history is simply appended. */
 export function MessageScroller(props: ScrollerProps) {
   const { ref, label, rows, renderRow, header, footer, stopAtKey, onNearStart, onSeen, onReach } = props
+  const { hasNewer, onNearEnd } = props
   const list = useRef<FlatList<Row>>(null)
   const newestFirst = useMemo(() => [...rows].reverse(), [rows])
   const [atEnd, setAtEnd] = useState(true)
   const [passedKey, setPassedKey] = useState<string>()
   const stop = useRef<'waiting' | 'seeking' | 'reached'>('waiting')
   const isStopping = stopAtKey !== undefined && stopAtKey !== passedKey
-  const lastKey = newestFirst[0]?.key ?? null
+  const lastKey = hasNewer ? null : (newestFirst[0]?.key ?? null)
 
   const scrollTo = (offset: number) => list.current?.scrollToOffset({ offset, animated: false })
   useImperativeHandle(ref, () => ({
@@ -67,11 +68,13 @@ export function MessageScroller(props: ScrollerProps) {
       initialNumToRender={16}
       ListHeaderComponent={footer}
       ListFooterComponent={header}
-      maintainVisibleContentPosition={atEnd ? undefined : keepPlace}
+      maintainVisibleContentPosition={atEnd && !hasNewer ? undefined : keepPlace}
       viewabilityConfig={wholeRows}
       onViewableItemsChanged={noteLowest}
       onEndReached={onNearStart}
       onEndReachedThreshold={1}
+      onStartReached={onNearEnd}
+      onStartReachedThreshold={1}
       onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y < END_SLACK)}
       onScrollToIndexFailed={({ index, averageItemLength }) => {
         stop.current = 'seeking'

@@ -30,6 +30,7 @@ const viewportStyle: CSSProperties = {
 
 export function MessageScroller(props: ScrollerProps) {
   const { ref, label, rows, renderRow, header, footer, stopAtKey, onNearStart, onSeen, onReach } = props
+  const { hasNewer, onNearEnd } = props
   const viewport = useRef<HTMLDivElement>(null)
   const content = useRef<HTMLDivElement>(null)
   const rowParent = useRef<HTMLDivElement>(null)
@@ -56,7 +57,7 @@ export function MessageScroller(props: ScrollerProps) {
     // A screen that is covered by another has no size.
     if (!viewport.current?.clientHeight || !rowParent.current) return
     const elements = Array.from(rowParent.current.children) as HTMLElement[]
-    const place = keeper.settle(viewport.current, elements, includesEnd, elements[stopIndex - start])
+    const place = keeper.settle(viewport.current, elements, includesEnd && !hasNewer, elements[stopIndex - start])
     const nearStart = place.above < (place.following ? 1 : NEAR_EDGE)
 
     setFirstKey(rows[start]?.key)
@@ -66,6 +67,7 @@ export function MessageScroller(props: ScrollerProps) {
     onSeen(place.following ? (rows.at(-1)?.key ?? null) : null)
     onReach(rows[start + place.lowestInView]?.key)
     if (nearStart && start === 0) onNearStart?.()
+    if (includesEnd && place.below < NEAR_EDGE) onNearEnd?.()
   }
 
   const onLayout = useEffectEvent(settle)

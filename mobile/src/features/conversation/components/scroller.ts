@@ -19,6 +19,9 @@ export interface ScrollerProps {
   /** Following stops at this row, rather than carry it out of sight. */
   stopAtKey: string | undefined
   onNearStart: (() => void) | undefined
+  /** The rows stop short of the conversation's end, so the list never follows them. */
+  hasNewer: boolean
+  onNearEnd: (() => void) | undefined
   /** The last row's key while the reader is at the end, else null. */
   onSeen: (key: string | null) => void
   /** The key of the lowest row that is on screen down to its end. */

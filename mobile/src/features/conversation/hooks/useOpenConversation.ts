@@ -1,10 +1,11 @@
-import { emptyTimeline } from '@tandem/client/conversations/timeline'
+import { emptyTimeline, endOf } from '@tandem/client/conversations/timeline'
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 import { i18n } from '@/i18n'
 import { showToast } from '@/stores/toast'
 import type { ScrollerHandle } from '../components/scroller'
 import { buildRows, isStored, type ExtraItem } from '../rows'
 import { useConversation, useConversations, useConversationsState, useUnsent } from './useConversations'
+import type { Excerpt } from './useExcerpt'
 import { useShowsOwnFailures } from './useFailureToast'
 
 /** More than this at once came from catching up, not from a partner who is writing now. */
@@ -14,8 +15,12 @@ const LONG_TIMELINE = 300
 /** Scrolling sends one read mark, once it has rested for this long. */
 const SCROLL_REST_MS = 400
 
-/** An open conversation: its rows, the "new messages" line, and marking as read what the reader has seen. */
-export function useOpenConversation(id: string, extras: ExtraItem[], inFront: boolean) {
+/**
+ * An open conversation: its rows, the "new messages" line, and marking as read what the reader has seen.
+ * With an excerpt the rows are those of the excerpt, and nothing is marked.
+ */
+export function useOpenConversation(id: string, extras: ExtraItem[], isShown: boolean, excerpt?: Excerpt) {
+  const inFront = isShown && !excerpt
   const conversations = useConversations()
   const conversation = useConversation(id)
   const timeline = useConversationsState(({ timelines }) => timelines[id] ?? emptyTimeline)
@@ -33,12 +38,13 @@ export function useOpenConversation(id: string, extras: ExtraItem[], inFront: bo
 
   const { accountId } = conversations
   const { messages, early } = timeline
-  const rows = useMemo(
-    () => buildRows({ accountId, side, otherReadSeq, messages, early, unsent, extras, unreadAfterSeq }),
-    [accountId, side, otherReadSeq, messages, early, unsent, extras, unreadAfterSeq],
-  )
+  const rows = useMemo(() => {
+    const sources = { accountId, side, otherReadSeq, messages, early, unsent, extras, unreadAfterSeq }
+    if (!excerpt) return buildRows(sources)
+    const within = endOf(excerpt) < lastSeq ? extras.filter(({ at }) => at <= excerpt.messages.at(-1)!.sentAt) : extras
+    return buildRows({ ...sources, messages: excerpt.messages, early: [], unsent: [], extras: within })
+  }, [accountId, side, otherReadSeq, messages, early, unsent, extras, unreadAfterSeq, excerpt, lastSeq])
 
-  useEffect(() => conversations.open(id), [conversations, id])
   useShowsOwnFailures(id, inFront)
 
   const hasSeenAll = isWatching && seenKey === rows.at(-1)?.key
@@ -71,7 +77,7 @@ export function useOpenConversation(id: string, extras: ExtraItem[], inFront: bo
 
   return {
     conversation,
-    timeline,
+    timeline: excerpt ?? timeline,
     rows,
     scroller,
     isAway: seenKey === null,
