@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { Dialog } from '@/components/Dialog'
 import { AboveTabBarContext } from '@/components/Screen'
 import { LocaleDialog } from '@/features/locale/LocalePicker'
+import { MailChoicesDialog } from '@/features/settings/components/MailChoices'
 import { PasswordDialog } from '@/features/settings/components/PasswordDialog'
 import { DenseContext, useWide } from '@/hooks/useLook'
 import { SessionProvider } from '@/providers/SessionProvider'
@@ -90,6 +91,7 @@ function Workspace() {
       </View>
       {!wide && <PhoneBar items={items} onOpen={setDialog} />}
       {dialog === 'locale' && <LocaleDialog onClose={close} />}
+      {dialog === 'mail' && <MailChoicesDialog onClose={close} />}
       {dialog === 'password' && <PasswordDialog onClose={close} />}
     </View>
   )

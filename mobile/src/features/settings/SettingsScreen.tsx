@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen'
 import { LocalePicker } from '@/features/locale/LocalePicker'
 import { useAccessCheck } from '@/hooks/useSession'
 import { DeleteAccountDialog } from './components/DeleteAccountDialog'
+import { MailChoices } from './components/MailChoices'
 import { NotificationChoices } from './components/NotificationChoices'
 import { PasswordDialog } from './components/PasswordDialog'
 import { TandemsToEnd } from './components/TandemsToEnd'
@@ -33,6 +34,7 @@ export function SettingsScreen() {
         <ListRow icon="key" title={t('settings.password.title')} onPress={() => setOpen('password')} />
       </Card>
       <NotificationChoices />
+      <MailChoices />
       {admits('activeLearner') && <TandemsToEnd />}
       <Card flush>
         <ListRow icon="trash" tone="danger" title={t('settings.deletion.title')} onPress={() => setOpen('deletion')} />

@@ -7,6 +7,7 @@ import { Logo } from '@/components/Logo'
 import { Badge, useCountedLabel } from '@/components/Tag'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
+import { useMailChoices } from '@/features/settings/components/MailChoices'
 import { useAccount } from '@/hooks/useSession'
 import { useSignOut } from '@/hooks/useSignOut'
 import type { NavigationItemProps } from './TabBar'
@@ -31,7 +32,7 @@ export function RailItem({ label, icon, selected, badge, onPress }: NavigationIt
   )
 }
 
-export type AccountDialog = 'locale' | 'password'
+export type AccountDialog = 'locale' | 'mail' | 'password'
 
 export interface AccountActions {
   onOpen: (dialog: AccountDialog) => void
@@ -42,6 +43,7 @@ export function AccountFooter({ onOpen }: AccountActions) {
   const { t } = useTranslation()
   const { displayName, university } = useAccount()
   const signOut = useSignOut()
+  const getsMail = useMailChoices().length > 0
   return (
     <View className="gap-1 border-t border-line pt-3">
       <View className="px-3">
@@ -53,6 +55,7 @@ export function AccountFooter({ onOpen }: AccountActions) {
         </Text>
       </View>
       <RailItem label={t('settings.locale.title')} icon="globe" onPress={() => onOpen('locale')} />
+      {getsMail && <RailItem label={t('mailChoices.title')} icon="envelope" onPress={() => onOpen('mail')} />}
       <RailItem label={t('settings.password.title')} icon="key" onPress={() => onOpen('password')} />
       <RailItem label={t('navigation.signOut')} icon="right-from-bracket" onPress={signOut} />
     </View>
