@@ -1,10 +1,13 @@
 // These run in the browser.
 
-/** All that a screen says, to the eye or to a screen reader. Announcements are left out: they have been spoken. */
+/**
+ * All that a screen says, to the eye or to a screen reader. Left out are text that is marked with its language, and
+ * announcements and errors, which keep the language that they came in.
+ */
 export function readTexts() {
   const elements = [...document.body.querySelectorAll('*:not(script, style, noscript, textarea)')]
   return elements
-    .filter((element) => element.checkVisibility() && !element.closest('body > [aria-live]'))
+    .filter((element) => element.checkVisibility() && !element.closest('body [lang], body > [aria-live], [role=alert]'))
     .flatMap((element) => [
       ...[...element.childNodes].filter((node) => node instanceof Text).map((node) => node.data),
       ...['aria-label', 'aria-valuetext', 'placeholder', 'title'].map((name) => element.getAttribute(name) ?? ''),

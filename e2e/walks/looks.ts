@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test'
+
 /** A browser tells the app of a new size or scheme with its next frame. */
 const twoFrames = () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))
 
@@ -12,14 +14,13 @@ export async function atSize(page, viewport, work) {
 }
 
 /** Changes the language under an open screen: from another device of the account, or else from another tab. */
-async function changeLocale(page, locale) {
+export async function changeLocale(page, locale) {
   const token = await page.evaluate(() => localStorage.getItem('session-token'))
   if (token) {
-    await page.request.put('/api/v1/me/locale', {
-      data: { locale },
-      headers: { authorization: `Bearer ${token}` },
-      failOnStatusCode: true,
-    })
+    const options = { headers: { authorization: `Bearer ${token}` }, failOnStatusCode: true }
+    // A new account first takes its device's language.
+    await expect.poll(async () => (await (await page.request.get('/api/v1/me', options)).json()).locale).toBeTruthy()
+    await page.request.put('/api/v1/me/locale', { ...options, data: { locale } })
   } else {
     await page.evaluate((value) => {
       localStorage.setItem('locale', value)
@@ -28,11 +29,4 @@ async function changeLocale(page, locale) {
   }
   await page.locator(`html[lang=${locale}]`).waitFor({ state: 'attached' })
   await page.evaluate(twoFrames)
-}
-
-/** Does `work` in another language. The walk itself goes on in English. */
-export async function inLocale(page, locale, work) {
-  await changeLocale(page, locale)
-  await work()
-  await changeLocale(page, 'en')
 }

@@ -1,6 +1,7 @@
 import { dayParts, weekdays, type Availability } from '@tandem/domain/profiles/traits'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useCramped } from '@/hooks/useLook'
 import { arrowGroup, arrowRow } from '@/services/arrowKeys'
 import { Chip } from './Chips'
 import { Field, type FieldProps } from './Field'
@@ -23,6 +24,7 @@ interface AvailabilityGridProps extends FieldProps {
 /** A week to fill in: by slot, by day, by part of the day or by preset. */
 export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGridProps) {
   const { t } = useTranslation()
+  const cramped = useCramped()
   const toggle = (inGroup: (slot: Slot) => boolean) => () => onChange(toggleSlots(value, inGroup))
 
   return (
@@ -40,7 +42,7 @@ export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGrid
         ))}
       </View>
       <View {...arrowGroup} className="gap-1.5">
-        <View {...arrowRow} className="flex-row gap-1.5 pl-[62px]">
+        <View {...arrowRow} className="-mr-[3px] flex-row pl-[47px]">
           {dayParts.map((part) => (
             <Tappable
               key={part}
@@ -48,7 +50,13 @@ export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGrid
               onPress={toggle((slot) => slot.part === part)}
               className="min-h-11 flex-1 items-center justify-center"
             >
-              <Text variant="label" tone="info" maxFontSizeMultiplier={GRID_TEXT_SCALE} numberOfLines={1}>
+              <Text
+                variant="label"
+                tone="info"
+                maxFontSizeMultiplier={GRID_TEXT_SCALE}
+                numberOfLines={1}
+                style={cramped && { fontSize: 12 }}
+              >
                 {t(`names.dayPart.${part}`)}
               </Text>
               <Text variant="caption" tone="muted" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
@@ -62,7 +70,7 @@ export function AvailabilityGrid({ value, onChange, ...field }: AvailabilityGrid
             <Tappable
               aria-label={t('common.week.allDay', { day })}
               onPress={toggle((slot) => slot.day === day)}
-              className="w-14 justify-center"
+              className="w-11 justify-center"
             >
               <Text variant="label" tone="info" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
                 {t(`names.weekdayShort.${day}`)}

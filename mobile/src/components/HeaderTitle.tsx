@@ -1,6 +1,6 @@
 import type { TextVariant } from '@tandem/theme/typography'
 import { View } from 'react-native'
-import { useShort } from '@/hooks/useLook'
+import { useCramped, useShort } from '@/hooks/useLook'
 import { Heading, Text } from './Text'
 
 // A header has a fixed share of the screen, so its text grows less than the rest.
@@ -14,13 +14,14 @@ interface HeaderTitleProps {
 
 export function HeaderTitle({ title, subtitle, variant }: HeaderTitleProps) {
   const short = useShort()
+  const lines = useCramped() && !short ? 2 : 1
   return (
     <View className="flex-1">
-      <Heading level={1} variant={short ? 'strong' : variant} numberOfLines={subtitle ? 1 : 2} {...headerText}>
+      <Heading level={1} variant={short ? 'strong' : variant} numberOfLines={subtitle ? lines : 2} {...headerText}>
         {title}
       </Heading>
       {!!subtitle && (
-        <Text variant="small" tone="muted" numberOfLines={1} {...headerText}>
+        <Text variant="small" tone="muted" numberOfLines={lines} {...headerText}>
           {subtitle}
         </Text>
       )}

@@ -51,7 +51,7 @@ export function Tab({ label, icon, selected = false, badge, onPress }: Navigatio
       aria-selected={selected}
       aria-label={useCountedLabel(label, badge)}
       onPress={onPress}
-      className={`flex-1 items-center rounded-2xl ${layout}`}
+      className={`flex-auto items-center rounded-2xl ${layout}`}
     >
       <View className={`h-9 items-center justify-center rounded-2xl ${isOneLine ? 'w-11' : 'w-14'} ${pill}`}>
         <Icon name={icon} size={19} tone={tone} />
