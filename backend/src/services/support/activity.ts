@@ -6,10 +6,11 @@ import { byId, groupBy } from '../../lib/collections'
 import { select } from '../../lib/database/sql'
 import { toInstant } from '../../lib/time'
 import { loadCallActivity } from '../calls/call-activity'
+import { loadMeetingActivity, type MeetingActivity } from '../meetings/activity'
 
 // The one place that says what counts as activity in a tandem. It reads no message's text.
 
-interface ActivityRow {
+interface ActivityRow extends Partial<MeetingActivity> {
   id: string
   learnerAId: string
   startedAt: number
@@ -43,7 +44,8 @@ export async function loadActivity(tandemIds: string[], now: number): Promise<Ma
     { tandemIds, since },
   )
   const calls = await loadCallActivity(tandemIds, since)
-  return byId(rows.map((row) => ({ ...row, ...calls.get(row.id) })))
+  const meetings = await loadMeetingActivity(tandemIds, now, since)
+  return byId(rows.map((row) => ({ ...row, ...calls.get(row.id), ...meetings.get(row.id) })))
 }
 
 /** By tandem id: who wrote when, far enough back to judge the chat as it was at a coordinator's last contact. */
@@ -58,10 +60,11 @@ export async function loadChatTurns(tandemIds: string[], now: number): Promise<M
 
 const latestOf = (...instants: (number | null | undefined)[]) => Math.max(...instants.map((at) => at ?? 0)) || null
 
-/** The activity from one learner's side. A call counts for both learners. */
+/** The activity from one learner's side. A call or a meeting counts for both learners. */
 export function activityOf(activity: ActivityRow, learnerId: string): TandemActivity {
-  const a = { lastActive: latestOf(activity.lastActiveA, activity.lastCallAt), recent: activity.recentA }
-  const b = { lastActive: latestOf(activity.lastActiveB, activity.lastCallAt), recent: activity.recentB }
+  const together = latestOf(activity.lastCallAt, activity.lastMeetingAt)
+  const a = { lastActive: latestOf(activity.lastActiveA, together), recent: activity.recentA }
+  const b = { lastActive: latestOf(activity.lastActiveB, together), recent: activity.recentB }
   const [own, partner] = learnerId === activity.learnerAId ? [a, b] : [b, a]
   return {
     startedAt: toInstant(activity.startedAt),
@@ -72,5 +75,7 @@ export function activityOf(activity: ActivityRow, learnerId: string): TandemActi
     sent: own.recent,
     received: partner.recent,
     calls: activity.recentCalls ?? 0,
+    meetings: activity.recentMeetings,
+    nextMeetingAt: activity.nextMeetingAt ? toInstant(activity.nextMeetingAt) : undefined,
   }
 }

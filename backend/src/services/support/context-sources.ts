@@ -4,6 +4,7 @@ import { whereEitherLearner } from '../../models/pair'
 import { TandemRow } from '../../models/tandem'
 import { UserRow } from '../../models/user'
 import { diagnoseSeats } from '../matching/diagnosis'
+import { loadHours } from '../meetings/hours'
 import { learnersOf } from '../partners/find-tandems'
 import { loadProfiles } from '../profiles/profiles'
 import { loadUniversities } from '../universities/universities'
@@ -42,6 +43,7 @@ export async function loadContextSources(learnerIds: string[], now: number, { di
     users,
     profiles,
     activity,
+    hours: await loadHours(learnerIds, { to: now }),
     universityOf: (userId: string) => universities.get(users.get(userId)!.universityId)!,
     activeTandemsOf: (learnerId: string) => active.filter(of(learnerId)),
     endedTandemsOf: (learnerId: string) => ended.filter(of(learnerId)).slice(0, EARLIER_TANDEMS_SHOWN),

@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '@tandem/domain/common/values'
+import { minutesOf } from '@tandem/domain/meetings/hours'
 import type { Profile } from '@tandem/domain/profiles/profile'
 import { freeTimeOf, sharedHours, sharedRanges } from '@tandem/domain/profiles/shared-time'
-import type { LearnerContext, TandemContext } from '@tandem/domain/support/context'
+import { LAST_MEETINGS_SHOWN, type LearnerContext, type TandemContext } from '@tandem/domain/support/context'
 import { endingFor } from '@tandem/domain/support/ending'
 import { daysSince } from '@tandem/domain/support/tandem-problem'
 import { DEFAULT_LOCALE } from '@tandem/i18n/locales'
@@ -24,6 +26,17 @@ function basicsOf(tandem: TandemRow, learnerId: string, { users, universityOf }:
 const levelIn = ({ targets }: Profile, language: string) =>
   targets.find((target) => target.language === language)?.level ?? 'A0'
 
+function hoursIn(tandem: TandemRow, learnerId: string, { hours }: ContextSources): TandemContext['hours'] {
+  const times = hours.get(learnerId)!.times.filter(({ tandemId }) => tandemId === tandem.id)
+  if (times.length === 0) return undefined
+  const lastMeetings = times
+    .filter(({ kind }) => kind !== 'call')
+    .slice(-LAST_MEETINGS_SHOWN)
+    .reverse()
+    .map(({ startsAt, ms }) => ({ startsAt: toInstant(startsAt), minutes: ms / MINUTE_MS }))
+  return { minutes: minutesOf(times), lastMeetings }
+}
+
 function describeActive(tandem: TandemRow, learnerId: string, sources: ContextSources): TandemContext | undefined {
   const { now, profiles, activity, universityOf } = sources
   const { partnerId } = tandemSeenBy(tandem, learnerId)
@@ -38,6 +51,7 @@ function describeActive(tandem: TandemRow, learnerId: string, sources: ContextSo
   return {
     ...basics,
     ...activityOf(activity.get(tandem.id)!, learnerId),
+    hours: hoursIn(tandem, learnerId, sources),
     ageDays: daysSince(basics.startedAt, now),
     level: levelIn(own, basics.learning),
     partnerLevel: levelIn(theirs, basics.teaching),

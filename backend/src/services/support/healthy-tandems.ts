@@ -22,7 +22,9 @@ export const isNotMarkedHealthy = `(s.clearedUntil <= :now
 
 /** How many new messages it would take to give a tandem a problem before `until`. */
 function messagesUntilProblem(current: TandemActivity, later: TandemActivity, now: number, until: number): number {
-  // "They meet in person" can be taken back at any moment, so it is ignored here.
+  // A meeting can be cancelled or denied at any moment.
+  if (current.nextMeetingAt || current.meetings) return 0
+  // So can "They meet in person", which is therefore ignored here.
   const hasProblem = (activity: TandemActivity, at: number) => problemOf({ ...activity, meetsInPerson: false }, at)
   if (hasProblem(current, now) || hasProblem(later, until)) return 0
   return later.calls > 0 ? AMPLE_MESSAGES : messagesUntilOneSided(current, later)

@@ -9,11 +9,13 @@ import { TimeRange } from '../profiles/shared-time'
 import { Interest, Level, Mode } from '../profiles/traits'
 import { EndReason } from '../tandems/contract'
 
-/** Messages and calls are counted over this many days. */
+/** Messages, calls and meetings are counted over this many days. */
 export const RECENT_DAYS = 14
 
 /** The context lists this many of the latest ended tandems. */
 export const EARLIER_TANDEMS_SHOWN = 20
+
+export const LAST_MEETINGS_SHOWN = 3
 
 export const TargetContext = Target.extend({
   daysWaiting: z.number().nullable().describe('Whole days for which the seat has been open.'),
@@ -38,6 +40,11 @@ export const Activity = z.object({
   sent: z.number().describe(`Messages from the learner in the last ${RECENT_DAYS} days.`),
   received: z.number().describe(`Messages from the partner in the last ${RECENT_DAYS} days.`),
   calls: z.number().describe(`Calls that carried picture or sound in the last ${RECENT_DAYS} days.`),
+  meetings: z
+    .number()
+    .optional()
+    .describe(`Agreed meetings in the last ${RECENT_DAYS} days, unless they did not take place.`),
+  nextMeetingAt: Instant.optional().describe('The next one that both have agreed to.'),
 })
 export type Activity = z.infer<typeof Activity>
 
@@ -50,6 +57,15 @@ export const TandemContext = TandemBasics.extend({
   sharedHours: z.number().describe('Hours a week in which both are free.'),
   sharedTimes: z.array(TimeRange).describe("On the clock of the learner's university."),
   sharedInterests: z.array(Interest),
+  hours: z
+    .object({
+      minutes: z.number(),
+      lastMeetings: z
+        .array(z.object({ startsAt: Instant, minutes: z.number() }))
+        .describe('Confirmed by both. Latest first.'),
+    })
+    .optional()
+    .describe('Their time in calls and meetings, once there is any.'),
   meetsInPerson: z.boolean().describe('A coordinator has noted that the two meet, so a quiet chat means nothing.'),
 })
 export type TandemContext = z.infer<typeof TandemContext>

@@ -56,12 +56,13 @@ export function messagesUntilOneSided({ sent, received }: Exchange, later: Excha
 
 function isOneSided(activity: Activity, ageDays: number): boolean {
   // The chat says little about a pair who talk.
-  return activity.calls === 0 && ageDays >= thresholds.oneSided.days && messagesUntilOneSided(activity) === 0
+  if (activity.calls > 0 || activity.meetings) return false
+  return ageDays >= thresholds.oneSided.days && messagesUntilOneSided(activity) === 0
 }
 
 /** What is wrong with a tandem, from one learner's side, going by its activity. */
 export function problemOf(tandem: TandemActivity, now: number): TandemProblem | null {
-  if (tandem.meetsInPerson) return null
+  if (tandem.meetsInPerson || tandem.nextMeetingAt) return null
   const ageDays = daysSince(tandem.startedAt, now)
   if (!tandem.lastActivityAt) return ageDays >= thresholds.notStartedDays ? 'not_started' : null
   return silenceOf(tandem, now) ?? (isOneSided(tandem, ageDays) ? 'one_sided' : null)
