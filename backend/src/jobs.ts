@@ -18,6 +18,7 @@ import { lapseOldProposals } from './services/proposals/proposals'
 import { announceNewDays } from './services/support/calendar'
 import { markHealthyTandems, MARKING_PAUSE_MS } from './services/support/healthy-tandems'
 import { screenSupportMessages } from './services/support/urgent'
+import { storeVisits } from './services/users/last-seen'
 
 const mailJobs: Job[] = [
   { name: 'sending mail', everyMs: 500, run: sendQueuedMails },
@@ -29,6 +30,7 @@ export const jobsOf = (io: SocketServer): Job[] => [
   { name: 'deleting expired sessions', everyMs: HOUR_MS, run: deleteExpiredSessions },
   { name: "rechecking coordinators' sockets", everyMs: 1000, run: () => recheckSockets(io, 'coordinator') },
   { name: "rechecking learners' sockets", everyMs: 15_000, run: () => recheckSockets(io, 'learner') },
+  { name: 'storing who was last seen', everyMs: 2000, run: storeVisits },
   { name: 'settling missed and lost calls', everyMs: 500, run: settleOverdueCalls },
   { name: 'working on matching runs', everyMs: 250, run: workOnRuns },
   { name: 'lapsing old proposals', everyMs: MINUTE_MS, run: lapseOldProposals },

@@ -17,6 +17,8 @@ export const UserRow = defineTable('users', {
   status: column.text<Status>(),
   statusReason: column.text().nullable(),
   createdAt: column.createdAt(),
+  /** The last request or connection, to within an hour. */
+  lastSeenAt: column.createdAt(),
   /** A learner's. It outlives an account that was suspended or had a partner, who may still block or report it. */
   mailboxHash: column.text().nullable(),
   /** The account was suspended when it was deleted. */

@@ -10,6 +10,7 @@ import { digest } from '../../lib/secrets'
 import { SessionRow, UserRow } from '../../models/user'
 import { loadProfiles } from '../profiles/profiles'
 import { requireUniversity } from '../universities/universities'
+import { noteVisit } from '../users/last-seen'
 import { toAccountFields } from '../users/users'
 import { rememberDevice } from './known-devices'
 
@@ -25,15 +26,18 @@ export async function startSession(userId: string, deviceKey?: string): Promise<
 
 /** The users of these sessions, without expired sessions and deleted accounts. */
 export async function actorsOfSessions(sessionIds: string[]) {
-  const sql = `SELECT users.id, role, status, universityId, displayName, sessions.id AS sessionId, expiresAt
+  const sql = `SELECT users.id, role, status, universityId, displayName, lastSeenAt, sessions.id AS sessionId, expiresAt
     FROM sessions JOIN users ON users.id = sessions.userId WHERE sessions.id IN (:ids)`
-  const batches = await inBatches(sessionIds, 500, (ids) => select<Actor & { expiresAt: number }>(sql, { ids }))
+  const batches = await inBatches(sessionIds, 500, (ids) =>
+    select<Actor & { expiresAt: number; lastSeenAt: number }>(sql, { ids }),
+  )
   return batches.flat().filter(({ status, expiresAt }) => status !== 'deleted' && expiresAt > Date.now())
 }
 
 export async function authenticate(token: unknown): Promise<Actor | undefined> {
   if (typeof token !== 'string') return undefined
   const [actor] = await actorsOfSessions([digest(token)])
+  if (actor) noteVisit(actor)
   const expiresAt = Date.now() + IDLE_LIFETIME_MS
   // Renewed at most once a week, so that reading does not write.
   if (actor && expiresAt - actor.expiresAt > 7 * DAY_MS) {

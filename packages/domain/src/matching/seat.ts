@@ -5,6 +5,8 @@ import { teachableBy } from './teachable'
 
 /** A run serves seats that have waited this long before it looks at scores. */
 export const LONG_WAIT_DAYS = 14
+/** A learner who has not opened the app for this long is no long waiter, and their proposal carries a warning. */
+export const UNSEEN_DAYS = 60
 
 export interface MatchUniversity {
   id: string
