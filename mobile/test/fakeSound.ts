@@ -31,3 +31,6 @@ export const AudioModule = { AudioRecorder }
 export const createAudioPlayer = () => player
 export const requestRecordingPermissionsAsync = async () => ({ granted: microphone.isAllowed })
 export const setAudioModeAsync = async () => undefined
+export const RecordingPresets = {
+  HIGH_QUALITY: { extension: '.m4a', ios: { outputFormat: 'aac ' }, android: { outputFormat: 'mpeg4' } },
+}

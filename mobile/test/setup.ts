@@ -15,6 +15,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }))
 jest.mock('expo-camera', () => require('./fakeMedia'))
 jest.mock('expo-video', () => require('./fakeMedia'))
+jest.mock('expo-audio', () => require('./fakeSound'))
+jest.mock('expo-file-system', () => require('./fakeFiles'))
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }))
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],

@@ -5,8 +5,8 @@ import { expect, onTestFinished, test } from 'vitest'
 import { settings } from '../../src/lib/settings'
 import { MediaChunkRow, MediaRow } from '../../src/models/media'
 import { eraseUnusedMedia } from '../../src/services/media/retention'
-import { eraseAccount } from '../../src/services/use-cases/delete-account'
 import { makePhoto, makeVoice, PLACE, sendMedia, upload } from '../helpers/media'
+import { PASSWORD } from '../helpers/people'
 import { useServer } from '../helpers/server'
 
 const server = useServer()
@@ -126,7 +126,7 @@ test("deleting an account erases its files, except a report's, which only its co
   const report = await ana.api.fileReport(filed)
   const original = await fetchAs(ana, reported.media)
 
-  await eraseAccount(ben.id)
+  await ben.api.deleteAccount({ password: PASSWORD })
   for (const { media } of [reported, other]) await expect(fetchAs(ana, media)).rejects.toMatchObject(GONE)
   await eraseUnusedMedia()
   expect(await Promise.all([reported, other, anas].map(({ media }) => countChunks(media)))).toEqual([1, 0, 1])

@@ -14,12 +14,14 @@ import type { MessageAction } from '@/features/conversation/extensions'
 import { useConversationsState } from '@/features/conversation/hooks/useConversations'
 import { isStored, type ShownMessage } from '@/features/conversation/rows'
 import { MarkMissedCallsRead } from '@/features/notifications/components/MarkMissedCallsRead'
+import { useMediaComposer } from '@/features/media/useMediaComposer'
 import { ReportButton } from '@/features/reports/components/ReportButton'
 import { useReportActions } from '@/features/reports/hooks'
 import { LongPressToSave } from '@/features/vocabulary/components/LongPressToSave'
 import { SaveFromMessage } from '@/features/vocabulary/components/SaveFromMessage'
 import { useWide } from '@/hooks/useLook'
 import { useTandem } from '@/hooks/useTandem'
+import { ChatMenu } from './components/ChatMenu'
 import { ConversationStarters } from './components/ConversationStarters'
 import { CorrectionForm } from './components/CorrectionForm'
 import { EndedNotice } from './components/EndedNotice'
@@ -35,6 +37,7 @@ export function ChatScreen() {
   const composer = useRef<ComposerHandle>(null)
   const tandem = query.data
   const reportActionsFor = useReportActions(tandemId)
+  const media = useMediaComposer(tandemId)
 
   if (!tandem) {
     return (
@@ -46,7 +49,7 @@ export function ChatScreen() {
 
   const { partner } = tandem
   const hasEnded = tandem.status === 'ended' || isReadOnly
-  const actionsFor = (message: ShownMessage): MessageAction[] => [
+  const textActionsFor = (message: ShownMessage): MessageAction[] => [
     ...(!hasEnded && isStored(message) && message.senderId === partner.id && !message.correction
       ? [{ label: t('corrections.action'), icon: 'pen', Form: CorrectionForm } as const]
       : []),
@@ -69,7 +72,14 @@ export function ChatScreen() {
         hasEnded ? (
           <EndedNotice tandemId={tandemId} />
         ) : (
-          <MessageComposer ref={composer} to={{ kind: 'tandem', id: tandemId }} autoFocus={wide} />
+          (media.recorder ?? (
+            <MessageComposer
+              ref={composer}
+              to={{ kind: 'tandem', id: tandemId }}
+              autoFocus={wide}
+              leading={<ChatMenu items={[...media.menuItems]} />}
+            />
+          ))
         )
       }
     >
@@ -79,7 +89,11 @@ export function ChatScreen() {
           conversationId={tandemId}
           otherName={partner.displayName}
           contentOf={chatContentOf}
-          actionsFor={(message) => [...actionsFor(message), ...reportActionsFor(message)]}
+          actionsFor={(message) => [
+            ...(message.body ? textActionsFor(message) : []),
+            ...(hasEnded ? [] : media.actionsFor(message)),
+            ...reportActionsFor(message),
+          ]}
           header={
             !hasEnded && (
               <View className="px-4 pt-4">
@@ -96,6 +110,7 @@ export function ChatScreen() {
           }
         />
       </LongPressToSave>
+      {media.dialog}
     </Screen>
   )
 }
