@@ -1,6 +1,6 @@
 import { DESKTOP, expect, PHONE, test } from './helpers/fixtures'
 import { button, inSheet } from './helpers/locators'
-import { chooseLevel, signIn, signUp } from './helpers/sign-up'
+import { chooseLevel, signUp } from './helpers/sign-up'
 
 const LEARNERS = '/coordinator/learners'
 const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) })
@@ -147,29 +147,6 @@ test('learners: the search is paused for all at the end of term, and resumed for
   await expect(button(page, 'Resume search in French')).toBeVisible()
   await button(page, 'Pair by hand in German').click()
   await expect(page).toHaveURL(`/coordinator/matching?pair=${ana.id}&language=de`)
-})
-
-test('learners: a reset code lets a learner set a new password', async ({ server, openApp }) => {
-  const { coordinator, add } = await campus(server)
-  const ana = await add('Ana')
-  const permissions = ['clipboard-read', 'clipboard-write']
-  const page = await openApp(coordinator, `${LEARNERS}?learner=${ana.id}`, { viewport: DESKTOP, permissions })
-  await button(page, 'Issue a password reset code').click()
-  await expect(page.getByText(`Send it only to ${ana.email}`)).toBeVisible()
-  await button(page, 'Copy code').click()
-  await expect(page.getByText('Code copied')).toBeVisible()
-  const code = await page.evaluate('navigator.clipboard.readText()')
-
-  const phone = await openApp(undefined, '/reset-password')
-  await phone.getByLabel('University e-mail').fill(ana.email)
-  await phone.getByLabel('Code').fill(code)
-  await phone.getByLabel('New password').fill('a brand new password')
-  await button(phone, 'Set password and sign in').click()
-  await expect(phone.getByText('Hi, Ana')).toBeVisible()
-
-  const laptop = await openApp()
-  await signIn(laptop, ana.email, 'a brand new password')
-  await expect(laptop.getByText('Hi, Ana')).toBeVisible()
 })
 
 test('learners: a phone shows one pane at a time, and keeps the search', async ({ server, openApp }) => {

@@ -1,3 +1,4 @@
+import { resetCodeFor } from '../backend/src/services/accounts/reset-codes'
 import { expect, test } from './helpers/fixtures'
 import { signIn, signOut } from './helpers/sign-up'
 
@@ -53,7 +54,7 @@ test("a 401 returns to Welcome and keeps the account's stored work", async ({ se
   const { ana, coordinatorA } = await server.pair()
   const page = await openApp(ana)
   await untilSaved(page, ana)
-  const { code } = await coordinatorA.api.issueResetCode({ learnerId: ana.id })
+  const { code } = await resetCodeFor(ana.email)
   await server.apiFor().resetPassword({ email: ana.email, code, password: 'another long password' })
 
   await expect(page.getByText('Your session has ended')).toBeVisible()

@@ -1,3 +1,4 @@
+import { resetCodeFor } from '../backend/src/services/accounts/reset-codes'
 import { PASSWORD } from '../backend/test/helpers/people'
 import { expect, test } from './helpers/fixtures'
 import { addLanguage, chooseLevel, enterAccount, enterProfile, nextStep, signIn, signUp } from './helpers/sign-up'
@@ -79,10 +80,11 @@ test('a taken address returns to its field, with whom to write to', async ({ ser
   await expect(page.getByRole('alert')).toContainText(university.contactEmail)
 })
 
-test('a code from the coordinator sets a new password', async ({ server, openApp }) => {
-  const { ana, coordinatorA } = await server.pair()
-  const { code } = await coordinatorA.api.issueResetCode({ learnerId: ana.id })
+test('with no mail server, a code from the command line sets a new password', async ({ server, openApp }) => {
+  const { ana } = await server.pair()
+  const { code } = await resetCodeFor(ana.email)
   const page = await openApp(undefined, '/reset-password')
+  await expect(page.getByText('Ask your language centre for a one-time code')).toBeVisible()
   await page.getByLabel('University e-mail').fill(ana.email)
   await page.getByLabel('Code').fill(code)
   await page.getByLabel('New password').fill('another long password')

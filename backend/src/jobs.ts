@@ -3,6 +3,7 @@ import type { Job } from './lib/jobs'
 import { isMailOn } from './lib/mail/transport'
 import { deleteOldWriteReceipts } from './lib/write-receipts'
 import { recheckSockets, type SocketServer } from './realtime/sockets'
+import { deleteExpiredEmailCodes } from './services/accounts/email-codes'
 import { deleteExpiredSessions } from './services/accounts/sessions'
 import { settleOverdueCalls } from './services/calls/finish'
 import { queueDigests } from './services/mail/digest'
@@ -28,6 +29,7 @@ const mailJobs: Job[] = [
 
 export const jobsOf = (io: SocketServer): Job[] => [
   { name: 'deleting expired sessions', everyMs: HOUR_MS, run: deleteExpiredSessions },
+  { name: 'deleting expired e-mail codes', everyMs: HOUR_MS, run: deleteExpiredEmailCodes },
   { name: "rechecking coordinators' sockets", everyMs: 1000, run: () => recheckSockets(io, 'coordinator') },
   { name: "rechecking learners' sockets", everyMs: 15_000, run: () => recheckSockets(io, 'learner') },
   { name: 'storing who was last seen', everyMs: 2000, run: storeVisits },

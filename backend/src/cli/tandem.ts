@@ -9,6 +9,7 @@ import { inWords } from '../lib/wording'
 import { registerBackup } from './backup'
 import { registerCoordinator } from './coordinator'
 import { registerDemo } from './demo'
+import { registerLearner } from './learner'
 import { registerMail } from './mail'
 import { registerMatch } from './match'
 import { registerServe } from './serve'
@@ -22,6 +23,7 @@ registerServe(program)
 registerDemo(program)
 registerUniversity(program)
 registerCoordinator(program)
+registerLearner(program)
 registerBackup(program)
 registerMail(program)
 registerMatch(program)

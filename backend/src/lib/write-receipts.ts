@@ -7,7 +7,7 @@ import { DONE } from './dispatch'
 import { seal, unseal } from './sealing'
 import { digest } from './secrets'
 
-// A receipt says that a write was made, and holds its reply for a repeat. A reply can hold a token or a reset code,
+// A receipt says that a write was made, and holds its reply for a repeat. A reply can hold a session's token,
 // so it is encrypted with the request's key and token, neither of which the server stores.
 
 const KEPT_MS = DAY_MS

@@ -25,6 +25,7 @@ import * as localeAndPreferredName from './024-locale-and-preferred-name'
 import * as urgentThreads from './025-urgent-threads'
 import * as meetings from './026-meetings'
 import * as chatSearch from './027-chat-search'
+import * as emailConfirmation from './028-email-confirmation'
 import * as thoseLeftOver from './029-those-left-over'
 import type { Migration } from './schema'
 
@@ -57,5 +58,6 @@ export const migrations: Migration[] = [
   { name: '025-urgent-threads', up: urgentThreads.up },
   { name: '026-meetings', up: meetings.up },
   { name: '027-chat-search', up: chatSearch.up },
+  { name: '028-email-confirmation', up: emailConfirmation.up },
   { name: '029-those-left-over', up: thoseLeftOver.up },
 ]

@@ -13,6 +13,10 @@ export const UserRow = defineTable('users', {
   /** The interface language. Null until one of the account's devices has told it. */
   locale: column.text<Locale>().nullable(),
   email: column.text().nullable(),
+  /** A code that went to `email` was entered. */
+  emailProven: column.flag().default(false),
+  /** Replaces `email` once its code is entered. */
+  pendingEmail: column.text().nullable(),
   passwordHash: column.text().nullable(),
   status: column.text<Status>(),
   statusReason: column.text().nullable(),
@@ -44,4 +48,16 @@ export const ResetCodeRow = defineTable('resetCodes', {
   userId: column.text().key(),
   codeHash: column.text(),
   expiresAt: column.instant(),
+})
+
+export const EmailCodeRow = defineTable('emailCodes', {
+  emailHash: column.text().key(),
+  codeHash: column.text(),
+  expiresAt: column.instant(),
+})
+
+/** A mailbox that a learner has moved away from, and the one that it counts as. */
+export const MailboxLinkRow = defineTable('mailboxLinks', {
+  linkedHash: column.text().key(),
+  mailboxHash: column.text(),
 })

@@ -1,3 +1,5 @@
+import { divertMail } from '../../src/lib/mail/transport'
+
 // Each case says who, besides its `owner`, may make a call about the owner's records:
 //   owner     the name of someone in the world below, for whom the call must succeed
 //   input     makes what the call needs in the world, and returns the input; `caller` is who will send it
@@ -8,6 +10,8 @@ export const cases = Object.assign(
 )
 
 export async function makeWorld(server) {
+  // Routes that mail a code refuse while mail is off.
+  divertMail(() => undefined)
   const world = await server.pair()
   return {
     ...world,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { resetCoordinator } from '../../src/services/accounts/coordinators'
+import { resetCodeFor } from '../../src/services/accounts/reset-codes'
 import { PASSWORD } from '../helpers/people'
 import { useServer } from '../helpers/server'
 
@@ -56,7 +57,7 @@ test("a coordinator's reset clears the count", async () => {
 
 test('wrong codes do not spoil a reset code, and using it clears the count', async () => {
   const { ana, coordinatorA } = await server.pair()
-  const { code, email } = await coordinatorA.api.issueResetCode({ learnerId: ana.id })
+  const { code, email } = await resetCodeFor(ana.email)
   const reset = (typed, from) => post('/password-resets', { email, code: typed, password: NEW_PASSWORD }, from)
   await lockOut(ana)
   await guessFromEverywhere((from) => reset('AAAA-AAAA-AAAA', from))

@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest'
 import { ResetCodeRow, SessionRow } from '../../src/models/user'
+import { resetCodeFor } from '../../src/services/accounts/reset-codes'
 import { PASSWORD } from '../helpers/people'
 import { refusalOf, useServer } from '../helpers/server'
 
@@ -44,7 +45,7 @@ test('a token is stored only as a hash, is renewed by use, and expires without',
 test('a reset code works once, however it is typed, and shuts out the old password and sessions', async () => {
   const { ana, coordinatorA } = await server.pair()
   const api = server.apiFor()
-  const { code, email } = await coordinatorA.api.issueResetCode({ learnerId: ana.id })
+  const { code, email } = await resetCodeFor(ana.email)
   const reset = { email, code: ` ${code.toLowerCase().replaceAll('-', ' ')} `, password: NEW_PASSWORD }
 
   expect((await api.resetPassword(reset)).account.id).toBe(ana.id)
@@ -57,7 +58,7 @@ test('a reset code works once, however it is typed, and shuts out the old passwo
 
 test("a reset code does not open another's account, and expires", async () => {
   const { ana, ben, coordinatorA } = await server.pair()
-  const { code } = await coordinatorA.api.issueResetCode({ learnerId: ana.id })
+  const { code } = await resetCodeFor(ana.email)
   const resetOf = ({ email }) => server.apiFor().resetPassword({ email, code, password: NEW_PASSWORD })
 
   expect(await refusalOf(resetOf(ben))).toMatchObject({ field: 'code' })

@@ -5,6 +5,7 @@ import { insertIntoTable } from '../../src/lib/database/bulk-write'
 import { select } from '../../src/lib/database/sql'
 import { transaction } from '../../src/lib/database/transaction'
 import { createTable } from '../../src/migrations/schema'
+import { resetCodeFor } from '../../src/services/accounts/reset-codes'
 import { notify } from '../../src/services/notifications/notifier'
 import { deleteAccount } from '../../src/services/use-cases/delete-account'
 import { useServer } from '../helpers/server'
@@ -25,7 +26,7 @@ test('no row outlives a deletion that overtakes its request', async () => {
   })
   const outcomes = await Promise.allSettled([
     ana.api.chooseNotifications({ subject: 'events', wanted: false }),
-    coordinatorA.api.issueResetCode({ learnerId: ana.id }),
+    resetCodeFor(ana.email),
   ])
   await deletion
   await notify(ana.id, 'event_changed', { eventId: randomUUID(), title: 'Language café' })

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { sequelize } from '../../src/lib/database/connection'
 import { select } from '../../src/lib/database/sql'
+import { resetCodeFor } from '../../src/services/accounts/reset-codes'
 import { creation, entryFields, listFields, wordFields } from '../notebook/items'
 import { connectedCall } from '../helpers/calls'
 import { eventFields } from '../helpers/events'
@@ -40,7 +41,7 @@ async function busyLearner() {
   await own.sayInSupport(`I am ${NAME}, ${leaver.email}, ${PRIVATE}`)
   await desk.sayInSupport(`Dear ${NAME}`, leaver)
   await coordinator.api.addSupportNote({ learnerId: leaver.id, body: `${NAME} is ${PRIVATE}` })
-  await coordinator.api.issueResetCode({ learnerId: leaver.id })
+  await resetCodeFor(leaver.email)
   const { id: attemptId } = await leaver.api.startPlacement({ language: 'fr' })
   await leaver.api.answerPlacement({ language: 'fr', attemptId, number: 1, choice: 0 })
   const { call } = await connectedCall({ ana: leaver, ben: partner, tandem })

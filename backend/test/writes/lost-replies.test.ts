@@ -2,6 +2,7 @@ import { once } from 'node:events'
 import { connect, createServer, type AddressInfo } from 'node:net'
 import { createApi } from '@tandem/client/api'
 import { expect, onTestFinished, test } from 'vitest'
+import { resetCodeFor } from '../../src/services/accounts/reset-codes'
 import { Disk, storageOn } from '../helpers/device'
 import { eventFields } from '../helpers/events'
 import { PASSWORD } from '../helpers/people'
@@ -60,7 +61,7 @@ test('writing again from a report after a lost reply sends one message', async (
 
 test('a password reset whose reply was lost signs in at the next try', async () => {
   const { ana, coordinatorA } = await server.pair()
-  const { email, code } = await coordinatorA.api.issueResetCode({ learnerId: ana.id })
+  const { email, code } = await resetCodeFor(ana.email)
   const { api, loseReplyTo } = await flakyDevice()
   const reset = { email, code, password: 'a brand new password' }
   await loseReplyTo('resetPassword', reset)

@@ -67,6 +67,8 @@ export function openMailTransport(): MailTransport {
             'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
           }),
         },
+        // A bounce must not bring a code to whoever reads the sender's mailbox.
+        dsn: { ret: 'HDRS' },
         signal,
       }),
     close: () => pool.close(),

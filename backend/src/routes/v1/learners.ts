@@ -1,13 +1,6 @@
 import type { learnerRoutes } from '@tandem/domain/learners/contract'
 import type { RouteHandlers } from '../../lib/dispatch'
-import { issueResetCode } from '../../services/accounts/passwords'
-import {
-  countLearners,
-  getLearner,
-  listLearners,
-  requireOwnLearner,
-  requireOwnLearners,
-} from '../../services/learners/directory'
+import { countLearners, getLearner, listLearners, requireOwnLearners } from '../../services/learners/directory'
 import { setLooking } from '../../services/profiles/seats'
 import { decideAndRecordSuspensions } from '../../services/use-cases/decide-on-learners'
 import { removeApplication } from '../../services/use-cases/delete-account'
@@ -21,6 +14,5 @@ export const learnerHandlers: RouteHandlers<typeof learnerRoutes> = {
     await requireOwnLearners(actor, input.learnerIds)
     await setLooking(input.learnerIds, input.looking, input.language)
   },
-  issueResetCode: async ({ actor, input }) => issueResetCode(await requireOwnLearner(actor, input.learnerId)),
   removeApplication: ({ actor, input }) => removeApplication(actor, input.learnerId),
 }

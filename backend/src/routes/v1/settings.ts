@@ -3,6 +3,12 @@ import type { RouteHandlers } from '../../lib/dispatch'
 import { changePassword } from '../../services/accounts/passwords'
 import { setLocale } from '../../services/accounts/locale'
 import { chooseNotifications, getNotificationChoices } from '../../services/notifications/choices'
+import {
+  confirmEmail,
+  resendEmailCode,
+  setPendingEmail,
+  startEmailChange,
+} from '../../services/use-cases/confirm-email'
 import { deleteOwnAccount } from '../../services/use-cases/delete-account'
 
 export const settingsHandlers: RouteHandlers<typeof settingsRoutes> = {
@@ -10,5 +16,9 @@ export const settingsHandlers: RouteHandlers<typeof settingsRoutes> = {
   chooseNotifications: ({ actor, input }) => chooseNotifications(actor.id, input.subject, input.wanted),
   setLocale: ({ actor, input }) => setLocale(actor, input.locale),
   changePassword: ({ actor, input, ip }) => changePassword(actor, input, ip),
+  changeEmail: ({ actor, input, ip }) => startEmailChange(actor, input, ip),
+  cancelEmailChange: ({ actor }) => setPendingEmail(actor, null),
+  resendEmailCode: ({ actor }) => resendEmailCode(actor),
+  confirmEmail: ({ actor, input, ip }) => confirmEmail(actor, input.code, ip),
   deleteAccount: ({ actor, input, ip }) => deleteOwnAccount(actor, input.password, ip),
 }

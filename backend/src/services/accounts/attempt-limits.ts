@@ -21,14 +21,15 @@ interface Secret {
   hash: string | null | undefined
 }
 
-/** Checks a password or a reset code within the limits. Only wrong guesses add up. */
+/** Checks a password or a code within the limits. Only wrong guesses add up. */
 export async function verifySecret(
   typed: string,
   secret: Secret,
   { ip, knownDevice }: AttemptSource,
 ): Promise<boolean> {
-  // With the hash in the key, a new secret starts a new count, even one that the command line has set.
-  const target = `${secret.kind} ${secret.email} ${digest(secret.hash ?? '')}`
+  // With the hash in the key, a new password starts a new count, even one that the command line has set. A new code
+  // must not: anyone can ask for one, and would learn from the count whether the address has an account.
+  const target = `${secret.email} ${secret.kind === 'password' ? digest(secret.hash ?? '') : 'code'}`
   const counts: [RateLimit, string][] = [[guessesInAMinute, `${target} ${knownDevice ?? ip}`]]
   // A code is too long to guess from any number of IPs, and is the way back in for an owner who is locked out.
   if (secret.kind === 'password') counts.push([guessesInAnHour, `${target} ${knownDevice ?? 'strangers'}`])

@@ -6,6 +6,7 @@ import type { Actor } from '../../lib/actor'
 import { inBatches } from '../../lib/collections'
 import { select } from '../../lib/database/sql'
 import { dropSockets, sessionRoom } from '../../lib/live'
+import { isMailOn } from '../../lib/mail/transport'
 import { digest } from '../../lib/secrets'
 import { SessionRow, UserRow } from '../../models/user'
 import { loadProfiles } from '../profiles/profiles'
@@ -69,6 +70,7 @@ export async function getAccount(userId: string): Promise<Account> {
     role: user.role,
     preferredName: user.preferredName,
     locale: user.locale,
+    pendingEmail: isMailOn() ? user.pendingEmail : null,
     university: await requireUniversity(user.universityId),
     profile: (await loadProfiles([userId])).get(userId) ?? null,
   }

@@ -42,15 +42,19 @@ export async function blockMailbox(blockerId: string, blockedId: string): Promis
   return blocks
 }
 
-/** Keeps the reported learner's other accounts from the reporter. Whether to block a partner is the reporter's choice. */
-export async function blockOtherAccounts({ reporterId, reportedId }: ReportRow): Promise<void> {
-  const pairs = await pairsOfMailboxes(reporterId, reportedId)
+/** Whether to block a partner is each learner's own choice. */
+async function withoutPartners(blocks: Block[]): Promise<Block[]> {
   const tandems = await TandemRow.findAll({
-    where: whereEitherLearner(pairs.map(({ blockerId }) => blockerId)),
+    where: whereEitherLearner(blocks.map(({ blockerId }) => blockerId)),
     raw: true,
   })
   const partners = new Set(tandems.flatMap(({ learnerAId: a, learnerBId: b }) => [`${a} ${b}`, `${b} ${a}`]))
-  await storeBlocks(pairs.filter(({ blockerId, blockedId }) => !partners.has(`${blockerId} ${blockedId}`)))
+  return blocks.filter(({ blockerId, blockedId }) => !partners.has(`${blockerId} ${blockedId}`))
+}
+
+/** Keeps the reported learner's other accounts from the reporter. */
+export async function blockOtherAccounts({ reporterId, reportedId }: ReportRow): Promise<void> {
+  await storeBlocks(await withoutPartners(await pairsOfMailboxes(reporterId, reportedId)))
 }
 
 const COUNTERPARTS = [
@@ -62,20 +66,17 @@ const COUNTERPARTS = [
   .map((part) => `SELECT ${part.replace('mailbox', ACCOUNTS_OF_MAILBOX_SQL)}`)
   .join(' UNION ')
 
-/** Keeps a new account from everyone with whom its mailbox has a block or a report, whichever of them made it. */
+/** Keeps an account from everyone with whom its mailbox has a block or a report, whichever of them made it. */
 export async function inheritBlocks(learnerId: string): Promise<void> {
   if ((await lockMailboxes([learnerId]))(learnerId).length === 1) return
   const others = await select<{ otherId: string; isBlocker: number }>(COUNTERPARTS, { learnerIds: [learnerId] })
   const accountsOf = await lockMailboxes(others.map(({ otherId }) => otherId))
-  await storeBlocks(
-    others.flatMap(({ otherId, isBlocker }) =>
-      accountsOf(otherId)
-        .filter((account) => isInUse(account) && account.id !== learnerId)
-        .map(({ id }) =>
-          isBlocker ? { blockerId: id, blockedId: learnerId } : { blockerId: learnerId, blockedId: id },
-        ),
-    ),
+  const blocks = others.flatMap(({ otherId, isBlocker }) =>
+    accountsOf(otherId)
+      .filter((account) => isInUse(account) && account.id !== learnerId)
+      .map(({ id }) => (isBlocker ? { blockerId: id, blockedId: learnerId } : { blockerId: learnerId, blockedId: id })),
   )
+  await storeBlocks(await withoutPartners(blocks))
 }
 
 /** For a deleted account that never had a partner: all its blocks are copies of those of its mailbox. */

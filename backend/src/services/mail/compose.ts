@@ -6,6 +6,7 @@ import type { CodeMail } from '../notifications/mail-queue'
 import { mailedKindOf, type MailContext } from '../notifications/mailed-kinds'
 import { requireOwnTandem, tandemSeenBy } from '../partners/find-tandems'
 import { requireUniversity } from '../universities/universities'
+import { isEmailUnconfirmed } from '../users/email-confirmation'
 import { mutedCategoriesOf } from './choices'
 import { renderMail, type MailContent } from './content'
 import { digestContent } from './digest'
@@ -45,6 +46,7 @@ async function noticeContent(kind: NotificationKind, payload: object, context: M
 async function contentOf(queued: QueuedMailRow, context: MailContext): Promise<MailContent | undefined> {
   const { kind } = queued
   if (kind === 'confirm_email' || kind === 'reset_password') return codeContent(kind, queued)
+  if (isEmailUnconfirmed(context.reader)) return undefined
   if (kind === 'unread') return unreadContent(context)
   if (kind === 'digest') return digestContent(context)
   return noticeContent(kind, queued.payload, context)

@@ -13,6 +13,7 @@ import { updateSeatsAndProposals } from '../profiles/seats'
 import { requireReport } from '../reports/handling'
 import { recordStep } from '../reports/steps'
 import { endTandemsOf } from '../tandems/end'
+import { isEmailUnconfirmed } from '../users/email-confirmation'
 import { lockUsers } from '../users/users'
 
 /** Approving many at once skips learners whose mailbox was suspended, reported or blocked before, unless all were. */
@@ -32,9 +33,11 @@ export function decideOnLearners(
   return transaction(async () => {
     await requireOwnLearners(coordinator, learnerIds)
     const chosenIds = decision === 'approve' ? await approvableAmong(learnerIds) : learnerIds
-    const learners = (await lockUsers(chosenIds)).filter(
-      ({ status }) => appliesTo(decision, status) && (!expected || status === expected),
-    )
+    // An approval confirms the address, so it takes a look at that one learner.
+    const approvesMany = decision === 'approve' && learnerIds.length > 1
+    const learners = (await lockUsers(chosenIds))
+      .filter(({ status }) => appliesTo(decision, status) && (!expected || status === expected))
+      .filter((learner) => !(approvesMany && isEmailUnconfirmed(learner)))
     const ids = learners.map(({ id }) => id)
     const status = statusOfDecision[decision]
     await UserRow.update({ status, statusReason: needsReason(decision) ? reason : null }, { where: { id: ids } })

@@ -16,6 +16,7 @@ import { deleteSheetsOf } from '../sheets/write'
 import { deleteSupportThread, releaseThreadsOf } from '../support/thread-status'
 import { deleteTandemDetailsOf, endTandemsOf } from '../tandems/end'
 import { requireUniversity } from '../universities/universities'
+import { deleteUnusedMailboxLinks } from '../users/mailboxes'
 import { deleteOwnedRows } from '../users/owned-rows'
 import { coordinatorIdsOf, lockUsers, nameColumns } from '../users/users'
 
@@ -24,6 +25,7 @@ export function deleteAccount(userId: string): Promise<void> {
   return transaction(async () => {
     const [user] = await lockUsers([userId])
     if (!user || user.status === 'deleted') return
+    const { mailboxHash } = user
     const leftSuspended = user.status === 'suspended'
     await endTandemsOf([userId], { reason: 'account_deleted' })
     const hadPartner = await deleteTandemDetailsOf(userId)
@@ -45,10 +47,12 @@ export function deleteAccount(userId: string): Promise<void> {
       preferredName: null,
       locale: null,
       email: null,
+      pendingEmail: null,
       passwordHash: null,
       leftSuspended,
-      mailboxHash: keepsMailbox ? user.mailboxHash : null,
+      mailboxHash: keepsMailbox ? mailboxHash : null,
     })
+    await deleteUnusedMailboxLinks(mailboxHash)
     announceChange([coordinatorsRoom(user.universityId)], 'learners', 'matching', 'support')
   })
 }

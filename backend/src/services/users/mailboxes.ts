@@ -1,6 +1,7 @@
 import { groupBy } from '../../lib/collections'
 import { select } from '../../lib/database/sql'
-import type { UserRow } from '../../models/user'
+import { loadMailboxHasher } from '../../lib/mailbox'
+import { MailboxLinkRow, UserRow } from '../../models/user'
 
 // Accounts that share a mailbox count as one person, so that signing up again escapes no suspension, block or report.
 
@@ -22,3 +23,14 @@ export async function loadMailboxAccounts(learnerIds: string[]) {
 }
 
 export const isInUse = ({ status }: Pick<UserRow, 'status'>) => status !== 'deleted'
+
+/** An address that a learner has moved away from gives the mailbox that they moved to. */
+export async function mailboxHashOf(email: string): Promise<string> {
+  const hash = (await loadMailboxHasher())(email)
+  return (await MailboxLinkRow.findByPk(hash))?.mailboxHash ?? hash
+}
+
+export async function deleteUnusedMailboxLinks(mailboxHash: string | null): Promise<void> {
+  if (mailboxHash && (await UserRow.count({ where: { mailboxHash } })) === 0)
+    await MailboxLinkRow.destroy({ where: { mailboxHash } })
+}

@@ -5,6 +5,7 @@ import { foldName, select } from '../../lib/database/sql'
 import { holdUsers } from '../../lib/database/transaction'
 import { toInstant } from '../../lib/time'
 import { UserRow } from '../../models/user'
+import { isEmailUnconfirmed } from './email-confirmation'
 
 export const nameColumns = (displayName: string) => ({ displayName, foldedName: foldName(displayName) })
 
@@ -15,6 +16,11 @@ export const nameColumns = (displayName: string) => ({ displayName, foldedName: 
 export async function lockUsers(ids: string[]): Promise<UserRow[]> {
   await holdUsers(ids, 'exclusive')
   return UserRow.findAll({ where: { id: ids }, order: ['id'] })
+}
+
+export async function lockUserWithEmail(email: string): Promise<UserRow | undefined> {
+  const found = await UserRow.findOne({ where: { email }, attributes: ['id'] })
+  return found ? (await lockUsers([found.id])).find((user) => user.email === email) : undefined
 }
 
 /** For a write that must not follow a suspension or a deletion which has come since the request was admitted. */
@@ -43,6 +49,16 @@ export async function coordinatorIdsOf(universityId: string): Promise<string[]> 
   return (await UserRow.findAll({ where, attributes: ['id'], raw: true })).map(({ id }) => id)
 }
 
-export function toAccountFields({ id, status, statusReason, displayName, email, createdAt }: UserRow) {
-  return { id, status, statusReason, displayName, email: email ?? '', createdAt: toInstant(createdAt) }
+export function toAccountFields(user: UserRow) {
+  const { id, status, statusReason, displayName, email, createdAt } = user
+  const emailUnconfirmed = isEmailUnconfirmed(user)
+  return {
+    id,
+    status,
+    statusReason,
+    displayName,
+    email: email ?? '',
+    createdAt: toInstant(createdAt),
+    emailUnconfirmed,
+  }
 }

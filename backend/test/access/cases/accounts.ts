@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto'
+import { resetCodeFor } from '../../../src/services/accounts/reset-codes'
 import { PASSWORD, profileFields } from '../../helpers/people'
 import { outsiders, signedInOutsiders } from '../outsiders'
 
 const ownProfile = { owner: 'ana', alsoOpenTo: ['anotherLearner', 'pending'] }
+const askingForCode = {
+  owner: 'ana',
+  alsoOpenTo: outsiders,
+  input: ({ ana }, caller) => ({ email: caller.email ?? ana.email }),
+}
 
 export default {
   listUniversities: { owner: 'ana', alsoOpenTo: outsiders },
@@ -13,11 +19,14 @@ export default {
       profileFields({ universityId: uniA.id, email: `${randomUUID()}@${uniA.emailDomains[0]}`, password: PASSWORD }),
   },
   signIn: { owner: 'ana', alsoOpenTo: outsiders, input: ({ ana }) => ({ email: ana.email, password: PASSWORD }) },
+  requestSignUpCode: askingForCode,
+  getCodeDelivery: { owner: 'ana', alsoOpenTo: outsiders },
+  requestResetCode: askingForCode,
   resetPassword: {
     owner: 'ana',
     alsoOpenTo: outsiders,
-    input: async ({ ana, coordinatorA }) => ({
-      ...(await coordinatorA.api.issueResetCode({ learnerId: ana.id })),
+    input: async ({ ana }) => ({
+      ...(await resetCodeFor(ana.email)),
       password: PASSWORD,
     }),
   },

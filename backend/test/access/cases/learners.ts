@@ -6,6 +6,5 @@ export default {
   getLearner: { owner, input: ({ ana }) => ({ learnerId: ana.id }) },
   decideOnLearners: { owner, input: ({ pending }) => ({ learnerIds: [pending.id], decision: 'approve' }) },
   setLearnersLooking: { owner, input: ({ ana }) => ({ learnerIds: [ana.id], looking: false }) },
-  issueResetCode: { owner, input: ({ ana }) => ({ learnerId: ana.id }) },
   removeApplication: { owner, input: ({ rejected }) => ({ learnerId: rejected.id }) },
 }

@@ -1,3 +1,4 @@
+import { QueuedMailRow } from '../../../src/models/mail'
 import { PASSWORD } from '../../helpers/people'
 import { signedInOutsiders } from '../outsiders'
 
@@ -11,6 +12,16 @@ export default {
     owner: 'ana',
     alsoOpenTo: signedInOutsiders,
     input: () => ({ password: PASSWORD, newPassword: 'another long password' }),
+  },
+  changeEmail: { ...anyLearner, input: (_, caller) => ({ email: `new.${caller.email}`, password: PASSWORD }) },
+  cancelEmailChange: anyLearner,
+  resendEmailCode: anyLearner,
+  confirmEmail: {
+    ...anyLearner,
+    async input(_, { id: userId, email, api }) {
+      await api.changeEmail({ email: `new.${email}`, password: PASSWORD })
+      return { code: (await QueuedMailRow.findOne({ where: { userId, kind: 'confirm_email' } })).payload.code }
+    },
   },
   deleteAccount: { ...anyLearner, input: () => ({ password: PASSWORD }) },
 }

@@ -1,4 +1,4 @@
-import { PASSWORD_MINIMUM } from '@tandem/domain/accounts/account'
+import { Email, PASSWORD_MINIMUM } from '@tandem/domain/accounts/account'
 import { PasswordReset } from '@tandem/domain/accounts/contract'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
@@ -6,10 +6,12 @@ import { Button } from '@/components/Button'
 import { FormField } from '@/components/FormField'
 import { Screen } from '@/components/Screen'
 import { credentialInputs } from '@/components/TextField'
-import { useWrite } from '@/hooks/useApi'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { useRead, useWrite } from '@/hooks/useApi'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { withDeviceKey } from '@/services/deviceKey'
 import { startSession } from '@/stores/session'
+import { CodeField } from './components/CodeField'
 import { ContactNote } from './components/ContactNote'
 
 export function ResetPasswordScreen() {
@@ -18,18 +20,37 @@ export function ResetPasswordScreen() {
   const reset = useWrite('resetPassword', { onSuccess: startSession, onError: form.showRefusal })
   const submit = form.handleSubmit(async (values) => reset.mutate(await withDeviceKey(values)))
 
+  const delivery = useRead('getCodeDelivery').data
+  const request = useWrite('requestResetCode', { onSuccess: () => form.setFocus('code'), onError: form.showRefusal })
+  const sent = request.isSuccess ? t('account.reset.sent', request.variables) : undefined
+  useAnnouncement(sent)
+  async function sendCode() {
+    form.clearErrors()
+    if (await form.trigger('email', { shouldFocus: true }))
+      request.mutate({ email: Email.parse(form.getValues('email')) })
+  }
+  const mayMail = delivery?.byMail !== false
+
   return (
     <Screen title={t('auth.reset.title')} back="/sign-in">
-      <Banner icon="key" message={t('auth.reset.how')} />
-      <FormField control={form.control} name="email" label={t('auth.email')} {...credentialInputs.email} />
+      <Banner icon="key" message={delivery && t(mayMail ? 'account.reset.byMail' : 'account.reset.byHand')} />
       <FormField
         control={form.control}
-        name="code"
-        label={t('auth.reset.code')}
-        autoComplete="one-time-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
+        name="email"
+        label={t('auth.email')}
+        {...credentialInputs.email}
+        onSubmitEditing={mayMail ? sendCode : () => form.setFocus('code')}
       />
+      {mayMail && (
+        <Button
+          variant="outline"
+          label={t(sent ? 'account.email.resend' : 'account.sendCode')}
+          loading={request.isPending}
+          onPress={sendCode}
+        />
+      )}
+      <Banner tone="primary" icon="envelope" message={sent} />
+      <CodeField control={form.control} onSubmitEditing={() => form.setFocus('password')} />
       <FormField
         control={form.control}
         name="password"

@@ -7,6 +7,7 @@ import { useLevelQuestions } from '@/features/onboarding/levelQuestions'
 import { useAccount } from '@/hooks/useSession'
 import { ActiveTandems } from './components/ActiveTandems'
 import { AwaitingMatch } from './components/AwaitingMatch'
+import { ConfirmEmailNotice } from './components/ConfirmEmailNotice'
 import { InactiveAccountNotice } from './components/InactiveAccountNotice'
 import { QuickLinks } from './components/QuickLinks'
 
@@ -23,6 +24,7 @@ export function HomeScreen() {
       subtitle={university.name}
       actions={<NotificationBell />}
     >
+      <ConfirmEmailNotice />
       {stopped && <InactiveAccountNotice status={status} />}
       {matched && <ActiveTandems />}
       {!stopped && profile && <AwaitingMatch profile={profile} />}

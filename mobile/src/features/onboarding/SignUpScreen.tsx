@@ -12,12 +12,14 @@ import { Heading, Text } from '@/components/Text'
 import { useUniversities } from '@/features/auth/hooks'
 import { useSystemBack } from '@/hooks/useSystemBack'
 import { AccountInputs } from './components/AccountInputs'
+import { ClaimAddressDialog } from './components/ClaimAddressDialog'
+import { PrivacyNotice } from './components/PrivacyNotice'
 import { AvailabilityInput, BioInput, GoalInputs, LanguageInputs, ModeInput } from './components/ProfileInputs'
 import { useSignUp } from './useSignUp'
 
 function SignUpSteps({ university }: { university: University }) {
   const { t } = useTranslation()
-  const { form, step, number, total, isLast, next, previous, saving } = useSignUp(university)
+  const { form, step, number, total, isLast, next, previous, saving, awaitingCode, giveUpCode } = useSignUp(university)
   useSystemBack(previous)
   const progress = t('onboarding.step', { number, total })
   const footer = (
@@ -39,11 +41,13 @@ function SignUpSteps({ university }: { university: University }) {
           </Text>
         </View>
         {step === 'account' && <AccountInputs university={university} onDone={next} />}
+        {step === 'account' && <PrivacyNotice university={university} />}
         {step === 'languages' && <LanguageInputs />}
         {step === 'goals' && <GoalInputs />}
         {step === 'availability' && <AvailabilityInput />}
         {step === 'meeting' && <ModeInput />}
         {step === 'meeting' && <BioInput />}
+        {awaitingCode && <ClaimAddressDialog application={awaitingCode} onClose={giveUpCode} />}
       </Screen>
     </FormProvider>
   )

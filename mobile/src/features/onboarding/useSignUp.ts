@@ -1,5 +1,7 @@
 import { domainMismatch, Email, type University } from '@tandem/domain/accounts/account'
 import { SignUp } from '@tandem/domain/accounts/contract'
+import type { RouteInput } from '@tandem/domain/api/routes'
+import { Refusal } from '@tandem/domain/common/refusal'
 import { SLOT_COUNT } from '@tandem/domain/profiles/traits'
 import { useEffect, useState } from 'react'
 import { create } from 'zustand'
@@ -40,6 +42,19 @@ const blank: Omit<SignUp, 'universityId'> = {
 const draft = create<Partial<SignUp>>(() => blank)
 useSessionStore.subscribe(({ session }) => session && draft.setState(blank, true))
 
+export type Application = RouteInput<'signUp'>
+
+export const useSignUpWrite = (onError: (error: Error) => unknown) =>
+  useWrite('signUp', {
+    onSuccess(session, { targetLanguages }) {
+      askForLevels(targetLanguages)
+      return startSession(session)
+    },
+    onError,
+  })
+
+const asksForCode = (error: Error | null) => error instanceof Refusal && error.details.field === 'code'
+
 export function useSignUp(university: University) {
   const [index, setIndex] = useState(0)
   const form = useSchemaForm(SignUp, { ...draft.getState(), universityId: university.id })
@@ -59,16 +74,11 @@ export function useSignUp(university: University) {
     [subscribe, clearErrors],
   )
 
-  const signUp = useWrite('signUp', {
-    onSuccess(session, { targetLanguages }) {
-      askForLevels(targetLanguages)
-      return startSession(session)
-    },
-    onError(error) {
-      const field = form.showRefusal(error)
-      const faulty = steps.findIndex(({ fields }) => fields.some((one) => one === field))
-      if (faulty >= 0) setIndex(faulty)
-    },
+  const signUp = useSignUpWrite((error) => {
+    if (asksForCode(error)) return
+    const field = form.showRefusal(error)
+    const faulty = steps.findIndex(({ fields }) => fields.some((one) => one === field))
+    if (faulty >= 0) setIndex(faulty)
   })
 
   function checkDomain(): boolean {
@@ -98,5 +108,8 @@ export function useSignUp(university: University) {
     next,
     previous,
     saving: signUp.isPending,
+    /** An application that goes through only with a code, since an unconfirmed account has its address. */
+    awaitingCode: asksForCode(signUp.error) ? signUp.variables : undefined,
+    giveUpCode: signUp.reset,
   }
 }

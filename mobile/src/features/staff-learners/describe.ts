@@ -59,6 +59,7 @@ export function learnerTagOf(learner: Learner): LearnerTag {
   const { status, createdAt, profile } = learner
   const trouble = earlierConductFlagOf(learner)
   if (status === 'pending' && trouble) return { label: i18n.t(`staffReports.flags.tag.${trouble}`), tone: 'danger' }
+  if (status === 'pending' && learner.emailUnconfirmed) return { label: i18n.t('account.staff.tag'), tone: 'neutral' }
   if (status === 'active') return matchingTagOf(profile.targets)
   const label = status === 'pending' ? i18n.t('learners.tag.pending', { time: msSince(createdAt) }) : statusName(status)
   return { label, tone: statusTones[status] }

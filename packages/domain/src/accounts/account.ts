@@ -35,6 +35,8 @@ export const NewPassword = Password.refine(
   fault({ key: 'rules.account.passwordTooShort', facts: { min: PASSWORD_MINIMUM } }),
 )
 
+export const OneTimeCode = requiredText('code', 40)
+
 const EmailDomain = z
   .string()
   .trim()
@@ -75,6 +77,11 @@ export const Account = z.object({
   preferredName: z.string().nullish(),
   locale: InterfaceLanguage.nullish(),
   email: z.string(),
+  emailUnconfirmed: z
+    .boolean()
+    .optional()
+    .describe('The address gets no mail but codes, until one is entered or the learner is approved.'),
+  pendingEmail: z.string().nullish().describe('Replaces `email` once the code that was mailed to it is entered.'),
   createdAt: Instant,
   university: University,
   profile: Profile.nullable().describe('Null for a coordinator.'),

@@ -1,10 +1,9 @@
 import { z } from 'zod'
 import { route } from '../api/declare'
 import { PageRequest, pageOf } from '../common/paging'
-import { requiredText } from '../common/text'
 import { Done, Id, Nothing } from '../common/values'
 import { ProfileFields } from '../profiles/profile'
-import { Account, Email, InterfaceLanguage, NewPassword, Password, SignedIn, University } from './account'
+import { Account, Email, InterfaceLanguage, NewPassword, OneTimeCode, Password, SignedIn, University } from './account'
 
 const deviceKey = z
   .string()
@@ -21,6 +20,9 @@ export const SignUp = ProfileFields.extend({
   password: NewPassword,
   locale: InterfaceLanguage.optional(),
   bio: ProfileFields.shape.bio.default(''),
+  code: OneTimeCode.optional().describe(
+    'Only after a refusal that names this field: the code from POST /sign-up-codes.',
+  ),
   deviceKey,
 })
 export type SignUp = z.infer<typeof SignUp>
@@ -30,11 +32,13 @@ export type SignIn = z.infer<typeof SignIn>
 
 export const PasswordReset = z.object({
   email: Email,
-  code: requiredText('code', 40),
+  code: OneTimeCode,
   password: NewPassword,
   deviceKey,
 })
 export type PasswordReset = z.infer<typeof PasswordReset>
+
+const CodeRequest = z.object({ email: Email })
 
 export const accountRoutes = {
   listUniversities: route({
@@ -56,6 +60,17 @@ export const accountRoutes = {
     input: SignUp,
     output: SignedIn,
   }),
+  requestSignUpCode: route({
+    summary:
+      'Mail the code with which the owner of an address signs up in place of an account that has not confirmed it',
+    method: 'post',
+    path: '/sign-up-codes',
+    access: 'anyone',
+    topics: [],
+    receipt: 'inOwnTransaction',
+    input: CodeRequest,
+    output: Done,
+  }),
   signIn: route({
     summary: 'Start a session',
     method: 'post',
@@ -65,6 +80,25 @@ export const accountRoutes = {
     receipt: 'inOwnTransaction',
     input: SignIn,
     output: SignedIn,
+  }),
+  getCodeDelivery: route({
+    summary: 'Whether the server mails one-time codes. If not, the routes that would mail one refuse.',
+    method: 'get',
+    path: '/code-delivery',
+    access: 'anyone',
+    topics: [],
+    input: Nothing,
+    output: z.object({ byMail: z.boolean() }),
+  }),
+  requestResetCode: route({
+    summary: 'Mail a password reset code. The answer is the same whether or not the address has an account.',
+    method: 'post',
+    path: '/password-reset-codes',
+    access: 'anyone',
+    topics: [],
+    receipt: 'inOwnTransaction',
+    input: CodeRequest,
+    output: Done,
   }),
   resetPassword: route({
     summary: 'Set a new password with a one-time code, which ends all other sessions',

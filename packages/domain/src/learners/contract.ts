@@ -5,7 +5,7 @@ import { fault } from '../common/faults'
 import { Language } from '../common/languages'
 import { PageRequest, pageOf, QueryFlag } from '../common/paging'
 import { optionalText, Search } from '../common/text'
-import { Done, Id, IdList, Instant, Nothing } from '../common/values'
+import { Done, Id, IdList, Nothing } from '../common/values'
 import { Profile } from '../profiles/profile'
 import { Decision, needsReason } from './decisions'
 
@@ -26,7 +26,13 @@ export function earlierConductFlagOf({ suspendedBefore, earlierReports, blockedB
 }
 
 /** A learner as their own university's coordinators see them. */
-export const Learner = Account.omit({ role: true, university: true, locale: true, preferredName: true }).extend({
+export const Learner = Account.omit({
+  role: true,
+  university: true,
+  locale: true,
+  preferredName: true,
+  pendingEmail: true,
+}).extend({
   profile: Profile,
   ...ConductFlags.shape,
 })
@@ -111,16 +117,6 @@ export const learnerRoutes = {
     topics: ['learners', 'matching', 'support'],
     input: z.object({ learnerIds: IdList, looking: z.boolean(), language: Language.optional() }),
     output: Done,
-  }),
-  issueResetCode: route({
-    summary: "Issue a one-time password reset code, to send to the learner's own address",
-    method: 'post',
-    path: '/learners/:learnerId/reset-code',
-    access: 'coordinator',
-    topics: [],
-    receipt: 'inOwnTransaction',
-    input: OneLearner,
-    output: z.object({ code: z.string(), email: z.string(), expiresAt: Instant }),
   }),
   removeApplication: route({
     summary: 'Remove a rejected application, which frees its address',

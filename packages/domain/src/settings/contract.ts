@@ -1,11 +1,16 @@
 import { z } from 'zod'
-import { Account, InterfaceLanguage, NewPassword, Password } from '../accounts/account'
+import { Account, Email, InterfaceLanguage, NewPassword, OneTimeCode, Password } from '../accounts/account'
 import { route } from '../api/declare'
 import { Done, Nothing } from '../common/values'
 import { NotificationSubject } from '../notifications/subjects'
 
 export const PasswordChange = z.object({ password: Password, newPassword: NewPassword })
 export type PasswordChange = z.infer<typeof PasswordChange>
+
+export const EmailChange = z.object({ email: Email, password: Password })
+export type EmailChange = z.infer<typeof EmailChange>
+
+export const EmailConfirmation = z.object({ code: OneTimeCode })
 
 export const AccountDeletion = z.object({ password: Password })
 
@@ -48,6 +53,45 @@ export const settingsRoutes = {
     receipt: 'inOwnTransaction',
     input: PasswordChange,
     output: Done,
+  }),
+  changeEmail: route({
+    summary: "Mail a code to a new address in the university's domains, which becomes the pending one",
+    method: 'put',
+    path: '/me/pending-email',
+    access: 'anyLearner',
+    topics: ['me'],
+    receipt: 'inOwnTransaction',
+    input: EmailChange,
+    output: Account,
+  }),
+  cancelEmailChange: route({
+    summary: 'Give up the pending address',
+    method: 'delete',
+    path: '/me/pending-email',
+    access: 'anyLearner',
+    topics: ['me'],
+    input: Nothing,
+    output: Account,
+  }),
+  resendEmailCode: route({
+    summary: 'Mail a new code to the pending address, or else to the unconfirmed one',
+    method: 'post',
+    path: '/me/email-codes',
+    access: 'anyLearner',
+    topics: [],
+    receipt: 'inOwnTransaction',
+    input: Nothing,
+    output: Done,
+  }),
+  confirmEmail: route({
+    summary: 'Confirm the pending address, or else the unconfirmed one. With neither, it changes nothing.',
+    method: 'post',
+    path: '/me/email-confirmation',
+    access: 'anyLearner',
+    topics: ['me'],
+    receipt: 'inOwnTransaction',
+    input: EmailConfirmation,
+    output: Account,
   }),
   deleteAccount: route({
     summary: "Delete the learner's account for good",

@@ -23,7 +23,6 @@ export const auth: Translation<'auth'> = {
   forgot: 'Passwort vergessen?',
   reset: {
     title: 'Passwort zurücksetzen',
-    how: 'Bitte die Koordination um einen Einmalcode. Er kommt an deine Hochschuladresse.',
     code: 'Code',
     newPassword: 'Neues Passwort',
     submit: 'Speichern und einloggen',

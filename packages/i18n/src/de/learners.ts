@@ -126,18 +126,4 @@ export const learners: Translation<'learners'> = {
       'Konto und Beratungsgespräch werden endgültig gelöscht. Mit {{email}} ist dann eine neue Anmeldung möglich.',
     done: 'Anmeldung von {{name}} entfernt',
   },
-  reset: {
-    issue: 'Code für neues Passwort',
-    title: 'Einmalcode für {{name}}',
-    validity:
-      'Er gilt einmal, bis {{until, day}}, {{until, time}} Uhr, und ersetzt frühere Codes. Er wird nicht noch einmal angezeigt.',
-    warning: 'Wer den Code hat, kann das Konto übernehmen. Sende ihn nur an {{email}}.',
-    copy: 'Code kopieren',
-    copied: 'Code kopiert',
-    copyFailed: 'Der Code ließ sich nicht kopieren. Markiere und kopiere ihn selbst.',
-    write: 'E-Mail schreiben',
-    noMailApp: 'Es hat sich kein E-Mail-Programm geöffnet. Kopiere stattdessen den Code.',
-    subject: 'Dein Code für ein neues Tandem-Passwort',
-    body: 'Hallo {{name}},\n\ndein Code lautet {{code}}\n\nGib ihn zusammen mit einem neuen Passwort ein: unter {{link}}\noder in der App unter „Passwort vergessen?“. Er gilt einmal, bis {{until, day}}, {{until, time}} Uhr.\n\n{{sender}}',
-  },
 }

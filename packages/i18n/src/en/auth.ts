@@ -20,7 +20,6 @@ export const auth = {
   forgot: 'Forgot your password?',
   reset: {
     title: 'Reset your password',
-    how: 'Ask your coordinator for a one-time code. They send it to your university address.',
     code: 'Code',
     newPassword: 'New password',
     submit: 'Set password and sign in',

@@ -119,18 +119,4 @@ export const learners = {
     message: 'Their account and support thread are deleted for good, and {{email}} can sign up again.',
     done: 'Removed the application of {{name}}',
   },
-  reset: {
-    issue: 'Issue a password reset code',
-    title: 'Reset code for {{name}}',
-    validity:
-      'It works once, until {{until, day}}, {{until, time}}, and replaces any earlier code. It is not shown again.',
-    warning: 'Whoever has the code can take over the account. Send it only to {{email}}.',
-    copy: 'Copy code',
-    copied: 'Code copied',
-    copyFailed: 'The code could not be copied. Select it and copy it yourself.',
-    write: 'Write the e-mail',
-    noMailApp: 'No e-mail app opened. Copy the code instead.',
-    subject: 'Your Tandem password reset code',
-    body: 'Hello {{name}},\n\nYour code is {{code}}\n\nEnter it with a new password at {{link}}\nor under "Forgot your password?" in the app. It works once, until {{until, day}}, {{until, time}}.\n\n{{sender}}',
-  },
 } as const

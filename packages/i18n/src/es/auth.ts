@@ -22,7 +22,6 @@ export const auth: Translation<'auth'> = {
   forgot: '¿Has olvidado tu contraseña?',
   reset: {
     title: 'Restablece tu contraseña',
-    how: 'Pide un código de un solo uso a la coordinación. Lo enviará a tu correo de la universidad.',
     code: 'Código',
     newPassword: 'Contraseña nueva',
     submit: 'Guardar e iniciar sesión',

@@ -1,4 +1,5 @@
 /** The web build finds this language's script by it. */
+export * from './account'
 export * from './auth'
 export * from './bulk-message'
 export * from './calls'

@@ -125,18 +125,4 @@ export const learners: Translation<'learners'> = {
     message: 'Su cuenta y su conversación de Ayuda se borran para siempre, y {{email}} podrá registrarse de nuevo.',
     done: 'Has eliminado la solicitud de {{name}}',
   },
-  reset: {
-    issue: 'Generar código de recuperación',
-    title: 'Código de recuperación para {{name}}',
-    validity:
-      'Sirve una sola vez, hasta el {{until, day}}, {{until, time}}, y sustituye a cualquier código anterior. No se volverá a mostrar.',
-    warning: 'Quien tenga el código puede hacerse con la cuenta. Envíalo solo a {{email}}.',
-    copy: 'Copiar código',
-    copied: 'Código copiado',
-    copyFailed: 'No se ha podido copiar el código. Selecciónalo y cópialo a mano.',
-    write: 'Escribir el correo',
-    noMailApp: 'No se ha abierto ninguna aplicación de correo. Copia el código.',
-    subject: 'Tu código para restablecer la contraseña de Tandem',
-    body: 'Hola, {{name}}:\n\nTu código es {{code}}\n\nIntrodúcelo con una contraseña nueva en {{link}}\no en «¿Has olvidado tu contraseña?», en la aplicación. Sirve una sola vez, hasta el {{until, day}}, {{until, time}}.\n\n{{sender}}',
-  },
 }

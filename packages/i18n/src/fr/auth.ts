@@ -23,7 +23,6 @@ export const auth: Translation<'auth'> = {
   forgot: 'Mot de passe oublié ?',
   reset: {
     title: 'Nouveau mot de passe',
-    how: 'Demandez un code à usage unique à la coordination. Elle l’enverra à votre adresse universitaire.',
     code: 'Code',
     newPassword: 'Nouveau mot de passe',
     submit: 'Valider et se connecter',

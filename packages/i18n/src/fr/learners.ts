@@ -126,18 +126,4 @@ export const learners: Translation<'learners'> = {
       'Son compte et son fil de conseil seront définitivement supprimés, et l’adresse {{email}} pourra servir à une nouvelle inscription.',
     done: 'Candidature supprimée : {{name}}',
   },
-  reset: {
-    issue: 'Créer un code de réinitialisation',
-    title: 'Code de réinitialisation pour {{name}}',
-    validity:
-      'Valable une seule fois, jusqu’au {{until, day}} à {{until, time}}, il remplace tout code précédent. Il ne sera plus affiché.',
-    warning: 'Ce code donne accès au compte. Ne l’envoyez qu’à {{email}}.',
-    copy: 'Copier le code',
-    copied: 'Code copié',
-    copyFailed: 'Le code n’a pas pu être copié. Sélectionnez-le pour le copier vous-même.',
-    write: 'Écrire l’e-mail',
-    noMailApp: 'Aucune messagerie ne s’est ouverte. Copiez plutôt le code.',
-    subject: 'Votre code de réinitialisation Tandem',
-    body: 'Bonjour {{name}},\n\nVoici votre code : {{code}}\n\nSaisissez-le avec un nouveau mot de passe sur {{link}}\nou dans l’application, sous « Mot de passe oublié ? ». Il est valable une seule fois, jusqu’au {{until, day}} à {{until, time}}.\n\n{{sender}}',
-  },
 }

@@ -33,7 +33,7 @@ function Application({ learner }: { learner: Learner }) {
           trailing={wide && <Tag {...learnerTagOf(learner)} />}
           onPress={() => router.navigate(`${PENDING}&learner=${learner.id}`)}
         >
-          {!wide && isFlagged(learner) && <Tag {...learnerTagOf(learner)} />}
+          {!wide && (isFlagged(learner) || learner.emailUnconfirmed) && <Tag {...learnerTagOf(learner)} />}
         </ListRow>
       </View>
       <Button

@@ -18,7 +18,7 @@ import { LearnerProfile } from './LearnerProfile'
 import { LearnerSeats } from './LearnerSeats'
 import { RemoveButton } from './RemoveButton'
 import { ReportFlags } from './ReportFlags'
-import { ResetCodeButton } from './ResetCodeButton'
+import { UnconfirmedAddress } from './UnconfirmedAddress'
 
 const decisions = ['approve', 'reject', 'unreject', 'reinstate'] as const
 
@@ -36,6 +36,7 @@ function StatusCard({ learner }: { learner: Learner }) {
       </View>
       <Banner tone={statusTones[status]} title={t('learners.reason.given')} message={statusReason ?? undefined} />
       <ReportFlags learner={learner} />
+      <UnconfirmedAddress learner={learner} />
       <TagRow>
         {decisions.map((action) => (
           <ActionButton key={action} action={action} among={[learner]} />
@@ -71,13 +72,14 @@ export function LearnerDetail({ learnerId, onClose }: { learnerId: string; onClo
               <StatusCard learner={learner} />
               <LearnerSeats learner={learner} />
               <LearnerProfile profile={learner.profile} />
-              <Card title={t('learners.detail.account')}>
-                <TagRow>
-                  <ResetCodeButton learner={learner} />
-                  <ActionButton action="suspend" among={[learner]} />
-                  {learner.status === 'rejected' && <RemoveButton learner={learner} onRemoved={onClose} />}
-                </TagRow>
-              </Card>
+              {['active', 'rejected'].includes(learner.status) && (
+                <Card title={t('learners.detail.account')}>
+                  <TagRow>
+                    <ActionButton action="suspend" among={[learner]} />
+                    {learner.status === 'rejected' && <RemoveButton learner={learner} onRemoved={onClose} />}
+                  </TagRow>
+                </Card>
+              )}
             </>
           )}
         </QueryState>

@@ -39,6 +39,8 @@ export const refusals: Translation<'refusals'> = {
     requests: 'Zu viele Anfragen. Versuche es in {{wait, duration, dativ}} noch einmal.',
     events: 'Zu viele Aktionen auf einmal. Versuche es in {{wait, duration, dativ}} noch einmal.',
     sends: 'Du sendest zu schnell. Versuche es in {{wait, duration, dativ}} noch einmal.',
+    codes:
+      'Es wurden zu viele Codes angefordert. Nimm den neuesten oder fordere in {{wait, duration, dativ}} einen neuen an.',
     attempts: 'Zu viele Versuche. Probiere es in {{wait, duration, dativ}} noch einmal.',
     rings: 'Du hast schon sehr oft angerufen. Versuche es in {{wait, duration, dativ}} noch einmal.',
     reports:
@@ -57,7 +59,11 @@ export const refusals: Translation<'refusals'> = {
     deletedName: 'Gelöschtes Konto',
     wrongSignIn: 'Die E-Mail-Adresse oder das Passwort stimmt nicht.',
     wrongPassword: 'Das ist nicht dein aktuelles Passwort.',
-    wrongCode: 'Dieser Code ist falsch, schon benutzt oder abgelaufen. Bitte die Koordination um einen neuen.',
+    wrongCode: 'Dieser Code ist falsch, schon benutzt oder abgelaufen. Es gilt nur der neueste.',
+    noMail: 'Dieser Server verschickt keine E-Mails. Bitte dein Sprachenzentrum um Hilfe.',
+    sameAddress: 'Das ist bereits deine Adresse.',
+    addressUnconfirmed:
+      'Ein Konto nutzt diese Adresse, hat sie aber nicht bestätigt. Um es durch deines zu ersetzen, fordere einen Code an und gib ihn ein.',
     deleted: 'Dieses Konto wurde gelöscht.',
     noSignUps: 'Diese Hochschule nimmt zurzeit keine Anmeldungen an.',
     addressTaken:

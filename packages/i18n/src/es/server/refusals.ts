@@ -39,6 +39,7 @@ export const refusals: Translation<'refusals'> = {
     requests: 'Demasiadas peticiones. Inténtalo de nuevo dentro de {{wait, duration}}.',
     events: 'Demasiadas acciones seguidas. Inténtalo de nuevo dentro de {{wait, duration}}.',
     sends: 'Estás enviando mensajes demasiado rápido. Inténtalo de nuevo dentro de {{wait, duration}}.',
+    codes: 'Se han pedido demasiados códigos. Usa el más reciente o pide otro dentro de {{wait, duration}}.',
     attempts: 'Demasiados intentos. Prueba de nuevo dentro de {{wait, duration}}.',
     rings: 'Has llamado muchas veces. Inténtalo de nuevo dentro de {{wait, duration}}.',
     reports:
@@ -57,7 +58,11 @@ export const refusals: Translation<'refusals'> = {
     deletedName: 'Cuenta eliminada',
     wrongSignIn: 'El correo o la contraseña no son correctos.',
     wrongPassword: 'Esta no es tu contraseña actual.',
-    wrongCode: 'Este código es incorrecto, ya se ha usado o ha caducado. Pide otro a la coordinación.',
+    wrongCode: 'Este código es incorrecto, ya se ha usado o ha caducado. Solo sirve el más reciente.',
+    noMail: 'Este servidor no envía correos. Pide ayuda a tu centro de idiomas.',
+    sameAddress: 'Esa ya es tu dirección.',
+    addressUnconfirmed:
+      'Hay una cuenta con esta dirección, pero no la ha confirmado. Para registrarte en su lugar, pide un código e introdúcelo.',
     deleted: 'Esta cuenta se ha eliminado.',
     noSignUps: 'Esta universidad no admite solicitudes por ahora.',
     addressTaken: 'Ya hay una cuenta con esta dirección. Inicia sesión o, si no la creaste tú, escribe a {{contact}}.',

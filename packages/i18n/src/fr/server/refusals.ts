@@ -39,6 +39,7 @@ export const refusals: Translation<'refusals'> = {
     requests: 'Trop de requêtes. Réessayez dans {{wait, duration}}.',
     events: 'Trop d’actions à la suite. Réessayez dans {{wait, duration}}.',
     sends: 'Vous envoyez vos messages trop vite. Réessayez dans {{wait, duration}}.',
+    codes: 'Trop de codes ont été demandés. Utilisez le plus récent, ou redemandez-en un dans {{wait, duration}}.',
     attempts: 'Trop de tentatives. Réessayez dans {{wait, duration}}.',
     rings: 'Vous avez appelé de nombreuses fois. Réessayez dans {{wait, duration}}.',
     reports:
@@ -57,7 +58,11 @@ export const refusals: Translation<'refusals'> = {
     deletedName: 'Compte supprimé',
     wrongSignIn: 'L’adresse e-mail ou le mot de passe est incorrect.',
     wrongPassword: 'Ce n’est pas votre mot de passe actuel.',
-    wrongCode: 'Ce code est incorrect, déjà utilisé ou expiré. Demandez-en un nouveau à la coordination.',
+    wrongCode: 'Ce code est incorrect, déjà utilisé ou expiré. Seul le plus récent fonctionne.',
+    noMail: 'Ce serveur n’envoie pas d’e-mails. Demandez de l’aide à votre centre de langues.',
+    sameAddress: 'C’est déjà votre adresse.',
+    addressUnconfirmed:
+      'Un compte utilise cette adresse sans l’avoir confirmée. Pour vous inscrire à sa place, demandez un code et saisissez-le.',
     deleted: 'Ce compte a été supprimé.',
     noSignUps: 'Cette université n’accepte pas de candidatures pour le moment.',
     addressTaken:

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button'
 import { Tag } from '@/components/Tag'
 import { Text, UserText } from '@/components/Text'
 import { ReportFlags } from '@/features/staff-learners/components/ReportFlags'
+import { UnconfirmedAddress } from '@/features/staff-learners/components/UnconfirmedAddress'
 import { useLearnerAction } from '@/features/staff-learners/hooks'
 import { ContextCard } from '@/features/support/components/ContextCard'
 import { useRead } from '@/hooks/useApi'
@@ -52,6 +53,7 @@ function FlagsAndSituations({ detail: { thread, context, situations } }: { detai
         </View>
       )}
       {learner && <ReportFlags learner={learner} />}
+      {learner && <UnconfirmedAddress learner={learner} />}
       {learner && appliesTo('approve', status) && (
         <Button
           icon="check"

@@ -1,0 +1,32 @@
+import { earlierConductFlagOf } from '@tandem/domain/learners/contract'
+import { MailboxLinkRow, UserRow } from '../../models/user'
+import { inheritBlocks } from '../blocks/blocks'
+import { loadConductFlags } from '../learners/conduct-flags'
+import { isEmailUnconfirmed } from '../users/email-confirmation'
+import { deleteUnusedMailboxLinks, isInUse, loadMailboxAccounts, mailboxHashOf } from '../users/mailboxes'
+import { lockUsers } from '../users/users'
+
+/** From now on, the accounts and addresses of `linkedHash` count as those of `mailboxHash`. */
+async function mergeMailboxes(linkedHash: string, mailboxHash: string): Promise<void> {
+  const accounts = await UserRow.findAll({ where: { mailboxHash: [linkedHash, mailboxHash] } })
+  await lockUsers(accounts.map(({ id }) => id))
+  await UserRow.update({ mailboxHash }, { where: { mailboxHash: linkedHash } })
+  await MailboxLinkRow.update({ mailboxHash }, { where: { mailboxHash: linkedHash } })
+  await MailboxLinkRow.create({ linkedHash, mailboxHash })
+}
+
+/** After a change of address, both mailboxes count as one person, so neither sheds a suspension, report or block. */
+export async function moveToMailbox(learner: UserRow, newEmail: string): Promise<void> {
+  const { id, mailboxHash: oldHash } = learner
+  const newHash = await mailboxHashOf(newEmail)
+  if (newHash === oldHash) return
+  // An address that was never confirmed may be a typo, whose owner must not answer for this learner.
+  const mayBeTypo = isEmailUnconfirmed(learner) && !earlierConductFlagOf((await loadConductFlags([id]))(id))
+  if (oldHash && !mayBeTypo) {
+    await mergeMailboxes(oldHash, newHash)
+  } else {
+    await learner.update({ mailboxHash: newHash })
+    await deleteUnusedMailboxLinks(oldHash)
+  }
+  for (const account of (await loadMailboxAccounts([id]))(id).filter(isInUse)) await inheritBlocks(account.id)
+}
