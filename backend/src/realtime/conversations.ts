@@ -8,17 +8,8 @@ import { tandemChatRules } from '../services/tandems/chat'
 const allRules = [tandemChatRules, supportThreadRules]
 
 export const conversationEventHandlers: EventHandlers<typeof conversationClientEvents> = {
-  'message:send': ({ actor, socketId, input: { tandemId, clientId, body, correction, mediaId } }) =>
-    sendMessage({
-      rules: tandemChatRules,
-      conversationId: tandemId,
-      sender: actor,
-      clientId,
-      body,
-      correction,
-      mediaId,
-      socketId,
-    }),
+  'message:send': ({ actor, socketId, input }) =>
+    sendMessage({ rules: tandemChatRules, conversationId: input.tandemId, sender: actor, socketId, ...input }),
   'support:send': ({ actor, socketId, input: { learnerId = actor.id, ...message } }) =>
     sendMessage({ rules: supportThreadRules, conversationId: learnerId, sender: actor, ...message, socketId }),
   'conversation:read': ({ actor, input }) => markRead(actor, input.conversationId, input.seq, allRules),

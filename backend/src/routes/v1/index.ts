@@ -10,6 +10,7 @@ import { learnerHandlers } from './learners'
 import { mailHandlers } from './mail'
 import { matchingHandlers } from './matching'
 import { mediaHandlers } from './media'
+import { meetingHandlers } from './meetings'
 import { notebookHandlers } from './notebook'
 import { notificationHandlers } from './notifications'
 import { placementHandlers } from './placement'
@@ -32,6 +33,7 @@ export const routeHandlers: RouteHandlers<Routes> = {
   ...mailHandlers,
   ...matchingHandlers,
   ...mediaHandlers,
+  ...meetingHandlers,
   ...notebookHandlers,
   ...notificationHandlers,
   ...placementHandlers,

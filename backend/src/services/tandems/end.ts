@@ -7,6 +7,7 @@ import { includesUniversity, whereEitherLearner } from '../../models/pair'
 import { SeatRow } from '../../models/profile'
 import { TandemRow } from '../../models/tandem'
 import { endCallsOf } from '../calls/finish'
+import { cancelMeetingsOf } from '../meetings/steps'
 import { activeTandemsOf, learnersOf, noSuchTandem, requireOwnTandem, tandemSeenBy } from '../partners/find-tandems'
 import { idsAcrossBlocks } from '../partners/views'
 import { lockUsers } from '../users/users'
@@ -45,6 +46,7 @@ export function endTandems(candidates: TandemRow[], { reason, byId, note }: Endi
     await SeatRow.update({ tandemId: null, looking: false, askToLookAgain: true }, { where: { tandemId: ids } })
     await freeze(ids)
     await endCallsOf(ids)
+    await cancelMeetingsOf(tandems)
     await announceTandems('tandem_ended', tandems)
   })
 }

@@ -13,6 +13,7 @@ export default {
   endTandems: { owner: 'coordinatorB', input: ({ tandem }) => ({ tandemIds: [tandem.id] }) },
   listConversations: { owner: 'ana', alsoOpenTo: otherLearners },
   listMessages: inTandem(),
+  searchChat: inTandem({ search: 'salut' }),
   'message:send': inTandem({ clientId: randomUUID(), body: 'Salut' }),
   'support:send': {
     owner: 'coordinatorA',

@@ -26,6 +26,14 @@ export function describeNotification(
         text: t(`notifications.${kind}`, { name: partnerIn(payload.tandemId) }),
         href: `/chat/${payload.tandemId}`,
       }
+    case 'meeting_reminder':
+    case 'meeting_question':
+      return {
+        text: t(`meetings.notice.${kind}`, { name: partnerIn(payload.tandemId), at: payload.startsAt }),
+        icon: 'calendar-check',
+        tone: 'primary',
+        href: `/chat/${payload.tandemId}?show=meetings`,
+      }
     case 'support_reply':
       return { text: t('notifications.support_reply'), icon: 'life-ring', tone: 'info', href: '/support' }
     case 'support_urgent':

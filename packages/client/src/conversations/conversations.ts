@@ -164,6 +164,7 @@ export function createConversations(options: ConversationsOptions) {
     loadOlder: timelines.loadOlder,
     shorten: timelines.shorten,
     announceTyping: typing.announce,
+    cancel: delivery.cancel,
     discard: outbox.remove,
     /** For when the app comes to the front: another tab may have queued or discarded something. */
     wake: () => void ready.then(delivery.restart),
@@ -194,7 +195,10 @@ export function createConversations(options: ConversationsOptions) {
         to,
         clientId: newId(),
         writtenAt: new Date().toISOString(),
-        body: parseOrRefuse(extras.media ? Caption : MessageBody, body),
+        body: parseOrRefuse(
+          extras.media || extras.meeting || (isLearner && extras.attachment) ? Caption : MessageBody,
+          body,
+        ),
         correction: correction && { ...correction, ...parseOrRefuse(CorrectionRequest, correction) },
         ...extras,
         afterSeq: isLearner ? undefined : (begunAfterSeq ?? replica.get(to.id).conversation?.lastSeq),

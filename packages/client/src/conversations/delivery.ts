@@ -4,7 +4,7 @@ import type { Message } from '@tandem/domain/conversations/message'
 import type { Realtime } from '../realtime'
 import type { Outbox } from './outbox'
 import type { Restores } from './restores'
-import type { ConversationsStore, UnsentMessage } from './state'
+import { originalSeqOf, type ConversationsStore, type UnsentMessage } from './state'
 import type { Uploads } from './uploads'
 
 interface DeliveryOptions {
@@ -38,15 +38,32 @@ export function createDelivery({
 }: DeliveryOptions) {
   const draining = new Set<string>()
   const pauses = new Map<string, ReturnType<typeof setTimeout>>()
+  /** The client ids of messages that went out and have no final answer. The server may have them. */
+  const unanswered = new Set<string>()
   let stopped = false
 
-  function transmit({ to, clientId, body, correction, attachment, media, topic, urgent, afterSeq }: UnsentMessage) {
+  function transmit({
+    to,
+    clientId,
+    body,
+    correction,
+    replyTo,
+    meeting,
+    attachment,
+    media,
+    topic,
+    urgent,
+    afterSeq,
+  }: UnsentMessage) {
     return to.kind === 'tandem'
       ? realtime.send('message:send', {
           tandemId: to.id,
           clientId,
           body,
           correction: correction && { ofSeq: correction.ofSeq, note: correction.note },
+          replyTo: replyTo && { seq: replyTo.seq },
+          attachment,
+          meeting,
           mediaId: media?.id,
         })
       : realtime.send('support:send', {
@@ -72,11 +89,13 @@ export function createDelivery({
     const entry = await outbox.next(conversationId)
     if (!entry || stopped) return
     try {
-      // A correction names its original by position, which a restore may have given to another message.
-      if (entry.correction && restores.isInDoubt(conversationId)) return await restores.check(conversationId)
+      // A correction or reply names its original by position, which a restore may have given to another message.
+      if (originalSeqOf(entry) && restores.isInDoubt(conversationId)) return await restores.check(conversationId)
       if (entry.media) await uploads.upload(conversationId, entry.media)
+      unanswered.add(entry.clientId)
       onStored(await transmit(entry))
       await outbox.remove(entry.clientId)
+      unanswered.delete(entry.clientId)
     } catch (error) {
       if (isFinal(error)) await outbox.fail(entry, error.wording)
       else pause(conversationId, (error instanceof Refusal && error.details.retryAfterMs) || retryMs)
@@ -102,6 +121,13 @@ export function createDelivery({
 
   return {
     flush,
+    /** Takes a message out of the queue. False if it had already gone out, and so may still arrive. */
+    async cancel(clientId: string): Promise<boolean> {
+      await outbox.reload()
+      const wasQueued = store.getState().outbox.some((entry) => entry.clientId === clientId)
+      await outbox.remove(clientId)
+      return !unanswered.delete(clientId) && wasQueued
+    },
     /** For a new connection: waits no longer, and includes what other tabs queued. */
     async restart() {
       await outbox.reload()

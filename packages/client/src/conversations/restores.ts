@@ -6,7 +6,7 @@ import type { Cache } from './cache'
 import { bookmarkOf, findLost } from './history'
 import type { Outbox } from './outbox'
 import type { Replica } from './replica'
-import type { ConversationsStore } from './state'
+import { originalSeqOf, type ConversationsStore } from './state'
 import { emptyTimeline } from './timeline'
 
 interface RestoresOptions {
@@ -36,12 +36,23 @@ export function createRestores({ accountId, api, store, cache, replica, outbox, 
   /** They are not sent again unasked: without the answers between them they would make no sense. */
   async function keepAsUnsent(id: string, lost: Message[]) {
     for (const entry of store.getState().outbox) {
-      const correctsLost = entry.to.id === id && lost.some(({ seq }) => seq === entry.correction?.ofSeq)
-      if (correctsLost && !entry.failure) await outbox.fail(entry, { key: 'rules.device.originalLost' })
+      const refersToLost = entry.to.id === id && lost.some(({ seq }) => seq === originalSeqOf(entry))
+      if (refersToLost && !entry.failure) await outbox.fail(entry, { key: 'rules.device.originalLost' })
     }
     await outbox.reload()
     const kept = new Set(store.getState().outbox.map(({ clientId }) => clientId))
-    for (const { senderId, tandemId, clientId, sentAt, body, correction, attachment, media } of lost) {
+    for (const {
+      senderId,
+      tandemId,
+      clientId,
+      sentAt,
+      body,
+      correction,
+      attachment,
+      media,
+      replyTo,
+      meeting,
+    } of lost) {
       if (senderId !== accountId || kept.has(clientId)) continue
       const to = { kind: tandemId ? 'tandem' : 'support', id } as const
       await outbox.add({
@@ -52,6 +63,8 @@ export function createRestores({ accountId, api, store, cache, replica, outbox, 
         correction,
         attachment,
         media,
+        replyTo,
+        meeting,
         failure: { key: 'rules.device.messageLost' },
       })
     }

@@ -11,7 +11,7 @@ export interface ConversationRef {
 
 export type OutgoingMessage = { body: string } & Pick<
   MessageExtras,
-  'correction' | 'attachment' | 'media' | 'topic' | 'urgent'
+  'correction' | 'replyTo' | 'meeting' | 'attachment' | 'media' | 'topic' | 'urgent'
 >
 
 /** A message that the server has not acknowledged. */
@@ -26,6 +26,9 @@ export interface UnsentMessage extends OutgoingMessage {
   /** Why the server refused it for good. */
   failure?: Wording
 }
+
+/** The position of the message that this one corrects or quotes. */
+export const originalSeqOf = ({ correction, replyTo }: OutgoingMessage) => correction?.ofSeq ?? replyTo?.seq
 
 export interface Timeline {
   /** Consecutive messages, oldest first. */

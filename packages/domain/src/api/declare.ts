@@ -5,7 +5,7 @@ import type { Access } from './access'
 // prettier-ignore
 export const topics = [
   'me', 'learners', 'tandems', 'conversations', 'notifications', 'matching', 'support', 'savedReplies',
-  'placement', 'calls', 'reports', 'sheets', 'events', 'notebook', 'mail',
+  'placement', 'calls', 'reports', 'sheets', 'events', 'notebook', 'meetings', 'mail',
 ] as const
 export type Topic = (typeof topics)[number]
 

@@ -8,6 +8,7 @@ import { learnerRoutes } from '../learners/contract'
 import { mailRoutes } from '../mail/contract'
 import { matchingRoutes } from '../matching/contract'
 import { mediaRoutes } from '../media/contract'
+import { meetingRoutes } from '../meetings/contract'
 import { notebookRoutes } from '../notebook/contract'
 import { notificationRoutes } from '../notifications/contract'
 import { placementRoutes } from '../placement/contract'
@@ -34,6 +35,7 @@ export const routes = {
   ...mailRoutes,
   ...matchingRoutes,
   ...mediaRoutes,
+  ...meetingRoutes,
   ...notebookRoutes,
   ...notificationRoutes,
   ...placementRoutes,

@@ -3,8 +3,9 @@ import { clientEvent, route, serverEvent } from '../api/declare'
 import { Bookmark } from '../common/bookmark'
 import { fault } from '../common/faults'
 import { PageRequest, pageOf } from '../common/paging'
-import { isVisible } from '../common/text'
+import { isVisible, Search } from '../common/text'
 import { Done, Id } from '../common/values'
+import { MeetingRequest } from '../meetings/meeting'
 import {
   Caption,
   CardRequest,
@@ -39,6 +40,41 @@ export type MessageRange = z.infer<typeof MessageRange>
 export const ReadMark = z.object({ conversationId: Id, side: Side, readSeq: Seq, unread: z.number().optional() })
 export type ReadMark = z.infer<typeof ReadMark>
 
+export const ChatSearch = PageRequest.extend({ tandemId: Id, search: Search.unwrap() })
+export type ChatSearch = z.infer<typeof ChatSearch>
+
+/** A message that was found, with the words around the match. */
+export const ChatHit = Message.pick({ seq: true, senderId: true, sentAt: true }).extend({
+  before: z.string(),
+  match: z.string(),
+  after: z.string(),
+})
+export type ChatHit = z.infer<typeof ChatHit>
+
+/** What a chat message may hold beside its text. */
+export const ChatRequest = z.object({
+  correction: CorrectionRequest.optional(),
+  replyTo: z.object({ seq: Seq }).optional(),
+  attachment: CardRequest.optional().describe('A published activity sheet.'),
+  mediaId: Id.optional().describe("The sender's upload to this tandem."),
+  meeting: MeetingRequest.optional().describe(
+    'For `propose` and `move`, the body is the place: empty for a video call.',
+  ),
+})
+export type ChatRequest = z.infer<typeof ChatRequest>
+
+const ChatMessageRequest = z
+  .object({
+    tandemId: Id,
+    clientId: Id,
+    body: Caption.describe('It may be empty only with a sheet, an upload or a meeting.'),
+    ...ChatRequest.shape,
+  })
+  .refine(({ body, attachment, mediaId, meeting }) => isVisible(body) || attachment || mediaId || meeting, {
+    path: ['body'],
+    error: fault('rules.empty.message'),
+  })
+
 export const conversationRoutes = {
   listConversations: route({
     summary: "The learner's support thread and, while active, their tandem chats; latest first",
@@ -58,24 +94,22 @@ export const conversationRoutes = {
     input: MessageRange,
     output: z.object({ conversation: Conversation, messages: z.array(Message) }),
   }),
+  searchChat: route({
+    summary: "The messages of a tandem's chat that hold every word of the search, latest first",
+    method: 'get',
+    path: '/me/tandems/:tandemId/search',
+    access: 'activeLearner',
+    topics: [],
+    input: ChatSearch,
+    output: pageOf(ChatHit),
+  }),
 }
 
 export const conversationClientEvents = {
   'message:send': clientEvent({
     summary: 'Send to a tandem partner. Acknowledged once on disk; a repeated clientId gets the stored message back.',
     access: 'activeLearner',
-    input: z
-      .object({
-        tandemId: Id,
-        clientId: Id,
-        body: Caption,
-        correction: CorrectionRequest.optional(),
-        mediaId: Id.optional().describe("The sender's upload to this tandem. Only with one may the body be empty."),
-      })
-      .refine(({ body, mediaId }) => isVisible(body) || mediaId, {
-        path: ['body'],
-        error: fault('rules.empty.message'),
-      }),
+    input: ChatMessageRequest,
     output: Message,
   }),
   'support:send': clientEvent({

@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { optionalText, requiredText } from '../common/text'
 import { Id, Instant } from '../common/values'
-import { Media } from '../media/media'
+import { Media, MediaKind } from '../media/media'
+import { MeetingStep } from '../meetings/meeting'
 
 export const MESSAGE_LIMIT = 2000
 export const MessageBody = requiredText('message', MESSAGE_LIMIT)
@@ -33,6 +34,17 @@ export const starterTopics = ['finding_partner', 'partner_silent', 'what_to_prac
 export const StarterTopic = z.enum(starterTopics)
 export type StarterTopic = z.infer<typeof StarterTopic>
 
+/** What a reply keeps of its original: the start of its text, and what else it was. */
+export const Quote = z.object({
+  seq: Seq,
+  senderId: Id,
+  body: z.string(),
+  media: z.object({ kind: MediaKind }).optional(),
+  attachment: CardRequest.pick({ kind: true }).optional(),
+  meeting: MeetingStep.pick({ action: true, startsAt: true }).optional(),
+})
+export type Quote = z.infer<typeof Quote>
+
 export const MessageExtras = z.object({
   correction: CorrectionRequest.extend({ original: z.string() })
     .optional()
@@ -42,6 +54,8 @@ export const MessageExtras = z.object({
   urgent: z.boolean().optional().describe('The learner said that this support message is urgent.'),
   bulk: z.boolean().optional().describe('A coordinator wrote this support message to many learners at once.'),
   media: Media.optional().describe('A voice note or photo, whose file is at /media/{id}. The body is its caption.'),
+  replyTo: Quote.optional(),
+  meeting: MeetingStep.optional(),
   senderName: z.string().optional().describe('The coordinator who wrote a support reply.'),
 })
 export type MessageExtras = z.infer<typeof MessageExtras>

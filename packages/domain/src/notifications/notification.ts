@@ -3,6 +3,7 @@ import { Id, Instant } from '../common/values'
 import { NotifiedAction } from '../reports/steps'
 
 const AboutTandem = z.object({ tandemId: Id })
+const AboutMeeting = AboutTandem.extend({ meetingId: Id, startsAt: Instant })
 const AboutEvent = z.object({ eventId: Id, title: z.string() })
 const AboutReport = z.object({ reportId: Id })
 
@@ -12,6 +13,8 @@ const notificationPayloads = {
   missed_call: AboutTandem,
   tandem_started: AboutTandem,
   tandem_ended: AboutTandem,
+  meeting_reminder: AboutMeeting,
+  meeting_question: AboutMeeting,
   support_reply: z.object({}),
   support_urgent: z.object({ learnerId: Id }),
   application_decided: z.object({

@@ -1,17 +1,5 @@
 import type { Translation } from '../../catalogue'
 
-export const meetingRefusals: Translation<'meetingRefusals'> = {
-  notFound: 'Dieses Treffen wurde nicht gefunden.',
-  idTaken: 'Ein anderes Treffen hat schon diese ID.',
-  timePassed: 'Der Termin ist schon vorbei. Schlag einen neuen vor.',
-  tooMany: 'Ein Tandem kann höchstens {{max}} kommende Treffen haben. Sag zuerst eines ab.',
-  off: 'Dieses Treffen wurde schon abgelehnt oder abgesagt.',
-  changed: 'Zeit oder Ort hat sich inzwischen geändert. Sieh dir zuerst den neuen Vorschlag an.',
-  agreed: 'Dieses Treffen ist schon vereinbart.',
-  ownProposal: 'Auf deinen Vorschlag kann nur dein Gegenüber antworten.',
-  notOver: 'Bestätigen lässt sich nur ein vereinbartes Treffen, wenn es vorbei ist.',
-}
-
 export const calendarEntry: Translation<'calendarEntry'> = {
   title: 'Tandem mit {{name}}',
   videoCall: 'Videoanruf in Tandem',
