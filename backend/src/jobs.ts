@@ -6,6 +6,7 @@ import { recheckSockets, type SocketServer } from './realtime/sockets'
 import { deleteExpiredEmailCodes } from './services/accounts/email-codes'
 import { deleteExpiredSessions } from './services/accounts/sessions'
 import { settleOverdueCalls } from './services/calls/finish'
+import { foldLongChats } from './services/conversations/search'
 import { queueDigests } from './services/mail/digest'
 import { sendQueuedMails } from './services/mail/send-queued'
 import { deleteExpiredMail } from './services/mail/status'
@@ -13,6 +14,7 @@ import { queueUnreadMails } from './services/mail/sweep-unread'
 import { currentNetwork } from './services/matching/network-cache'
 import { workOnRuns } from './services/matching/work-on-runs'
 import { eraseUnusedMedia } from './services/media/retention'
+import { sendDueMeetingNotices } from './services/meetings/notices'
 import { deleteOldNotebookReceipts } from './services/notebook/receipts'
 import { deleteOldNetworkChanges } from './services/proposals/network-changes'
 import { lapseOldProposals } from './services/proposals/proposals'
@@ -42,6 +44,8 @@ export const jobsOf = (io: SocketServer): Job[] => [
   { name: 'deleting old receipts of writes', everyMs: HOUR_MS, run: deleteOldWriteReceipts },
   { name: 'screening support messages', everyMs: 250, run: screenSupportMessages },
   { name: 'erasing unused voice notes and photos', everyMs: MINUTE_MS, run: eraseUnusedMedia },
+  { name: 'recalling meetings, and asking after them', everyMs: MINUTE_MS, run: sendDueMeetingNotices },
+  { name: 'folding long chats for the search', everyMs: 5 * MINUTE_MS, run: foldLongChats },
   { name: 'bringing back follow-ups', everyMs: MINUTE_MS, run: announceNewDays },
   { name: 'marking healthy tandems', everyMs: MARKING_PAUSE_MS, run: markHealthyTandems },
   { name: 'deleting expired mail', everyMs: 10 * MINUTE_MS, run: deleteExpiredMail },
