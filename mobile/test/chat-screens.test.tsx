@@ -1,12 +1,17 @@
 import { expect, jest, test } from '@jest/globals'
 import type { Conversation, Message } from '@tandem/domain/conversations/message'
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { shareAsync } from 'expo-sharing'
 import { Linking } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { ChatListScreen } from '@/features/chat/ChatListScreen'
 import { ChatScreen } from '@/features/chat/ChatScreen'
+import { files } from './fakeFiles'
+import { server } from './fakeServer'
 import { farUniversity, idOf, learner, pageOf, tandem } from './fixtures'
 import { press, renderScreen } from './render'
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 
 const messageOf = (seq: number, side: Message['side'], body: string): Message => ({
   id: idOf(100 + seq),
@@ -38,7 +43,13 @@ function renderChat(element: React.ReactElement, messages: Message[], status = t
     replies: {
       listMyTandems: pageOf({ ...tandem, status }),
       listConversations: pageOf(conversation),
-      listMessages: ({ afterSeq }) => ({ conversation, messages: messages.slice(afterSeq) }),
+      listMessages: ({ afterSeq, beforeSeq = messages.length + 1, limit = 50 }) => ({
+        conversation,
+        messages:
+          afterSeq === undefined
+            ? messages.slice(0, beforeSeq - 1).slice(-limit)
+            : messages.slice(afterSeq, afterSeq + limit),
+      }),
     },
   })
 }
@@ -99,4 +110,59 @@ test('an ended chat can be read, but not written in or corrected', async () => {
   await press(/Actions for “Je suis/)
   expect(screen.getByRole('button', { name: 'Copy' })).toBeTruthy()
   expect(screen.queryByRole('button', { name: /^(Correct|Send)$/ })).toBeNull()
+})
+
+test('a reply is queued with its quote, and cancelling it gives the text back', async () => {
+  renderChat(<ChatScreen />, exchange)
+  await press(/Actions for “Hallo/)
+  await press('Reply')
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Noch da?')
+  await press('Send')
+  expect(await screen.findByLabelText('Go to the quoted message. You: Hallo Jonas')).toBeTruthy()
+  await press(/Actions for “Noch da/)
+  await press('Cancel sending')
+  expect(await screen.findByDisplayValue('Noch da?')).toBeTruthy()
+  expect(screen.queryByText('Queued')).toBeNull()
+})
+
+test('a quote leads to a message far above those that are loaded, and a button leads back', async () => {
+  const messages = Array.from({ length: 90 }, (_, index) => messageOf(index + 1, 'a', `Satz${index + 1}`))
+  messages[89]!.replyTo = { seq: 2, senderId: learner.id, body: 'Satz2' }
+  renderChat(<ChatScreen />, messages)
+  const listed = () =>
+    screen
+      .getByLabelText('Messages with Jonas Weber')
+      .props.data.map(({ message }: { message: Message }) => message.seq)
+  await press(/Go to the quoted message/)
+  await screen.findByText('Satz26')
+  expect([listed()[0], listed().at(-1)]).toEqual([26, 1])
+  await press('Jump to the latest')
+  expect([listed()[0], listed().at(-1)]).toEqual([90, 41])
+})
+
+const plan = { id: idOf(300), startsAt: new Date(Date.now() + 86_400_000).toISOString(), minutes: 60, place: 'Mensa' }
+const proposal: Message = { ...messageOf(1, 'b', 'Mensa'), meeting: { ...plan, action: 'propose', revision: 1 } }
+
+test("meeting: a partner's proposal is answered with another, and takes no second answer meanwhile", async () => {
+  renderChat(<ChatScreen />, [proposal])
+  await press('Propose another')
+  fireEvent.changeText(screen.getByLabelText('Place'), 'Bibliothek')
+  await press('Send proposal')
+  expect(await screen.findByText('Change proposed')).toBeTruthy()
+  expect(screen.getByText('Queued')).toBeTruthy()
+  expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull()
+})
+
+test("meeting: an agreed one's calendar file goes to the share sheet", async () => {
+  renderChat(<ChatScreen />, [
+    proposal,
+    { ...messageOf(2, 'a', ''), meeting: { ...plan, action: 'accept', revision: 2 } },
+  ])
+  const bytes = new Uint8Array([1, 2, 3])
+  server.replies.getMeetingCalendarFile = { type: 'text/calendar; charset=utf-8', bytes }
+  await press('Add to calendar')
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/tandem.ics', { mimeType: 'text/calendar' }),
+  )
+  expect(files.get('file:///cache/tandem.ics')).toEqual(bytes)
 })

@@ -30,6 +30,20 @@ describe.each(['chat', 'support'])('in %s', (kind) => {
     await eventually(() => expect([phone.bodies(to), otherSide.bodies(to)]).toEqual(Array(2).fill(['Salut', 'Salut'])))
   })
 
+  test('a cancelled message never goes, and one that has gone already is not called cancelled', async () => {
+    const { ana, to, phone, say, otherSide } = await setUp()
+    phone.link.loseReplies()
+    for (const body of ['Gone', 'Too hasty', 'Kept']) await say(body)
+    await eventually(() => expect(otherSide.bodies(to)).toEqual(['Gone']))
+    const [gone, hasty] = phone.state().outbox
+    expect([await phone.client.cancel(gone.clientId), await phone.client.cancel(hasty.clientId)]).toEqual([false, true])
+
+    phone.link.cut()
+    await drained(phone)
+    expect(await storedBodies(ana, to)).toEqual(['Gone', 'Kept'])
+    await eventually(() => expect(phone.bodies(to)).toEqual(['Gone', 'Kept']))
+  })
+
   test('the order survives a restart and a clock that is set back', async () => {
     const { to, phone, say, otherSide } = await setUp()
     onTestFinished(() => void vi.useRealTimers())

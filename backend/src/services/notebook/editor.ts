@@ -9,10 +9,21 @@ import {
 } from '@tandem/domain/notebook/changes'
 import { requireBelowLimit, type ItemKind, type StoredItem } from '@tandem/domain/notebook/items'
 import { findOwnCall } from '../calls/own-calls'
+import { findOwnMeeting } from '../meetings/own-meetings'
 import { countItems, deleteWordsOf, findItems, findWordsOf, writeItems } from './items'
 
 const listIdOf = (item: StoredItem | undefined) => (item?.kind === 'word' ? item.listId : undefined)
-const callIdOf = (item: StoredItem | undefined) => (item?.kind === 'journal' ? item.callSessionId : undefined)
+
+/** A journal entry can be linked only to a call or a meeting of its author. */
+async function requireOwnLinks(userId: string, written?: StoredItem, current?: StoredItem): Promise<void> {
+  if (written?.kind !== 'journal') return
+  const { callSessionId: callId, meetingId } = written
+  const before = current?.kind === 'journal' ? current : undefined
+  if (callId && callId !== before?.callSessionId && !(await findOwnCall(userId, callId)))
+    throw new Refusal('invalid', 'refusals.notebook.foreignCall')
+  if (meetingId && meetingId !== before?.meetingId && !(await findOwnMeeting(userId, meetingId)))
+    throw new Refusal('invalid', 'refusals.meetings.notFound')
+}
 
 /** Applies one request's changes in memory, so that they take a few queries in all. */
 export async function openEditor(userId: string, changes: Change[]) {
@@ -61,10 +72,7 @@ export async function openEditor(userId: string, changes: Change[]) {
     if (change.action === 'edit' && written.length === 0 && typedTextOf(change)) {
       throw new Refusal('not_found', 'refusals.notebook.itemGone')
     }
-    const callId = callIdOf(written[0])
-    if (callId && callId !== callIdOf(current) && !(await findOwnCall(userId, callId))) {
-      throw new Refusal('invalid', 'refusals.notebook.foreignCall')
-    }
+    await requireOwnLinks(userId, written[0], current)
     for (const item of written) {
       if (item.kind === 'deleted' || item.id === current?.id) continue
       if (item.kind === 'word' && items.get(item.listId)?.kind !== 'list') {

@@ -3,6 +3,7 @@ import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
+import { IconButton } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
@@ -21,12 +22,17 @@ import { LongPressToSave } from '@/features/vocabulary/components/LongPressToSav
 import { SaveFromMessage } from '@/features/vocabulary/components/SaveFromMessage'
 import { useWide } from '@/hooks/useLook'
 import { useTandem } from '@/hooks/useTandem'
+import { ChatDialogs, dialogMenuItems } from './components/ChatDialogs'
 import { ChatMenu } from './components/ChatMenu'
 import { ConversationStarters } from './components/ConversationStarters'
 import { CorrectionForm } from './components/CorrectionForm'
 import { EndedNotice } from './components/EndedNotice'
 import { PartnerHeading } from './components/PartnerHeading'
+import { QuoteDraft } from './components/Quote'
 import { chatContentOf } from './messageContent'
+import { OpenChatContext, useChatState } from './openChat'
+import { useCallsAndMeetings } from './useCallsAndMeetings'
+import { useReplyDraft } from './useReplyDraft'
 
 export function ChatScreen() {
   const { tandemId } = useLocalSearchParams<{ tandemId: string }>()
@@ -37,7 +43,11 @@ export function ChatScreen() {
   const composer = useRef<ComposerHandle>(null)
   const tandem = query.data
   const reportActionsFor = useReportActions(tandemId)
-  const media = useMediaComposer(tandemId)
+  const hasEnded = tandem?.status === 'ended' || isReadOnly
+  const reply = useReplyDraft(tandemId)
+  const media = useMediaComposer(tandemId, reply)
+  const { chat, found, dialog, openDialog, closeDialog } = useChatState(tandem)
+  const extras = useCallsAndMeetings(tandemId, { canAnswer: !hasEnded, wantsAll: found.seq !== undefined })
 
   if (!tandem) {
     return (
@@ -48,7 +58,16 @@ export function ChatScreen() {
   }
 
   const { partner } = tandem
-  const hasEnded = tandem.status === 'ended' || isReadOnly
+
+  function replyActionsFor(message: ShownMessage): MessageAction[] {
+    if (hasEnded || !isStored(message)) return []
+    const run = () => {
+      reply.quote(message)
+      // After the closing dialog has given the focus back.
+      setTimeout(() => composer.current?.focus())
+    }
+    return [{ label: t('messages.reply.action'), icon: 'reply', run }]
+  }
   const textActionsFor = (message: ShownMessage): MessageAction[] => [
     ...(!hasEnded && isStored(message) && message.senderId === partner.id && !message.correction
       ? [{ label: t('corrections.action'), icon: 'pen', Form: CorrectionForm } as const]
@@ -57,60 +76,80 @@ export function ChatScreen() {
   ]
 
   return (
-    <Screen
-      back="/chat"
-      title={partner.displayName}
-      heading={<PartnerHeading tandem={tandem} />}
-      actions={
-        <>
-          {!hasEnded && <CallButton iconOnly tandem={tandem} />}
-          <ReportButton iconOnly tandem={tandem} />
-        </>
-      }
-      scroll={false}
-      footer={
-        hasEnded ? (
-          <EndedNotice tandemId={tandemId} />
-        ) : (
-          (media.recorder ?? (
-            <MessageComposer
-              ref={composer}
-              to={{ kind: 'tandem', id: tandemId }}
-              autoFocus={wide}
-              leading={<ChatMenu items={[...media.menuItems]} />}
-            />
-          ))
-        )
-      }
-    >
-      <MarkMissedCallsRead tandemId={tandemId} />
-      <LongPressToSave language={tandem.learning}>
-        <MessageList
-          conversationId={tandemId}
-          otherName={partner.displayName}
-          contentOf={chatContentOf}
-          actionsFor={(message) => [
-            ...(message.body ? textActionsFor(message) : []),
-            ...(hasEnded ? [] : media.actionsFor(message)),
-            ...reportActionsFor(message),
-          ]}
-          header={
-            !hasEnded && (
-              <View className="px-4 pt-4">
-                <Banner icon="lightbulb" message={t('chat.tip')} />
-              </View>
-            )
-          }
-          empty={
-            hasEnded ? (
-              <EmptyState icon="comments" tone="neutral" title={t('chat.ended.empty')} />
+    <OpenChatContext value={chat}>
+      <Screen
+        back="/chat"
+        title={partner.displayName}
+        heading={<PartnerHeading tandem={tandem} />}
+        actions={
+          <>
+            {hasEnded ? (
+              <IconButton
+                icon="magnifying-glass"
+                label={t('messages.search.title')}
+                onPress={() => openDialog({ name: 'search' })}
+              />
             ) : (
-              <ConversationStarters tandem={tandem} onChoose={(text) => composer.current?.insert(text)} />
-            )
-          }
-        />
-      </LongPressToSave>
-      {media.dialog}
-    </Screen>
+              <CallButton iconOnly tandem={tandem} />
+            )}
+            <ReportButton iconOnly tandem={tandem} />
+          </>
+        }
+        scroll={false}
+        footer={
+          hasEnded ? (
+            <EndedNotice tandemId={tandemId} />
+          ) : (
+            (media.recorder ?? (
+              <>
+                {reply.replyTo && <QuoteDraft quote={reply.replyTo} onRemove={reply.clear} />}
+                <MessageComposer
+                  ref={composer}
+                  to={{ kind: 'tandem', id: tandemId }}
+                  autoFocus={wide}
+                  leading={<ChatMenu items={[...media.menuItems, ...dialogMenuItems(openDialog)]} />}
+                  messageExtras={{ replyTo: reply.replyTo }}
+                  onSent={reply.clear}
+                />
+              </>
+            ))
+          )
+        }
+      >
+        <MarkMissedCallsRead tandemId={tandemId} />
+        <LongPressToSave language={tandem.learning}>
+          <MessageList
+            conversationId={tandemId}
+            otherName={partner.displayName}
+            contentOf={chatContentOf}
+            extras={extras}
+            foundSeq={found.seq}
+            foundVisit={found.visit}
+            actionsFor={(message) => [
+              ...replyActionsFor(message),
+              ...(message.body ? textActionsFor(message) : []),
+              ...(hasEnded ? [] : media.actionsFor(message)),
+              ...reportActionsFor(message),
+            ]}
+            header={
+              !hasEnded && (
+                <View className="px-4 pt-4">
+                  <Banner icon="lightbulb" message={t('chat.tip')} />
+                </View>
+              )
+            }
+            empty={
+              hasEnded ? (
+                <EmptyState icon="comments" tone="neutral" title={t('chat.ended.empty')} />
+              ) : (
+                <ConversationStarters tandem={tandem} onChoose={(text) => composer.current?.insert(text)} />
+              )
+            }
+          />
+        </LongPressToSave>
+        {media.dialog}
+        <ChatDialogs dialog={dialog} onClose={closeDialog} />
+      </Screen>
+    </OpenChatContext>
   )
 }

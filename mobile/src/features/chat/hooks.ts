@@ -1,10 +1,9 @@
-import { MINUTE_MS } from '@tandem/domain/common/values'
 import { wallTimeAt } from '@tandem/domain/common/zones'
 import { isTimeZone } from '@tandem/domain/profiles/traits'
 import type { MyTandem } from '@tandem/domain/tandems/contract'
-import { useEffect, useState } from 'react'
 import { useConversationsState } from '@/features/conversation/hooks/useConversations'
 import { usePagedRead } from '@/hooks/useApi'
+import { useNow } from '@/hooks/useNow'
 import { formatTime } from '@/i18n/format'
 
 /** Active tandems first, and among those the latest message first. */
@@ -20,11 +19,7 @@ export function useChats() {
 
 /** The time in that zone, kept current. Nothing where it is the viewer's own, or unknown to this device. */
 export function useLocalTime(timeZone: string | undefined): string | undefined {
-  const [now, setNow] = useState(Date.now)
-  useEffect(() => {
-    const timer = setTimeout(() => setNow(Date.now()), MINUTE_MS - (now % MINUTE_MS))
-    return () => clearTimeout(timer)
-  }, [now])
+  const now = useNow()
   const there = timeZone && isTimeZone(timeZone) ? wallTimeAt(now, timeZone).time : undefined
   return there === formatTime(now) ? undefined : there
 }

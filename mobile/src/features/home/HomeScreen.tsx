@@ -2,6 +2,7 @@ import { greetingName } from '@tandem/domain/accounts/account'
 import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/Screen'
 import { NextEvent } from '@/features/events/components/NextEvent'
+import { NextMeeting } from '@/features/meetings/components/NextMeeting'
 import { NotificationBell } from '@/features/notifications/components/NotificationBell'
 import { useLevelQuestions } from '@/features/onboarding/levelQuestions'
 import { useAccount } from '@/hooks/useSession'
@@ -27,6 +28,7 @@ export function HomeScreen() {
       <ConfirmEmailNotice />
       {stopped && <InactiveAccountNotice status={status} />}
       {matched && <ActiveTandems />}
+      {matched && <NextMeeting />}
       {!stopped && profile && <AwaitingMatch profile={profile} />}
       {status === 'active' && <NextEvent />}
       {status === 'active' && <QuickLinks />}

@@ -11,6 +11,7 @@ import { useConfirmedDelete } from '@/features/notebook/hooks'
 import { useGoBack } from '@/hooks/useGoBack'
 import { EntryTags } from './components/EntryTags'
 import { CallTag } from './components/LinkedCall'
+import { MeetingTag } from './components/LinkedMeeting'
 import { formatEntryDay } from './describe'
 import { useEntryFromUrl } from './hooks'
 import { journalDraftKey } from './useEntryForm'
@@ -48,6 +49,7 @@ export function EntryScreen() {
       <Card>
         <RichText text={entry.body} />
       </Card>
+      {entry.meetingId && <MeetingTag meetingId={entry.meetingId} />}
       {entry.callSessionId && <CallTag callId={entry.callSessionId} />}
     </Screen>
   )

@@ -1,5 +1,5 @@
 import { JournalFields, type JournalEntry } from '@tandem/domain/notebook/items'
-import { useRouter } from 'expo-router'
+import { useLocalSearchParams, useRouter } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { toDateValue } from '@/components/dateValue'
 import { useConversations } from '@/features/conversation/hooks/useConversations'
@@ -13,6 +13,9 @@ interface Draft {
   seen?: JournalEntry
 }
 
+/** What the offer of an entry after a call or a meeting puts in the URL. */
+const Offered = JournalFields.pick({ date: true, callSessionId: true, meetingId: true }).partial().catch({})
+
 export const journalDraftKey = (entry?: JournalEntry) => `journal:${entry?.id ?? 'new'}`
 
 /** The form of a new entry or of this one. What is typed is a draft on the device until it is saved or discarded. */
@@ -23,12 +26,14 @@ export function useEntryForm(entry?: JournalEntry) {
   const [restored, setRestored] = useState<Draft>()
   const seen = restored?.seen ?? entry
   const key = journalDraftKey(entry)
+  const params = useLocalSearchParams()
   const [blank] = useState(() => ({
     date: toDateValue(new Date()),
     body: '',
     skills: [],
     mood: 3 as const,
     callSessionId: null,
+    ...Offered.parse(params),
   }))
   const form = useSchemaForm(JournalFields, entry ?? blank)
   const { reset, subscribe, formState } = form

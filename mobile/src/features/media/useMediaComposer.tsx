@@ -1,3 +1,4 @@
+import type { Quote } from '@tandem/domain/conversations/message'
 import type { Media } from '@tandem/domain/media/media'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,7 +13,7 @@ import { loadMediaTools, useMediaTools } from './useMediaTools'
 import { useVoiceDraft } from './useVoiceDraft'
 
 /** What a chat needs to send voice notes and photos. */
-export function useMediaComposer(tandemId: string) {
+export function useMediaComposer(tandemId: string, reply: { replyTo?: Quote; clear: () => void }) {
   const { t } = useTranslation()
   const conversations = useConversations()
   const { unsent, copies } = openMediaFiles(conversations.accountId)
@@ -28,15 +29,17 @@ export function useMediaComposer(tandemId: string) {
     else showToast(t('media.toolsMissing'))
   }
 
-  async function send(media: Media, bytes: Uint8Array, body: string) {
+  async function queue(media: Media, bytes: Uint8Array, body: string, replyTo?: Quote) {
     await unsent.save(media, bytes)
-    await conversations.send({ kind: 'tandem', id: tandemId }, { body, media })
+    await conversations.send({ kind: 'tandem', id: tandemId }, { body, media, replyTo })
   }
+  const send = (media: Media, bytes: Uint8Array, body: string) =>
+    queue(media, bytes, body, reply.replyTo).then(reply.clear)
 
-  async function sendAgain({ clientId, body }: ShownMessage, media: Media) {
+  async function sendAgain({ clientId, body, replyTo }: ShownMessage, media: Media) {
     const bytes = await unsent.read(media)
     if (!bytes) return showToast(t(`media.gone.${media.kind}`))
-    await send({ ...media, id: newId() }, bytes, body)
+    await queue({ ...media, id: newId() }, bytes, body, replyTo)
     await conversations.discard(clientId)
     copies.remove(media)
   }

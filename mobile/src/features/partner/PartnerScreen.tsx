@@ -1,11 +1,14 @@
 import type { MyTandem } from '@tandem/domain/tandems/contract'
-import { useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams, useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
+import { Card } from '@/components/Card'
 import { PersonCard } from '@/components/PersonCard'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
 import { RecentCalls } from '@/features/calls/components/RecentCalls'
+import { HoursRow } from '@/features/meetings/components/HoursRow'
+import { meetingsHref } from '@/features/meetings/describe'
 import { useRead } from '@/hooks/useApi'
 import { formatDate, modeName } from '@/i18n/format'
 import { isolateRightToLeft } from '@/i18n/textDirection'
@@ -15,6 +18,7 @@ import { SharedTimeCard } from './components/SharedTimeCard'
 
 function PartnerProfile({ tandem }: { tandem: MyTandem }) {
   const { t } = useTranslation()
+  const router = useRouter()
   const { displayName, university, profile } = tandem.partner
   const active = tandem.status === 'active'
   const details = [
@@ -32,6 +36,9 @@ function PartnerProfile({ tandem }: { tandem: MyTandem }) {
       {profile && <LanguagesCard profile={profile} />}
       {profile && university && <SharedTimeCard availability={profile.availability} timeZone={university.timeZone} />}
       {profile && <InterestsCard profile={profile} />}
+      <Card flush>
+        <HoursRow tandemId={tandem.id} onPress={() => router.navigate(meetingsHref(tandem.id))} />
+      </Card>
       <RecentCalls tandemId={tandem.id} />
     </>
   )

@@ -12,6 +12,7 @@ import { useGoBack } from '@/hooks/useGoBack'
 import { useAccount } from '@/hooks/useSession'
 import { confirm } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
+import { SendSheetButton } from './components/SendSheetButton'
 import { isGone, SheetQueryState } from './components/SheetQueryState'
 import { SheetText, statusLooks } from './components/SheetText'
 import { sheetDraftKey } from './hooks'
@@ -74,6 +75,7 @@ export function SheetScreen() {
             <Card>
               <SheetText sheet={sheet} />
             </Card>
+            {sheet.status === 'approved' && <SendSheetButton sheetId={sheet.id} />}
           </>
         )}
       </SheetQueryState>

@@ -34,3 +34,9 @@ export function useNewSheetDraft(onStored?: (sheet: ActivitySheet) => void): boo
   }, [stored])
   return !!draft
 }
+
+export function useSendSheet() {
+  const conversations = useConversations()
+  return (tandemId: string, id: string) =>
+    conversations.send({ kind: 'tandem', id: tandemId }, { body: '', attachment: { kind: 'sheet', id, title: '' } })
+}

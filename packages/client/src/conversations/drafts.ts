@@ -7,7 +7,10 @@ const PREFIX = 'draft:'
 
 /** The key, beside a reply's draft, of the last message that its writer knew of. */
 export const begunAfterKey = (conversationId: string) => `begunAfter:${conversationId}`
-const isText = (storageKey: string) => !storageKey.startsWith(PREFIX + begunAfterKey(''))
+/** The key, beside a draft, of the message that it replies to. */
+export const quoteKey = (conversationId: string) => `quote:${conversationId}`
+const isText = (storageKey: string) =>
+  ![begunAfterKey, quoteKey].some((keyOf) => storageKey.startsWith(PREFIX + keyOf('')))
 
 /** Text not yet sent, by any key. A store of its own, so that a keystroke wakes nothing but the composer. */
 export function createDrafts(storage: DeviceStorage) {

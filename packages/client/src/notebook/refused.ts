@@ -64,9 +64,9 @@ export function overrideRefusal(chosen: QueuedChange, view: NotebookView, newId:
   const items = replay(settled).map((item): NotebookItem => {
     const id = newId()
     if (item.kind === 'word') return { ...item, id, listId: newList?.id ?? item.listId }
-    // A new entry can be refused for its call, which a restored backup may lack.
+    // A new entry can be refused for its call or meeting, which a restored backup may lack.
     return item.kind === 'journal' && change.action === 'create'
-      ? { ...item, id, callSessionId: null }
+      ? { ...item, id, callSessionId: null, meetingId: undefined }
       : { ...item, id }
   })
   const lacksList = items.some((item) => item.kind === 'word' && !newList && !findItem(view, item.listId))

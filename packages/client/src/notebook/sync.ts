@@ -13,10 +13,11 @@ const REQUEST_BYTES = 250_000
 
 const firstBatch = (changes: Change[]) => firstThatFit(changes.slice(0, CHANGES_PER_REQUEST), REQUEST_BYTES)
 
-/** The same creation without its linked call, if it has one. */
+/** The same creation without its linked call or meeting, if it has one. */
 function unlinked(change: Change): Change | undefined {
-  if (change.action !== 'create' || change.item.kind !== 'journal' || !change.item.callSessionId) return undefined
-  return { ...change, item: { ...change.item, callSessionId: null } }
+  if (change.action !== 'create' || change.item.kind !== 'journal') return undefined
+  if (!change.item.callSessionId && !change.item.meetingId) return undefined
+  return { ...change, item: { ...change.item, callSessionId: null, meetingId: undefined } }
 }
 
 interface ExchangeOptions {

@@ -31,6 +31,7 @@ export const JournalFields = z.object({
   skills: setOf(Skill),
   mood: z.literal(moods, fault('rules.choose.mood')),
   callSessionId: Id.nullable(),
+  meetingId: Id.nullish(),
 })
 export type JournalFields = z.infer<typeof JournalFields>
 

@@ -1,3 +1,4 @@
+import type { UnsentMessage } from '@tandem/client/conversations/state'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -8,7 +9,7 @@ import { Text, UserText } from '@/components/Text'
 import { formatDateTime, inWords } from '@/i18n/format'
 import { copyText } from '@/services/clipboard'
 import { confirmDiscard } from '@/stores/confirm'
-import { showError } from '@/stores/toast'
+import { showError, showToast } from '@/stores/toast'
 import { summaryOf } from '../describe'
 import type { ContentOf, MessageAction } from '../extensions'
 import { useConversations } from '../hooks/useConversations'
@@ -29,6 +30,13 @@ export function MessageDialog({ message, contentOf, actions, onClose }: MessageD
   const [dirty, setDirty] = useState(false)
   const failure = isStored(message) ? undefined : message.failure
 
+  /** What was typed in the composer goes back there. */
+  async function cancel({ to, clientId, body, correction, media, meeting }: UnsentMessage) {
+    const { drafts } = conversations
+    if (!(await conversations.cancel(clientId))) showToast(t('messages.cancel.tooLate'))
+    if (!correction && !media && !meeting) drafts.set(to.id, [body, drafts.get(to.id)].filter(Boolean).join('\n\n'))
+  }
+
   const copy = () => copyText(contentOf(message)?.copiedText ?? message.body)
   const all: MessageAction[] = [
     ...actions.filter(({ destructive }) => !destructive),
@@ -38,6 +46,8 @@ export function MessageDialog({ message, contentOf, actions, onClose }: MessageD
   if (failure) {
     const run = () => conversations.discard(message.clientId)
     all.push({ label: t('conversation.discard'), icon: 'trash', destructive: true, run })
+  } else if (!isStored(message)) {
+    all.push({ label: t('messages.cancel.action'), icon: 'ban', destructive: true, run: () => cancel(message) })
   }
 
   function choose(action: MessageAction) {

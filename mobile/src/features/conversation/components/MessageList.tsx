@@ -121,7 +121,7 @@ function OpenList({ contentOf, actionsFor, ...props }: MessageListProps) {
           onReach={onReach}
         />
       )}
-      {isAway && rows.length > 0 && (
+      {(isAway || hasNewer) && rows.length > 0 && (
         <View className="absolute bottom-3 right-4">
           <IconButton
             icon="arrow-down"

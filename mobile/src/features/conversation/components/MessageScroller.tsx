@@ -73,7 +73,7 @@ export function MessageScroller(props: ScrollerProps) {
       onViewableItemsChanged={noteLowest}
       onEndReached={onNearStart}
       onEndReachedThreshold={1}
-      onStartReached={onNearEnd}
+      onStartReached={isStopping ? undefined : onNearEnd}
       onStartReachedThreshold={1}
       onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y < END_SLACK)}
       onScrollToIndexFailed={({ index, averageItemLength }) => {

@@ -12,6 +12,7 @@ import { useField } from '@/hooks/useSchemaForm'
 import { moodIcons, moodName } from '../describe'
 import { useEntryForm } from '../useEntryForm'
 import { CallPicker } from './LinkedCall'
+import { LinkedMeetingField } from './LinkedMeeting'
 
 export function EntryEditor({ entry }: { entry?: JournalEntry }) {
   const { t } = useTranslation()
@@ -46,6 +47,7 @@ export function EntryEditor({ entry }: { entry?: JournalEntry }) {
         {...useField(control, 'mood')}
       />
       <MultiChips label={t('journal.skills')} options={skillOptions()} {...useField(control, 'skills')} />
+      <LinkedMeetingField {...useField(control, 'meetingId')} />
       <CallPicker {...useField(control, 'callSessionId')} />
     </Screen>
   )

@@ -4,7 +4,8 @@ import { View } from 'react-native'
 import { Avatar } from '@/components/Avatar'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
-import { languageName, levelSourceName, modeName, msSince } from '@/i18n/format'
+import { formatLength } from '@/features/meetings/describe'
+import { formatDay, languageName, levelSourceName, modeName, msSince } from '@/i18n/format'
 import { Fact } from './ContextParts'
 
 const RANGES_SHOWN = 3
@@ -53,6 +54,20 @@ function SharedTime({ tandem: { sharedHours, sharedTimes } }: { tandem: TandemCo
   return <Fact label={label} value={lines.join('\n')} />
 }
 
+function MeetingDates({ tandem: { hours, nextMeetingAt } }: { tandem: TandemContext }) {
+  const { t } = useTranslation()
+  const held = hours?.lastMeetings.map(({ startsAt: at, minutes }) =>
+    t('meetings.context.one', { at, length: formatLength(minutes) }),
+  )
+  return (
+    <>
+      {!!nextMeetingAt && <Fact label={t('meetings.context.next')} value={formatDay(nextMeetingAt)} />}
+      {!!held?.length && <Fact label={t('meetings.context.held')} value={held.join('\n')} />}
+      {hours && <Fact label={t('meetings.context.hours')} value={formatLength(hours.minutes)} />}
+    </>
+  )
+}
+
 export function TandemFacts({ tandem, learnerName }: TandemFactsProps) {
   const { t } = useTranslation()
   const { partner, lastActivityAt } = tandem
@@ -91,6 +106,7 @@ export function TandemFacts({ tandem, learnerName }: TandemFactsProps) {
             value={t('support.context.recentCalls', { count: tandem.calls, days: RECENT_DAYS })}
           />
         )}
+        <MeetingDates tandem={tandem} />
       </View>
       <Balance tandem={tandem} learnerName={learnerName} />
       {tandem.meetsInPerson && <Tag tone="primary" icon="mug-hot" label={t('support.context.meetsInPerson')} />}
