@@ -18,6 +18,9 @@ const camille: SeatHolder = {
   level: 'B1',
   isLevelSet: true,
   nativeLanguages: ['fr'],
+  fluentLanguages: [],
+  waitingSince: moment,
+  isUnseen: false,
 }
 const jonas = { ...camille, id: idOf(11), displayName: 'Jonas', isOwn: false, language: 'fr', nativeLanguages: ['de'] }
 const fit: Fit = {
@@ -35,6 +38,8 @@ const proposal: Proposal = {
   id: idOf(12),
   status: 'proposed',
   learners: [camille, jonas],
+  isAskedFor: false,
+  fluentIds: [],
   proposedAt: moment,
   lapsesAt: moment,
 }

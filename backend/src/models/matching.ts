@@ -6,6 +6,7 @@ export const RunRow = defineTable('matchingRuns', {
   id: column.id(),
   universityId: column.text(),
   status: column.text<Run['status']>().default('queued'),
+  withFluent: column.flag().default(false),
   /** The university, until the run has finished. Being unique, it allows each university one such run. */
   unfinishedFor: column.text().nullable(),
   /** True or null. Being unique, it allows one running run in the whole installation. */
@@ -20,10 +21,15 @@ export const RunRow = defineTable('matchingRuns', {
 })
 export type RunRow = InstanceType<typeof RunRow>
 
+export type ProposalOrigin = 'run' | 'fluent_run' | 'asked'
+
 export const ProposalRow = defineTable('proposals', {
   id: column.id(),
   ...pairColumns,
+  origin: column.text<ProposalOrigin>().default('run'),
   hasWarning: column.flag(),
+  /** Asked for, although a coordinator has rejected the pair or parted it after a report. */
+  wasKeptApart: column.flag().default(false),
   /** Null while open. A closed proposal is kept a while, to tell a late confirmation why not. */
   closedBecause: column.text<Obstacle>().nullable(),
   /** A run that finds the same pair renews this, and leaves `firstProposedAt`. */
@@ -43,3 +49,25 @@ export const RejectedPairRow = defineTable('rejectedPairs', {
   learnerAId: column.text().key(),
   learnerBId: column.text().key(),
 })
+
+export const PartnerCodeRow = defineTable('partnerCodes', {
+  userId: column.text().key(),
+  code: column.text(),
+  expiresAt: column.instant(),
+})
+
+/** One seat asks for another. Two wishes that face each other become a proposal. */
+export const PartnerWishRow = defineTable('partnerWishes', {
+  id: column.id(),
+  userId: column.text(),
+  language: column.text(),
+  partnerId: column.text(),
+  partnerLanguage: column.text(),
+  /** The ended tandem to carry on, in which case the partner is never shown the wish. Null for a code. */
+  tandemId: column.text().nullable(),
+  /** It has been declined, or has become a proposal. */
+  isAnswered: column.flag().default(false),
+  createdAt: column.createdAt(),
+  expiresAt: column.instant(),
+})
+export type PartnerWishRow = InstanceType<typeof PartnerWishRow>

@@ -4,6 +4,8 @@ import { column, defineTable } from '../lib/database/table'
 export const ProfileRow = defineTable('profiles', {
   userId: column.text().key(),
   nativeLanguages: column.json<string[]>(),
+  fluentLanguages: column.json<string[]>(),
+  acceptsFluent: column.flag().default(false),
   goals: column.json<Skill[]>(),
   interests: column.json<Interest[]>(),
   availability: column.json<Availability>(),

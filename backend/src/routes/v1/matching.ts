@@ -5,12 +5,23 @@ import { languageBalance } from '../../services/matching/balance'
 import { getSeat, listCandidates, pairByHand, previewPair } from '../../services/matching/by-hand'
 import { confirmClearProposals, confirmProposals, rejectProposals, withMessages } from '../../services/matching/decide'
 import { diagnoseLearner } from '../../services/matching/diagnosis'
+import { countFluentPairs } from '../../services/matching/fluent-preview'
 import { countMatching, listProposals, listUnmatched } from '../../services/matching/lists'
+import { getOwnPartner } from '../../services/matching/own-partner'
+import { answerPartnerRequest, enterPartnerCode, makePartnerCode } from '../../services/matching/partner-codes'
+import { askToCarryOn, withdrawWish } from '../../services/matching/partner-wishes'
 import { latestRun, queueRun } from '../../services/matching/runs'
 
 export const matchingHandlers: RouteHandlers<typeof matchingRoutes> = {
   getMyDiagnoses: async ({ actor }) => ({ items: await diagnoseLearner(actor.id) }),
-  startMatchingRun: ({ actor }) => queueRun(actor.universityId),
+  getOwnPartner: ({ actor }) => getOwnPartner(actor.id),
+  makePartnerCode: ({ actor }) => makePartnerCode(actor.id),
+  enterPartnerCode: ({ actor, input }) => enterPartnerCode(actor.id, input.code),
+  answerPartnerRequest: ({ actor, input }) => answerPartnerRequest(actor.id, input.requestId, input.agree),
+  askToCarryOn: ({ actor, input }) => askToCarryOn(actor.id, input.tandemId),
+  withdrawPartnerWish: ({ actor, input }) => withdrawWish({ userId: actor.id, language: input.language }),
+  startMatchingRun: ({ actor, input }) => queueRun(actor.universityId, input.withFluent),
+  previewFluentRun: async ({ actor }) => ({ pairs: await countFluentPairs(actor.universityId) }),
   getLatestRun: async ({ actor }) => ({ run: await latestRun(actor.universityId) }),
   getMatchingCounts: ({ actor, input }) => countMatching(actor, input.language),
   listProposals: ({ actor, input }) => listProposals(actor, input),

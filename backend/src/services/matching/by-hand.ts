@@ -98,7 +98,7 @@ async function toCandidates(
   others: SeatState[],
   exclusions?: Map<string, ExclusionReason>,
 ) {
-  const views = await loadViewsWithProposals(coordinator, others)
+  const views = await loadViewsWithProposals(coordinator, [own, ...others])
   return others.map((other): Candidate => {
     const isProposed = own.proposalId !== null && own.proposalId === other.proposalId
     const exclusion = exclusions?.get(other.userId)

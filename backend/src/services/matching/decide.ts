@@ -6,8 +6,8 @@ import type { Locale } from '@tandem/i18n/locales'
 import { say } from '@tandem/i18n/server'
 import { literal, Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { byId, inBatches } from '../../lib/collections'
-import { transaction } from '../../lib/database/transaction'
+import { inBatches } from '../../lib/collections'
+import { holdUsers, transaction } from '../../lib/database/transaction'
 import { ProposalRow, RejectedPairRow } from '../../models/matching'
 import { includesUniversity } from '../../models/pair'
 import { checkPairs, learnerIdsOf, proposalColumns, tandemColumns, type RefusedPair } from '../proposals/check-pairs'
@@ -18,10 +18,15 @@ import {
   openProposalsOf,
   recheckProposals,
   whereOpenAt,
+  type StoredProposal,
 } from '../proposals/proposals'
 import { startTandems } from '../tandems/start'
-import { lockUsers } from '../users/users'
-import { HAS_NO_WARNING, loadReportedLearners } from './reported-learners'
+import { loadNames } from '../users/users'
+import { loadReportedLearners } from './reported-learners'
+import { hasNoWarningSql } from './views'
+
+/** On SQLite a message waits for the transaction before it, and this many take a few dozen milliseconds. */
+const DECISIONS_PER_TRANSACTION = 100
 
 interface Decided {
   done: number
@@ -34,13 +39,13 @@ export const withMessages = <Result extends Decided>(locale: Locale, { refused, 
   refused: refused.map((one) => ({ ...one, message: say(locale, { key: `refusals.obstacles.${one.reason}` }) })),
 })
 
-type Decision = (open: ProposalRow[]) => Promise<{ done: number; refused: RefusedPair<ProposalRow>[] }>
+type Decision = (open: StoredProposal[]) => Promise<{ done: number; refused: RefusedPair<StoredProposal>[] }>
 
 /** Applies a decision to those of the proposals that are still open once their learners are locked. */
-function decideLocked(batch: ProposalRow[], decision: Decision): Promise<Decided> {
+function decideLocked(batch: StoredProposal[], decision: Decision): Promise<Decided> {
   return transaction(async () => {
-    const learners = byId(await lockUsers(learnerIdsOf(batch)))
-    const proposals = await ProposalRow.findAll({ where: { id: batch.map(({ id }) => id) }, lock: true })
+    await holdUsers(learnerIdsOf(batch), 'exclusive')
+    const proposals = await ProposalRow.findAll({ where: { id: batch.map(({ id }) => id) }, lock: true, raw: true })
     const late = proposals.flatMap((pair) => {
       const obstacle = pair.closedBecause ?? (hasExpired(pair) && 'expired')
       return obstacle ? [{ pair, obstacle }] : []
@@ -51,6 +56,7 @@ function decideLocked(batch: ProposalRow[], decision: Decision): Promise<Decided
     await lapseProposals(
       refused.filter(({ pair, obstacle }) => !pair.closedBecause && !(obstacle in ReportWarning.enum)),
     )
+    const learners = await loadNames(learnerIdsOf(refused.map(({ pair }) => pair)))
     return {
       done: outcome.done,
       refused: refused.map(({ pair, obstacle }) => ({
@@ -62,8 +68,8 @@ function decideLocked(batch: ProposalRow[], decision: Decision): Promise<Decided
   })
 }
 
-async function decide(proposals: ProposalRow[], decision: Decision): Promise<Decided> {
-  const outcomes = await inBatches(proposals, DECISION_BATCH, (batch) => decideLocked(batch, decision))
+async function decide(proposals: StoredProposal[], decision: Decision): Promise<Decided> {
+  const outcomes = await inBatches(proposals, DECISIONS_PER_TRANSACTION, (batch) => decideLocked(batch, decision))
   return {
     done: outcomes.reduce((sum, { done }) => sum + done, 0),
     refused: outcomes.flatMap(({ refused }) => refused),
@@ -124,12 +130,19 @@ export async function rejectProposals(coordinator: Actor, ids: string[]): Promis
   return decide(await requireProposals(coordinator, ids), rejection)
 }
 
-export async function confirmClearProposals(coordinator: Actor, { language, proposedBy }: ClearProposals) {
+export async function confirmClearProposals(coordinator: Actor, { language, proposedBy, all }: ClearProposals) {
   const where = {
-    [Op.and]: [whereOpenAt(coordinator.universityId, language), literal(HAS_NO_WARNING)],
+    [Op.and]: [whereOpenAt(coordinator.universityId, language), literal(hasNoWarningSql())],
     ...(proposedBy && { firstProposedAt: { [Op.lte]: Date.parse(proposedBy) } }),
   }
-  const proposals = await ProposalRow.findAll({ where, limit: DECISION_BATCH })
-  const decided = await decide(proposals, confirmation(coordinator, { despiteWarnings: false }))
-  return { ...decided, remaining: await ProposalRow.count({ where }) }
+  const proposals = await ProposalRow.findAll({ where, limit: all ? undefined : DECISION_BATCH, raw: true })
+  // In the order of their learners, each transaction rewrites fewer pages of the indexes.
+  proposals.sort((a, b) => (a.learnerAId < b.learnerAId ? -1 : 1))
+  const { done, refused } = await decide(proposals, confirmation(coordinator, { despiteWarnings: false }))
+  // What a colleague, or an earlier try of this request, has confirmed meanwhile is no failure.
+  return {
+    done,
+    refused: refused.filter(({ reason }) => reason !== 'confirmed'),
+    remaining: await ProposalRow.count({ where }),
+  }
 }

@@ -34,10 +34,20 @@ const diagnose: Explain<SeatDiagnosis> = ({ userId, learner, seat, proposalId },
     for (const other of taken)
       others.push(proposalId && other.proposalId === proposalId ? { ...other, isOpen: true } : other)
   }
-  const mayAddNative = (language: string) =>
-    learner.nativeLanguages.length < LANGUAGE_LIMIT && !network.find({ userId, language })
-  const diagnosis = diagnoseSeat(seat, others, new Set(exclusions.keys()), mayAddNative)
-  return { ...diagnosis, language: seat.language, isProposed: proposalId !== null }
+  for (const other of network.openFluentIn(seat.language)) others.push(other)
+  const { nativeLanguages, fluentLanguages = [] } = learner
+  const mayAddLanguage = (language: string) =>
+    Math.max(nativeLanguages.length, fluentLanguages.length) < LANGUAGE_LIMIT &&
+    !seat.fluentIn.includes(language) &&
+    !network.find({ userId, language })
+  const diagnosis = diagnoseSeat(seat, others, new Set(exclusions.keys()), mayAddLanguage)
+  // A partner who is fluent, or was asked for, need not be among the candidates.
+  const settled = proposalId !== null && {
+    cause: 'awaiting_run' as const,
+    suggestions: [],
+    fluentCandidates: undefined,
+  }
+  return { ...diagnosis, ...settled, language: seat.language, isProposed: proposalId !== null }
 }
 
 /** The cause is set by whoever gets furthest through the rules, so the search stops once nobody can get further. */

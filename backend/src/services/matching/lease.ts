@@ -21,6 +21,7 @@ export class Lease {
     readonly runId: string,
     readonly universityId: string,
     private readonly attempts: number,
+    readonly withFluent = false,
   ) {}
 
   private async update(changes: Partial<Attributes<RunRow>>, condition = {}): Promise<boolean> {
@@ -68,8 +69,10 @@ export class Lease {
 /** Takes the oldest queued run, unless a run is under way on any server. */
 export async function takeLease(): Promise<Lease | undefined> {
   // Asked four times a second, so without the cost of a model.
-  const unfinished = await select<Pick<RunRow, 'id' | 'universityId' | 'status' | 'attempts' | 'leaseEndsAt'>>(
-    `SELECT id, universityId, status, attempts, leaseEndsAt FROM matchingRuns
+  const unfinished = await select<
+    Pick<RunRow, 'id' | 'universityId' | 'status' | 'attempts' | 'leaseEndsAt' | 'withFluent'>
+  >(
+    `SELECT id, universityId, status, attempts, leaseEndsAt, withFluent FROM matchingRuns
      WHERE status IN ('queued', 'running') ORDER BY createdAt`,
   )
   const running = unfinished.find(({ status }) => status === 'running')
@@ -82,13 +85,13 @@ export async function takeLease(): Promise<Lease | undefined> {
     return undefined
   }
   if (!unfinished[0]) return undefined
-  const { id, universityId, attempts } = unfinished[0]
+  const { id, universityId, attempts, withFluent } = unfinished[0]
   try {
     const [taken] = await RunRow.update(
       { status: 'running', hasLease: true, leaseEndsAt: Date.now() + LEASE_MS, attempts: attempts + 1 },
       { where: { id, attempts, status: 'queued' } },
     )
-    return taken > 0 ? new Lease(id, universityId, attempts + 1) : undefined
+    return taken > 0 ? new Lease(id, universityId, attempts + 1, !!withFluent) : undefined
   } catch (error) {
     if (error instanceof UniqueConstraintError) return undefined
     throw error

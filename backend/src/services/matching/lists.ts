@@ -1,5 +1,6 @@
 import type { Page } from '@tandem/domain/common/paging'
 import type { MatchingFilter } from '@tandem/domain/matching/contract'
+import { canTeach } from '@tandem/domain/matching/rules'
 import type { MatchingCounts, Proposal, UnmatchedSeat } from '@tandem/domain/matching/schemas'
 import { literal, Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
@@ -11,8 +12,7 @@ import { checkPairs, learnerIdsOf } from '../proposals/check-pairs'
 import { PROPOSAL_LIFE_MS, whereOpenAt } from '../proposals/proposals'
 import { causesOf } from './diagnosis'
 import { currentNetwork } from './network-cache'
-import { HAS_NO_WARNING } from './reported-learners'
-import { loadMatchingViews, ownFirst } from './views'
+import { hasNoWarningSql, loadMatchingViews, ownFirst } from './views'
 
 export async function listProposals(coordinator: Actor, filter: MatchingFilter): Promise<Page<Proposal>> {
   const page = await findPage(
@@ -28,14 +28,20 @@ export async function listProposals(coordinator: Actor, filter: MatchingFilter):
   )
   const { allowed } = await checkPairs(page.items)
   const views = await loadMatchingViews(coordinator, learnerIdsOf(page.items))
-  const items = allowed.map(({ pair, a, b }): Proposal => ({
-    ...views.fit(a, b),
-    id: pair.id,
-    status: 'proposed',
-    learners: ownFirst([a, b].map(views.holder)),
-    proposedAt: toInstant(pair.proposedAt),
-    lapsesAt: toInstant(pair.proposedAt + PROPOSAL_LIFE_MS),
-  }))
+  const items = allowed.map(({ pair, a, b }): Proposal => {
+    const fit = views.fit(a, b)
+    return {
+      ...fit,
+      warnings: pair.wasKeptApart ? [...fit.warnings, 'kept_apart_before'] : fit.warnings,
+      id: pair.id,
+      status: 'proposed',
+      learners: ownFirst([a, b].map(views.holder)),
+      isAskedFor: pair.origin === 'asked',
+      fluentIds: [a, b].filter((one) => !canTeach(one.seat, (one === a ? b : a).seat)).map(({ userId }) => userId),
+      proposedAt: toInstant(pair.proposedAt),
+      lapsesAt: toInstant(pair.proposedAt + PROPOSAL_LIFE_MS),
+    }
+  })
   return { ...page, items }
 }
 
@@ -80,7 +86,7 @@ export async function countMatching({ universityId }: Actor, language?: string):
     where: whereOpenAt(universityId, language),
     attributes: [
       [literal('COUNT(*)'), 'proposals'],
-      [literal(`COUNT(NULLIF(${HAS_NO_WARNING}, FALSE))`), 'withoutWarning'],
+      [literal(`COUNT(NULLIF(${hasNoWarningSql()}, FALSE))`), 'withoutWarning'],
       [literal('MAX(proposedAt)'), 'last'],
     ],
     raw: true,

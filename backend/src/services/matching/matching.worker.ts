@@ -1,10 +1,11 @@
 import { parentPort } from 'node:worker_threads'
 import type { Cohort, MatchedPair } from '@tandem/domain/matching/cohort'
-import { matchUniversity } from '@tandem/domain/matching/solve'
+import { matchUniversity, matchWithFluent } from '@tandem/domain/matching/solve'
 
 /** A cohort arrives in parts, since copying it whole would hold up the server's thread. */
 export type CohortPart = Pick<Cohort, 'learners' | 'excludedPairs'>
-export type SolveRequest = Pick<Cohort, 'at' | 'universities'> & { universityId: string }
+export type RunKind = { universityId: string; withFluent: boolean }
+export type SolveRequest = Pick<Cohort, 'at' | 'universities'> & RunKind
 export type WorkerReply = { progress: number } | { pairs: MatchedPair[] }
 
 const parts: CohortPart[] = []
@@ -17,5 +18,6 @@ parentPort!.on('message', (message: CohortPart | SolveRequest) => {
     learners: parts.flatMap(({ learners }) => learners),
     excludedPairs: parts.flatMap(({ excludedPairs }) => excludedPairs),
   }
-  reply({ pairs: matchUniversity(cohort, message.universityId, (progress) => reply({ progress })) })
+  const match = message.withFluent ? matchWithFluent : matchUniversity
+  reply({ pairs: match(cohort, message.universityId, (progress) => reply({ progress })) })
 })

@@ -17,9 +17,12 @@ function entryOf<Value>(map: Map<string, Value>, key: string, create: () => NoIn
 
 /** The seats of all active learners, indexed by the languages that they speak and learn, and those of applicants. */
 export class Network {
+  /** Rises with every change, for whatever is worked out from the whole network and kept. */
+  revision = 0
   private readonly seatsByLearner = new Map<string, SeatState[]>()
   private readonly waitingByUniversity = new Map<string, Set<SeatState>>()
   private readonly groupsBySpoken = new Map<string, Map<string, SeatGroup>>()
+  private readonly openByFluent = new Map<string, Set<SeatState>>()
   private readonly applyingByUniversity = new Map<string, Set<SeatState>>()
 
   seatsOf(learnerId: string): readonly SeatState[] {
@@ -50,12 +53,18 @@ export class Network {
     return this.groupsBySpoken.get(language) ?? new Map()
   }
 
+  /** The open seats of those who are fluent in a language. */
+  openFluentIn(language: string): ReadonlySet<SeatState> {
+    return this.openByFluent.get(language) ?? new Set()
+  }
+
   /** The groups whose languages fit this seat both ways. */
   reciprocalTo({ seat }: SeatState): SeatGroup[] {
     return seat.teaches.flatMap((spoken) => this.speakersOf(seat.language).get(spoken) ?? [])
   }
 
   replaceLearner(learnerId: string, states: SeatState[]): void {
+    this.revision++
     for (const old of this.seatsOf(learnerId)) for (const set of this.setsOf(old)) set.delete(old)
     this.seatsByLearner.delete(learnerId)
     const kept = states.filter(({ isActive, isApplying }) => isActive || isApplying)
@@ -70,6 +79,7 @@ export class Network {
       const group = entryOf(groups, seat.language, emptyGroup)
       return [isOpen ? group.open : group.taken, ...(isWaiting ? [group.waiting] : [])]
     })
+    if (isOpen) for (const spoken of seat.fluentIn) sets.push(entryOf(this.openByFluent, spoken, () => new Set()))
     return isWaiting ? [...sets, entryOf(this.waitingByUniversity, seat.universityId, () => new Set())] : sets
   }
 }

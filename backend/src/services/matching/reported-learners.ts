@@ -6,14 +6,10 @@ import type { SeatState } from '../proposals/seat-states'
 
 // Asked each time and never stored with a proposal, so that a report counts from the moment it is filed or reopened.
 // A report is open until both of its universities have resolved it, and follows the mailbox to any other account.
-const reportedIdsSql = `SELECT users.id FROM reports JOIN users reported ON reported.id = reportedId
+export const reportedIdsSql = `SELECT users.id FROM reports JOIN users reported ON reported.id = reportedId
   JOIN users ON users.mailboxHash = reported.mailboxHash
   WHERE reports.id IN (SELECT reportId FROM reportShares WHERE isResolved = FALSE)
     AND reason IN (${misconductReasons.map((reason) => `'${reason}'`).join(', ')})`
-
-/** A condition: a proposal that may be confirmed along with all others, unseen. */
-export const HAS_NO_WARNING = `(NOT hasWarning
-  AND learnerAId NOT IN (${reportedIdsSql}) AND learnerBId NOT IN (${reportedIdsSql}))`
 
 /** What open reports of misconduct mean for the pairs that this coordinator makes. To act on it, hold `lockUsers`. */
 export async function loadReportedLearners({ universityId }: Actor) {

@@ -1,3 +1,4 @@
+import { Refusal } from '@tandem/domain/common/refusal'
 import type { Run } from '@tandem/domain/matching/schemas'
 import { UniqueConstraintError } from 'sequelize'
 import { announceChange, coordinatorsRoom } from '../../lib/live'
@@ -21,13 +22,15 @@ export async function latestRun(universityId: string): Promise<Run | null> {
 }
 
 /** Any server may pick the run up. Asking again before it has finished gives the same run. */
-export async function queueRun(universityId: string): Promise<Run> {
+export async function queueRun(universityId: string, withFluent = false): Promise<Run> {
   try {
-    const row = await RunRow.create({ universityId, unfinishedFor: universityId })
+    const row = await RunRow.create({ universityId, unfinishedFor: universityId, withFluent })
     announceRun(universityId)
     return toRun(row)
   } catch (error) {
     if (!(error instanceof UniqueConstraintError)) throw error
+    if (await RunRow.count({ where: { unfinishedFor: universityId, withFluent: !withFluent } }))
+      throw new Refusal('conflict', 'refusals.matching.otherRun')
     return (await latestRun(universityId))!
   }
 }

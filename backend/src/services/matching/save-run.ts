@@ -5,23 +5,31 @@ import { inBatches } from '../../lib/collections'
 import { holdUsers } from '../../lib/database/transaction'
 import { ProposalRow } from '../../models/matching'
 import { learnerIdsOf, seatsOfPair, type Pair } from '../proposals/check-pairs'
-import { closeProposals, PAIR_BATCH, propose, whereOpenAt } from '../proposals/proposals'
+import { closeProposals, PAIR_BATCH, propose, type StoredProposal } from '../proposals/proposals'
 import { seatKey } from '../proposals/seat-states'
 import type { Lease } from './lease'
 import { currentNetwork } from './network-cache'
+import { whereReplaceable } from './solve-run'
 
 const pairKey = (pair: Pair) => seatsOfPair(pair).map(seatKey).sort().join()
 
 /**
- * Replaces the university's proposals with these pairs, in short transactions.
+ * Replaces the university's proposals with these pairs, in short transactions. A second run only adds its pairs.
  * A pair that is proposed already keeps its id, so a coordinator who is looking at it can still confirm it.
  * The run was overtaken if it broke up proposals for pairs whose seats were taken while it was solving.
  */
 export async function saveRun(lease: Lease, pairs: Pair[], onProgress: ProgressListener) {
-  const existing = await ProposalRow.findAll({ where: whereOpenAt(lease.universityId), raw: true })
-  const unsaved = new Map(pairs.map((pair) => [pairKey(pair), pair]))
+  const origin = lease.withFluent ? 'fluent_run' : 'run'
+  const existing = lease.withFluent
+    ? []
+    : await ProposalRow.findAll({ where: whereReplaceable(lease.universityId), raw: true })
+  const unsaved = new Map(pairs.map((pair): [string, Pair] => [pairKey(pair), { ...pair, origin }]))
+  const paired = new Set(pairs.flatMap(seatsOfPair).map(seatKey))
+  // A pair with a fluent speaker gives way only where one of the two now gets an ordinary partner.
+  const isAffected = (proposal: StoredProposal) =>
+    proposal.origin === 'run' || seatsOfPair(proposal).some((seat) => paired.has(seatKey(seat)))
   let replaced = 0
-  await inBatches(existing, PAIR_BATCH, async (batch) => {
+  await inBatches(existing.filter(isAffected), PAIR_BATCH, async (batch) => {
     const kept = batch.filter((proposal) => unsaved.delete(pairKey(proposal)))
     replaced += batch.length - kept.length
     await lease.guard(async () => {

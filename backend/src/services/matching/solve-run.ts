@@ -9,36 +9,53 @@ import { loadExcludedPairs } from '../proposals/excluded-pairs'
 import { whereOpenAt } from '../proposals/proposals'
 import { matchingMoment, READ_BATCH } from '../proposals/seat-states'
 import { allUniversities } from '../universities/universities'
-import type { CohortPart, SolveRequest, WorkerReply } from './matching.worker'
+import { loadUnseenIds } from '../users/last-seen'
+import type { CohortPart, RunKind, SolveRequest, WorkerReply } from './matching.worker'
 import { currentNetwork } from './network-cache'
 
-/** The network's open seats, and those in the proposals that this run replaces. */
-async function sendCohort(universityId: string, send: (message: CohortPart | SolveRequest) => void): Promise<void> {
-  const proposals = await ProposalRow.findAll({ where: whereOpenAt(universityId), attributes: ['id'], raw: true })
+/** A condition: the proposals that the university's ordinary run may replace. */
+export const whereReplaceable = (universityId: string) => ({
+  ...whereOpenAt(universityId),
+  origin: ['run', 'fluent_run'],
+})
+
+/** The network's open seats, and those in the proposals that this run may replace. */
+async function sendCohort(
+  { universityId, withFluent }: RunKind,
+  send: (message: CohortPart | SolveRequest) => void,
+): Promise<void> {
+  const where = whereReplaceable(universityId)
+  const proposals = withFluent ? [] : await ProposalRow.findAll({ where, attributes: ['id'], raw: true })
   const replaced = new Set<string | null>(proposals.map(({ id }) => id))
   const network = await currentNetwork()
   const seats = network.filter(({ isOpen, isWaiting, proposalId }) => isOpen || (isWaiting && replaced.has(proposalId)))
   await inBatches(seats, READ_BATCH, async (batch) => {
-    const exclusions = await loadExcludedPairs(batch.map(({ userId }) => userId))
+    const learnerIds = batch.map(({ userId }) => userId)
+    const [exclusions, unseenIds] = [await loadExcludedPairs(learnerIds), await loadUnseenIds(learnerIds)]
     send({
-      learners: batch.map(({ learner, target }) => ({ ...learner, targets: [target] })),
+      learners: batch.map(({ learner, target, waitingSince }) => ({
+        ...learner,
+        targets: [{ ...target, waitingSince: unseenIds.has(learner.id) ? null : waitingSince }],
+      })),
       excludedPairs: [...exclusions].flatMap(([id, others]) => [...others.keys()].map((other) => [id, other] as const)),
     })
   })
-  send({ universityId, at: matchingMoment(), universities: await allUniversities() })
+  send({ universityId, withFluent, at: new Date(), universities: await allUniversities() })
 }
 
 /** The pairs to propose for one university, solved in a worker thread. */
-export async function solveRun(universityId: string, onProgress: ProgressListener): Promise<MatchedPair[]> {
+export async function solveRun(run: RunKind, onProgress?: ProgressListener): Promise<MatchedPair[]> {
   const worker = startWorker('matching')
   const solved = new Promise<MatchedPair[]>((resolve, reject) => {
-    worker.on('message', (reply: WorkerReply) => ('pairs' in reply ? resolve(reply.pairs) : onProgress(reply.progress)))
+    worker.on('message', (reply: WorkerReply) =>
+      'pairs' in reply ? resolve(reply.pairs) : onProgress?.(reply.progress),
+    )
     worker.on('error', reject)
     worker.on('exit', (code) => reject(new Error(`The matching worker stopped with code ${code}.`)))
   })
   const onStop = addAbortListener(stopSignal(), () => void worker.terminate())
   try {
-    const [pairs] = await Promise.all([solved, sendCohort(universityId, (message) => worker.postMessage(message))])
+    const [pairs] = await Promise.all([solved, sendCohort(run, (message) => worker.postMessage(message))])
     return pairs
   } finally {
     onStop[Symbol.dispose]()

@@ -11,7 +11,7 @@ const SOLVING_SHARE = 0.7
 const MOST_ROUNDS = 3
 
 async function solveAndSave(lease: Lease) {
-  const pairs = await solveRun(lease.universityId, (solved) => (lease.progress = solved * SOLVING_SHARE))
+  const pairs = await solveRun(lease, (solved) => (lease.progress = solved * SOLVING_SHARE))
   return saveRun(lease, pairs, (saved) => (lease.progress = SOLVING_SHARE + saved * (1 - SOLVING_SHARE)))
 }
 

@@ -12,7 +12,7 @@ import { lockUsers, nameColumns } from '../users/users'
 import { updateSeatsAndProposals } from './seats'
 import { updateTandemModes } from './tandem-modes'
 
-type Languages = Pick<ProfileFields, 'nativeLanguages' | 'targetLanguages'>
+type Languages = Pick<ProfileFields, 'nativeLanguages' | 'fluentLanguages' | 'targetLanguages'>
 
 function refuseClash(languages: Languages): void {
   const clash = languageClash(languages)
@@ -23,6 +23,9 @@ function refuseRemoval(language: string, field: keyof Languages, kept: readonly 
   if (kept.includes(language)) return
   throw new Refusal('invalid', { key: 'refusals.profile.hasTandem', facts: { language } }, { field })
 }
+
+const fluentOnly = ({ nativeLanguages, fluentLanguages = [] }: Languages) =>
+  fluentLanguages.filter((language) => !nativeLanguages.includes(language))
 
 async function setTargets({ id: userId, universityId }: UserRow, languages: string[], seats: SeatRow[]): Promise<void> {
   for (const seat of seats) if (!languages.includes(seat.language)) await seat.destroy()
@@ -35,7 +38,7 @@ async function setTargets({ id: userId, universityId }: UserRow, languages: stri
 export async function createProfile(learner: UserRow, fields: Omit<ProfileFields, 'displayName'>): Promise<void> {
   refuseClash(fields)
   const { targetLanguages, ...traits } = fields
-  await ProfileRow.create({ userId: learner.id, ...traits })
+  await ProfileRow.create({ userId: learner.id, ...traits, fluentLanguages: fluentOnly(fields) })
   await setTargets(learner, targetLanguages, [])
   await updateSeatsAndProposals([learner])
 }
@@ -58,12 +61,17 @@ export function editProfile(userId: string, edit: Edit<ProfileFields>): Promise<
     const tandems = (await activeTandemsOf([userId])).map((tandem) => tandemSeenBy(tandem, userId))
     for (const { learning, teaching } of tandems) {
       refuseRemoval(learning, 'targetLanguages', languages.targetLanguages)
-      refuseRemoval(teaching, 'nativeLanguages', teachableBy(languages.nativeLanguages, learning))
+      const listedUnder = profile.fluentLanguages.includes(teaching) ? 'fluentLanguages' : 'nativeLanguages'
+      refuseRemoval(
+        teaching,
+        listedUnder,
+        teachableBy([...languages.nativeLanguages, ...fluentOnly(languages)], learning),
+      )
     }
 
     if (displayName) await learner.update(nameColumns(displayName))
     if (preferredName !== undefined) await learner.update({ preferredName: preferredName || null })
-    await profile.update(traits)
+    await profile.update({ ...traits, fluentLanguages: fluentOnly(languages) })
     await setTargets(learner, languages.targetLanguages, seats)
     await updateSeatsAndProposals([learner])
     await updateTandemModes(userId)

@@ -12,7 +12,7 @@ import { whereEitherUniversity } from '../../models/pair'
 import { checkPairs, learnerIdsOf, proposalColumns, seatsOfPair, type Pair, type RefusedPair } from './check-pairs'
 import { logNetworkChange } from './network-changes'
 
-type StoredProposal = Attributes<ProposalRow>
+export type StoredProposal = Attributes<ProposalRow>
 
 /** Proposals are written this many to a transaction, during which a message cannot be stored in SQLite. */
 export const PAIR_BATCH = 150
@@ -57,9 +57,11 @@ export function propose(pairs: Pair[]): Promise<number> {
     const free = (await checkPairs(pairs)).allowed.filter(({ a, b }) => a.isOpen && b.isOpen)
     if (free.length === 0) return 0
     const proposedAt = Date.now()
-    const proposals = free.map((pair): StoredProposal => ({
+    const proposals = free.map((checked): StoredProposal => ({
       id: randomUUID(),
-      ...proposalColumns(pair),
+      ...proposalColumns(checked),
+      origin: checked.pair.origin ?? 'run',
+      wasKeptApart: checked.pair.wasKeptApart ?? false,
       closedBecause: null,
       proposedAt,
       firstProposedAt: proposedAt,
@@ -96,11 +98,15 @@ export async function lapseProposals(refused: RefusedPair<StoredProposal>[]): Pr
 }
 
 /** Lapses those of the proposals that now fail a rule, and brings the others' scores and warnings up to date. */
-export async function recheckProposals(proposals: ProposalRow[]): Promise<void> {
+export async function recheckProposals(proposals: StoredProposal[]): Promise<void> {
   await holdUsers(learnerIdsOf(proposals), 'exclusive')
   const { allowed, refused } = await checkPairs(proposals)
   await lapseProposals(refused)
-  for (const checked of allowed) await checked.pair.update(proposalColumns(checked))
+  for (const checked of allowed) {
+    const { score, hasWarning } = proposalColumns(checked)
+    if (score !== checked.pair.score || hasWarning !== !!checked.pair.hasWarning)
+      await ProposalRow.update({ score, hasWarning }, { where: { id: checked.pair.id } })
+  }
   announceProposals(proposals)
 }
 

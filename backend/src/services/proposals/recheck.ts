@@ -1,4 +1,4 @@
-import { RejectedPairRow } from '../../models/matching'
+import { PartnerWishRow, RejectedPairRow } from '../../models/matching'
 import { whereEitherLearner } from '../../models/pair'
 import { logNetworkChange } from './network-changes'
 import { closeProposals, openProposalsOf, recheckProposals } from './proposals'
@@ -12,6 +12,7 @@ export async function recheckProposalsOf(learnerIds: string[]): Promise<void> {
 /** For an account that is being deleted. */
 export async function deleteMatchingDataOf(learnerId: string): Promise<void> {
   await closeProposals(await openProposalsOf([learnerId]), 'inactive')
+  await PartnerWishRow.destroy({ where: { partnerId: learnerId } })
   await RejectedPairRow.destroy({ where: whereEitherLearner(learnerId) })
   await logNetworkChange([learnerId])
 }

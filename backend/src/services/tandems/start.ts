@@ -8,12 +8,14 @@ import { announceTandems } from './announce'
 import { openTandemChats } from './chat'
 
 async function takeSeats(tandems: TandemRow[]): Promise<void> {
-  const ofSeat = `FROM tandems WHERE id IN (:ids) AND (learnerAId = seats.userId AND languageA = seats.language
-    OR learnerBId = seats.userId AND languageB = seats.language)`
+  // A seat with an active tandem and no `tandemId` is one of these.
+  const asSide = (side: 'A' | 'B') =>
+    `(SELECT MIN(id) FROM tandems WHERE learner${side}Id = seats.userId AND language${side} = seats.language AND status = 'active')`
+  const tandemOfSeat = `COALESCE(${asSide('A')}, ${asSide('B')})`
   const seated = await execute(
-    `UPDATE seats SET tandemId = (SELECT MIN(id) ${ofSeat}), askToLookAgain = FALSE
-     WHERE userId IN (:userIds) AND tandemId IS NULL AND (SELECT COUNT(*) ${ofSeat}) > 0`,
-    { ids: tandems.map(({ id }) => id), userIds: tandems.flatMap(learnersOf).map(({ id }) => id) },
+    `UPDATE seats SET tandemId = ${tandemOfSeat}, askToLookAgain = FALSE
+     WHERE userId IN (:userIds) AND tandemId IS NULL AND ${tandemOfSeat} IS NOT NULL`,
+    { userIds: tandems.flatMap(learnersOf).map(({ id }) => id) },
   )
   if (seated !== 2 * tandems.length) throw new Refusal('conflict', 'refusals.matching.seatTaken')
 }

@@ -15,8 +15,33 @@ async function oneProposal(world) {
   return { proposalIds: (await proposalsOf(world[owner])).map(({ id }) => id) }
 }
 
+const friendOf = ({ server, uniB }) => server.learner(uniB, frenchSpeaker)
+
+async function oneRequest(world) {
+  const { api } = world.ana
+  await (await friendOf(world)).api.enterPartnerCode(await api.makePartnerCode())
+  return { requestId: (await api.getOwnPartner()).requests[0].id, agree: true }
+}
+
+async function endedTandem({ ben, tandem }) {
+  await ben.api.leaveTandem({ tandemId: tandem.id })
+  return { tandemId: tandem.id }
+}
+
+const anyActiveLearner = { owner: 'ana', alsoOpenTo: ['anotherLearner'] }
+
 export default {
-  getMyDiagnoses: { owner: 'ana', alsoOpenTo: ['anotherLearner'] },
+  getOwnPartner: anyActiveLearner,
+  makePartnerCode: anyActiveLearner,
+  enterPartnerCode: { owner: 'anotherLearner', input: async (world) => (await friendOf(world)).api.makePartnerCode() },
+  answerPartnerRequest: {
+    owner: 'ana',
+    input: (world) => endedTandem(world).then(() => oneRequest(world)),
+  },
+  askToCarryOn: { owner: 'ana', input: endedTandem },
+  withdrawPartnerWish: { ...anyActiveLearner, input: () => ({ language: 'fr' }) },
+  previewFluentRun: ownRecordsOnly,
+  getMyDiagnoses: anyActiveLearner,
   getLatestRun: ownRecordsOnly,
   getMatchingCounts: ownRecordsOnly,
   listProposals: ownRecordsOnly,

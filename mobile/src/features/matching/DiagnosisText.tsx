@@ -30,8 +30,9 @@ const countedBy = {
 } as const satisfies Record<UnmatchedCause, keyof Diagnosis>
 
 function explain({ diagnosis, language, reader }: DiagnosisTextProps): string {
-  const { cause, privateCause, speakersWant, isProposed } = diagnosis
+  const { cause, privateCause, speakersWant, isProposed, fluentCandidates } = diagnosis
   if (isProposed) return i18n.t(`diagnosis.${reader}.proposed`)
+  if (fluentCandidates && reader === 'learner') return i18n.t('fluent.candidates.learner', { count: fluentCandidates })
   if (privateCause?.kind === 'awaiting_approval') {
     const key = privateCause.wouldBeCandidate ? 'awaiting_approval' : 'awaiting_approval_only'
     return i18n.t(`diagnosis.coordinator.${key}`, { language, name: privateCause.applicant.displayName })
@@ -45,11 +46,14 @@ function explain({ diagnosis, language, reader }: DiagnosisTextProps): string {
 export function DiagnosisText(props: DiagnosisTextProps) {
   const { t } = useTranslation()
   const router = useRouter()
-  const { cause, privateCause, canPairByHand, suggestions } = props.diagnosis
+  const { cause, privateCause, canPairByHand, suggestions, fluentCandidates } = props.diagnosis
   return (
     <View className="gap-2">
       <Text variant="small">
         {explain(props)}
+        {!!fluentCandidates &&
+          props.reader === 'coordinator' &&
+          ` ${t('fluent.candidates.coordinator', { count: fluentCandidates })}`}
         {canPairByHand && cause !== 'awaiting_run' && ` ${t('diagnosis.coordinator.byHand')}`}
       </Text>
       {privateCause?.kind === 'awaiting_approval' && (

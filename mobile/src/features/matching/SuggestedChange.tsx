@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { i18n } from '@/i18n'
+import { FollowAdviceButton } from './FollowAdviceButton'
 
 /** The learner is addressed as "you". */
 export type Reader = 'learner' | 'coordinator'
@@ -15,6 +16,9 @@ function describeChanges(changes: ProfileChange[], reader: Reader): string[] {
   for (const change of changes) {
     if (change.kind === 'add_slot') slots.push(i18n.t(`common.week.slot.${change.part}`, { day: change.day }))
     else if (change.kind === 'add_mode') steps.push(i18n.t(`diagnosis.change.${change.mode}`))
+    else if (change.kind === 'accept_fluent') steps.push(i18n.t('diagnosis.change.accept_fluent'))
+    else if (change.kind === 'add_fluent_language')
+      steps.push(i18n.t(`diagnosis.change.fluentLanguage.${reader}`, { language: change.language }))
     else steps.push(i18n.t(`diagnosis.change.language.${reader}`, { language: change.language }))
   }
   if (slots.length > 0) steps.push(i18n.t('diagnosis.change.slots', { slots }))
@@ -28,9 +32,12 @@ export function SuggestedChange({ suggestion, reader }: { suggestion: Suggestion
   return (
     <View className="flex-row items-baseline gap-2">
       <Icon name="lightbulb" size={13} tone="info" />
-      <Text variant="small" tone="info" className="flex-1">
-        {t(`diagnosis.change.${reader}`, { count: suggestion.candidates, changes })}
-      </Text>
+      <View className="flex-1 items-start gap-2">
+        <Text variant="small" tone="info">
+          {t(`diagnosis.change.${reader}`, { count: suggestion.candidates, changes })}
+        </Text>
+        {reader === 'learner' && <FollowAdviceButton changes={suggestion.changes} />}
+      </View>
     </View>
   )
 }

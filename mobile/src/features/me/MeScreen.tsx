@@ -6,10 +6,10 @@ import { ListRow } from '@/components/ListRow'
 import { PersonCard } from '@/components/PersonCard'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
+import { SpokenLanguageRows } from '@/features/matching/SpokenLanguageRows'
 import { MyReportsLink } from '@/features/reports/components/MyReportsLink'
 import { useAccessCheck, useAccount } from '@/hooks/useSession'
 import { useSignOut } from '@/hooks/useSignOut'
-import { languageNames } from '@/i18n/format'
 import { TargetRow } from './components/TargetRow'
 
 export function MeScreen() {
@@ -30,7 +30,7 @@ export function MeScreen() {
       </PersonCard>
       {canEdit && profile && (
         <Card flush title={t('partner.languages')}>
-          <ListRow icon="comment" title={languageNames(profile.nativeLanguages)} subtitle={t('partner.native')} />
+          <SpokenLanguageRows profile={profile} />
           {profile.targets.map((target) => (
             <TargetRow key={target.language} target={target} />
           ))}

@@ -63,6 +63,8 @@ export function describeNotification(
         text: t(`notifications.sheet_${payload.approved ? 'approved' : 'rejected'}`, { title: payload.title }),
         href: `/sheets/${payload.sheetId}`,
       }
+    case 'partner_request':
+      return { text: t('ownPartner.notification'), icon: 'user-group', tone: 'primary', href: '/' }
     case 'report_closed':
       return { text: t('notifications.report_closed'), icon: 'flag', tone: 'neutral', href: '/reports' }
     case 'report_step':

@@ -15,6 +15,7 @@ import { ProfileConflictDialog } from './components/ProfileConflictDialog'
 import {
   AvailabilityInput,
   BioInput,
+  FluentInputs,
   GoalInputs,
   LanguageInputs,
   ModeInput,
@@ -29,6 +30,8 @@ export function PreferencesScreen() {
   const { displayName, preferredName, profile } = useAccount()
   const { targets, ...traits } = profile!
   const saved = {
+    fluentLanguages: [],
+    acceptsFluent: false,
     ...traits,
     displayName,
     preferredName: preferredName ?? '',
@@ -67,6 +70,7 @@ export function PreferencesScreen() {
         </Card>
         <Card title={t('onboarding.preferences.languages')}>
           <LanguageInputs />
+          <FluentInputs />
         </Card>
         <Card title={t('onboarding.fields.mode')}>
           <ModeInput />

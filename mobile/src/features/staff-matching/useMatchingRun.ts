@@ -14,5 +14,6 @@ export function useMatchingRun() {
     run: isStartedUnseen ? starting.data : data?.run,
     isBusy: isUnderWay || starting.isPending || isStartedUnseen,
     start: () => starting.mutate({}),
+    startWithFluent: () => starting.mutate({ withFluent: true }),
   }
 }

@@ -10,18 +10,6 @@ import { confirm } from '@/stores/confirm'
 import { showToast } from '@/stores/toast'
 import { hasOpenReport, namesOf, reportedAmong } from './describe'
 
-/** The server confirms one batch for each request. */
-async function confirmEveryClear(which: ClearProposals, onProgress: (done: number) => void): Promise<DecisionResult> {
-  const decided: DecisionResult = { done: 0, refused: [] }
-  for (;;) {
-    onProgress(decided.done)
-    const { done, refused, remaining } = await api.confirmClearProposals(which)
-    decided.done += done
-    decided.refused.push(...refused)
-    if (remaining === 0) return decided
-  }
-}
-
 const idsOf = (proposals: Proposal[]) => ({ proposalIds: proposals.map(({ id }) => id) })
 
 /** The server holds back a proposal whose report was filed after these were shown. */
@@ -35,7 +23,6 @@ export function useProposalDecisions(onDecided: () => void) {
   const { t } = useTranslation()
   const [refused, setRefused] = useState<DecisionResult['refused']>([])
   const [changedMeanwhile, setChangedMeanwhile] = useState(0)
-  const [confirmedSoFar, setConfirmedSoFar] = useState(0)
   const report = (outcome: 'confirmed' | 'rejected') => (decided: DecisionResult) => {
     setRefused(decided.refused)
     setChangedMeanwhile(0)
@@ -45,7 +32,7 @@ export function useProposalDecisions(onDecided: () => void) {
   const confirming = useWrite('confirmProposals', { onSuccess: report('confirmed') })
   const rejecting = useWrite('rejectProposals', { onSuccess: report('rejected') })
   const confirmingClear = useAction(
-    ({ which }: { which: ClearProposals; seen: number }) => confirmEveryClear(which, setConfirmedSoFar),
+    ({ which }: { which: ClearProposals; seen: number }) => api.confirmClearProposals({ ...which, all: true }),
     routes.confirmClearProposals.topics,
     {
       onSuccess(decided, { seen }) {
@@ -79,7 +66,7 @@ export function useProposalDecisions(onDecided: () => void) {
     },
     isConfirming: confirming.isPending,
     isRejecting: rejecting.isPending,
-    confirmedSoFar,
+    clearAtStart: confirmingClear.variables?.seen ?? 0,
     isConfirmingClear: confirmingClear.isPending,
     confirmOne: (proposal: Proposal) => confirming.mutate(withSeenReports([proposal])),
     async confirmMany(proposals: Proposal[]) {

@@ -4,6 +4,7 @@ import { Language } from '../common/languages'
 import { PageRequest, pageOf } from '../common/paging'
 import { Search } from '../common/text'
 import { Id, IdList, Instant, Nothing } from '../common/values'
+import { ownPartnerRoutes } from './own-partner'
 import {
   ActiveTandem,
   Candidate,
@@ -28,11 +29,12 @@ export const TandemFilter = MatchingFilter.extend({
 })
 export type TandemFilter = z.infer<typeof TandemFilter>
 
-/** Starting a tandem costs several writes, and nobody's message should wait behind hundreds of them. */
+/** How many proposals one request confirms, unless it asks for all. */
 export const DECISION_BATCH = 10
 
 export const ClearProposals = LanguageFilter.extend({
   proposedBy: Instant.optional().describe('Leaves out pairs first proposed later, which the coordinator has not seen.'),
+  all: z.boolean().optional().describe('Confirms every one. The server finishes even if the caller goes away.'),
 })
 export type ClearProposals = z.infer<typeof ClearProposals>
 
@@ -59,6 +61,7 @@ const pairing = {
 } as const
 
 export const matchingRoutes = {
+  ...ownPartnerRoutes,
   getMyDiagnoses: route({
     ...read,
     summary: 'Why the learner has no partner yet, for each language in which they are waiting',
@@ -73,8 +76,20 @@ export const matchingRoutes = {
     path: '/matching/runs',
     access: 'coordinator',
     topics: ['matching'],
-    input: Nothing,
+    input: z.object({
+      withFluent: z
+        .boolean()
+        .optional()
+        .describe('The second run: it adds pairs with a fluent speaker, and replaces no proposal.'),
+    }),
     output: Run,
+  }),
+  previewFluentRun: route({
+    ...read,
+    summary: 'How many pairs a second run, with fluent speakers, would add',
+    path: '/matching/runs/fluent-preview',
+    input: Nothing,
+    output: z.object({ pairs: z.number() }),
   }),
   getLatestRun: route({
     ...read,
@@ -107,8 +122,9 @@ export const matchingRoutes = {
   }),
   confirmClearProposals: route({
     ...pairing,
-    summary: `Confirm up to ${DECISION_BATCH} proposals that have no warning; repeat while any remain`,
+    summary: `Confirm proposals that have no warning: all of them, or else up to ${DECISION_BATCH}`,
     path: '/matching/proposals/confirm-clear',
+    receipt: 'afterwards',
     input: ClearProposals,
     output: DecisionResult.extend({ remaining: z.number() }),
   }),

@@ -4,7 +4,16 @@ import { countLearners, mostCommon } from './counting'
 import { canTeach, tandemMode } from './rules'
 import { reachesThreshold } from './score'
 import type { Seat } from './seat'
-import { bestSingleChange, HelpfulChange, Suggestion, suggestLanguages, suggestModeAndTimes } from './suggestions'
+import {
+  bestSingleChange,
+  HelpfulChange,
+  isCandidate,
+  shortlist,
+  Suggestion,
+  suggestFluentPair,
+  suggestLanguages,
+  suggestModeAndTimes,
+} from './suggestions'
 
 /** In the order of the rules: each cause means that someone got past the one before. */
 export const unmatchedCauses = [
@@ -28,6 +37,10 @@ export const Diagnosis = z.object({
   reachable: z.number().describe('Of those, who allow a way of meeting that this learner allows.'),
   candidates: z.number().describe('Of those, who score high enough.'),
   openCandidates: z.number().describe('Of those, who are free to be paired.'),
+  fluentCandidates: z
+    .number()
+    .optional()
+    .describe('While no candidate is open: those whom the second run could propose, if there are any.'),
   speakersWant: z
     .array(z.string())
     .describe('Codes of the languages that the speakers learn instead, most wanted first.'),
@@ -80,15 +93,15 @@ export function stagesPassed(seat: Seat, { seat: other, isOpen }: OtherSeat, exc
 }
 
 /**
- * `others` needs every seat of the active native speakers of the seat's language. Any further seats are ignored, and
- * so are the learners with whom this one is never proposed: no count may give a block away. `mayAddNative` tells which
- * further native languages the learner's profile would accept.
+ * `others` needs every seat of the active native speakers of the seat's language, and the open seats of its fluent
+ * speakers. Any further seats are ignored, and so are the learners with whom this one is never proposed: no count may
+ * give a block away. `mayAddLanguage` tells which further spoken languages the learner's profile would accept.
  */
 export function diagnoseSeat(
   seat: Seat,
   others: readonly OtherSeat[],
   excludedLearnerIds: ReadonlySet<string> = new Set(),
-  mayAddNative: (language: string) => boolean = () => false,
+  mayAddLanguage: (language: string) => boolean = () => false,
 ): Diagnosis {
   const stages = others.map((other) => stagesPassed(seat, other, excludedLearnerIds))
   const seatsWhere = (isWanted: (stage: number, isOpen: boolean) => boolean) =>
@@ -102,15 +115,19 @@ export function diagnoseSeat(
     missed.filter(({ learnerId }) => !counted.has(learnerId)),
   )
 
+  const wantOther = seatsWhere((stage, isOpen) => isOpen && stage === 1)
+  const onlyFluent = seatsWhere((stage, isOpen) => isOpen && stage === 0).filter(
+    ({ fluentIn, learnerId }) =>
+      fluentIn.includes(seat.language) && learnerId !== seat.learnerId && !excludedLearnerIds.has(learnerId),
+  )
+  const forSecondRun = cause === 'awaiting_run' ? [] : [...wantOther, ...onlyFluent]
+  const fluentIds = new Set(forSecondRun.filter((other) => isCandidate(seat, other)).map(({ learnerId }) => learnerId))
+
   function suggest(): Suggestion[] {
-    if (cause === 'awaiting_run') return []
-    const anyoneCanFollow = suggestModeAndTimes(seat, missed, bestChange)
-    if (anyoneCanFollow.length > 0) return anyoneCanFollow
-    return suggestLanguages(
-      seat,
-      seatsWhere((stage, isOpen) => isOpen && stage === 1),
-      mayAddNative,
-    )
+    if (cause === 'awaiting_run' || fluentIds.size > 0) return []
+    const anyoneCanFollow = [...suggestModeAndTimes(seat, missed, bestChange), ...suggestFluentPair(seat, forSecondRun)]
+    const found = anyoneCanFollow.length > 0 ? anyoneCanFollow : suggestLanguages(seat, wantOther, mayAddLanguage)
+    return shortlist(seat, found, [...missed, ...forSecondRun])
   }
 
   const wanted = seatsWhere((stage) => stage === 1).map(({ language }) => language)
@@ -121,6 +138,7 @@ export function diagnoseSeat(
     reachable: passing(3),
     candidates: passing(4),
     openCandidates: counted.size,
+    ...(fluentIds.size > 0 && { fluentCandidates: fluentIds.size }),
     speakersWant: mostCommon(wanted).slice(0, WANTED_LANGUAGES_SHOWN),
     bestChange,
     suggestions: suggest(),

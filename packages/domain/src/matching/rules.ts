@@ -6,6 +6,10 @@ import type { Seat } from './seat'
 /** Whether `speaker` is a native speaker of the language that `seat` is for. */
 export const canTeach = (speaker: Seat, seat: Seat): boolean => speaker.teaches.includes(seat.language)
 
+/** The rule of the second run and of pairs that are asked for: a fluent speaker also counts, if the learner accepts one. */
+export const canTeachOrIsFluent: typeof canTeach = (speaker, seat) =>
+  canTeach(speaker, seat) || (seat.acceptsFluent && speaker.fluentIn.includes(seat.language))
+
 /** Two learners can meet in person when they have the same campus. */
 export const campusOf = (seat: Seat): string | null => (seat.mode === 'online' ? null : seat.universityId)
 
@@ -29,9 +33,9 @@ export const ForbiddenReason = z.enum(['same_learner', 'languages', 'mode', 'blo
 export type ForbiddenReason = z.infer<typeof ForbiddenReason>
 
 /** The first rule that the pair breaks, if any. These rules also bind a coordinator who pairs by hand. */
-export function whyForbidden(a: Seat, b: Seat, isBlocked = false): ForbiddenReason | null {
+export function whyForbidden(a: Seat, b: Seat, isBlocked = false, teaches = canTeach): ForbiddenReason | null {
   if (a.learnerId === b.learnerId) return 'same_learner'
-  if (!canTeach(a, b) || !canTeach(b, a)) return 'languages'
+  if (!teaches(a, b) || !teaches(b, a)) return 'languages'
   if (!tandemMode(a, b)) return 'mode'
   return isBlocked ? 'blocked' : null
 }
@@ -40,7 +44,14 @@ export function whyForbidden(a: Seat, b: Seat, isBlocked = false): ForbiddenReas
 export const ReportWarning = z.enum(['open_report', 'other_university_decides'])
 export type ReportWarning = z.infer<typeof ReportWarning>
 
-export const PairWarning = z.enum([...ReportWarning.options, 'no_shared_time', 'both_beginners', 'level_not_set'])
+export const PairWarning = z.enum([
+  ...ReportWarning.options,
+  'no_shared_time',
+  'both_beginners',
+  'level_not_set',
+  'unseen',
+  'kept_apart_before',
+])
 export type PairWarning = z.infer<typeof PairWarning>
 
 /** What a coordinator should know before confirming a pair that the rules allow. */

@@ -5,6 +5,7 @@ import { Availability, Interest, Level, Mode } from '../profiles/traits'
 import { Diagnosis, PrivateFindings, UnmatchedCause } from './diagnosis'
 import { ForbiddenReason, PairWarning, ReportWarning } from './rules'
 import { ScoreParts } from './score'
+import { UNSEEN_DAYS } from './seat'
 
 export const SeatDiagnosis = Diagnosis.extend({
   language: Language,
@@ -29,6 +30,9 @@ export const SeatHolder = Member.extend({
   level: Level,
   isLevelSet: z.boolean().describe('Until it is, the level counts as A0.'),
   nativeLanguages: z.array(Language),
+  fluentLanguages: z.array(Language),
+  waitingSince: Instant.nullable().describe('Null unless the learner is in the queue for this language.'),
+  isUnseen: z.boolean().describe(`Has not opened the app for ${UNSEEN_DAYS} days.`),
 })
 export type SeatHolder = z.infer<typeof SeatHolder>
 
@@ -49,6 +53,10 @@ export const Proposal = Fit.extend({
   id: Id,
   status: z.literal('proposed'),
   learners: z.array(SeatHolder).length(2).describe("The coordinator's own learner comes first."),
+  isAskedFor: z.boolean().describe('The two learners have chosen each other. No run replaces the proposal.'),
+  fluentIds: z
+    .array(Id)
+    .describe('Those who are fluent in the language that they would teach, and no native speakers of it.'),
   proposedAt: Instant,
   lapsesAt: Instant,
 })
@@ -66,6 +74,8 @@ export const Obstacle = z.enum([
   'rejected',
   'expired',
   'replaced',
+  'own_partner',
+  'withdrawn',
   'confirmed',
 ])
 export type Obstacle = z.infer<typeof Obstacle>

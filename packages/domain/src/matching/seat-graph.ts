@@ -2,16 +2,16 @@ import type { DenseGraph, FacingGroups } from '../graph/dense-graph'
 import type { Cohort } from './cohort'
 import { addTo } from './counting'
 import { groupScorer } from './group-scores'
-import { campusOf, onlineCircleOf } from './rules'
+import { campusOf, canTeach, onlineCircleOf } from './rules'
 import { FULL_POINTS, pointsOf, THRESHOLD_POINTS } from './score'
 import type { Seat } from './seat'
 
 /** For each two languages, the seats that learn one and speak the other, facing those that do the reverse. */
-function byLanguages(seats: readonly Seat[]): FacingGroups[] {
+function byLanguages(seats: readonly Seat[], spokenBy = (seat: Seat) => seat.teaches): FacingGroups[] {
   const byLearned = new Map<string, Map<string, number[]>>()
-  seats.forEach(({ language, teaches }, index) => {
-    if (!byLearned.has(language)) byLearned.set(language, new Map())
-    for (const spoken of teaches) addTo(byLearned.get(language)!, spoken, index)
+  seats.forEach((seat, index) => {
+    if (!byLearned.has(seat.language)) byLearned.set(seat.language, new Map())
+    for (const spoken of spokenBy(seat)) addTo(byLearned.get(seat.language)!, spoken, index)
   })
   return [...byLearned].flatMap(([learned, bySpoken]) =>
     [...bySpoken].flatMap(([spoken, left]) => {
@@ -19,6 +19,23 @@ function byLanguages(seats: readonly Seat[]): FacingGroups[] {
       return right ? { left, right } : []
     }),
   )
+}
+
+/** The same for the pairs in which one or both are only fluent. Whoever faces a fluent speaker has to accept one. */
+export function byFluentLanguages(seats: readonly Seat[]): FacingGroups[] {
+  const accepts = (index: number) => seats[index]!.acceptsFluent
+  const split = (group: readonly number[], [facing]: readonly number[]) => ({
+    native: group.filter((index) => canTeach(seats[index]!, seats[facing!]!)),
+    fluent: group.filter((index) => !canTeach(seats[index]!, seats[facing!]!)),
+  })
+  return byLanguages(seats, ({ teaches, fluentIn }) => [...new Set([...teaches, ...fluentIn])]).flatMap((groups) => {
+    const [left, right] = [split(groups.left, groups.right), split(groups.right, groups.left)]
+    return [
+      { left: left.fluent, right: right.native.filter(accepts) },
+      { left: left.native.filter(accepts), right: right.fluent },
+      { left: left.fluent.filter(accepts), right: right.fluent.filter(accepts) },
+    ]
+  })
 }
 
 /** Splits facing groups by place, and keeps the places that both sides have. */
@@ -73,10 +90,14 @@ function exclusionCheck(seats: readonly Seat[], excludedPairs: Cohort['excludedP
 }
 
 /** Vertex i is `seats[i]`, and an edge is a pair that a run may propose. Pairs that cannot fit are never scored. */
-export function seatGraph(seats: readonly Seat[], excludedPairs: Cohort['excludedPairs']): DenseGraph {
+export function seatGraph(
+  seats: readonly Seat[],
+  excludedPairs: Cohort['excludedPairs'],
+  facing: (seats: readonly Seat[]) => FacingGroups[] = byLanguages,
+): DenseGraph {
   return {
     vertexCount: seats.length,
-    facingGroups: byLanguages(seats).flatMap((groups) => byMode(groups, seats)),
+    facingGroups: facing(seats).flatMap((groups) => byMode(groups, seats)),
     maxWeight: FULL_POINTS,
     weight(u, v) {
       const points = pointsOf(seats[u]!, seats[v]!)

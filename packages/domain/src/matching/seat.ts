@@ -18,6 +18,8 @@ export interface MatchUniversity {
 export interface MatchLearner {
   id: string
   nativeLanguages: readonly string[]
+  fluentLanguages?: readonly string[]
+  acceptsFluent?: boolean
   /** Without repeats. */
   interests: readonly string[]
   availability: Availability
@@ -48,13 +50,25 @@ export interface Seat extends FreeTime {
   readonly language: string
   /** The native languages, under every code that they go by. */
   readonly teaches: readonly string[]
+  /** The same for the fluent languages. */
+  readonly fluentIn: readonly string[]
+  readonly acceptsFluent: boolean
   readonly mode: Mode
   readonly universityId: string
   readonly atPartnerUniversity: boolean
 }
 
 const bitOfInterest = new Map<string, number>(interests.map((interest, index) => [interest, 1 << index]))
-const NO_TAGS: readonly string[] = []
+const NONE: readonly string[] = []
+
+/** Unlike a native language, a fluent one may also be one that the learner learns. */
+export const fluentlyTeachable = (languages: readonly string[] | undefined, learning: string) =>
+  languages?.length
+    ? teachableBy(
+        languages.filter((language) => language !== learning),
+        learning,
+      )
+    : NONE
 
 export function hasWaitedLong(since: MatchTarget['waitingSince'], at: Date): boolean {
   if (since === undefined || since === null) return false
@@ -65,7 +79,7 @@ export function hasWaitedLong(since: MatchTarget['waitingSince'], at: Date): boo
 export function seatOf(learner: MatchLearner, target: MatchTarget, university: MatchUniversity, at: Date): Seat {
   const { freeSlots, utcOffset } = freeTimeOf(learner.availability, university.timeZone, at)
   let interestBits = 0
-  let otherInterests = NO_TAGS
+  let otherInterests = NONE
   for (const tag of learner.interests) {
     const bit = bitOfInterest.get(tag)
     if (bit) interestBits |= bit
@@ -83,6 +97,8 @@ export function seatOf(learner: MatchLearner, target: MatchTarget, university: M
     learnerId: learner.id,
     language: target.language,
     teaches: teachableBy(learner.nativeLanguages, target.language),
+    fluentIn: fluentlyTeachable(learner.fluentLanguages, target.language),
+    acceptsFluent: learner.acceptsFluent ?? false,
     mode: learner.mode,
     universityId: university.id,
     atPartnerUniversity: university.isPartner,

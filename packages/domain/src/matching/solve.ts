@@ -1,9 +1,10 @@
 import { bestMatching } from '../graph/best-matching'
+import type { DenseGraph } from '../graph/dense-graph'
 import { type Cohort, type MatchedPair, seatsOf } from './cohort'
 import { addTo } from './counting'
 import { scoreOf } from './score'
 import type { Seat } from './seat'
-import { seatGraph } from './seat-graph'
+import { byFluentLanguages, seatGraph } from './seat-graph'
 
 /** Hears an estimate of the work done, which rises from 0 and ends at 1. */
 export type ProgressListener = (fraction: number) => void
@@ -57,26 +58,49 @@ export function matchCohort(cohort: Cohort, onProgress?: ProgressListener): Matc
 /** The share of a university's run that goes into solving the whole network. */
 const NETWORK_SHARE = 0.8
 
+/** The best of the graph's pairs that include one of the university's learners. */
+function bestOwnPairs(seats: readonly Seat[], graph: DenseGraph, universityId: string): SeatPair[] {
+  const isOwn = (vertex: number) => seats[vertex]!.universityId === universityId
+  const facingGroups = graph.facingGroups.flatMap(({ left, right }) => [
+    { left: left.filter(isOwn), right },
+    { left: left.filter((vertex) => !isOwn(vertex)), right: right.filter(isOwn) },
+  ])
+  return bestMatching({ ...graph, facingGroups }).map(([u, v]) => [seats[u]!, seats[v]!])
+}
+
+function leftOver(seats: readonly Seat[], pairs: SeatPair[]): Seat[] {
+  const paired = new Set(pairs.flat())
+  return seats.filter((seat) => !paired.has(seat))
+}
+
+function ordinaryPairs(seats: readonly Seat[], cohort: Cohort, universityId: string, onProgress?: ProgressListener) {
+  const network = bestPairs(seats, cohort, (done) => onProgress?.(done * NETWORK_SHARE))
+  const kept = network.filter((pair) => pair.some((seat) => seat.universityId === universityId))
+  const unproposed = leftOver(seats, kept)
+  return [...kept, ...bestOwnPairs(unproposed, seatGraph(unproposed, cohort.excludedPairs), universityId)]
+}
+
+const ownLearnerFirst = (pairs: SeatPair[], universityId: string) =>
+  pairs.map(([a, b]) => toMatchedPair(a.universityId === universityId ? [a, b] : [b, a]))
+
 /**
  * One university's run: the pairs of the network's best matching that include its learners, and then the best pairs
  * for its leftover seats among all the seats still unproposed. Learner A of each pair is one of its own.
  */
 export function matchUniversity(cohort: Cohort, universityId: string, onProgress?: ProgressListener): MatchedPair[] {
-  const isOwn = (seat: Seat) => seat.universityId === universityId
-  const seats = orderedSeats(cohort)
-  const network = bestPairs(seats, cohort, (done) => onProgress?.(done * NETWORK_SHARE))
-  const kept = network.filter((pair) => pair.some(isOwn))
-
-  const proposed = new Set(kept.flat())
-  const unproposed = seats.filter((seat) => !proposed.has(seat))
-  const graph = seatGraph(unproposed, cohort.excludedPairs)
-  const isOwnVertex = (vertex: number) => isOwn(unproposed[vertex]!)
-  const facingGroups = graph.facingGroups.flatMap(({ left, right }) => [
-    { left: left.filter(isOwnVertex), right },
-    { left: left.filter((vertex) => !isOwnVertex(vertex)), right: right.filter(isOwnVertex) },
-  ])
-  const extra = bestMatching({ ...graph, facingGroups }).map(([u, v]): SeatPair => [unproposed[u]!, unproposed[v]!])
-
+  const pairs = ordinaryPairs(orderedSeats(cohort), cohort, universityId, onProgress)
   onProgress?.(1)
-  return [...kept, ...extra].map(([a, b]) => toMatchedPair(isOwn(a) ? [a, b] : [b, a]))
+  return ownLearnerFirst(pairs, universityId)
+}
+
+/**
+ * One university's second run: the best pairs with a fluent speaker, among the seats that its ordinary run leaves.
+ * That run is solved first, so the order in which a coordinator starts the two costs nobody a native speaker.
+ */
+export const matchWithFluent: typeof matchUniversity = (cohort, universityId, onProgress) => {
+  const seats = orderedSeats(cohort)
+  const left = leftOver(seats, ordinaryPairs(seats, cohort, universityId, onProgress))
+  const pairs = bestOwnPairs(left, seatGraph(left, cohort.excludedPairs, byFluentLanguages), universityId)
+  onProgress?.(1)
+  return ownLearnerFirst(pairs, universityId)
 }

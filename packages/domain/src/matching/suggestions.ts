@@ -4,17 +4,25 @@ import type { Profile } from '../profiles/profile'
 import { sharedQuarters } from '../profiles/shared-time'
 import { dayParts, SLOT_COUNT, weekdays } from '../profiles/traits'
 import { countLearners, mostCommon } from './counting'
-import { canTeach, tandemMode, whyForbidden } from './rules'
+import { canTeachOrIsFluent, tandemMode, whyForbidden } from './rules'
 import { reachesThreshold } from './score'
-import type { Seat } from './seat'
+import { fluentlyTeachable, type Seat } from './seat'
 import { teachableBy } from './teachable'
 
 const AddMode = z.object({ kind: z.literal('add_mode'), mode: z.enum(['online', 'in_person']) })
 const AddSlot = z.object({ kind: z.literal('add_slot'), day: z.enum(weekdays), part: z.enum(dayParts) })
 const AddLanguage = z.object({ kind: z.literal('add_native_language'), language: Language })
+const AddFluentLanguage = z.object({ kind: z.literal('add_fluent_language'), language: Language })
+const AcceptFluent = z.object({ kind: z.literal('accept_fluent') })
 
 /** One edit of a profile. */
-export const ProfileChange = z.discriminatedUnion('kind', [AddMode, AddSlot, AddLanguage])
+export const ProfileChange = z.discriminatedUnion('kind', [
+  AddMode,
+  AddSlot,
+  AddLanguage,
+  AddFluentLanguage,
+  AcceptFluent,
+])
 export type ProfileChange = z.infer<typeof ProfileChange>
 
 const candidates = z.number().describe('How many more open candidates it would bring.')
@@ -33,7 +41,7 @@ export const Suggestion = z.object({
 })
 export type Suggestion = z.infer<typeof Suggestion>
 
-const LANGUAGES_SUGGESTED = 2
+const MOST_SUGGESTIONS = 2
 
 const addMode = ({ mode }: Seat) => ({ kind: 'add_mode', mode: mode === 'online' ? 'in_person' : 'online' }) as const
 
@@ -46,10 +54,15 @@ const slotIndexOf = ({ day, part }: z.infer<typeof AddSlot>) =>
 function withChange(seat: Seat, change: ProfileChange): Seat {
   if (change.kind === 'add_mode') return { ...seat, mode: 'both' }
   if (change.kind === 'add_slot') return { ...seat, freeSlots: seat.freeSlots | (1 << slotIndexOf(change)) }
+  if (change.kind === 'accept_fluent') return { ...seat, acceptsFluent: true }
+  if (change.kind === 'add_fluent_language')
+    return { ...seat, fluentIn: [...seat.fluentIn, ...fluentlyTeachable([change.language], seat.language)] }
   return { ...seat, teaches: [...seat.teaches, ...teachableBy([change.language], seat.language)] }
 }
 
-const isCandidate = (seat: Seat, other: Seat) => !whyForbidden(seat, other) && reachesThreshold(seat, other)
+/** In the ordinary run or in the second. */
+export const isCandidate = (seat: Seat, other: Seat) =>
+  !whyForbidden(seat, other, false, canTeachOrIsFluent) && reachesThreshold(seat, other)
 
 function gainOf(seat: Seat, changes: ProfileChange[], missed: readonly Seat[]): number {
   const changed = changes.reduce(withChange, seat)
@@ -67,7 +80,9 @@ function mostSharedSlot({ freeSlots, utcOffset }: Seat, other: Seat): ProfileCha
 }
 
 function changeForFirstBrokenRule(seat: Seat, other: Seat): ProfileChange | undefined {
-  if (!canTeach(seat, other)) return { kind: 'add_native_language', language: other.language }
+  if (!canTeachOrIsFluent(seat, other))
+    return { kind: other.acceptsFluent ? 'add_fluent_language' : 'add_native_language', language: other.language }
+  if (!canTeachOrIsFluent(other, seat)) return { kind: 'accept_fluent' }
   return tandemMode(seat, other) ? mostSharedSlot(seat, other) : addMode(seat)
 }
 
@@ -107,7 +122,15 @@ export function suggestModeAndTimes(seat: Seat, missed: readonly Seat[], single:
   return [{ changes: [change], candidates }]
 }
 
-/** Further native languages, each with whatever else it takes. `missed` are open seats for other languages. */
+/** What reaches someone in the second run, without a further language. `missed` are open seats that no ordinary run pairs with this one. */
+export function suggestFluentPair(seat: Seat, missed: readonly Seat[]): Suggestion[] {
+  return smallestSuggestion(
+    seat,
+    missed.filter((other) => canTeachOrIsFluent(seat, other)),
+  )
+}
+
+/** Further languages, as fluent where that is enough, each with whatever else it takes. `missed` are open seats for other languages. */
 export function suggestLanguages(
   seat: Seat,
   missed: readonly Seat[],
@@ -116,23 +139,49 @@ export function suggestLanguages(
   const suggestions: Suggestion[] = []
   for (const language of mostCommon(missed.map((other) => other.language)).filter(mayAdd)) {
     const learners = missed.filter((other) => other.language === language)
-    const alone: ProfileChange[] = [{ kind: 'add_native_language', language }]
-    const changes = gainOf(seat, alone, learners) > 0 ? alone : smallestSuggestion(seat, learners)[0]?.changes
+    const alone = (['add_fluent_language', 'add_native_language'] as const).map((kind) => [{ kind, language }])
+    const changes =
+      alone.find((one) => gainOf(seat, one, learners) > 0) ?? smallestSuggestion(seat, learners)[0]?.changes
     if (changes) suggestions.push({ changes, candidates: gainOf(seat, changes, missed) })
-    if (suggestions.length === LANGUAGES_SUGGESTED) break
+    if (suggestions.length === MOST_SUGGESTIONS) break
   }
   return suggestions
 }
 
-type Changeable = Pick<Profile, 'nativeLanguages' | 'availability' | 'mode'>
+/** Keeps the first few that differ and have no needless change, and counts what each brings among all the `missed`. */
+export function shortlist(seat: Seat, suggestions: Suggestion[], missed: readonly Seat[]): Suggestion[] {
+  const isNeeded = (change: ProfileChange, _index: number, changes: ProfileChange[]) =>
+    gainOf(
+      seat,
+      changes.filter((other) => other !== change),
+      missed,
+    ) === 0
+  const distinct = new Map(
+    suggestions.map(({ changes }) => [
+      changes
+        .map((one) => JSON.stringify(one))
+        .sort()
+        .join(),
+      changes,
+    ]),
+  )
+  return [...distinct.values()]
+    .filter((changes) => changes.length === 1 || changes.every(isNeeded))
+    .slice(0, MOST_SUGGESTIONS)
+    .map((changes) => ({ changes, candidates: gainOf(seat, changes, missed) }))
+}
+
+type Changeable = Pick<Profile, 'nativeLanguages' | 'fluentLanguages' | 'acceptsFluent' | 'availability' | 'mode'>
 
 /** The input for `editProfile` that makes these changes, with only the fields that they touch. */
 export function profileEditFor(profile: Changeable, changes: readonly ProfileChange[]): Partial<Changeable> {
   const edit: Partial<Changeable> = {}
   for (const change of changes) {
-    const { nativeLanguages, availability } = { ...profile, ...edit }
+    const { nativeLanguages, fluentLanguages = [], availability } = { ...profile, ...edit }
     if (change.kind === 'add_mode') edit.mode = 'both'
     else if (change.kind === 'add_native_language') edit.nativeLanguages = [...nativeLanguages, change.language]
+    else if (change.kind === 'add_fluent_language') edit.fluentLanguages = [...fluentLanguages, change.language]
+    else if (change.kind === 'accept_fluent') edit.acceptsFluent = true
     else edit.availability = availability.map((free, slot) => (slot === slotIndexOf(change) ? 1 : free))
   }
   return edit

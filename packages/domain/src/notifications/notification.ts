@@ -13,6 +13,7 @@ const notificationPayloads = {
   missed_call: AboutTandem,
   tandem_started: AboutTandem,
   tandem_ended: AboutTandem,
+  partner_request: z.object({}),
   meeting_reminder: AboutMeeting,
   meeting_question: AboutMeeting,
   support_reply: z.object({}),

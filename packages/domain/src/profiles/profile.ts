@@ -17,17 +17,19 @@ const PreferredName = optionalText('displayName', NAME_LIMIT)
   .overwrite((name) => (isVisible(name) ? onOneLine(name) : ''))
   .describe('What greetings call the learner. If it is empty, they use the whole name.')
 
-const languageList = (emptyMessage: string) =>
-  setOf(Language)
-    .min(1, emptyMessage)
-    .max(LANGUAGE_LIMIT, fault({ key: 'rules.profile.tooManyLanguages', facts: { max: LANGUAGE_LIMIT } }))
+const Languages = setOf(Language).max(
+  LANGUAGE_LIMIT,
+  fault({ key: 'rules.profile.tooManyLanguages', facts: { max: LANGUAGE_LIMIT } }),
+)
 
 /** What a learner fills in at sign-up, and can edit later. */
 export const ProfileFields = z.object({
   displayName: DisplayName,
   preferredName: PreferredName.optional(),
-  nativeLanguages: languageList(fault('rules.profile.nativeMissing')),
-  targetLanguages: languageList(fault('rules.profile.targetMissing')),
+  nativeLanguages: Languages.min(1, fault('rules.profile.nativeMissing')),
+  fluentLanguages: Languages.optional().describe('Spoken well enough to teach. A native language is left out of it.'),
+  acceptsFluent: z.boolean().optional().describe('A partner who is fluent, but no native speaker, would suit.'),
+  targetLanguages: Languages.min(1, fault('rules.profile.targetMissing')),
   goals: setOf(Skill).min(1, fault('rules.choose.skill')),
   interests: setOf(Interest),
   availability: Availability.refine((slots) => slots.includes(1), fault('rules.profile.neverFree')),

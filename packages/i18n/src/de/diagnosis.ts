@@ -62,9 +62,24 @@ export const diagnosis: Translation<'diagnosis'> = {
     byHand: 'Du kannst trotzdem von Hand vermitteln.',
     openApplication: 'Anmeldung öffnen',
   },
+  button: {
+    online: 'Auch online',
+    in_person: 'Auch vor Ort',
+    slots: '{{slots, list, capital}}',
+    accept_fluent: 'Auch fließend Sprechende',
+    add_fluent_language: 'Ich spreche fließend {{language, language}}',
+    add_native_language: 'Ich spreche {{language, language}} wie eine Muttersprache',
+    done: 'Deine Angaben sind aktualisiert',
+    undo: 'Rückgängig',
+  },
   change: {
     online: 'mit Treffen auch online',
     in_person: 'mit Treffen auch vor Ort',
+    accept_fluent: 'mit einem fließend sprechenden Gegenüber',
+    fluentLanguage: {
+      learner: 'mit {{language, language}} im Profil (falls du es fließend sprichst)',
+      coordinator: 'mit {{language, language}} im Profil (falls fließend gesprochen)',
+    },
     slots: 'mit Zeit am {{slots, list}}',
     language: {
       learner: 'mit {{language, language}} im Profil (falls du es wie eine Muttersprache sprichst)',

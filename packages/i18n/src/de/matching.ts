@@ -35,6 +35,7 @@ export const matching: Translation<'matching'> = {
     speaks: 'Spricht {{languages}}',
     learns: 'Lernt {{language, language}}',
     interests: 'Gemeinsame Interessen',
+    notInQueue: 'Nicht auf der Suche',
     noInterests: 'Keine.',
     time: 'Gemeinsame Zeit',
     hours_zero: 'Keine.',
@@ -46,6 +47,8 @@ export const matching: Translation<'matching'> = {
       other_university_decides: 'Andere Hochschule entscheidet',
       no_shared_time: 'Keine gemeinsame Zeit',
       both_beginners: 'Beide ohne Vorkenntnisse',
+      unseen: 'Vielleicht nicht mehr da',
+      kept_apart_before: 'Schon einmal getrennt',
       level_not_set: 'Niveau fehlt',
     },
     warningHint: {
@@ -55,6 +58,10 @@ export const matching: Translation<'matching'> = {
         'Über jedes Tandem dieser Person entscheidet vorerst ihre eigene Hochschule ({{university}}).',
       no_shared_time: 'Die beiden können sich schreiben, aber Anrufe und Treffen werden schwierig.',
       both_beginners: 'Vielleicht fehlt den beiden eine gemeinsame Sprache für den Anfang.',
+      unseen:
+        'Seit mindestens {{days}} Tagen nicht in der App: {{names}}. Prüfe vor dem Bestätigen, ob die Anmeldung noch aktuell ist.',
+      kept_apart_before:
+        'Die Koordination hat dieses Paar schon einmal abgelehnt, oder eine Meldung oder Sperre hat das Tandem beendet.',
       level_not_set: 'Ein fehlendes Niveau zählt bei den Punkten als A0. Frag danach, bevor du bestätigst.',
     },
   },

@@ -51,6 +51,7 @@ export const rules: Translation<'rules'> = {
     nativeMissing: 'Wähle die Sprache, die du am besten sprichst.',
     targetMissing: 'Wähle eine Sprache, die du lernen möchtest.',
     tooManyLanguages: 'Wähle höchstens {{max}} Sprachen.',
+    partnerCode: 'Ein Code besteht aus {{length}} Buchstaben und Ziffern.',
     languageClash: '{{language, language}} kann nicht zugleich Muttersprache und Lernsprache sein.',
     neverFree: 'Wähle mindestens eine Zeit, zu der du kannst.',
   },

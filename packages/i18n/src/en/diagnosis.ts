@@ -57,10 +57,25 @@ export const diagnosis = {
     byHand: 'You can still pair by hand.',
     openApplication: 'Open the application',
   },
-  // One or more of the first four make the list of changes.
+  button: {
+    online: 'Online too',
+    in_person: 'In person too',
+    slots: '{{slots, list, capital}}',
+    accept_fluent: 'A fluent partner',
+    add_fluent_language: 'I speak {{language, language}} fluently',
+    add_native_language: 'I speak {{language, language}} like a native',
+    done: 'Your preferences are updated',
+    undo: 'Undo',
+  },
+  // The last four take a list of the others.
   change: {
     online: 'meeting online too',
     in_person: 'meeting in person too',
+    accept_fluent: 'accepting a fluent partner',
+    fluentLanguage: {
+      learner: 'adding {{language, language}} (if you speak it fluently)',
+      coordinator: 'adding {{language, language}} (if they speak it fluently)',
+    },
     slots: 'being free on {{slots, list}}',
     language: {
       learner: 'adding {{language, language}} (if you speak it like a native)',

@@ -33,6 +33,7 @@ export const matching = {
     speaks: 'Speaks {{languages}}',
     learns: 'Learning {{language, language}}',
     interests: 'Shared interests',
+    notInQueue: 'Not in the queue',
     noInterests: 'None in common.',
     time: 'Time in common',
     hours_zero: 'None.',
@@ -44,6 +45,8 @@ export const matching = {
       other_university_decides: 'The other university decides',
       no_shared_time: 'No time in common',
       both_beginners: 'Two complete beginners',
+      unseen: 'May have left',
+      kept_apart_before: 'Kept apart before',
       level_not_set: 'Level not set',
     },
     warningHint: {
@@ -52,6 +55,9 @@ export const matching = {
       other_university_decides: 'For now, {{university}} decides on each tandem of its learner itself.',
       no_shared_time: 'They can write to each other, but will find it hard to call or meet.',
       both_beginners: 'They may have no language in which to get started.',
+      unseen:
+        'Not seen in the app for {{days}} days or more: {{names}}. Check that they are still at the university before you confirm.',
+      kept_apart_before: 'A coordinator once rejected this pair, or a report or suspension ended their tandem.',
       level_not_set: 'A level that is not set counts as A0 in the score. Ask for it before you confirm.',
     },
   },

@@ -47,6 +47,7 @@ export const rules = {
     nativeMissing: 'Choose the language you speak best.',
     targetMissing: 'Choose a language to learn.',
     tooManyLanguages: 'Choose at most {{max}} languages.',
+    partnerCode: 'A code has {{length}} letters and digits.',
     languageClash: '{{language, language}} cannot be both a native language and one that you are learning.',
     neverFree: 'Choose at least one time when you are free.',
   },

@@ -66,9 +66,24 @@ export const diagnosis: Translation<'diagnosis'> = {
     byHand: 'Aun así, puedes emparejar a mano.',
     openApplication: 'Abrir la solicitud',
   },
+  button: {
+    online: 'También en línea',
+    in_person: 'También en persona',
+    slots: '{{slots, list, capital}}',
+    accept_fluent: 'Una pareja con fluidez',
+    add_fluent_language: 'Hablo {{language, language}} con fluidez',
+    add_native_language: 'Hablo {{language, language}} como lengua materna',
+    done: 'Tus preferencias se han actualizado',
+    undo: 'Deshacer',
+  },
   change: {
     online: 'aceptar también encuentros en línea',
     in_person: 'aceptar también encuentros presenciales',
+    accept_fluent: 'aceptar a alguien que hable con fluidez',
+    fluentLanguage: {
+      learner: 'añadir el {{language, language}} (si lo hablas con fluidez)',
+      coordinator: 'añadir el {{language, language}} (si lo habla con fluidez)',
+    },
     slots: 'estar libre {{slots, list}}',
     language: {
       learner: 'añadir el {{language, language}} (si lo hablas como una lengua materna)',

@@ -34,6 +34,7 @@ export const matching: Translation<'matching'> = {
     speaks: 'Habla: {{languages}}',
     learns: 'Aprende {{language, language}}',
     interests: 'Intereses en común',
+    notInQueue: 'No está en la lista de espera',
     noInterests: 'Ninguno.',
     time: 'Horas en común',
     hours_zero: 'Ninguna.',
@@ -45,6 +46,8 @@ export const matching: Translation<'matching'> = {
       other_university_decides: 'Decide la otra universidad',
       no_shared_time: 'Sin horas en común',
       both_beginners: 'Dos principiantes desde cero',
+      unseen: 'Posible baja',
+      kept_apart_before: 'Pareja ya descartada',
       level_not_set: 'Nivel sin indicar',
     },
     warningHint: {
@@ -53,6 +56,10 @@ export const matching: Translation<'matching'> = {
       other_university_decides: 'Por ahora, {{university}} decide por sí misma cada tándem de su estudiante.',
       no_shared_time: 'Pueden escribirse, pero les costará llamarse o verse.',
       both_beginners: 'Puede que no tengan ningún idioma con el que empezar.',
+      unseen:
+        'Sin abrir la aplicación desde hace {{days}} días o más: {{names}}. Antes de confirmar, comprueba que no se trata de una baja en la universidad.',
+      kept_apart_before:
+        'La coordinación ya rechazó esta pareja, o una denuncia o una suspensión puso fin a su tándem.',
       level_not_set: 'Un nivel sin indicar cuenta como A0 en la puntuación. Pídelo antes de confirmar.',
     },
   },

@@ -49,6 +49,7 @@ export const rules: Translation<'rules'> = {
     nativeMissing: 'Elige el idioma que mejor hablas.',
     targetMissing: 'Elige un idioma que quieras aprender.',
     tooManyLanguages: 'Elige como máximo {{max}} idiomas.',
+    partnerCode: 'Un código tiene {{length}} letras y cifras.',
     languageClash: 'El {{language, language}} no puede ser a la vez tu lengua materna y un idioma que aprendes.',
     neverFree: 'Elige al menos una franja en la que estés libre.',
   },

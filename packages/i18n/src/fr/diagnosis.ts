@@ -62,9 +62,24 @@ export const diagnosis: Translation<'diagnosis'> = {
     byHand: 'Vous pouvez toujours jumeler à la main.',
     openApplication: 'Ouvrir la candidature',
   },
+  button: {
+    online: 'En ligne aussi',
+    in_person: 'Sur place aussi',
+    slots: '{{slots, list, capital}}',
+    accept_fluent: 'Un binôme qui parle couramment',
+    add_fluent_language: 'Je parle couramment {{language, language}}',
+    add_native_language: 'Je parle {{language, language}} comme une langue maternelle',
+    done: 'Vos préférences sont à jour',
+    undo: 'Annuler',
+  },
   change: {
     online: 'accepter aussi les rencontres en ligne',
     in_person: 'accepter aussi les rencontres sur place',
+    accept_fluent: 'accepter un binôme qui parle couramment',
+    fluentLanguage: {
+      learner: 'ajouter {{language, language, le}} (si vous le parlez couramment)',
+      coordinator: 'ajouter {{language, language, le}} (si cette personne le parle couramment)',
+    },
     slots: 'être libre {{slots, list}}',
     language: {
       learner: 'ajouter {{language, language, le}} (si vous le parlez comme une langue maternelle)',

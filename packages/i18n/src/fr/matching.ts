@@ -34,6 +34,7 @@ export const matching: Translation<'matching'> = {
     speaks: 'Parle : {{languages}}',
     learns: 'Apprend {{language, language, le}}',
     interests: 'Intérêts communs',
+    notInQueue: 'Hors de la file d’attente',
     noInterests: 'Aucun en commun.',
     time: 'Temps en commun',
     hours_zero: 'Aucun.',
@@ -45,6 +46,8 @@ export const matching: Translation<'matching'> = {
       other_university_decides: 'L’autre université décide',
       no_shared_time: 'Aucun créneau commun',
       both_beginners: 'Aucune notion des deux côtés',
+      unseen: 'Départ possible',
+      kept_apart_before: 'Tandem déjà écarté',
       level_not_set: 'Niveau non indiqué',
     },
     warningHint: {
@@ -54,6 +57,9 @@ export const matching: Translation<'matching'> = {
         'Pour l’instant, l’autre université ({{university}}) décide elle-même de chaque tandem de son membre.',
       no_shared_time: 'Ces personnes pourront s’écrire, mais auront du mal à s’appeler ou à se voir.',
       both_beginners: 'Il leur manquera peut-être une langue commune pour démarrer.',
+      unseen:
+        'Aucune visite depuis {{days}} jours ou plus : {{names}}. Avant de confirmer, vérifiez qu’il ne s’agit pas d’un départ de l’université.',
+      kept_apart_before: 'La coordination a déjà refusé ce tandem, ou un signalement ou une suspension y a mis fin.',
       level_not_set: 'Un niveau non indiqué compte comme A0 dans le score. Demandez-le avant de confirmer.',
     },
   },

@@ -49,6 +49,7 @@ export const rules: Translation<'rules'> = {
     nativeMissing: 'Choisissez la langue que vous parlez le mieux.',
     targetMissing: 'Choisissez une langue à apprendre.',
     tooManyLanguages: 'Choisissez au maximum {{max}} langues.',
+    partnerCode: 'Un code compte {{length}} lettres et chiffres.',
     languageClash:
       '{{language, language, le, capital}} ne peut pas être à la fois votre langue maternelle et une langue que vous apprenez.',
     neverFree: 'Choisissez au moins un créneau où vous êtes libre.',

@@ -1,8 +1,10 @@
 import type { Profile } from '@tandem/domain/profiles/profile'
 import { useRouter } from 'expo-router'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
+import { OwnPartnerDialog } from '@/features/matching/OwnPartnerDialog'
 import { useAccount } from '@/hooks/useSession'
 import { modeName } from '@/i18n/format'
 import { StatusHero } from './StatusHero'
@@ -13,6 +15,7 @@ export function AwaitingMatch({ profile }: { profile: Profile }) {
   const { t } = useTranslation()
   const router = useRouter()
   const { status } = useAccount()
+  const [isAsking, setAsking] = useState(false)
   const seats = profile.targets.filter(({ tandemId }) => !tandemId)
   if (seats.length === 0) return null
 
@@ -32,7 +35,17 @@ export function AwaitingMatch({ profile }: { profile: Profile }) {
           subtitle={`${modeName(profile.mode)} · ${freeTimes}`}
           onPress={() => router.push('/preferences')}
         />
+        {status === 'active' && (
+          <ListRow
+            icon="user-group"
+            tone="primary"
+            title={t('ownPartner.title')}
+            subtitle={t('ownPartner.hint')}
+            onPress={() => setAsking(true)}
+          />
+        )}
       </Card>
+      {isAsking && <OwnPartnerDialog onClose={() => setAsking(false)} />}
     </>
   )
 }

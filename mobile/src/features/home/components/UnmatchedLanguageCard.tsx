@@ -7,6 +7,7 @@ import { Divider } from '@/components/ListRow'
 import { Text } from '@/components/Text'
 import { SwitchRow } from '@/components/Toggles'
 import { MyDiagnosis } from '@/features/matching/DiagnosisText'
+import { OwnPartnerStatus, useOwnPartner } from '@/features/matching/OwnPartnerStatus'
 import { TargetRow } from '@/features/me/components/TargetRow'
 import { useWrite } from '@/hooks/useApi'
 import { timeAgo } from '@/i18n/format'
@@ -51,13 +52,17 @@ function Looking({ target }: { target: Target }) {
 
 /** One language with no tandem. */
 export function UnmatchedLanguageCard({ target }: { target: Target }) {
+  const ownPartner = useOwnPartner(target.language)
+  const isAgreed = ownPartner.wish?.state === 'agreed'
+  const hasSomeoneInMind = isAgreed || ownPartner.wish?.state === 'code_entered' || ownPartner.requests.length > 0
   return (
     <Card flush>
       <TargetRow target={target} />
       <Divider />
       <View className="gap-3 p-4">
-        <Looking target={target} />
-        {!!target.waitingSince && <MyDiagnosis language={target.language} />}
+        {!isAgreed && <Looking target={target} />}
+        {!!target.waitingSince && !hasSomeoneInMind && <MyDiagnosis language={target.language} />}
+        <OwnPartnerStatus {...ownPartner} />
       </View>
     </Card>
   )

@@ -16,6 +16,8 @@ export function ProfileConflictDialog({ conflict }: { conflict: EditConflict<Pro
         preferredName: { label: t('onboarding.fields.preferredName') },
         bio: { label: t('onboarding.preferences.about') },
         nativeLanguages: { label: t('onboarding.fields.nativeLanguages'), show: languageNames },
+        fluentLanguages: { label: t('fluent.languages'), show: (languages = []) => languageNames(languages) },
+        acceptsFluent: { label: t('fluent.accept'), show: (accepts) => t(accepts ? 'fluent.yes' : 'fluent.no') },
         targetLanguages: { label: t('onboarding.fields.targetLanguages'), show: languageNames },
         mode: { label: t('onboarding.fields.mode'), show: modeName },
         availability: { label: freeTime, show: (week) => <WeekGrid label={freeTime} value={week} /> },

@@ -1,6 +1,6 @@
 import { BIO_LIMIT, LANGUAGE_LIMIT, type ProfileFields } from '@tandem/domain/profiles/profile'
 import { interests } from '@tandem/domain/profiles/traits'
-import { useFormContext } from 'react-hook-form'
+import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AvailabilityGrid } from '@/components/AvailabilityGrid'
@@ -9,6 +9,7 @@ import { FormField } from '@/components/FormField'
 import { IconTile } from '@/components/Icon'
 import { LanguagesPicker } from '@/components/LanguagePicker'
 import { RadioCard } from '@/components/RadioCard'
+import { SwitchRow } from '@/components/Toggles'
 import { interestIcons, modeIcons, skillOptions } from '@/components/traits'
 import { useField } from '@/hooks/useSchemaForm'
 import { interestName, modeName } from '@/i18n/format'
@@ -80,6 +81,31 @@ export function LanguageInputs() {
         hint={t('onboarding.fields.targetHint')}
         exclude={native.value}
         max={LANGUAGE_LIMIT}
+      />
+    </>
+  )
+}
+
+export function FluentInputs() {
+  const { t } = useTranslation()
+  const { value: languages = [], ...fluent } = useProfileField('fluentLanguages')
+  const accepts = useProfileField('acceptsFluent')
+  const nativeLanguages = useWatch<ProfileFields, 'nativeLanguages'>({ name: 'nativeLanguages' })
+  return (
+    <>
+      <LanguagesPicker
+        {...fluent}
+        value={languages}
+        label={t('fluent.languages')}
+        hint={t('fluent.languagesHint')}
+        exclude={nativeLanguages}
+        max={LANGUAGE_LIMIT}
+      />
+      <SwitchRow
+        label={t('fluent.accept')}
+        hint={t('fluent.acceptHint')}
+        value={!!accepts.value}
+        onChange={accepts.onChange}
       />
     </>
   )

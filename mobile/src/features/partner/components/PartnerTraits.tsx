@@ -5,8 +5,9 @@ import { ListRow } from '@/components/ListRow'
 import { Tag, TagRow } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { interestIcons, skillIcons } from '@/components/traits'
+import { SpokenLanguageRows } from '@/features/matching/SpokenLanguageRows'
 import { useAccount } from '@/hooks/useSession'
-import { describeLevel, formatList, interestName, languageName, languageNames, skillName } from '@/i18n/format'
+import { describeLevel, formatList, interestName, languageName, skillName } from '@/i18n/format'
 
 type Props = { profile: NonNullable<MyTandem['partner']['profile']> }
 
@@ -14,7 +15,7 @@ export function LanguagesCard({ profile }: Props) {
   const { t } = useTranslation()
   return (
     <Card flush title={t('partner.languages')}>
-      <ListRow icon="comment" title={languageNames(profile.nativeLanguages)} subtitle={t('partner.native')} />
+      <SpokenLanguageRows profile={profile} />
       {profile.targets.map((target) => (
         <ListRow
           key={target.language}

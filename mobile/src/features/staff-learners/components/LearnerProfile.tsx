@@ -28,6 +28,10 @@ export function LearnerProfile({ profile }: { profile: Profile }) {
       <Card title={t('learners.detail.profile')}>
         <View className="gap-1.5">
           <Fact label={t('learners.detail.speaks')} value={languageNames(profile.nativeLanguages)} />
+          {!!profile.fluentLanguages?.length && (
+            <Fact label={t('fluent.speaker')} value={languageNames(profile.fluentLanguages)} />
+          )}
+          {profile.acceptsFluent && <Fact label={t('fluent.accepts')} value={t('fluent.yes')} />}
           <Fact label={t('learners.detail.mode')} value={modeName(profile.mode)} />
           <Fact label={t('learners.detail.goals')} value={formatList(profile.goals.map(skillName))} />
           <Fact label={t('learners.detail.interests')} value={formatList(profile.interests.map(interestName))} />

@@ -1,5 +1,6 @@
 import type { PairWarning } from '@tandem/domain/matching/rules'
 import type { Fit, SeatHolder } from '@tandem/domain/matching/schemas'
+import { hasWaitedLong, UNSEEN_DAYS } from '@tandem/domain/matching/seat'
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -11,12 +12,13 @@ import { Tag, TagRow } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { interestIcons } from '@/components/traits'
 import { WeekGrid } from '@/components/WeekGrid'
-import { interestName, languageName, languageNames } from '@/i18n/format'
+import { interestName, languageName, languageNames, msSince } from '@/i18n/format'
 import { formatScore, levelOf, namesOf, reportedAmong } from '../describe'
 import { ScoreBreakdown } from './ScoreBar'
 
 function LearnerCard({ learner }: { learner: SeatHolder }) {
   const { t } = useTranslation()
+  const { fluentLanguages, waitingSince } = learner
   return (
     <Card className="min-w-56 flex-1">
       <View className="flex-row items-center gap-3">
@@ -30,11 +32,23 @@ function LearnerCard({ learner }: { learner: SeatHolder }) {
       </View>
       <View>
         <Text variant="small">{t('matching.fit.speaks', { languages: languageNames(learner.nativeLanguages) })}</Text>
+        {fluentLanguages.length > 0 && (
+          <Text variant="small">{t('fluent.speaks', { languages: fluentLanguages })}</Text>
+        )}
         <Text variant="small">{t('matching.fit.learns', { language: languageName(learner.language) })}</Text>
         <Text variant="small" tone="muted">
           {levelOf(learner)}
         </Text>
       </View>
+      <TagRow>
+        <Tag
+          icon="clock"
+          tone={hasWaitedLong(waitingSince, new Date()) ? 'warning' : 'neutral'}
+          label={
+            waitingSince ? t('inbox.state.waiting', { time: msSince(waitingSince) }) : t('matching.fit.notInQueue')
+          }
+        />
+      </TagRow>
     </Card>
   )
 }
@@ -45,12 +59,13 @@ function Warning({ warning, fit, learners }: { warning: PairWarning; fit: Fit; l
   const { t } = useTranslation()
   const router = useRouter()
   const reported = warning === 'open_report' ? reportedAmong(learners, fit) : []
+  const named = warning === 'unseen' ? learners.filter(({ isUnseen }) => isUnseen) : reported
   const university = learners.find(({ isOwn }) => !isOwn)?.universityName ?? ''
   return (
     <Banner
       tone={toneOf(warning)}
       title={t(`matching.fit.warning.${warning}`)}
-      message={t(`matching.fit.warningHint.${warning}`, { names: namesOf(reported), university })}
+      message={t(`matching.fit.warningHint.${warning}`, { names: namesOf(named), university, days: UNSEEN_DAYS })}
     >
       {reported.length > 0 && (
         <TagRow>

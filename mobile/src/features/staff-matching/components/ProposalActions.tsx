@@ -47,7 +47,7 @@ export function ProposalActions({
         icon="check-double"
         label={
           decisions.isConfirmingClear
-            ? t('matching.proposals.confirming', { done: decisions.confirmedSoFar })
+            ? t('matching.proposals.confirming', { done: Math.max(decisions.clearAtStart - withoutWarning, 0) })
             : t('matching.proposals.confirmClear', { count: withoutWarning })
         }
         loading={decisions.isConfirmingClear}

@@ -1,6 +1,7 @@
 import type { Proposal } from '@tandem/domain/matching/schemas'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { DetailHeader } from '@/components/ListDetail'
 import { Scroller } from '@/components/Scroller'
@@ -23,6 +24,16 @@ export function ProposalDetail({ proposal, decisions }: { proposal: Proposal; de
         onClose={() => openProposal(undefined)}
       />
       <Scroller contentContainerStyle={{ padding: 16, gap: 4 }}>
+        {proposal.isAskedFor && (
+          <View className="pb-2">
+            <Banner
+              tone="primary"
+              icon="user-group"
+              title={t('ownPartner.askedFor')}
+              message={t('ownPartner.askedForHint')}
+            />
+          </View>
+        )}
         <FitDetail fit={proposal} learners={proposal.learners} />
         {proposal.learners
           .filter(({ isOwn }) => isOwn)

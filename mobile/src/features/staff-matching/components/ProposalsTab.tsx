@@ -7,7 +7,7 @@ import { ListDetail } from '@/components/ListDetail'
 import { ListRow } from '@/components/ListRow'
 import { PagedList } from '@/components/PagedList'
 import { SelectableRow } from '@/components/SelectableRow'
-import { TagRow } from '@/components/Tag'
+import { Tag, TagRow } from '@/components/Tag'
 import { usePagedRead, useRead } from '@/hooks/useApi'
 import { type Selection, useSelection } from '@/hooks/useSelection'
 import { describePair, namesOf } from '../describe'
@@ -21,6 +21,7 @@ import { RefusedProposals } from './RefusedProposals'
 import { ScoreMark } from './ScoreBar'
 
 function ProposalRow({ proposal, ticked }: { proposal: Proposal; ticked: Selection<Proposal> }) {
+  const { t } = useTranslation()
   const { proposalId, openProposal } = useMatchingParams()
   const names = namesOf(proposal.learners)
   const isOpen = proposal.id === proposalId
@@ -34,6 +35,8 @@ function ProposalRow({ proposal, ticked }: { proposal: Proposal; ticked: Selecti
         onPress={() => openProposal(proposal.id)}
       >
         <TagRow>
+          {proposal.isAskedFor && <Tag tone="primary" icon="user-group" label={t('ownPartner.askedFor')} />}
+          {proposal.fluentIds.length > 0 && <Tag tone="accent" label={t('fluent.speaker')} />}
           <WarningTags fit={proposal} />
         </TagRow>
       </ListRow>

@@ -18,6 +18,7 @@ import { useSelection, type Selection } from '@/hooks/useSelection'
 import { languageName, languageNames, timeSince } from '@/i18n/format'
 import { api } from '@/services/server'
 import { useMatchingParams } from '../useMatchingParams'
+import { FluentRunOffer } from './FluentRunOffer'
 import { BulkActionsBar, LIST_WIDTH, type TabProps } from './lists'
 import { SeatPane } from './SeatPane'
 
@@ -119,6 +120,7 @@ export function UnmatchedTab({ language, filter }: TabProps) {
           />
         </BulkActionsBar>
       )}
+      {!language && ticked.items.length === 0 && <FluentRunOffer />}
       {message.dialog}
     </>
   )

@@ -46,6 +46,8 @@ function privateReason({ say }: SeatStory, cause: PrivateCause): AnyPhrase {
 function nameOfChange(change: ProfileChange): AnyPhrase {
   if (change.kind === 'add_slot') return { key: `matchingDrafts.change.${change.part}`, facts: change }
   if (change.kind === 'add_native_language') return { key: 'matchingDrafts.change.native', facts: change }
+  if (change.kind === 'add_fluent_language') return { key: 'matchingDrafts.change.add_fluent_language', facts: change }
+  if (change.kind === 'accept_fluent') return { key: 'matchingDrafts.change.accept_fluent' }
   return { key: `matchingDrafts.change.${change.mode}` }
 }
 

@@ -63,6 +63,8 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     morning: '{{day, weekday}}vormittag',
     afternoon: '{{day, weekday}}nachmittag',
     evening: '{{day, weekday}}abend',
+    add_fluent_language: '{{language, language}} als fließend gesprochene Sprache',
+    accept_fluent: 'dass ein fließend sprechendes Gegenüber für dich passt',
     native: '{{language, language}} als Muttersprache',
     online: 'Online-Treffen',
     in_person: 'Treffen vor Ort',

@@ -87,6 +87,14 @@ export const refusals: Translation<'refusals'> = {
   matching: {
     proposalNotFound: 'Dieser Vorschlag wurde nicht gefunden.',
     notLearning: 'Diese Person lernt kein {{language, language}}.',
+    otherRun: 'Ein anderes Matching läuft gerade. Starte dieses, sobald es fertig ist.',
+    ownCode: 'Das ist dein eigener Code. Gib ihn der anderen Person, damit sie ihn eingibt.',
+    codeDoesNotFit:
+      'Dieser Code funktioniert für dich nicht. Prüft ihn gemeinsam. Ihr müsst jeweils die Sprache sprechen, die das Gegenüber lernt, darin noch kein Tandem haben und euch auf dieselbe Art treffen können.',
+    requestGone: 'Diese Anfrage ist nicht mehr offen.',
+    ownTandem: 'Du hast schon ein Tandem für {{language, language}}.',
+    noLongerFit:
+      'Eure Sprachen oder Arten des Treffens passen nicht mehr zusammen. Prüft eure Angaben und frag dann noch einmal.',
     seatTaken: 'Eine dieser Personen hat schon ein Tandem in dieser Sprache.',
   },
   obstacles: {
@@ -105,6 +113,8 @@ export const refusals: Translation<'refusals'> = {
     ended: 'Ein früheres Tandem der beiden wurde beendet. Du kannst trotzdem von Hand ein neues vermitteln.',
     rejected: 'Die Koordination hat dieses Tandem abgelehnt. Du kannst es trotzdem von Hand vermitteln.',
     expired: 'Dieser Vorschlag wurde nicht rechtzeitig bestätigt und ist verfallen.',
+    own_partner: 'Eine der beiden Personen hat sich eine eigene Tandemperson gewünscht.',
+    withdrawn: 'Eine der beiden Personen hat den Wunsch nach diesem Tandem zurückgezogen.',
     replaced: 'Ein neueres Matching hat diesen Vorschlag ersetzt.',
     confirmed: 'Dieser Vorschlag wurde schon bestätigt.',
   },

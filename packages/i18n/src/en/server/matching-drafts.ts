@@ -59,6 +59,8 @@ export const matchingDrafts = {
     morning: '{{day, weekday}} morning',
     afternoon: '{{day, weekday}} afternoon',
     evening: '{{day, weekday}} evening',
+    add_fluent_language: '{{language, language}} as a language that you speak fluently',
+    accept_fluent: 'that a fluent partner would suit you',
     native: '{{language, language}} as a native language',
     online: 'meeting online',
     in_person: 'meeting in person',

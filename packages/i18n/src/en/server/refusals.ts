@@ -83,6 +83,13 @@ export const refusals = {
   matching: {
     proposalNotFound: 'This proposal was not found.',
     notLearning: 'This learner is not learning {{language, language}}.',
+    otherRun: 'Another run is under way. Start this one when it has finished.',
+    ownCode: 'This is your own code. Give it to your friend to enter.',
+    codeDoesNotFit:
+      'This code does not work for you. Check it with your friend. Each of you must speak the language that the other learns, have no tandem in it, and allow a way of meeting in common.',
+    requestGone: 'This request is no longer open.',
+    ownTandem: 'You already have a tandem in {{language, language}}.',
+    noLongerFit: 'Your languages or ways of meeting no longer fit. Check your preferences together, then ask again.',
     seatTaken: 'One of these learners has a tandem in this language already.',
   },
   // The coordinators of both universities read these, so none says which of the two learners it is about.
@@ -100,6 +107,8 @@ export const refusals = {
     ended: 'An earlier tandem of theirs has ended. You can still pair them by hand.',
     rejected: 'A coordinator has rejected this pair. You can still pair them by hand.',
     expired: 'This proposal was not confirmed in time, and has lapsed.',
+    own_partner: 'One of them has asked for a partner of their own.',
+    withdrawn: 'One of them has withdrawn the request for this pair.',
     replaced: 'A newer matching run has replaced this proposal.',
     confirmed: 'This proposal has been confirmed already.',
   },

@@ -60,6 +60,8 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     morning: 'el {{day, weekday}} por la mañana',
     afternoon: 'el {{day, weekday}} por la tarde',
     evening: 'el {{day, weekday}} por la noche',
+    add_fluent_language: 'el {{language, language}} como idioma que hablas con fluidez',
+    accept_fluent: 'que te sirve una pareja que hable con fluidez',
     native: 'el {{language, language}} como lengua materna',
     online: 'los encuentros en línea',
     in_person: 'los encuentros en persona',

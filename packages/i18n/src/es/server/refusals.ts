@@ -85,6 +85,14 @@ export const refusals: Translation<'refusals'> = {
   matching: {
     proposalNotFound: 'No se ha encontrado esta propuesta.',
     notLearning: 'Esta persona no está aprendiendo {{language, language}}.',
+    otherRun: 'Hay otra ronda en curso. Inicia esta cuando termine.',
+    ownCode: 'Este es tu propio código. Dáselo a la otra persona para que lo introduzca.',
+    codeDoesNotFit:
+      'Este código no te sirve. Compruébalo con quien te lo dio. Cada persona debe hablar el idioma que aprende la otra, no tener ya un tándem en él y aceptar una misma forma de encuentro.',
+    requestGone: 'Esta petición ya no está abierta.',
+    ownTandem: 'Ya tienes un tándem de {{language, language}}.',
+    noLongerFit:
+      'Los idiomas o las formas de encuentro ya no encajan. Revisa las preferencias con la otra persona y vuelve a pedirlo.',
     seatTaken: 'Una de estas personas ya tiene un tándem en este idioma.',
   },
   obstacles: {
@@ -102,6 +110,8 @@ export const refusals: Translation<'refusals'> = {
     ended: 'Ya tuvieron un tándem que finalizó. Aún puedes formar otro manualmente.',
     rejected: 'La coordinación ha rechazado este tándem. Aún puedes formarlo manualmente.',
     expired: 'Esta propuesta no se confirmó a tiempo y ha caducado.',
+    own_partner: 'Una de estas personas ha pedido su propia pareja de tándem.',
+    withdrawn: 'Una de estas personas ha retirado la petición de esta pareja.',
     replaced: 'Una ronda de emparejamiento más reciente ha sustituido esta propuesta.',
     confirmed: 'Esta propuesta ya está confirmada.',
   },

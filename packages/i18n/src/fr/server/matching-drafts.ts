@@ -62,6 +62,8 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     morning: 'le {{day, weekday}} matin',
     afternoon: 'le {{day, weekday}} après-midi',
     evening: 'le {{day, weekday}} soir',
+    add_fluent_language: '{{language, language, le}} comme langue parlée couramment',
+    accept_fluent: 'qu’un binôme qui parle couramment vous convient',
     native: '{{language, language, le}} comme langue maternelle',
     online: 'les rencontres en ligne',
     in_person: 'les rencontres sur place',

@@ -86,6 +86,14 @@ export const refusals: Translation<'refusals'> = {
   matching: {
     proposalNotFound: 'Cette proposition est introuvable.',
     notLearning: 'Cette personne n’apprend pas {{language, language, le}}.',
+    otherRun: 'Un autre jumelage est en cours. Lancez celui-ci quand il sera terminé.',
+    ownCode: 'C’est votre propre code. Donnez-le à l’autre personne pour qu’elle le saisisse.',
+    codeDoesNotFit:
+      'Ce code ne fonctionne pas pour vous. Vérifiez-le ensemble. Chaque personne doit parler la langue que l’autre apprend, sans tandem en cours dans cette langue, et accepter un même mode de rencontre.',
+    requestGone: 'Cette demande n’est plus ouverte.',
+    ownTandem: 'Vous avez déjà un tandem en {{language, language}}.',
+    noLongerFit:
+      'Vos langues ou vos modes de rencontre ne correspondent plus. Vérifiez vos préférences ensemble, puis refaites la demande.',
     seatTaken: 'L’une de ces personnes a déjà un tandem dans cette langue.',
   },
   obstacles: {
@@ -105,6 +113,8 @@ export const refusals: Translation<'refusals'> = {
     ended: 'Un précédent tandem entre ces personnes a pris fin. Vous pouvez toujours les réunir à la main.',
     rejected: 'La coordination a refusé ce tandem. Vous pouvez toujours le former à la main.',
     expired: 'Cette proposition n’a pas été confirmée à temps et a expiré.',
+    own_partner: 'L’une de ces personnes a demandé son propre binôme.',
+    withdrawn: 'L’une de ces personnes a retiré sa demande pour ce tandem.',
     replaced: 'Un jumelage plus récent a remplacé cette proposition.',
     confirmed: 'Cette proposition a déjà été confirmée.',
   },

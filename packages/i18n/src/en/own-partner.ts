@@ -1,0 +1,35 @@
+export const ownPartner = {
+  title: 'My own partner',
+  hint: 'Pair up with someone you know',
+  how: 'One of you makes a code, the other enters it, and the first agrees. A coordinator then confirms the pair.',
+  give: {
+    title: 'Give a code',
+    make: 'Make a code',
+    renew: 'New code',
+    copy: 'Copy',
+    until: 'Works until {{date}}',
+  },
+  enter: {
+    label: 'Your friend’s code',
+    send: 'Enter code',
+  },
+  request: {
+    title: '{{name}} entered your code',
+    message: '{{university}}. You would learn {{language, language}} and teach {{teaching, language}}.',
+    agree: 'Agree',
+    decline: 'Decline',
+  },
+  carryOn: 'Carry on with {{name}}',
+  wish: {
+    code_entered: 'You entered a code. The person who gave it to you still has to agree.',
+    carry_on: 'You would like to carry on with {{name}}. It takes both of you to ask, and until then nobody is told.',
+    agreed: 'You and {{name}} have asked for each other. A coordinator still has to confirm.',
+    closed: 'The pair that you asked for is not going ahead.',
+  },
+  withdraw: 'Withdraw',
+  withdrawTitle: 'Withdraw your request?',
+  withdrawMessage: 'To be paired later, you would both have to ask again.',
+  notification: 'Someone has entered your partner code',
+  askedFor: 'Asked for',
+  askedForHint: 'These two have chosen each other. The score does not apply, and no run replaces this proposal.',
+} as const
