@@ -5,6 +5,7 @@ import { questionTopics } from '@tandem/domain/support/question-topics'
 import { rankDrafts } from '@tandem/domain/support/rank-drafts'
 import { FACT_LIMIT, noFact, universityFacts } from '@tandem/domain/support/university-facts'
 import { localeCodes } from '@tandem/i18n/locales'
+import { say } from '@tandem/i18n/server'
 import { expect, test } from 'vitest'
 import { NOW } from '../../../packages/domain/test/learner-contexts'
 import { wordDraft } from '../../src/services/support/draft-words'
@@ -16,9 +17,12 @@ const everyFactAs = (text) => Object.fromEntries(universityFacts.map((fact) => [
 function everyDraft(context, facts, reader = 'en') {
   const askedAbout = (topic) => ({
     messages: ['How do I delete it?'],
+    saysUrgent: topic === 'thanks',
     ranking: { topics: [...new Set([topic, ...questionTopics])], isRecognised: true },
   })
-  const answers = questionTopics.map((topic) => rankDrafts(context, NOW, askedAbout(topic))[0])
+  const answers = questionTopics.flatMap((topic) =>
+    rankDrafts(context, NOW, askedAbout(topic)).filter(({ basis }) => basis === 'urgent' || basis === 'question'),
+  )
   return [...rankDrafts(context, NOW), ...answers].map((plan) => wordDraft(plan, { context, facts }, reader))
 }
 
@@ -37,6 +41,11 @@ test.each(Object.keys(situations).map((name, index) => [name, localeCodes[index 
 
 test.each(['noLevel', 'pending', 'partnerSilent'])('a level that is not set never reads as A0: %s', (name) => {
   expect(JSON.stringify(everyDraft(situations[name], everyFactAs('')))).not.toContain('A0')
+})
+
+test.each(localeCodes)('a draft in %s names a screen as the app does in that language', (locale) => {
+  const { bodies } = everyDraft(situations.lively, everyFactAs('')).find(({ kind }) => kind === 'leaving')
+  expect(bodies[locale]).toContain(say(locale, { key: 'settings.deletion.title' }))
 })
 
 test("a university's missing facts are the only gaps", () => {

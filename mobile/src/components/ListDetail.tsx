@@ -28,7 +28,7 @@ export function ListDetail({ list, detail, placeholder, listWidth = 380 }: ListD
       {detail ? (
         // A pane has more bars than a zoomed window can hold, so there they scroll away.
         <View className={short ? 'flex-1 web:overflow-y-auto' : 'flex-1'}>
-          <View className={short ? 'flex-1 web:min-h-[470px]' : 'flex-1'}>{detail}</View>
+          <View className={short ? 'flex-1 web:min-h-[490px]' : 'flex-1'}>{detail}</View>
         </View>
       ) : (
         wide && <View className="flex-1 items-center justify-center p-8">{placeholder}</View>

@@ -46,7 +46,8 @@ export function createTranslator(interpolation: InterpolationOptions) {
     const inWords = (fact: unknown): unknown =>
       Array.isArray(fact) ? fact.map(inWords) : isPhrase(fact) ? say(locale, fact) : fact
     const replace = Object.fromEntries(Object.entries(facts).map(([name, fact]) => [name, inWords(fact)]))
-    return translate(key, { lng: locale, count: replace.count, replace })
+    // A nested `$t(key)` gets only `replace` as its options, so the language goes there too.
+    return translate(key, { lng: locale, count: replace.count, replace: { ...replace, lng: locale } })
   }
 
   return { i18n, addLocale, say, formatsOf: (locale: Locale): Formats => formats[locale]! }

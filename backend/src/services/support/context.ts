@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@tandem/domain/common/values'
 import { minutesOf } from '@tandem/domain/meetings/hours'
+import { greetingName } from '@tandem/domain/accounts/account'
 import type { Profile } from '@tandem/domain/profiles/profile'
 import { freeTimeOf, sharedHours, sharedRanges } from '@tandem/domain/profiles/shared-time'
 import { LAST_MEETINGS_SHOWN, type LearnerContext, type TandemContext } from '@tandem/domain/support/context'
@@ -85,7 +86,7 @@ function describeLearner(learnerId: string, profile: Profile, sources: ContextSo
   return {
     ...profile,
     displayName,
-    greetingName: preferredName || displayName,
+    greetingName: greetingName({ displayName, preferredName }),
     locale: locale ?? DEFAULT_LOCALE,
     email: email ?? '',
     universityName: sources.universityOf(learnerId).name,

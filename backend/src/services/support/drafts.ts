@@ -49,7 +49,7 @@ export async function suggestDrafts(
   const plans = rankDrafts(context, Date.now(), question, pressing)
   const replies = question ? await loadReplyHeadings(coordinator) : []
   const suggested = withSavedReplies(plans, replies, question, context.locale).filter(({ basis }) => basis)
-  const urgent = urgentTopics.map((topic) => plans.find(({ kind }) => kind === topic)!)
+  const urgent = urgentTopics.map((topic) => plans.find(({ id }) => id === topic)!)
   return {
     question: question?.messages ?? [],
     drafts: await word(suggested.slice(0, DRAFT_LIMIT), plans, sources, reader),

@@ -18,9 +18,17 @@ export async function loadQuestion(learnerId: string): Promise<Question | undefi
     limit: MESSAGES_READ,
     raw: true,
   })
-  const unanswered = latest.filter(({ side, sentAt }) => side === 'a' && sentAt >= waitingSince)
+  const unanswered = latest
+    .filter(({ side, sentAt }) => side === 'a' && sentAt >= waitingSince)
+    .map(({ body, extras }) => ({ body, ...(JSON.parse(extras ?? '{}') as MessageExtras) }))
   if (unanswered.length === 0) return undefined
-  const tapped = unanswered.map(({ extras }) => (JSON.parse(extras ?? '{}') as MessageExtras).topic).find(Boolean)
   const messages = unanswered.map(({ body }) => body).reverse()
-  return { messages, tapped, ranking: await rankQuestion(messages) }
+  // The words of "This is urgent" are the app's, and name no topic.
+  const ownWords = unanswered.flatMap(({ body, urgent }) => (urgent ? [] : body)).reverse()
+  return {
+    messages,
+    tapped: unanswered.find(({ topic }) => topic)?.topic,
+    saysUrgent: ownWords.length < messages.length,
+    ranking: await rankQuestion(ownWords),
+  }
 }

@@ -38,9 +38,9 @@ export const DraftKind = z.enum([...new Set([...questionTopics, ...situationKind
 export type DraftKind = z.infer<typeof DraftKind>
 
 export const DraftBasis = z
-  .enum(['tapped', 'question', 'alternative', 'situation', 'unrecognised', 'unasked'])
+  .enum(['urgent', 'tapped', 'question', 'alternative', 'situation', 'unrecognised', 'unasked'])
   .describe(
-    'The first three come from what the learner asked. The others come from their situation: beside a question, for ' +
+    'The first four come from what the learner asked. The others come from their situation: beside a question, for ' +
       'one that was not recognised, or with none.',
   )
 export type DraftBasis = z.infer<typeof DraftBasis>

@@ -29,7 +29,7 @@ const aboutTheLearner = {
   credit: programme.answerOnCredit,
   technical: (seat, { technicalArea }) =>
     eachOnce(technicalArea, undefined, ...technicalAreas).map((area) => programme.answerOnTechnicalTrouble(seat, area)),
-  privacy: (seat, { isAboutStorage }) => programme.answerOnPrivacy(seat, isAboutStorage),
+  privacy: (seat, { privacyArea }) => programme.answerOnPrivacy(seat, privacyArea),
   thanks: programme.answerToThanks,
   safety: answerOnSafety,
   wellbeing: answerOnWellbeing,
@@ -88,7 +88,7 @@ export function answersTo(topic: QuestionTopic, seats: SeatStory[], details: Que
   const bySeat = seats
     .map((seat) => {
       const answers = [rules[topic](seat, details)].flat()
-      return { seat, answers, likelihood: likelihoodOf(topic, seat, answers[0]!, details) }
+      return { seat, answers, likelihood: seats.length > 1 ? likelihoodOf(topic, seat, answers[0]!, details) : 0 }
     })
     .sort((a, b) => b.likelihood - a.likelihood)
   return isAboutOneLanguage(topic)

@@ -1,6 +1,6 @@
 import type { AnyPhrase } from '@tandem/i18n/phrase'
 import type { OwnContext } from './context'
-import { sayingWith, timeInWords } from './drafts/wording'
+import { sayingWith, skillName, timeInWords } from './drafts/wording'
 import type { Placeholder } from './placeholders'
 
 const usualSeatOf = ({ targets }: OwnContext) => targets.find((seat) => seat.tandemId) ?? targets[0]
@@ -18,7 +18,7 @@ export function placeholderValuesOf(
 ): Partial<Record<Placeholder, string | AnyPhrase>> {
   const { goals, interests, nativeLanguages } = context
   const tandem = context.tandems.find(({ id }) => id === target?.tandemId)
-  const skills = goals.map((goal) => say(`names.skill.${goal}`))
+  const skills = goals.map(skillName)
   const values = {
     learner: context.greetingName,
     partner: tandem?.partner.displayName,

@@ -39,6 +39,8 @@ const STORAGE = startOfWord(
   'delet stor[ea] gdpr supprim effac stock conserv rgpd losch gelosch speicher gespeicher dsgvo borr elimin guard almacen',
 )
 
+const PROFILE = startOfWord('e.?mail address profil surname adresse nachname correo perfil apellido')
+
 const firstNamed = <Area extends string>(cues: Record<Area, RegExp>, folded: string) =>
   (Object.keys(cues) as Area[]).find((area) => cues[area].test(folded))
 
@@ -66,7 +68,7 @@ export function detailsOf(question: string) {
   return {
     practiceArea: practiceAreaIn(folded),
     technicalArea: firstNamed(technicalCues, folded),
-    isAboutStorage: STORAGE.test(folded),
+    privacyArea: firstNamed({ storage: STORAGE, profile: PROFILE }, folded),
     namesPerson: names,
     namesLanguage: (code: string) => languageNamers.some((namer) => names(namer.of(code))),
   }

@@ -48,6 +48,11 @@ test.each([
   expect(suggested(rankDrafts(paired(), NOW, about(topics, options)))).toEqual(expected)
 })
 
+test('"This is urgent" comes first, unless the words say what is urgent', () => {
+  const first = (topics) => rankDrafts(paired(), NOW, { ...about(topics), saysUrgent: true })[0].id
+  expect([[], ['credit'], ['wellbeing']].map(first)).toEqual(['safety unexplained', 'safety unexplained', 'wellbeing'])
+})
+
 test.each([learner({ status: 'pending' }), waiting(3), paired(), endedAt(ago(1)), withTwoLanguages()])(
   'every topic has a draft, and no two drafts share an id (%#)',
   (context) => {

@@ -3,7 +3,8 @@ import { DRAFT_LIMIT, type DraftBasis } from './advice'
 import { advise } from './advise'
 import { answersTo } from './answers'
 import type { OwnContext } from './context'
-import { seatStoriesOf } from './drafts/seat-story'
+import { planOf, seatStoriesOf } from './drafts/seat-story'
+import { answerToUrgentMark } from './drafts/urgent'
 import type { DraftPlan } from './drafts/wording'
 import { detailsOf } from './question-details'
 import { isUrgentTopic, questionTopics, type QuestionTopic } from './question-topics'
@@ -14,6 +15,8 @@ export interface Question {
   /** Oldest first. */
   messages: string[]
   tapped: StarterTopic | undefined
+  /** The learner pressed "This is urgent". */
+  saysUrgent: boolean
   ranking: QuestionRanking
 }
 
@@ -58,7 +61,12 @@ export function rankDrafts(context: OwnContext, now: number, question?: Question
   const fallback = likely.length > 0 ? 'situation' : question ? 'unrecognised' : 'unasked'
   const topics = question?.ranking.isRecognised ? question.ranking.topics : questionTopics
   const answers = new Map(topics.map((topic) => [topic, answersTo(topic, seats, details)]))
+  // The learner's own word outweighs a ranking that finds nothing alarming.
+  const isUnexplained = question?.saysUrgent && !isUrgentTopic(likely[0]?.topic ?? '')
   return withoutRepeats([
+    ...(isUnexplained
+      ? [{ ...planOf({ ...answerToUrgentMark(seats[0]!), kind: 'safety' }), basis: 'urgent' } as const]
+      : []),
     ...likely.map(({ topic, basis }) => ({ ...answers.get(topic)![0]!, basis })),
     ...[pressing ?? [], advise(context, now)].flat().map((plan): RankedPlan => ({ ...plan, basis: fallback })),
     ...[...answers.values()].flat().map((plan) => ({ ...plan, basis: null })),

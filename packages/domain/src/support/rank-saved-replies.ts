@@ -15,6 +15,8 @@ export interface ReplyHeading {
 
 export type RankedReply = ReplyHeading & { kind: 'saved_reply'; basis: DraftBasis | null }
 
+const fromQuestion: (DraftBasis | null)[] = ['urgent', 'tapped', 'question', 'alternative']
+
 const SHORTEST_KEYWORD = 4
 const STEM_LENGTH = 6
 const commonWords = new Set(
@@ -29,14 +31,19 @@ const keywordsOf = (text: string) =>
     .filter((word) => word.length >= SHORTEST_KEYWORD && !commonWords.has(word))
     .map((word) => word.replace(/s$/, '').slice(0, STEM_LENGTH))
 
-/** Those on the question's topic, and those on a subject of the university's own whose title shares a word with it. */
+/** Those on the question's topic, or whose title shares a word with it, as one on a subject like visas does. */
 function fitting(replies: ReplyHeading[], question: Question, locale: Locale): ReplyHeading[] {
   const [likeliest] = likelyTopics(question)
   const asked = new Set(keywordsOf(question.messages.join(' ')))
   return replies
-    .map((reply) => ({ reply, shared: keywordsOf(reply.title).filter((word) => asked.has(word)).length }))
-    .filter(({ reply: { topic }, shared }) => (topic && likeliest ? topic === likeliest.topic : shared > 0))
-    .sort((a, b) => Number(b.reply.locale === locale) - Number(a.reply.locale === locale) || b.shared - a.shared)
+    .map((reply) => ({
+      reply,
+      onTopic: Number(likeliest !== undefined && reply.topic === likeliest.topic),
+      readable: Number(reply.locale === locale),
+      sharedWords: keywordsOf(reply.title).filter((word) => asked.has(word)).length,
+    }))
+    .filter(({ onTopic, sharedWords }) => onTopic + sharedWords > 0)
+    .sort((a, b) => b.onTopic - a.onTopic || b.readable - a.readable || b.sharedWords - a.sharedWords)
     .map(({ reply }) => reply)
 }
 
@@ -50,7 +57,7 @@ export function withSavedReplies(
   question: Question | undefined,
   locale: Locale,
 ): (RankedPlan | RankedReply)[] {
-  const answers = plans.filter(({ basis }) => basis === 'tapped' || basis === 'question' || basis === 'alternative')
+  const answers = plans.filter(({ basis }) => fromQuestion.includes(basis))
   const leading = answers.filter(
     ({ kind }, place) => place === 0 || (question?.ranking.isUrgent && isUrgentTopic(kind)),
   )

@@ -21,15 +21,17 @@ function nobodyHasWritten({ say, bothFree, ageDays }: PairStory): Answer {
   }
 }
 
-function answerIsWaiting({ say }: PairStory, days: number): Answer {
+function answerIsWaiting({ say, bothFree }: PairStory, days: number): Answer {
   const when = daysAgo(days)
   return {
     disagrees: true,
     reason: [say('advice.reason.partnerWrote', { when })],
     paragraphs: [
       [say('pairDrafts.partnerSilent.wroteLast', { when })],
-      [say('pairDrafts.partnerSilent.look')],
-      [say('pairDrafts.partnerSilent.lookQuestion')],
+      // An old message has been seen: the chat has simply stopped there.
+      ...(days < thresholds.silentDays
+        ? [[say('pairDrafts.partnerSilent.look')], [say('pairDrafts.partnerSilent.lookQuestion')]]
+        : [[say('pairDrafts.partnerSilent.nudge'), bothFree], [say('pairDrafts.partnerSilent.elsewhereQuestion')]]),
     ],
   }
 }

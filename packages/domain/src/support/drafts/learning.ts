@@ -1,12 +1,13 @@
 import { placeholderToken } from '../placeholders'
 import { withoutTandem } from './no-tandem'
 import { levelAndTandem, searchSentence, tandemReason, type SeatStory } from './seat-story'
-import type { Answer } from './wording'
+import { skillName, type Answer } from './wording'
 
 // Answers about how to learn in a tandem.
 
 export function answerOnFirstMeeting(seat: SeatStory): Answer {
-  const { say, pair, band } = seat
+  const { say, pair, band, context } = seat
+  const skills = context.goals.map(skillName)
   return {
     reason: levelAndTandem(seat),
     paragraphs: [
@@ -17,6 +18,7 @@ export function answerOnFirstMeeting(seat: SeatStory): Answer {
       [
         pair?.say('learningDrafts.firstMeeting.halves'),
         say('learningDrafts.firstMeeting.agree'),
+        skills.length > 0 && { key: 'learningDrafts.firstMeeting.goals', facts: { skills } },
         band && say(`learningDrafts.firstMeeting.prepare.${band}`),
         pair?.bothLike,
       ],

@@ -2,13 +2,11 @@ import type { AnyPhrase } from '@tandem/i18n/phrase'
 import { Skill } from '../../profiles/traits'
 import type { PracticeArea } from '../question-details'
 import { levelAndTandem, levelReason, type LevelBand, type SeatStory } from './seat-story'
-import type { Advice, Answer, Paragraph } from './wording'
+import { skillName, type Advice, type Answer, type Paragraph } from './wording'
 
 // Drafts with an exercise for one skill.
 
 const bandNames: Record<LevelBand, string> = { A: 'A0–A2', B: 'B1–B2', C: 'C1–C2' }
-
-const skillName = (skill: Skill): AnyPhrase => ({ key: `names.skill.${skill}` })
 
 /** A step to take alone, and the step after it with a partner or without one. */
 function exercise(

@@ -75,15 +75,16 @@ export function answerOnTechnicalTrouble({ say }: SeatStory, area: TechnicalArea
   }
 }
 
-export function answerOnPrivacy({ say }: SeatStory, isAboutStorage: boolean): Answer {
-  const whoSeesWhat = [[say('programmeDrafts.privacy.chat')], [say('programmeDrafts.privacy.profile')]]
-  const storage = [say('programmeDrafts.privacy.storage'), isAboutStorage && say('programmeDrafts.privacy.deletion')]
+/** The part that was asked about comes first. */
+export function answerOnPrivacy({ say }: SeatStory, asked: 'chat' | 'profile' | 'storage' = 'chat'): Answer {
+  const parts = {
+    chat: [say('programmeDrafts.privacy.chat')],
+    profile: [say('programmeDrafts.privacy.profile')],
+    storage: [say('programmeDrafts.privacy.storage'), asked === 'storage' && say('programmeDrafts.privacy.deletion')],
+  }
   return {
     reason: [],
-    paragraphs: [
-      ...(isAboutStorage ? [storage, ...whoSeesWhat] : [...whoSeesWhat, storage]),
-      [say('programmeDrafts.privacy.question')],
-    ],
+    paragraphs: [...new Set([parts[asked], ...Object.values(parts)]), [say('programmeDrafts.privacy.question')]],
   }
 }
 

@@ -18,6 +18,20 @@ export function answerOnSafety({ say, context: { status, tandems, earlierTandems
   }
 }
 
+/** For a learner who has said that something is urgent, but not what. */
+export function answerToUrgentMark({ say }: SeatStory): Answer {
+  return {
+    variant: 'unexplained',
+    title: say('advice.variantTitle.unexplained'),
+    reason: [],
+    paragraphs: [
+      [say('programmeDrafts.safety.seen')],
+      [say('programmeDrafts.safety.danger', emergency)],
+      [say('programmeDrafts.safety.whatHappened')],
+    ],
+  }
+}
+
 export function answerOnWellbeing({ say }: SeatStory): Answer {
   return {
     reason: [],

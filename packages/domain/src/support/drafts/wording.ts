@@ -1,5 +1,6 @@
 import type { AnyPhrase, Facts, Phrase, PhraseKey } from '@tandem/i18n/phrase'
 import type { TimeRange } from '../../profiles/shared-time'
+import type { Skill } from '../../profiles/traits'
 import type { Draft, DraftKind, PromisedStep, SituationKind } from '../advice'
 
 /** Whole sentences. Those that do not apply are left out. */
@@ -39,6 +40,8 @@ export function daysAgo(count: number): Phrase<'drafts.'> {
   if (count > 1) return { key: 'drafts.daysAgo', facts: { count } }
   return { key: count === 0 ? 'drafts.today' : 'drafts.yesterday' }
 }
+
+export const skillName = (skill: Skill): AnyPhrase => ({ key: `names.skill.${skill}` })
 
 /** "Tuesday between 17:00 and 22:00" */
 export const timeInWords = (facts: TimeRange): Phrase<'drafts.'> => ({ key: 'drafts.time', facts })

@@ -41,6 +41,7 @@ export const advice: Translation<'advice'> = {
     paused: 'Suche für {{language, language}} pausiert',
     no_level: 'Kein Niveau für {{language, language}}',
     end: 'Ende eines Tandems',
+    unexplained: 'Dringend: nachfragen',
     skillAtLevels: '{{skill}} auf {{levels}}',
     vocabulary: 'Wortschatz',
     grammar: 'Grammatik',
@@ -86,6 +87,7 @@ export const advice: Translation<'advice'> = {
   },
   basis: {
     tapped: 'Die Person hat dieses Thema angetippt.',
+    urgent: 'Die Person sagt, dass es dringend ist.',
     question: 'Passt am besten zur Nachricht.',
     alternative: 'Könnte auch zur Nachricht passen.',
     situation: 'Nach der Situation, nicht nach der Nachricht.',

@@ -11,6 +11,7 @@ export const learningDrafts: Translation<'learningDrafts'> = {
     halves: 'Sprecht die Hälfte der Zeit {{language, language}} und die andere Hälfte {{teaching, language}}.',
     agree:
       'Stellt euch vor und klärt dann drei Dinge: eure Ziele, wie ihr euch korrigieren wollt und wann ihr euch wieder trefft.',
+    goals: 'Sag, was du laut deinem Profil üben möchtest: {{skills, noun, list}}.',
     prepare: {
       A: 'Auf deinem Niveau hilft es, fünf Sätze über dich und drei einfache Fragen mitzubringen.',
       B: 'Auf deinem Niveau reichen ein paar Fragen und ein Foto, über das du sprechen kannst.',
@@ -43,7 +44,7 @@ export const learningDrafts: Translation<'learningDrafts'> = {
       'Korrekturen helfen am meisten, wenn ihr sie am Anfang absprecht: Sagt einander, wie viel ihr korrigiert werden möchtet.',
     how: 'Lasst euch beim Sprechen ausreden und geht am Ende zwei oder drei Fehler durch. Im Chat öffnest du ⋮ neben einer Nachricht und wählst „$t(corrections.action)“. Grammatik muss niemand erklären: Es reicht zu zeigen, wie man es sagen würde.',
     focus: {
-      A: 'Auf deinem Niveau in {{language, language}} genügen die Fehler, durch die man dich schwer versteht.',
+      A: 'Konzentriere dich auf deinem Niveau in {{language, language}} auf die Fehler, durch die man dich schwer versteht.',
       B: 'Auf deinem Niveau in {{language, language}} lohnt sich ein Schwerpunkt pro Woche, zum Beispiel die Vergangenheit.',
       C: 'Frag auf deinem Niveau in {{language, language}} auch danach, was richtig ist, aber nicht natürlich klingt.',
     },

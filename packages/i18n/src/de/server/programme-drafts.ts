@@ -53,8 +53,8 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
     question: 'Möchtest du noch etwas über deine Daten wissen?',
   },
   thanks: {
-    welcome: 'Danke für deine Nachricht, das freut mich!',
-    enjoy: 'Viel Spaß mit {{language, language}} und im Tandem mit {{partner}}.',
+    welcome: 'Sehr gern, und danke für deine Nachricht!',
+    enjoy: 'Viel Spaß beim Üben auf {{language, language}} mit {{partner}}.',
     closing: 'Schreib mir gern hier, wenn du etwas brauchst.',
   },
   safety: {
@@ -68,6 +68,8 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
       'Du musst dieser Person nicht antworten und sie nicht treffen. Bitte bewahre alle Nachrichten auf, die du bekommen hast.',
     question:
       'Bist du im Moment in Sicherheit? Erzähl mir nur so viel, wie du möchtest. Den nächsten Schritt entscheiden wir gemeinsam.',
+    seen: 'Ich habe gesehen, dass es dringend ist, und möchte dir helfen.',
+    whatHappened: 'Bist du im Moment in Sicherheit? Sag mir bitte, was du zuerst von mir brauchst.',
   },
   wellbeing: {
     opening:

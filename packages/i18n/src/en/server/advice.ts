@@ -40,6 +40,7 @@ export const advice = {
     paused: 'Not looking in {{language, language}}',
     no_level: 'No level in {{language, language}}',
     end: 'End of a tandem',
+    unexplained: 'Urgent: ask what is needed',
     skillAtLevels: '{{skill}} at {{levels}}',
     vocabulary: 'Vocabulary',
     grammar: 'Grammar',
@@ -85,6 +86,7 @@ export const advice = {
   },
   basis: {
     tapped: 'The learner tapped this topic.',
+    urgent: 'The learner says that it is urgent.',
     question: 'Fits the learner’s message best.',
     alternative: 'May also fit the learner’s message.',
     situation: 'From the situation, not the message.',

@@ -9,6 +9,7 @@ export const learningDrafts = {
     halves: 'Give half the time to {{language, language}} and half to {{teaching, language}}.',
     agree:
       'Introduce yourselves, then agree on three things: your goals, how to correct each other, and when to meet next.',
+    goals: 'Say what you want to practise: your profile has {{skills, noun, list}}.',
     prepare: {
       A: 'At your level, it helps to bring five sentences about yourself and three simple questions.',
       B: 'At your level, a few questions and a photo to talk about are all that you need to bring.',

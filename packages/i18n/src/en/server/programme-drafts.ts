@@ -52,7 +52,7 @@ export const programmeDrafts = {
     question: 'Is there anything else that you would like to know about your data?',
   },
   thanks: {
-    welcome: 'Thank you for your message. That is good to hear!',
+    welcome: 'You are very welcome, and thank you for writing!',
     enjoy: 'Enjoy your {{language, language}} with {{partner}}.',
     closing: 'Write to me here whenever you need anything.',
   },
@@ -66,6 +66,8 @@ export const programmeDrafts = {
     evidence: 'You do not have to answer or meet this person. Please keep any messages that you have received.',
     question:
       'Are you safe at the moment? Tell me only as much as you want to, and we will decide the next step together.',
+    seen: 'I have seen that this is urgent, and I want to help.',
+    whatHappened: 'Are you safe at the moment? Please tell me what you need from me first.',
   },
   wellbeing: {
     opening:

@@ -41,6 +41,7 @@ export const advice: Translation<'advice'> = {
     paused: 'Búsqueda de {{language, language}} en pausa',
     no_level: 'Sin nivel de {{language, language}}',
     end: 'Fin de un tándem',
+    unexplained: 'Urgente: preguntar qué necesita',
     skillAtLevels: '{{skill}}, niveles {{levels}}',
     vocabulary: 'Vocabulario',
     grammar: 'Gramática',
@@ -86,6 +87,7 @@ export const advice: Translation<'advice'> = {
   },
   basis: {
     tapped: 'La persona ha elegido este tema.',
+    urgent: 'La persona dice que es urgente.',
     question: 'Es lo que mejor encaja con su mensaje.',
     alternative: 'También puede encajar con su mensaje.',
     situation: 'Por la situación, no por el mensaje.',

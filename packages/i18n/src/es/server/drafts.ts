@@ -7,8 +7,8 @@ export const drafts: Translation<'drafts'> = {
   daysAgo_one: 'hace {{count}} día',
   daysAgo_other: 'hace {{count}} días',
   time: '{{day, weekday}} entre las {{from}} y las {{to}}',
-  bothFree: 'Tenéis un hueco en común el {{time}}.',
-  bothFreeOnOwnClock: 'Tenéis un hueco en común el {{time}} (tu hora local).',
+  bothFree: 'Hay un hueco en común el {{time}}.',
+  bothFreeOnOwnClock: 'Hay un hueco en común el {{time}} (tu hora local).',
   tryIt: '¿Quieres probarlo la próxima vez?',
   values: {
     languages: '{{languages, language, list}}',

@@ -15,7 +15,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
   leaving: {
     possible: 'Gracias por avisar. Puedes dejar el programa cuando quieras, sin dar explicaciones.',
     tandem:
-      'Si quieres, despídete antes de {{partners, list}}, porque el chat se cierra al terminar el tándem. Luego elige «$t(settings.tandems.end)» en «$t(navigation.me)», «$t(settings.title)», o dímelo y lo hago yo.',
+      'Si quieres, despídete primero de {{partners, list}}, porque el chat se cierra al terminar el tándem. Luego elige «$t(settings.tandems.end)» en «$t(navigation.me)», «$t(settings.title)», o dímelo y lo hago yo.',
     promise: 'Voy a detener tu búsqueda, para que no empiece ningún tándem nuevo.',
     idle: 'No tienes tándem ni te estamos buscando uno, así que no tienes que hacer nada más.',
     account:
@@ -31,7 +31,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
   technical: {
     sorry: 'Siento que la aplicación te esté dando problemas.',
     fix: {
-      call: 'Para las llamadas, comprueba que la cámara y el micrófono tienen permiso en los ajustes del navegador o del móvil, y cierra otras aplicaciones que los usen. Si sigue sin haber imagen o sonido, prueba otra red, o abrid Tandem en un navegador actualizado. Mientras tanto, el chat funciona.',
+      call: 'Para las llamadas, comprueba que la cámara y el micrófono tienen permiso en los ajustes del navegador o del móvil, y cierra otras aplicaciones que los usen. Si sigue sin haber imagen o sonido, prueba otra red, o abre Tandem en un navegador actualizado y pide lo mismo a tu pareja de tándem. Mientras tanto, el chat funciona.',
       sign_in:
         'Puedes cambiar tu contraseña en «$t(navigation.me)», «$t(settings.title)». Si no la recuerdas, elige «$t(auth.forgot)» al iniciar sesión, con tu correo de la universidad. No des nunca tu contraseña a nadie, ni siquiera a mí.',
       notifications:
@@ -54,7 +54,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
     question: '¿Quieres saber algo más sobre tus datos?',
   },
   thanks: {
-    welcome: 'Gracias por tu mensaje. ¡Me alegro mucho!',
+    welcome: 'De nada, ¡y gracias a ti por escribir!',
     enjoy: 'Que disfrutes del {{language, language}} con {{partner}}.',
     closing: 'Escríbeme por aquí siempre que necesites algo.',
   },
@@ -68,6 +68,8 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
     evidence:
       'No tienes por qué contestar a esa persona ni quedar con ella. Por favor, guarda los mensajes que hayas recibido.',
     question: '¿Estás a salvo en este momento? Cuéntame solo lo que quieras, y decidiré contigo el siguiente paso.',
+    seen: 'He visto que es urgente, y quiero ayudarte.',
+    whatHappened: '¿Estás a salvo en este momento? Dime qué necesitas de mí en primer lugar.',
   },
   wellbeing: {
     opening:

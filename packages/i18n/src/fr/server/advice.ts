@@ -41,6 +41,7 @@ export const advice: Translation<'advice'> = {
     paused: 'Recherche en pause en {{language, language}}',
     no_level: 'Pas de niveau en {{language, language}}',
     end: 'Fin d’un tandem',
+    unexplained: 'Urgence : demander ce qu’il faut',
     skillAtLevels: '{{skill}}, niveaux {{levels}}',
     vocabulary: 'Vocabulaire',
     grammar: 'Grammaire',
@@ -86,6 +87,7 @@ export const advice: Translation<'advice'> = {
   },
   basis: {
     tapped: 'La personne a choisi ce sujet.',
+    urgent: 'La personne indique que c’est urgent.',
     question: 'Correspond le mieux au message reçu.',
     alternative: 'Peut aussi correspondre au message reçu.',
     situation: 'D’après la situation, et non le message.',

@@ -11,6 +11,7 @@ export const learningDrafts: Translation<'learningDrafts'> = {
     halves: 'Parlez la moitié du temps en {{language, language}} et l’autre moitié en {{teaching, language}}.',
     agree:
       'Présentez-vous, puis convenez de trois choses : vos objectifs, la façon de vous corriger et la date de la prochaine rencontre.',
+    goals: 'Parlez-lui de ce que vous voulez travailler, d’après votre profil : {{skills, noun, list}}.',
     prepare: {
       A: 'À votre niveau, il est utile de préparer cinq phrases sur vous et trois questions simples.',
       B: 'À votre niveau, quelques questions et une photo à commenter suffisent.',

@@ -2,7 +2,7 @@ import type { Translation } from '../../catalogue'
 
 export const programmeDrafts: Translation<'programmeDrafts'> = {
   pause: {
-    possible: 'Vous pouvez bien sûr faire une pause. Votre compte reste tel quel, et rien n’en est perdu.',
+    possible: 'Vous pouvez bien sûr faire une pause. Votre compte reste tel quel, avec tout son contenu.',
     tandem:
       'Vous n’avez rien à arrêter. Dites simplement à {{partners, list}} quand vous pensez revenir, pour que votre silence n’inquiète pas.',
     promise:
@@ -53,13 +53,13 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
     question: 'Souhaitez-vous savoir autre chose sur vos données ?',
   },
   thanks: {
-    welcome: 'Merci pour votre message, il me fait plaisir !',
+    welcome: 'Avec plaisir, et merci pour votre message !',
     enjoy: 'Je vous souhaite de beaux échanges en {{language, language}} avec {{partner}}.',
     closing: 'N’hésitez pas à m’écrire ici en cas de besoin.',
   },
   safety: {
     opening:
-      'Merci de m’en avoir parlé. Je regrette ce qui vous arrive, et je le prends au sérieux. Personne n’a à accepter un comportement qui met mal à l’aise ou en danger, et ce n’est pas votre faute.',
+      'Merci de m’en avoir parlé, vous avez bien fait. Je prends cela très au sérieux. Personne n’a à accepter un comportement qui met mal à l’aise ou en danger, et ce n’est pas votre faute.',
     danger:
       'En cas de danger immédiat, appelez d’abord les services d’urgence. Voici le contact d’urgence de l’université : {{contact}}',
     report:
@@ -68,10 +68,12 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
       'Rien ne vous oblige à répondre à cette personne ni à la rencontrer. Conservez les messages que vous avez reçus.',
     question:
       'Êtes-vous en sécurité en ce moment ? Dites-moi seulement ce que vous voulez bien partager, et nous déciderons ensemble de la suite.',
+    seen: 'J’ai bien vu que c’est urgent, et je suis là pour vous aider.',
+    whatHappened: 'Êtes-vous en sécurité en ce moment ? Dites-moi ce dont vous avez besoin en premier.',
   },
   wellbeing: {
     opening:
-      'Merci de m’en avoir parlé, vous avez bien fait d’écrire. Je regrette que la période soit si difficile. Vous n’avez pas à y faire face sans soutien.',
+      'Merci de m’en avoir parlé, vous avez bien fait d’écrire. Je comprends que la période est très difficile, et vous n’avez pas à y faire face sans soutien.',
     counselling: 'À l’université, vous pouvez parler à une personne formée pour vous aider : {{contact}}',
     danger:
       'Si cela ne peut pas attendre, ou s’il y a un danger pour vous ou pour quelqu’un d’autre, appelez tout de suite les services d’urgence. Voici notre contact d’urgence : {{contact}}',

@@ -2,35 +2,19 @@ import { DRAFT_LIMIT, type Draft } from '@tandem/domain/support/advice'
 import type { ThreadDetail } from '@tandem/domain/support/contract'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Dialog } from '@/components/Dialog'
 import { EmptyState } from '@/components/EmptyState'
 import { PagedList } from '@/components/PagedList'
 import { Tappable } from '@/components/Tappable'
-import { languageProps, Text, UserText } from '@/components/Text'
+import { languageProps, Text } from '@/components/Text'
 import { SearchField } from '@/components/TextField'
 import { usePagedRead } from '@/hooks/useApi'
-import { useShort, useWide } from '@/hooks/useLook'
+import { useWide } from '@/hooks/useLook'
 import { useSearch } from '@/hooks/useSearch'
 import { currentLocale } from '@/i18n'
 import { DraftHeading } from './DraftHeading'
-
-/** The dialog covers the thread, and no draft is to be chosen without the learner's own words. */
-function Question({ detail: { question, thread } }: { detail: ThreadDetail }) {
-  const { t } = useTranslation()
-  const maxHeight = useShort() ? 56 : 120
-  if (question.length === 0) return null
-  return (
-    <ScrollView tabIndex={0} className="grow-0 rounded-lg bg-sunken" style={{ maxHeight }}>
-      <View className="px-3 py-2">
-        <Text variant="caption" tone="muted">
-          {t('drafting.wrote', { name: thread.learner.displayName })}
-        </Text>
-        <UserText variant="small">{question.join('\n')}</UserText>
-      </View>
-    </ScrollView>
-  )
-}
+import { LearnerQuestion } from './LearnerQuestion'
 
 function DraftRow({ draft, inFull, onPress }: { draft: Draft; inFull: boolean; onPress: () => void }) {
   const locale = currentLocale() in draft.bodies ? currentLocale() : draft.locale
@@ -70,7 +54,7 @@ export function AdviceDialog({ detail, onPick, onClose }: AdviceDialogProps) {
   return (
     <Dialog visible scroll={false} title={t('inbox.advice.title')} onClose={onClose}>
       <View className="gap-2 border-b border-line px-5 pb-2 pt-1">
-        <Question detail={detail} />
+        <LearnerQuestion detail={detail} />
         <SearchField
           label={t('drafting.search')}
           autoFocus={wide}

@@ -1,24 +1,43 @@
+import type { ThreadDetail } from '@tandem/domain/support/contract'
 import { locales } from '@tandem/i18n/locales'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Chip, ChoiceChips } from '@/components/Chips'
 import { Dialog } from '@/components/Dialog'
 import { Text } from '@/components/Text'
+import { useWide } from '@/hooks/useLook'
 import { currentLocale } from '@/i18n'
 import type { PickedDraft } from '../../hooks/usePickedDraft'
 import { localeOptions } from '../replies/labels'
+import { LearnerQuestion } from './LearnerQuestion'
 
-/** Shows the language of the draft in the reply, and changes it. */
-export function LanguageSwitch({ picked: { locale, switchTo } }: { picked: PickedDraft }) {
+export function InOwnLanguage({ picked: { textIn, isEdited } }: { picked: PickedDraft }) {
   const { t } = useTranslation()
+  return (
+    <View className="gap-1">
+      {isEdited && (
+        <Text variant="caption" tone="warning">
+          {t('drafting.withoutEdits')}
+        </Text>
+      )}
+      <Text variant="small">{textIn(currentLocale())?.replace(/\n+/g, '\n')}</Text>
+    </View>
+  )
+}
+
+/** Names the draft's language, and changes it. A phone has room for the coordinator's own version only in here. */
+export function LanguageSwitch({ picked, detail }: { picked: PickedDraft; detail: ThreadDetail }) {
+  const { t } = useTranslation()
+  const { locale, switchTo } = picked
+  const wide = useWide()
   const [isChoosing, setChoosing] = useState(false)
   return (
     <>
       <Chip
+        icon="language"
         label={locales[locale].name}
         aria-label={t('drafting.writtenIn', { language: locale })}
-        trailingIcon="chevron-down"
         onPress={() => setChoosing(true)}
       />
       <Dialog visible={isChoosing} title={t('drafting.language')} onClose={() => setChoosing(false)}>
@@ -30,23 +49,13 @@ export function LanguageSwitch({ picked: { locale, switchTo } }: { picked: Picke
           value={locale}
           onChange={(next) => switchTo(next).then(() => setChoosing(false))}
         />
+        {!wide && locale !== currentLocale() && (
+          <>
+            <LearnerQuestion detail={detail} />
+            <InOwnLanguage picked={picked} />
+          </>
+        )}
       </Dialog>
     </>
-  )
-}
-
-export function InOwnLanguage({ picked: { textIn, isEdited } }: { picked: PickedDraft }) {
-  const { t } = useTranslation()
-  return (
-    <ScrollView tabIndex={0} className="max-h-36 grow-0 rounded-lg bg-sunken">
-      <View className="gap-1 px-3 py-2">
-        {isEdited && (
-          <Text variant="caption" tone="warning">
-            {t('drafting.withoutEdits')}
-          </Text>
-        )}
-        <Text variant="small">{textIn(currentLocale())?.replace(/\n+/g, '\n')}</Text>
-      </View>
-    </ScrollView>
   )
 }

@@ -2,7 +2,7 @@ import { DRAFT_LIMIT, type Draft } from '@tandem/domain/support/advice'
 import type { ThreadDetail } from '@tandem/domain/support/contract'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Chip } from '@/components/Chips'
 import { Tappable } from '@/components/Tappable'
@@ -30,7 +30,10 @@ function Suggestions({ drafts, onPick }: ChoicesProps) {
   const wide = useWide()
   const showsKeys = useHasShortcuts() && wide
   return (
-    <View role="group" aria-label={t('inbox.advice.suggested')} className="gap-1">
+    <View role="group" aria-label={t('inbox.advice.suggested')} className="gap-1 pt-1">
+      <Text variant="caption" tone="muted">
+        {t('inbox.advice.suggested')}
+      </Text>
       {drafts.slice(0, wide ? DRAFT_LIMIT : 1).map((draft, index) => (
         <Tappable
           key={draft.id}
@@ -77,24 +80,20 @@ interface DraftsPanelProps {
 export function DraftsPanel({ detail, picked, isReplying }: DraftsPanelProps) {
   const { t } = useTranslation()
   const { thread, drafts, urgentDrafts, attention } = detail
-  const { draft, locale, isSent, textIn, pick } = picked
+  const { draft, locale, isSent, pick } = picked
   const [isReading, setReading] = useState(false)
   const isWriting = [useDraft(thread.learner.id) !== '', useKeyboardOpen()].includes(true)
   const isOwed = thread.state === 'waiting' || thread.state === 'empty' || thread.followUpDue || attention !== null
   const suggests = isReplying && isOwed && !isWriting && drafts.length > 0
   const hasLanguages = isReplying && !isSent && Object.keys(draft?.bodies ?? {}).length > 1
-  const isForeign = hasLanguages && locale !== currentLocale() && textIn(currentLocale()) !== undefined
+  const offersOwnLanguage = useWide() && hasLanguages && locale !== currentLocale()
 
   return (
-    <View className="gap-1">
+    <View>
+      {suggests && <Suggestions drafts={drafts} onPick={pick} />}
       <View className="flex-row flex-wrap items-center gap-x-2">
-        {suggests && (
-          <Text variant="caption" tone="muted" className="flex-1">
-            {t('inbox.advice.suggested')}
-          </Text>
-        )}
-        {hasLanguages && <LanguageSwitch picked={picked} />}
-        {isForeign && (
+        {hasLanguages && <LanguageSwitch picked={picked} detail={detail} />}
+        {offersOwnLanguage && (
           <Chip
             label={t('drafting.readIn', { language: currentLocale() })}
             aria-expanded={isReading}
@@ -104,8 +103,15 @@ export function DraftsPanel({ detail, picked, isReplying }: DraftsPanelProps) {
         )}
         <UrgentDrafts drafts={urgentDrafts} onPick={pick} />
       </View>
-      {suggests && <Suggestions drafts={drafts} onPick={pick} />}
-      {isForeign && isReading && <InOwnLanguage picked={picked} />}
+      {offersOwnLanguage && isReading && (
+        <ScrollView
+          tabIndex={0}
+          className="max-h-36 grow-0 rounded-lg bg-sunken"
+          contentContainerStyle={{ padding: 10 }}
+        >
+          <InOwnLanguage picked={picked} />
+        </ScrollView>
+      )}
       {isReplying && draft && <PromisedStep draft={draft} detail={detail} />}
     </View>
   )
