@@ -1,5 +1,4 @@
 import { inBatches } from '../../lib/collections'
-import { selectByKeys } from '../../lib/database/by-key'
 import { select } from '../../lib/database/sql'
 import { transaction } from '../../lib/database/transaction'
 import { loadMailState, QueuedMailRow } from '../../models/mail'
@@ -30,9 +29,9 @@ export async function queueUnreadMails(): Promise<void> {
     const state = await loadMailState({ lock: true })
     // Another server was quicker.
     if (state.sweptUntil !== sweptUntil) return
-    const mails = userIds.map((userId) => ({ userId, kind: 'unread' as const }))
-    const queued = new Set((await selectByKeys(QueuedMailRow, ['userId'], mails)).map(({ userId }) => userId))
-    await queueMails(mails.filter(({ userId }) => !queued.has(userId)))
+    const waiting = await QueuedMailRow.findAll({ where: { userId: userIds, kind: 'unread' }, raw: true })
+    const hasOne = new Set(waiting.map(({ userId }) => userId))
+    await queueMails(userIds.filter((userId) => !hasOne.has(userId)).map((userId) => ({ userId, kind: 'unread' })))
     await state.update({ sweptUntil: until })
   })
 }

@@ -3,7 +3,6 @@ import type { MailCategory } from '@tandem/domain/mail/contract'
 import type { Phrase } from '@tandem/i18n/phrase'
 import { Op } from 'sequelize'
 import { groupBy } from '../../lib/collections'
-import { updateByIds } from '../../lib/database/by-key'
 import { CallRow } from '../../models/call'
 import { ConversationRow } from '../../models/conversation'
 import { loadMailState } from '../../models/mail'
@@ -71,6 +70,11 @@ function wordsOf(lines: Line[]): Pick<MailContent, 'subject' | 'paragraphs' | 'b
   }
 }
 
+async function markMailed(lines: Line[]): Promise<void> {
+  for (const { notifications, readSeq } of lines)
+    await NotificationRow.update({ readSeqWhenMailed: readSeq }, { where: { id: notifications.map(({ id }) => id) } })
+}
+
 /** One mail for all that a learner has not read, provided that some of it has waited long enough. */
 export async function unreadContent(context: MailContext): Promise<MailContent | undefined> {
   const userId = context.reader.id
@@ -88,10 +92,9 @@ export async function unreadContent(context: MailContext): Promise<MailContent |
 
   const isOverdue = ({ createdAt }: Unread) => createdAt <= Date.now() - UNREAD_FOR_MS
   if (!lines.some(({ notifications }) => notifications.some(isOverdue))) return undefined
-  const marks = lines.flatMap((line) => line.notifications.map(({ id }) => ({ id, readSeqWhenMailed: line.readSeq })))
   return {
     ...wordsOf(lines),
     categories: [...new Set(lines.map(({ category }) => category))],
-    afterSending: () => updateByIds(NotificationRow, marks),
+    afterSending: () => markMailed(lines),
   }
 }

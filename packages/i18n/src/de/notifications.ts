@@ -51,7 +51,7 @@ export const mailChoices: Translation<'mailChoices'> = {
   },
   hint: {
     learner:
-      'Sie gehen an {{email}}. Bei Nachrichten, Anrufen und Antworten kommt die E-Mail nach 15 Minuten und nur, wenn die Mitteilung dazu eingeschaltet ist.',
+      'Sie gehen an {{email}}, bei Nachrichten, Anrufen und Antworten nach 15 Minuten. Schaltest du eine Mitteilung aus, entfällt auch die E-Mail dazu.',
     coordinator: 'Sie gehen an {{email}} und zitieren nie aus Nachrichten oder Meldungen.',
   },
 }

@@ -49,7 +49,7 @@ export const mailChoices = {
   },
   hint: {
     learner:
-      'They go to {{email}}. Messages, calls and replies wait 15 minutes, and are e-mailed only if their notification is on.',
+      'They go to {{email}}. Messages, calls and replies wait 15 minutes. Switching a notification off stops its e-mail too.',
     coordinator: 'They go to {{email}}, and never quote a message or a report.',
   },
 } as const

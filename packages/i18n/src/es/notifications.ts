@@ -51,7 +51,7 @@ export const mailChoices: Translation<'mailChoices'> = {
   },
   hint: {
     learner:
-      'Se envían a {{email}}. Los de mensajes, llamadas y respuestas salen a los 15 minutos, y solo si su notificación está activada.',
+      'Se envían a {{email}}. Los de mensajes, llamadas y respuestas esperan 15 minutos. Si desactivas una notificación, tampoco recibes su correo.',
     coordinator: 'Se envían a {{email}} y nunca citan un mensaje ni una denuncia.',
   },
 }

@@ -51,7 +51,7 @@ export const mailChoices: Translation<'mailChoices'> = {
   },
   hint: {
     learner:
-      'Ils sont envoyés à {{email}}. Pour les messages, les appels et les réponses, l’e-mail part après 15 minutes, et seulement si la notification est activée.',
+      'Ils sont envoyés à {{email}}, après 15 minutes pour les messages, les appels et les réponses. Désactiver une notification désactive aussi son e-mail.',
     coordinator: 'Ils sont envoyés à {{email}} et ne citent jamais un message ni un signalement.',
   },
 }
