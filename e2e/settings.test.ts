@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises'
+import { strFromU8, unzipSync } from 'fflate'
 import { PASSWORD } from '../backend/test/helpers/people'
 import { expect, test } from './helpers/fixtures'
 
@@ -53,4 +55,25 @@ test('a coordinator changes the password that the command gave them', async ({ s
   await expect(page.getByText('Your password is changed.')).toBeVisible()
   const { account } = await server.apiFor().signIn({ email: coordinator.email, password: 'another long password' })
   expect(account.id).toBe(coordinator.id)
+})
+
+test('a learner downloads their data, with no token in the URL', async ({ server, openApp }) => {
+  const { ana, tandem } = await server.pair()
+  await (await ana.connect()).say(tandem, 'Bonjour')
+  const page = await openApp(ana, '/settings')
+  const row = page.getByRole('button', { name: /^Download my data/ })
+  await expect(row).toBeVisible()
+  await page.context().setOffline(true)
+  await row.click()
+  await expect(page.getByText('Your data could not be downloaded').first()).toBeVisible()
+
+  await page.context().setOffline(false)
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.waitForRequest(`${server.url}/api/v1/me/data`),
+    row.click(),
+  ])
+  expect(download.suggestedFilename()).toBe('tandem-data.zip')
+  const files = unzipSync(await readFile(await download.path()))
+  expect(JSON.parse(strFromU8(files['messages.json']))).toMatchObject([{ body: 'Bonjour' }])
 })

@@ -37,3 +37,14 @@ test("the Android app is built without Google's barcode scanner", () => {
   const { configuration } = expoTool('expo-modules-autolinking resolve --platform android')
   expect(configuration.buildFromSource).toContain('expo-camera')
 })
+
+test('the apps can check for news in the background, and are not set up for push', () => {
+  expect(ios.infoPlist.UIBackgroundModes).toContain('processing')
+  expect(ios.infoPlist.UIBackgroundModes).not.toContain('remote-notification')
+  expect(ios.entitlements).not.toHaveProperty('aps-environment')
+
+  const removed = (name: string) => ({ $: { 'android:name': name, 'tools:node': 'remove' } })
+  const { application, 'uses-permission': permissions } = android.manifest.manifest
+  expect(application[0].provider).toContainEqual(removed('com.google.firebase.provider.FirebaseInitProvider'))
+  expect(permissions).toContainEqual(removed('com.google.android.c2dm.permission.RECEIVE'))
+})

@@ -1,10 +1,12 @@
+import { pipeline } from 'node:stream/promises'
 import { hasBody, IDEMPOTENCY_HEADER, type Route } from '@tandem/domain/api/declare'
-import type { FileReply } from '@tandem/domain/api/files'
+import type { StreamedFileReply } from '@tandem/domain/api/files'
 import { routes, type RouteName } from '@tandem/domain/api/routes'
 import { parseOrRefuse, Refusal } from '@tandem/domain/common/refusal'
-import express, { Router, type Request, type RequestHandler } from 'express'
+import express, { Router, type Request, type RequestHandler, type Response } from 'express'
 import { limitConcurrency } from '../lib/concurrency'
 import { parseInput, type AnyHandler, type RequestContext } from '../lib/dispatch'
+import { logFailure } from '../lib/log'
 import { rateLimit } from '../lib/rate-limit'
 import { acceptedLocale, replyAsJson } from '../lib/wording'
 import { authenticate } from '../services/accounts/sessions'
@@ -26,6 +28,15 @@ function bodyOf(request: Request): object | undefined {
   return request.body
 }
 
+/** A stream that fails breaks the connection, so that nobody takes half a file for the whole. */
+async function sendFile(response: Response, { type, bytes }: StreamedFileReply): Promise<void> {
+  response.type(type)
+  if (bytes instanceof Uint8Array) return void response.send(bytes)
+  await pipeline(bytes, response).catch((error) => {
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') logFailure('sending a file', error)
+  })
+}
+
 function serve(route: Route, handle: AnyHandler<RequestContext>): RequestHandler {
   const inTurn = limitConcurrency(route.method === 'get' ? Infinity : WRITES_AT_ONCE_PER_ROUTE)
   return async (request, response) => {
@@ -43,8 +54,7 @@ function serve(route: Route, handle: AnyHandler<RequestContext>): RequestHandler
     const locale = acceptedLocale(request.headers)
     const reply = await inTurn(() => runOnce(route, call, (input) => handle({ input, actor, ip, locale })))
     if (!route.givesFile) return void response.type('json').send(replyAsJson(reply, locale))
-    const { type, bytes } = reply as FileReply
-    response.type(type).send(bytes)
+    await sendFile(response, reply as StreamedFileReply)
   }
 }
 

@@ -3,6 +3,7 @@ import { CallsProvider } from '@/features/calls/CallsProvider'
 import { ConversationsProvider } from '@/features/conversation/ConversationsProvider'
 import { NotebookProvider } from '@/features/notebook/NotebookProvider'
 import { NotificationAnnouncer } from '@/features/notifications/NotificationAnnouncer'
+import { DeviceNotifications } from '@/features/notifications/device/DeviceNotifications'
 
 /** What features keep running for a whole session, for both roles. Outermost first. */
 const providers: ComponentType<PropsWithChildren>[] = [
@@ -10,6 +11,7 @@ const providers: ComponentType<PropsWithChildren>[] = [
   NotebookProvider,
   CallsProvider,
   NotificationAnnouncer,
+  DeviceNotifications,
 ]
 
 export function FeatureProviders({ children }: PropsWithChildren) {

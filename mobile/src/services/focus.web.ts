@@ -1,4 +1,5 @@
 import { i18n } from '@/i18n'
+import { setWindowTitle } from './windowTitle.web'
 
 const START = '[role=heading][tabindex="-1"]'
 const REMEMBERED = 100
@@ -40,5 +41,5 @@ export function focusHeading(heading: HTMLElement): () => void {
 /** A detail pane's heading is left out, so that learners' names stay out of a coordinator's history. */
 export function setWindowTitleFrom(heading: HTMLElement): void {
   if (heading.closest('main')?.querySelector('h1') !== heading) return
-  document.title = `${heading.textContent} · ${i18n.t('navigation.appName')}`
+  setWindowTitle({ text: `${heading.textContent} · ${i18n.t('navigation.appName')}` })
 }

@@ -20,7 +20,7 @@ export async function readJson<Value>(storage: DeviceStorage, key: string): Prom
 }
 
 /** The keys of what can be fetched again, in the order in which it gives way. Whatever has another key is never removed. */
-const CACHE_KEYS = [/^reads$/, /^timeline:/, /^notebook:copy:/, /^conversations$/]
+const CACHE_KEYS = [/^reads$/, /^timeline:/, /^notebook:copy:/, /^conversations$/, /^notifications-known-until$/]
 
 export const accountPrefix = (accountId: string) => `account:${accountId}:`
 const ownerOf = (key: string) => /^account:[^:]+:/.exec(key)?.[0] ?? ''

@@ -3,6 +3,7 @@ import type { RouteHandlers } from '../../lib/dispatch'
 import { changePassword } from '../../services/accounts/passwords'
 import { setLocale } from '../../services/accounts/locale'
 import { chooseNotifications, getNotificationChoices } from '../../services/notifications/choices'
+import { archiveOwnData } from '../../services/own-data/archive'
 import {
   confirmEmail,
   resendEmailCode,
@@ -20,5 +21,6 @@ export const settingsHandlers: RouteHandlers<typeof settingsRoutes> = {
   cancelEmailChange: ({ actor }) => setPendingEmail(actor, null),
   resendEmailCode: ({ actor }) => resendEmailCode(actor),
   confirmEmail: ({ actor, input, ip }) => confirmEmail(actor, input.code, ip),
+  downloadMyData: ({ actor }) => archiveOwnData(actor.id),
   deleteAccount: ({ actor, input, ip }) => deleteOwnAccount(actor, input.password, ip),
 }

@@ -23,5 +23,6 @@ export default {
       return { code: (await QueuedMailRow.findOne({ where: { userId, kind: 'confirm_email' } })).payload.code }
     },
   },
+  downloadMyData: anyLearner,
   deleteAccount: { ...anyLearner, input: () => ({ password: PASSWORD }) },
 }

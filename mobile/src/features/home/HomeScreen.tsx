@@ -4,6 +4,7 @@ import { Screen } from '@/components/Screen'
 import { NextEvent } from '@/features/events/components/NextEvent'
 import { NextMeeting } from '@/features/meetings/components/NextMeeting'
 import { NotificationBell } from '@/features/notifications/components/NotificationBell'
+import { PermissionOffer } from '@/features/notifications/components/PermissionCard'
 import { useLevelQuestions } from '@/features/onboarding/levelQuestions'
 import { useAccount } from '@/hooks/useSession'
 import { ActiveTandems } from './components/ActiveTandems'
@@ -32,6 +33,7 @@ export function HomeScreen() {
       {!stopped && profile && <AwaitingMatch profile={profile} />}
       {status === 'active' && <NextEvent />}
       {status === 'active' && <QuickLinks />}
+      {!stopped && <PermissionOffer />}
     </Screen>
   )
 }

@@ -1,5 +1,4 @@
 import type { Notification } from '@tandem/domain/notifications/notification'
-import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/Button'
@@ -11,35 +10,22 @@ import { Screen } from '@/components/Screen'
 import { usePagedRead, useWrite } from '@/hooks/useApi'
 import { useAccessCheck } from '@/hooks/useSession'
 import { timeAgo } from '@/i18n/format'
+import { PermissionCard, PermissionOffer } from './components/PermissionCard'
 import { describeNotification } from './describe'
-import { usePartnerNames, useUnreadNotifications } from './hooks'
+import { useOpenNotification, usePartnerNames, useUnreadNotifications } from './hooks'
 
 export function NotificationsScreen() {
   const { t } = useTranslation()
-  const router = useRouter()
-  const admits = useAccessCheck()
-  const isLearner = admits('anyLearner')
+  const isLearner = useAccessCheck()('anyLearner')
   const notifications = usePagedRead('listNotifications')
   const { partnerIn } = usePartnerNames()
   const markAllRead = useWrite('markNotificationsRead')
-  // If this fails the entry stays unread, which is no reason to interrupt the screen that it opened.
-  const markRead = useWrite('markNotificationsRead', { quiet: true })
+  const open = useOpenNotification()
   const unread = useUnreadNotifications()
-
-  /** Back leads to this list again, except from a tab. Chats, events and sheets are closed to a suspended learner. */
-  function show(href: string) {
-    if (href === '/' || href === '/support') router.dismissTo(href)
-    else if (isLearner && !admits('activeLearner')) router.dismissTo('/')
-    else router.navigate(href)
-  }
 
   function renderRow(notification: Notification) {
     const { id, read, createdAt } = notification
     const { text, href, ...look } = describeNotification(notification, partnerIn)
-    function open() {
-      if (!read) markRead.mutate({ ids: [id] })
-      show(href)
-    }
     return (
       <Card flush>
         <ListRow
@@ -56,7 +42,7 @@ export function NotificationsScreen() {
               />
             )
           }
-          onPress={open}
+          onPress={() => open({ id, href, read })}
         />
       </Card>
     )
@@ -81,6 +67,7 @@ export function NotificationsScreen() {
       <PagedList
         layout="cards"
         query={notifications}
+        header={isLearner ? <PermissionOffer /> : <PermissionCard />}
         renderItem={renderRow}
         empty={<EmptyState icon="bell" title={t('notifications.empty')} message={t('notifications.emptyHint')} />}
       />

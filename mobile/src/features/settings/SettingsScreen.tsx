@@ -5,8 +5,11 @@ import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { Screen } from '@/components/Screen'
 import { LocalePicker } from '@/features/locale/LocalePicker'
+import { PermissionCard } from '@/features/notifications/components/PermissionCard'
 import { useAccessCheck } from '@/hooks/useSession'
 import { DeleteAccountDialog } from './components/DeleteAccountDialog'
+import { DownloadDataRow } from './components/DownloadDataRow'
+import { EmailRow } from './components/EmailRow'
 import { MailChoices } from './components/MailChoices'
 import { NotificationChoices } from './components/NotificationChoices'
 import { PasswordDialog } from './components/PasswordDialog'
@@ -31,12 +34,15 @@ export function SettingsScreen() {
           />
         )}
         <LocalePicker as="row" />
+        <EmailRow />
         <ListRow icon="key" title={t('settings.password.title')} onPress={() => setOpen('password')} />
       </Card>
       <NotificationChoices />
+      <PermissionCard />
       <MailChoices />
       {admits('activeLearner') && <TandemsToEnd />}
       <Card flush>
+        <DownloadDataRow />
         <ListRow icon="trash" tone="danger" title={t('settings.deletion.title')} onPress={() => setOpen('deletion')} />
       </Card>
       {open === 'password' && <PasswordDialog onClose={close} />}

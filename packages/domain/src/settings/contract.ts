@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { Account, Email, InterfaceLanguage, NewPassword, OneTimeCode, Password } from '../accounts/account'
 import { route } from '../api/declare'
+import { StreamedFileReply } from '../api/files'
 import { Done, Nothing } from '../common/values'
 import { NotificationSubject } from '../notifications/subjects'
 
@@ -92,6 +93,16 @@ export const settingsRoutes = {
     receipt: 'inOwnTransaction',
     input: EmailConfirmation,
     output: Account,
+  }),
+  downloadMyData: route({
+    summary: 'All that the learner has stored, as a ZIP file of JSON lists, voice notes and photos',
+    method: 'get',
+    path: '/me/data',
+    access: 'anyLearner',
+    topics: [],
+    givesFile: ['application/zip'],
+    input: Nothing,
+    output: StreamedFileReply,
   }),
   deleteAccount: route({
     summary: "Delete the learner's account for good",

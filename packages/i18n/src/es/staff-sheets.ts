@@ -2,7 +2,7 @@ import type { Translation } from '../catalogue'
 
 export const staffSheets: Translation<'staffSheets'> = {
   statuses: 'Estado',
-  status: { pending: 'Pendientes', approved: 'Aprobadas', rejected: 'Rechazadas' },
+  status: { pending: 'Pendiente', approved: 'Aprobada', rejected: 'Rechazada' },
   waiting: 'Fichas por revisar',
   waitingHint: 'Escritas por tus estudiantes',
   sent: '{{authorName}} · {{when}}',
