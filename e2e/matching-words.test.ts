@@ -1,22 +1,9 @@
 import { freeAt } from '../backend/test/helpers/people'
 import { expect, test } from './helpers/fixtures'
 import { button, inSheet } from './helpers/locators'
+import { campus, runElsewhere } from './helpers/matching'
 
 const MATCHING = '/coordinator/matching'
-
-/** A run from another device, to its end. */
-async function runElsewhere({ api }) {
-  await api.startMatchingRun()
-  await expect.poll(async () => (await api.getLatestRun()).run.status).toBe('done')
-  return (await api.listProposals()).items
-}
-
-async function campus(server) {
-  const university = await server.university()
-  const add = (displayName, speaks, learns, fields = {}) =>
-    server.learner(university, { displayName, nativeLanguages: [speaks], targetLanguages: [learns].flat(), ...fields })
-  return { university, coordinator: await server.coordinator(university), add }
-}
 
 test('matching: the coordinator reads the real cause, and the learner what would help', async ({ server, openApp }) => {
   const { coordinator, add } = await campus(server)
