@@ -44,5 +44,6 @@ export const layers = {
     ['media'],
     ['calls'],
     ['auth', 'conversation', 'matching', 'notifications', 'placement'],
+    ['locale'],
   ],
 }

@@ -7,11 +7,9 @@ export type Sentences = AppSentences & typeof server
 
 type Translated<Source> = Source extends string
   ? string
-  : { [Key in keyof Source]?: Translated<Source[Key]> } & {
+  : { [Key in Exclude<keyof Source, `${string}_one`>]: Translated<Source[Key]> } & {
       [Key in keyof Source as Key extends `${infer Stem}_other` ? `${Stem}_${Intl.LDMLPluralRule}` : never]?: string
     }
 
 /** A feature's sentences in another language, which may have plural forms that English lacks. */
 export type Translation<Feature extends keyof Sentences> = Translated<Sentences[Feature]>
-
-export type { Grammar } from './formats'

@@ -1,6 +1,5 @@
 import { createInstance, type InterpolationOptions } from 'i18next'
-import type { Grammar } from './catalogue'
-import { createFormats, type Formats } from './formats'
+import { createFormats, type Formats, type Grammar } from './formats'
 import { DEFAULT_LOCALE, type Locale } from './locales'
 import type { AnyPhrase } from './phrase'
 

@@ -1,5 +1,5 @@
 import { de } from 'date-fns/locale/de'
-import type { Grammar } from '../catalogue'
+import type { Grammar } from '../formats'
 import { languageNames } from './language-names'
 
 export const grammar: Grammar = {

@@ -1,5 +1,5 @@
 import { es } from 'date-fns/locale/es'
-import type { Grammar } from '../catalogue'
+import type { Grammar } from '../formats'
 import { languageNames } from './language-names'
 
 export const grammar: Grammar = {

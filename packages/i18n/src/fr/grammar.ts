@@ -1,5 +1,5 @@
 import { fr } from 'date-fns/locale/fr'
-import type { Grammar } from '../catalogue'
+import type { Grammar } from '../formats'
 import { languageNames } from './language-names'
 
 // Spelling does not show whether an h is mute, so those of the catalogue's own words are listed.
