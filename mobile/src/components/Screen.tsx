@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
-import { useDense, useShort } from '@/hooks/useLook'
+import { useCramped, useDense, useShort } from '@/hooks/useLook'
 import { OfflineBanner } from './Banner'
 import { IconButton } from './Button'
 import { HeaderTitle } from './HeaderTitle'
@@ -42,6 +42,7 @@ export function Header({ title, subtitle, back, leading, heading, actions }: Hea
   const { t } = useTranslation()
   const dense = useDense()
   const short = useShort()
+  const isCrowded = useCramped() && !!actions
   const column = useColumn()
   const goBack = useGoBack(typeof back === 'string' || typeof back === 'object' ? back : dense ? '/coordinator' : '/')
   return (
@@ -54,7 +55,7 @@ export function Header({ title, subtitle, back, leading, heading, actions }: Hea
             onPress={typeof back === 'function' ? back : goBack}
           />
         )}
-        {!short && leading}
+        {!short && !isCrowded && leading}
         {heading ?? <HeaderTitle title={title} subtitle={subtitle} variant={back ? 'heading' : 'title'} />}
         {actions && <View className="flex-row items-center gap-2">{actions}</View>}
       </View>

@@ -41,11 +41,11 @@ test('every key is used', () => {
     .map((file) => readFileSync(file, 'utf8'))
     .join()
   const literals = new Set(source.match(/(?<=')\w+\.[\w.-]+(?=')/g))
-  // What a template fills in is one step of a key.
+  // What a template ends in is one step of a key, so that `${kind}` does not stand for a whole feature.
   const templates = source
     .match(/(?<=`)\w+\.[^`\n]*\$\{[^`\n]*(?=`)/g)
     .map((template) => template.split(/\$\{.*?\}/).map((part) => part.replace(/\W/g, '\\$&')))
-    .map((parts) => new RegExp(`^${parts.join('[^.]*')}$`))
+    .map((parts) => new RegExp(`^${parts.slice(0, -1).join('.*')}${parts.at(-1) ? `.*${parts.at(-1)}` : '[^.]*'}$`))
   const isUsed = (key) => literals.has(key) || templates.some((template) => template.test(key))
   expect(Object.keys(english).filter((key) => !isUsed(key))).toEqual([])
 })

@@ -64,7 +64,6 @@ export const refusals: Translation<'refusals'> = {
     sameAddress: 'Das ist bereits deine Adresse.',
     addressUnconfirmed:
       'Ein Konto nutzt diese Adresse, hat sie aber nicht bestätigt. Um es durch deines zu ersetzen, fordere einen Code an und gib ihn ein.',
-    deleted: 'Dieses Konto wurde gelöscht.',
     noSignUps: 'Diese Hochschule nimmt zurzeit keine Anmeldungen an.',
     addressTaken:
       'Für diese Adresse gibt es schon ein Konto. Logge dich ein oder schreib an {{contact}}, falls du es nicht angelegt hast.',

@@ -61,7 +61,6 @@ export const refusals = {
     sameAddress: 'This is your address already.',
     addressUnconfirmed:
       'An account has this address, but has not confirmed it. To sign up in its place, ask for a code and enter it.',
-    deleted: 'This account has been deleted.',
     noSignUps: 'This university is not taking sign-ups.',
     addressTaken: 'This address has an account already. Sign in, or write to {{contact}} if you did not create it.',
     notRejected: 'Only a rejected application can be removed.',

@@ -63,7 +63,6 @@ export const refusals: Translation<'refusals'> = {
     sameAddress: 'Esa ya es tu dirección.',
     addressUnconfirmed:
       'Hay una cuenta con esta dirección, pero no la ha confirmado. Para registrarte en su lugar, pide un código e introdúcelo.',
-    deleted: 'Esta cuenta se ha eliminado.',
     noSignUps: 'Esta universidad no admite solicitudes por ahora.',
     addressTaken: 'Ya hay una cuenta con esta dirección. Inicia sesión o, si no la creaste tú, escribe a {{contact}}.',
     notRejected: 'Solo se puede eliminar una solicitud rechazada.',

@@ -63,7 +63,6 @@ export const refusals: Translation<'refusals'> = {
     sameAddress: 'C’est déjà votre adresse.',
     addressUnconfirmed:
       'Un compte utilise cette adresse sans l’avoir confirmée. Pour vous inscrire à sa place, demandez un code et saisissez-le.',
-    deleted: 'Ce compte a été supprimé.',
     noSignUps: 'Cette université n’accepte pas de candidatures pour le moment.',
     addressTaken:
       'Un compte existe déjà pour cette adresse. Connectez-vous, ou écrivez à {{contact}} si vous ne l’avez pas créé.',
