@@ -40,6 +40,7 @@ export const situations = {
     cause: 'low_score',
     ...suggesting(...['morning', 'afternoon', 'evening'].map((part) => ({ kind: 'add_slot', day: 'monday', part }))),
   }),
+  fluent: waiting(3, { fluentCandidates: 1 }),
   taken: waiting(3, { cause: 'paired_elsewhere' }),
   awaitingRun: waiting(3, { cause: 'awaiting_run', openCandidates: 2, canPairByHand: true }),
   proposed: waiting(3, { cause: 'awaiting_run', isProposed: true }),

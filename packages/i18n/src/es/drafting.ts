@@ -1,7 +1,7 @@
 import type { Translation } from '../catalogue'
 
 export const drafting: Translation<'drafting'> = {
-  search: 'Buscar borradores y respuestas guardadas',
+  search: 'Buscar borradores y plantillas',
   noMatch: 'Ningún borrador coincide',
   noMatchHint: 'Prueba con una sola palabra, como «examen» o «pausa».',
   wrote: '{{name}} ha escrito',
@@ -17,7 +17,7 @@ export const drafting: Translation<'drafting'> = {
   replace: 'Sustituir',
   step: 'La respuesta ofrece:',
   savedReplyLanguage: 'Idioma del texto',
-  savedReplyHint: 'Una respuesta se sugiere cuando su título encaja con la pregunta.',
+  savedReplyHint: 'Una plantilla se sugiere cuando su título encaja con la pregunta.',
   facts: {
     title: 'Datos de la universidad',
     hint: 'Los borradores los citan tal cual. Los comparte toda la coordinación.',

@@ -15,7 +15,7 @@ export function answerOnSharedTime(seat: SeatStory): Answer {
       reason: [say('advice.reason.noSharedTime')],
       paragraphs: [
         [say('pairDrafts.sharedTime.none')],
-        [say('pairDrafts.sharedTime.byMessage'), say('pairDrafts.sharedTime.weekend')],
+        [say('pairDrafts.sharedTime.byMessage'), say('pairDrafts.sharedTime.voiceNotes')],
         [say('pairDrafts.sharedTime.question')],
       ],
     }
@@ -25,7 +25,7 @@ export function answerOnSharedTime(seat: SeatStory): Answer {
     reason: [say('advice.reason.sharedTime', { hours: sharedHours })],
     paragraphs: [
       [say('pairDrafts.sharedTime.some'), bothFree],
-      [say('pairDrafts.sharedTime.busyWeeks'), say('pairDrafts.sharedTime.byMessage')],
+      [say('pairDrafts.sharedTime.busyWeeks'), say('pairDrafts.sharedTime.voiceNotes')],
       [say('pairDrafts.sharedTime.someQuestion')],
     ],
   }

@@ -102,9 +102,7 @@ export function answerOnOwnPartner(seat: SeatStory): Answer {
       ],
     }
   }
-  const isReady = context.status === 'active' && target.looking
   return {
-    step: isReady ? 'pair_by_hand' : context.status === 'pending' ? 'approve' : 'resume',
     reason,
     paragraphs: [
       opening,

@@ -101,7 +101,7 @@ export function answerOnCancellations(seat: SeatStory): Answer {
     reason: [tandemReason(seat)],
     paragraphs: [
       [say('pairDrafts.cancellations.opening')],
-      [say('pairDrafts.cancellations.agree'), bothFree],
+      [say('pairDrafts.cancellations.agree'), bothFree, say('drafts.proposeMeeting')],
       [say('pairDrafts.cancellations.question')],
     ],
   }

@@ -13,7 +13,7 @@ export function answerOnFirstMeeting(seat: SeatStory): Answer {
     paragraphs: [
       [
         pair ? pair.say(`learningDrafts.firstMeeting.${pair.mode}`) : say('learningDrafts.firstMeeting.general'),
-        pair?.bothFree,
+        ...(pair && !pair.nextMeetingAt ? [pair.bothFree, say('drafts.proposeMeeting')] : []),
       ],
       [
         pair?.say('learningDrafts.firstMeeting.halves'),

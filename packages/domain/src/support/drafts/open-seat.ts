@@ -53,9 +53,10 @@ function nameOfChange(change: ProfileChange): AnyPhrase {
 
 const factsOf = ({ changes, candidates }: Suggestion) => ({ changes: changes.map(nameOfChange), count: candidates })
 
-function nextStep({ say }: SeatStory, { cause, suggestions: [best] }: SeatDiagnosis): Paragraph[] {
+function nextStep({ say }: SeatStory, { cause, fluentCandidates, suggestions: [best] }: SeatDiagnosis): Paragraph[] {
   if (cause === 'awaiting_run')
     return [[say('matchingDrafts.wait.nothingToChange')], [say('matchingDrafts.wait.timesQuestion')]]
+  if (fluentCandidates) return [[say('matchingDrafts.wait.fluent')], [say('matchingDrafts.wait.timesQuestion')]]
   if (!best) return [[say('matchingDrafts.wait.invite')], [say('matchingDrafts.wait.keepWaitingQuestion')]]
   const added = best.changes.find((change) => change.kind === 'add_native_language')?.language
   return [

@@ -10,6 +10,7 @@ export const drafts: Translation<'drafts'> = {
   bothFree: 'Ihr habt beide am {{time}} Zeit.',
   bothFreeOnOwnClock: 'Ihr habt beide am {{time}} Zeit (deine Ortszeit).',
   tryIt: 'Möchtest du das beim nächsten Mal ausprobieren?',
+  proposeMeeting: 'Für einen Termin tippst du im Chat auf + und wählst „$t(meetings.propose)“.',
   values: {
     languages: '{{languages, language, list}}',
     skills: '{{skills, noun, list}}',

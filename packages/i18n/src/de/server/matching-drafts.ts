@@ -29,6 +29,8 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     long_other:
       'Du wartest seit {{count}} Tagen auf ein Tandem für {{language, language}}, und es tut mir leid, dass es so lange dauert.',
     noDate: 'Einen Termin kann ich leider nicht versprechen.',
+    fluent:
+      'Allerdings könnte jemand zu dir passen, der fließend {{language, language}} spricht. Das sehe ich mir als Nächstes an.',
     nothingToChange: 'Du musst nichts ändern. Die App meldet sich, sobald du eine Tandemperson hast.',
     timesQuestion: 'Stimmen die freien Zeiten in deinem Profil noch?',
     invite:
@@ -77,9 +79,9 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
   },
   ownPartner: {
     welcome: 'Du kannst dein Tandem gern mit einer Person machen, die du schon kennst.',
-    conditions: 'Ihr müsst beide zugelassen sein und jeweils die Muttersprache der anderen Person lernen.',
-    how: 'Sobald das so ist, kann ich euch direkt zusammenbringen.',
-    question: 'Unter welchem Namen ist die Person angemeldet, oder wird sie sich anmelden?',
+    conditions: 'Ihr müsst beide zugelassen sein und jeweils die Sprache der anderen Person lernen.',
+    how: 'Öffne dann unter „$t(navigation.home)“ den Punkt „$t(ownPartner.title)“, tippe auf „$t(ownPartner.give.make)“ und gib den Code weiter. Die andere Person trägt ihn an derselben Stelle ein, du stimmst zu, und wir bestätigen das Tandem.',
+    question: 'Sagst du mir Bescheid, falls etwas nicht klappt?',
     taken: 'Für {{language, language}} kannst du nur ein Tandem haben. Das mit {{partner}} müsste also vorher enden.',
     takenQuestion: 'Möchtest du das, oder geht es um eine andere Sprache?',
   },

@@ -68,7 +68,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
     none: 'Laut euren Profilen hast du mit {{partner}} keine gemeinsame freie Zeit. Ein Tandem kann aber auch mit Nachrichten gut funktionieren.',
     byMessage:
       'Ihr könntet an einem Tag auf {{language, language}} und am nächsten auf {{teaching, language}} schreiben und antworten, wann es passt.',
-    weekend: 'Wenn du auch sprechen möchtest, frag nach einer halben Stunde am Wochenende.',
+    voiceNotes: 'Wenn du auch sprechen möchtest, tippe im Chat auf + und wähle „$t(media.kind.voice)“.',
     question: 'Wäre das etwas für dich, oder hättest du lieber jemanden mit denselben freien Zeiten?',
     some: 'Eine halbe Stunde pro Woche reicht für ein Tandem, und laut euren Profilen gibt es eine Zeit, die für dich und {{partner}} passen könnte.',
     busyWeeks: 'In Wochen ohne Treffen könnt ihr mit Nachrichten weitermachen.',

@@ -24,7 +24,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
   credit: {
     rule: 'Für die Anrechnung von Tandems gilt an unserer Hochschule: {{rule}}',
     record:
-      'Wenn du deine Arbeit mit {{partner}} festhalten möchtest, notiere jedes Treffen in deinem Lerntagebuch unter „$t(navigation.learn)“. Nur du kannst es lesen.',
+      'Die App zählt deine Stunden mit {{partner}} und zeigt sie im Profil deiner Tandemperson. Es zählen Anrufe in der App und Treffen, die ihr mit „$t(meetings.propose)“ vereinbart und danach beide bestätigt.',
     question: 'Beantwortet das deine Frage, oder brauchst du noch etwas von uns?',
   },
   technical: {

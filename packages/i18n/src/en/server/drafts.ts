@@ -9,6 +9,7 @@ export const drafts = {
   bothFree: 'You are both free on {{time}}.',
   bothFreeOnOwnClock: 'You are both free on {{time}} (your time).',
   tryIt: 'Would you like to try this next time?',
+  proposeMeeting: 'To fix a time, tap + in the chat and choose “$t(meetings.propose)”.',
   /** For the placeholders of saved replies. */
   values: {
     languages: '{{languages, language, list}}',

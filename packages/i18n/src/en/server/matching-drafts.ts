@@ -28,6 +28,7 @@ export const matchingDrafts = {
     long_other:
       'You have waited {{count}} days for a partner in {{language, language}}, and I am sorry it is taking so long.',
     noDate: 'I cannot promise a date.',
+    fluent: 'However, someone who speaks {{language, language}} fluently could suit you, and I will look at that next.',
     nothingToChange: 'You do not need to change anything. The app will tell you when you have a partner.',
     timesQuestion: 'Are the free times in your profile still right?',
     invite:
@@ -73,9 +74,9 @@ export const matchingDrafts = {
   ownPartner: {
     welcome: 'You are welcome to do your tandem with someone you already know.',
     conditions:
-      'You both need an approved account, and each of you must be a native speaker of the language that the other is learning.',
-    how: 'As soon as that is so, I can pair you by hand.',
-    question: 'Under which name has the other person signed up, or will they?',
+      'You both need an approved account, and each of you must speak the language that the other is learning.',
+    how: 'Then open “$t(ownPartner.title)” under “$t(navigation.home)”, tap “$t(ownPartner.give.make)” and give the code to the other person. They enter it in the same place, you agree, and we confirm the pair.',
+    question: 'Will you tell me if anything does not work?',
     taken:
       'You can have only one tandem in {{language, language}}, so the one with {{partner}} would have to end first.',
     takenQuestion: 'Is that what you want, or is this for another language?',

@@ -64,7 +64,7 @@ export const pairDrafts = {
     none: 'Your profiles show no time when you and {{partner}} are both free. A tandem can still work well by message.',
     byMessage:
       'You could write in {{language, language}} one day and in {{teaching, language}} the next, and answer when you have time.',
-    weekend: 'To practise speaking too, ask if half an hour at the weekend is possible.',
+    voiceNotes: 'To practise speaking too, tap + in the chat and choose “$t(media.kind.voice)”.',
     question: 'Would that work for you, or would you prefer a partner with the same free times?',
     some: 'Half an hour a week is enough for a tandem, and your profiles do show a time that could suit you and {{partner}}.',
     busyWeeks: 'In weeks when you cannot meet, keep going by message.',

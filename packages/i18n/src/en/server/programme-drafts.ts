@@ -23,7 +23,7 @@ export const programmeDrafts = {
   credit: {
     rule: 'This is the rule on credit for tandems at our university: {{rule}}',
     record:
-      'If you want a record of your work with {{partner}}, note each meeting in your journal under “$t(navigation.learn)”. Only you can read it.',
+      'The app counts your hours with {{partner}}, and shows them on that profile. Calls in the app count, and so do meetings that you arrange with “$t(meetings.propose)” and both confirm afterwards.',
     question: 'Does that answer your question, or do you need anything else from us?',
   },
   technical: {

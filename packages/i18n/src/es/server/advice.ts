@@ -2,7 +2,7 @@ import type { Translation } from '../../catalogue'
 
 export const advice: Translation<'advice'> = {
   title: {
-    awaiting_approval: 'Pendiente de aprobación',
+    awaiting_approval: 'Pendiente de admisión',
     no_partner: 'Sin tándem de {{language, language}}',
     own_partner: 'Trae su pareja de tándem',
     placement: 'Nivel y prueba de nivel',
@@ -36,7 +36,7 @@ export const advice: Translation<'advice'> = {
     wellbeing: 'Bienestar',
   },
   variantTitle: {
-    approved: 'Solicitud ya aprobada',
+    approved: 'Solicitud ya admitida',
     matched: 'Ya tiene tándem',
     paused: 'Búsqueda de {{language, language}} en pausa',
     no_level: 'Sin nivel de {{language, language}}',
@@ -52,7 +52,7 @@ export const advice: Translation<'advice'> = {
     messages: 'Problemas al enviar mensajes',
   },
   searchWords: {
-    awaiting_approval: 'solicitud registro aprobar',
+    awaiting_approval: 'solicitud registro admitir aprobar',
     no_partner: 'espera cola pareja buscar',
     own_partner: 'amigo amiga código propia',
     placement: 'test resultado repetir',
@@ -95,7 +95,7 @@ export const advice: Translation<'advice'> = {
     unasked: 'No hay pregunta pendiente, así que decide la situación.',
   },
   reason: {
-    savedReply: 'Una respuesta guardada.',
+    savedReply: 'Una plantilla.',
     disagrees: 'Los datos no lo confirman, así que el borrador pregunta.',
     level: 'Tiene un {{level}} de {{language, language}}.',
     noLevel: 'No ha indicado su nivel de {{language, language}}.',
@@ -103,11 +103,11 @@ export const advice: Translation<'advice'> = {
     noTandem: 'No tiene tándem de {{language, language}}.',
     goal: 'Objetivo: {{skill}}.',
     status: {
-      active: 'La solicitud está aprobada.',
+      active: 'La solicitud está admitida.',
       rejected: 'La solicitud se rechazó.',
       suspended: 'La cuenta está suspendida.',
     },
-    pending: 'Se registró {{when}} y no puede tener tándem hasta que se apruebe su solicitud.',
+    pending: 'Se registró {{when}} y no puede tener tándem hasta que se admita su solicitud.',
     waiting_one: 'Lleva {{count}} día esperando.',
     waiting_other: 'Lleva {{count}} días esperando.',
     canPairByHand: 'Puedes emparejar a mano.',
@@ -135,7 +135,7 @@ export const advice: Translation<'advice'> = {
     levelsUnknown: 'Falta su nivel o el de {{partner}}.',
   },
   cause: {
-    no_speakers: 'Entre las personas aprobadas y a su alcance, nadie habla {{language, language}}.',
+    no_speakers: 'Entre las personas admitidas y a su alcance, nadie habla {{language, language}}.',
     otherLanguages_one:
       '{{count}} persona habla {{language, language}}, pero no aprende {{spoken, language, or}}. Lo más pedido: {{wanted, language, list}}.',
     otherLanguages_other:
@@ -150,11 +150,11 @@ export const advice: Translation<'advice'> = {
     paired_elsewhere_other:
       '{{count}} personas compatibles, pero ya emparejadas, propuestas a alguien más o sin buscar.',
     proposed: 'Hay una pareja propuesta: confírmala o recházala en $t(navigation.matching).',
-    awaiting_run_one: '{{count}} persona compatible está libre: lanza el emparejamiento o empareja a mano.',
-    awaiting_run_other: '{{count}} personas compatibles están libres: lanza el emparejamiento o empareja a mano.',
+    awaiting_run_one: '{{count}} persona compatible está libre: lanza una ronda o empareja a mano.',
+    awaiting_run_other: '{{count}} personas compatibles están libres: lanza una ronda o empareja a mano.',
   },
   privateCause: {
-    awaiting_approval: '{{applicant}} habla {{language, language}} y espera tu aprobación en $t(navigation.learners).',
+    awaiting_approval: '{{applicant}} habla {{language, language}} y espera su admisión en $t(navigation.learners).',
     rejected:
       'No se propone a la persona que mejor encaja para {{language, language}}: la coordinación rechazó la pareja.',
     ended: 'No se propone a la persona que mejor encaja para {{language, language}}: su tándem anterior terminó.',

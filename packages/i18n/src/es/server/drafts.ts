@@ -10,13 +10,14 @@ export const drafts: Translation<'drafts'> = {
   bothFree: 'Hay un hueco en común el {{time}}.',
   bothFreeOnOwnClock: 'Hay un hueco en común el {{time}} (tu hora local).',
   tryIt: '¿Quieres probarlo la próxima vez?',
+  proposeMeeting: 'Para fijar una hora, toca + en el chat y elige «$t(meetings.propose)».',
   values: {
     languages: '{{languages, language, list}}',
     skills: '{{skills, noun, list}}',
     interests: '{{interests, interest, list}}',
   },
   search: {
-    pending: 'Empezaremos a buscar tu pareja de tándem en cuanto se apruebe tu solicitud.',
+    pending: 'Empezaremos a buscar tu pareja de tándem en cuanto se admita tu solicitud.',
     open: 'Estamos buscando tu pareja de tándem de {{language, language}}, y la aplicación te avisará en cuanto la tengas.',
     paused:
       'Tu búsqueda de pareja de tándem de {{language, language}} está en pausa. Puedes activarla en «$t(navigation.home)».',
@@ -28,7 +29,7 @@ export const drafts: Translation<'drafts'> = {
       'Tu tándem de {{language, language}} terminó {{when}}, así que puedes seguir leyendo ese chat, pero ya no escribir en él.',
   },
   stopped: {
-    rejected: 'Tu solicitud no se ha aprobado, así que no te estamos buscando pareja de tándem.',
+    rejected: 'Tu solicitud no se ha admitido, así que no te estamos buscando pareja de tándem.',
     suspended: 'Tu cuenta está suspendida en este momento, así que no tienes tándem ni te estamos buscando uno.',
     reason: 'Puedes leer el motivo en «$t(navigation.home)».',
     question: 'Si crees que es un error o ha cambiado algo, ¿me lo cuentas?',

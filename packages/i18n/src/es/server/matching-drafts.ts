@@ -13,12 +13,12 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     checkTimes: 'Mientras tanto, comprueba que tu perfil recoge todas las franjas en las que podrías quedar.',
     moreTimes: 'Cuantas más haya, más fácil será encontrarte pareja de tándem.',
     question: '¿Tienes alguna preferencia para tu tándem que deba saber?',
-    approved: 'Tu solicitud está aprobada. ¡Te damos la bienvenida al programa!',
+    approved: 'Tu solicitud está admitida. ¡Te damos la bienvenida al programa!',
     approvedQuestion: '¿Lo ves así en «$t(navigation.home)», o la aplicación te muestra otra cosa?',
   },
   matched: {
     already:
-      'Ya tienes pareja de tándem de {{language, language}}: {{partner}}. El tándem empezó {{when}}, y podéis escribiros en «$t(navigation.chat)».',
+      'Ya tienes pareja de tándem de {{language, language}}: {{partner}}. El tándem empezó {{when}}, y puedes escribirle en «$t(navigation.chat)».',
     onePerLanguage:
       'Puedes tener un tándem por cada idioma que aprendes. Para añadir un idioma, abre «$t(navigation.me)» y luego «$t(onboarding.preferences.title)».',
     question: '¿Buscas a alguien para otro idioma, o es que este tándem no te funciona?',
@@ -29,6 +29,8 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     long_other:
       'Llevas {{count}} días esperando un tándem de {{language, language}}, y siento que esté tardando tanto.',
     noDate: 'No puedo prometerte una fecha.',
+    fluent:
+      'Sin embargo, podría encajar contigo alguien que habla {{language, language}} con fluidez, y voy a mirarlo.',
     nothingToChange: 'No tienes que cambiar nada. La aplicación te avisará cuando tengas pareja de tándem.',
     timesQuestion: '¿Sigue siendo correcta la disponibilidad de tu perfil?',
     invite:
@@ -58,8 +60,8 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
   },
   change: {
     morning: 'el {{day, weekday}} por la mañana',
-    afternoon: 'el {{day, weekday}} por la tarde',
-    evening: 'el {{day, weekday}} por la noche',
+    afternoon: 'el {{day, weekday}} a mediodía',
+    evening: 'el {{day, weekday}} por la tarde',
     add_fluent_language: 'el {{language, language}} como idioma que hablas con fluidez',
     accept_fluent: 'que te sirve una pareja que hable con fluidez',
     native: 'el {{language, language}} como lengua materna',
@@ -75,9 +77,9 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
   ownPartner: {
     welcome: 'Claro que puedes hacer el tándem con alguien que ya conoces.',
     conditions:
-      'Hace falta que las dos solicitudes estén aprobadas y que la lengua materna de cada persona sea la que aprende la otra.',
-    how: 'En cuanto sea así, puedo crear vuestro tándem directamente.',
-    question: '¿Con qué nombre se ha registrado o se va a registrar esa persona?',
+      'Hace falta que las dos solicitudes estén admitidas y que cada persona hable el idioma que aprende la otra.',
+    how: 'Después abre «$t(ownPartner.title)» en «$t(navigation.home)», toca «$t(ownPartner.give.make)» y dale el código a la otra persona. Ella lo introduce en el mismo sitio, tú aceptas y confirmamos el tándem.',
+    question: '¿Me avisas si algo no funciona?',
     taken:
       'Solo puedes tener un tándem de {{language, language}}, así que antes tendría que terminar el que tienes con {{partner}}.',
     takenQuestion: '¿Es eso lo que quieres, o se trata de otro idioma?',
@@ -102,7 +104,7 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
       'Aquí se puede empezar de cero sin ningún problema: no necesitas saber nada de {{language, language}} para hacer un tándem.',
     say: 'Todavía no has indicado tu nivel. Si empiezas de cero, abre «$t(navigation.me)», toca el idioma y elige «$t(onboarding.level.beginner)».',
     together:
-      'Antes de quedar con {{partner}}, prepara diez palabras de un solo tema, por ejemplo sobre {{subject}}. Luego haced turnos cortos: cinco minutos en cada idioma.',
+      'Antes de quedar con {{partner}}, prepara diez palabras de un solo tema, por ejemplo sobre {{subject}}. Luego propón turnos cortos: cinco minutos en cada idioma.',
     alone: 'Para prepararte, aprende a presentarte y a preguntar «¿Cómo se dice…?» en {{language, language}}.',
     course: 'Un tándem no es una clase, así que un curso o un libro de iniciación te ayudará con la gramática.',
     subjectQuestion: '¿Con qué tema te gustaría empezar?',

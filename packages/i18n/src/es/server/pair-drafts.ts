@@ -67,7 +67,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
     none: 'Según los perfiles, no coincides con {{partner}} en ninguna franja. Aun así, un tándem puede funcionar bien por mensajes.',
     byMessage:
       'Podrías escribir un día en {{language, language}} y al siguiente en {{teaching, language}}, y contestar cuando tengas tiempo.',
-    weekend: 'Para hablar también, pregúntale si es posible media hora el fin de semana.',
+    voiceNotes: 'Para hablar también, toca + en el chat y elige «$t(media.kind.voice)».',
     question: '¿Te serviría, o prefieres a alguien con tu mismo horario?',
     some: 'Con media hora a la semana basta para un tándem, y según los perfiles sí coincides con {{partner}}.',
     busyWeeks: 'Las semanas en que no puedas quedar, sigue por mensajes.',

@@ -25,7 +25,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
   credit: {
     rule: 'Esta es la norma de nuestra universidad sobre los créditos por el tándem: {{rule}}',
     record:
-      'Si quieres llevar un registro de tu trabajo con {{partner}}, anota cada encuentro en tu diario, en «$t(navigation.learn)». Solo tú puedes leerlo.',
+      'La aplicación cuenta tus horas con {{partner}} y las muestra en su perfil. Cuentan las llamadas en la aplicación y los encuentros fijados con «$t(meetings.propose)» que las dos partes confirmen después.',
     question: '¿Responde esto a tu pregunta, o necesitas algo más por nuestra parte?',
   },
   technical: {
@@ -44,7 +44,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
     question: 'Si con eso no se arregla, ¿me dices qué dispositivo usas y qué pone exactamente en la pantalla?',
   },
   privacy: {
-    chat: 'La coordinación no puede leer tus chats, tu vocabulario ni tu diario. Solo vemos cuánto y cuándo estáis en contacto, y los mensajes que se adjunten a una denuncia. La aplicación nunca graba las llamadas.',
+    chat: 'La coordinación no puede leer tus chats, tu vocabulario ni tu diario. Solo vemos cuánto contacto hay y cuándo, y los mensajes que se adjunten a una denuncia. La aplicación nunca graba las llamadas.',
     profile:
       'Tu pareja de tándem ve tu nombre, tu universidad y tu perfil, pero nunca tu correo, tu diario ni esta conversación.',
     storage:

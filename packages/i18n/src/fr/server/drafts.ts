@@ -10,6 +10,7 @@ export const drafts: Translation<'drafts'> = {
   bothFree: 'Vous êtes libres en même temps le {{time}}.',
   bothFreeOnOwnClock: 'Vous êtes libres en même temps le {{time}} (heure de votre université).',
   tryIt: 'Voulez-vous essayer la prochaine fois ?',
+  proposeMeeting: 'Pour fixer un horaire, touchez + dans la conversation et choisissez « $t(meetings.propose) ».',
   values: {
     languages: '{{languages, language, list}}',
     skills: '{{skills, noun, list}}',

@@ -30,6 +30,8 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     long_other:
       'Vous attendez un binôme en {{language, language}} depuis {{count}} jours, et je regrette que ce soit si long.',
     noDate: 'Je ne peux pas vous promettre de date.',
+    fluent:
+      'Cela dit, une personne qui parle couramment {{language, language}} pourrait vous convenir, et je vais étudier cette possibilité.',
     nothingToChange: 'Vous n’avez rien à modifier. L’application vous préviendra dès que vous aurez un binôme.',
     timesQuestion: 'Les disponibilités de votre profil sont-elles toujours à jour ?',
     invite:
@@ -47,7 +49,7 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
       'Pour le moment, les personnes parlant {{language, language}} que nous pourrions vous proposer n’apprennent pas {{spoken, language, le, or}}.',
     ownMode:
       'Vous avez choisi les rencontres sur place, et nous n’avons pour le moment aucun binôme en {{language, language}} qui puisse venir sur votre campus.',
-    mode: 'Pour le moment, les binômes en {{language, language}} que nous pourrions vous proposer ne souhaitent que des rencontres sur place, sur leur propre campus.',
+    mode: 'Pour le moment, les binômes en {{language, language}} que nous pourrions vous proposer ne souhaitent se retrouver que sur leur propre campus.',
     low_score:
       'Pour le moment, les binômes en {{language, language}} que nous pourrions vous proposer ont trop peu de disponibilités en commun avec vous.',
     paired_elsewhere:
@@ -77,9 +79,9 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
   ownPartner: {
     welcome: 'Vous pouvez tout à fait former un tandem avec une personne que vous connaissez déjà.',
     conditions:
-      'Il faut que vos deux inscriptions soient validées, et que la langue maternelle de chaque personne soit celle que l’autre apprend.',
-    how: 'Dès que c’est le cas, je peux créer votre tandem moi-même.',
-    question: 'Quel nom cette personne utilise-t-elle, ou utilisera-t-elle, dans l’application ?',
+      'Il faut que vos deux inscriptions soient validées, et que chaque personne parle la langue que l’autre apprend.',
+    how: 'Ouvrez alors « $t(ownPartner.title) » dans « $t(navigation.home) », touchez « $t(ownPartner.give.make) » et donnez ce code à l’autre personne. Elle le saisit au même endroit, vous acceptez, puis nous confirmons le tandem.',
+    question: 'Pouvez-vous me prévenir si quelque chose ne fonctionne pas ?',
     taken:
       'Vous ne pouvez avoir qu’un seul tandem en {{language, language}} : il faudrait donc d’abord mettre fin à celui avec {{partner}}.',
     takenQuestion: 'Est-ce ce que vous souhaitez, ou s’agit-il d’une autre langue ?',

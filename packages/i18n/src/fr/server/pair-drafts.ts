@@ -69,7 +69,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
     none: 'D’après vos profils, vous n’avez aucun créneau en commun avec {{partner}}. Un tandem peut tout de même bien fonctionner par messages.',
     byMessage:
       'Vous pourriez écrire un jour en {{language, language}}, le lendemain en {{teaching, language}}, et répondre quand vous avez le temps.',
-    weekend: 'Pour pratiquer aussi l’oral, demandez-lui si une demi-heure est possible le week-end.',
+    voiceNotes: 'Pour pratiquer aussi l’oral, touchez + dans la conversation et choisissez « $t(media.kind.voice) ».',
     question: 'Cela vous conviendrait-il, ou préférez-vous un binôme qui a les mêmes disponibilités ?',
     some: 'Une demi-heure par semaine suffit pour un tandem, et vos profils indiquent bien un créneau en commun avec {{partner}}.',
     busyWeeks: 'Les semaines où vous ne pouvez pas vous voir, continuez par messages.',

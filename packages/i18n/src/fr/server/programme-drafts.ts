@@ -24,7 +24,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
   credit: {
     rule: 'Voici ce que prévoit notre université en matière de crédits pour le tandem : {{rule}}',
     record:
-      'Pour garder une trace de votre travail avec {{partner}}, notez chaque rencontre dans votre journal, dans « $t(navigation.learn) ». Personne d’autre ne peut le lire.',
+      'L’application compte vos heures avec {{partner}} et les affiche sur son profil. Les appels dans l’application comptent, ainsi que les rencontres fixées avec « $t(meetings.propose) » et confirmées ensuite des deux côtés.',
     question: 'Cela répond-il à votre question, ou vous faut-il autre chose de notre part ?',
   },
   technical: {
