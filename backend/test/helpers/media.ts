@@ -21,7 +21,9 @@ export async function makeVoice({ seconds = 1, sampleRate = 16_000, bitrate = 24
   const data = new Float32Array(seconds * sampleRate).map(
     (_, at) => Math.sin((2 * Math.PI * 440 * at) / sampleRate) / 2,
   )
-  await source.add(new AudioSample({ data, format: 'f32', numberOfChannels: 1, sampleRate, timestamp: 0 }))
+  const sample = new AudioSample({ data, format: 'f32', numberOfChannels: 1, sampleRate, timestamp: 0 })
+  await source.add(sample)
+  sample.close()
   await output.finalize()
   return new Uint8Array(output.target.buffer!)
 }

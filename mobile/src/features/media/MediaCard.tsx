@@ -23,7 +23,9 @@ export const widthOf = (media: Media) => (media.kind === 'photo' ? frameOf(media
 function UploadProgress({ id }: { id: string }) {
   const { t } = useTranslation()
   const progress = useConversationsState(({ uploads }) => uploads[id])
-  return progress !== undefined && <ProgressBar tone="info" value={progress} label={t('media.sending')} />
+  if (progress === undefined) return null
+  // An empty bar would look like the player's.
+  return <ProgressBar value={Math.max(progress, 0.05)} label={t('media.sending')} />
 }
 
 interface MediaCardProps {

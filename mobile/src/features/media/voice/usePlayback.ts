@@ -13,7 +13,16 @@ export const useSpeed = create<number>(() => 1)
 /** There is one player at a time, since phones have few decoders and two notes must not talk over each other. */
 let releaseCurrent: (() => void) | undefined
 
-export const stopPlayback = () => releaseCurrent?.()
+const stopPlayback = () => releaseCurrent?.()
+
+let isRecording = false
+
+/** Stops the player, and keeps the next from setting the audio mode, which on iOS would end the recording. */
+export function yieldToRecording(): () => void {
+  stopPlayback()
+  isRecording = true
+  return () => void (isRecording = false)
+}
 
 export function usePlayback(uri: string | undefined) {
   const player = useRef<AudioPlayer>(undefined)
@@ -38,7 +47,7 @@ export function usePlayback(uri: string | undefined) {
     let hasStarted = false
     const start = async () => {
       hasStarted = true
-      if (!inCall) await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' })
+      if (!inCall && !isRecording) await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' })
       if (positionMs > 0 && player.current === created) await created.seekTo(positionMs / 1000, 0, 0)
       if (player.current !== created) return
       created.setPlaybackRate(useSpeed.getState(), 'high')

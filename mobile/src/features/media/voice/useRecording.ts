@@ -7,7 +7,7 @@ import { useCallState } from '@/features/calls/hooks'
 import { warnBeforeClosing } from '@/services/tabClosing'
 import type { Recording } from '../useVoiceDraft'
 import { openMicrophone, type OpenMicrophone } from './microphone'
-import { stopPlayback } from './usePlayback'
+import { yieldToRecording } from './usePlayback'
 
 const TICK_MS = 200
 
@@ -41,7 +41,7 @@ export function useRecording(onRecorded: (recording: Recording) => Promise<void>
 
   useEffect(() => {
     let isMounted = true
-    stopPlayback()
+    const stopYielding = yieldToRecording()
     openMicrophone().then(
       (opened) => {
         if (opened === 'denied') setProblem(opened)
@@ -58,6 +58,7 @@ export function useRecording(onRecorded: (recording: Recording) => Promise<void>
       clearInterval(timer)
       appState.remove()
       stopWarning()
+      stopYielding()
       stopUnasked()
     }
   }, [])
