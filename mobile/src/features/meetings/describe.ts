@@ -3,14 +3,14 @@ import { endOfMeeting, type MeetingPlan } from '@tandem/domain/meetings/meeting'
 import { isTimeZone } from '@tandem/domain/profiles/traits'
 import type { MyTandem } from '@tandem/domain/tandems/contract'
 import { fromDateValue, toDateValue } from '@/components/dateValue'
-import { i18n } from '@/i18n'
-import { formatDay, formatWeekday } from '@/i18n/format'
+import { currentFormats, i18n } from '@/i18n'
+import { formatWeekday } from '@/i18n/format'
 
 export const meetingsHref = (tandemId: string) => `/chat/${tandemId}?show=meetings` as const
 
-/** "Tue 12 Jan, 18:00–19:00", on the viewer's clock. */
+/** "Tue 12 Jan, 18:00–19:00", on the viewer's clock. In an older message, "Today" would be read as that day. */
 export const formatMeetingTime = (plan: MeetingPlan) =>
-  i18n.t('meetings.when', { day: formatDay(plan.startsAt), from: plan.startsAt, to: endOfMeeting(plan) })
+  i18n.t('meetings.when', { day: currentFormats().day(plan.startsAt), from: plan.startsAt, to: endOfMeeting(plan) })
 
 export const placeOf = ({ place }: MeetingPlan) => place ?? i18n.t('calls.title')
 

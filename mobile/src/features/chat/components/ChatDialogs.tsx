@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router'
 import { MeetingFormDialog } from '@/features/meetings/components/MeetingFormDialog'
 import { MeetingsDialog } from '@/features/meetings/components/MeetingsDialog'
 import { i18n } from '@/i18n'
@@ -22,11 +23,15 @@ export const dialogMenuItems = (open: ChatState['openDialog']): ChatMenuItem[] =
 
 export function ChatDialogs({ dialog, onClose }: { dialog: ChatState['dialog']; onClose: () => void }) {
   const { tandem, showMessage, planMeeting } = useOpenChat()
+  // The meetings lead on to the journal, which their dialog would cover.
+  const isFocused = useIsFocused()
   return (
     <>
       <SearchDialog tandem={tandem} visible={dialog?.name === 'search'} onShow={showMessage} onClose={onClose} />
       {dialog?.name === 'sheets' && <SheetPickerDialog tandem={tandem} onClose={onClose} />}
-      {dialog?.name === 'meetings' && <MeetingsDialog tandem={tandem} onPlan={planMeeting} onClose={onClose} />}
+      {dialog?.name === 'meetings' && isFocused && (
+        <MeetingsDialog tandem={tandem} onPlan={planMeeting} onClose={onClose} />
+      )}
       {dialog?.name === 'plan' && <MeetingFormDialog tandem={tandem} moved={dialog.moved} onClose={onClose} />}
     </>
   )

@@ -35,7 +35,11 @@ export function MeetingsDialog({ tandem, onPlan, onClose }: MeetingsDialogProps)
       visible
       title={t('meetings.title')}
       onClose={onClose}
-      footer={isActive && <Button icon="calendar-plus" label={t('meetings.propose')} onPress={() => onPlan()} />}
+      footer={
+        isActive && (
+          <Button variant="outline" icon="calendar-plus" label={t('meetings.propose')} onPress={() => onPlan()} />
+        )
+      }
     >
       <View className="-mx-4">
         <HoursRow tandemId={tandem.id} />
