@@ -1,4 +1,4 @@
-import { createIndex, createTable } from './schema'
+import { addColumn, createIndex, createTable } from './schema'
 
 export async function up(): Promise<void> {
   await createTable(
@@ -20,4 +20,5 @@ export async function up(): Promise<void> {
   )
   await createIndex('meetings', ['tandemId', 'startsAt'])
   await createIndex('meetings', ['noticeDueAt'])
+  await addColumn('reportMessages', 'card', 'TEXT')
 }

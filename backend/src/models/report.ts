@@ -31,6 +31,7 @@ export const ReportMessageRow = defineTable('reportMessages', {
   body: column.text(),
   correctionNote: column.text().nullable(),
   media: column.json<Media>().nullable(),
+  card: column.json<NonNullable<AttachedMessage['card']>>().nullable(),
   sentAt: column.instant(),
 })
 

@@ -103,6 +103,20 @@ test.each([
   await expect(anas.propose(inDays(5))).rejects.toMatchObject({ code: 'tandem_ended' })
 })
 
+test('a report of a no-show tells coordinators what was agreed, from the attached steps alone', async () => {
+  const { ana, tandem, anas, bens, coordinatorA } = await planningPair()
+  const { startsAt } = await bens.accept(await anas.propose(inDays(1), 'Secret Garden'))
+  const filed = await ana.api.fileReport({
+    tandemId: tandem.id,
+    reason: 'no_show',
+    description: 'I waited.',
+    messageSeqs: [2],
+  })
+  const report = await coordinatorA.api.getReport({ reportId: filed.id })
+  expect(report.messages).toMatchObject([{ author: 'reported', card: { meeting: { action: 'accept', startsAt } } }])
+  expect(JSON.stringify(report)).not.toContain('Secret')
+})
+
 test('the calendar file keeps its entry and its real time across a change of the clocks', async () => {
   const { ana, ben, tandem } = await server.pair()
   const id = randomUUID()

@@ -110,6 +110,7 @@ export async function getReport(coordinator: Actor, reportId: string): Promise<R
     messages: messages.map((message) => ({
       ...message.get(),
       media: message.media ?? undefined,
+      card: message.card ?? undefined,
       sentAt: toInstant(message.sentAt),
     })),
     isTandemActive: tandems.length > 0,

@@ -1,6 +1,8 @@
 import { Refusal } from '@tandem/domain/common/refusal'
 import { searchable } from '@tandem/domain/common/search'
 import { HOUR_MS } from '@tandem/domain/common/values'
+import type { Message } from '@tandem/domain/conversations/message'
+import { quoteOf } from '@tandem/domain/conversations/quote'
 import type { MyReport, NewReport } from '@tandem/domain/reports/report'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
@@ -34,13 +36,18 @@ async function findRepeated(reporterId: string, filed: NewReport): Promise<Repor
   return recent.find((report) => contentOf(report) === contentOf(filed))
 }
 
+function cardOf(message: Message): string | null {
+  const { meeting, attachment } = quoteOf(message)
+  return meeting || attachment ? JSON.stringify({ meeting, attachment }) : null
+}
+
 async function copyMessages({ id: reportId, tandemId, reporterId, messageSeqs }: ReportRow): Promise<void> {
   const rows = await MessageRow.findAll({ where: { conversationId: tandemId, seq: messageSeqs }, raw: true })
   const messages = rows.map((row) => toMessage(row, 'tandem'))
   if (messages.length < messageSeqs.length) {
     throw new Refusal('invalid', 'refusals.reports.foreignMessages', { field: 'messageSeqs' })
   }
-  // A correction also quotes the message that it corrects, which the reporter has not chosen to show.
+  // A correction or reply also quotes another message, which the reporter has not chosen to show.
   const copies = messages.map((stored) => ({
     reportId,
     seq: stored.seq,
@@ -49,6 +56,7 @@ async function copyMessages({ id: reportId, tandemId, reporterId, messageSeqs }:
     body: stored.body,
     correctionNote: stored.correction?.note || null,
     media: stored.media ? JSON.stringify(stored.media) : null,
+    card: cardOf(stored),
     sentAt: Date.parse(stored.sentAt),
   }))
   await insertRows(ReportMessageRow, copies)

@@ -3,7 +3,7 @@ import { Status } from '../accounts/account'
 import { fault } from '../common/faults'
 import { requiredText } from '../common/text'
 import { Id, Instant, setOf } from '../common/values'
-import { Seq } from '../conversations/message'
+import { Quote, Seq } from '../conversations/message'
 import { Media } from '../media/media'
 import { ReportStatus } from './status'
 import { ReportAction } from './steps'
@@ -67,6 +67,7 @@ export const AttachedMessage = z.object({
   body: z.string(),
   correctionNote: z.string().nullable(),
   media: Media.optional(),
+  card: Quote.pick({ meeting: true, attachment: true }).optional().describe('Set for a step of a meeting, or a sheet.'),
   sentAt: Instant,
 })
 export type AttachedMessage = z.infer<typeof AttachedMessage>

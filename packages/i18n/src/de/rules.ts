@@ -11,7 +11,7 @@ export const rules: Translation<'rules'> = {
       'Diese Datei konnte nicht zum Senden vorbereitet werden. Starte die App neu und sende sie noch einmal.',
     messageLost: 'Diese Nachricht ging verloren, als der Server aus einer Sicherung wiederhergestellt wurde.',
     originalLost:
-      'Die hier korrigierte Nachricht ging verloren, als der Server aus einer Sicherung wiederhergestellt wurde.',
+      'Die hier korrigierte oder zitierte Nachricht ging verloren, als der Server aus einer Sicherung wiederhergestellt wurde.',
   },
   values: {
     id: 'Das ist keine gültige ID.',

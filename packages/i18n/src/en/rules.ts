@@ -7,7 +7,7 @@ export const rules = {
     fileTooLarge: 'This file is too large. The limit is {{megabytes}} MB.',
     fileUnreadable: 'This file could not be prepared for sending. Restart the app, then send it again.',
     messageLost: 'The server lost this message when it was restored from a backup.',
-    originalLost: 'The server lost the message that this corrects when it was restored from a backup.',
+    originalLost: 'The server lost the message that this corrects or quotes when it was restored from a backup.',
   },
   values: {
     id: 'This is not a valid id.',

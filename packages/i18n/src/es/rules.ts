@@ -9,7 +9,7 @@ export const rules: Translation<'rules'> = {
     fileTooLarge: 'Este archivo es demasiado grande. El límite es de {{megabytes}} MB.',
     fileUnreadable: 'No se ha podido preparar este archivo para enviarlo. Reinicia la aplicación y vuelve a enviarlo.',
     messageLost: 'El servidor perdió este mensaje al restaurarse desde una copia de seguridad.',
-    originalLost: 'El servidor perdió el mensaje que corriges al restaurarse desde una copia de seguridad.',
+    originalLost: 'El servidor perdió el mensaje que corriges o citas al restaurarse desde una copia de seguridad.',
   },
   values: {
     id: 'Este identificador no es válido.',

@@ -9,7 +9,7 @@ export const rules: Translation<'rules'> = {
     fileTooLarge: 'Ce fichier est trop volumineux. La limite est de {{megabytes}} Mo.',
     fileUnreadable: 'Ce fichier n’a pas pu être préparé pour l’envoi. Relancez l’application, puis renvoyez-le.',
     messageLost: 'Le serveur a perdu ce message lors de la restauration d’une sauvegarde.',
-    originalLost: 'Le serveur a perdu le message corrigé ici lors de la restauration d’une sauvegarde.',
+    originalLost: 'Le serveur a perdu le message corrigé ou cité ici lors de la restauration d’une sauvegarde.',
   },
   values: {
     id: 'Cet identifiant n’est pas valide.',

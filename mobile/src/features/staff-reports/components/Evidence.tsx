@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
+import { summaryOf } from '@/features/conversation/describe'
 import { MediaCard } from '@/features/media/MediaCard'
 import { QuotedMessage } from '@/features/reports/components/QuotedMessage'
 
@@ -14,7 +15,7 @@ export function Evidence({ report }: { report: Report }) {
   return (
     <Card title={t('staffReports.detail.messages')}>
       {messages.length === 0 && <Text tone="muted">{t('staffReports.detail.noMessages')}</Text>}
-      {messages.map(({ seq, author, sentAt, body, correctionNote, media }, index) => (
+      {messages.map(({ seq, author, sentAt, body, correctionNote, media, card }, index) => (
         <Fragment key={seq}>
           {index > 0 && messages[index - 1]?.seq !== seq - 1 && (
             <Text variant="caption" tone="muted" className="text-center">
@@ -26,7 +27,7 @@ export function Evidence({ report }: { report: Report }) {
               name={report[author].displayName}
               tone={author === 'reported' ? 'danger' : 'muted'}
               sentAt={sentAt}
-              body={body}
+              body={summaryOf({ body, ...card })}
               note={correctionNote}
             >
               {media && <MediaCard media={media} />}
