@@ -2,7 +2,7 @@ import { campusOn } from '../backend/test/events/campus'
 import { frenchSpeaker } from '../backend/test/matching/helpers'
 import { PASSWORD } from '../backend/test/helpers/people'
 import { judge, publishSheet, sheetFields, writeSheet } from '../backend/test/helpers/sheets'
-import { expect, test } from './helpers/fixtures'
+import { expect, test, untilReadyForOffline } from './helpers/fixtures'
 import { button } from './helpers/locators'
 
 // Sooner than a screen asks again by itself.
@@ -107,7 +107,7 @@ test('a coordinator reopens a sheet in its new version, and sees that an open le
 test('the saved app opens on a network that never answers', async ({ server, openApp }) => {
   const { ana } = await server.pair()
   const page = await openApp(ana)
-  await expect.poll(() => page.evaluate(async () => Boolean(await caches.match('/')))).toBe(true)
+  await untilReadyForOffline(page)
   await server.whileFrozen(async () => {
     await page.reload({ timeout: 15_000 })
     await expect(page.getByRole('tab', { name: 'Support' })).toBeVisible()

@@ -112,7 +112,8 @@ test("an account takes its device's language, and a change made offline reaches 
   await expect.poll(async () => (await ana.api.getMe()).locale).toBe('en')
   const laptop = await openApp(ana)
   await phone.getByRole('heading', { name: 'Settings' }).click()
-  const savedFiles = () => phone.evaluate(async () => (await (await caches.open('app')).keys()).map(({ url }) => url))
+  const savedFiles = () =>
+    phone.evaluate(async () => (await (await caches.open('on-demand')).keys()).map(({ url }) => url))
   await expect
     .poll(async () => (await savedFiles()).filter((url) => url.includes('/index-')).length)
     .toBe(localeCodes.length)

@@ -1,5 +1,5 @@
 import { resetCodeFor } from '../backend/src/services/accounts/reset-codes'
-import { expect, test } from './helpers/fixtures'
+import { expect, test, untilReadyForOffline } from './helpers/fixtures'
 import { signIn, signOut } from './helpers/sign-up'
 
 const greeting = (page) => page.getByRole('heading', { name: 'Hi, Ana' })
@@ -88,7 +88,7 @@ test('with no connection the app opens signed in, and catches up afterwards', as
   const { ana, ben, tandem } = await server.pair()
   const page = await openApp(ana)
   await untilSaved(page, ana)
-  await expect.poll(() => page.evaluate(() => caches.match('/').then(Boolean))).toBe(true)
+  await untilReadyForOffline(page)
   await page.context().setOffline(true)
   await page.reload()
   await expect(partnerCard(page)).toBeVisible()

@@ -1,6 +1,6 @@
 import { storedItems } from '../../backend/test/notebook/items'
 import { numbered, storedMessages, writeHistory } from '../../backend/test/helpers/history'
-import { expect, test } from '../helpers/fixtures'
+import { expect, test, untilReadyForOffline } from '../helpers/fixtures'
 import { button, field } from '../helpers/locators'
 import { storeSession } from '../helpers/session'
 import { bubble, bubbles, composer, log, openActions, savedOnDevice, send } from './screen'
@@ -36,7 +36,7 @@ test('with no connection the app opens signed in, shows saved chats, and queues 
   const { ana, ben, tandem } = await server.pair()
   await writeHistory(tandem, [ben], ['Saved earlier'])
   const page = await openApp(ana, `/chat/${tandem.id}`)
-  await expect.poll(() => page.evaluate(() => caches.match('/').then(Boolean))).toBe(true)
+  await untilReadyForOffline(page)
   await savedOnDevice(page, 'timeline', 'Saved earlier')
   await savedOnDevice(page, 'reads', 'listMyTandems')
   await page.context().setOffline(true)

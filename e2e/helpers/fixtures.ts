@@ -19,6 +19,17 @@ function storageOf({ token, actor, api, connect, ...account }, origin) {
   return { cookies: [], origins: [{ origin, localStorage }] }
 }
 
+/** Waits for what the app does a moment after its first screen: loading the other screens, and saving itself. */
+export async function untilReadyForOffline(page, { serviceWorkers = 'allow' } = {}) {
+  const isReady = async (needsCopy) => {
+    const loaded = performance.getEntriesByType('resource').map(({ name }) => name)
+    if (!loaded.some((url) => url.includes('/lazyScreens-'))) return false
+    const catalogues = JSON.parse(document.querySelector('[data-catalogues]').dataset.catalogues)
+    return !needsCopy || Boolean(await caches.match(catalogues[document.documentElement.lang], { ignoreVary: true }))
+  }
+  await expect.poll(() => page.evaluate(isReady, serviceWorkers === 'allow'), { timeout: 30_000 }).toBe(true)
+}
+
 export const test = base.extend({
   serverSettings: [{}, { option: true }],
 
@@ -70,6 +81,12 @@ export const test = base.extend({
           faults.push(`asked for ${request.url()}`)
       })
       const page = await context.newPage()
+      const setOffline = context.setOffline.bind(context)
+      let readyForOffline
+      context.setOffline = async (offline) => {
+        await (readyForOffline ??= untilReadyForOffline(context.pages()[0], options))
+        await setOffline(offline)
+      }
       await page.goto(path)
       return page
     })

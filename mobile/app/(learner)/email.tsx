@@ -1,1 +1,3 @@
-export { EmailScreen as default } from '@/features/settings/EmailScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('EmailScreen')

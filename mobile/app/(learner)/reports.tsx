@@ -1,1 +1,3 @@
-export { MyReportsScreen as default } from '@/features/reports/MyReportsScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('MyReportsScreen')

@@ -1,1 +1,3 @@
-export { ResetPasswordScreen as default } from '@/features/auth/ResetPasswordScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('ResetPasswordScreen')

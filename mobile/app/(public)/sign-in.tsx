@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/features/auth/SignInScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('SignInScreen')

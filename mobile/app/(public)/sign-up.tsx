@@ -1,1 +1,3 @@
-export { SignUpScreen as default } from '@/features/onboarding/SignUpScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('SignUpScreen')

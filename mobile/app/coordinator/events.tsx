@@ -1,1 +1,3 @@
-export { OrganisedEventsScreen as default } from '@/features/staff-events/OrganisedEventsScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('OrganisedEventsScreen')

@@ -1,1 +1,3 @@
-export { LearnersScreen as default } from '@/features/staff-learners/LearnersScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('LearnersScreen')

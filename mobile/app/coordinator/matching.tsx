@@ -1,1 +1,3 @@
-export { MatchingScreen as default } from '@/features/staff-matching/MatchingScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('MatchingScreen')

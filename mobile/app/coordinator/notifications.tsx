@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/features/notifications/NotificationsScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('NotificationsScreen')

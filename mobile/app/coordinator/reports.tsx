@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '@/features/staff-reports/ReportsScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('ReportsScreen')

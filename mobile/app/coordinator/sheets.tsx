@@ -1,1 +1,3 @@
-export { ModerationScreen as default } from '@/features/staff-sheets/ModerationScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('ModerationScreen')

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/features/staff-inbox/InboxScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('InboxScreen')

@@ -1,16 +1,13 @@
-import createIconSet from '@expo/vector-icons/createIconSet'
-import solidFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/FontAwesome6_Solid.ttf'
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/FontAwesome6Free.json'
 import type { Tone } from '@tandem/theme/colors'
-import { View } from 'react-native'
+import { ICON_FONT } from '@tandem/theme/typography'
+import { Text, View } from 'react-native'
 import { useDense, usePalette } from '@/hooks/useLook'
 import { textColorOf, type InkTone } from './Text'
 
 export type IconName = keyof typeof glyphs
 
-// The ready-made FontAwesome6 set would also bundle the regular and brand fonts.
-const Glyph = createIconSet(glyphs, 'FontAwesome6Solid', solidFont)
-export const iconFont = Glyph.font
+const upright = { fontWeight: 'normal', fontStyle: 'normal' } as const
 
 interface IconProps {
   name: IconName
@@ -22,7 +19,12 @@ interface IconProps {
 /** Hidden from screen readers: the control around it has the accessible name. */
 export function Icon({ name, size = 16, tone = 'muted', color }: IconProps) {
   const palette = usePalette()
-  return <Glyph name={name} size={size} color={color ?? textColorOf(palette, tone)} aria-hidden />
+  const style = { fontFamily: ICON_FONT, fontSize: size, color: color ?? textColorOf(palette, tone) }
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={[style, upright]}>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  )
 }
 
 export function IconTile({ name, tone = 'info', size }: { name: IconName; tone?: Tone; size?: number }) {

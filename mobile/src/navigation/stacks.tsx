@@ -4,12 +4,14 @@ import { RootProviders } from '@/providers/RootProviders'
 import { SessionProvider } from '@/providers/SessionProvider'
 import { useStartUp } from '@/providers/useStartUp'
 import { LinkAfterSignIn } from './LinkAfterSignIn'
+import { usePreloadedScreens } from './lazyScreen'
 
 // Each screen draws its own header.
 const screenOptions = { headerShown: false }
 
 export function RootStack() {
   const admits = useAccessCheck()
+  usePreloadedScreens()
   if (!useStartUp()) return null
   return (
     <RootProviders>

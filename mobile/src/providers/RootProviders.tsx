@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
 import { useState, type PropsWithChildren } from 'react'
 import { I18nextProvider } from 'react-i18next'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { View } from 'react-native'
 import { Overlays } from '@/components/Dialog'
 import { DenseContext } from '@/hooks/useLook'
 import { i18n } from '@/i18n'
@@ -15,7 +15,7 @@ export function RootProviders({ children }: PropsWithChildren) {
   const [publicClient] = useState(createQueryClient)
   const isCoordinator = useSessionStore(({ session }) => session?.account.role === 'coordinator')
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <View style={{ flex: 1 }}>
       <I18nextProvider i18n={i18n}>
         <LookProvider>
           <QueryClientProvider client={publicClient}>{children}</QueryClientProvider>
@@ -25,6 +25,6 @@ export function RootProviders({ children }: PropsWithChildren) {
           <StatusBar style="auto" />
         </LookProvider>
       </I18nextProvider>
-    </GestureHandlerRootView>
+    </View>
   )
 }

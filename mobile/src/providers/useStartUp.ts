@@ -1,14 +1,10 @@
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold'
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold'
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
-import { iconFont } from '@/components/Icon'
 import { listenForArrowKeys } from '@/services/arrowKeys'
-import { declareBoldFont } from '@/services/boldFont'
 import { watchForDeletedAccounts } from '@/services/deletedAccounts'
+import { useBundledFonts } from '@/services/fonts'
 import { watchNetwork } from '@/services/network'
 import { cacheAppForOffline } from '@/services/offlineCopy'
 import { keepPageInLocale } from '@/services/pageLocale'
@@ -31,14 +27,13 @@ watchNetwork((hasNetwork) => {
 
 /** True once the fonts, the language and the saved session are there. The splash screen stays until then. */
 export function useStartUp(): boolean {
-  const [fontsLoaded, fontError] = useFonts({ Nunito_600SemiBold, Nunito_800ExtraBold, ...iconFont })
+  const hasFonts = useBundledFonts()
   const restored = useSessionStore((state) => state.restored)
   const [hasLocale, setHasLocale] = useState(false)
   useEffect(() => void localeLoaded.then(() => setHasLocale(true)), [])
-  const ready = restored && hasLocale && (fontsLoaded || fontError !== null)
+  const ready = restored && hasLocale && hasFonts
   useEffect(() => {
     if (!ready) return
-    declareBoldFont()
     SplashScreen.hide()
     void cacheAppForOffline()
     return watchForDeletedAccounts()

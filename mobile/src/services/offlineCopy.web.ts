@@ -1,25 +1,27 @@
-const hasServiceWorker = () => 'serviceWorker' in navigator
+const SETTLE_MS = 1000
 
-/** The service worker keeps these files and the ones that the app has loaded, and drops any other. */
-async function keepFiles(files: string[]): Promise<void> {
-  const { active } = await navigator.serviceWorker.ready
-  active?.postMessage([...performance.getEntriesByType('resource').map(({ name }) => name), ...files])
-}
+const firstUse = () =>
+  new Promise((used) => {
+    for (const event of ['pointerdown', 'keydown']) addEventListener(event, used, { once: true, capture: true })
+  })
+
+/** Resolves when work that the first screen does not need is no longer in its way. */
+export const afterStartUp = () => Promise.race([firstUse(), new Promise((settled) => setTimeout(settled, SETTLE_MS))])
 
 function catalogueUrls(): string[] {
   const { catalogues = '{}' } = document.querySelector<HTMLElement>('[data-catalogues]')?.dataset ?? {}
   return Object.values<string>(JSON.parse(catalogues)).map((path) => location.origin + path)
 }
 
-async function saveCatalogues(): Promise<void> {
-  await Promise.all(catalogueUrls().map((url) => fetch(url, { priority: 'low' }).then((file) => file.blob())))
-  if (hasServiceWorker()) await keepFiles(catalogueUrls())
-}
+/** The service worker keeps whatever is fetched through it. Without one, the browser's cache does. */
+const save = (urls: string[]) =>
+  Promise.all(urls.map((url) => fetch(url, { priority: 'low' }).then((file) => file.blob())))
 
-async function saveApp(): Promise<void> {
-  await navigator.serviceWorker.register('/service-worker.js')
-  const saved = await Promise.all(catalogueUrls().map((url) => caches.match(url, { ignoreVary: true })))
-  await keepFiles(saved.flatMap((file) => file?.url ?? []))
+async function startServiceWorker(): Promise<void> {
+  const { serviceWorker } = navigator
+  await serviceWorker.register('/service-worker.js')
+  if (!serviceWorker.controller) await new Promise((ready) => serviceWorker.addEventListener('controllerchange', ready))
+  await save(catalogueUrls().filter((url) => performance.getEntriesByName(url).length > 0))
 }
 
 const warn = (error: unknown) => console.warn('The app could not be saved for use offline.', error)
@@ -29,11 +31,9 @@ const warn = (error: unknown) => console.warn('The app could not be saved for us
  * the first touch or key, so that they add nothing to the start and can still be chosen offline.
  */
 export async function cacheAppForOffline(): Promise<void> {
-  if (__DEV__) return
-  const firstUse = new Promise((used) => {
-    for (const event of ['pointerdown', 'keydown']) addEventListener(event, used, { once: true, capture: true })
-  })
-  if (hasServiceWorker()) await saveApp().catch(warn)
-  await firstUse
-  await saveCatalogues().catch(warn)
+  const used = firstUse()
+  await afterStartUp()
+  if ('serviceWorker' in navigator) await startServiceWorker().catch(warn)
+  await used
+  await save(catalogueUrls()).catch(warn)
 }

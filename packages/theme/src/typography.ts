@@ -1,5 +1,6 @@
 /** One family a weight, since Android does not pick a bundled font by `fontWeight`. */
 export const fonts = { regular: 'Nunito_600SemiBold', heavy: 'Nunito_800ExtraBold' } as const
+export const ICON_FONT = 'FontAwesome6Solid'
 
 const style = (weight: keyof typeof fonts, fontSize: number, lineHeight: number) => ({ weight, fontSize, lineHeight })
 

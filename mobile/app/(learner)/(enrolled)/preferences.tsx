@@ -1,1 +1,3 @@
-export { PreferencesScreen as default } from '@/features/onboarding/PreferencesScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('PreferencesScreen')

@@ -1,1 +1,3 @@
-export { LearnScreen as default } from '@/features/home/LearnScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('LearnScreen')

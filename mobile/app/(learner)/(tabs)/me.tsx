@@ -1,1 +1,3 @@
-export { MeScreen as default } from '@/features/me/MeScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('MeScreen')

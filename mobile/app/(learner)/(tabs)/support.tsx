@@ -1,1 +1,3 @@
-export { SupportScreen as default } from '@/features/support/SupportScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('SupportScreen')

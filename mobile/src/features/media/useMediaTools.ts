@@ -1,6 +1,5 @@
 import { useEffect } from 'react'
 import { create } from 'zustand'
-import { cacheAppForOffline } from '@/services/offlineCopy'
 import { useOnline } from '@/stores/connection'
 import type * as Tools from './mediaTools'
 
@@ -13,7 +12,6 @@ export function loadMediaTools(): Promise<boolean> {
   return (loading ??= import('./mediaTools').then(
     (tools) => {
       useLoaded.setState({ tools })
-      void cacheAppForOffline()
       return true
     },
     () => {

@@ -1,1 +1,3 @@
-export { ChatScreen as default } from '@/features/chat/ChatScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('ChatScreen')

@@ -1,1 +1,3 @@
-export { EventScreen as default } from '@/features/events/EventScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('EventScreen')

@@ -1,1 +1,3 @@
-export { EventsScreen as default } from '@/features/events/EventsScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('EventsScreen')

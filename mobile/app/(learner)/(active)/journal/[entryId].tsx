@@ -1,1 +1,3 @@
-export { EntryScreen as default } from '@/features/journal/EntryScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('EntryScreen')

@@ -1,1 +1,3 @@
-export { JournalScreen as default } from '@/features/journal/JournalScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('JournalScreen')

@@ -1,1 +1,3 @@
-export { WriteEntryScreen as default } from '@/features/journal/WriteEntryScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('WriteEntryScreen')

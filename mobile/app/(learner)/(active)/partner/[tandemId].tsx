@@ -1,1 +1,3 @@
-export { PartnerScreen as default } from '@/features/partner/PartnerScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('PartnerScreen')

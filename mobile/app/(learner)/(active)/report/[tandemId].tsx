@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '@/features/reports/ReportScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('ReportScreen')

@@ -1,1 +1,3 @@
-export { SheetsScreen as default } from '@/features/sheets/SheetsScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('SheetsScreen')

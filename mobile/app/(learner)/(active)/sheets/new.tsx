@@ -1,1 +1,3 @@
-export { NewSheetScreen as default } from '@/features/sheets/EditSheetScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('NewSheetScreen')

@@ -1,1 +1,3 @@
-export { WordListScreen as default } from '@/features/vocabulary/WordListScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('WordListScreen')

@@ -1,1 +1,3 @@
-export { VocabularyScreen as default } from '@/features/vocabulary/VocabularyScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('VocabularyScreen')

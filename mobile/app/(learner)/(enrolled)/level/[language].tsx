@@ -1,1 +1,3 @@
-export { LevelScreen as default } from '@/features/onboarding/LevelScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('LevelScreen')

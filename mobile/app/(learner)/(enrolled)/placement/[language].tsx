@@ -1,1 +1,3 @@
-export { PlacementScreen as default } from '@/features/placement/PlacementScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('PlacementScreen')

@@ -1,7 +1,7 @@
 import type { Excerpt } from '@tandem/domain/notebook/words'
 import { useState, type PropsWithChildren } from 'react'
 import { Keyboard, View } from 'react-native'
-import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import { WordTouchContext, type FindExcerpt } from '@/features/conversation/longPress'
 import { ignoreNextTap, isTouchScreen } from '@/services/touch'
 import { SaveWordDialog } from './SaveWordDialog'
@@ -40,7 +40,7 @@ export function LongPressToSave({ language, children }: PropsWithChildren<{ lang
   const [underFinger] = useState(isTouchScreen)
 
   return (
-    <>
+    <GestureHandlerRootView style={{ flex: 1 }}>
       <WordTouchContext value={note}>
         <GestureDetector
           gesture={gesture}
@@ -54,6 +54,6 @@ export function LongPressToSave({ language, children }: PropsWithChildren<{ lang
         </GestureDetector>
       </WordTouchContext>
       {held && <SaveWordDialog excerpt={held} language={language} onClose={() => setHeld(undefined)} />}
-    </>
+    </GestureHandlerRootView>
   )
 }

@@ -1,1 +1,3 @@
-export { EditSheetScreen as default } from '@/features/sheets/EditSheetScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('EditSheetScreen')

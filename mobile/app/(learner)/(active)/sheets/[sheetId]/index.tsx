@@ -1,1 +1,3 @@
-export { SheetScreen as default } from '@/features/sheets/SheetScreen'
+import { lazyScreen } from '@/navigation/lazyScreen'
+
+export default lazyScreen('SheetScreen')

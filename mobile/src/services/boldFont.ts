@@ -1,2 +1,0 @@
-/** A phone reads a font's weight from its file. */
-export function declareBoldFont(): void {}
