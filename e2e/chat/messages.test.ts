@@ -57,7 +57,7 @@ test('a queued message is cancelled, a sheet is sent as a card, and calls stand 
   await expect(log(page)).toHaveText(/Before.*Missed call.*Between.*Call lasted 25 min.*Write in my journal/)
 
   await page.context().setOffline(true)
-  await expect(page.getByText("You're offline. Reconnecting…")).toBeVisible()
+  await expect(page.getByRole('status').getByText("You're offline. Reconnecting…")).toBeVisible()
   for (const text of ['Too hasty', 'Kept']) await send(page, text)
   await openActions(page, 'Too hasty')
   await inSheet(page, 'Cancel sending').click()

@@ -27,7 +27,7 @@ export const support: Translation<'support'> = {
   seen: {
     title: 'Was die Koordination sieht',
     privacy:
-      'Um dich passend zu beraten, sieht die Koordination, wie viele Nachrichten du sendest und wie oft du anrufst. Deine Vokabeln, dein Lerntagebuch und deine Chats kann sie nicht lesen, außer Nachrichten, die an einer Meldung hängen.',
+      'Um dich passend zu beraten, sieht die Koordination, wie viele Nachrichten du sendest und wie oft du anrufst. Sie sieht auch die Termine eurer Treffen und deine Stunden, aber nie den Treffpunkt. Deine Vokabeln, dein Lerntagebuch und deine Chats kann sie nicht lesen, außer Nachrichten, die an einer Meldung hängen.',
   },
   context: {
     joined: 'Dabei seit {{date}}',

@@ -22,7 +22,7 @@ export const support = {
   seen: {
     title: 'What your coordinator sees',
     privacy:
-      'Your coordinator sees how many messages you send and how often you call, to give advice that fits. They cannot read your vocabulary, your journal or your chats, except messages attached to a report.',
+      'Your coordinator sees how many messages you send and how often you call, to give advice that fits. They also see the dates of your meetings and your hours, but never the place. They cannot read your vocabulary, your journal or your chats, except messages attached to a report.',
   },
   context: {
     joined: 'Joined {{date}}',

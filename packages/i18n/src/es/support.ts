@@ -27,7 +27,7 @@ export const support: Translation<'support'> = {
   seen: {
     title: 'Lo que ve la coordinación',
     privacy:
-      'La coordinación ve cuántos mensajes envías y con qué frecuencia llamas, para poder orientarte mejor. No puede leer tu vocabulario, tu diario ni tus chats, salvo los mensajes adjuntos a una denuncia.',
+      'La coordinación ve cuántos mensajes envías y con qué frecuencia llamas, para poder orientarte mejor. También ve las fechas de tus encuentros y tus horas, pero nunca el lugar. No puede leer tu vocabulario, tu diario ni tus chats, salvo los mensajes adjuntos a una denuncia.',
   },
   context: {
     joined: 'Se registró el {{date}}',

@@ -30,7 +30,7 @@ export const support: Translation<'support'> = {
   seen: {
     title: 'Ce que voit la coordination',
     privacy:
-      'Pour bien vous conseiller, la coordination voit le nombre de vos messages et la fréquence de vos appels. Elle ne peut lire ni votre vocabulaire, ni votre journal, ni vos chats, hormis les messages joints à un signalement.',
+      'Pour bien vous conseiller, la coordination voit le nombre de vos messages et la fréquence de vos appels. Elle voit aussi les dates de vos rencontres et vos heures, mais jamais le lieu. Elle ne peut lire ni votre vocabulaire, ni votre journal, ni vos chats, hormis les messages joints à un signalement.',
   },
   context: {
     joined: 'Inscription le {{date}}',
