@@ -13,7 +13,7 @@ export const layers = {
     ['lib'],
   ],
   'backend/src/services': [
-    ['use-cases'],
+    ['own-data', 'use-cases'],
     ['mail'],
     ['support'],
     ['cards', 'matching', 'reports'],

@@ -101,6 +101,18 @@ test('the last coordinator is removed only when that is meant, and sign-ups then
   expect((await signUp()).account).toMatchObject({ status: 'pending' })
 })
 
+test('with no mail server, no address awaits a code, and the command prints a reset code', async () => {
+  const email = 'new@uni.example'
+  expect((await api().signIn({ email, password: PASSWORD })).account.emailUnconfirmed).toBe(false)
+  await expect(api().requestResetCode({ email })).rejects.toThrow('This server sends no e-mail')
+
+  const [, code] = (await tandem(['learner', 'reset-code', 'New@uni.example'])).stdout.match(/Code: +(\S+)/)
+  expect((await api().resetPassword({ email, code, password: 'a brand new password' })).account.email).toBe(email)
+  expect((await tandem(['learner', 'reset-code', `no${email}`])).stderr).toBe(
+    `error: There is no account no${email}.\n`,
+  )
+})
+
 test('a mistake is named in one line', async () => {
   expect(await addUniversity('Elsewhere', 'Paris')).toMatchObject({
     code: 1,

@@ -2,7 +2,6 @@ import type { Learner } from '@tandem/domain/learners/contract'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 
-/** Goes beside every button that approves one learner. */
 export function UnconfirmedAddress({ learner }: { learner: Learner }) {
   const { t } = useTranslation()
   if (!learner.emailUnconfirmed) return null
