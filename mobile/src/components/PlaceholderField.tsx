@@ -1,6 +1,7 @@
 import { MESSAGE_LIMIT } from '@tandem/domain/conversations/message'
 import { placeholders, placeholderToken, type Placeholder } from '@tandem/domain/support/placeholders'
 import { isUniversityFact } from '@tandem/domain/support/university-facts'
+import { localeCodes, locales } from '@tandem/i18n/locales'
 import { useImperativeHandle, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View, type TextInput } from 'react-native'
@@ -11,6 +12,9 @@ import { TextField, type TextFieldProps } from './TextField'
 
 export const placeholderName = (name: Placeholder) =>
   isUniversityFact(name) ? i18n.t(`drafting.facts.names.${name}`) : i18n.t(`inbox.placeholders.${name}`)
+
+/** The languages in which placeholders can be filled, each under its own name. */
+export const localeOptions = localeCodes.map((value) => ({ value, label: locales[value].name }))
 
 /** The text of a coordinator's message, with chips that put a placeholder at the caret. */
 export function PlaceholderField({ ref, ...field }: TextFieldProps) {

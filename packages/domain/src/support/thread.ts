@@ -35,7 +35,7 @@ export const Thread = z.object({
   learner: Person.extend({ status: Status }),
   state: ThreadState,
   waitingSince: Instant.nullable(),
-  urgent: UrgentMark.nullish().describe('Null does not mean that the messages are harmless.'),
+  urgent: UrgentMark.nullable().describe('Null does not mean that the messages are harmless.'),
   coordinator: Person.nullable().describe("The learner's own coordinator."),
   followUpOn: FollowUpDate.nullable(),
   followUpDue: z.boolean(),

@@ -47,7 +47,8 @@ export const inbox: Translation<'inbox'> = {
   },
   overview: {
     title: 'Wähle ein Gespräch',
-    message: 'Wer am längsten wartet, steht oben in der Liste.',
+    message:
+      'Oben stehen die als dringend markierten Gespräche, dann wer am längsten wartet. Auch ein Gespräch ohne Markierung kann dringend sein.',
     keys: 'Drücke J für das erste Gespräch oder ? für alle Tastenkürzel.',
   },
   figures: {

@@ -30,7 +30,7 @@ export const inbox = {
   },
   overview: {
     title: 'Choose a thread',
-    message: 'The longest wait is at the top of the list.',
+    message: 'Threads marked urgent come first, then the longest wait. One without the mark can be urgent too.',
     keys: 'Press J for the first thread, or ? for all shortcuts.',
   },
   figures: {

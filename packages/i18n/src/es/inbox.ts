@@ -47,7 +47,8 @@ export const inbox: Translation<'inbox'> = {
   },
   overview: {
     title: 'Elige una conversación',
-    message: 'La que más lleva esperando encabeza la lista.',
+    message:
+      'Primero van las marcadas como urgentes y después las que más llevan esperando. Una sin la marca también puede ser urgente.',
     keys: 'Pulsa J para abrir la primera o ? para ver todos los atajos.',
   },
   figures: {

@@ -41,7 +41,8 @@ export const inbox: Translation<'inbox'> = {
   },
   overview: {
     title: 'Choisissez un fil',
-    message: 'L’attente la plus longue figure en haut de la liste.',
+    message:
+      'Les fils marqués urgents passent en premier, puis les plus longues attentes. Un fil sans cette marque peut aussi être urgent.',
     keys: 'Appuyez sur J pour ouvrir le premier fil, ou sur ? pour voir les raccourcis.',
   },
   figures: {

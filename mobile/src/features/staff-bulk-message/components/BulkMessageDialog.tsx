@@ -1,6 +1,5 @@
 import { BulkText, type BulkPreview } from '@tandem/domain/support/bulk-contract'
 import type { SavedReply } from '@tandem/domain/support/thread'
-import { localeCodes, locales } from '@tandem/i18n/locales'
 import { useMutation } from '@tanstack/react-query'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,7 +9,7 @@ import { ChoiceChips } from '@/components/Chips'
 import { Dialog } from '@/components/Dialog'
 import { FormDialog } from '@/components/FormDialog'
 import { FormField } from '@/components/FormField'
-import { PlaceholderField } from '@/components/PlaceholderField'
+import { localeOptions, PlaceholderField } from '@/components/PlaceholderField'
 import { Text } from '@/components/Text'
 import { useAction } from '@/hooks/useAction'
 import { useField, useSchemaForm } from '@/hooks/useSchemaForm'
@@ -22,8 +21,6 @@ import { previewForAll, sendToAll, type NamedRecipient } from '../requests'
 import { LeftOutNames } from './LeftOutNames'
 import { PreviewDialog } from './PreviewDialog'
 import { SavedReplyChoice } from './SavedReplyChoice'
-
-const localeOptions = localeCodes.map((value) => ({ value, label: locales[value].name }))
 
 export interface BulkMessageOptions {
   onSent: () => void

@@ -1,24 +1,20 @@
-import { MESSAGE_LIMIT } from '@tandem/domain/conversations/message'
-import { placeholders, placeholderToken, type Placeholder } from '@tandem/domain/support/placeholders'
 import { SavedReplyFields, type SavedReply } from '@tandem/domain/support/thread'
 import { locales } from '@tandem/i18n/locales'
-import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
-import { Chip, ChoiceChips } from '@/components/Chips'
+import { ChoiceChips } from '@/components/Chips'
 import { Dialog } from '@/components/Dialog'
 import { EditConflictDialog } from '@/components/EditConflictDialog'
-import { Field } from '@/components/Field'
 import { FormField } from '@/components/FormField'
+import { localeOptions, PlaceholderField } from '@/components/PlaceholderField'
 import { useWrite } from '@/hooks/useApi'
 import { useEdit } from '@/hooks/useEdit'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { currentLocale } from '@/i18n'
 import { confirm, confirmDiscard } from '@/stores/confirm'
-import { localeOptions, placeholderName } from './labels'
 
 export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undefined; onClose: () => void }) {
   const { t } = useTranslation()
@@ -27,7 +23,6 @@ export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undef
   const { control, formState, formError } = form
   const { isDirty } = formState
   const { value: locale, onChange: setLocale } = useController({ control, name: 'locale' }).field
-  const [caret, setCaret] = useState<number>()
   const outcome = { onSuccess: onClose, onError: form.showRefusal }
   const add = useWrite('addSavedReply', outcome)
   const edit = useEdit('editSavedReply', {
@@ -38,14 +33,6 @@ export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undef
   })
   const remove = useWrite('deleteSavedReply', outcome)
   const save = reply ? edit.submit : form.handleSubmit((fields) => add.mutate(fields))
-
-  function insert(placeholder: Placeholder) {
-    const body = form.getValues('body')
-    const upToCaret = body.slice(0, caret) + placeholderToken(placeholder)
-    form.setValue('body', upToCaret + body.slice(caret ?? body.length), { shouldDirty: true })
-    setCaret(upToCaret.length)
-    form.setFocus('body')
-  }
 
   async function askToDelete({ id, title }: SavedReply) {
     const question = { title: t('inbox.replies.deleteTitle', { title }), message: t('inbox.replies.deleteHint') }
@@ -80,22 +67,7 @@ export function SavedReplyEditor({ reply, onClose }: { reply: SavedReply | undef
         value={locale}
         onChange={setLocale}
       />
-      <FormField
-        control={control}
-        name="body"
-        label={t('inbox.replies.bodyField')}
-        multiline
-        numberOfLines={8}
-        limit={MESSAGE_LIMIT}
-        onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
-      />
-      <Field label={t('inbox.replies.placeholders')} hint={t('inbox.replies.placeholdersHint')}>
-        <View className="flex-row flex-wrap gap-2">
-          {placeholders.map((placeholder) => (
-            <Chip key={placeholder} label={placeholderName(placeholder)} onPress={() => insert(placeholder)} />
-          ))}
-        </View>
-      </Field>
+      <FormField control={control} name="body" label={t('inbox.replies.bodyField')} as={PlaceholderField} />
       <EditConflictDialog
         conflict={edit.conflict}
         fields={{
