@@ -33,6 +33,7 @@ const thread: Thread = {
   learner: { id, displayName, status },
   state: 'empty',
   waitingSince: null,
+  urgent: null,
   coordinator: null,
   followUpOn: null,
   followUpDue: false,
