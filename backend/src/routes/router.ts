@@ -24,7 +24,8 @@ const WRITES_AT_ONCE_PER_ROUTE = 4
 
 function bodyOf(request: Request): object | undefined {
   const isOtherType = request.is('json') === false && request.headers['content-length'] !== '0'
-  if (isOtherType || Array.isArray(request.body)) throw new Refusal('malformed', 'refusals.request.notJson')
+  if (isOtherType) throw new Refusal('malformed', 'refusals.request.notJson')
+  if (Array.isArray(request.body)) throw new Refusal('invalid', 'refusals.request.notJson')
   return request.body
 }
 
