@@ -66,7 +66,7 @@ test.describe('with a short ring', () => {
     await expect(bens.getByText('is calling you')).toBeVisible()
     await server.restart()
 
-    await expect(anas.getByText('No answer')).toBeVisible({ timeout: 40_000 })
+    await expect(callScreen(anas).getByText('No answer')).toBeVisible({ timeout: 40_000 })
     await expect(callScreen(bens)).toBeHidden()
     await expect(bens.getByText(/missed .*Ana/i)).toBeVisible()
     expect(await callsOf(ben)).toMatchObject([{ status: 'missed', direction: 'incoming', durationSec: 0 }])
