@@ -1,7 +1,9 @@
+import { zoneName } from '@tandem/domain/common/zones'
 import type { MailCategory } from '@tandem/domain/mail/contract'
 import type { NotificationKind, NotificationPayload } from '@tandem/domain/notifications/notification'
 import type { Phrase, PhraseKey } from '@tandem/i18n/phrase'
 import { EventRow } from '../../models/event'
+import { MeetingRow } from '../../models/meeting'
 import type { UserRow } from '../../models/user'
 
 /** What is true when the mail goes, which may be hours after its cause. */
@@ -92,6 +94,23 @@ const mailedKinds: { [Kind in NotificationKind]?: MailedKind<NotificationPayload
       button: 'mail.open.app',
       path: '/',
     }),
+  },
+  // The place is a partner's text, so it stays in the app.
+  meeting_reminder: {
+    category: 'meetings',
+    async write({ tandemId, meetingId, startsAt: at }, { tandem, timeZone }) {
+      const { partnerName: name } = await tandem(tandemId)
+      const startsAt = Date.parse(at)
+      const stillHolds =
+        startsAt > Date.now() && (await MeetingRow.count({ where: { id: meetingId, status: 'agreed', startsAt } }))
+      if (name === undefined || !stillHolds) return
+      return {
+        subject: { key: 'meetingMail.subject', facts: { name } },
+        text: { key: 'meetingMail.text', facts: { at, timeZone, zone: zoneName(timeZone) } },
+        button: 'mail.open.chat',
+        path: `/chat/${tandemId}?show=meetings`,
+      }
+    },
   },
   event_changed: eventMail('changed'),
   event_cancelled: eventMail('cancelled'),

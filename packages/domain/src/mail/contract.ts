@@ -5,7 +5,7 @@ import { Instant, Nothing } from '../common/values'
 
 /** Each has a switch in Settings. Mails with a code have none. */
 export const mailCategoriesOf = {
-  learner: ['application', 'tandems', 'messages', 'calls', 'support', 'events'],
+  learner: ['application', 'tandems', 'messages', 'calls', 'meetings', 'support', 'events'],
   coordinator: ['reports', 'urgent', 'digest'],
 } as const satisfies Record<Role, string[]>
 

@@ -43,6 +43,7 @@ export const mailChoices: Translation<'mailChoices'> = {
     tandems: 'Beginn oder Ende eines Tandems',
     messages: 'Ungelesene Nachrichten',
     calls: 'Anrufe ohne Rückruf',
+    meetings: 'Erinnerung am Tag vor einem Treffen',
     support: 'Ungelesene Antworten in der Beratung',
     events: 'Verlegte oder abgesagte Veranstaltungen',
     reports: 'Neue Meldungen und Notizen von Partnerhochschulen',

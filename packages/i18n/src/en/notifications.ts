@@ -41,6 +41,7 @@ export const mailChoices = {
     tandems: 'A tandem starts or ends',
     messages: 'Messages I have not read',
     calls: 'Calls I have not returned',
+    meetings: 'A reminder the day before a meeting',
     support: 'Unread replies in Support',
     events: 'An event moves or is cancelled',
     reports: 'New reports, and partner universities’ notes',

@@ -43,6 +43,7 @@ export const mailChoices: Translation<'mailChoices'> = {
     tandems: 'Inicio o final de un tándem',
     messages: 'Mensajes sin leer',
     calls: 'Llamadas sin devolver',
+    meetings: 'Un recordatorio el día antes de un encuentro',
     support: 'Respuestas sin leer en Ayuda',
     events: 'Eventos modificados o cancelados',
     reports: 'Denuncias nuevas y notas de universidades asociadas',

@@ -43,6 +43,7 @@ export const mailChoices: Translation<'mailChoices'> = {
     tandems: 'Début ou fin d’un tandem',
     messages: 'Messages non lus',
     calls: 'Appels restés sans suite',
+    meetings: 'Un rappel la veille d’une rencontre',
     support: 'Réponses non lues dans Conseil',
     events: 'Événement modifié ou annulé',
     reports: 'Nouveaux signalements et notes des universités partenaires',

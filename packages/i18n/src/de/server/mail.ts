@@ -99,6 +99,7 @@ export const mail: Translation<'mail'> = {
       tandems: 'Beginn und Ende deiner Tandems',
       messages: 'ungelesene Nachrichten',
       calls: 'verpasste Anrufe',
+      meetings: 'bevorstehende Treffen',
       support: 'Antworten der Koordination',
       events: 'geänderte oder abgesagte Veranstaltungen',
       reports: 'Meldungen',

@@ -90,6 +90,7 @@ export const mail = {
       tandems: 'tandems that start or end',
       messages: 'unread messages',
       calls: 'missed calls',
+      meetings: 'upcoming meetings',
       support: 'replies from your coordinator',
       events: 'changed or cancelled events',
       reports: 'reports',

@@ -96,6 +96,7 @@ export const mail: Translation<'mail'> = {
       tandems: 'el inicio y el final de tus tándems',
       messages: 'los mensajes sin leer',
       calls: 'las llamadas perdidas',
+      meetings: 'los próximos encuentros',
       support: 'las respuestas de la coordinación',
       events: 'los eventos modificados o cancelados',
       reports: 'las denuncias',

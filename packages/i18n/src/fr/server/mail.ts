@@ -99,6 +99,7 @@ export const mail: Translation<'mail'> = {
       tandems: 'le début et la fin de vos tandems',
       messages: 'les messages non lus',
       calls: 'les appels manqués',
+      meetings: 'les rencontres à venir',
       support: 'les réponses de la coordination',
       events: 'les événements modifiés ou annulés',
       reports: 'les signalements',
