@@ -45,7 +45,7 @@ export function ListRow({
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="small" tone="muted" numberOfLines={dense ? 2 : 4} className="text-left">
+          <Text variant="small" tone="muted" numberOfLines={dense && !stacked ? 2 : 4} className="text-left">
             {subtitle}
           </Text>
         )}

@@ -123,7 +123,6 @@ export const inbox: Translation<'inbox'> = {
   advice: {
     title: 'Empfehlungen',
     suggested: 'Antwortvorschläge',
-    none: 'Für diese Person gibt es gerade keine Empfehlung.',
     hint: 'Ein Entwurf kommt in deine Antwort, wo du ihn bearbeiten kannst. Nichts wird von selbst gesendet.',
   },
   replies: {

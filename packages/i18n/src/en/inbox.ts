@@ -100,7 +100,6 @@ export const inbox = {
   advice: {
     title: 'Advice',
     suggested: 'Suggested replies',
-    none: 'The rules have no advice for this learner now.',
     hint: 'A draft is added to your reply, for you to edit. Nothing is sent by itself.',
   },
   replies: {

@@ -123,7 +123,6 @@ export const inbox: Translation<'inbox'> = {
   advice: {
     title: 'Consejos',
     suggested: 'Respuestas sugeridas',
-    none: 'Ahora mismo las reglas no tienen ningún consejo para esta persona.',
     hint: 'Se añade un borrador a tu respuesta para que lo edites. Nada se envía solo.',
   },
   replies: {

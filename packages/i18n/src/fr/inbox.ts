@@ -112,7 +112,6 @@ export const inbox: Translation<'inbox'> = {
   advice: {
     title: 'Conseils',
     suggested: 'Réponses suggérées',
-    none: 'Aucun conseil à suggérer pour cette personne actuellement.',
     hint: 'Le brouillon s’ajoute à votre réponse, où vous pouvez le modifier. Rien ne part automatiquement.',
   },
   replies: {
