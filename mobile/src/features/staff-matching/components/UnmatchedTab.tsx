@@ -91,7 +91,7 @@ export function UnmatchedTab({ language, filter }: TabProps) {
   const everyone = () => readAllPages((page) => api.listUnmatched({ language, ...page })).then(recipientsOf)
   const list = (
     <>
-      <View className="min-h-12 flex-row flex-wrap items-center gap-x-4 border-b border-line px-4 py-1">
+      <View className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-4 border-b border-line px-4 py-1">
         <Text variant="small" tone="muted" className="grow basis-[180px]">
           {!!counts?.unmatched && <UnmatchedCount {...counts} />}
         </Text>

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Chip, ChoiceChips } from '@/components/Chips'
 import { Dialog } from '@/components/Dialog'
+import { localeOptions } from '@/components/PlaceholderField'
 import { Text } from '@/components/Text'
 import { useWide } from '@/hooks/useLook'
 import { currentLocale } from '@/i18n'
 import type { PickedDraft } from '../../hooks/usePickedDraft'
-import { localeOptions } from '../replies/labels'
 import { LearnerQuestion } from './LearnerQuestion'
 
 export function InOwnLanguage({ picked: { textIn, isEdited } }: { picked: PickedDraft }) {

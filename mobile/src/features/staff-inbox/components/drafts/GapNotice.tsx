@@ -10,10 +10,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
+import { placeholderName } from '@/components/PlaceholderField'
 import { TagRow } from '@/components/Tag'
 import { useConversations, useDraft } from '@/features/conversation/hooks/useConversations'
 import { inWords } from '@/i18n/format'
-import { placeholderName } from '../replies/labels'
 import { FactEditor } from '../replies/UniversityFactsDialog'
 
 /** Names the gaps in a reply. One for a university's fact can be filled, and saved for later drafts, from here. */

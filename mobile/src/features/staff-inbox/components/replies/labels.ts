@@ -1,1 +1,0 @@
-export { localeOptions, placeholderName } from '@/components/PlaceholderField'
