@@ -69,7 +69,7 @@ test("a run replaces its own learners' proposals, and leaves the seats of others
 test('a seat that changed while the run was solving is not proposed', async () => {
   const { here, ben, carla } = await twoUniversities(server)
   const lease = await runUnderWay(here)
-  const pairs = await solveRun(here.id, ignore)
+  const pairs = await solveRun({ universityId: here.id })
   expect(pairs).toHaveLength(1)
   await ben.api.setLooking({ language: 'en', looking: false })
   await saveRun(lease, pairs, ignore)
@@ -87,10 +87,10 @@ test('a run that a confirmation overtakes knows that it has to solve again', asy
   await zoe.api.editProfile({ interests: ['travel'] })
 
   const lease = await runUnderWay(here)
-  const swapped = await solveRun(here.id, ignore)
+  const swapped = await solveRun({ universityId: here.id })
   await carla.api.confirmProposals({ proposalIds: [anaAndBen.id] })
   expect(await saveRun(lease, swapped, ignore)).toEqual({ wasOvertaken: true })
-  expect(await saveRun(lease, await solveRun(here.id, ignore), ignore)).toEqual({ wasOvertaken: false })
+  expect(await saveRun(lease, await solveRun({ universityId: here.id }), ignore)).toEqual({ wasOvertaken: false })
   await lease.finish()
   expect(namesIn(await proposalsOf(carla))).toEqual(['Cleo + Zoé'])
 })
@@ -106,7 +106,7 @@ test('a run waits for the one under way, and asking twice gives one run', async 
 
 test('a run whose server died is taken over, and that server can save nothing more', async () => {
   const { here, carla } = await twoUniversities(server)
-  const pairs = await solveRun(here.id, ignore)
+  const pairs = await solveRun({ universityId: here.id })
   const lease = await runUnderWay(here, { leaseEndsAt: Date.now() - 1 })
   expect(await finishedRun(carla)).toMatchObject({ id: lease.runId, status: 'done' })
   expect(namesIn(await proposalsOf(carla))).toEqual(['Ana + Ben'])

@@ -54,7 +54,7 @@ async function recordChange(proposals: StoredProposal[]): Promise<void> {
 export function propose(pairs: Pair[]): Promise<number> {
   return transaction(async () => {
     await holdUsers(learnerIdsOf(pairs), 'exclusive')
-    const free = (await checkPairs(pairs)).allowed.filter(({ a, b }) => a.isOpen && b.isOpen)
+    const free = (await checkPairs(pairs)).allowed.filter(({ a, b }) => !a.proposalId && !b.proposalId)
     if (free.length === 0) return 0
     const proposedAt = Date.now()
     const proposals = free.map((checked): StoredProposal => ({

@@ -1,4 +1,5 @@
 import { EnteredCode, PARTNER_CODE_LENGTH } from '@tandem/domain/matching/own-partner'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
@@ -53,6 +54,15 @@ export function OwnPartnerDialog({ onClose }: { onClose: () => void }) {
   const form = useSchemaForm(EnteredCode, { code: '' })
   const entering = useWrite('enterPartnerCode', { onSuccess: onClose, onError: form.showRefusal })
   const enter = form.handleSubmit((input) => entering.mutate(input))
+
+  // A friend often enters the code while it is still on show, and their request appears behind this dialog.
+  const requestCount = useRead('getOwnPartner').data?.requests.length ?? 0
+  const [countAtOpening] = useState(requestCount)
+  const mustGiveWay = requestCount > countAtOpening && !form.formState.isDirty
+  useEffect(() => {
+    if (mustGiveWay) onClose()
+  }, [mustGiveWay, onClose])
+
   return (
     <Dialog visible title={t('ownPartner.title')} onClose={onClose}>
       <Text tone="muted">{t('ownPartner.how')}</Text>

@@ -24,7 +24,9 @@ export function placeholderValuesOf(
     partner: tandem?.partner.displayName,
     language: target && say('drafts.values.languages', { languages: [target.language] }),
     level: target?.levelSource && target.level,
-    native_language: say('drafts.values.languages', { languages: tandem ? [tandem.teaching] : nativeLanguages }),
+    native_language: say('drafts.values.languages', {
+      languages: tandem && nativeLanguages.includes(tandem.teaching) ? [tandem.teaching] : nativeLanguages,
+    }),
     goals: goals.length > 0 && { key: 'drafts.values.skills', facts: { skills } },
     interests: interests.length > 0 && say('drafts.values.interests', { interests: interests.slice(0, 3) }),
     shared_time: tandem?.sharedTimes[0] && timeInWords(tandem.sharedTimes[0]),
