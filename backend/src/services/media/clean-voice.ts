@@ -13,7 +13,7 @@ export async function cleanVoice(file: Uint8Array) {
   const worker = startWorker('voice', { file, longestMs: VOICE_LIMIT_MS + OVERRUN_MS } satisfies VoiceRequest)
   const signal = AbortSignal.timeout(LONGEST_CHECK_MS)
   const [reply] = (await once(worker, 'message', { signal })
-    .catch((error) => (signal.aborted ? ['notVoice'] : Promise.reject(error)))
+    .catch((error) => Promise.reject(signal.aborted ? new Refusal('unavailable', 'refusals.server.busy') : error))
     .finally(() => void worker.terminate())) as [VoiceReply]
 
   if (reply === 'notVoice') throw new Refusal('invalid', 'refusals.media.notVoice')
