@@ -30,7 +30,7 @@ test('support: a German coordinator answers a French learner, and enters a missi
 
   await button(desk, 'Auf Deutsch lesen').click()
   await expect(desk.getByText(/gilt an unserer Hochschule: 2 ECTS für 20 Stunden/)).toBeVisible()
-  await button(desk, 'Auf Französisch verfasst. Ändern').click()
+  await expect(topSheet(desk)).toContainText('donne des credits ECTS')
   await desk.getByRole('radio', { name: 'Español' }).click()
   await expect(reply).toHaveValue(/^Hola, Ana:.*2 ECTS für 20 Stunden/s)
   await reply.fill('Hola, Ana: sí.')

@@ -3,12 +3,12 @@ import { createApi } from '@tandem/client/api'
 import { questionTopics } from '@tandem/domain/support/question-topics'
 import { expect, test } from 'vitest'
 import { refusalOf, useServer } from '../helpers/server'
-import { openDesk, readAll, writeIn } from './helpers'
+import { setUpSupport, readAll, writeIn } from './helpers'
 
 const server = useServer()
 
 test('only unanswered messages count, however many, and a tapped topic counts most', async () => {
-  const { ana, carla, aboutAna } = await openDesk(server)
+  const { ana, carla, aboutAna } = await setUpSupport(server)
   const thread = () => carla.api.getSupportThread(aboutAna)
   for (const text of ['hola', 'donde podemos quedar en el campus?', 'gracias']) await writeIn(ana, ana, text)
   expect((await thread()).drafts[0]).toMatchObject({ kind: 'where_to_meet', basis: 'question' })
@@ -27,7 +27,7 @@ test('only unanswered messages count, however many, and a tapped topic counts mo
 })
 
 test("a draft is in the learner's language, with their chosen name, and its reason in the coordinator's", async () => {
-  const { learner, carla } = await openDesk(server)
+  const { learner, carla } = await setUpSupport(server)
   const lea = await learner('Léa Martin', { locale: 'fr' })
   await lea.api.editProfile({ preferredName: 'Léa' })
   await writeIn(lea, lea, 'I would like to take a break for a month')
@@ -39,7 +39,7 @@ test("a draft is in the learner's language, with their chosen name, and its reas
 })
 
 test("a missing fact blocks sending; once entered it fills its own university's drafts", async () => {
-  const [{ ana, carla, dan, aboutAna }, elsewhere] = [await openDesk(server), await openDesk(server)]
+  const [{ ana, carla, dan, aboutAna }, elsewhere] = [await setUpSupport(server), await setUpSupport(server)]
   const safety = async (desk) => (await desk.carla.api.getSupportThread(desk.aboutAna)).urgentDrafts[0]
   const withGap = (await safety({ carla, aboutAna })).body
   expect(await refusalOf((await carla.connect()).sayInSupport(withGap, ana))).toMatchObject({
@@ -61,7 +61,7 @@ test("a missing fact blocks sending; once entered it fills its own university's 
 })
 
 test('a saved reply is ranked with the drafts, and filled in its own language, which an edit keeps', async () => {
-  const { ana, carla, aboutAna } = await openDesk(server)
+  const { ana, carla, aboutAna } = await setUpSupport(server)
   const fields = { title: 'Où se retrouver sur le campus', body: 'En {{language}} : {{meeting_places}}' }
   const { id } = await carla.api.addSavedReply({ ...fields, locale: 'fr' })
   await carla.api.editSavedReply({ ...fields, replyId: id })
@@ -75,7 +75,7 @@ test('a saved reply is ranked with the drafts, and filled in its own language, w
 })
 
 test('every draft is listed once, and a few letters find it or a saved reply', async () => {
-  const { carla, aboutAna } = await openDesk(server)
+  const { carla, aboutAna } = await setUpSupport(server)
   await carla.api.addSavedReply({ title: 'Letters', body: 'The registry signs visa letters.' })
   const { items } = await readAll(carla.api.listDrafts, aboutAna, 7)
   expect(items.map(({ kind }) => kind)).toEqual(expect.arrayContaining([...questionTopics, 'saved_reply']))

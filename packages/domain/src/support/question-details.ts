@@ -36,7 +36,7 @@ export type TechnicalArea = keyof typeof technicalCues
 export const technicalAreas = Object.keys(technicalCues) as TechnicalArea[]
 
 const STORAGE = startOfWord(
-  'delet stor[ea] gdpr supprim effac stock conserv rgpd losch gelosch speicher gespeicher dsgvo borr elimin guard almacen',
+  'download telecharg descarg delet stor[ea] gdpr supprim effac stock conserv rgpd losch gelosch speicher gespeicher dsgvo borr elimin guard almacen',
 )
 
 const PROFILE = startOfWord('e.?mail address profil surname adresse nachname correo perfil apellido')

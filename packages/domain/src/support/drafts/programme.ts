@@ -80,7 +80,12 @@ export function answerOnPrivacy({ say }: SeatStory, asked: 'chat' | 'profile' | 
   const parts = {
     chat: [say('programmeDrafts.privacy.chat')],
     profile: [say('programmeDrafts.privacy.profile')],
-    storage: [say('programmeDrafts.privacy.storage'), asked === 'storage' && say('programmeDrafts.privacy.deletion')],
+    storage: [
+      say('programmeDrafts.privacy.storage'),
+      ...(asked === 'storage'
+        ? [say('programmeDrafts.privacy.deletion'), say('programmeDrafts.privacy.download')]
+        : []),
+    ],
   }
   return {
     reason: [],

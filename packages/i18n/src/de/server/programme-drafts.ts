@@ -50,6 +50,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
       'Deine Daten liegen auf dem eigenen Server des Programms. Direkten Zugriff hat nur, wer ihn betreibt. In der App gibt es weder Werbung noch Tracking.',
     deletion:
       'Deine Daten entfernst du unter „$t(navigation.me)“, „$t(settings.title)“ mit „$t(settings.deletion.title)“. Das löscht dein Profil, deine Vokabeln, dein Lerntagebuch und dieses Gespräch. Deine Chatnachrichten bleiben ohne deinen Namen bei deinem Gegenüber, und Meldungen und Blockierungen bleiben gespeichert.',
+    download: 'An derselben Stelle bekommst du mit „$t(account.download.title)“ eine Kopie.',
     question: 'Möchtest du noch etwas über deine Daten wissen?',
   },
   thanks: {

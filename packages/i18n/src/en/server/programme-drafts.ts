@@ -49,6 +49,7 @@ export const programmeDrafts = {
       'Your data is stored on the programme’s own server, where only those who run it have direct access. The app has no advertising and no tracking.',
     deletion:
       'You can remove your data under “$t(navigation.me)”, “$t(settings.title)”, with “$t(settings.deletion.title)”. That deletes your profile, vocabulary, journal and this conversation. Your chat messages stay with your partner, without your name, and any report or block is kept.',
+    download: 'In the same place, “$t(account.download.title)” gives you a copy.',
     question: 'Is there anything else that you would like to know about your data?',
   },
   thanks: {

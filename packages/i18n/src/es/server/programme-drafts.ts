@@ -51,6 +51,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
       'Tus datos se guardan en el servidor del propio programa, al que solo tienen acceso directo quienes lo administran. La aplicación no tiene publicidad ni rastreo.',
     deletion:
       'Puedes borrar tus datos en «$t(navigation.me)», «$t(settings.title)», con «$t(settings.deletion.title)». Así se eliminan tu perfil, tu vocabulario, tu diario y esta conversación. Tu pareja de tándem conserva tus mensajes del chat, sin tu nombre, y se guardan las denuncias y los bloqueos.',
+    download: 'En el mismo sitio, «$t(account.download.title)» te da una copia.',
     question: '¿Quieres saber algo más sobre tus datos?',
   },
   thanks: {

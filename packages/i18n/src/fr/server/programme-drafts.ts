@@ -50,6 +50,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
       'Vos données sont conservées sur le serveur du programme, auquel seules les personnes qui l’administrent ont un accès direct. L’application ne contient ni publicité ni traceur.',
     deletion:
       'Vous pouvez effacer vos données dans « $t(navigation.me) », « $t(settings.title) », avec « $t(settings.deletion.title) ». Cela supprime votre profil, votre vocabulaire, votre journal et nos échanges ici. Vos messages restent chez votre binôme, sans votre nom, et les signalements et blocages sont conservés.',
+    download: 'Au même endroit, « $t(account.download.title) » vous en donne une copie.',
     question: 'Souhaitez-vous savoir autre chose sur vos données ?',
   },
   thanks: {

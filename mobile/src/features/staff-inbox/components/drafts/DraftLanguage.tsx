@@ -12,7 +12,7 @@ import { currentLocale } from '@/i18n'
 import type { PickedDraft } from '../../hooks/usePickedDraft'
 import { LearnerQuestion } from './LearnerQuestion'
 
-export function InOwnLanguage({ picked: { textIn, isEdited } }: { picked: PickedDraft }) {
+function InOwnLanguage({ picked: { textIn, isEdited } }: { picked: PickedDraft }) {
   const { t } = useTranslation()
   return (
     <View className="gap-1">
@@ -26,11 +26,12 @@ export function InOwnLanguage({ picked: { textIn, isEdited } }: { picked: Picked
   )
 }
 
-/** Names the draft's language, and changes it. A phone has room for the coordinator's own version only in here. */
+/** Names the draft's language, changes it, and shows the draft in the coordinator's own. */
 export function LanguageSwitch({ picked, detail }: { picked: PickedDraft; detail: ThreadDetail }) {
   const { t } = useTranslation()
   const { locale, switchTo } = picked
   const wide = useWide()
+  const isForeign = locale !== currentLocale()
   const [isChoosing, setChoosing] = useState(false)
   return (
     <>
@@ -40,6 +41,9 @@ export function LanguageSwitch({ picked, detail }: { picked: PickedDraft; detail
         aria-label={t('drafting.writtenIn', { language: locale })}
         onPress={() => setChoosing(true)}
       />
+      {wide && isForeign && (
+        <Chip label={t('drafting.readIn', { language: currentLocale() })} onPress={() => setChoosing(true)} />
+      )}
       <Dialog visible={isChoosing} title={t('drafting.language')} onClose={() => setChoosing(false)}>
         <ChoiceChips
           hideLabel
@@ -49,7 +53,7 @@ export function LanguageSwitch({ picked, detail }: { picked: PickedDraft; detail
           value={locale}
           onChange={(next) => switchTo(next).then(() => setChoosing(false))}
         />
-        {!wide && locale !== currentLocale() && (
+        {isForeign && (
           <>
             <LearnerQuestion detail={detail} />
             <InOwnLanguage picked={picked} />

@@ -1,22 +1,19 @@
 import { DRAFT_LIMIT, type Draft } from '@tandem/domain/support/advice'
 import type { ThreadDetail } from '@tandem/domain/support/contract'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Button } from '@/components/Button'
-import { Chip } from '@/components/Chips'
 import { Tappable } from '@/components/Tappable'
 import { Text } from '@/components/Text'
 import { useDraft } from '@/features/conversation/hooks/useConversations'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
 import { useWide } from '@/hooks/useLook'
-import { currentLocale } from '@/i18n'
 import type { PickedDraft } from '../../hooks/usePickedDraft'
 import { shortcutKeys, useHasShortcuts } from '../../hooks/useShortcuts'
 import { KeyCap } from '../ShortcutsDialog'
 import { situationLooks } from '../situationLooks'
 import { DraftHeading } from './DraftHeading'
-import { InOwnLanguage, LanguageSwitch } from './DraftLanguage'
+import { LanguageSwitch } from './DraftLanguage'
 import { PromisedStep } from './PromisedStep'
 
 interface ChoicesProps {
@@ -80,38 +77,19 @@ interface DraftsPanelProps {
 export function DraftsPanel({ detail, picked, isReplying }: DraftsPanelProps) {
   const { t } = useTranslation()
   const { thread, drafts, urgentDrafts, attention } = detail
-  const { draft, locale, isSent, pick } = picked
-  const [isReading, setReading] = useState(false)
+  const { draft, isSent, pick } = picked
   const isWriting = [useDraft(thread.learner.id) !== '', useKeyboardOpen()].includes(true)
   const isOwed = thread.state === 'waiting' || thread.state === 'empty' || thread.followUpDue || attention !== null
   const suggests = isReplying && isOwed && !isWriting && drafts.length > 0
   const hasLanguages = isReplying && !isSent && Object.keys(draft?.bodies ?? {}).length > 1
-  const offersOwnLanguage = useWide() && hasLanguages && locale !== currentLocale()
 
   return (
     <View>
       {suggests && <Suggestions drafts={drafts} onPick={pick} />}
       <View className="flex-row flex-wrap items-center gap-x-2">
         {hasLanguages && <LanguageSwitch picked={picked} detail={detail} />}
-        {offersOwnLanguage && (
-          <Chip
-            label={t('drafting.readIn', { language: currentLocale() })}
-            aria-expanded={isReading}
-            selected={isReading}
-            onPress={() => setReading(!isReading)}
-          />
-        )}
         <UrgentDrafts drafts={urgentDrafts} onPick={pick} />
       </View>
-      {offersOwnLanguage && isReading && (
-        <ScrollView
-          tabIndex={0}
-          className="max-h-36 grow-0 rounded-lg bg-sunken"
-          contentContainerStyle={{ padding: 10 }}
-        >
-          <InOwnLanguage picked={picked} />
-        </ScrollView>
-      )}
       {isReplying && draft && <PromisedStep draft={draft} detail={detail} />}
     </View>
   )
