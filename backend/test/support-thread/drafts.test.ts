@@ -31,7 +31,7 @@ test("a draft is in the learner's language, with their chosen name, and its reas
   const lea = await learner('Léa Martin', { locale: 'fr' })
   await lea.api.editProfile({ preferredName: 'Léa' })
   await writeIn(lea, lea, 'I would like to take a break for a month')
-  const inGerman = createApi({ serverUrl: server.url, getToken: () => carla.token, getLocale: () => 'de' })
+  const inGerman = createApi({ serverUrl: server.url(), getToken: () => carla.token, getLocale: () => 'de' })
   const [draft] = (await inGerman.getSupportThread({ learnerId: lea.id })).drafts
   expect(draft).toMatchObject({ kind: 'pause', step: 'pause', locale: 'fr', reason: 'Passt am besten zur Nachricht.' })
   expect(draft.body).toMatch(/^Bonjour Léa,\n\nVous pouvez bien sûr faire une pause/)
