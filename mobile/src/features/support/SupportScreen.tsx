@@ -2,11 +2,9 @@ import type { StarterTopic } from '@tandem/domain/conversations/message'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Avatar } from '@/components/Avatar'
 import { Banner } from '@/components/Banner'
 import { IconButton } from '@/components/Button'
 import { Dialog } from '@/components/Dialog'
-import { IconTile } from '@/components/Icon'
 import { QueryState } from '@/components/QueryState'
 import { Screen } from '@/components/Screen'
 import { cardContentOf } from '@/features/cards/MessageCard'
@@ -44,7 +42,6 @@ export function SupportScreen() {
     <Screen
       title={t('support.title')}
       subtitle={name ? t('support.ownCoordinator', { name }) : university.name}
-      leading={name ? <Avatar name={name} size={44} /> : <IconTile name="life-ring" />}
       actions={
         <>
           {short && (
