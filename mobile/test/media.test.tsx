@@ -1,5 +1,5 @@
 import { beforeEach, expect, jest, test } from '@jest/globals'
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ChatScreen } from '@/features/chat/ChatScreen'
 import { deleteAccountStorage } from '@/storage/accountStorage'
 import { files } from './fakeFiles'
@@ -87,10 +87,10 @@ test('a denied camera is explained, and a photo from the library is sent small, 
   await screen.findByText('The camera is blocked')
   await press('Choose a photo')
   await typeInto('Caption (optional)', 'La carte')
-  await press('Send')
+  fireEvent(screen.getByLabelText('Caption (optional)'), 'submitEditing')
 
   await screen.findByLabelText('Open the photo')
-  expect(screen.getByText('carte')).toBeTruthy()
+  expect(screen.getByLabelText(/Photo: La carte/)).toBeTruthy()
   await waitFor(() => expect(uploadMedia.mock.calls[0]).toMatchObject([{ kind: 'photo', file: Uint8Array.of(7) }]))
   expect(folders()).toEqual(OWN_FOLDERS)
 })
