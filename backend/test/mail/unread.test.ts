@@ -17,6 +17,7 @@ async function chatting() {
     const ms = minutes * MINUTE_MS
     await execute('UPDATE notifications SET createdAt = createdAt - :ms', { ms })
     await execute('UPDATE calls SET startedAt = startedAt - :ms', { ms })
+    await execute('UPDATE conversations SET lastSentAtA = lastSentAtA - :ms, lastSentAtB = lastSentAtB - :ms', { ms })
     await execute('UPDATE mailState SET switchedOnAt = switchedOnAt - :ms, sweptUntil = sweptUntil - :ms', { ms })
     const mails = await mailsFrom(() => Promise.all([queueUnreadMails(), queueUnreadMails()]))
     return mails.filter(({ to }) => to === ana.email)
@@ -50,6 +51,24 @@ test('messages are mailed after 15 minutes unread, and then not until the chat h
   await ana.api.markNotificationsRead({ missedCallsIn: tandem.id })
   await write()
   expect(await mailsAfter(15)).toMatchObject([{ subject: 'A new message from Ben' }])
+})
+
+test('what was unread when mail was switched on is not mailed, but what follows it is', async () => {
+  const { ana, coordinatorA, write, callInVain, mailsAfter } = await chatting()
+  const coordinators = await coordinatorA.connect()
+  await write()
+  await callInVain()
+  await coordinators.sayInSupport('Welcome', ana)
+  await execute('UPDATE mailState SET switchedOnAt = :now', { now: Date.now() })
+  expect(await mailsAfter(60)).toEqual([])
+
+  await coordinators.sayInSupport('Are you still there?', ana)
+  expect(await mailsAfter(14)).toEqual([])
+  expect(await mailsAfter(1)).toMatchObject([{ paths: ['/support'] }])
+  await write()
+  expect(await mailsAfter(15)).toMatchObject([{ subject: '2 new messages from Ben' }])
+  await write()
+  expect(await mailsAfter(15)).toEqual([])
 })
 
 test('what is read or answered in time is not mailed', async () => {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@tandem/domain/common/values'
 import type { MailCategory } from '@tandem/domain/mail/contract'
 import type { Phrase } from '@tandem/i18n/phrase'
-import { Op } from 'sequelize'
+import { literal, Op } from 'sequelize'
 import { groupBy } from '../../lib/collections'
 import { CallRow } from '../../models/call'
 import { ConversationRow } from '../../models/conversation'
@@ -16,6 +16,14 @@ export const UNREAD_FOR_MS = 15 * MINUTE_MS
 const categoryOf = { new_message: 'messages', missed_call: 'calls', support_reply: 'support' } as const
 type GatheredKind = keyof typeof categoryOf
 export const gatheredKinds = Object.keys(categoryOf) as GatheredKind[]
+
+/**
+ * SQL: since when a notification has waited for a mail. One from before mail was switched on also stands for the
+ * messages that have followed it, so it counts from the latest of those.
+ */
+export const unreadSinceSql = (switchedOnAt: number) => `CASE WHEN createdAt > ${switchedOnAt} THEN createdAt ELSE
+  (SELECT CASE WHEN learnerAId = userId THEN lastSentAtB ELSE lastSentAtA END
+   FROM conversations WHERE conversations.id = conversationId) END`
 
 type Unread = InstanceType<typeof NotificationRow> & { kind: GatheredKind; payload: { tandemId?: string } }
 
@@ -78,9 +86,11 @@ async function markMailed(lines: Line[]): Promise<void> {
 /** One mail for all that a learner has not read, provided that some of it has waited long enough. */
 export async function unreadContent(context: MailContext): Promise<MailContent | undefined> {
   const userId = context.reader.id
-  const { switchedOnAt } = await loadMailState()
+  const switchedOnAt = (await loadMailState()).switchedOnAt ?? Date.now()
+  const since = unreadSinceSql(switchedOnAt)
   const unread = (await NotificationRow.findAll({
-    where: { userId, kind: gatheredKinds, isRead: false, createdAt: { [Op.gt]: switchedOnAt ?? Date.now() } },
+    attributes: ['id', 'kind', 'payload', 'readSeqWhenMailed', [literal(since), 'createdAt']],
+    where: { userId, kind: gatheredKinds, isRead: false, [Op.and]: literal(`${since} > ${switchedOnAt}`) },
     order: ['createdAt'],
   })) as Unread[]
   const muted = await mutedCategoriesOf(userId)
