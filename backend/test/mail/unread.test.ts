@@ -111,6 +111,16 @@ test('a category that is switched off is left out, and silences no other', async
   expect(await mailsAfter(15)).toMatchObject([{ subject: 'A missed call from Ben' }])
 })
 
+test('no switch promises a mail that muted notifications would prevent', async () => {
+  const { ana } = await pair()
+  const offered = async () => (await ana.api.getMailChoices()).choices.map(({ category }) => category)
+  const all = await offered()
+  for (const subject of ['messages', 'events']) await ana.api.chooseNotifications({ subject, wanted: false })
+  expect(await offered()).toEqual(all.filter((category) => category !== 'messages'))
+  await ana.api.chooseNotifications({ subject: 'messages', wanted: true })
+  expect(await offered()).toContain('messages')
+})
+
 test.each(['ana', 'ben'])('nothing is mailed across a block by %s', async (blocker) => {
   const world = await chatting()
   await world.write()

@@ -3,6 +3,10 @@ import type { Actor } from '../../lib/actor'
 import { announceChange, userRoom } from '../../lib/live'
 import { isMailOn } from '../../lib/mail/transport'
 import { MutedMailCategoryRow } from '../../models/mail'
+import { getNotificationChoices } from '../notifications/choices'
+
+/** These mails are gathered from notifications, so without those there is nothing to switch on. */
+const GATHERED: MailCategory[] = ['messages', 'calls', 'support']
 
 export async function mutedCategoriesOf(userId: string): Promise<Set<MailCategory>> {
   const rows = await MutedMailCategoryRow.findAll({ where: { userId }, raw: true })
@@ -12,7 +16,10 @@ export async function mutedCategoriesOf(userId: string): Promise<Set<MailCategor
 export async function getMailChoices({ id, role }: Actor): Promise<MailChoices> {
   if (!isMailOn()) return { choices: [] }
   const muted = await mutedCategoriesOf(id)
-  return { choices: mailCategoriesOf[role].map((category) => ({ category, wanted: !muted.has(category) })) }
+  const mutedInApp: string[] = (await getNotificationChoices(id)).muted
+  const isOffered = (category: MailCategory) => !(GATHERED.includes(category) && mutedInApp.includes(category))
+  const offered = mailCategoriesOf[role].filter(isOffered)
+  return { choices: offered.map((category) => ({ category, wanted: !muted.has(category) })) }
 }
 
 export async function setMailWanted(userId: string, categories: MailCategory[], wanted: boolean): Promise<void> {

@@ -13,7 +13,7 @@ export async function getNotificationChoices(userId: string) {
 export async function chooseNotifications(userId: string, subject: NotificationSubject, wanted: boolean) {
   if (wanted) await MutedSubjectRow.destroy({ where: { userId, subject } })
   else await MutedSubjectRow.bulkCreate([{ userId, subject }], { ignoreDuplicates: true })
-  announceChange([userRoom(userId)], 'me')
+  announceChange([userRoom(userId)], 'me', 'mail')
   return getNotificationChoices(userId)
 }
 

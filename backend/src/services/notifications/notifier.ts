@@ -53,7 +53,8 @@ async function storeNotices(notices: Notice[]): Promise<void> {
   const replaced = wanted.flatMap(({ userId, conversationId }) => (conversationId ? [{ userId, conversationId }] : []))
   await deleteByKeys(NotificationRow, replaced)
   await insertRows(NotificationRow, wanted.map(toRow))
-  const mails = mailsFor(wanted)
+  // Mail has switches of its own.
+  const mails = mailsFor(notices)
   if (mails.length > 0) await queueMails(mails)
   announceNotices(wanted.map(({ userId }) => userId))
 }
