@@ -12,6 +12,6 @@ export const conversationEventHandlers: EventHandlers<typeof conversationClientE
     sendMessage({ rules: tandemChatRules, conversationId: input.tandemId, sender: actor, socketId, ...input }),
   'support:send': ({ actor, socketId, input: { learnerId = actor.id, ...message } }) =>
     sendMessage({ rules: supportThreadRules, conversationId: learnerId, sender: actor, ...message, socketId }),
-  'conversation:read': ({ actor, input }) => markRead(actor, input.conversationId, input.seq, allRules),
+  'conversation:read': ({ actor, input }) => markRead(actor, input.conversationId, input.seq, allRules, input.bookmark),
   'conversation:typing': ({ actor, input }) => signalTyping(actor, input.conversationId),
 }

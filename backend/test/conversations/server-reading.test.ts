@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { transaction } from '../../src/lib/database/transaction'
 import { markRead } from '../../src/services/conversations/reading-and-typing'
@@ -16,7 +17,7 @@ async function fiveUnread() {
     ...pair,
     anaSocket,
     benSocket,
-    read: (seq: number) => benSocket.send('conversation:read', { conversationId, seq }),
+    read: (seq: number, bookmark?: string) => benSocket.send('conversation:read', { conversationId, seq, bookmark }),
     stateFor: async ({ api }) => (await api.listMessages({ conversationId })).conversation,
     notices: async () => (await pair.ben.api.listNotifications()).items.filter(({ kind }) => kind === 'new_message'),
   }
@@ -34,6 +35,15 @@ test('after five are read and one more arrives, one is unread, on a second devic
   const mark = { conversationId: tandem.id, side: 'b', readSeq: 5 }
   await expect.poll(() => secondDevice.received('conversation:read')).toEqual([{ ...mark, unread: 0 }])
   expect(anaSocket.received('conversation:read')).toEqual([mark])
+})
+
+test('a mark made on messages that a restore has lost reads none of those in their place', async () => {
+  const { ben, read, stateFor } = await fiveUnread()
+  for (const seq of [3, 5, 8])
+    await expect(read(seq, `${seq}:${randomUUID()}`)).rejects.toMatchObject({ code: 'restored' })
+  const { unread, lastMessage } = await stateFor(ben)
+  expect(unread).toBe(5)
+  expect(await read(4, `5:${lastMessage.id}`)).toMatchObject({ readSeq: 4, unread: 1 })
 })
 
 test("a mark counts only the partner's messages, and moves neither back nor past the end", async () => {

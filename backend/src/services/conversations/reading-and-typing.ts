@@ -1,9 +1,10 @@
+import { fromBookmark, toBookmark, wasRestored } from '@tandem/domain/common/bookmark'
 import type { Refusal } from '@tandem/domain/common/refusal'
 import type { ReadMark } from '@tandem/domain/conversations/contract'
 import { otherSide, type Side } from '@tandem/domain/conversations/message'
 import { Op } from 'sequelize'
 import type { Actor } from '../../lib/actor'
-import { updateByIds } from '../../lib/database/by-key'
+import { selectByKeys, updateByIds } from '../../lib/database/by-key'
 import { holdUsers, transaction } from '../../lib/database/transaction'
 import { groupCommit } from '../../lib/group-commit'
 import { emitTo, userRoom } from '../../lib/live'
@@ -25,12 +26,22 @@ interface Reading {
   conversationId: string
   seq: number
   rules: ConversationRules[]
+  bookmark?: string
 }
 
 const readColumns = ['lastSeq', 'readSeqA', 'readSeqB', 'unreadA', 'unreadB'] as const
 
 function countUnread(conversationId: string, side: Side, readSeq: number): Promise<number> {
   return MessageRow.count({ where: { conversationId, seq: { [Op.gt]: readSeq }, side: otherSide(side) } })
+}
+
+/** Those of the group's bookmarks whose messages the database has. */
+async function findKeptBookmarks(group: Reading[]): Promise<Set<string>> {
+  const keys = group.flatMap(({ conversationId, bookmark }) =>
+    bookmark ? { conversationId, seq: fromBookmark(bookmark).position } : [],
+  )
+  const kept = await selectByKeys(MessageRow, ['seq', 'id'], keys)
+  return new Set(kept.map(({ seq, id }) => toBookmark({ position: seq, id })))
 }
 
 function announceMark(conversation: Participants & Pick<ConversationRow, 'readOnly'>, { unread, ...mark }: ReadMark) {
@@ -46,15 +57,20 @@ function moveReadMarks(group: Reading[]): Promise<(ReadMark | Refusal)[]> {
       'shared',
     )
     const conversations = await findConversations(group, readColumns, { lock: true })
+    const keptBookmarks = await findKeptBookmarks(group)
     const moved = new Set<string>()
     const caughtUp: { userId: string; conversationId: string }[] = []
     const results: (ReadMark | Refusal)[] = []
 
-    for (const { actor, conversationId, seq, rules } of group) {
+    for (const { actor, conversationId, seq, rules, bookmark } of group) {
       const conversation = conversations.get(conversationId)
       const side = conversation && sideOf(actor, conversation)
       if (!side) {
         results.push(noSuchConversation())
+        continue
+      }
+      if (bookmark && !keptBookmarks.has(bookmark)) {
+        results.push(wasRestored())
         continue
       }
       const own = sideColumns[side]
@@ -88,8 +104,8 @@ function moveReadMarks(group: Reading[]): Promise<(ReadMark | Refusal)[]> {
 const queueReading = groupCommit<Reading, ReadMark>(moveReadMarks)
 
 /** `rules` are those of each kind that the conversation may be. */
-export const markRead = (actor: Actor, conversationId: string, seq: number, rules: ConversationRules[]) =>
-  queueReading({ actor, conversationId, seq, rules })
+export const markRead = (actor: Actor, conversationId: string, seq: number, rules: ConversationRules[], bookmark?: string) =>
+  queueReading({ actor, conversationId, seq, rules, bookmark })
 
 export async function signalTyping(actor: Actor, conversationId: string): Promise<void> {
   const conversation = (await findConversations([{ conversationId }], [])).get(conversationId)

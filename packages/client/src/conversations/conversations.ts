@@ -1,4 +1,5 @@
 import type { Account } from '@tandem/domain/accounts/account'
+import { isRestore } from '@tandem/domain/common/bookmark'
 import { parseOrRefuse } from '@tandem/domain/common/refusal'
 import type { ReadMark } from '@tandem/domain/conversations/contract'
 import {
@@ -10,10 +11,10 @@ import {
 } from '@tandem/domain/conversations/message'
 import type { Realtime } from '../realtime'
 import type { DeviceStorage } from '../storage'
-import { ignore } from '../serial-queue'
 import { createCache } from './cache'
 import { createDelivery } from './delivery'
 import { createDrafts } from './drafts'
+import { bookmarkOf } from './history'
 import { createConversationList } from './list'
 import { createOutbox } from './outbox'
 import { createReplica } from './replica'
@@ -80,10 +81,7 @@ export function createConversations(options: ConversationsOptions) {
   function receive(message: Message) {
     const id = message.conversationId
     const known = replica.get(id).conversation
-    if (known && restores.contradicts(message)) {
-      restores.doubt(known)
-      reload(id)
-    }
+    if (known && restores.contradicts(message)) recheck(known)
     replica.update(id, ({ conversation, timeline }) => ({
       conversation: conversation && withMessage(conversation, message),
       timeline: timeline && withNewer(timeline, [message]),
@@ -102,7 +100,10 @@ export function createConversations(options: ConversationsOptions) {
   }
 
   function sendMark(conversationId: string, seq: number) {
-    if (!restores.isInDoubt(conversationId)) realtime.send('conversation:read', { conversationId, seq }).catch(ignore)
+    const { conversation } = replica.get(conversationId)
+    if (!conversation?.lastMessage || restores.isInDoubt(conversationId)) return
+    const mark = { conversationId, seq, bookmark: bookmarkOf(conversation.lastMessage) }
+    realtime.send('conversation:read', mark).catch((error: unknown) => isRestore(error) && recheck(conversation))
   }
 
   /** A read mark needs no queue: whenever the server turns out to be behind the device, it is told again. */
@@ -115,6 +116,11 @@ export function createConversations(options: ConversationsOptions) {
   function reload(id: string): void {
     list?.refresh()
     timelines.refresh(id)
+  }
+
+  function recheck(conversation: Conversation): void {
+    restores.doubt(conversation)
+    reload(conversation.id)
   }
 
   function refresh() {

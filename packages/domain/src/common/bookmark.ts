@@ -18,14 +18,21 @@ export const Bookmark = z
 
 export const toBookmark = ({ position, id }: HistoryRecord) => `${position}:${id}`
 
+export function fromBookmark(bookmark: string): HistoryRecord {
+  const [position, id] = bookmark.split(':')
+  return { position: Number(position), id: id! }
+}
+
+export const wasRestored = () => new Refusal('restored', 'refusals.request.restored')
+
 /** `findIdAt` gives the id of the record that the server has at a position. */
 export async function requireBookmark(
   bookmark: string | undefined,
   findIdAt: (position: number) => Promise<string | undefined>,
 ): Promise<void> {
   if (!bookmark) return
-  const [position, id] = bookmark.split(':')
-  if ((await findIdAt(Number(position))) !== id) throw new Refusal('restored', 'refusals.request.restored')
+  const { position, id } = fromBookmark(bookmark)
+  if ((await findIdAt(position)) !== id) throw wasRestored()
 }
 
 export const isRestore = (error: unknown) => error instanceof Refusal && error.code === 'restored'

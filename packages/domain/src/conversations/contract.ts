@@ -129,7 +129,7 @@ export const conversationClientEvents = {
   'conversation:read': clientEvent({
     summary: 'Mark everything up to seq as read. A mark never moves back.',
     access: 'signedIn',
-    input: z.object({ conversationId: Id, seq: Seq }),
+    input: z.object({ conversationId: Id, seq: Seq, bookmark: Bookmark.optional() }),
     output: ReadMark,
   }),
   'conversation:typing': clientEvent({
