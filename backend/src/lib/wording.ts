@@ -17,12 +17,15 @@ export function refusalBody({ code, wording, details }: Refusal, locale: Locale)
   return { error: { code, message: inWords(locale, wording), ...details } }
 }
 
-/** A deleted account's name is stored in English, and may be in any field of a reply that holds a person's name. */
+/** A deleted account's name is stored in English. */
+export const nameIn = <Name>(locale: Locale, name: Name) =>
+  name === DELETED_USER_NAME ? say(locale, { key: 'refusals.accounts.deletedName' }) : name
+
+/** A deleted account's name may be in any field of a reply that holds a person's name. */
 export function replyAsJson(reply: unknown, locale: Locale): string {
   const json = JSON.stringify(reply)
   if (locale === DEFAULT_LOCALE || !json.includes(DELETED_USER_NAME)) return json
-  const translate = (name: unknown) =>
-    name === DELETED_USER_NAME ? say(locale, { key: 'refusals.accounts.deletedName' }) : name
+  const translate = (name: unknown) => nameIn(locale, name)
   return JSON.stringify(reply, (field, value: unknown) => {
     if (!/Name$|^names$/.test(field)) return value
     return Array.isArray(value) ? value.map(translate) : translate(value)

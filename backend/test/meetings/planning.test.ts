@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { asOf } from '../../src/demo/network/clock'
+import { calendarFileOf } from '../../src/services/meetings/calendar-file'
 import { sendDueMeetingNotices } from '../../src/services/meetings/notices'
 import { takeMeetingStep } from '../../src/services/meetings/steps'
 import { deleteAccount } from '../../src/services/use-cases/delete-account'
@@ -101,6 +102,14 @@ test.each([
   expect((await ana.api.getNextMeeting({})).next).toBeNull()
   expect(await ana.api.getMeeting({ meetingId: agreed.id })).toMatchObject({ status: 'cancelled', partnerName })
   await expect(anas.propose(inDays(5))).rejects.toMatchObject({ code: 'tandem_ended' })
+})
+
+test("a calendar file names a deleted partner in its reader's language", async () => {
+  const { ana, ben, anas } = await planningPair()
+  const { id: meetingId } = await anas.propose(inDays(3))
+  await deleteAccount(ben.id)
+  const { bytes } = calendarFileOf(await ana.api.getMeeting({ meetingId }), 'fr')
+  expect(readCalendarFile(bytes).summary).toContain('Compte supprimé')
 })
 
 test('a report of a no-show tells coordinators what was agreed, from the attached steps alone', async () => {

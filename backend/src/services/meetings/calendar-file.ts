@@ -3,6 +3,7 @@ import { endOfMeeting, type Meeting } from '@tandem/domain/meetings/meeting'
 import type { Locale } from '@tandem/i18n/locales'
 import { say } from '@tandem/i18n/server'
 import { createEvent } from 'ics'
+import { nameIn } from '../../lib/wording'
 
 const statuses = { proposed: 'TENTATIVE', agreed: 'CONFIRMED', declined: 'CANCELLED', cancelled: 'CANCELLED' } as const
 
@@ -17,7 +18,7 @@ export function calendarFileOf(meeting: Meeting, locale: Locale): FileReply {
     end: endOfMeeting(meeting),
     startInputType: 'utc',
     endInputType: 'utc',
-    title: say(locale, { key: 'calendarEntry.title', facts: { name: meeting.partnerName } }),
+    title: say(locale, { key: 'calendarEntry.title', facts: { name: nameIn(locale, meeting.partnerName) } }),
     location: meeting.place ?? say(locale, { key: 'calendarEntry.videoCall' }),
   })
   if (!value) throw error
