@@ -122,6 +122,10 @@ test.each([
   ['has not asked', ({ ana }) => ana.api.withdrawPartnerWish({ language: 'fr' })],
   ['has blocked them', ({ ana, tandem }) => ana.api.blockPartner({ tandemId: tandem.id })],
   [
+    'has reported them since asking',
+    ({ ana, tandem }) => ana.api.fileReport({ tandemId: tandem.id, reason: 'harassment', description: 'Threats' }),
+  ],
+  [
     'is suspended',
     ({ ana, coordinatorA }) =>
       coordinatorA.api.decideOnLearners({ learnerIds: [ana.id], decision: 'suspend', reason: 'Conduct' }),

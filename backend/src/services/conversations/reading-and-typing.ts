@@ -104,8 +104,13 @@ function moveReadMarks(group: Reading[]): Promise<(ReadMark | Refusal)[]> {
 const queueReading = groupCommit<Reading, ReadMark>(moveReadMarks)
 
 /** `rules` are those of each kind that the conversation may be. */
-export const markRead = (actor: Actor, conversationId: string, seq: number, rules: ConversationRules[], bookmark?: string) =>
-  queueReading({ actor, conversationId, seq, rules, bookmark })
+export const markRead = (
+  actor: Actor,
+  conversationId: string,
+  seq: number,
+  rules: ConversationRules[],
+  bookmark?: string,
+) => queueReading({ actor, conversationId, seq, rules, bookmark })
 
 export async function signalTyping(actor: Actor, conversationId: string): Promise<void> {
   const conversation = (await findConversations([{ conversationId }], [])).get(conversationId)

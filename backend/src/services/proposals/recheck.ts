@@ -1,3 +1,4 @@
+import { announceChange, userRoom } from '../../lib/live'
 import { PartnerWishRow, RejectedPairRow } from '../../models/matching'
 import { whereEitherLearner } from '../../models/pair'
 import { logNetworkChange } from './network-changes'
@@ -7,6 +8,12 @@ import { closeProposals, openProposalsOf, recheckProposals } from './proposals'
 export async function recheckProposalsOf(learnerIds: string[]): Promise<void> {
   await recheckProposals(await openProposalsOf(learnerIds))
   await logNetworkChange(learnerIds)
+}
+
+/** For a learner who reports or blocks a partner: what they asked for before must not pair the two later. */
+export async function dropUnansweredWishes(userId: string, partnerId: string): Promise<void> {
+  if (await PartnerWishRow.destroy({ where: { userId, partnerId, isAnswered: false } }))
+    announceChange([userRoom(userId)], 'matching')
 }
 
 /** For an account that is being deleted. */

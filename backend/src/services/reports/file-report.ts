@@ -17,6 +17,7 @@ import { blockOtherAccounts } from '../blocks/blocks'
 import { toMessage } from '../conversations/views'
 import { keepMediaWithReport } from '../media/retention'
 import { requireOwnTandem, tandemSeenBy } from '../partners/find-tandems'
+import { dropUnansweredWishes } from '../proposals/recheck'
 import { lockUsers } from '../users/users'
 import { alertCoordinators, announceProposalWarnings, announceToCoordinators } from './handling'
 import { toMyReports } from './my-reports'
@@ -75,6 +76,7 @@ async function store(reporter: Actor, reported: UserRow, filed: NewReport): Prom
   })
   await copyMessages(report)
   await blockOtherAccounts(report)
+  await dropUnansweredWishes(reporter.id, reported.id)
   const universityIds = [...new Set([reporter.universityId, reported.universityId])]
   const handlings = await ReportHandlingRow.bulkCreate(
     universityIds.map((universityId) => ({ reportId: report.id, universityId, createdAt: report.createdAt })),
