@@ -124,3 +124,16 @@ test('the owner of a mistyped address does not answer for whoever typed it', asy
   const owner = await server.learner(uniA, { email: typist.email, status: 'pending' })
   expect((await coordinatorA.api.getLearner({ learnerId: owner.id })).suspendedBefore).toBe(false)
 })
+
+test('a stranger who borrows the address of a reported learner ties nothing to them by moving on', async () => {
+  const { ana, ben, uniB, coordinatorB, tandem } = await pair()
+  await report(ana, tandem)
+  const stranger = await unconfirmed(uniB, { email: ben.email.replace('@', '+x@') })
+  await moveTo(stranger, `stranger.${ben.email}`)
+  for (const decision of ['approve', 'suspend'])
+    await coordinatorB.api.decideOnLearners({ learnerIds: [stranger.id], decision, reason: 'Threats' })
+
+  const flags = await coordinatorB.api.getLearner({ learnerId: ben.id })
+  expect(flags).toMatchObject({ suspendedBefore: false, openReports: 1 })
+  expect(await isBlocked(ana, stranger)).toBe(true)
+})

@@ -15,14 +15,20 @@ async function mergeMailboxes(linkedHash: string, mailboxHash: string): Promise<
   await MailboxLinkRow.create({ linkedHash, mailboxHash })
 }
 
+/** An address that was never confirmed may be mistyped or borrowed, and its owner must not answer for this learner. */
+async function mayHoldForeignAddress(learner: UserRow): Promise<boolean> {
+  const { id } = learner
+  if (!isEmailUnconfirmed(learner)) return false
+  const hasActiveOwner = (await loadMailboxAccounts([id]))(id).some(({ status }) => status === 'active')
+  return hasActiveOwner || !earlierConductFlagOf((await loadConductFlags([id]))(id))
+}
+
 /** After a change of address, both mailboxes count as one person, so neither sheds a suspension, report or block. */
 export async function moveToMailbox(learner: UserRow, newEmail: string): Promise<void> {
   const { id, mailboxHash: oldHash } = learner
   const newHash = await mailboxHashOf(newEmail)
   if (newHash === oldHash) return
-  // An address that was never confirmed may be a typo, whose owner must not answer for this learner.
-  const mayBeTypo = isEmailUnconfirmed(learner) && !earlierConductFlagOf((await loadConductFlags([id]))(id))
-  if (oldHash && !mayBeTypo) {
+  if (oldHash && !(await mayHoldForeignAddress(learner))) {
     await mergeMailboxes(oldHash, newHash)
   } else {
     await learner.update({ mailboxHash: newHash })
