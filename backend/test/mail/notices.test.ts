@@ -76,10 +76,11 @@ test('a decision is mailed without its reason', async () => {
   expect(JSON.stringify(mails)).not.toContain('Private')
 })
 
-test('those registered hear when an event moves or is cancelled', async () => {
+test('those registered hear when an event moves or is cancelled, also with its notifications muted', async () => {
   const { ana, coordinatorA } = await pair()
   const { id: eventId } = await coordinatorA.api.createEvent(eventFields())
   await ana.api.registerForEvent({ eventId })
+  await ana.api.chooseNotifications({ subject: 'events', wanted: false })
 
   const moved = await mailsFrom(() => coordinatorA.api.editEvent({ eventId, ...eventFields({ time: '19:00' }) }))
   const cancelled = await mailsFrom(() => coordinatorA.api.cancelEvent({ eventId }))
