@@ -6,6 +6,7 @@ import { expect, onTestFinished, test } from 'vitest'
 import { closeDatabase, openDatabase } from '../../src/database'
 import { loadSettings } from '../../src/lib/settings'
 import { CallRow } from '../../src/models/call'
+import { inWords } from '../../src/lib/wording'
 import { ConversationRow } from '../../src/models/conversation'
 import { startServer } from '../../src/server'
 import { openNotebook } from '../notebook/device'
@@ -176,7 +177,8 @@ test("a learner's own lost message stays as not sent, and a queued correction la
   await writeHistory(chat, [ben], ['Something else'])
   await phone.restart()
   phone.link.comeUp()
-  const unsent = () => phone.state().outbox.map(({ body, failure }) => [body, /restored/.test(failure)])
+  const unsent = () =>
+    phone.state().outbox.map(({ body, failure }) => [body, /restored/.test(inWords('en', failure ?? ''))])
   await eventually(
     () => expect(Object.fromEntries(unsent())).toEqual({ 'His mistake': true, 'Her only copy': true }),
     8000,
