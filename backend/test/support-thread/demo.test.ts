@@ -16,7 +16,8 @@ beforeAll(async () => {
   await fillDemo()
   helen = await server.person((await UserRow.findOne({ where: { email: 'helen@harrowmere.example' } })).id)
   const { items } = await helen.api.listLearners({ limit: 200 })
-  details = await Promise.all(items.map(({ id }) => helen.api.getSupportThread({ learnerId: id })))
+  details = []
+  for (const { id } of items) details.push(await helen.api.getSupportThread({ learnerId: id }))
 }, 120_000)
 
 test('the demo shows every situation to its first coordinator', () => {

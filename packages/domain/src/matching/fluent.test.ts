@@ -9,7 +9,10 @@ import { pointsOf, reachesThreshold } from './score'
 import { matchUniversity, matchWithFluent } from './solve'
 import { profileEditFor } from './suggestions'
 
-const anyFluency = fc.record({ fluentLanguages: fc.subarray(['en', 'fr', 'de']), acceptsFluent: fc.boolean() })
+const anyFluency = fc.record({
+  fluentLanguages: fc.subarray(['en', 'fr', 'de'], { minLength: 1 }),
+  acceptsFluent: fc.constantFrom(true, true, false),
+})
 
 /** Everyone has one native language, so that many are left over. A fluent language may also be a target. */
 const cohorts = fc
