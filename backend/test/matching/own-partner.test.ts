@@ -49,6 +49,7 @@ test('friends reach the coordinator as asked for, whatever their score, and no r
   expect(await runMatching(dmitri)).toEqual([])
   const proposals = await runMatching(carla)
   expect(proposals).toMatchObject([{ isAskedFor: true, score: 0.2 }])
+  expect(await carla.api.getMatchingCounts()).toMatchObject({ proposals: 1, askedFor: 1 })
 
   expect(await carla.api.confirmProposals({ proposalIds: [proposals[0].id] })).toMatchObject({ done: 1 })
   expect(await ana.api.getOwnPartner()).toMatchObject({ requests: [], wishes: [] })

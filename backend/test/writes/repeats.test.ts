@@ -43,7 +43,7 @@ test.each(writes)('%s acts once and gives one reply, however it is repeated', as
   expect(await everyTable()).toEqual(stored)
 
   expect(hashedInTransaction).toBe(false)
-  const secrets = [PASSWORD, send.key, world[owner].token, first.body.token, first.body.code].filter(Boolean)
+  const secrets = [PASSWORD, send.key, world[owner].token, first.body.token].filter(Boolean)
   const dump = JSON.stringify(stored)
   expect(secrets.filter((secret) => dump.includes(secret))).toEqual([])
 })

@@ -87,14 +87,16 @@ export async function countMatching({ universityId }: Actor, language?: string):
     attributes: [
       [literal('COUNT(*)'), 'proposals'],
       [literal(`COUNT(NULLIF(${hasNoWarningSql()}, FALSE))`), 'withoutWarning'],
+      [literal(`COUNT(NULLIF(origin = 'asked', FALSE))`), 'askedFor'],
       [literal('MAX(proposedAt)'), 'last'],
     ],
     raw: true,
-  })) as unknown as [{ proposals: number; withoutWarning: number; last: number | null }]
-  const { last, ...counts } = totals
+  })) as unknown as [{ proposals: number; withoutWarning: number; askedFor: number; last: number | null }]
+  const { last, askedFor, ...counts } = totals
   const learners = { distinct: true, col: 'userId' }
   return {
     ...counts,
+    ...(askedFor > 0 && { askedFor }),
     lastProposedAt: toInstant(last),
     unmatched: await SeatRow.count({ where: unmatchedAt(universityId, language) }),
     unmatchedLearners: await SeatRow.count({ where: unmatchedAt(universityId, language), ...learners }),

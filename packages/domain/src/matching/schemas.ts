@@ -121,6 +121,7 @@ export type UnmatchedSeat = z.infer<typeof UnmatchedSeat>
 export const MatchingCounts = z.object({
   proposals: z.number(),
   withoutWarning: z.number(),
+  askedFor: z.number().optional().describe('The proposals that come from no run, if there are any.'),
   lastProposedAt: Instant.nullable(),
   unmatched: z.number().describe('Open seats that are in no proposal. A learner has a seat for each language.'),
   unmatchedLearners: z.number().describe('The learners who have those seats.'),

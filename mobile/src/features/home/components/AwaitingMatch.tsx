@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { OwnPartnerDialog } from '@/features/matching/OwnPartnerDialog'
+import { useRead } from '@/hooks/useApi'
 import { useAccount } from '@/hooks/useSession'
 import { modeName } from '@/i18n/format'
 import { StatusHero } from './StatusHero'
@@ -17,9 +18,11 @@ export function AwaitingMatch({ profile }: { profile: Profile }) {
   const { status } = useAccount()
   const [isAsking, setAsking] = useState(false)
   const seats = profile.targets.filter(({ tandemId }) => !tandemId)
+  const wishes = useRead('getOwnPartner', {}, { enabled: status === 'active' && seats.length > 0 }).data?.wishes
   if (seats.length === 0) return null
 
-  const stage = status === 'pending' ? 'pending' : seats.some(({ looking }) => looking) ? 'queued' : 'paused'
+  const expectsPartner = seats.some(({ looking }) => looking) || wishes?.some(({ state }) => state === 'agreed')
+  const stage = status === 'pending' ? 'pending' : expectsPartner ? 'queued' : 'paused'
   const freeTimes = t('home.preferences.slots', { count: profile.availability.filter(Boolean).length })
   return (
     <>

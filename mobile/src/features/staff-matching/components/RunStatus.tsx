@@ -9,7 +9,8 @@ import { timeAgo } from '@/i18n/format'
 
 export function RunStatus({ run }: { run: Run | null }) {
   const { t } = useTranslation()
-  const never = useRead('getMatchingCounts', {}, { enabled: !run }).data?.proposals ? 'onlyElsewhere' : 'never'
+  const counts = useRead('getMatchingCounts', {}, { enabled: !run }).data
+  const never = counts?.proposals && !counts.askedFor ? 'onlyElsewhere' : 'never'
   if (run?.status === 'failed') return <Banner tone="danger" message={t('matching.run.failed')} />
   if (run?.summary) {
     return (
