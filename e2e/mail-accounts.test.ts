@@ -39,9 +39,7 @@ test("mail: from sign-up through the code and the match's mail to the chat", asy
   expect(match.subject).toBe('You are matched! Say hello to Ben')
 
   const laptop = await openApp(undefined, match.paths[0])
-  await laptop.getByLabel('University e-mail').fill(email)
-  await laptop.getByLabel('Password', { exact: true }).fill(PASSWORD)
-  await laptop.keyboard.press('Enter')
+  await signIn(laptop, email)
   const bensPhone = await ben.connect()
   await laptop.getByRole('textbox', { name: 'Message' }).fill('Bonjour, Ben')
   await button(laptop, 'Send').click()

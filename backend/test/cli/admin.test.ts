@@ -102,11 +102,14 @@ test('the last coordinator is removed only when that is meant, and sign-ups then
 })
 
 test('with no mail server, no address awaits a code, and the command prints a reset code', async () => {
-  const email = 'new@uni.example'
-  expect((await api().signIn({ email, password: PASSWORD })).account.emailUnconfirmed).toBe(false)
+  const [universityId] = (await addUniversity('Fourth University')).stdout.split('\t')
+  await tandem(['coordinator', 'add', '--university', universityId, '--name', 'Sam', '--email', 'sam@uni.example'])
+  const email = 'ana@uni.example'
+  const { account } = await api().signUp(profileFields({ universityId, email, password: PASSWORD }))
+  expect(account.emailUnconfirmed).toBe(false)
   await expect(api().requestResetCode({ email })).rejects.toThrow('This server sends no e-mail')
 
-  const [, code] = (await tandem(['learner', 'reset-code', 'New@uni.example'])).stdout.match(/Code: +(\S+)/)
+  const [, code] = (await tandem(['learner', 'reset-code', 'Ana@uni.example'])).stdout.match(/Code: +(\S+)/)
   expect((await api().resetPassword({ email, code, password: 'a brand new password' })).account.email).toBe(email)
   expect((await tandem(['learner', 'reset-code', `no${email}`])).stderr).toBe(
     `error: There is no account no${email}.\n`,

@@ -81,13 +81,27 @@ test("a long chat comes whole, with the learner's own files and answers, and non
 test('the database is read only as far as the file is, and a failure midway gives no file', async () => {
   const { ana } = await server.pair()
   const readSheets = vi.spyOn(SheetRow, 'findAll').mockRejectedValue(new Error('The database is away'))
-  const reader = (await archiveOwnData(ana.id)).bytes.getReader()
-  await reader.read()
+  await (await archiveOwnData(ana.id)).bytes.next()
   await sleep(200)
   expect(readSheets).not.toHaveBeenCalled()
-  await reader.cancel()
 
   await expect(ana.api.downloadMyData()).rejects.toMatchObject({ code: 'unavailable' })
   readSheets.mockRestore()
   expect((await download(ana)).data.sheets).toEqual([])
+})
+
+test('a download that is given up midway leaves nothing unhandled', async () => {
+  const { ana } = await server.pair()
+  const unhandled = vi.fn()
+  process.once('unhandledRejection', unhandled)
+  const request = new AbortController()
+  const readSheets = vi.spyOn(SheetRow, 'findAll').mockImplementation(() => (request.abort(), sleep(200, [])))
+  const options = { headers: { Authorization: `Bearer ${ana.token}` }, signal: request.signal }
+  await expect(fetch(`${server.url()}/api/v1/me/data`, options).then((reply) => reply.blob())).rejects.toThrow('abort')
+  await sleep(500)
+  readSheets.mockRestore()
+
+  expect((await download(ana)).data.account.id).toBe(ana.id)
+  process.off('unhandledRejection', unhandled)
+  expect(unhandled).not.toHaveBeenCalled()
 })

@@ -34,5 +34,6 @@ async function* filesOf(learnerId: string) {
 /** A ZIP file of all that a learner has stored. The database is read only as fast as the file is. */
 export async function archiveOwnData(learnerId: string) {
   await downloads.spend(learnerId)
-  return { type: 'application/zip', bytes: makeZip(filesOf(learnerId)) }
+  // When its stream is cancelled, client-zip leaves a rejection unhandled, which would stop the server.
+  return { type: 'application/zip', bytes: makeZip(filesOf(learnerId)).values({ preventCancel: true }) }
 }

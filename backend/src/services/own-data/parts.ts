@@ -7,6 +7,7 @@ import { findPage, orderBy } from '../../lib/database/paging'
 import { toInstant } from '../../lib/time'
 import { MessageRow } from '../../models/conversation'
 import { EventRow, RegistrationRow } from '../../models/event'
+import { PartnerWishRow } from '../../models/matching'
 import { MeetingRow } from '../../models/meeting'
 import { NotebookItemRow } from '../../models/notebook'
 import { whereEitherLearner } from '../../models/pair'
@@ -61,6 +62,10 @@ export const parts: Record<string, (learnerId: string) => AsyncIterable<object>>
       const { partner, ...tandem } = await getMyTandem(learnerId, id)
       yield { ...tandem, partnerName: partner.displayName, yourEndNote: endedById === learnerId ? endNote : null }
     }
+  },
+  async *wishes(userId) {
+    for await (const { language, tandemId, createdAt } of rowsOf(PartnerWishRow, { userId }, 'id'))
+      yield { language, tandemToCarryOn: tandemId, askedAt: toInstant(createdAt) }
   },
   async *messages(learnerId) {
     for await (const { id, learnerAId } of tandemsOf(learnerId)) {

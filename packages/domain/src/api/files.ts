@@ -15,5 +15,5 @@ export const FileReply = z.object({ type: z.string(), bytes: FileBytes })
 export type FileReply = z.infer<typeof FileReply>
 
 /** For a file too large to hold. The handler gives a stream, and the client its bytes. */
-export const StreamedFileReply = FileReply.extend({ bytes: z.custom<Uint8Array | ReadableStream<Uint8Array>>() })
+export const StreamedFileReply = FileReply.extend({ bytes: z.custom<Uint8Array | AsyncIterable<Uint8Array>>() })
 export type StreamedFileReply = z.infer<typeof StreamedFileReply>
