@@ -1,6 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ChatScreen } from '@/features/chat/ChatScreen'
+import { saveFile } from '@/services/saveFile'
 import { deleteAccountStorage } from '@/storage/accountStorage'
 import { files } from './fakeFiles'
 import { microphone, player } from './fakeSound'
@@ -14,6 +15,8 @@ jest.mock('expo-image-picker', () => ({
     return { assets: [{ uri: 'file:///cache/picked.heic' }] }
   },
 }))
+
+jest.mock('expo-sharing', () => ({ shareAsync: async () => undefined }))
 
 jest.mock('expo-image-manipulator', () => {
   function editing(size: object): object {
@@ -72,6 +75,14 @@ test('a recording that a phone call interrupts can be heard and sent, from a fol
 
   await act(() => deleteAccountStorage(learner.id))
   expect(folders()).toEqual([])
+})
+
+test("a file that was shared goes with the rest of its account's data", async () => {
+  renderScreen(<></>)
+  await act(() => saveFile('tandem.ics', { type: 'text/calendar', bytes: Uint8Array.of(1) }))
+  expect(files.size).toBe(1)
+  await act(() => deleteAccountStorage(learner.id))
+  expect(files.size).toBe(0)
 })
 
 test("a denied microphone leads to the phone's settings", async () => {

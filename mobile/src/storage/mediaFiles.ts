@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 
 // The system may purge the cache, so only copies go there. Paths are made anew each time: an update moves both folders.
 const unsentFolder = (accountId: string) => new Directory(Paths.document, 'media', accountId)
-const copiesFolder = (accountId: string) => new Directory(Paths.cache, 'media', accountId)
+export const copiesFolder = (accountId: string) => new Directory(Paths.cache, 'media', accountId)
 
 function deleteIfThere(entry: File | Directory): void {
   if (entry.exists) entry.delete()
