@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query'
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
+import { prepareAnnouncements } from '@/services/announcements'
 import { listenForArrowKeys } from '@/services/arrowKeys'
 import { watchForDeletedAccounts } from '@/services/deletedAccounts'
 import { useBundledFonts } from '@/services/fonts'
@@ -18,6 +19,7 @@ void loadSavedSession()
 keepPageInLocale()
 const localeLoaded = loadSavedLocale()
 listenForArrowKeys()
+prepareAnnouncements()
 tokenStorage.onChangeElsewhere(() => void loadSavedSession())
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))
 watchNetwork((hasNetwork) => {

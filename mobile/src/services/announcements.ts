@@ -1,5 +1,8 @@
 import { AccessibilityInfo } from 'react-native'
 
+/** Only a browser needs a place for them. */
+export function prepareAnnouncements(): void {}
+
 /** Has a screen reader say this, after whatever it is saying. */
 export const announce = (text: string) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true })
 
