@@ -100,9 +100,9 @@ export function ChatScreen() {
           hasEnded ? (
             <EndedNotice tandemId={tandemId} />
           ) : (
-            (media.recorder ?? (
-              <>
-                {reply.replyTo && <QuoteDraft quote={reply.replyTo} onRemove={reply.clear} />}
+            <>
+              {reply.replyTo && <QuoteDraft quote={reply.replyTo} onRemove={reply.clear} />}
+              {media.recorder ?? (
                 <MessageComposer
                   ref={composer}
                   to={{ kind: 'tandem', id: tandemId }}
@@ -111,8 +111,8 @@ export function ChatScreen() {
                   messageExtras={{ replyTo: reply.replyTo }}
                   onSent={reply.clear}
                 />
-              </>
-            ))
+              )}
+            </>
           )
         }
       >

@@ -50,7 +50,10 @@ export function useMediaComposer(tandemId: string, reply: { replyTo?: Quote; cle
       { label: t('media.kind.photo'), icon: 'image', tone: 'primary', run: () => void begin('photo') },
     ] as const,
     /** Takes the composer's place while there is one. */
-    recorder: tools && (open === 'voice' || note) ? <tools.VoiceRecorder tandemId={tandemId} onClose={close} /> : null,
+    recorder:
+      tools && (open === 'voice' || note) ? (
+        <tools.VoiceRecorder tandemId={tandemId} replyTo={reply.replyTo} onSent={reply.clear} onClose={close} />
+      ) : null,
     dialog: tools && open === 'photo' && <tools.PhotoDialog onSend={send} onClose={close} />,
 
     /** A refused file cannot be copied, as refused text can. */

@@ -1,3 +1,4 @@
+import type { Quote } from '@tandem/domain/conversations/message'
 import type { VoiceNote } from '@tandem/domain/media/media'
 import { useConversations, useDraft } from '@/features/conversation/hooks/useConversations'
 import { useAccount } from '@/hooks/useSession'
@@ -27,8 +28,8 @@ export function useVoiceDraft(tandemId: string) {
       await unsent.save(recorded, bytes)
       conversations.drafts.set(key, JSON.stringify(recorded))
     },
-    async send() {
-      await conversations.send({ kind: 'tandem', id: tandemId }, { body: '', media: note })
+    async send(replyTo?: Quote) {
+      await conversations.send({ kind: 'tandem', id: tandemId }, { body: '', media: note, replyTo })
       conversations.drafts.set(key, '')
     },
     async discard() {

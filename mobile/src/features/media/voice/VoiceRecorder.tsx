@@ -1,3 +1,4 @@
+import type { Quote } from '@tandem/domain/conversations/message'
 import { VOICE_LIMIT_MS } from '@tandem/domain/media/media'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -52,11 +53,18 @@ function RecordingBar({ onRecorded, onClose }: RecordingBarProps) {
   )
 }
 
+interface VoiceRecorderProps {
+  tandemId: string
+  replyTo?: Quote
+  onSent: () => void
+  onClose: () => void
+}
+
 /** Records at once, unless the chat has a recording already. That can then be heard, and sent or discarded. */
-export function VoiceRecorder({ tandemId, onClose }: { tandemId: string; onClose: () => void }) {
+export function VoiceRecorder({ tandemId, replyTo, onSent, onClose }: VoiceRecorderProps) {
   const { t } = useTranslation()
   const draft = useVoiceDraft(tandemId)
-  const sending = useAction<void, void>(draft.send, [])
+  const sending = useAction<void, void>(() => draft.send(replyTo).then(onSent), [])
 
   async function discard() {
     const question = {
