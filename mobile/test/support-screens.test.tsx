@@ -6,6 +6,7 @@ import type { ThreadDetail } from '@tandem/domain/support/contract'
 import type { Thread } from '@tandem/domain/support/thread'
 import { forEachLocale } from '@tandem/domain/support/university-facts'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Linking } from 'react-native'
 import { InboxScreen } from '@/features/staff-inbox/InboxScreen'
 import { TandemFacts } from '@/features/support/components/TandemFacts'
 import { SupportScreen } from '@/features/support/SupportScreen'
@@ -110,6 +111,15 @@ test('Support starts a message from a topic, and shows the learner their context
   expect(screen.getByDisplayValue(/my level/)).toBeTruthy()
   await press('What your coordinator sees')
   expect(await screen.findByText('Waiting 16 days for a partner')).toBeTruthy()
+})
+
+test('This is urgent offers to call the emergency number', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+  const getEmergencyContact = { contact: 'Campus Security, 01632 960 999 (24/7)' }
+  renderScreen(<SupportScreen />, { replies: { getEmergencyContact, listMessages: noMessages('a') } })
+  await press('This is urgent')
+  await press('Call 01632 960 999')
+  expect(openURL).toHaveBeenCalledWith('tel:01632960999')
 })
 
 test('Needs attention opens the thread with its draft, and the context as a dialog', async () => {

@@ -12,6 +12,7 @@ export const urgent: Translation<'urgent'> = {
     queuedHint: 'Lass die App geöffnet. Die Nachricht geht raus, sobald eine Verbindung besteht.',
     helpNow: 'Wenn es nicht warten kann',
     contact: 'Notfallkontakt deiner Hochschule',
+    call: '{{phone}} anrufen',
   },
   mark: 'Dringend',
   by: {

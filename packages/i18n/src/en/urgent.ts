@@ -9,6 +9,7 @@ export const urgent = {
     queuedHint: 'Keep the app open. The alert goes out as soon as there is a connection.',
     helpNow: 'If it cannot wait',
     contact: 'Your university’s emergency contact',
+    call: 'Call {{phone}}',
   },
   mark: 'Urgent',
   by: {

@@ -12,6 +12,7 @@ export const urgent: Translation<'urgent'> = {
     queuedHint: 'Deja la aplicación abierta. El aviso saldrá en cuanto haya conexión.',
     helpNow: 'Si no puede esperar',
     contact: 'Contacto de emergencia de tu universidad',
+    call: 'Llamar al {{phone}}',
   },
   mark: 'Urgente',
   by: {

@@ -12,6 +12,7 @@ export const urgent: Translation<'urgent'> = {
     queuedHint: 'Gardez l’application ouverte. L’alerte partira dès qu’une connexion sera disponible.',
     helpNow: 'Si cela ne peut pas attendre',
     contact: 'Contact d’urgence de votre université',
+    call: 'Appeler le {{phone}}',
   },
   mark: 'Urgent',
   by: {

@@ -1,7 +1,8 @@
+import { phoneNumbersIn } from '@tandem/domain/support/phone-numbers'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Linking, View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Dialog } from '@/components/Dialog'
@@ -11,6 +12,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useRead } from '@/hooks/useApi'
 import { useAccount } from '@/hooks/useSession'
 import { errorMessage, inWords } from '@/i18n/format'
+import { showError } from '@/stores/toast'
 import { ReportHint } from './ReportHint'
 
 /** "This is urgent" is a message, so it waits in the outbox like any other, and shows when it has been read. */
@@ -65,6 +67,16 @@ function EmergencyContact() {
           <UserText selectable variant="strong">
             {contact}
           </UserText>
+          {phoneNumbersIn(contact).map(({ written, dialled }) => (
+            <View key={written} className="pt-1">
+              <Button
+                tone="danger"
+                icon="phone"
+                label={t('urgent.learner.call', { phone: written })}
+                onPress={() => void Linking.openURL(`tel:${dialled}`).catch(showError)}
+              />
+            </View>
+          ))}
         </View>
       )}
     </View>
