@@ -32,3 +32,18 @@ test('a search finds the same messages, page by page, before and after a long ch
     { senderId: ben.id, before: 'Jörg et Marie-Claire, au ', match: 'CAFÉ', after: ' 1100' },
   ])
 })
+
+test('messages that folding lengthens are folded a few at a time, and none is missed', async () => {
+  const { ana, tandem } = await server.pair()
+  const bodies = numbered(FOLDING_BATCH)
+  for (let index = 0; index < 20; index++) bodies[index] = `café ${'\ufdfa'.repeat(1990)}`
+  await writeHistory(tandem, [ana], bodies)
+  await foldLongChats()
+
+  const [{ folded }] = await select('SELECT COUNT(*) AS folded FROM foldedMessages WHERE conversationId = :id', {
+    id: tandem.id,
+  })
+  expect(folded).toBe(6)
+  const { items } = await ana.api.searchChat({ tandemId: tandem.id, search: 'cafe', limit: 30 })
+  expect(items.map(({ seq }) => seq)).toEqual(Array.from({ length: 20 }, (_, index) => 20 - index))
+})

@@ -13,10 +13,12 @@ import { toInstant } from '../../lib/time'
 import { ConversationRow, type StoredMessage } from '../../models/conversation'
 import { requireSide } from './participants'
 
-// Sending stores nothing for the search. A job keeps a folded copy of long chats, in whole batches from their start,
+// Sending stores nothing for the search. A job keeps a folded copy of long chats, in batches from their start,
 // and a search folds the messages after that copy as it reads them.
 
 export const FOLDING_BATCH = 500
+/** A batch of long messages, which folding can lengthen many times over, would stall the server and exceed MySQL's packet. */
+const FOLDED_LENGTH_AT_ONCE = 200_000
 
 type Text = Pick<StoredMessage, 'seq' | 'senderId' | 'sentAt' | 'body' | 'extras'>
 const TEXTS = 'SELECT seq, senderId, sentAt, body, extras FROM messages WHERE conversationId = :id'
@@ -24,6 +26,18 @@ const TEXTS = 'SELECT seq, senderId, sentAt, body, extras FROM messages WHERE co
 function textOf({ body, extras }: Text): string {
   const note = extras && (JSON.parse(extras) as MessageExtras).correction?.note
   return note ? `${body}\n${note}` : body
+}
+
+/** Folds the first of these texts, as many as fit in one step. */
+function foldFirst(texts: Text[]): { text: Text; folded: string }[] {
+  const done = []
+  let length = 0
+  for (const text of texts) {
+    const folded = searchable(textOf(text))
+    done.push({ text, folded })
+    if ((length += folded.length) >= FOLDED_LENGTH_AT_ONCE) break
+  }
+  return done
 }
 
 const readTexts = (id: string, after: number, last: number) =>
@@ -42,7 +56,7 @@ function foldNextBatch(id: string): Promise<boolean> {
     const after = await lastFoldedSeq(id)
     const texts = await readTexts(id, after, after + FOLDING_BATCH)
     if (texts.length < FOLDING_BATCH) return false
-    const rows = texts.map((text) => ({ conversationId: id, seq: text.seq, folded: searchable(textOf(text)) }))
+    const rows = foldFirst(texts).map(({ text, folded }) => ({ conversationId: id, seq: text.seq, folded }))
     await insertIntoTable('foldedMessages', rows)
     return true
   })
@@ -66,9 +80,13 @@ async function findTexts(id: string, search: string, last: number, wanted: numbe
   const matches = searchFor(search)
   const found: Text[] = []
   for (let end = last; end > foldedSeq && found.length < wanted; end -= FOLDING_BATCH) {
-    const texts = await readTexts(id, Math.max(end - FOLDING_BATCH, foldedSeq), end)
-    found.push(...texts.filter((text) => matches(searchable(textOf(text)))).reverse())
-    await yieldToOthers()
+    const unfolded = (await readTexts(id, Math.max(end - FOLDING_BATCH, foldedSeq), end)).reverse()
+    while (unfolded.length > 0) {
+      const step = foldFirst(unfolded)
+      found.push(...step.flatMap(({ text, folded }) => (matches(folded) ? text : [])))
+      unfolded.splice(0, step.length)
+      await yieldToOthers()
+    }
   }
   if (foldedSeq === 0 || found.length >= wanted) return found
   const older = await select<{ seq: number }>(
