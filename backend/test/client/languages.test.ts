@@ -83,7 +83,7 @@ test('a rate limit says how long to wait', async () => {
   const guess = () => refusalOf(apiIn('de').signIn({ email, password: 'a wrong password' }))
   let refusal = await guess()
   for (let guesses = 1; refusal.code === 'invalid' && guesses < 30; guesses++) refusal = await guess()
-  expect(refusal.message).toMatch(/^Zu viele Versuche. Probiere es in (1 Minute|\d+ Sekunden) noch einmal.$/)
+  expect(refusal.message).toMatch(/^Zu viele Versuche. Versuch es in (1 Minute|\d+ Sekunden) noch einmal.$/)
 })
 
 test('a refused change to the notebook is explained in the language of the request', async () => {

@@ -8,7 +8,7 @@ export const account: Translation<'account'> = {
     whyPending: '{{email}} ersetzt deine bisherige Adresse, sobald du den Code eingibst.',
     enter: 'Code eingeben',
     notConfirmed: '{{email}} · Nicht bestätigt',
-    how: 'Gib den Code aus unserer E-Mail an {{email}} ein.',
+    how: 'Gib den Code ein, den wir an {{email}} geschickt haben.',
     hint: 'Keine E-Mail? Sieh im Spam-Ordner nach oder fordere einen neuen Code an.',
     confirm: 'Adresse bestätigen',
     confirmed: '{{email}} ist bestätigt.',
@@ -35,16 +35,16 @@ export const account: Translation<'account'> = {
   privacy: {
     title: 'Deine Daten',
     stored:
-      'Tandem speichert dein Profil, deine Nachrichten und deine Einträge, bis du dein Konto löschst. Gesendete Nachrichten bleiben dann bei deinem Gegenüber, Meldungen bei der Koordination.',
-    seen: 'Dein Gegenüber sieht dein Profil, aber nicht deine Adresse. Die Koordination sieht dein Profil und wie aktiv du bist, aber weder dein Lerntagebuch noch deine Chats, außer gemeldete Nachrichten.',
+      'Tandem speichert dein Profil, deine Nachrichten und deine Einträge, bis du dein Konto löschst. Gesendete Nachrichten bleiben dann bei deiner Tandemperson, Meldungen bei der Koordination.',
+    seen: 'Deine Tandemperson sieht dein Profil, aber nicht deine Adresse. Die Koordination sieht dein Profil und wie aktiv du bist, aber weder dein Lerntagebuch noch deine Chats, bis auf gemeldete Nachrichten.',
     ask: 'In den Einstellungen kannst du deine Daten herunterladen oder löschen. Fragen gehen an {{email}}.',
   },
   download: {
     title: 'Meine Daten herunterladen',
     hint: 'Alles, was du gespeichert hast, als ZIP-Datei',
-    busy: 'Wird heruntergeladen…',
+    busy: 'Wird heruntergeladen …',
     failed:
-      'Deine Daten konnten nicht heruntergeladen werden. Prüfe Verbindung und Speicherplatz und versuche es später noch einmal.',
+      'Deine Daten konnten nicht heruntergeladen werden. Prüfe Verbindung und Speicherplatz und versuch es später noch einmal.',
   },
   staff: {
     tag: 'Adresse unbestätigt',
@@ -59,13 +59,13 @@ export const account: Translation<'account'> = {
     decline: 'Nein, danke',
     denied: {
       phone:
-        'Sie sind aus. Erlaube sie für Tandem in den Einstellungen deines Handys. In der App siehst du Neues weiterhin.',
-      web: 'Sie sind blockiert. Tippe auf das Symbol neben der Adresse dieser Seite, um sie zu erlauben. In der App siehst du Neues weiterhin.',
+        'Mitteilungen sind aus. Erlaube sie für Tandem in den Einstellungen deines Handys. In der App siehst du Neues weiterhin.',
+      web: 'Mitteilungen sind blockiert. Tippe auf das Symbol neben der Adresse dieser Seite, um sie zu erlauben. In der App siehst du Neues weiterhin.',
     },
     granted: {
       phone:
-        'Sie sind an. Dein Handy entscheidet, wann Tandem nach Neuem sehen darf. Sie können also Stunden später kommen.',
-      web: 'Sie sind an, solange Tandem in einem Tab oder Fenster geöffnet ist.',
+        'Mitteilungen sind an, können aber Stunden später kommen: Dein Handy entscheidet, wann Tandem nach Neuem sehen darf.',
+      web: 'Mitteilungen sind an, solange Tandem in einem Tab oder Fenster geöffnet ist.',
     },
   },
 }

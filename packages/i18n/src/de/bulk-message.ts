@@ -25,7 +25,7 @@ export const bulkMessage: Translation<'bulkMessage'> = {
   send_other: 'An {{count}} Lernende senden',
   sent_one: 'An {{count}} Person gesendet',
   sent_other: 'An {{count}} Lernende gesendet',
-  changedSince: 'Ihre Angaben haben sich nach der Vorschau geändert.',
+  changedSince: 'Die Angaben haben sich nach der Vorschau geändert.',
   interrupted:
     '{{reason}} Manche haben die Nachricht vielleicht schon. Sende sie von hier erneut, dann erhält sie niemand doppelt.',
 }

@@ -21,7 +21,7 @@ export const calls: Translation<'calls'> = {
   connecting: 'Wird verbunden …',
   notMade: 'Der Anruf kam nicht zustande',
   ownPicture: 'Dein Bild',
-  partnerPicture: 'Bild deines Gegenübers',
+  partnerPicture: 'Bild deiner Tandemperson',
   partnerMuted: 'Stumm',
   partnerUnseen: 'Kamera ist aus',
   partnerSwitched: {

@@ -32,7 +32,7 @@ export const chat: Translation<'chat'> = {
   starters: {
     title: 'Sag {{name}} Hallo',
     message: 'Fehler gehören dazu. Fang mit einem dieser Sätze an, oder versuch es auf {{learning, language}}.',
-    hello: 'Hallo! Ich bin {{me}}. Ich lerne {{learning, language}} und helfe dir gern mit {{teaching, language}}.',
+    hello: 'Hallo! Ich bin {{me}}. Ich lerne {{learning, language}} und helfe dir gern bei {{teaching, language}}.',
     interest: 'Wir interessieren uns ja beide für {{interest, interest}}! Wie bist du dazu gekommen?',
     word: 'Was ist dein Lieblingswort auf {{learning, language}}, und warum?',
     meet: 'Wann hast du Zeit für ein Treffen? Wir könnten halb {{learning, language}} und halb {{teaching, language}} sprechen.',

@@ -2,7 +2,7 @@ import type { Translation } from '../catalogue'
 
 export const diagnosis: Translation<'diagnosis'> = {
   cause: {
-    no_speakers: 'Muttersprache fehlt',
+    no_speakers: 'Sprache nicht im Angebot',
     speakers_want_other: 'Andere Sprache gewünscht',
     mode: 'Kein Treffen möglich',
     low_score: 'Zu wenig gemeinsam',
@@ -50,7 +50,7 @@ export const diagnosis: Translation<'diagnosis'> = {
     awaiting_run_one: 'Eine passende Person ist frei. Starte das Matching, oder vermittle von Hand.',
     awaiting_run_other: '{{count}} passende Personen sind frei. Starte das Matching, oder vermittle von Hand.',
     proposed: 'Es gibt einen Vorschlag, der unter „Matching“ auf Bestätigung wartet.',
-    awaiting_approval: '{{name}} spricht {{language, language}} und käme infrage, sobald du die Anmeldung zulässt.',
+    awaiting_approval: '{{name}} spricht {{language, language}} und käme infrage, sobald du die Anmeldung annimmst.',
     awaiting_approval_only:
       '{{name}} spricht {{language, language}} und wartet auf die Zulassung, käme aber auch dann noch nicht infrage.',
     rejected:
@@ -75,7 +75,7 @@ export const diagnosis: Translation<'diagnosis'> = {
   change: {
     online: 'mit Treffen auch online',
     in_person: 'mit Treffen auch vor Ort',
-    accept_fluent: 'mit einem fließend sprechenden Gegenüber',
+    accept_fluent: 'mit einer fließend sprechenden Tandemperson',
     fluentLanguage: {
       learner: 'mit {{language, language}} im Profil (falls du es fließend sprichst)',
       coordinator: 'mit {{language, language}} im Profil (falls fließend gesprochen)',

@@ -5,15 +5,15 @@ export const fluent: Translation<'fluent'> = {
   speaks: 'Spricht fließend {{languages, language, list}}',
   languages: 'Außerdem spreche ich fließend',
   languagesHint: 'Gut genug, um beim Lernen zu helfen. Das wird nie als Muttersprache angezeigt.',
-  accept: 'Ein fließend sprechendes Gegenüber passt für mich',
+  accept: 'Mir reicht, wenn jemand fließend spricht',
   acceptHint: 'Wir suchen zuerst jemanden mit dieser Muttersprache.',
   accepts: 'Offen für fließend Sprechende',
   yes: 'Ja',
   no: 'Nein',
   run: {
     start: 'Matching mit fließend Sprechenden',
-    wouldAdd_one: 'Ein zweites Matching mit fließend Sprechenden ergäbe 1 weiteres Paar.',
-    wouldAdd_other: 'Ein zweites Matching mit fließend Sprechenden ergäbe {{count}} weitere Paare.',
+    wouldAdd_one: 'Ein zweiter Durchlauf mit fließend Sprechenden ergäbe 1 weiteren Vorschlag.',
+    wouldAdd_other: 'Ein zweiter Durchlauf mit fließend Sprechenden ergäbe {{count}} weitere Vorschläge.',
   },
   candidates: {
     learner_one:

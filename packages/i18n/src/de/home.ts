@@ -38,7 +38,7 @@ export const home: Translation<'home'> = {
   tandem: {
     matched: 'Vermittelt',
     youLearn: 'Du lernst',
-    youTeach: 'Du hilfst mit',
+    youTeach: 'Du hilfst bei',
     message: 'Schreiben',
     profileOf: 'Profil von {{name}}',
   },

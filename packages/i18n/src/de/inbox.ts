@@ -142,7 +142,7 @@ export const inbox: Translation<'inbox'> = {
     titleField: 'Titel',
     bodyField: 'Text',
     placeholders: 'Platzhalter einfügen',
-    placeholdersHint: 'Sie werden beim Verwenden mit den Angaben zur Person gefüllt.',
+    placeholdersHint: 'Platzhalter werden beim Verwenden mit den Angaben zur Person gefüllt.',
   },
   placeholders: {
     learner: 'Name',
@@ -165,7 +165,7 @@ export const inbox: Translation<'inbox'> = {
     undoMeeting: 'Treffen sich nicht mehr',
     endedBy: {
       learner: 'Von dieser Person beendet',
-      partner: 'Vom Gegenüber beendet',
+      partner: 'Von der Tandemperson beendet',
       own_university: 'Von deiner Hochschule beendet',
       other_university: 'Von der anderen Hochschule beendet',
     },

@@ -39,8 +39,8 @@ export const matching: Translation<'matching'> = {
     noInterests: 'Keine.',
     time: 'Gemeinsame Zeit',
     hours_zero: 'Keine.',
-    hours_one: '1 Stunde pro Woche, nach der Uhr deiner Hochschule.',
-    hours_other: '{{count, number}} Stunden pro Woche, nach der Uhr deiner Hochschule.',
+    hours_one: '1 Stunde pro Woche, in der Ortszeit deiner Hochschule.',
+    hours_other: '{{count, number}} Stunden pro Woche, in der Ortszeit deiner Hochschule.',
     reportsOf: 'Meldungen ansehen: {{name}}',
     warning: {
       open_report: 'Offene Meldung',
@@ -61,7 +61,7 @@ export const matching: Translation<'matching'> = {
       unseen:
         'Seit mindestens {{days}} Tagen nicht in der App: {{names}}. Prüfe vor dem Bestätigen, ob die Anmeldung noch aktuell ist.',
       kept_apart_before:
-        'Die Koordination hat dieses Paar schon einmal abgelehnt, oder eine Meldung oder Sperre hat das Tandem beendet.',
+        'Die Koordination hat dieses Tandem schon einmal abgelehnt, oder eine Meldung oder Sperre hat es beendet.',
       level_not_set: 'Ein fehlendes Niveau zählt bei den Punkten als A0. Frag danach, bevor du bestätigst.',
     },
   },
@@ -86,7 +86,7 @@ export const matching: Translation<'matching'> = {
     rejectTitle_one: 'Diesen Vorschlag ablehnen?',
     rejectTitle_other: '{{count}} Vorschläge ablehnen?',
     rejectMessage:
-      'Kein Durchlauf schlägt sie einander wieder vor. Sie bleiben auf der Warteliste und erfahren nichts davon.',
+      'Kein Durchlauf schlägt sie einander wieder vor. Die Lernenden bleiben auf der Warteliste und erfahren nichts davon.',
     confirmed_one: 'Tandem gestartet',
     confirmed_other: '{{count}} Tandems gestartet',
     rejected_one: 'Vorschlag abgelehnt',
@@ -179,9 +179,9 @@ export const matching: Translation<'matching'> = {
   balance: {
     title: 'Angebot und Nachfrage',
     hint: 'Eure Lernenden, die auf ein Tandem warten, einmal pro Sprache gezählt. Daneben die Wartenden mit dieser Muttersprache, die für sie infrage kommen.',
-    learners: 'Wollen sie lernen',
-    ownSpeakers: 'Sprechen sie, hier',
-    partnerSpeakers: 'Sprechen sie, online an Partnerhochschulen',
+    learners: 'Nachfrage',
+    ownSpeakers: 'Angebot hier',
+    partnerSpeakers: 'Angebot an Partnerhochschulen, online',
     row: '{{language, language}}: Nachfrage {{learners}}; Angebot {{ownSpeakers}} hier, {{partnerSpeakers}} an Partnerhochschulen',
     recruit_one: 'Gesucht: 1 Person mit dieser Muttersprache, die {{offered, language, or}} lernen will',
     recruit_other: 'Gesucht: {{count}} Personen mit dieser Muttersprache, die {{offered, language, or}} lernen wollen',

@@ -18,8 +18,8 @@ export const media: Translation<'media'> = {
   denied: {
     microphone: 'Das Mikrofon ist gesperrt',
     camera: 'Die Kamera ist gesperrt',
-    web: 'Erlaube den Zugriff in den Website-Einstellungen neben der Adressleiste und versuche es erneut.',
-    phone: 'Erlaube Tandem den Zugriff in den Einstellungen deines Handys und versuche es erneut.',
+    web: 'Erlaube den Zugriff in den Website-Einstellungen neben der Adressleiste und versuch es erneut.',
+    phone: 'Erlaube Tandem den Zugriff in den Einstellungen deines Handys und versuch es erneut.',
   },
   voice: {
     waiting: 'Warten auf das Mikrofon …',

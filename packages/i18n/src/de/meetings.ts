@@ -74,8 +74,8 @@ export const meetings: Translation<'meetings'> = {
     proposed: 'Vorgeschlagenes Treffen mit {{name}}',
   },
   notice: {
-    meeting_reminder: 'Du triffst {{name}} am {{at, day}} um {{at, time}} Uhr',
-    meeting_question: 'Hast du {{name}} am {{at, day}} getroffen?',
+    meeting_reminder: 'Dein Treffen mit {{name}} ist am {{at, day}} um {{at, time}} Uhr',
+    meeting_question: 'Hat dein Treffen mit {{name}} am {{at, day}} stattgefunden?',
   },
   journal: {
     write: 'Ins Lerntagebuch',

@@ -8,7 +8,7 @@ export const notebook: Translation<'notebook'> = {
   detailsDiffer:
     'Tag, Stimmung, Fertigkeiten oder Verknüpfung dieses Eintrags wurden auf einem anderen Gerät geändert.',
   mine: 'Von diesem Gerät',
-  saved: 'Jetzt gespeichert',
+  saved: 'Gespeicherte Fassung',
   useMine: 'Diese Fassung nehmen',
   keepSaved: 'Gespeicherte behalten',
   keep: 'Behalten',

@@ -5,7 +5,7 @@ export const notifications: Translation<'notifications'> = {
   unread: 'Neu',
   empty: 'Nichts Neues',
   emptyHint: 'Wenn es etwas für dich gibt, steht es hier.',
-  yourPartner: 'deinem Gegenüber',
+  yourPartner: 'deiner Tandemperson',
   new_message: 'Neue Nachricht von {{name}}',
   missed_call: 'Verpasster Anruf von {{name}}',
   tandem_started: 'Du hast ein Tandem! Sag {{name}} Hallo',
@@ -52,15 +52,15 @@ export const mailChoices: Translation<'mailChoices'> = {
   },
   hint: {
     learner:
-      'Sie gehen an {{email}}, bei Nachrichten, Anrufen und Antworten nach 15 Minuten. Schaltest du eine Mitteilung aus, entfällt auch die E-Mail dazu.',
-    coordinator: 'Sie gehen an {{email}} und zitieren nie aus Nachrichten oder Meldungen.',
+      'E-Mails gehen an {{email}}, bei Nachrichten, Anrufen und Antworten nach 15 Minuten. Schaltest du eine Mitteilung aus, entfällt auch die E-Mail dazu.',
+    coordinator: 'E-Mails gehen an {{email}} und zitieren nie aus Nachrichten oder Meldungen.',
   },
 }
 
 export const mailStatus: Translation<'mailStatus'> = {
   title: 'E-Mails kommen nicht durch',
   failing:
-    'Der erste Fehler trat am {{since, day}} um {{since, time}} auf. Tandem versucht es weiter. Wenn das so bleibt, wende dich an die Stelle, die euren Server betreibt.',
+    'Der erste Fehler trat am {{since, day}} um {{since, time}} Uhr auf. Tandem versucht es weiter. Wenn das so bleibt, wende dich an die Stelle, die euren Server betreibt.',
   waiting_one: '{{count}} E-Mail an deine Hochschule wartet.',
   waiting_other: '{{count, number}} E-Mails an deine Hochschule warten.',
   refused:

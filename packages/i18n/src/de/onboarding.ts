@@ -14,7 +14,7 @@ export const onboarding: Translation<'onboarding'> = {
   },
   fields: {
     displayName: 'Dein Name',
-    displayNameHint: 'So sieht ihn dein Gegenüber.',
+    displayNameHint: 'So sieht ihn deine Tandemperson.',
     preferredName: 'Wie sollen wir dich nennen? (optional)',
     preferredNameHint: 'Steht in Begrüßungen statt deines vollen Namens.',
     emailHint: 'Endet auf {{domains}}',

@@ -2,7 +2,7 @@ import type { Translation } from '../catalogue'
 
 export const ownPartner: Translation<'ownPartner'> = {
   title: 'Eigene Tandemperson',
-  hint: 'Ein Tandem mit jemandem, den du kennst',
+  hint: 'Ein Tandem mit einer Person, die du kennst',
   how: 'Eine Person erstellt einen Code, die andere gibt ihn ein, und die erste stimmt zu. Danach bestätigt die Koordination das Tandem.',
   give: {
     title: 'Code weitergeben',
@@ -34,5 +34,5 @@ export const ownPartner: Translation<'ownPartner'> = {
   notification: 'Jemand hat deinen Tandemcode eingegeben',
   askedFor: 'Wunschtandem',
   askedForHint:
-    'Die beiden haben einander gewählt. Die Punktzahl spielt keine Rolle, und kein Matching ersetzt diesen Vorschlag.',
+    'Die beiden haben einander gewählt. Die Punktzahl spielt keine Rolle, und kein Durchlauf ersetzt diesen Vorschlag.',
 }

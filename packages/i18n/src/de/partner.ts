@@ -1,7 +1,7 @@
 import type { Translation } from '../catalogue'
 
 export const partner: Translation<'partner'> = {
-  title: 'Dein Gegenüber',
+  title: 'Deine Tandemperson',
   ended: 'Dieses Tandem ist beendet',
   endedHint: 'Euren Chat kannst du weiterhin lesen.',
   blockedHint: 'Du hast diese Person blockiert. Euren Chat kannst du weiterhin lesen und melden.',
@@ -16,7 +16,7 @@ export const partner: Translation<'partner'> = {
   goals: 'Möchte üben',
   time: {
     title: 'Wann ihr beide Zeit habt',
-    zone: 'Nach deiner Uhr ({{zone}})',
+    zone: 'Deine Ortszeit ({{zone}})',
     range: '{{day}} {{from}}–{{to}}',
     none: 'Eure freien Zeiten überschneiden sich nicht. Schreiben könnt ihr jederzeit, oder ihr sucht gemeinsam einen Termin.',
     unknownZone: 'Dieses Gerät kann eure Zeitzonen nicht umrechnen. Sucht am besten gemeinsam einen Termin.',

@@ -66,10 +66,10 @@ export const reports: Translation<'reports'> = {
     title: 'Deine Meldungen',
     about: '{{reason}} · {{date}}',
     empty: 'Du hast nichts gemeldet',
-    emptyHint: 'Wenn etwas nicht stimmt, wähle „Melden“ im Chat oder im Profil deines Gegenübers.',
+    emptyHint: 'Wenn etwas nicht stimmt, wähle „Melden“ im Chat oder im Profil deiner Tandemperson.',
   },
   pointer: {
-    message: 'Melde dein Gegenüber. Die Person erfährt nichts davon, und du kannst sie blockieren.',
+    message: 'Melde deine Tandemperson. Sie erfährt nichts davon, und du kannst sie blockieren.',
     action: 'Person melden',
     whom: 'Wen möchtest du melden?',
     ended: 'Beendet am {{date}}',

@@ -2,10 +2,10 @@ import type { Translation } from '../catalogue'
 
 export const rules: Translation<'rules'> = {
   device: {
-    unreachable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuche es noch einmal.',
+    unreachable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuch es noch einmal.',
     notSaved:
-      'Dieses Gerät hat das nicht gespeichert. Prüfe, ob die App Daten speichern darf, und versuche es noch einmal.',
-    full: 'Auf diesem Gerät ist dafür kein Platz. Gib Speicher frei und versuche es noch einmal.',
+      'Dieses Gerät hat das nicht gespeichert. Prüfe, ob die App Daten speichern darf, und versuch es noch einmal.',
+    full: 'Auf diesem Gerät ist dafür kein Platz. Gib Speicher frei und versuch es noch einmal.',
     fileTooLarge: 'Diese Datei ist zu groß. Die Grenze liegt bei {{megabytes}} MB.',
     fileUnreadable:
       'Diese Datei konnte nicht zum Senden vorbereitet werden. Starte die App neu und sende sie noch einmal.',
@@ -106,7 +106,7 @@ export const rules: Translation<'rules'> = {
     displayName: 'Dein Name darf höchstens {{max, number}} Zeichen haben.',
     country: 'Das Land darf höchstens {{max, number}} Zeichen haben.',
     code: 'Der Code darf höchstens {{max, number}} Zeichen haben.',
-    bio: 'Deine Vorstellung darf höchstens {{max, number}} Zeichen haben.',
+    bio: 'Der Text über dich darf höchstens {{max, number}} Zeichen haben.',
     search: 'Die Suche darf höchstens {{max, number}} Zeichen haben.',
     message: 'Eine Nachricht darf höchstens {{max, number}} Zeichen haben.',
     note: 'Die Notiz darf höchstens {{max, number}} Zeichen haben.',

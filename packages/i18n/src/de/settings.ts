@@ -30,7 +30,7 @@ export const settings: Translation<'settings'> = {
     endWith: 'Tandem mit {{name}} beenden',
     endTitle: 'Dein Tandem mit {{name}} beenden?',
     endMessage:
-      'Ihr könnt den Chat beide noch lesen, aber nicht mehr schreiben oder anrufen. Dein Gegenüber erfährt nur, dass das Tandem beendet ist. Danach kannst du ein neues suchen.',
+      'Ihr könnt den Chat beide noch lesen, aber nicht mehr schreiben oder anrufen. Deine Tandemperson erfährt nur, dass das Tandem beendet ist. Danach kannst du ein neues suchen.',
     note: 'Was ist passiert? (optional)',
     noteHint: 'Das sieht nur die Koordination.',
     ended: 'Das Tandem ist beendet.',

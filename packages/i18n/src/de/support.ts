@@ -13,7 +13,7 @@ export const support: Translation<'support'> = {
   topics: {
     finding_partner: { title: 'Ein Tandem finden', opening: 'Hallo! Was kann ich tun, um ein Tandem zu finden?' },
     partner_silent: {
-      title: 'Mein Tandem ist still',
+      title: 'Ich bekomme keine Antwort',
       opening: 'Hallo! Meine Tandemperson antwortet nicht. Was kann ich tun?',
     },
     what_to_practise: { title: 'Ideen zum Üben', opening: 'Hallo! Ich hätte gern ein paar Ideen, was ich üben kann.' },
@@ -27,7 +27,7 @@ export const support: Translation<'support'> = {
   seen: {
     title: 'Was die Koordination sieht',
     privacy:
-      'Um dich passend zu beraten, sieht die Koordination, wie viele Nachrichten du sendest und wie oft du anrufst. Sie sieht auch die Termine eurer Treffen und deine Stunden, aber nie den Treffpunkt. Deine Vokabeln, dein Lerntagebuch und deine Chats kann sie nicht lesen, außer Nachrichten, die an einer Meldung hängen.',
+      'Um dich passend zu beraten, sieht die Koordination, wie viele Nachrichten du sendest und wie oft du anrufst. Sie sieht auch die Termine eurer Treffen und deine Stunden, aber nie den Treffpunkt. Deine Vokabeln, dein Lerntagebuch und deine Chats kann sie nicht lesen, bis auf Nachrichten, die an eine Meldung angehängt sind.',
   },
   context: {
     joined: 'Dabei seit {{date}}',

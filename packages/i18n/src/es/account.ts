@@ -8,7 +8,7 @@ export const account: Translation<'account'> = {
     whyPending: '{{email}} sustituirá a tu dirección actual cuando introduzcas su código.',
     enter: 'Introducir el código',
     notConfirmed: '{{email}} · Sin confirmar',
-    how: 'Introduce el código de nuestro correo a {{email}}.',
+    how: 'Introduce el código que hemos enviado a {{email}}.',
     hint: '¿No te ha llegado? Mira en la carpeta de spam o pide otro código.',
     confirm: 'Confirmar dirección',
     confirmed: 'La dirección {{email}} está confirmada.',

@@ -62,7 +62,7 @@ export const calls: Translation<'calls'> = {
     lasted: 'Llamada de {{duration}}',
     missed: { incoming: 'Llamada perdida', outgoing: 'Sin respuesta' },
     declined: 'Llamada rechazada',
-    ended: 'Llamada finalizada',
+    ended: 'Llamada terminada',
     underWay: 'Llamada en curso',
     incoming: '{{when}} · Entrante',
     outgoing: '{{when}} · Saliente',

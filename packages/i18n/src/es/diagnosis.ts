@@ -70,7 +70,7 @@ export const diagnosis: Translation<'diagnosis'> = {
     online: 'También en línea',
     in_person: 'También en persona',
     slots: '{{slots, list, capital}}',
-    accept_fluent: 'Una pareja con fluidez',
+    accept_fluent: 'Alguien que hable con fluidez',
     add_fluent_language: 'Hablo {{language, language}} con fluidez',
     add_native_language: 'Hablo {{language, language}} como lengua materna',
     done: 'Tus preferencias se han actualizado',

@@ -20,7 +20,7 @@ export const events: Translation<'events'> = {
     full: 'Completo',
     cancelled: 'Cancelado',
     started: 'En curso',
-    over: 'Finalizado',
+    over: 'Terminado',
   },
   empty: {
     title: 'No hay próximos eventos',

@@ -5,9 +5,9 @@ export const fluent: Translation<'fluent'> = {
   speaks: 'Habla con fluidez {{languages, language, list}}',
   languages: 'También hablo con fluidez',
   languagesHint: 'Lo bastante bien para ayudar a alguien. Nunca se muestra como lengua materna.',
-  accept: 'Me sirve una pareja que hable con fluidez',
-  acceptHint: 'Primero buscamos a una persona nativa.',
-  accepts: 'Acepta una pareja con fluidez',
+  accept: 'Me sirve alguien que hable con fluidez',
+  acceptHint: 'Primero buscamos a quien lo tenga como lengua materna.',
+  accepts: 'Acepta a quien hable con fluidez',
   yes: 'Sí',
   no: 'No',
   run: {

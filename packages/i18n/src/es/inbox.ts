@@ -7,7 +7,7 @@ export const inbox: Translation<'inbox'> = {
   views: {
     waiting: 'En espera',
     attention: 'Por contactar',
-    follow_up: 'Toca seguimiento',
+    follow_up: 'Seguimiento pendiente',
     mine: 'Mías',
     resolved: 'Resueltas',
     all: 'Todas',
@@ -15,14 +15,14 @@ export const inbox: Translation<'inbox'> = {
   empty: {
     waiting: {
       title: 'No hay nadie esperando',
-      message: 'En Por contactar está quien no ha escrito, pero agradecería un mensaje.',
+      message: 'En «Por contactar» está quien no ha escrito, pero agradecería un mensaje.',
     },
     attention: {
       title: 'No hay nadie por contactar',
       message: 'Aquí aparece quien lleva dos semanas sin tándem o tiene uno estancado.',
     },
     follow_up: {
-      title: 'No toca ningún seguimiento',
+      title: 'No hay seguimientos pendientes',
       message: 'Pon una fecha de seguimiento a una conversación y volverá aquí.',
     },
     mine: {
@@ -85,8 +85,8 @@ export const inbox: Translation<'inbox'> = {
   followUp: {
     title: 'Seguimiento',
     on: 'Seguimiento: {{date}}',
-    due: 'Toca seguimiento',
-    hint: 'Ese día la conversación vuelve a Toca seguimiento, aunque esté resuelta.',
+    due: 'Seguimiento pendiente',
+    hint: 'Ese día la conversación vuelve a «Seguimiento pendiente», aunque esté resuelta.',
     inDays_one: 'Mañana',
     inDays_other: 'En {{count}} días',
     date: 'Otro día',

@@ -33,7 +33,7 @@ export const notifications: Translation<'notifications'> = {
     reopen: 'Una universidad asociada ha reabierto una denuncia',
   },
   report_filed: 'Se ha presentado una denuncia',
-  report_escalated: 'Una universidad asociada ha escalado una denuncia',
+  report_escalated: 'Una universidad asociada ha remitido una denuncia',
 }
 
 export const mailChoices: Translation<'mailChoices'> = {

@@ -25,7 +25,7 @@ export const ownPartner: Translation<'ownPartner'> = {
   wish: {
     code_entered: 'Has introducido un código. Falta que acepte la persona que te lo dio.',
     carry_on: 'Quieres seguir con {{name}}. Tienen que pedirlo ambas personas, y hasta entonces no se avisa a nadie.',
-    agreed: 'Tanto {{name}} como tú han pedido este tándem. Falta que la coordinación lo confirme.',
+    agreed: 'Has pedido este tándem, y {{name}} también. Falta que la coordinación lo confirme.',
     closed: 'El tándem que pediste no sigue adelante.',
   },
   withdraw: 'Retirar la petición',

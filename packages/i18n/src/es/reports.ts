@@ -16,7 +16,7 @@ export const reports: Translation<'reports'> = {
     no_show: 'Faltó a lo acordado',
     other: 'Cualquier cosa que te preocupe',
   },
-  status: { open: 'Abierta', in_review: 'En revisión', escalated: 'Escalada', resolved: 'Resuelta' },
+  status: { open: 'Abierta', in_review: 'En revisión', escalated: 'Remitida', resolved: 'Resuelta' },
   statusHints: {
     open: 'La coordinación ya ha recibido el aviso.',
     in_review: 'La coordinación la está estudiando.',

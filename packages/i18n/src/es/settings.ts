@@ -40,7 +40,7 @@ export const settings: Translation<'settings'> = {
     question: '¿Eliminar tu cuenta?',
     removed:
       'Se borran tu perfil, tu vocabulario, tu diario, tus fichas y tu conversación de Ayuda, y terminan tus tándems. No se puede deshacer.',
-    kept: 'Tus parejas de tándem conservan tus mensajes del chat, a nombre de «Deleted user». Si vuelves a registrarte, se tendrá en cuenta cualquier denuncia, bloqueo o suspensión.',
+    kept: 'Tus parejas de tándem conservan tus mensajes del chat, a nombre de «Cuenta eliminada». Si vuelves a registrarte, se tendrá en cuenta cualquier denuncia, bloqueo o suspensión.',
     password: 'Tu contraseña',
     submit: 'Eliminar mi cuenta para siempre',
     done: 'Tu cuenta se ha eliminado.',

@@ -92,11 +92,11 @@ export const staffReports: Translation<'staffReports'> = {
       done: 'Cuenta de la persona denunciada suspendida',
     },
     escalate: {
-      label: 'Escalar',
-      title: 'Escalar a {{university}}',
+      label: 'Remitir',
+      title: 'Remitir a {{university}}',
       message: 'Su coordinación recibe un nuevo aviso. Si ya la había resuelto, se le vuelve a abrir.',
       field: 'Nota para la coordinación (opcional)',
-      done: 'Denuncia escalada',
+      done: 'Denuncia remitida',
     },
     resolve: {
       label: 'Resolver',

@@ -13,7 +13,7 @@ export const support: Translation<'support'> = {
   topics: {
     finding_partner: { title: 'Encontrar tándem', opening: '¡Hola! ¿Qué puedo hacer para encontrar pareja de tándem?' },
     partner_silent: {
-      title: 'Mi tándem no responde',
+      title: 'No recibo respuesta',
       opening: '¡Hola! Mi pareja de tándem no responde. ¿Qué puedo hacer?',
     },
     what_to_practise: { title: 'Qué practicar', opening: '¡Hola! Me gustaría tener ideas sobre qué practicar.' },

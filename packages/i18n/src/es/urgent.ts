@@ -16,12 +16,12 @@ export const urgent: Translation<'urgent'> = {
   },
   mark: 'Urgente',
   by: {
-    learner: 'La propia persona lo marcó como urgente',
-    wording: 'Marcado como urgente por su contenido',
+    learner: 'La propia persona la marcó como urgente',
+    wording: 'Marcada como urgente por su contenido',
   },
   clear: 'Quitar la marca',
   cleared: 'Se ha quitado la marca de urgente',
   threads: 'Conversaciones urgentes',
   othersToo: 'Un mensaje sin la marca también puede ser urgente.',
-  notice: 'Se ha marcado como urgente una conversación de ayuda',
+  notice: 'Se ha marcado como urgente una conversación de Ayuda',
 }

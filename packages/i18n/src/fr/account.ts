@@ -8,7 +8,7 @@ export const account: Translation<'account'> = {
     whyPending: '{{email}} remplacera votre adresse actuelle dès que vous aurez saisi son code.',
     enter: 'Saisir le code',
     notConfirmed: '{{email}} · Non confirmée',
-    how: 'Saisissez le code de notre e-mail à {{email}}.',
+    how: 'Saisissez le code que nous avons envoyé à {{email}}.',
     hint: 'Pas d’e-mail ? Regardez dans les indésirables, ou demandez un nouveau code.',
     confirm: 'Confirmer l’adresse',
     confirmed: 'L’adresse {{email}} est confirmée.',
@@ -37,7 +37,7 @@ export const account: Translation<'account'> = {
     title: 'Vos données',
     stored:
       'Tandem conserve votre profil, vos messages et ce que vous enregistrez jusqu’à la suppression de votre compte. Vos binômes gardent ensuite vos messages, et la coordination les signalements.',
-    seen: 'Vos binômes voient votre profil, mais pas votre adresse. La coordination voit votre profil et votre activité, mais ni votre journal ni vos discussions, sauf un message signalé.',
+    seen: 'Vos binômes voient votre profil, mais pas votre adresse. La coordination voit votre profil et votre activité, mais ni votre journal ni vos chats, hormis les messages signalés.',
     ask: 'Vous pouvez télécharger ou supprimer vos données dans Réglages. Pour toute question : {{email}}.',
   },
   download: {
@@ -49,14 +49,14 @@ export const account: Translation<'account'> = {
   },
   staff: {
     tag: 'Adresse non confirmée',
-    hint: 'Cette personne n’a pas saisi le code qui prouve son adresse : n’importe qui a pu s’inscrire avec. L’approuver vaut confirmation.',
+    hint: 'Cette personne n’a pas saisi le code qui prouve son adresse : n’importe qui a pu s’inscrire avec. Accepter sa candidature vaut confirmation.',
     leftOut:
-      'Sans effet, faute d’adresse confirmée, pour : {{names}}. Vous pouvez approuver chaque candidature séparément.',
-    noneConfirmed: 'Aucune de ces personnes n’a confirmé son adresse. Vous pouvez les approuver une par une.',
+      'Candidatures laissées de côté, faute d’adresse confirmée : {{names}}. Vous pouvez les accepter une par une.',
+    noneConfirmed: 'Aucune de ces personnes n’a confirmé son adresse. Vous pouvez les accepter une par une.',
   },
   device: {
     title: 'Notifications sur cet appareil',
-    offer: 'Recevez les nouvelles quand Tandem est en arrière-plan.',
+    offer: 'Recevez des notifications même quand Tandem est en arrière-plan.',
     turnOn: 'Activer',
     decline: 'Non, merci',
     denied: {

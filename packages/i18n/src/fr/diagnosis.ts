@@ -33,7 +33,7 @@ export const diagnosis: Translation<'diagnosis'> = {
   },
   coordinator: {
     no_speakers:
-      'Aucun membre validé, ici ou dans une université jumelée avec la vôtre, n’a {{language, language, le}} pour langue maternelle.',
+      'Aucun membre actif, ici ou dans une université partenaire, n’a {{language, language, le}} pour langue maternelle.',
     speakers_want_other_one:
       'Le jumelage trouve une personne qui parle {{language, language}}, mais elle apprend {{wanted, language, le, list}}.',
     speakers_want_other_other:

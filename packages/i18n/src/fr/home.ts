@@ -51,13 +51,13 @@ export const home: Translation<'home'> = {
   },
   links: {
     title: 'Accès rapide',
-    sheets: { title: 'Fiches d’activité', hint: 'Des idées pour votre prochaine séance' },
+    sheets: { title: 'Fiches d’activité', hint: 'Des idées pour votre prochaine rencontre' },
     vocabulary: { title: 'Vocabulaire', hint: 'Les mots que vous avez notés' },
     journal: { title: 'Journal', hint: 'Ce que vous avez travaillé, et votre bilan' },
   },
   learn: {
     title: 'Entre deux conversations',
     message:
-      'Choisissez un sujet avant la séance, gardez les mots nouveaux et notez ce que vous essaierez la prochaine fois.',
+      'Choisissez un sujet avant la rencontre, gardez les mots nouveaux et notez ce que vous essaierez la prochaine fois.',
   },
 }

@@ -34,7 +34,7 @@ export const matching: Translation<'matching'> = {
     speaks: 'Parle : {{languages}}',
     learns: 'Apprend {{language, language, le}}',
     interests: 'Intérêts communs',
-    notInQueue: 'Hors de la file d’attente',
+    notInQueue: 'Hors liste d’attente',
     noInterests: 'Aucun en commun.',
     time: 'Temps en commun',
     hours_zero: 'Aucun.',

@@ -1,7 +1,7 @@
 import type { Translation } from '../catalogue'
 
 export const media: Translation<'media'> = {
-  menu: 'Ajouter à la discussion',
+  menu: 'Ajouter au chat',
   kind: {
     voice: 'Message vocal',
     photo: 'Photo',
@@ -19,7 +19,7 @@ export const media: Translation<'media'> = {
   denied: {
     microphone: 'Le micro est bloqué',
     camera: 'L’appareil photo est bloqué',
-    web: 'Autorisez-le dans les paramètres du site, à côté de la barre d’adresse, puis réessayez.',
+    web: 'Autorisez-le dans les réglages du site, à côté de la barre d’adresse, puis réessayez.',
     phone: 'Autorisez-le pour Tandem dans les réglages du téléphone, puis réessayez.',
   },
   voice: {
@@ -44,7 +44,7 @@ export const media: Translation<'media'> = {
     title: 'Envoyer une photo',
     library: 'Choisir une photo',
     camera: 'Prendre une photo',
-    caption: 'Légende (facultative)',
+    caption: 'Légende (facultatif)',
     privacy: 'Les données de localisation sont retirées de chaque photo.',
     unreadable: 'Ce fichier n’a pas pu être ouvert comme photo. Choisissez-en un autre, par exemple un JPEG ou un PNG.',
     open: 'Ouvrir la photo',

@@ -6,7 +6,7 @@ export const meetings: Translation<'meetings'> = {
   step: {
     propose: 'Rencontre proposée',
     move: 'Changement proposé',
-    accept: 'Rencontre confirmée',
+    accept: 'Rencontre convenue',
     decline: 'Rencontre refusée',
     cancel: 'Rencontre annulée',
   },
@@ -43,7 +43,7 @@ export const meetings: Translation<'meetings'> = {
   cancel: {
     action: 'Annuler la rencontre',
     title: 'Annuler cette rencontre ?',
-    message: '{{name}} le verra dans la conversation.',
+    message: '{{name}} le verra dans le chat.',
     keep: 'La maintenir',
   },
   outcome: {
@@ -80,7 +80,7 @@ export const meetings: Translation<'meetings'> = {
   journal: {
     write: 'Noter dans mon journal',
     read: 'Relire mon journal',
-    label: 'Rencontre liée',
+    label: 'Rencontre associée',
     name: 'Rencontre avec {{name}}, {{when}}',
   },
   context: {

@@ -11,7 +11,7 @@ export const messages: Translation<'messages'> = {
     tooLate: 'Ce message était déjà parti : il peut encore arriver.',
   },
   search: {
-    title: 'Rechercher dans la conversation',
+    title: 'Rechercher dans le chat',
     field: 'Mots à chercher',
     hint: 'Saisissez un mot, même incomplet. Les majuscules et les accents sont ignorés.',
     none: 'Aucun message ne contient ces mots',

@@ -3,10 +3,10 @@ import type { Translation } from '../catalogue'
 export const partner: Translation<'partner'> = {
   title: 'Votre binôme',
   ended: 'Ce tandem est terminé',
-  endedHint: 'Vous pouvez toujours lire votre conversation.',
-  blockedHint: 'Vous avez bloqué ce binôme. Vous pouvez toujours lire votre conversation et la signaler.',
+  endedHint: 'Vous pouvez toujours lire votre chat.',
+  blockedHint: 'Vous avez bloqué ce binôme. Vous pouvez toujours lire votre chat et le signaler.',
   message: 'Écrire',
-  readChat: 'Lire la conversation',
+  readChat: 'Lire le chat',
   since: 'En tandem depuis le {{date}}',
   languages: 'Langues',
   native: 'Langue maternelle',
@@ -16,7 +16,7 @@ export const partner: Translation<'partner'> = {
   goals: 'Souhaite travailler',
   time: {
     title: 'Vos créneaux communs',
-    zone: 'À votre heure ({{zone}})',
+    zone: 'Heure locale ({{zone}})',
     range: '{{day}} {{from}}–{{to}}',
     none: 'Vous n’avez aucun créneau en commun. Vous pouvez vous écrire à toute heure, ou convenir ensemble d’un horaire.',
     unknownZone: 'Cet appareil ne peut pas convertir vos fuseaux horaires. Convenez ensemble d’un horaire.',

@@ -80,7 +80,8 @@ export const rules: Translation<'rules'> = {
     full: {
       list: 'Vous pouvez garder au maximum {{max, number}} listes. Supprimez-en pour faire de la place.',
       word: 'Vous pouvez garder au maximum {{max, number}} mots. Supprimez-en pour faire de la place.',
-      journal: 'Vous pouvez garder au maximum {{max, number}} entrées de journal. Supprimez-en pour faire de la place.',
+      journal:
+        'Vous pouvez garder au maximum {{max, number}} notes dans votre journal. Supprimez-en pour faire de la place.',
     },
   },
   stock: {
@@ -116,11 +117,11 @@ export const rules: Translation<'rules'> = {
     reason: 'Le motif ne peut pas dépasser {{max, number}} caractères.',
     text: 'Le contenu ne peut pas dépasser {{max, number}} caractères.',
     reply: 'La réponse ne peut pas dépasser {{max, number}} caractères.',
-    instructions: 'La consigne ne peut pas dépasser {{max, number}} caractères.',
+    instructions: 'Les consignes ne peuvent pas dépasser {{max, number}} caractères.',
     word: 'Le mot ne peut pas dépasser {{max, number}} caractères.',
     translation: 'La traduction ne peut pas dépasser {{max, number}} caractères.',
     example: 'L’exemple ne peut pas dépasser {{max, number}} caractères.',
-    entry: 'L’entrée ne peut pas dépasser {{max, number}} caractères.',
+    entry: 'La note ne peut pas dépasser {{max, number}} caractères.',
     id: 'Un identifiant ne peut pas dépasser {{max, number}} caractères.',
     interest: 'Un centre d’intérêt ne peut pas dépasser {{max, number}} caractères.',
   },
@@ -134,9 +135,9 @@ export const rules: Translation<'rules'> = {
     title: 'Le titre ne peut pas être vide.',
     description: 'La description ne peut pas être vide.',
     reply: 'La réponse ne peut pas être vide.',
-    instructions: 'La consigne ne peut pas être vide.',
+    instructions: 'Les consignes ne peuvent pas être vides.',
     word: 'Le mot ne peut pas être vide.',
-    entry: 'L’entrée ne peut pas être vide.',
+    entry: 'La note ne peut pas être vide.',
     id: 'Un identifiant ne peut pas être vide.',
   },
 }

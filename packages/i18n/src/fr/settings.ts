@@ -13,7 +13,7 @@ export const settings: Translation<'settings'> = {
     messages: 'Nouveaux messages',
     calls: 'Appels manqués',
     support: 'Réponses de la coordination',
-    events: 'Changements à mes événements',
+    events: 'Modification de mes événements',
     sheets: 'Décisions sur mes fiches',
   },
   password: {

@@ -96,7 +96,7 @@ export const staffReports: Translation<'staffReports'> = {
     },
     escalate: {
       label: 'Transmettre',
-      title: 'Transmettre à : {{university}}',
+      title: 'Transmettre à l’autre université ({{university}})',
       message: 'Sa coordination est de nouveau prévenue. Si elle avait clos le signalement, il se rouvre de son côté.',
       field: 'Note pour la coordination (facultatif)',
       done: 'Signalement transmis',

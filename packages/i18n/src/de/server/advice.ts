@@ -8,7 +8,7 @@ export const advice: Translation<'advice'> = {
     placement: 'Niveau und Einstufungstest',
     complete_beginner: 'Ohne Vorkenntnisse',
     not_started: 'Vermittelt, aber nicht gestartet',
-    partner_silent: 'Gegenüber antwortet nicht',
+    partner_silent: 'Tandemperson antwortet nicht',
     learner_silent: 'Antwortet selbst nicht',
     gone_quiet: 'Tandem eingeschlafen',
     one_sided: 'Einseitiger Austausch',

@@ -24,7 +24,7 @@ export const drafts: Translation<'drafts'> = {
   },
   noTandem: {
     seen: 'Allerdings sehe ich in deinem Profil kein Tandem für {{language, language}}.',
-    question: 'Meinst du jemanden, den du außerhalb der App kennengelernt hast, oder fragst du für später?',
+    question: 'Meinst du eine Person, die du außerhalb der App kennengelernt hast, oder fragst du für später?',
     ended:
       'Dein Tandem für {{language, language}} ist {{when}} zu Ende gegangen. Du kannst den Chat noch lesen, aber nichts mehr schreiben.',
   },

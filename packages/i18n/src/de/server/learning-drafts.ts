@@ -3,11 +3,11 @@ import type { Translation } from '../../catalogue'
 export const learningDrafts: Translation<'learningDrafts'> = {
   firstMeeting: {
     in_person:
-      'Halte das erste Treffen mit {{partner}} einfach: etwa eine Stunde, an einem öffentlichen Ort wie einem Café.',
+      'Für das erste Treffen mit {{partner}} braucht es nicht viel: etwa eine Stunde, an einem öffentlichen Ort wie einem Café.',
     online:
-      'Halte das erste Treffen mit {{partner}} einfach: ein Videoanruf von 30 bis 45 Minuten, den ihr in eurem Chat startet.',
-    both: 'Halte das erste Treffen mit {{partner}} einfach: höchstens eine Stunde, an einem öffentlichen Ort oder per Videoanruf.',
-    general: 'Haltet das erste Treffen einfach: höchstens eine Stunde, je zur Hälfte in beiden Sprachen.',
+      'Für das erste Treffen mit {{partner}} braucht es nicht viel: ein Videoanruf von 30 bis 45 Minuten, den ihr in eurem Chat startet.',
+    both: 'Für das erste Treffen mit {{partner}} braucht es nicht viel: höchstens eine Stunde, an einem öffentlichen Ort oder per Videoanruf.',
+    general: 'Für das erste Treffen braucht es nicht viel: höchstens eine Stunde, je zur Hälfte in beiden Sprachen.',
     halves: 'Sprecht die Hälfte der Zeit {{language, language}} und die andere Hälfte {{teaching, language}}.',
     agree:
       'Stellt euch vor und klärt dann drei Dinge: eure Ziele, wie ihr euch korrigieren wollt und wann ihr euch wieder trefft.',
@@ -39,9 +39,9 @@ export const learningDrafts: Translation<'learningDrafts'> = {
   },
   corrections: {
     agree:
-      'Korrekturen helfen am meisten, wenn ihr sie absprecht. Sag {{partner}}, wie viel du korrigiert werden möchtest, und frag umgekehrt nach. Das ist überhaupt nicht unhöflich.',
+      'Korrekturen helfen am meisten, wenn ihr sie absprecht. Sag {{partner}}, wie oft du korrigiert werden möchtest, und frag umgekehrt nach. Das ist überhaupt nicht unhöflich.',
     general:
-      'Korrekturen helfen am meisten, wenn ihr sie am Anfang absprecht: Sagt einander, wie viel ihr korrigiert werden möchtet.',
+      'Korrekturen helfen am meisten, wenn ihr sie am Anfang absprecht: Sagt einander, wie oft ihr korrigiert werden möchtet.',
     how: 'Lasst euch beim Sprechen ausreden und geht am Ende zwei oder drei Fehler durch. Im Chat öffnest du ⋮ neben einer Nachricht und wählst „$t(corrections.action)“. Grammatik muss niemand erklären: Es reicht zu zeigen, wie man es sagen würde.',
     focus: {
       A: 'Konzentriere dich auf deinem Niveau in {{language, language}} auf die Fehler, durch die man dich schwer versteht.',
@@ -54,7 +54,7 @@ export const learningDrafts: Translation<'learningDrafts'> = {
     normal:
       'Fast alle sind nervös, wenn sie eine andere Sprache sprechen, und nach den ersten Malen wird es wirklich leichter.',
     partnerToo: '{{partner}} lernt auch und ist mit {{teaching, language}} in derselben Lage.',
-    anyPartner: 'Im Tandem lernt auch dein Gegenüber, und niemand gibt dir eine Note.',
+    anyPartner: 'Auch deine Tandemperson lernt noch, und niemand gibt dir eine Note.',
     small:
       'Geh in kleinen Schritten vor: erst Nachrichten, dann zehn Minuten sprechen. Bereite drei Sätze über {{subject}} vor und leg deine Notizen neben dich. Es hilft auch, einfach zu sagen, dass du nervös bist.',
     level: {

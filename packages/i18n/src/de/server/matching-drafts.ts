@@ -30,7 +30,7 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
       'Du wartest seit {{count}} Tagen auf ein Tandem für {{language, language}}, und es tut mir leid, dass es so lange dauert.',
     noDate: 'Einen Termin kann ich leider nicht versprechen.',
     fluent:
-      'Allerdings könnte jemand zu dir passen, der fließend {{language, language}} spricht. Das sehe ich mir als Nächstes an.',
+      'Allerdings könnte eine Person zu dir passen, die fließend {{language, language}} spricht. Das sehe ich mir als Nächstes an.',
     nothingToChange: 'Du musst nichts ändern. Die App meldet sich, sobald du eine Tandemperson hast.',
     timesQuestion: 'Stimmen die freien Zeiten in deinem Profil noch?',
     invite:
@@ -55,7 +55,7 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     paired_elsewhere:
       'Die Personen, die {{language, language}} sprechen und zu dir passen würden, sind im Moment nicht frei für ein neues Tandem.',
     proposed:
-      'Die gute Nachricht: Wir haben eine mögliche Tandemperson gefunden. Das Tandem muss nur noch bestätigt werden.',
+      'Die gute Nachricht: Wir haben eine mögliche Tandemperson gefunden. Das Tandem muss noch bestätigt werden.',
     awaiting_run_one:
       'Die gute Nachricht: Dein Profil passt zu {{count}} Person, die {{language, language}} spricht. Ich sehe mir das in der nächsten Vermittlungsrunde an.',
     awaiting_run_other:
@@ -66,7 +66,7 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     afternoon: '{{day, weekday}}nachmittag',
     evening: '{{day, weekday}}abend',
     add_fluent_language: '{{language, language}} als fließend gesprochene Sprache',
-    accept_fluent: 'dass ein fließend sprechendes Gegenüber für dich passt',
+    accept_fluent: 'dass dir auch eine fließend sprechende Tandemperson recht ist',
     native: '{{language, language}} als Muttersprache',
     online: 'Online-Treffen',
     in_person: 'Treffen vor Ort',

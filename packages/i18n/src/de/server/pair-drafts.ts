@@ -32,7 +32,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
       'Laut App hat dir {{partner}} {{when}} geschrieben, und seitdem kam keine Nachricht von dir. Ich sehe nur das Datum, nie den Text.',
     look: 'Schau bitte einmal unter „$t(navigation.chat)“ nach. Eine Antwort mit Terminvorschlag bringt oft wieder Schwung hinein.',
     lookQuestion: 'Siehst du diese Nachricht, oder wartest du woanders auf eine Antwort?',
-    general: 'Wenn das Gegenüber nicht antwortet, hilft oft eine kurze Nachricht mit einem Terminvorschlag.',
+    general: 'Wenn eine Tandemperson nicht antwortet, hilft oft eine kurze Nachricht mit einem Terminvorschlag.',
   },
   learnerSilent: {
     opening: 'Wie läuft es mit deinem {{language, language}}? Ich weiß, im Semester ist oft viel los.',
@@ -90,7 +90,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
       partner_ahead:
         'Stellt einen Timer und fangt mit {{language, language}} an, solange du noch frisch bist. Bereite ein kleines Thema vor, und wechselt alle fünf Minuten die Sprache.',
       unclear:
-        'Stell mit {{partner}} einen Timer, damit jede Sprache gleich viel Zeit bekommt. Die beiden Hälften müssen nicht gleich schwer sein: Wem es schwerer fällt, bereitet ein kleines Thema vor, und das Gegenüber spricht langsam.',
+        'Stell mit {{partner}} einen Timer, damit jede Sprache gleich viel Zeit bekommt. Die beiden Hälften müssen nicht gleich schwer sein: Wer sich schwerer tut, bereitet ein kleines Thema vor, und die andere Person spricht langsam.',
     },
     testQuestion:
       'Wenn du bei deinem Niveau unsicher bist, findest du den Einstufungstest unter „$t(navigation.me)“. Möchtest du den Timer beim nächsten Mal ausprobieren?',
@@ -109,7 +109,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
   },
   change: {
     possible: 'Du kannst deine Tandemperson wechseln und musst das nicht begründen. Es passt einfach nicht immer.',
-    how: 'Ich kann dein Tandem mit {{partner}} beenden, oder du machst es selbst unter „$t(navigation.me)“, „$t(settings.title)“. Dein Gegenüber erfährt nur, dass es beendet ist, aber nie den Grund.',
+    how: 'Ich kann dein Tandem mit {{partner}} beenden, oder du machst es selbst unter „$t(navigation.me)“, „$t(settings.title)“. Deine Tandemperson erfährt nur, dass es beendet ist, aber nie den Grund.',
     next: 'Tippe danach unter „$t(navigation.home)“ auf „$t(home.seat.lookAgain)“, dann suchen wir jemand Neues. Einen Termin kann ich nicht versprechen.',
     question: 'Soll ich es für dich beenden? Und falls dir etwas unangenehm war, sag es mir bitte.',
   },

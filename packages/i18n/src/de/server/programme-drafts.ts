@@ -34,11 +34,11 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
       sign_in:
         'Dein Passwort kannst du unter „$t(navigation.me)“, „$t(settings.title)“ ändern. Wenn du es nicht mehr weißt, wähle beim Einloggen „$t(auth.forgot)“ und nutze deine Hochschuladresse. Bitte gib dein Passwort nie weiter, auch nicht an mich.',
       notifications:
-        'Prüfe unter „$t(navigation.me)“, „$t(settings.title)“, welche Mitteilungen eingeschaltet sind. Ungelesene Nachrichten siehst du in jedem Fall an den Tabs, wenn du die App öffnest.',
+        'Prüfe unter „$t(navigation.me)“, „$t(settings.title)“, welche Mitteilungen eingeschaltet sind. Ungelesene Nachrichten siehst du in jedem Fall im Menü, wenn du die App öffnest.',
       messages:
-        'Eine Nachricht mit dem Hinweis „$t(conversation.delivery.queued)“ ist auf deinem Gerät gespeichert und wird gesendet, sobald du Verbindung hast. Probiere ein anderes Netz und starte die App neu. Bitte logg dich nicht aus, denn das löscht alles, was noch nicht gesendet ist.',
+        'Eine Nachricht mit dem Hinweis „$t(conversation.delivery.queued)“ ist auf deinem Gerät gespeichert und wird gesendet, sobald du Verbindung hast. Probiere ein anderes Netz und starte die App neu. Bitte logge dich nicht aus, denn das löscht alles, was noch nicht gesendet ist.',
       other:
-        'Prüfe deine Verbindung und starte dann die App neu oder lade die Seite neu. Bitte logg dich nicht aus, denn das löscht alles, was noch nicht gesendet ist.',
+        'Prüfe deine Verbindung und starte dann die App neu oder lade die Seite neu. Bitte logge dich nicht aus, denn das löscht alles, was noch nicht gesendet ist.',
     },
     question: 'Falls das nicht hilft: Welches Gerät nutzt du, und was genau steht auf dem Bildschirm?',
   },
@@ -49,7 +49,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
     storage:
       'Deine Daten liegen auf dem eigenen Server des Programms. Direkten Zugriff hat nur, wer ihn betreibt. In der App gibt es weder Werbung noch Tracking.',
     deletion:
-      'Deine Daten entfernst du unter „$t(navigation.me)“, „$t(settings.title)“ mit „$t(settings.deletion.title)“. Das löscht dein Profil, deine Vokabeln, dein Lerntagebuch und dieses Gespräch. Deine Chatnachrichten bleiben ohne deinen Namen bei deinem Gegenüber, und Meldungen und Blockierungen bleiben gespeichert.',
+      'Deine Daten entfernst du unter „$t(navigation.me)“, „$t(settings.title)“ mit „$t(settings.deletion.title)“. Das löscht dein Profil, deine Vokabeln, dein Lerntagebuch und dieses Gespräch. Deine Chatnachrichten bleiben ohne deinen Namen bei deiner Tandemperson, und Meldungen und Blockierungen bleiben gespeichert.',
     download: 'An derselben Stelle bekommst du mit „$t(account.download.title)“ eine Kopie.',
     question: 'Möchtest du noch etwas über deine Daten wissen?',
   },
@@ -79,6 +79,6 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
     danger:
       'Wenn es nicht warten kann oder Gefahr für dich oder andere besteht, wähle bitte sofort den Notruf. Das ist unser Notfallkontakt: {{contact}}',
     question:
-      'Das Tandem kann warten, solange du es brauchst. Gibt es eine vertraute Person, mit der du heute sprechen könntest? Ich helfe dir auch gern beim ersten Kontakt.',
+      'Das Tandem kann so lange warten wie nötig. Gibt es eine vertraute Person, mit der du heute sprechen könntest? Ich helfe dir auch gern beim ersten Kontakt.',
   },
 }

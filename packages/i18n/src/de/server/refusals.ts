@@ -17,9 +17,9 @@ export const refusals: Translation<'refusals'> = {
     editConflict: 'Das wurde woanders geändert, während du es bearbeitet hast.',
   },
   server: {
-    failed: 'Auf dem Server ist etwas schiefgegangen. Bitte versuche es noch einmal.',
-    busy: 'Der Server ist ausgelastet. Versuche es in einer Minute noch einmal.',
-    restarting: 'Der Server startet gerade neu. Bitte versuche es noch einmal.',
+    failed: 'Auf dem Server ist etwas schiefgegangen. Bitte versuch es noch einmal.',
+    busy: 'Der Server ist ausgelastet. Versuch es in einer Minute noch einmal.',
+    restarting: 'Der Server startet gerade neu. Bitte versuch es noch einmal.',
     databaseAway: 'Die Datenbank ist nicht erreichbar.',
     databaseFull: 'Die Datenbank kann nichts speichern. Vielleicht ist ihre Festplatte voll.',
     notStored: 'Die Datenbank hat das Speichern abgelehnt.',
@@ -36,15 +36,15 @@ export const refusals: Translation<'refusals'> = {
     gone: 'Diese Sprachnachricht oder dieses Foto ist nicht mehr verfügbar.',
   },
   tooOften: {
-    requests: 'Zu viele Anfragen. Versuche es in {{wait, duration, dativ}} noch einmal.',
-    events: 'Zu viele Aktionen auf einmal. Versuche es in {{wait, duration, dativ}} noch einmal.',
-    sends: 'Du sendest zu schnell. Versuche es in {{wait, duration, dativ}} noch einmal.',
+    requests: 'Zu viele Anfragen. Versuch es in {{wait, duration, dativ}} noch einmal.',
+    events: 'Zu viele Aktionen auf einmal. Versuch es in {{wait, duration, dativ}} noch einmal.',
+    sends: 'Du sendest zu schnell. Versuch es in {{wait, duration, dativ}} noch einmal.',
     codes:
       'Es wurden zu viele Codes angefordert. Nimm den neuesten oder fordere in {{wait, duration, dativ}} einen neuen an.',
-    attempts: 'Zu viele Versuche. Probiere es in {{wait, duration, dativ}} noch einmal.',
-    rings: 'Du hast schon sehr oft angerufen. Versuche es in {{wait, duration, dativ}} noch einmal.',
+    attempts: 'Zu viele Versuche. Versuch es in {{wait, duration, dativ}} noch einmal.',
+    rings: 'Du hast schon sehr oft angerufen. Versuch es in {{wait, duration, dativ}} noch einmal.',
     reports:
-      'Du hast schon viele Meldungen gesendet. Versuche es in {{wait, duration, dativ}} noch einmal. Der Beratung kannst du weiterhin schreiben.',
+      'Du hast schon viele Meldungen gesendet. Versuch es in {{wait, duration, dativ}} noch einmal. Der Beratung kannst du weiterhin schreiben.',
   },
   access: {
     signIn: 'Bitte logge dich noch einmal ein.',
@@ -86,10 +86,10 @@ export const refusals: Translation<'refusals'> = {
   matching: {
     proposalNotFound: 'Dieser Vorschlag wurde nicht gefunden.',
     notLearning: 'Diese Person lernt kein {{language, language}}.',
-    otherRun: 'Ein anderes Matching läuft gerade. Starte dieses, sobald es fertig ist.',
+    otherRun: 'Ein anderer Durchlauf ist noch nicht fertig. Starte diesen danach.',
     ownCode: 'Das ist dein eigener Code. Gib ihn der anderen Person, damit sie ihn eingibt.',
     codeDoesNotFit:
-      'Dieser Code funktioniert für dich nicht. Prüft ihn gemeinsam. Ihr müsst jeweils die Sprache sprechen, die das Gegenüber lernt, darin noch kein Tandem haben und euch auf dieselbe Art treffen können.',
+      'Dieser Code funktioniert für dich nicht. Prüft ihn gemeinsam. Ihr müsst jeweils die Sprache sprechen, die die andere Person lernt, darin noch kein Tandem haben und euch auf dieselbe Art treffen können.',
     requestGone: 'Diese Anfrage ist nicht mehr offen.',
     ownTandem: 'Du hast schon ein Tandem für {{language, language}}.',
     noLongerFit:
@@ -98,14 +98,14 @@ export const refusals: Translation<'refusals'> = {
   },
   obstacles: {
     same_learner: 'Niemand kann mit sich selbst ein Tandem bilden.',
-    languages: 'Die Sprachen passen nicht: Beide müssen als Muttersprache sprechen, was das Gegenüber lernt.',
+    languages: 'Die Sprachen passen nicht: Beide müssen als Muttersprache sprechen, was die andere Person lernt.',
     mode: 'Die beiden können sich nicht treffen: Vor Ort geht es nur an derselben Hochschule, online nur an Partnerhochschulen und wenn beide es möchten.',
     blocked: 'Zwischen diesen beiden Personen besteht eine Blockierung.',
     open_report:
       'Zu einer Person deiner Hochschule ist eine Meldung wegen Fehlverhaltens offen. Lies die Meldung, bevor du das Tandem vermittelst.',
     other_university_decides:
       'Die andere Hochschule entscheidet vorerst selbst über jedes Tandem der Person, die dort studiert.',
-    inactive: 'Eines der beiden Konten ist nicht aktiv: Es ist noch nicht zugelassen, gesperrt oder gelöscht.',
+    inactive: 'Eines der beiden Konten ist nicht aktiv: Es ist gesperrt, gelöscht oder noch nicht zugelassen.',
     has_tandem: 'Eine der beiden Personen hat schon ein Tandem in dieser Sprache.',
     not_looking: 'Eine der beiden Personen sucht in dieser Sprache kein Tandem.',
     low_score: 'Die Punktzahl der beiden ist inzwischen zu niedrig. Du kannst das Tandem trotzdem von Hand vermitteln.',
@@ -114,7 +114,7 @@ export const refusals: Translation<'refusals'> = {
     expired: 'Dieser Vorschlag wurde nicht rechtzeitig bestätigt und ist verfallen.',
     own_partner: 'Eine der beiden Personen hat sich eine eigene Tandemperson gewünscht.',
     withdrawn: 'Eine der beiden Personen hat den Wunsch nach diesem Tandem zurückgezogen.',
-    replaced: 'Ein neueres Matching hat diesen Vorschlag ersetzt.',
+    replaced: 'Ein neuerer Durchlauf hat diesen Vorschlag ersetzt.',
     confirmed: 'Dieser Vorschlag wurde schon bestätigt.',
   },
   tandems: {
@@ -122,9 +122,9 @@ export const refusals: Translation<'refusals'> = {
     ended: 'Dieses Tandem ist beendet.',
   },
   chat: {
-    notFound: 'Diese Unterhaltung wurde nicht gefunden.',
+    notFound: 'Dieses Gespräch wurde nicht gefunden.',
     readOnly: 'Dieses Tandem ist beendet, deshalb kannst du den Chat nur noch lesen.',
-    notCorrectable: 'Du kannst nur Nachrichten deines Gegenübers korrigieren.',
+    notCorrectable: 'Du kannst nur Nachrichten deiner Tandemperson korrigieren.',
     oneCard: 'Eine Nachricht kann nur ein Arbeitsblatt, eine Datei oder ein Treffen enthalten.',
     noOriginal: 'Die zitierte Nachricht steht nicht in diesem Chat.',
     sheetsOnly: 'Im Chat lässt sich nur ein Arbeitsblatt anhängen.',
@@ -138,12 +138,12 @@ export const refusals: Translation<'refusals'> = {
     off: 'Dieses Treffen wurde schon abgelehnt oder abgesagt.',
     changed: 'Zeit oder Ort hat sich inzwischen geändert. Sieh dir zuerst den neuen Vorschlag an.',
     agreed: 'Dieses Treffen ist schon vereinbart.',
-    ownProposal: 'Auf deinen Vorschlag kann nur dein Gegenüber antworten.',
+    ownProposal: 'Auf deinen Vorschlag kann nur deine Tandemperson antworten.',
     notOver: 'Bestätigen lässt sich nur ein vereinbartes Treffen, wenn es vorbei ist.',
   },
   calls: {
     notFound: 'Dieser Anruf wurde nicht gefunden.',
-    partnerBusy: 'Dein Gegenüber telefoniert gerade. Versuche es später noch einmal oder schreib eine Nachricht.',
+    partnerBusy: 'Deine Tandemperson telefoniert gerade. Versuch es später noch einmal oder schreib eine Nachricht.',
     alreadyInCall: 'Du telefonierst bereits, vielleicht auf einem anderen Gerät.',
   },
   support: {

@@ -2,7 +2,7 @@ import type { Translation } from '../../catalogue'
 
 export const advice: Translation<'advice'> = {
   title: {
-    awaiting_approval: 'Pendiente de admisión',
+    awaiting_approval: 'Por aprobar',
     no_partner: 'Sin tándem de {{language, language}}',
     own_partner: 'Trae su pareja de tándem',
     placement: 'Nivel y prueba de nivel',
@@ -12,7 +12,7 @@ export const advice: Translation<'advice'> = {
     learner_silent: 'No contesta a su pareja',
     gone_quiet: 'Tándem parado',
     one_sided: 'Intercambio desigual',
-    no_shared_time: 'Sin horario en común',
+    no_shared_time: 'Sin horas en común',
     level_gap: 'Diferencia de nivel',
     cancellations: 'Encuentros cancelados',
     change_partner: 'Cambiar de pareja de tándem',
@@ -36,7 +36,7 @@ export const advice: Translation<'advice'> = {
     wellbeing: 'Bienestar',
   },
   variantTitle: {
-    approved: 'Solicitud ya admitida',
+    approved: 'Solicitud ya aprobada',
     matched: 'Ya tiene tándem',
     paused: 'Búsqueda de {{language, language}} en pausa',
     no_level: 'Sin nivel de {{language, language}}',
@@ -91,8 +91,8 @@ export const advice: Translation<'advice'> = {
     question: 'Es lo que mejor encaja con su mensaje.',
     alternative: 'También puede encajar con su mensaje.',
     situation: 'Por la situación, no por el mensaje.',
-    unrecognised: 'No se ha reconocido el mensaje, así que decide la situación.',
-    unasked: 'No hay pregunta pendiente, así que decide la situación.',
+    unrecognised: 'No se ha reconocido el mensaje, así que se sugiere según la situación.',
+    unasked: 'No hay pregunta pendiente, así que se sugiere según la situación.',
   },
   reason: {
     savedReply: 'Una plantilla.',
@@ -103,11 +103,11 @@ export const advice: Translation<'advice'> = {
     noTandem: 'No tiene tándem de {{language, language}}.',
     goal: 'Objetivo: {{skill}}.',
     status: {
-      active: 'La solicitud está admitida.',
+      active: 'La solicitud está aprobada.',
       rejected: 'La solicitud se rechazó.',
       suspended: 'La cuenta está suspendida.',
     },
-    pending: 'Se registró {{when}} y no puede tener tándem hasta que se admita su solicitud.',
+    pending: 'Se registró {{when}} y no puede tener tándem hasta que se apruebe su solicitud.',
     waiting_one: 'Lleva {{count}} día esperando.',
     waiting_other: 'Lleva {{count}} días esperando.',
     canPairByHand: 'Puedes emparejar a mano.',
@@ -135,7 +135,7 @@ export const advice: Translation<'advice'> = {
     levelsUnknown: 'Falta su nivel o el de {{partner}}.',
   },
   cause: {
-    no_speakers: 'Entre las personas admitidas y a su alcance, nadie habla {{language, language}}.',
+    no_speakers: 'Entre las personas admitidas aquí o en una universidad asociada, nadie habla {{language, language}}.',
     otherLanguages_one:
       '{{count}} persona habla {{language, language}}, pero no aprende {{spoken, language, or}}. Lo más pedido: {{wanted, language, list}}.',
     otherLanguages_other:
@@ -150,11 +150,11 @@ export const advice: Translation<'advice'> = {
     paired_elsewhere_other:
       '{{count}} personas compatibles, pero ya emparejadas, propuestas a alguien más o sin buscar.',
     proposed: 'Hay una pareja propuesta: confírmala o recházala en $t(navigation.matching).',
-    awaiting_run_one: '{{count}} persona compatible está libre: lanza una ronda o empareja a mano.',
-    awaiting_run_other: '{{count}} personas compatibles están libres: lanza una ronda o empareja a mano.',
+    awaiting_run_one: '{{count}} persona compatible está libre: inicia una ronda o empareja a mano.',
+    awaiting_run_other: '{{count}} personas compatibles están libres: inicia una ronda o empareja a mano.',
   },
   privateCause: {
-    awaiting_approval: '{{applicant}} habla {{language, language}} y espera su admisión en $t(navigation.learners).',
+    awaiting_approval: '{{applicant}} habla {{language, language}} y espera tu aprobación en $t(navigation.learners).',
     rejected:
       'No se propone a la persona que mejor encaja para {{language, language}}: la coordinación rechazó la pareja.',
     ended: 'No se propone a la persona que mejor encaja para {{language, language}}: su tándem anterior terminó.',

@@ -17,7 +17,7 @@ export const drafts: Translation<'drafts'> = {
     interests: '{{interests, interest, list}}',
   },
   search: {
-    pending: 'Empezaremos a buscar tu pareja de tándem en cuanto se admita tu solicitud.',
+    pending: 'Empezaremos a buscar tu pareja de tándem en cuanto se apruebe tu solicitud.',
     open: 'Estamos buscando tu pareja de tándem de {{language, language}}, y la aplicación te avisará en cuanto la tengas.',
     paused:
       'Tu búsqueda de pareja de tándem de {{language, language}} está en pausa. Puedes activarla en «$t(navigation.home)».',
@@ -29,7 +29,7 @@ export const drafts: Translation<'drafts'> = {
       'Tu tándem de {{language, language}} terminó {{when}}, así que puedes seguir leyendo ese chat, pero ya no escribir en él.',
   },
   stopped: {
-    rejected: 'Tu solicitud no se ha admitido, así que no te estamos buscando pareja de tándem.',
+    rejected: 'Tu solicitud no se ha aprobado, así que no te estamos buscando pareja de tándem.',
     suspended: 'Tu cuenta está suspendida en este momento, así que no tienes tándem ni te estamos buscando uno.',
     reason: 'Puedes leer el motivo en «$t(navigation.home)».',
     question: 'Si crees que es un error o ha cambiado algo, ¿me lo cuentas?',

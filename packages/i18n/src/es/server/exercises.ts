@@ -17,7 +17,7 @@ export const exercises: Translation<'exercises'> = {
     C: {
       point: 'Con tu nivel ({{level}}), se trata sobre todo de ganar naturalidad.',
       first: 'Elige una cuestión polémica sobre {{subject}} y defiende la postura que no es la tuya.',
-      together: 'Después, pide a {{partner}} tres cosas que en su idioma se dirían de otra manera.',
+      together: 'Después, pide a {{partner}} que te señale tres cosas que en su idioma se dirían de otra manera.',
       alone: 'Graba dos versiones, una coloquial y otra formal, y compara tus palabras.',
     },
   },

@@ -79,9 +79,9 @@ export const learningDrafts: Translation<'learningDrafts'> = {
   exam: {
     useful: 'Un tándem es una buena práctica para un examen de {{language, language}}, sobre todo para la parte oral.',
     together:
-      'Lleva una tarea de un modelo de examen y pide a {{partner}} que te examine. Respeta el tiempo real y pídele dos o tres comentarios al final. Ofrécele la misma ayuda en tu idioma.',
+      'Lleva una tarea de un modelo de examen y pide a {{partner}} que te examine. Respeta el tiempo de la prueba y pídele dos o tres comentarios al final. Ofrécele la misma ayuda en tu idioma.',
     alone:
-      'No hace falta esperar a tener tándem para empezar. Haz cada semana una tarea de un modelo de examen en el tiempo real, y grábate en la parte oral.',
+      'No hace falta esperar a tener tándem para empezar. Haz cada semana una tarea de un modelo de examen en el tiempo previsto, y grábate en la parte oral.',
     limits:
       'Un tándem no es una clase, así que consulta también los criterios oficiales de evaluación. Tu nivel en la aplicación es solo una estimación y no predice tu resultado.',
     question: '¿Con qué tipo de tarea te gustaría empezar?',

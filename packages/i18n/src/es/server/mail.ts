@@ -11,15 +11,15 @@ export const mail: Translation<'mail'> = {
   },
   application: {
     active: {
-      subject: 'Tu solicitud ha sido aprobada',
+      subject: 'Tu solicitud está aprobada',
       text: '¡Te damos la bienvenida! Ya podemos buscarte una pareja de tándem.',
     },
     rejected: {
-      subject: 'Tu solicitud no ha sido aprobada',
+      subject: 'Tu solicitud no se ha aprobado',
       text: 'En la aplicación puedes leer el motivo y escribir a la coordinación.',
     },
     suspended: {
-      subject: 'Tu cuenta de Tandem ha sido suspendida',
+      subject: 'Se ha suspendido tu cuenta de Tandem',
       text: 'En la aplicación puedes leer el motivo y escribir a la coordinación.',
     },
     reinstated: { subject: 'Se ha levantado la suspensión de tu cuenta', text: 'Ya puedes volver a usar Tandem.' },
@@ -66,8 +66,8 @@ export const mail: Translation<'mail'> = {
     support_other: '{{count}} consultas a la espera de respuesta',
     matching_one: '{{count}} pareja propuesta por revisar',
     matching_other: '{{count}} parejas propuestas por revisar',
-    sheets_one: '{{count}} ficha de actividad por moderar',
-    sheets_other: '{{count}} fichas de actividad por moderar',
+    sheets_one: '{{count}} ficha de actividad por revisar',
+    sheets_other: '{{count}} fichas de actividad por revisar',
   },
   code: {
     confirm_email: {

@@ -13,7 +13,7 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     checkTimes: 'Mientras tanto, comprueba que tu perfil recoge todas las franjas en las que podrías quedar.',
     moreTimes: 'Cuantas más haya, más fácil será encontrarte pareja de tándem.',
     question: '¿Tienes alguna preferencia para tu tándem que deba saber?',
-    approved: 'Tu solicitud está admitida. ¡Te damos la bienvenida al programa!',
+    approved: 'Tu solicitud está aprobada. ¡Te damos la bienvenida al programa!',
     approvedQuestion: '¿Lo ves así en «$t(navigation.home)», o la aplicación te muestra otra cosa?',
   },
   matched: {
@@ -52,7 +52,7 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
       'Por ahora, las personas que podríamos proponerte para {{language, language}} coinciden contigo en muy pocas horas.',
     paired_elsewhere:
       'Por ahora, las personas que hablan {{language, language}} y encajarían contigo no están libres para un nuevo tándem.',
-    proposed: 'La buena noticia es que hemos encontrado una posible pareja de tándem. Solo falta confirmarla.',
+    proposed: 'La buena noticia es que hemos encontrado una posible pareja de tándem. Aún falta confirmarla.',
     awaiting_run_one:
       'La buena noticia es que tu perfil encaja con {{count}} persona que habla {{language, language}}, así que lo miraré en la próxima ronda de emparejamientos.',
     awaiting_run_other:
@@ -63,7 +63,7 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     afternoon: 'el {{day, weekday}} a mediodía',
     evening: 'el {{day, weekday}} por la tarde',
     add_fluent_language: 'el {{language, language}} como idioma que hablas con fluidez',
-    accept_fluent: 'que te sirve una pareja que hable con fluidez',
+    accept_fluent: 'que te sirve alguien que hable con fluidez',
     native: 'el {{language, language}} como lengua materna',
     online: 'los encuentros en línea',
     in_person: 'los encuentros en persona',
@@ -75,9 +75,9 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
     question: '¿Quieres volver a buscar o seguir en pausa de momento?',
   },
   ownPartner: {
-    welcome: 'Claro que puedes hacer el tándem con alguien que ya conoces.',
+    welcome: 'Claro que puedes hacer el tándem con alguien a quien ya conoces.',
     conditions:
-      'Hace falta que las dos solicitudes estén admitidas y que cada persona hable el idioma que aprende la otra.',
+      'Hace falta que las dos solicitudes estén aprobadas y que cada persona hable el idioma que aprende la otra.',
     how: 'Después abre «$t(ownPartner.title)» en «$t(navigation.home)», toca «$t(ownPartner.give.make)» y dale el código a la otra persona. Ella lo introduce en el mismo sitio, tú aceptas y confirmamos el tándem.',
     question: '¿Me avisas si algo no funciona?',
     taken:

@@ -67,7 +67,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
     none: 'Según los perfiles, no coincides con {{partner}} en ninguna franja. Aun así, un tándem puede funcionar bien por mensajes.',
     byMessage:
       'Podrías escribir un día en {{language, language}} y al siguiente en {{teaching, language}}, y contestar cuando tengas tiempo.',
-    voiceNotes: 'Para hablar también, toca + en el chat y elige «$t(media.kind.voice)».',
+    voiceNotes: 'Para practicar también la expresión oral, toca + en el chat y elige «$t(media.kind.voice)».',
     question: '¿Te serviría, o prefieres a alguien con tu mismo horario?',
     some: 'Con media hora a la semana basta para un tándem, y según los perfiles sí coincides con {{partner}}.',
     busyWeeks: 'Las semanas en que no puedas quedar, sigue por mensajes.',
@@ -106,7 +106,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
     general: 'Lo más fácil de cumplir es un encuentro corto a una hora fija cada semana.',
   },
   change: {
-    possible: 'Puedes cambiar de pareja de tándem, y no tienes que dar explicaciones. No siempre se encaja.',
+    possible: 'Puedes cambiar de pareja de tándem, y no tienes que dar explicaciones. No siempre hay sintonía.',
     how: 'Puedo terminar tu tándem con {{partner}}, o puedes hacerlo tú en «$t(navigation.me)», «$t(settings.title)». La otra persona solo sabrá que ha terminado, nunca el motivo.',
     next: 'Después toca «$t(home.seat.lookAgain)» en «$t(navigation.home)» y buscaremos a otra persona. No puedo prometerte una fecha.',
     question: '¿Quieres que lo termine yo? Y si algo te ha incomodado, cuéntamelo, por favor.',
@@ -123,7 +123,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
     lookQuestion: '¿Quieres volver a buscar ya, o prefieres descansar primero?',
     stillActive: 'En la aplicación, tu tándem de {{language, language}} con {{partner}} sigue activo.',
     offer:
-      'Si ya no sigue en la práctica, puedo terminarlo. Podrás seguir leyendo el chat y buscar otro tándem cuando quieras.',
+      'Si en realidad ya se ha acabado, puedo darlo por terminado. Podrás seguir leyendo el chat y buscar otro tándem cuando quieras.',
     offerQuestion: '¿Quieres que lo haga, o te refieres a otro tándem?',
     general: 'Cuando un tándem termina, conservas tu vocabulario y tu diario, y puedes buscar otro.',
   },

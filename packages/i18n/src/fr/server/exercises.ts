@@ -3,7 +3,7 @@ import type { Translation } from '../../catalogue'
 export const exercises: Translation<'exercises'> = {
   speaking: {
     A: {
-      point: 'À votre niveau ({{level}}), le plus efficace est de parler peu de temps, sur un sujet préparé.',
+      point: 'À votre niveau ({{level}}), le plus efficace est de prendre la parole brièvement, sur un sujet préparé.',
       first: 'Préparez cinq phrases simples et deux questions sur {{subject}}.',
       together:
         'Parlez ensuite avec {{partner}} cinq minutes dans chaque langue, et ne demandez les corrections qu’à la fin.',
@@ -19,7 +19,7 @@ export const exercises: Translation<'exercises'> = {
     C: {
       point: 'À votre niveau ({{level}}), il s’agit surtout de gagner en naturel.',
       first: 'Choisissez une question qui fait débat sur {{subject}}, et défendez l’avis qui n’est pas le vôtre.',
-      together: 'Demandez ensuite à {{partner}} trois tournures que l’on dirait autrement dans sa langue.',
+      together: 'Demandez ensuite à {{partner}} de relever trois tournures que l’on dirait autrement dans sa langue.',
       alone: 'Enregistrez deux versions, l’une familière et l’autre soutenue, puis comparez vos mots.',
     },
   },
@@ -95,7 +95,7 @@ export const exercises: Translation<'exercises'> = {
       first:
         'Choisissez dix mots par semaine, par exemple sur {{subject}}, et notez chacun avec une phrase de votre invention.',
       together:
-        'Utilisez-les ensuite en parlant avec {{partner}}. Dans la conversation, un appui long sur un mot permet de l’enregistrer.',
+        'Utilisez-les ensuite en parlant avec {{partner}}. Dans le chat, un appui long sur un mot permet de l’enregistrer.',
       alone: 'Testez-vous le lendemain, puis une semaine plus tard.',
     },
     grammar: {

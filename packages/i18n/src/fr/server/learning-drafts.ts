@@ -5,7 +5,7 @@ export const learningDrafts: Translation<'learningDrafts'> = {
     in_person:
       'Pour votre première rencontre avec {{partner}}, faites simple : une heure environ, dans un lieu public comme un café.',
     online:
-      'Pour votre première rencontre avec {{partner}}, faites simple : un appel vidéo de 30 à 45 minutes, lancé depuis votre conversation.',
+      'Pour votre première rencontre avec {{partner}}, faites simple : un appel vidéo de 30 à 45 minutes, lancé depuis votre chat.',
     both: 'Pour votre première rencontre avec {{partner}}, faites simple : une heure au plus, dans un lieu public ou en appel vidéo.',
     general: 'Pour la première rencontre, faites simple : une heure au plus, dont la moitié dans chaque langue.',
     halves: 'Parlez la moitié du temps en {{language, language}} et l’autre moitié en {{teaching, language}}.',
@@ -24,10 +24,10 @@ export const learningDrafts: Translation<'learningDrafts'> = {
     choose:
       'Choisissez le lieu avec {{partner}}. Pour les premières rencontres, mieux vaut un endroit public et pas trop bruyant.',
     general: 'Pour les premières rencontres, mieux vaut un endroit public et pas trop bruyant.',
-    orCall: 'Vous pouvez aussi vous voir en vidéo : ouvrez votre conversation et touchez « $t(calls.call) ».',
+    orCall: 'Vous pouvez aussi vous voir en vidéo : ouvrez votre chat et touchez « $t(calls.call) ».',
     question: 'Cela vous conviendrait-il ?',
     online:
-      'Votre tandem avec {{partner}} se fait en ligne, donc en vidéo : ouvrez votre conversation et touchez « $t(calls.call) ». Il vous faut seulement un endroit calme, et si possible des écouteurs.',
+      'Votre tandem avec {{partner}} se fait en ligne, donc en vidéo : ouvrez votre chat et touchez « $t(calls.call) ». Il vous faut seulement un endroit calme, et si possible des écouteurs.',
     onlineOnly:
       'Vous avez choisi les rencontres en ligne : vous parlerez donc avec votre binôme en appel vidéo, dans l’application. Vous pouvez changer cela dans « $t(navigation.me) », puis « $t(onboarding.preferences.title) ».',
     onlineQuestion: 'Cela vous convient-il, ou espériez-vous des rencontres sur place ?',

@@ -4,7 +4,7 @@ export const mail: Translation<'mail'> = {
   footer: 'Tandem Language Exchange, {{university}}. Une question ? Écrivez à {{contactEmail}}.',
   open: {
     app: 'Ouvrir Tandem',
-    chat: 'Ouvrir la discussion',
+    chat: 'Ouvrir le chat',
     support: 'Ouvrir le fil',
     event: 'Voir l’événement',
     report: 'Ouvrir le signalement',
@@ -67,10 +67,10 @@ export const mail: Translation<'mail'> = {
     learners_other: '{{count}} candidatures à examiner',
     support_one: '{{count}} demande de conseil en attente de réponse',
     support_other: '{{count}} demandes de conseil en attente de réponse',
-    matching_one: '{{count}} binôme proposé à examiner',
-    matching_other: '{{count}} binômes proposés à examiner',
-    sheets_one: '{{count}} fiche d’activité à modérer',
-    sheets_other: '{{count}} fiches d’activité à modérer',
+    matching_one: '{{count}} tandem proposé à examiner',
+    matching_other: '{{count}} tandems proposés à examiner',
+    sheets_one: '{{count}} fiche d’activité à relire',
+    sheets_other: '{{count}} fiches d’activité à relire',
   },
   code: {
     confirm_email: {

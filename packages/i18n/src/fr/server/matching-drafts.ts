@@ -3,18 +3,18 @@ import type { Translation } from '../../catalogue'
 export const matchingDrafts: Translation<'matchingDrafts'> = {
   approval: {
     thanks: 'Merci de votre inscription pour apprendre {{languages, language, le, list}} !',
-    received: 'Nous l’avons bien reçue, et il nous reste à la vérifier.',
+    received: 'Nous avons bien reçu votre candidature, et il nous reste à l’examiner.',
     comesFirst:
-      'Vous n’avez pas encore de binôme, car la recherche ne commence qu’une fois votre inscription vérifiée.',
+      'Vous n’avez pas encore de binôme, car la recherche ne commence qu’une fois votre candidature examinée.',
     promise: 'Je m’en occupe maintenant, et l’application vous préviendra dès que la décision sera prise.',
     takeTest:
-      'En attendant, passez le test de positionnement en {{languages, language, list}} et cochez tous les créneaux où vous êtes disponible.',
+      'En attendant, passez le test de niveau en {{languages, language, list}} et cochez tous les créneaux où vous êtes disponible.',
     setLevel:
       'En attendant, indiquez votre niveau en {{languages, language, list}} et cochez tous les créneaux où vous êtes disponible.',
     checkTimes: 'En attendant, vérifiez que votre profil indique tous les créneaux où vous êtes disponible.',
     moreTimes: 'Plus il y en a, plus il est facile de vous trouver un binôme.',
     question: 'Avez-vous des souhaits particuliers pour votre binôme ?',
-    approved: 'Votre inscription est validée. Bienvenue dans le programme !',
+    approved: 'Votre candidature est acceptée. Bienvenue dans le programme !',
     approvedQuestion: 'Le voyez-vous dans « $t(navigation.home) », ou l’application affiche-t-elle autre chose ?',
   },
   matched: {
@@ -56,9 +56,9 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
       'Pour le moment, les personnes parlant {{language, language}} qui vous conviendraient ne sont pas libres pour un nouveau tandem.',
     proposed: 'Bonne nouvelle : nous avons trouvé un binôme possible. Il reste à confirmer ce tandem.',
     awaiting_run_one:
-      'Bonne nouvelle : votre profil correspond à {{count}} personne parlant {{language, language}}. J’y regarderai de près lors du prochain jumelage.',
+      'Bonne nouvelle : votre profil correspond à {{count}} personne parlant {{language, language}}. J’étudierai cela lors du prochain jumelage.',
     awaiting_run_other:
-      'Bonne nouvelle : votre profil correspond à {{count}} personnes parlant {{language, language}}. J’y regarderai de près lors du prochain jumelage.',
+      'Bonne nouvelle : votre profil correspond à {{count}} personnes parlant {{language, language}}. J’étudierai cela lors du prochain jumelage.',
   },
   change: {
     morning: 'le {{day, weekday}} matin',
@@ -79,7 +79,7 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
   ownPartner: {
     welcome: 'Vous pouvez tout à fait former un tandem avec une personne que vous connaissez déjà.',
     conditions:
-      'Il faut que vos deux inscriptions soient validées, et que chaque personne parle la langue que l’autre apprend.',
+      'Il faut que vos deux candidatures soient acceptées, et que chaque personne parle la langue que l’autre apprend.',
     how: 'Ouvrez alors « $t(ownPartner.title) » dans « $t(navigation.home) », touchez « $t(ownPartner.give.make) » et donnez ce code à l’autre personne. Elle le saisit au même endroit, vous acceptez, puis nous confirmons le tandem.',
     question: 'Pouvez-vous me prévenir si quelque chose ne fonctionne pas ?',
     taken:
@@ -89,10 +89,10 @@ export const matchingDrafts: Translation<'matchingDrafts'> = {
   level: {
     unset: 'Vous n’avez pas encore indiqué votre niveau en {{language, language}}. Cela ne prend que quelques minutes.',
     tested:
-      'Le test de positionnement vous situe au niveau {{level}} en {{language, language}}. Ce n’est qu’une estimation, que vous pouvez modifier à tout moment.',
+      'Le test de niveau vous situe au niveau {{level}} en {{language, language}}. Ce n’est qu’une estimation, que vous pouvez modifier à tout moment.',
     chosen: 'Vous avez choisi le niveau {{level}} en {{language, language}}, et vous pouvez le modifier à tout moment.',
     withTest:
-      'Ouvrez « $t(navigation.me) » et touchez la langue. Vous pourrez y passer le test de positionnement autant de fois que vous le voulez, ou choisir la description qui vous correspond.',
+      'Ouvrez « $t(navigation.me) » et touchez la langue. Vous pourrez y passer le test de niveau autant de fois que vous le voulez, ou choisir la description qui vous correspond.',
     withoutTest:
       'Ouvrez « $t(navigation.me) », touchez la langue et choisissez la description qui vous correspond. L’application ne propose pas de test en {{language, language}}.',
     purpose:

@@ -7,5 +7,5 @@ export const calendarEntry: Translation<'calendarEntry'> = {
 
 export const meetingMail: Translation<'meetingMail'> = {
   subject: 'Rappel : votre rencontre avec {{name}}',
-  text: 'Vous vous retrouvez le {{at, longday}} à {{at, time}} (fuseau : {{zone}}). En cas d’empêchement, déplacez ou annulez la rencontre dans la conversation.',
+  text: 'Vous vous retrouvez le {{at, longday}} à {{at, time}} (fuseau : {{zone}}). En cas d’empêchement, déplacez ou annulez la rencontre dans le chat.',
 }

@@ -2,7 +2,7 @@ import type { Translation } from '../../catalogue'
 
 export const pairDrafts: Translation<'pairDrafts'> = {
   meetingInPerson:
-    'Est-ce que vous voyez {{partner}} en personne ? Si oui, c’est parfait : dites-le-moi simplement, et ne tenez pas compte de la suite.',
+    'Voyez-vous {{partner}} en personne ? Si oui, c’est parfait : dites-le-moi simplement, et ne tenez pas compte de la suite.',
   howIsItGoing: 'Comment se passe votre tandem avec {{partner}} ?',
   notStarted: {
     opening: 'Votre tandem avec {{partner}} a été créé {{when}}. Le premier message est souvent le plus difficile !',
@@ -21,7 +21,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
     nudge: 'Vous pourriez lui envoyer un court message en proposant un horaire.',
     question: 'Voulez-vous essayer encore une semaine, ou préférez-vous chercher un autre binôme ?',
     recent:
-      'Je sais que l’attente n’est pas agréable. {{partner}} a participé à votre tandem {{when}}, et quelques jours sans réponse sont courants pendant le semestre.',
+      'Je sais que l’attente n’est pas agréable. {{partner}} a donné des nouvelles pour la dernière fois {{when}}, et quelques jours sans réponse sont courants pendant le semestre.',
     justMatched:
       'Je sais que l’attente n’est pas agréable. Votre tandem avec {{partner}} a été créé {{when}}, et la première réponse prend souvent quelques jours.',
     recentQuestion:
@@ -44,7 +44,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
     notTooLate:
       'Il n’est pas trop tard pour écrire à {{partner}}. La plupart des tandems connaissent un creux, et de longues excuses ne sont pas nécessaires.',
     wroteLately:
-      'Je vois que vous avez donné des nouvelles {{when}} : vous avez moins de retard que vous ne le pensez peut-être.',
+      'Je vois que vous avez donné des nouvelles {{when}} : cela fait peut-être moins longtemps que vous ne le pensez.',
     general: 'La plupart des tandems connaissent un creux à un moment ou à un autre : ne vous en voulez pas.',
   },
   goneQuiet: {
@@ -69,7 +69,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
     none: 'D’après vos profils, vous n’avez aucun créneau en commun avec {{partner}}. Un tandem peut tout de même bien fonctionner par messages.',
     byMessage:
       'Vous pourriez écrire un jour en {{language, language}}, le lendemain en {{teaching, language}}, et répondre quand vous avez le temps.',
-    voiceNotes: 'Pour pratiquer aussi l’oral, touchez + dans la conversation et choisissez « $t(media.kind.voice) ».',
+    voiceNotes: 'Pour pratiquer aussi l’oral, touchez + dans le chat et choisissez « $t(media.kind.voice) ».',
     question: 'Cela vous conviendrait-il, ou préférez-vous un binôme qui a les mêmes disponibilités ?',
     some: 'Une demi-heure par semaine suffit pour un tandem, et vos profils indiquent bien un créneau en commun avec {{partner}}.',
     busyWeeks: 'Les semaines où vous ne pouvez pas vous voir, continuez par messages.',
@@ -94,7 +94,7 @@ export const pairDrafts: Translation<'pairDrafts'> = {
         'Avec {{partner}}, utilisez un minuteur pour donner le même temps à chaque langue. Les deux moitiés n’ont pas à être de même difficulté : la personne la moins à l’aise prépare un petit sujet, et l’autre parle lentement.',
     },
     testQuestion:
-      'Si vous doutez de votre niveau, le test de positionnement se trouve dans « $t(navigation.me) ». Voulez-vous essayer le minuteur la prochaine fois ?',
+      'Si vous doutez de votre niveau, le test de niveau se trouve dans « $t(navigation.me) ». Voulez-vous essayer le minuteur la prochaine fois ?',
     similarQuestion:
       'Vos profils indiquent des niveaux proches, mais ce ne sont que des estimations. Où sentez-vous le plus la différence ?',
     unknownQuestion:
@@ -120,16 +120,16 @@ export const pairDrafts: Translation<'pairDrafts'> = {
     when: 'Votre tandem en {{language, language}} a pris fin {{when}}.',
     comfort: 'J’espère que vous allez bien. Ce que vous avez appris vous reste acquis.',
     noReason:
-      'L’application n’en donne jamais la raison, ni d’un côté ni de l’autre. Vous pouvez toujours lire la conversation, et vous gardez votre vocabulaire et votre journal.',
+      'L’application n’en donne jamais la raison, ni d’un côté ni de l’autre. Vous pouvez toujours lire le chat, et vous gardez votre vocabulaire et votre journal.',
     journal:
       'Il peut être utile de noter dans votre journal une chose à garder et une chose à changer la prochaine fois.',
     looking: 'Nous vous cherchons un autre binôme, mais je ne peux pas vous promettre de date.',
     notLooking: 'Nous ne chercherons un autre binôme que si vous le souhaitez.',
-    nextQuestion: 'Qu’aimeriez-vous de différent dans votre prochain tandem ?',
+    nextQuestion: 'Qu’aimeriez-vous changer dans votre prochain tandem ?',
     lookQuestion: 'Voulez-vous relancer la recherche maintenant, ou faire d’abord une pause ?',
     stillActive: 'Dans l’application, votre tandem en {{language, language}} avec {{partner}} est toujours actif.',
     offer:
-      'S’il est terminé pour vous, je peux y mettre fin. Vous pourrez toujours lire la conversation, et chercher un autre binôme quand vous le voudrez.',
+      'S’il est terminé pour vous, je peux y mettre fin. Vous pourrez toujours lire le chat, et chercher un autre binôme quand vous le voudrez.',
     offerQuestion: 'Souhaitez-vous que je le fasse, ou parlez-vous d’un autre tandem ?',
     general:
       'À la fin d’un tandem, vous gardez votre vocabulaire et votre journal, et vous pouvez chercher un autre binôme.',

@@ -4,7 +4,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
   pause: {
     possible: 'Vous pouvez bien sûr faire une pause. Votre compte reste tel quel, avec tout son contenu.',
     tandem:
-      'Vous n’avez rien à arrêter. Dites simplement à {{partners, list}} quand vous pensez revenir, pour que votre silence n’inquiète pas.',
+      'Inutile de mettre fin à quoi que ce soit. Dites simplement à {{partners, list}} quand vous pensez revenir, pour que votre silence n’inquiète pas.',
     promise:
       'Je mets en pause votre recherche de binôme en {{languages, language, list}}, pour qu’aucun tandem ne commence en votre absence. Vous pourrez la relancer dans « $t(navigation.home) ».',
     paused:
@@ -14,7 +14,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
   leaving: {
     possible: 'Merci de me prévenir. Vous pouvez quitter le programme à tout moment, sans avoir à vous justifier.',
     tandem:
-      'Si vous le souhaitez, dites d’abord au revoir à {{partners, list}}, car la conversation se ferme à la fin d’un tandem. Choisissez ensuite « $t(settings.tandems.end) » dans « $t(navigation.me) », « $t(settings.title) », ou dites-le-moi et je m’en chargerai.',
+      'Si vous le souhaitez, dites d’abord au revoir à {{partners, list}}, car le chat se ferme à la fin d’un tandem. Choisissez ensuite « $t(settings.tandems.end) » dans « $t(navigation.me) », « $t(settings.title) », ou dites-le-moi et je m’en chargerai.',
     promise: 'J’arrête votre recherche de binôme, pour qu’aucun nouveau tandem ne commence.',
     idle: 'Vous n’avez pas de tandem et nous n’en cherchons pas : vous n’avez donc rien d’autre à faire.',
     account:
@@ -43,7 +43,7 @@ export const programmeDrafts: Translation<'programmeDrafts'> = {
     question: 'Si cela ne suffit pas, pouvez-vous m’indiquer votre appareil et ce qui s’affiche exactement ?',
   },
   privacy: {
-    chat: 'La coordination ne peut lire ni vos conversations, ni votre vocabulaire, ni votre journal. Nous voyons seulement le nombre et la date de vos échanges, ainsi que les messages joints à un signalement. L’application n’enregistre jamais les appels.',
+    chat: 'La coordination ne peut lire ni vos chats, ni votre vocabulaire, ni votre journal. Nous voyons seulement le nombre et la date de vos échanges, ainsi que les messages joints à un signalement. L’application n’enregistre jamais les appels.',
     profile:
       'Un binôme voit votre nom, votre université et votre profil, mais jamais votre adresse e-mail, votre journal ni nos échanges ici.',
     storage:
