@@ -67,8 +67,9 @@ export function MeetingFormDialog({ tandem, moved, onClose }: MeetingFormDialogP
           onChange={chooseStart}
         />
       )}
+      {/* On iOS a picker unfolds under its field, and needs the whole width. */}
       <View className="flex-row flex-wrap gap-3">
-        <View className="min-w-40 flex-1">
+        <View className="min-w-40 flex-1 ios:min-w-full">
           <FormField
             as={DateField}
             control={control}
