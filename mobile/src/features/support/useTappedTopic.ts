@@ -1,3 +1,4 @@
+import { topicKey } from '@tandem/client/conversations/drafts'
 import { StarterTopic } from '@tandem/domain/conversations/message'
 import { useEffect } from 'react'
 import { useConversations, useDraft } from '@/features/conversation/hooks/useConversations'
@@ -5,7 +6,7 @@ import { useConversations, useDraft } from '@/features/conversation/hooks/useCon
 /** The topic with which the unsent message began. It survives a reload like the text, and goes when the text does. */
 export function useTappedTopic(learnerId: string) {
   const { drafts } = useConversations()
-  const key = `topic:${learnerId}`
+  const key = topicKey(learnerId)
 
   useEffect(
     () => drafts.store.subscribe((all) => all[key] && !all[learnerId] && drafts.set(key, '')),

@@ -9,8 +9,10 @@ const PREFIX = 'draft:'
 export const begunAfterKey = (conversationId: string) => `begunAfter:${conversationId}`
 /** The key, beside a draft, of the message that it replies to. */
 export const quoteKey = (conversationId: string) => `quote:${conversationId}`
+/** The key, beside a support message's draft, of the topic that was tapped to begin it. */
+export const topicKey = (conversationId: string) => `topic:${conversationId}`
 const isText = (storageKey: string) =>
-  ![begunAfterKey, quoteKey].some((keyOf) => storageKey.startsWith(PREFIX + keyOf('')))
+  ![begunAfterKey, quoteKey, topicKey].some((keyOf) => storageKey.startsWith(PREFIX + keyOf('')))
 
 /** Text not yet sent, by any key. A store of its own, so that a keystroke wakes nothing but the composer. */
 export function createDrafts(storage: DeviceStorage) {
