@@ -4,6 +4,7 @@ import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { UserText } from '@/components/Text'
 import { useConversations, useDraft } from '@/features/conversation/hooks/useConversations'
+import { useVoiceDraft } from '@/features/media/useVoiceDraft'
 import { copyText } from '@/services/clipboard'
 
 /** Replaces the composer once the tandem has ended, and offers any unsent draft for copying. */
@@ -11,6 +12,7 @@ export function EndedNotice({ tandemId }: { tandemId: string }) {
   const { t } = useTranslation()
   const { drafts } = useConversations()
   const draft = useDraft(tandemId).trim()
+  const voice = useVoiceDraft(tandemId)
   return (
     <Banner tone="neutral" icon="lock" title={t('chat.ended.title')} message={t('chat.ended.message')}>
       {!!draft && (
@@ -29,6 +31,9 @@ export function EndedNotice({ tandemId }: { tandemId: string }) {
             />
           </View>
         </>
+      )}
+      {voice.note && (
+        <Button small variant="ghost" tone="danger" label={t('media.voice.discard')} onPress={voice.discard} />
       )}
     </Banner>
   )
