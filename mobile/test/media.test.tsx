@@ -1,8 +1,9 @@
 import { beforeEach, expect, jest, test } from '@jest/globals'
+import { quoteKey } from '@tandem/client/conversations/drafts'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ChatScreen } from '@/features/chat/ChatScreen'
 import { saveFile } from '@/services/saveFile'
-import { deleteAccountStorage } from '@/storage/accountStorage'
+import { deleteAccountStorage, openAccountStorage } from '@/storage/accountStorage'
 import { files } from './fakeFiles'
 import { microphone, player } from './fakeSound'
 import { learner, pageOf, tandem } from './fixtures'
@@ -75,6 +76,16 @@ test('a recording that a phone call interrupts can be heard and sent, from a fol
 
   await act(() => deleteAccountStorage(learner.id))
   expect(folders()).toEqual([])
+})
+
+test('a voice note takes the quote that was chosen for it', async () => {
+  const quote = { seq: 1, senderId: tandem.partner.id, body: 'How do you say it?' }
+  await openAccountStorage(learner.id).setItem(`draft:${quoteKey(tandem.id)}`, JSON.stringify(quote))
+  await chooseInChat('Voice note')
+  await press(/^Stop/)
+  await press('Send')
+  expect(await screen.findByLabelText(/^Go to the quoted message.*How do you say it/)).toBeTruthy()
+  await waitFor(() => expect(screen.queryAllByLabelText('Remove the quote').length).toBe(0))
 })
 
 test("a file that was shared goes with the rest of its account's data", async () => {
