@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { readFault, withStockFaults } from '@tandem/domain/common/faults'
 import { Refusal } from '@tandem/domain/common/refusal'
+import { useEffect, useEffectEvent } from 'react'
 import {
   useController,
   useForm,
@@ -47,6 +48,17 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   }
 
   const { errors } = form.formState
+  // An error that was set by hand has no type, and a new check would clear it.
+  const checkAgain = useEffectEvent(() => {
+    for (const [name, error] of Object.entries(errors))
+      if (name !== 'root' && (error?.type || !error?.message)) void form.trigger(name as Path<Input>)
+  })
+  useEffect(() => {
+    const translateErrors = () => checkAgain()
+    i18n.on('languageChanged', translateErrors)
+    return () => i18n.off('languageChanged', translateErrors)
+  }, [])
+
   const formError = errors.root?.message
   const hasErrors = Object.keys(errors).length > 0
   return {
