@@ -5,9 +5,12 @@ import { button } from '../helpers/locators'
 export const wordSheet = (page) => page.getByRole('dialog', { name: 'Add to vocabulary' })
 
 /** The middle of these letters, in the last bubble that shows them. */
-export function pointAt(page, letters: string) {
+export async function pointAt(page, letters: string) {
+  // Unlike a click, a press at a point does not wait for the cover that paces clicks.
+  await expect(page.locator('click-cover')).toHaveCount(0)
   const bubble = bubbles(page).filter({ hasText: letters }).last()
-  return bubble.evaluate((element, letters) => {
+  return bubble.evaluate(async (element, letters) => {
+    await document.fonts.ready
     const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT)
     while (walker.nextNode() && !walker.currentNode.nodeValue.includes(letters));
     const start = walker.currentNode.nodeValue.indexOf(letters)
