@@ -46,6 +46,7 @@ export function deleteAccount(userId: string): Promise<void> {
       statusReason: null,
       preferredName: null,
       locale: null,
+      lastSeenAt: user.createdAt,
       email: null,
       pendingEmail: null,
       passwordHash: null,
