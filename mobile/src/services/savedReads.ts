@@ -5,8 +5,8 @@ import { DAY_MS } from '@tandem/domain/common/values'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import type { InfiniteData, Query } from '@tanstack/react-query'
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client'
-import Constants from 'expo-constants'
 import { z } from 'zod'
+import app from '../../app.json'
 import { topicsOf } from './queries'
 
 // Leaves most of a browser's 5 MB to the outbox and drafts, which cannot be fetched again.
@@ -37,7 +37,7 @@ export function serializeWithinBudget(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
 }
 
-const RELEASE = Constants.expoConfig?.version ?? ''
+const RELEASE = app.expo.version
 
 /** Of the reads that another release saved, keeps those that still have the shape which the screens expect. */
 function deserializeForRelease(saved: string): PersistedClient {
