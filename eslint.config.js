@@ -52,7 +52,10 @@ export default defineConfig(
       eqeqeq: ['error', 'always', { null: 'ignore' }],
     },
   },
-  { files: ['mobile/*.js', 'mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['mobile/*.js', 'mobile/plugins/*.js', 'mobile/test/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: tests, languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],

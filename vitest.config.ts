@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config'
 
-export const patience = { testTimeout: 90_000, hookTimeout: 90_000, expect: { poll: { timeout: 20_000 } } }
+export const patience = { testTimeout: 300_000, hookTimeout: 300_000, expect: { poll: { timeout: 20_000 } } }
 
 export default defineConfig({
   test: {

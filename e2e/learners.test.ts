@@ -1,4 +1,4 @@
-import { DESKTOP, expect, PHONE, test } from './helpers/fixtures'
+import { expect, PHONE, test } from './helpers/fixtures'
 import { button, inSheet } from './helpers/locators'
 import { chooseLevel, signUp } from './helpers/sign-up'
 

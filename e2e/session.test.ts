@@ -51,7 +51,7 @@ test("a 403 shows the server's message and keeps what was typed", async ({ serve
 })
 
 test("a 401 returns to Welcome and keeps the account's stored work", async ({ server, openApp }) => {
-  const { ana, coordinatorA } = await server.pair()
+  const { ana } = await server.pair()
   const page = await openApp(ana)
   await untilSaved(page, ana)
   const { code } = await resetCodeFor(ana.email)

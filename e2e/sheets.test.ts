@@ -57,7 +57,7 @@ test('acceptance 12: others do not see a new sheet until a coordinator approves 
   await button(reader, 'Skill: Any skill').click()
   await reader.getByRole('radio', { name: 'Speaking' }).click()
   await link(reader, /Au grand marché/).click()
-  await expect(reader.getByText('Buy three things. <b>x</b> map')).toBeVisible()
+  await expect(reader.getByText('Buy three things. <b>x</b> !map')).toBeVisible()
   await expect(button(reader, 'Edit')).toBeHidden()
 
   await tab(desk, 'Approved').click()

@@ -1,4 +1,4 @@
-/* global self, PRECACHE */
+/* global PRECACHE */
 // Lets the web app open with no connection. It keeps the app's own files and never sees a reply of the API.
 import { ExpirationPlugin } from 'workbox-expiration'
 import { matchPrecache, precacheAndRoute } from 'workbox-precaching'

@@ -56,7 +56,7 @@ test("a coordinator's reset clears the count", async () => {
 })
 
 test('wrong codes do not spoil a reset code, and using it clears the count', async () => {
-  const { ana, coordinatorA } = await server.pair()
+  const { ana } = await server.pair()
   const { code, email } = await resetCodeFor(ana.email)
   const reset = (typed, from) => post('/password-resets', { email, code: typed, password: NEW_PASSWORD }, from)
   await lockOut(ana)

@@ -43,7 +43,7 @@ test('a token is stored only as a hash, is renewed by use, and expires without',
 })
 
 test('a reset code works once, however it is typed, and shuts out the old password and sessions', async () => {
-  const { ana, coordinatorA } = await server.pair()
+  const { ana } = await server.pair()
   const api = server.apiFor()
   const { code, email } = await resetCodeFor(ana.email)
   const reset = { email, code: ` ${code.toLowerCase().replaceAll('-', ' ')} `, password: NEW_PASSWORD }
@@ -57,7 +57,7 @@ test('a reset code works once, however it is typed, and shuts out the old passwo
 })
 
 test("a reset code does not open another's account, and expires", async () => {
-  const { ana, ben, coordinatorA } = await server.pair()
+  const { ana, ben } = await server.pair()
   const { code } = await resetCodeFor(ana.email)
   const resetOf = ({ email }) => server.apiFor().resetPassword({ email, code, password: NEW_PASSWORD })
 

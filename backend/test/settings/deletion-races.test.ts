@@ -14,7 +14,7 @@ const server = useServer()
 const rowsOf = ({ id }, table) => select(`SELECT * FROM ${table} WHERE userId = :id`, { id })
 
 test('no row outlives a deletion that overtakes its request', async () => {
-  const { ana, coordinatorA } = await server.pair()
+  const { ana } = await server.pair()
   let deletion
   await new Promise((erased) => {
     // The pause keeps the commit back until the requests have been admitted.

@@ -60,7 +60,7 @@ test('writing again from a report after a lost reply sends one message', async (
 })
 
 test('a password reset whose reply was lost signs in at the next try', async () => {
-  const { ana, coordinatorA } = await server.pair()
+  const { ana } = await server.pair()
   const { email, code } = await resetCodeFor(ana.email)
   const { api, loseReplyTo } = await flakyDevice()
   const reset = { email, code, password: 'a brand new password' }

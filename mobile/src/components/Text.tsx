@@ -37,6 +37,7 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant, tone, style, asWritten, ref, children, ...props }: TextProps) {
   const isClosed = asWritten || props.accessibilityLanguage
   return (
+    // eslint-disable-next-line react-hooks/refs -- The ref is only wrapped here, and set when React calls the wrapper.
     <NativeText ref={isClosed ? noTranslateRef(ref) : ref} style={[useTextStyle(variant, tone), style]} {...props}>
       {isClosed ? children : safeToTranslate(children)}
     </NativeText>

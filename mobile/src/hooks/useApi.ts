@@ -1,6 +1,6 @@
 import type { Topic } from '@tandem/domain/api/declare'
 import { routes, type RouteInput, type RouteName, type RouteOutput } from '@tandem/domain/api/routes'
-import type { Page } from '@tandem/domain/common/paging'
+import { readAllPages, type Page } from '@tandem/domain/common/paging'
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useMemo, useState } from 'react'
@@ -70,6 +70,10 @@ export function usePagedRead<Name extends PagedRouteName>(name: Name, ...[input,
   )
   return { ...query, items }
 }
+
+/** Every item of a list as it is now, for an action on more than the pages that are shown. */
+export const readWholeList = <Name extends PagedRouteName>(name: Name, input: RouteInput<Name>) =>
+  readAllPages((page) => call(name, { ...input, ...page }) as Promise<Page<ItemOf<Name>>>)
 
 /** Makes every read that is in view again. */
 export function useRefreshScreen() {

@@ -1,5 +1,8 @@
 import type { MeetingPlan, MeetingStep } from '@tandem/domain/meetings/meeting'
 import { useConversations, useConversationsState } from '@/features/conversation/hooks/useConversations'
+import { useAction } from '@/hooks/useAction'
+import { saveFile } from '@/services/saveFile'
+import { api } from '@/services/server'
 
 /** A step is a message, so it waits in the outbox while the device is offline. `plan.revision` is the one that was seen. */
 export function useSendStep(tandemId: string) {
@@ -21,3 +24,8 @@ export const useLatestRevision = (tandemId: string, meetingId: string) =>
     ({ timelines }) =>
       timelines[tandemId]?.messages.filter(({ meeting }) => meeting?.id === meetingId).at(-1)?.meeting?.revision,
   )
+
+const saveCalendarFile = async (meetingId: string) =>
+  saveFile('tandem.ics', await api.getMeetingCalendarFile({ meetingId }))
+
+export const useSaveCalendarFile = () => useAction(saveCalendarFile, [])

@@ -5,13 +5,10 @@ import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { TagRow } from '@/components/Tag'
 import { Text } from '@/components/Text'
-import { useAction } from '@/hooks/useAction'
 import { useNow } from '@/hooks/useNow'
-import { saveFile } from '@/services/saveFile'
-import { api } from '@/services/server'
 import { confirm } from '@/stores/confirm'
 import { showError } from '@/stores/toast'
-import { useHasQueuedStep, useSendStep } from '../hooks'
+import { useHasQueuedStep, useSaveCalendarFile, useSendStep } from '../hooks'
 
 interface MeetingActionsProps {
   tandem: MyTandem
@@ -21,11 +18,8 @@ interface MeetingActionsProps {
   onMove: (plan: MeetingPlan) => void
 }
 
-const saveCalendarFile = async (meetingId: string) =>
-  saveFile('tandem.ics', await api.getMeetingCalendarFile({ meetingId }))
-
 function CalendarButton({ meetingId, label }: { meetingId: string; label: string }) {
-  const save = useAction(saveCalendarFile, [])
+  const save = useSaveCalendarFile()
   return (
     <Button small variant="outline" label={label} loading={save.isPending} onPress={() => save.mutate(meetingId)} />
   )

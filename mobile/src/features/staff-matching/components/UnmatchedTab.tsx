@@ -1,4 +1,3 @@
-import { readAllPages } from '@tandem/domain/common/paging'
 import type { MatchingCounts, UnmatchedSeat } from '@tandem/domain/matching/schemas'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -13,10 +12,9 @@ import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { causeName } from '@/features/matching/DiagnosisText'
 import { useBulkMessage } from '@/features/staff-bulk-message/useBulkMessage'
-import { usePagedRead, useRead } from '@/hooks/useApi'
+import { readWholeList, usePagedRead, useRead } from '@/hooks/useApi'
 import { useSelection, type Selection } from '@/hooks/useSelection'
 import { languageName, languageNames, timeSince } from '@/i18n/format'
-import { api } from '@/services/server'
 import { useMatchingParams } from '../useMatchingParams'
 import { FluentRunOffer } from './FluentRunOffer'
 import { BulkActionsBar, LIST_WIDTH, type TabProps } from './lists'
@@ -88,7 +86,7 @@ export function UnmatchedTab({ language, filter }: TabProps) {
   const items = useMemo(() => unmatched.items.map(withId), [unmatched.items])
   const ticked = useSelection(items, language)
   const message = useBulkMessage({ onSent: () => ticked.tickAll(false) })
-  const everyone = () => readAllPages((page) => api.listUnmatched({ language, ...page })).then(recipientsOf)
+  const everyone = () => readWholeList('listUnmatched', { language }).then(recipientsOf)
   const list = (
     <>
       <View className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-4 border-b border-line px-4 py-1">

@@ -88,7 +88,7 @@ export function answerOnHavingNoPartner(seat: SeatStory): Answer {
 }
 
 export function answerOnOwnPartner(seat: SeatStory): Answer {
-  const { say, context, target, pair } = seat
+  const { say, target, pair } = seat
   const opening = [say('matchingDrafts.ownPartner.welcome'), say('matchingDrafts.ownPartner.conditions')]
   const reason = [tandemReason(seat)]
   if (pair) {

@@ -75,7 +75,6 @@ interface DraftsPanelProps {
  * picked draft. The urgent drafts are always there, since the ranking misses some calls for help.
  */
 export function DraftsPanel({ detail, picked, isReplying }: DraftsPanelProps) {
-  const { t } = useTranslation()
   const { thread, drafts, urgentDrafts, attention } = detail
   const { draft, isSent, pick } = picked
   const isWriting = [useDraft(thread.learner.id) !== '', useKeyboardOpen()].includes(true)

@@ -1,4 +1,3 @@
-import { readAllPages } from '@tandem/domain/common/paging'
 import type { AttentionEntry } from '@tandem/domain/support/advice'
 import { useQueryClient } from '@tanstack/react-query'
 import { useMemo } from 'react'
@@ -12,9 +11,9 @@ import { Text } from '@/components/Text'
 import { Checkbox } from '@/components/Toggles'
 import { useBulkMessage } from '@/features/staff-bulk-message/useBulkMessage'
 import { BulkActionsBar } from '@/features/staff-matching/components/lists'
+import { readWholeList } from '@/hooks/useApi'
 import { useSelection, type Selection } from '@/hooks/useSelection'
 import { reloadTopics } from '@/services/queries'
-import { api } from '@/services/server'
 import { useDismissAttention } from '../../hooks/useDismissAttention'
 import { useNextThreadKeys } from '../../hooks/useNextThreadKeys'
 import { useNeedsAttention } from '../../hooks/useSupportFigures'
@@ -101,7 +100,7 @@ export function AttentionList({ openId, onOpen }: AttentionListProps) {
   const items = useMemo(() => entries.items.map((entry) => ({ ...entry, id: entry.learner.id })), [entries.items])
   const ticked = useSelection(items)
   const message = useBulkMessage({ countsAsContact: true, onSent: () => ticked.tickAll(false) })
-  const everyone = () => readAllPages(api.listNeedsAttention).then(recipientsOf)
+  const everyone = () => readWholeList('listNeedsAttention', {}).then(recipientsOf)
 
   function openWithDraft(learnerId: string, draftWantedAt: number) {
     // Coordinators get no event for a chat message, so the row may be out of date.
