@@ -161,8 +161,7 @@ test("meeting: an agreed one's calendar file goes to the share sheet", async () 
   const bytes = new Uint8Array([1, 2, 3])
   server.replies.getMeetingCalendarFile = { type: 'text/calendar; charset=utf-8', bytes }
   await press('Add to calendar')
-  await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith('file:///cache/tandem.ics', { mimeType: 'text/calendar' }),
-  )
-  expect(files.get('file:///cache/tandem.ics')).toEqual(bytes)
+  const saved = `file:///cache/media/${learner.id}/tandem.ics`
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(saved, { mimeType: 'text/calendar' }))
+  expect(files.get(saved)).toEqual(bytes)
 })
