@@ -44,5 +44,6 @@ export async function up(): Promise<void> {
   )
   if ((await select('SELECT id FROM mailState')).length === 0)
     await insertIntoTable('mailState', [{ id: 1, secret: randomBytes(32).toString('hex') }])
+  await createIndex('calls', ['status', 'startedAt'])
   await addColumn('notifications', 'readSeqWhenMailed', 'INT')
 }

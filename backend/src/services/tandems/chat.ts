@@ -2,6 +2,7 @@ import { Refusal } from '@tandem/domain/common/refusal'
 import type { ChatRequest } from '@tandem/domain/conversations/contract'
 import type { MessageExtras } from '@tandem/domain/conversations/message'
 import { quoteOf } from '@tandem/domain/conversations/quote'
+import { insertRows } from '../../lib/database/bulk-write'
 import { ConversationRow, MessageRow } from '../../models/conversation'
 import type { TandemRow } from '../../models/tandem'
 import type { ConversationRules } from '../conversations/rules'
@@ -11,13 +12,25 @@ import { takeMeetingStep } from '../meetings/steps'
 import { findPublishedSheet } from '../sheets/browse'
 
 export async function openTandemChats(tandems: TandemRow[]): Promise<void> {
-  await ConversationRow.bulkCreate(
+  await insertRows(
+    ConversationRow,
     tandems.map(({ id, learnerAId, learnerBId, createdAt }) => ({
       id,
       kind: 'tandem',
       learnerAId,
       learnerBId,
+      universityId: null,
+      readOnly: false,
+      lastSeq: 0,
       lastActivityAt: createdAt,
+      lastSentAtA: null,
+      lastSentAtB: null,
+      readSeqA: 0,
+      readSeqB: 0,
+      readSeqAtEndA: null,
+      readSeqAtEndB: null,
+      unreadA: 0,
+      unreadB: 0,
     })),
   )
 }
