@@ -4,12 +4,14 @@ import { arrowGroup } from '@/services/arrowKeys'
 import { Field, type FieldProps } from './Field'
 import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
-import { Text } from './Text'
+import { languageProps, Text } from './Text'
 
 export interface Option<Value> {
   value: Value
   label: string
   icon?: IconName
+  /** Of the label, where it is not the app's. */
+  language?: string
 }
 
 interface ChipProps extends PressableProps {
@@ -17,9 +19,10 @@ interface ChipProps extends PressableProps {
   selected?: boolean
   icon?: IconName
   trailingIcon?: IconName
+  language?: string
 }
 
-export function Chip({ label, selected, icon, trailingIcon, ...props }: ChipProps) {
+export function Chip({ label, selected, icon, trailingIcon, language, ...props }: ChipProps) {
   const shape = useDense() ? 'min-h-9 rounded-lg border px-3' : 'min-h-11 rounded-full border-2 px-4'
   const colors = selected ? 'border-info bg-info-soft' : 'border-edge bg-surface'
   const tone = selected ? 'info' : 'neutral'
@@ -31,7 +34,7 @@ export function Chip({ label, selected, icon, trailingIcon, ...props }: ChipProp
       {...props}
     >
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="label" tone={tone} className="shrink">
+      <Text variant="label" tone={tone} className="shrink" {...languageProps(language)}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={12} tone={tone} />}
@@ -63,7 +66,7 @@ function ChipGroup<Value>(
         className="flex-row flex-wrap gap-2"
         {...(closesDialog && arrowGroup)}
       >
-        {options.map(({ value, label, icon }) => {
+        {options.map(({ value, label, icon, language }) => {
           const selected = chosen.includes(value)
           return (
             <Chip
@@ -72,6 +75,7 @@ function ChipGroup<Value>(
               aria-checked={selected}
               selected={selected}
               label={label}
+              language={language}
               icon={many && selected ? 'check' : icon}
               onPress={() => onPress(value)}
             />

@@ -15,6 +15,8 @@ interface ListRowProps extends PropsWithChildren {
   leading?: ReactNode
   /** In place of the chevron. It must not be a control if the row has `onPress`. */
   trailing?: ReactNode
+  /** On a small phone it then goes under the text. */
+  hasWideTrailing?: boolean
   selected?: boolean
   onPress?: () => void
   'aria-label'?: string
@@ -28,6 +30,7 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  hasWideTrailing,
   selected,
   onPress,
   children,
@@ -35,7 +38,7 @@ export function ListRow({
 }: ListRowProps) {
   const dense = useDense()
   // A coordinator's rows end in wide tags, which would leave a name a few letters a line.
-  const stacked = useCramped() && dense
+  const stacked = useCramped() && (dense || hasWideTrailing)
   const classes = `flex-row items-center gap-3 px-4 ${dense ? 'min-h-12 py-2' : 'min-h-16 py-3'} ${selected ? 'bg-info-soft' : 'bg-transparent'}`
   const content = (
     <>

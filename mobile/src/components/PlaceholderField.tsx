@@ -14,7 +14,7 @@ export const placeholderName = (name: Placeholder) =>
   isUniversityFact(name) ? i18n.t(`drafting.facts.names.${name}`) : i18n.t(`inbox.placeholders.${name}`)
 
 /** The languages in which placeholders can be filled, each under its own name. */
-export const localeOptions = localeCodes.map((value) => ({ value, label: locales[value].name }))
+export const localeOptions = localeCodes.map((value) => ({ value, label: locales[value].name, language: value }))
 
 /** The text of a coordinator's message, with chips that put a placeholder at the caret. */
 export function PlaceholderField({ ref, ...field }: TextFieldProps) {

@@ -4,10 +4,11 @@ import { useLocalSearchParams, useRouter } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
-import { Button } from '@/components/Button'
+import { Button, IconButton } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { ListDetail } from '@/components/ListDetail'
 import { Header, Screen } from '@/components/Screen'
+import { useCramped } from '@/hooks/useLook'
 import { EventDetail } from './components/EventDetail'
 import { EventFormDialog } from './components/EventFormDialog'
 import { EventList } from './components/EventList'
@@ -16,6 +17,7 @@ const UrlParams = z.object({ period: EventPeriod.catch('upcoming'), event: Id.op
 
 export function OrganisedEventsScreen() {
   const { t } = useTranslation()
+  const CreateButton = useCramped() ? IconButton : Button
   const router = useRouter()
   const { period, event: openId } = UrlParams.parse(useLocalSearchParams())
   const [creating, setCreating] = useState(false)
@@ -25,7 +27,7 @@ export function OrganisedEventsScreen() {
     <>
       <Header
         title={t('events.title')}
-        actions={<Button icon="plus" label={t('staffEvents.create')} onPress={() => setCreating(true)} />}
+        actions={<CreateButton icon="plus" label={t('staffEvents.create')} onPress={() => setCreating(true)} />}
       />
       <EventList period={period} openId={openId} onOpen={open} onPeriod={(period) => router.setParams({ period })} />
     </>

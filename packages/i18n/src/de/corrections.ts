@@ -6,7 +6,7 @@ export const corrections: Translation<'corrections'> = {
   text: 'So würdest du es sagen',
   hint: 'Aus ein, zwei Änderungen lernt man mehr als aus vielen.',
   note: 'Anmerkung (optional)',
-  notePlaceholder: 'Erkläre, warum, oder sag, was gut war',
+  notePlaceholder: 'Eine Erklärung oder ein Lob',
   send: 'Korrektur senden',
   unchanged: 'Ändere zuerst etwas.',
   removed: { line: 'Original: {{text}}', parts: 'Entfernt: {{parts}}.' },

@@ -50,6 +50,8 @@ export function MessageDialog({ message, contentOf, actions, onClose }: MessageD
     all.push({ label: t('messages.cancel.action'), icon: 'ban', destructive: true, run: () => cancel(message) })
   }
 
+  const openAction = all.find((action) => 'Form' in action && action.Form === form?.Form) ?? form
+
   function choose(action: MessageAction) {
     if ('Form' in action) return setForm(action)
     Promise.resolve(action.run()).catch(showError)
@@ -61,7 +63,7 @@ export function MessageDialog({ message, contentOf, actions, onClose }: MessageD
   }
 
   return (
-    <Dialog visible title={form?.label ?? t('conversation.message')} onClose={close}>
+    <Dialog visible title={openAction?.label ?? t('conversation.message')} onClose={close}>
       {form ? (
         <form.Form message={message} onDirtyChange={setDirty} onDone={onClose} />
       ) : (

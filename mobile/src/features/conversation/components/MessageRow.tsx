@@ -75,6 +75,8 @@ function BubbleWithActions({ author, onOpenActions, ...bubble }: MessageRowProps
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
+  // Draws its date again when the language changes.
+  useTranslation()
   const { at, message, content, startsDay, startsUnread, startsGroup } = props
   return (
     <View className="px-3">

@@ -85,7 +85,7 @@ export function MeetingFormDialog({ tandem, moved, onClose }: MeetingFormDialogP
             name="time"
             mode="time"
             label={t('meetings.form.time')}
-            hint={Number.isNaN(moment.getTime()) ? undefined : partnerTimeAt(moment, tandem.partner)}
+            hint={!date || !time || Number.isNaN(moment.getTime()) ? undefined : partnerTimeAt(moment, tandem.partner)}
           />
         </View>
       </View>

@@ -17,6 +17,7 @@ export function MyReportsLink() {
         icon="flag"
         tone="warning"
         title={t('reports.mine.title')}
+        hasWideTrailing
         trailing={<StatusTag status={latest.status} />}
         onPress={() => router.push('/reports')}
       />

@@ -23,6 +23,7 @@ export function TandemsToEnd() {
               leading={<Avatar name={tandem.partner.displayName} />}
               title={tandem.partner.displayName}
               subtitle={languageName(tandem.learning)}
+              hasWideTrailing
               trailing={
                 <Button
                   small

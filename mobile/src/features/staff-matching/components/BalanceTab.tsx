@@ -46,7 +46,7 @@ function BalanceRow({ balance, scale }: { balance: LanguageBalance; scale: numbe
         aria-label={t('matching.balance.row', { ...balance })}
         className="min-w-64 flex-1 flex-row items-center gap-3"
       >
-        <Text variant="strong" className="w-24">
+        <Text variant="strong" className="w-28">
           {languageName(language)}
         </Text>
         <View className="flex-1">
