@@ -1,29 +1,36 @@
-import { expectAccessible } from './helpers/axe'
-import { DESKTOP, PHONE, test } from './helpers/fixtures'
-import { demoTest, walkAsCoordinator } from './walks/coordinator'
-import { walkAsLearner } from './walks/learner'
+import { findAxeFaults } from './helpers/axe'
+import { DESKTOP, PHONE } from './helpers/fixtures'
+import { test } from './helpers/mail'
+import { coordinatorWalks, demoTest, walkAsCoordinator } from './walks/coordinator'
+import { learnerWalks, walkAsLearner } from './walks/learner'
 import { atSize } from './walks/looks'
 
 /** Judges a screen in light at one size, and in dark at the other. */
 const axeIn =
-  (page, sizes) =>
-  async (screen, { isShown, isPhoneOnly } = {}) => {
+  (sizes) =>
+  (page) =>
+  async ({ isShown }) => {
+    const faults = []
     for (const [colorScheme, viewport] of Object.entries(sizes)) {
-      if (isPhoneOnly && viewport !== PHONE) continue
       await page.emulateMedia({ colorScheme })
-      await atSize(page, viewport, async () => {
-        await isShown?.()
-        await expectAccessible(page, `${screen}, ${colorScheme}`)
-      })
+      const found = await atSize(page, viewport, () => isShown().then(() => findAxeFaults(page)))
+      faults.push(...found.map((fault) => `in ${colorScheme}, ${fault}`))
     }
+    return faults
   }
 
-// About a hundred passes of axe each, which a busy machine makes several times slower.
+// Up to fifty passes of axe each, which a busy machine makes several times slower.
 test.describe.configure({ timeout: 600_000 })
+// Saving the app for offline use would only cost time here.
+test.use({ serviceWorkers: 'block' })
 
-test('axe finds nothing serious on any screen of a visitor or a learner', ({ server, openApp }) =>
-  walkAsLearner({ server, openApp }, (page) => axeIn(page, { light: PHONE, dark: DESKTOP })))
+for (const walk of learnerWalks) {
+  test(`axe finds nothing serious: ${walk.name}`, ({ server, openApp }) =>
+    walkAsLearner({ server, openApp }, walk, axeIn({ light: PHONE, dark: DESKTOP })))
+}
 
-demoTest("axe finds nothing serious on a coordinator's screens", ({ page }) =>
-  walkAsCoordinator(page, axeIn(page, { light: DESKTOP, dark: PHONE })),
-)
+for (const walk of coordinatorWalks) {
+  demoTest(`axe finds nothing serious: ${walk.name}`, ({ page }) =>
+    walkAsCoordinator(page, walk, axeIn({ light: walk.viewport, dark: PHONE })),
+  )
+}

@@ -1,7 +1,8 @@
-import { expect, test } from './helpers/fixtures'
-import { demoTest, walkAsCoordinator } from './walks/coordinator'
+import { expect } from './helpers/fixtures'
+import { test } from './helpers/mail'
+import { coordinatorWalks, demoTest, walkAsCoordinator } from './walks/coordinator'
 import { defineScrambled, findMisfits, readTexts } from './walks/in-page'
-import { walkAsLearner } from './walks/learner'
+import { learnerWalks, walkAsLearner } from './walks/learner'
 import { atSize, changeLocale } from './walks/looks'
 
 const SMALLEST_PHONE = { width: 320, height: 640 }
@@ -20,26 +21,46 @@ function watchData(page) {
   const data = new Set<string>()
   const collect = (json) =>
     json.match(/"(?:[^"\\]|\\.)*":?/g)?.forEach((text) => text.endsWith(':') || data.add(JSON.parse(text)))
-  page.on('response', (response) => response.url().includes('/api/') && response.text().then(collect, () => {}))
+  const isData = (response) => response.url().includes('/api/') && response.headers()['content-type']?.includes('json')
+  page.on('response', (response) => isData(response) && response.text().then(collect, () => {}))
   page.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => collect(String(payload))))
   return () => [...data]
+}
+
+const withoutMarkdown = (text) => text.replace(/[#*[\]]/g, '').replace(/\s+/g, ' ')
+
+/** Whether `shown` is this saved reply, with its placeholders filled. */
+function isFilledFrom(reply, shown) {
+  const parts = reply.replace(/\s+/g, ' ').split(/\{\{\w+\}\}/)
+  return parts.length > 1 && parts.join('').length > 20 && parts.every((part) => shown.includes(part))
+}
+
+/** What `find` still finds once the screen has had a moment to settle. */
+async function lasting(find) {
+  let found = await find()
+  const isClear = async () => expect((found = await find())).toEqual([])
+  if (found.length > 0)
+    await expect(isClear)
+      .toPass({ timeout: 3000 })
+      .catch(() => {})
+  return [...new Set<string>(found)]
 }
 
 async function judgeOf(page) {
   await servePseudoLanguage(page)
   const data = watchData(page)
-  const latinOnScreen = async () => (await page.evaluate(readTexts)).flatMap((text) => text.match(LATIN_WORDS) ?? [])
-  const expectNone = (find, message) =>
-    expect
-      .configure({ soft: true })
-      .poll(async () => [...new Set(await find())], { message, timeout: 1500 })
-      .toEqual([])
+  const savedReplies = () => data().filter((text) => text.includes('{{'))
+  const latinOnScreen = async () =>
+    (await page.evaluate(readTexts))
+      .filter((shown) => !savedReplies().some((reply) => isFilledFrom(reply, shown)))
+      .flatMap((text) => text.match(LATIN_WORDS) ?? [])
 
-  async function expectNoEnglish(screen) {
+  async function findEnglish() {
     const english = await latinOnScreen()
-    const isLeft = (words) => english.includes(words) && !data().some((text) => text.includes(words))
+    const isLeft = (words) =>
+      english.includes(words) && !data().some((text) => text.includes(words) || withoutMarkdown(text).includes(words))
     await changeLocale(page, 'fr')
-    await expectNone(async () => (await latinOnScreen()).filter(isLeft), `English in ${screen}`)
+    return lasting(async () => (await latinOnScreen()).filter(isLeft).map((words) => `English: ${words}`))
   }
 
   // A long name or message may end in an ellipsis.
@@ -51,18 +72,22 @@ async function judgeOf(page) {
       .map(({ fault, text }) => `${fault}: ${text}`)
 
   let number = 100
-  const expectGermanToFit = (screen) =>
-    atSize(page, SMALLEST_PHONE, async () => {
-      await changeLocale(page, 'de')
-      await expectNone(misfits, `German in ${screen}`)
-      await page.screenshot({ path: test.info().outputPath(`german-${++number}.png`) })
-    })
+  async function findGermanMisfits() {
+    await changeLocale(page, 'de')
+    const found = await lasting(misfits)
+    await page.screenshot({ path: test.info().outputPath(`german-${++number}.png`) })
+    return found
+  }
 
-  return async (screen) => {
-    await expectNoEnglish(screen)
-    await expectGermanToFit(screen)
-    // The walk finds its way in English.
-    await changeLocale(page, 'en')
+  return async ({ isQuestion }) => {
+    // A question keeps the language in which it was asked.
+    if (isQuestion) return []
+    try {
+      return [...(await findEnglish()), ...(await atSize(page, SMALLEST_PHONE, findGermanMisfits))]
+    } finally {
+      // The walk finds its way in English.
+      await changeLocale(page, 'en')
+    }
   }
 }
 
@@ -70,9 +95,13 @@ test.describe.configure({ timeout: 600_000 })
 // It would answer with the real French.
 test.use({ serviceWorkers: 'block' })
 
-test("a learner's screens hold no English of their own, and German fits the smallest phone", ({ server, openApp }) =>
-  walkAsLearner({ server, openApp }, judgeOf))
+for (const walk of learnerWalks) {
+  test(`no English is left, and German fits the smallest phone: ${walk.name}`, ({ server, openApp }) =>
+    walkAsLearner({ server, openApp }, walk, judgeOf))
+}
 
-demoTest("a coordinator's screens hold no English of their own, and German fits the smallest phone", async ({ page }) =>
-  walkAsCoordinator(page, await judgeOf(page)),
-)
+for (const walk of coordinatorWalks) {
+  demoTest(`no English is left, and German fits the smallest phone: ${walk.name}`, ({ page }) =>
+    walkAsCoordinator(page, walk, judgeOf),
+  )
+}

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto'
+import { agreeMeeting } from '../../backend/src/demo/meetings'
 import { toInstant } from '../../backend/src/lib/time'
 import { connectedCall } from '../../backend/test/helpers/calls'
 import { eventFields } from '../../backend/test/helpers/events'
+import { sendMedia } from '../../backend/test/helpers/media'
 import { publishSheet, writeSheet } from '../../backend/test/helpers/sheets'
+import { inDays } from '../../backend/test/meetings/helpers'
 
 export const FRENCH = 'Hier je suis allée au marché de Saint-Germain.'
 const ARABIC = 'نلتقي في Room 12 غدًا بعد المحاضرة!'
@@ -67,6 +70,12 @@ async function converse({ ana, ben, coordinator, tandem }) {
   await caller.sayInSupport(ARABIC)
   await (await coordinator.connect()).sayInSupport(CHINESE, ana)
   return callee
+}
+
+export async function addMeetingsAndMedia(partner, tandem) {
+  for (const days of [-1, 3]) await agreeMeeting(tandem, { startsAt: inDays(days), place: CHINESE })
+  await sendMedia(partner, tandem, 'photo', 'La carte')
+  await sendMedia(partner, tandem, 'voice')
 }
 
 /** Approves and matches the applicant, and gives each of her screens something to show. */

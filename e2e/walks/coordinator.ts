@@ -1,7 +1,9 @@
 import { DEMO_PASSWORD, emailOf } from '../../backend/src/demo/network/universities'
 import { scratchInstallation } from '../../backend/test/helpers/database'
 import { spawnServer } from '../../backend/test/helpers/process'
-import { DESKTOP, expect, PHONE, test as base } from '../helpers/fixtures'
+import { DESKTOP, PHONE, test as base } from '../helpers/fixtures'
+import { button, field } from '../helpers/locators'
+import { ESCAPE, walk, type Tour } from './walk'
 
 /** The demo has some of everything that a coordinator sees. */
 export const demoTest = base.extend({
@@ -15,66 +17,55 @@ export const demoTest = base.extend({
   },
 })
 
-const ESCAPE = 'Escape'
-type Step = [press: RegExp | typeof ESCAPE, shows?: string | RegExp]
-
-/** Each section: what it shows when opened, then what to press and what that shows. */
 // prettier-ignore
-const tours: [path: string, shows: string, ...steps: Step[]][] = [
-  ['', 'Dylan Price: Harassment'],
-  ['/notifications', 'has filed a report'],
-  ['/learners?status=pending', 'Amara Nwosu',
-    [/^Select Amara/, '1 selected'], [/^Amara/, 'Availability'], [/^Reject$/, 'The learner will read this']],
-  ['/matching', 'Ethan Cole', [/^Ethan Cole/, 'Why this pair'], [/^Find another partner/, 'Candidates, best first'],
-    [/^Mathis/, 'Start this tandem']],
-  ['/matching?tab=unmatched', 'Isla MacLeod', [/^Tandems/, 'Longest silent first'],
+const runningTheProgramme: Tour[] = [
+  ['/coordinator', 'Dylan Price: Harassment', [/^E-mails/, 'A morning digest'], [ESCAPE],
+    [/^Notifications/, 'has filed a report']],
+  ['/coordinator/learners?status=pending', 'Amara Nwosu',
+    [/^Select Amara/, '1 selected'], [/^Amara/, 'Availability'], ['Reject', 'The learner will read this']],
+  ['/coordinator/matching', 'Ethan Cole', [/^Ethan Cole/, 'Why this pair'],
+    [/^Find another partner/, 'Candidates, best first'], [/^Mathis/, 'Start this tandem']],
+  ['/coordinator/matching?tab=unmatched', 'Isla MacLeod', [/^Tandems/, 'Longest silent first'],
     [/^End the tandem of/, 'Only coordinators see it'], [ESCAPE], [/^Languages/, 'Supply and demand']],
-  ['/support?filter=attention', 'Gone quiet', [/^Waiting|Waiting$/, 'Hannah Brooks'], [/^Hannah/, 'Suggested replies'],
-    [/^Advice/, 'Nothing is sent by itself'], [ESCAPE], [/^Attach a sheet/, 'The dish that went wrong'], [ESCAPE],
-    [/^Follow up/, 'Another day'], [ESCAPE], [/Hand over$/, 'Daniel'], [ESCAPE], [/^Note/, 'Advice'],
-    [/^Saved replies/, 'Exam break'], [/^New saved reply/, 'Insert a placeholder']],
-  ['/reports', 'By Ben Carter', [/^Dylan/, 'Started the review'], [/^Resolve$/, 'It closes for your university']],
-  ['/events', 'Old town walk', [/Language café/, 'Maya Okafor'], [/^Edit$/, 'Number of places'], [ESCAPE],
-    [/^Cancel event/, 'cannot be undone']],
-  ['/sheets', 'Draw my street', [/^Draw my street/, 'You need paper'], [/^Reject$/, 'The author reads this']],
+  ['/coordinator/reports', 'By Ben Carter', [/^Dylan/, 'Started the review'],
+    ['Resolve', 'It closes for your university']],
+  ['/coordinator/events', 'Old town walk', [/Language café/, 'Maya Okafor'], ['Edit', 'Number of places'], [ESCAPE],
+    [/^Cancel event/, 'cannot be undone', { isQuestion: true }]],
+  ['/coordinator/sheets', 'Draw my street', [/^Draw my street/, 'You need paper'], ['Reject', 'The author reads this']],
 ]
 
-/** Goes through every screen of a coordinator in the demo, and calls `judge` on each. */
-export async function walkAsCoordinator(page, judge) {
-  async function check(shows: string | RegExp, options = {}) {
-    const isShown = () => expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible()
-    await isShown()
-    await judge(String(shows), { isShown, ...options })
-  }
-  function press(name: RegExp) {
-    const [button, tab, box] = (['button', 'tab', 'checkbox'] as const).map((role) => page.getByRole(role, { name }))
-    return button.or(tab).or(box).last().click()
-  }
+// prettier-ignore
+const advising = (page): Tour[] => [
+  ['/coordinator/support?filter=attention', 'Gone quiet', ['Write to all', 'Each gets it in their own'],
+    [() => field(page, 'Message').fill('{{partner}}?')], ['Preview', 'left out']],
+  ['/coordinator/support', 'Hannah Brooks', ['University facts', 'Drafts quote these'],
+    [/^Emergency contact/, 'Give a number']],
+  ['/coordinator/support', undefined, [/^Grace/, 'Clear the mark'], [/^Hannah/, 'Advice'],
+    ['Advice', 'Nothing is sent by itself'], [ESCAPE], [/^Attach a sheet/, 'The dish that went wrong'], [ESCAPE],
+    [/^Follow up/, 'Another day'], [ESCAPE], [/Hand over$/, 'Daniel'], [ESCAPE], [/^Note/, 'Advice'],
+    ['Saved replies', 'Exam break'], ['New saved reply', 'Insert a placeholder']],
+]
 
-  await page.setViewportSize(DESKTOP)
+// prettier-ignore
+const onAPhone: Tour[] = [
+  ['/coordinator/support', undefined, [/^Hannah/], [/^Context/, 'About Hannah Brooks']],
+  ['/coordinator', undefined, [/^More/, 'Sign out'], [/^Change password/, 'Current password']],
+]
+
+/** Together, every screen of a coordinator. */
+export const coordinatorWalks = [
+  { name: 'running the programme', toursOf: () => runningTheProgramme, viewport: DESKTOP },
+  { name: 'advising learners', toursOf: advising, viewport: DESKTOP },
+  { name: 'coordinating from a phone', toursOf: () => onAPhone, viewport: PHONE },
+]
+
+export async function walkAsCoordinator(page, { toursOf, viewport }, judgeOf) {
+  const judge = await judgeOf(page)
+  await page.setViewportSize(viewport)
   await page.goto('/sign-in')
   await page.getByLabel('E-mail').fill(emailOf('helen', 'harrowmere'))
   await page.getByLabel('Password', { exact: true }).fill(DEMO_PASSWORD)
-  await press(/^Sign in$/)
+  await button(page, 'Sign in').click()
   await page.waitForURL('/coordinator')
-
-  for (const [path, opening, ...steps] of tours) {
-    await page.goto(`/coordinator${path}`)
-    await check(opening)
-    for (const [name, shows] of steps) {
-      await (name === ESCAPE ? page.keyboard.press(name) : press(name))
-      if (shows) await check(shows)
-    }
-  }
-
-  await page.setViewportSize(PHONE)
-  await page.goto('/coordinator/support')
-  await press(/^Hannah/)
-  await press(/^Context/)
-  await check('About Hannah Brooks', { isPhoneOnly: true })
-  await page.keyboard.press(ESCAPE)
-  await press(/^More/)
-  await check('Sign out', { isPhoneOnly: true })
-  await press(/^Change password/)
-  await check('Current password', { isPhoneOnly: true })
+  await walk(page, toursOf(page), judge)
 }

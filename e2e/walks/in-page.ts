@@ -25,6 +25,8 @@ export function findMisfits() {
   while (nodes.nextNode()) {
     const node = nodes.currentNode
     if (!node.parentElement.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue
+    // A screen that is kept behind the open one.
+    if (node.parentElement.closest('[aria-hidden=true] [role=main]')) continue
     const around = ancestorsOf(node.parentElement).map((element) => ({ element, style: getComputedStyle(element) }))
     const scroller = around.find(({ style }) => scrolls(style.overflowX) || scrolls(style.overflowY))
     const inside = scroller ? around.slice(0, around.indexOf(scroller)) : around

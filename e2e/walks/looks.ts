@@ -8,9 +8,12 @@ export async function atSize(page, viewport, work) {
   const before = page.viewportSize()
   await page.setViewportSize(viewport)
   await page.evaluate(twoFrames)
-  await work()
-  await page.setViewportSize(before)
-  await page.evaluate(twoFrames)
+  try {
+    return await work()
+  } finally {
+    await page.setViewportSize(before)
+    await page.evaluate(twoFrames)
+  }
 }
 
 /** Changes the language under an open screen: from another device of the account, or else from another tab. */
