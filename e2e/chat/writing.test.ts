@@ -76,6 +76,8 @@ test('a full device is reported, and the text stays', async ({ server, openApp }
   const page = await openApp(ana, `/chat/${tandem.id}`)
   await expect(composer(page)).toBeVisible()
   await page.evaluate(() => {
+    // Saved copies would otherwise give way to the message.
+    for (const key of Object.keys(localStorage)) if (key.startsWith('account:')) localStorage.removeItem(key)
     for (let size = 2 ** 23; size >= 1; size /= 2) {
       try {
         localStorage.setItem(`filler-${size}`, 'x'.repeat(size))
