@@ -31,10 +31,11 @@ export function Chip({ label, selected, icon, trailingIcon, language, ...props }
       aria-label={label}
       hitSlop={4}
       className={`max-w-full flex-row items-center gap-2 ${shape} ${colors}`}
+      {...languageProps(language)}
       {...props}
     >
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="label" tone={tone} className="shrink" {...languageProps(language)}>
+      <Text variant="label" tone={tone} className="shrink">
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={12} tone={tone} />}
