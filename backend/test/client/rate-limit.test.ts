@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { createConversations } from '@tandem/client/conversations/conversations'
-import { expect, onTestFinished, test, vi, vi } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { Disk, eventually, storageOn } from '../helpers/device'
 import { storedBodies, useDevices } from './helpers'
 

@@ -80,7 +80,9 @@ test("why a tandem ended reaches no learner and no draft, and its note stays at 
   expect(JSON.stringify(drafts)).not.toContain(MARKER)
   for (const learner of [ana, ben]) {
     expect((await learner.api.getMySupport({})).context.earlierTandems).toHaveLength(1)
-    expect(await everythingReadBy(learner)).not.toMatch(new RegExp(`${MARKER}|"ending"`))
+    // Its writer gets the note back once, in the download of his own data.
+    const found = (await everythingReadBy(learner)).match(new RegExp(`(yourEndNote\\W+)?${MARKER}|"ending"`, 'g'))
+    expect(found).toEqual(learner === ben ? [expect.stringMatching(/^yourEndNote/)] : null)
   }
 })
 
