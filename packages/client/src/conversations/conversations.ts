@@ -198,6 +198,9 @@ export function createConversations(options: ConversationsOptions) {
       begunAfterSeq?: number,
     ): Promise<void> {
       const entry = {
+        // A failed message that is sent again must not bring its id or its failure along.
+        ...extras,
+        failure: undefined,
         to,
         clientId: newId(),
         writtenAt: new Date().toISOString(),
@@ -206,7 +209,6 @@ export function createConversations(options: ConversationsOptions) {
           body,
         ),
         correction: correction && { ...correction, ...parseOrRefuse(CorrectionRequest, correction) },
-        ...extras,
         afterSeq: isLearner ? undefined : (begunAfterSeq ?? replica.get(to.id).conversation?.lastSeq),
       }
       await outbox.add(entry)
