@@ -28,7 +28,8 @@ export const MyTandem = z.object({
   teaching: Language,
   startedAt: Instant,
   endedAt: Instant.nullable(),
-  ownBlock: BlockState,
+  // The default lets a device open the list that release 0.1.0 saved.
+  ownBlock: BlockState.default('possible'),
   partner: z.object({
     id: Id,
     displayName: z.string().describe('Once the tandem has ended, the name at that moment.'),
