@@ -116,7 +116,7 @@ test('support: a private note reaches colleagues, and nothing that the learner g
   await button(desk, 'Resolve').click()
   await expect(button(desk, 'Reopen')).toBeVisible()
   await desk.getByRole('textbox', { name: 'Search names and messages' }).fill('xyzzy')
-  await expect(desk.getByText('Nothing matches')).toBeVisible()
+  await expect(desk.getByText('In a note')).toBeVisible()
 
   const colleague = await openApp(emil, threadOf(ana))
   await expect(colleague.getByRole('note', { name: 'Private note · Carla' })).toContainText('Marker xyzzy')

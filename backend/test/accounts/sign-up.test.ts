@@ -97,4 +97,4 @@ test('300 students get in from one address, and only the one who mistypes is slo
   const slowed = mistakes.filter(({ code }) => code === 'rate_limited')
   expect(slowed).toHaveLength(10)
   expect(slowed[0].retryAfterMs).toBeLessThanOrEqual(60_000)
-}, 180_000)
+})

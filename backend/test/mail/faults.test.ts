@@ -50,7 +50,7 @@ test('mail waits through a mail server that is down and a restart, and coordinat
   await queueEmpties(MINUTE_MS)
   expect(recipients(mail)).toEqual(emails)
   await expect.poll(status).toEqual(HEALTHY)
-}, 90_000)
+})
 
 test('a permanent refusal is not retried, a temporary one is within a minute, and neither holds up others', async () => {
   const { mail, serve, approve, status } = await installation()
@@ -104,7 +104,7 @@ test('after a kill in mid-queue every mail goes, and only one in flight goes aga
   expect([...new Set(recipients(mail))]).toEqual(emails)
   expect(new Set(mail.received.map(({ messageId }) => messageId)).size).toBe(12)
   expect(mail.received.length).toBeLessThanOrEqual(15)
-}, 60_000)
+})
 
 test('the rate is kept, and a report overtakes the waiting mail', async () => {
   const { mail, people, serve, approve } = await installation()
@@ -134,6 +134,7 @@ test('nothing is sent about what happened before mail was switched on', async ()
   await serve()
   await expect.poll(async () => (await loadMailState()).sweptUntil).not.toBeNull()
   await queueDigests(Date.parse('2040-03-05T08:00+01:00'))
+  await queueEmpties()
   const emails = await approve(1)
   await queueEmpties()
   expect(recipients(mail)).toEqual(emails)

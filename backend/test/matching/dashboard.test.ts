@@ -20,4 +20,4 @@ test("the Dashboard's figures of reports, sheets and support equal the lists tha
     seen.sheets += pending
   }
   expect(Object.values(seen)).not.toContain(0)
-}, 120_000)
+})

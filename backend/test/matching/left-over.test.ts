@@ -118,4 +118,4 @@ test('one request confirms ten, or all if it asks for that, even after its calle
   const request = { method: 'POST', headers, body: '{"all":true}', signal: closing.signal }
   await fetch(`${server.url()}/api/v1/matching/proposals/confirm-clear`, request).catch(() => undefined)
   await expect.poll(() => carla.api.getMatchingCounts()).toMatchObject({ proposals: 0, waitingLearners: 0 })
-}, 120_000)
+})

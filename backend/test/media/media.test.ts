@@ -72,7 +72,7 @@ test('a file that is too large, too long or not what it claims is refused, and n
   for (const [kind, file, expected] of refused)
     await expect(upload(ana, tandem, kind, file)).rejects.toMatchObject(expected)
   expect(await MediaRow.count({ where: { senderId: ana.id } })).toBe(0)
-}, 120_000)
+})
 
 test('an account past its quota is refused until older files stop counting', async () => {
   const { ana, ben, tandem } = await server.pair()

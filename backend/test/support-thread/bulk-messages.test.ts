@@ -69,7 +69,7 @@ test('it answers no question, and leaves marks, owners, follow-ups and resolved 
   expect((await ana.api.listMessages({ conversationId: ana.id })).conversation.otherReadSeq).toBe(0)
 })
 
-test('the drafts still answer the waiting question afterwards', { timeout: 60_000 }, async () => {
+test('the drafts still answer the waiting question afterwards', async () => {
   const { ana, carla, aboutAna } = await setUpSupport(server)
   await writeIn(ana, ana, 'Do I get ECTS credit for the tandem?')
   await carla.api.sendBulkMessage(messageTo([ana], 'We are closed on Friday.'))

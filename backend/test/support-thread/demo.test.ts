@@ -18,7 +18,7 @@ beforeAll(async () => {
   const { items } = await helen.api.listLearners({ limit: 200 })
   details = []
   for (const { id } of items) details.push(await helen.api.getSupportThread({ learnerId: id }))
-}, 120_000)
+})
 
 test('the demo shows every situation to its first coordinator', () => {
   const situations = details.flatMap((detail) => detail.situations)
