@@ -1,4 +1,5 @@
-const SETTLE_MS = 1000
+// Long enough for a slow phone to have drawn its first screen.
+const SETTLE_MS = 2500
 
 const firstUse = () =>
   new Promise((used) => {
